@@ -1,0 +1,61 @@
+import * as z from 'zod';
+
+import { SPORTS } from '../rules/sports';
+import { normalizeMultilineText, normalizeSingleLineText } from '../rules/text';
+
+export const LEVELS = [1, 2, 3, 4, 5] as const;
+export type Level = (typeof LEVELS)[number];
+
+export const MAX_NAME_LENGTH = 40;
+export const DEFAULT_PAGE_SIZE = 30;
+export const MAX_PAGE_SIZE = 100;
+
+export const idSchema = z.uuid().toLowerCase();
+export const idParamsSchema = z.object({ id: idSchema });
+export const sportSchema = z.enum(SPORTS);
+export const levelSchema = z.literal(LEVELS);
+
+export const visibilitySchema = z.enum(['private', 'public']);
+export type Visibility = z.infer<typeof visibilitySchema>;
+
+/** An ISO 8601 instant in the years 2000 to 2099. */
+export const instantSchema = z.iso.datetime({ offset: true }).startsWith('20');
+
+/** Spread into the schema of a create request; a repeated `idempotencyKey` returns the first result. */
+export const idempotencyShape = { idempotencyKey: idSchema };
+
+/** Returns a schema that normalizes one line of user text. Chain `.min(1)` to require it. */
+export function createSingleLineSchema(maxLength: number): z.ZodString {
+  return z.string().overwrite(normalizeSingleLineText).max(maxLength);
+}
+
+/** Returns a schema that normalizes user text and keeps its line breaks. */
+export function createMultilineSchema(maxLength: number): z.ZodString {
+  return z.string().overwrite(normalizeMultilineText).max(maxLength);
+}
+
+export const pageQuerySchema = z.object({
+  cursor: z.base64url().max(400).optional(),
+  limit: z.coerce.number().int().min(1).max(MAX_PAGE_SIZE).default(DEFAULT_PAGE_SIZE),
+});
+export type PageQuery = z.infer<typeof pageQuerySchema>;
+
+export interface Page<Item> {
+  items: Item[];
+  nextCursor: string | null;
+}
+
+/** A record whose `version` increases on every write, so that a client can discard a late copy. */
+export interface VersionedRecord {
+  id: string;
+  version: number;
+}
+
+export type CommonErrorCode =
+  | 'VALIDATION_FAILED'
+  | 'UNAUTHENTICATED'
+  | 'FORBIDDEN'
+  | 'NOT_FOUND'
+  | 'PAYLOAD_TOO_LARGE'
+  | 'RATE_LIMITED'
+  | 'INTERNAL_ERROR';

@@ -1,0 +1,9 @@
+import type { AuthErrorCode } from './auth';
+import type { CommonErrorCode } from './common';
+import type { InviteErrorCode } from './invites';
+import type { MatchErrorCode } from './matches';
+import type { UserErrorCode } from './users';
+import type { VenueErrorCode } from './venues';
+
+export type ErrorCode =
+  AuthErrorCode | CommonErrorCode | InviteErrorCode | MatchErrorCode | UserErrorCode | VenueErrorCode;

@@ -1,0 +1,41 @@
+import * as z from 'zod';
+
+import { type Sport, SPORTS } from '../rules/sports';
+import { createSingleLineSchema, type Level, levelSchema, MAX_NAME_LENGTH, sportSchema } from './common';
+
+export const languageSchema = z.enum(['en', 'it']);
+export type Language = z.infer<typeof languageSchema>;
+
+export const profileSchema = z.object({
+  displayName: createSingleLineSchema(MAX_NAME_LENGTH).min(1),
+  sports: z
+    .array(sportSchema)
+    .min(1)
+    .max(SPORTS.length)
+    .overwrite((sports) => [...new Set(sports)]),
+  level: levelSchema,
+});
+export type ProfileRequest = z.infer<typeof profileSchema>;
+
+export const languageRequestSchema = z.object({ language: languageSchema });
+
+/** What any signed-in user may see of another. */
+export interface UserSummary {
+  id: string;
+  displayName: string;
+  photoKey: string | null;
+  level: Level;
+  reputation: number;
+  ratingCount: number;
+}
+
+/** What a user sees of their own account. */
+export interface Account extends UserSummary {
+  email: string;
+  sports: Sport[];
+  language: Language;
+  /** False until Profile setup is saved; `displayName` is empty until then. */
+  hasProfile: boolean;
+}
+
+export type UserErrorCode = 'PROFILE_REQUIRED';
