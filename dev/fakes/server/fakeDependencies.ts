@@ -1,0 +1,26 @@
+import type { Mail } from '@cinque/server/adapters/mailer';
+import type { Config } from '@cinque/server/config';
+import type { ServerDependencies } from '@cinque/server/context';
+import { createDatabase } from '@cinque/server/database/database';
+import { createLogger } from '@cinque/server/logger';
+
+import { createFakeClock, type FakeClock } from './fakeClock';
+import { createFakeMailer, type FakeMailer } from './fakeMailer';
+
+export interface FakeDependencies extends ServerDependencies {
+  clock: FakeClock;
+  mailer: FakeMailer;
+}
+
+/** Builds what the dev server and the tests hand to `createServer`: real PostgreSQL, and fakes for outside services. */
+export function createFakeDependencies(config: Config, onMail?: (mail: Mail) => void): FakeDependencies {
+  const logger = createLogger();
+  logger.level = 'error';
+  return {
+    config,
+    logger,
+    database: createDatabase(config.DATABASE_URL, logger),
+    clock: createFakeClock(),
+    mailer: createFakeMailer(onMail),
+  };
+}

@@ -1,0 +1,19 @@
+import type { ServiceContext } from '@cinque/server/context';
+import { addDays } from 'date-fns/addDays';
+import { formatInTimeZone, fromZonedTime } from 'date-fns-tz';
+
+import type { FakeClock } from '../fakes/server/fakeClock';
+
+/** A seed step sets `clock` back to create past records through the services. */
+export interface SeedContext extends ServiceContext {
+  clock: FakeClock;
+  getUserId: (userIndex: number) => string;
+}
+
+const DEMO_TIME_ZONE = 'Europe/Rome';
+
+/** Returns the instant at `time` (HH:mm) in Bologna, `dayOffset` days from today. */
+export function getDemoTime(dayOffset: number, time: string): Date {
+  const date = formatInTimeZone(addDays(new Date(), dayOffset), DEMO_TIME_ZONE, 'yyyy-MM-dd');
+  return fromZonedTime(`${date}T${time}`, DEMO_TIME_ZONE);
+}

@@ -1,0 +1,27 @@
+import type { ServiceContext } from '@cinque/server/context';
+
+import { createFakeClock } from '../fakes/server/fakeClock';
+import type { SeedContext } from './seedContext';
+import { seedUsers } from './seedUsers';
+
+const SEED_STEPS: ((context: SeedContext) => Promise<void>)[] = [];
+
+/** Fills an empty database with a busy week in Bologna. A database that has users is left unchanged. */
+export async function seedDemoData(context: ServiceContext): Promise<void> {
+  if (await context.database.selectFrom('users').select('id').limit(1).executeTakeFirst()) {
+    return;
+  }
+
+  const userIds = await seedUsers(context);
+  function getUserId(userIndex: number): string {
+    const userId = userIds[userIndex];
+    if (userId === undefined) {
+      throw new RangeError(`userIndex ${userIndex} is not below ${userIds.length}`);
+    }
+    return userId;
+  }
+
+  for (const runStep of SEED_STEPS) {
+    await runStep({ ...context, clock: createFakeClock(), getUserId });
+  }
+}

@@ -1,0 +1,25 @@
+import { DEFAULT_SPORT, type Level, SPORTS } from '@cinque/core';
+import type { ServiceContext } from '@cinque/server/context';
+import { findOrCreateAccount, saveProfile } from '@cinque/server/modules/users/userService';
+
+import { getDemoEmail } from './demoAccounts';
+import { getDemoName } from './demoNames';
+
+const DEMO_USER_COUNT = 64;
+const DEMO_LEVELS: Level[] = [3, 4, 3, 4, 5, 2, 3];
+
+/** Returns the ids of the demo users, by user index. */
+export function seedUsers(context: ServiceContext): Promise<string[]> {
+  return Promise.all(
+    Array.from({ length: DEMO_USER_COUNT }, async (_, userIndex) => {
+      const { id } = await findOrCreateAccount(context, { email: getDemoEmail(userIndex), language: 'en' });
+      await saveProfile(context, {
+        userId: id,
+        displayName: getDemoName(userIndex),
+        sports: SPORTS.filter((sport, sportIndex) => sport === DEFAULT_SPORT || sportIndex === userIndex % 5),
+        level: DEMO_LEVELS[userIndex % DEMO_LEVELS.length] ?? 3,
+      });
+      return id;
+    }),
+  );
+}

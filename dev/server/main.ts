@@ -1,0 +1,47 @@
+import { createServer } from '@cinque/server/createServer';
+import { runServer } from '@cinque/server/runServer';
+import { createProxyMiddleware } from 'http-proxy-middleware';
+
+import { createDevConfig, devSettings } from '../environment';
+import { createFakeDependencies } from '../fakes/server/fakeDependencies';
+import { getLanAddress, LOOPBACK_ADDRESS } from '../network';
+import { DEMO_ACCOUNTS } from '../seed/demoAccounts';
+import { seedDemoData } from '../seed/seedDemoData';
+import { startPreviewServer } from './previewServer';
+
+const { DATABASE_URL, PORT, PREVIEW_PORT, PREVIEW_METRO_PORT, PHONE_METRO_PORT } = devSettings;
+
+const config = createDevConfig({
+  DATABASE_URL,
+  PUBLIC_URL: `http://${getLanAddress()}:${PORT}`,
+  // A phone reaches the API over the LAN.
+  HOST: '0.0.0.0',
+  PORT: String(PORT),
+});
+const dependencies = createFakeDependencies(config, (mail) =>
+  console.log(`Mail to ${mail.to}: ${mail.subject}`),
+);
+
+const server = await createServer(dependencies);
+await seedDemoData(server.context);
+await runServer(server);
+await startPreviewServer({
+  port: PREVIEW_PORT,
+  apiUrl: `http://${LOOPBACK_ADDRESS}:${PORT}`,
+  mailer: dependencies.mailer,
+  appHandler: createProxyMiddleware({
+    target: `http://localhost:${PREVIEW_METRO_PORT}`,
+    pathFilter: (path) => !path.startsWith('/api/'),
+    ws: true,
+  }),
+});
+
+console.log(`
+Cinque is running.
+  Preview  http://localhost:${PREVIEW_PORT}/preview/
+  API      ${config.PUBLIC_URL}
+  Phone    http://${getLanAddress()}:${PHONE_METRO_PORT} (open it in the development build)
+
+Sign in with any email, or a demo account; the code appears here and beside the preview.
+${DEMO_ACCOUNTS.map((account) => `  ${account.role.padEnd(10)} ${account.email}`).join('\n')}
+`);

@@ -1,0 +1,50 @@
+import { once } from 'node:events';
+import type { Server } from 'node:http';
+import type { Socket } from 'node:net';
+
+import express, { type RequestHandler } from 'express';
+import { createProxyMiddleware } from 'http-proxy-middleware';
+
+import { ROOT_DIRECTORY } from '../environment';
+import type { FakeMailer } from '../fakes/server/fakeMailer';
+import { LOOPBACK_ADDRESS } from '../network';
+import { DEMO_ACCOUNTS } from '../seed/demoAccounts';
+
+const INBOX_SIZE = 6;
+
+interface PreviewServerOptions {
+  port: number;
+  apiUrl: string;
+  mailer: FakeMailer;
+  /** Serves the web build of the app, from Metro or from an export. */
+  appHandler: RequestHandler;
+}
+
+/**
+ * Serves the app, the API under `/api`, and the phone frame with its inbox under `/preview`, on one origin.
+ * It listens on loopback only, because the inbox shows sign-in codes.
+ */
+export async function startPreviewServer({
+  port,
+  apiUrl,
+  mailer,
+  appHandler,
+}: PreviewServerOptions): Promise<Server> {
+  const apiProxy = createProxyMiddleware({
+    target: apiUrl,
+    pathFilter: '/api/',
+    pathRewrite: { '^/api': '' },
+  });
+
+  const app = express();
+  app.get('/preview/state', (_request, response) => {
+    response.json({ accounts: DEMO_ACCOUNTS, mails: mailer.sentMails.slice(-INBOX_SIZE).reverse() });
+  });
+  app.use('/preview', express.static(`${ROOT_DIRECTORY}dev/server/frame`));
+  app.use(apiProxy, appHandler);
+
+  const server = app.listen(port, LOOPBACK_ADDRESS);
+  server.on('upgrade', (request, socket: Socket, head) => apiProxy.upgrade(request, socket, head));
+  await once(server, 'listening');
+  return server;
+}

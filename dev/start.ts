@@ -1,0 +1,46 @@
+import concurrently from 'concurrently';
+
+import { createDatabaseIfAbsent } from './databaseAdministration';
+import { devSettings, ROOT_DIRECTORY } from './environment';
+import { assertPortFree } from './network';
+
+const { DATABASE_URL, ...ports } = devSettings;
+
+try {
+  for (const [variableName, port] of Object.entries(ports)) {
+    await assertPortFree(variableName, port);
+  }
+  await createDatabaseIfAbsent(decodeURIComponent(new URL(DATABASE_URL).pathname.slice(1)));
+} catch (error) {
+  console.error(error instanceof Error ? error.message : error);
+  process.exit(1);
+}
+
+const expoEnvironment = {
+  EXPO_OFFLINE: '1',
+  EXPO_NO_TELEMETRY: '1',
+  EXPO_UNSTABLE_HEADLESS: '1',
+  BROWSER: 'none',
+};
+
+const { result } = concurrently(
+  [
+    { name: 'server', command: 'tsx watch --clear-screen=false dev/server/main.ts', cwd: ROOT_DIRECTORY },
+    {
+      name: 'preview',
+      command: `expo start --web --localhost --port ${ports.PREVIEW_METRO_PORT}`,
+      cwd: `${ROOT_DIRECTORY}dev/preview`,
+      env: expoEnvironment,
+    },
+    {
+      name: 'phone',
+      command: `expo start --dev-client --port ${ports.PHONE_METRO_PORT}`,
+      cwd: `${ROOT_DIRECTORY}dev/phone`,
+      env: { ...expoEnvironment, EXPO_PUBLIC_API_PORT: ports.PORT },
+    },
+  ],
+  { killOthersOn: ['failure', 'success'], prefixColors: ['auto'] },
+);
+
+// concurrently has already printed which command failed.
+await result.catch(() => process.exit(1));

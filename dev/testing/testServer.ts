@@ -1,0 +1,71 @@
+import { randomBytes } from 'node:crypto';
+
+import type { Environment } from '@cinque/server/config';
+import type { ServiceContext } from '@cinque/server/context';
+import { createServer } from '@cinque/server/createServer';
+import axios, { type AxiosInstance } from 'axios';
+
+import { createDatabaseIfAbsent, dropDatabase, getDatabaseUrl } from '../databaseAdministration';
+import { createDevConfig } from '../environment';
+import { createFakeDependencies, type FakeDependencies } from '../fakes/server/fakeDependencies';
+import { getListeningPort, LOOPBACK_ADDRESS } from '../network';
+
+/** The real server on a loopback port, with its fakes. It runs no job until a test calls `startJobWorkers`. */
+export interface TestServer extends FakeDependencies {
+  url: string;
+  context: ServiceContext;
+  /** A client without a session. */
+  api: AxiosInstance;
+  close: () => Promise<void>;
+}
+
+/** Creates a client that resolves for every status, so that tests can assert on refusals. */
+export function createApiClient(url: string, token?: string): AxiosInstance {
+  const headers = token === undefined ? {} : { Authorization: `Bearer ${token}` };
+  return axios.create({ baseURL: url, headers, validateStatus: null, proxy: false });
+}
+
+/** Creates a database with a unique name, from the template of the global setup if there is one. */
+export async function createTestDatabase(): Promise<string> {
+  const databaseName = `cinque_test_${randomBytes(6).toString('hex')}`;
+  await createDatabaseIfAbsent(databaseName, process.env.TEST_TEMPLATE_DATABASE);
+  return databaseName;
+}
+
+export async function startServerOnDatabase(
+  databaseName: string,
+  environment: Environment = {},
+): Promise<TestServer> {
+  const dependencies = createFakeDependencies(
+    createDevConfig({
+      DATABASE_URL: getDatabaseUrl(databaseName),
+      PUBLIC_URL: 'https://cinque.test',
+      PORT: '0',
+      ...environment,
+    }),
+  );
+  const server = await createServer(dependencies);
+  await server.listen();
+
+  const url = `http://${LOOPBACK_ADDRESS}:${getListeningPort(server.httpServer)}`;
+  return {
+    ...dependencies,
+    url,
+    context: server.context,
+    api: createApiClient(url),
+    close: () => server.close(),
+  };
+}
+
+/** Starts a server on a database of its own, which `close` drops. */
+export async function startTestServer(environment?: Environment): Promise<TestServer> {
+  const databaseName = await createTestDatabase();
+  const server = await startServerOnDatabase(databaseName, environment);
+  return {
+    ...server,
+    async close() {
+      await server.close();
+      await dropDatabase(databaseName);
+    },
+  };
+}

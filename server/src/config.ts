@@ -1,0 +1,37 @@
+import * as z from 'zod';
+
+const MIN_SECRET_LENGTH = 32;
+
+const configSchema = z.object({
+  DATABASE_URL: z.url({ protocol: /^postgres(ql)?$/ }),
+  /** The address at which phones and browsers reach this server. */
+  PUBLIC_URL: z.url({ protocol: /^https?$/ }).transform((url) => url.replace(/\/+$/, '')),
+  HOST: z.string().min(1).default('127.0.0.1'),
+  PORT: z.coerce.number().int().min(0).max(65_535).default(3000),
+  /** The HMAC key for sign-in codes and signed links. */
+  SIGNING_SECRET: z.string().min(MIN_SECRET_LENGTH),
+  /** The AES-256-GCM key for identity documents, as 64 hexadecimal digits. */
+  ENCRYPTION_KEY: z.hex().length(64),
+  SUPPORT_EMAIL: z.email(),
+});
+
+export type Config = z.infer<typeof configSchema>;
+export type Environment = Record<string, string | undefined>;
+
+/** Parses `environment` with `schema`, reading empty values as unset. Throws with the name of each invalid variable. */
+export function parseEnvironment<Output>(schema: z.ZodType<Output>, environment: Environment): Output {
+  const variables = Object.fromEntries(Object.entries(environment).filter(([, value]) => value !== ''));
+  const result = schema.safeParse(variables, {
+    error: (issue) => (issue.input === undefined ? 'not set' : undefined),
+  });
+  if (!result.success) {
+    const faults = result.error.issues.map((issue) => `${issue.path.join('.')}: ${issue.message}`);
+    throw new Error(`invalid configuration: ${faults.join('; ')}`);
+  }
+  return result.data;
+}
+
+/** Parses the variables that `createServer` needs. Each adapter parses its own. */
+export function parseConfig(environment: Environment): Config {
+  return parseEnvironment(configSchema, environment);
+}

@@ -1,0 +1,23 @@
+import { type Kysely, sql } from 'kysely';
+
+export async function up(database: Kysely<unknown>): Promise<void> {
+  await sql`
+    CREATE DOMAIN sport AS text CHECK (VALUE IN (
+      'five_a_side', 'seven_a_side', 'football', 'basketball', 'volleyball', 'beach_volleyball', 'handball'
+    ));
+    CREATE DOMAIN skill_level AS smallint CHECK (VALUE BETWEEN 1 AND 5);
+
+    CREATE TABLE users (
+      id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
+      email text NOT NULL UNIQUE,
+      display_name text NOT NULL DEFAULT '',
+      photo_key uuid,
+      sports text[] NOT NULL DEFAULT '{}',
+      level skill_level NOT NULL DEFAULT 3,
+      language text NOT NULL CHECK (language IN ('en', 'it')),
+      star_sum integer NOT NULL DEFAULT 0,
+      rating_count integer NOT NULL DEFAULT 0,
+      created_at timestamptz NOT NULL
+    );
+  `.execute(database);
+}

@@ -1,0 +1,20 @@
+import type { Migration } from 'kysely';
+
+import * as infrastructure from './0010_infrastructure';
+import * as users from './0030_users';
+import * as auth from './0040_auth';
+import * as idempotency from './0045_idempotency';
+import * as venues from './0060_venues';
+import * as invites from './0070_invites';
+import * as matches from './0080_matches';
+
+/** Imported statically so that the compiled server contains them. They run in key order. */
+export const migrations: Record<string, Migration> = {
+  '0010_infrastructure': infrastructure,
+  '0030_users': users,
+  '0040_auth': auth,
+  '0045_idempotency': idempotency,
+  '0060_venues': venues,
+  '0070_invites': invites,
+  '0080_matches': matches,
+};

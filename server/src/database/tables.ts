@@ -1,0 +1,9 @@
+import type { AuthTables } from '../modules/auth/authTables';
+import type { IdempotencyTables } from '../modules/idempotency/idempotencyTables';
+import type { InviteTables } from '../modules/invites/inviteTables';
+import type { MatchTables } from '../modules/matches/matchTables';
+import type { UserTables } from '../modules/users/userTables';
+import type { VenueTables } from '../modules/venues/venueTables';
+
+export interface DatabaseTables
+  extends AuthTables, IdempotencyTables, InviteTables, MatchTables, UserTables, VenueTables {}

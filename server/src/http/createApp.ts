@@ -1,0 +1,45 @@
+import express, { type ErrorRequestHandler, type Express } from 'express';
+import helmet from 'helmet';
+
+import { ApiError, convertToApiError } from '../apiError';
+import type { ServiceContext } from '../context';
+import type { Logger } from '../logger';
+import { requireProfile, requireSession } from './authentication';
+import { logRequests } from './requestLog';
+import { profileRouterFactories, publicRouterFactories, sessionRouterFactories } from './routers';
+
+const MAX_JSON_BODY_BYTES = 100_000;
+
+export function createApp(context: ServiceContext): Express {
+  const app = express();
+  // The reverse proxy runs on the same host; X-Forwarded-For from any other address is ignored.
+  app.set('trust proxy', 'loopback');
+  app.use(logRequests(context.logger), helmet(), express.json({ limit: MAX_JSON_BODY_BYTES }));
+
+  app.use(publicRouterFactories.map((createRouter) => createRouter(context)));
+  app.use(
+    requireSession(context),
+    sessionRouterFactories.map((createRouter) => createRouter(context)),
+  );
+  app.use(
+    requireProfile,
+    profileRouterFactories.map((createRouter) => createRouter(context)),
+  );
+
+  app.use((request) => {
+    throw new ApiError(404, 'NOT_FOUND', `no route matches ${request.method} ${request.path}`);
+  });
+  app.use(sendErrors(context.logger));
+  return app;
+}
+
+function sendErrors(logger: Logger): ErrorRequestHandler {
+  return (error: unknown, _request, response, next) => {
+    if (response.headersSent) {
+      next(error);
+      return;
+    }
+    const apiError = convertToApiError(error, logger);
+    response.status(apiError.status).json(apiError.toBody());
+  };
+}

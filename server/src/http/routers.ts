@@ -1,0 +1,19 @@
+import type { Router } from 'express';
+
+import type { ServiceContext } from '../context';
+import { createAuthPublicRouter, createAuthSessionRouter } from '../modules/auth/authRoutes';
+import { createHealthPublicRouter } from '../modules/health/healthRoutes';
+import { createInviteRouter } from '../modules/invites/inviteRoutes';
+import { createMatchRouter } from '../modules/matches/matchRoutes';
+import { createUserSessionRouter } from '../modules/users/userRoutes';
+
+type RouterFactory = (context: ServiceContext) => Router;
+
+/** Routes that need no session. */
+export const publicRouterFactories: RouterFactory[] = [createAuthPublicRouter, createHealthPublicRouter];
+
+/** Routes that need a session, and work before Profile setup. */
+export const sessionRouterFactories: RouterFactory[] = [createAuthSessionRouter, createUserSessionRouter];
+
+/** Routes that need a session and a profile. */
+export const profileRouterFactories: RouterFactory[] = [createInviteRouter, createMatchRouter];

@@ -1,0 +1,6 @@
+import { signInCodeCleanupJob } from '../modules/auth/emailSignIn';
+import type { QueuedJob, RecurringJob } from './jobTypes';
+
+export const recurringJobs: RecurringJob[] = [signInCodeCleanupJob];
+
+export const queuedJobs: QueuedJob<object>[] = [];

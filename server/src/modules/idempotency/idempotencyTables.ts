@@ -1,0 +1,3 @@
+export interface IdempotencyTables {
+  idempotencyKeys: { userId: string; idempotencyKey: string; recordId: string };
+}

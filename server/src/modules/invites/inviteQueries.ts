@@ -1,0 +1,70 @@
+import type { InviteTarget } from '@cinque/core';
+import { type Expression, expressionBuilder, type Selectable, type SqlBool } from 'kysely';
+
+import type { Database } from '../../database/database';
+import type { DatabaseTables } from '../../database/tables';
+import type { InviteCodeStatus, InviteTables } from './inviteTables';
+
+/** Returns false if `code` was issued before. */
+export async function insertInviteCode(
+  database: Database,
+  code: string,
+  target: InviteTarget,
+): Promise<boolean> {
+  const row = await database
+    .insertInto('inviteCodes')
+    .values({ code, ...target })
+    .onConflict((conflict) => conflict.column('code').doNothing())
+    .returning('code')
+    .executeTakeFirst();
+  return row !== undefined;
+}
+
+/** The shared lock makes a concurrent replacement wait, so that it also revokes this redemption. */
+export function lockInviteCode(
+  database: Database,
+  code: string,
+): Promise<Selectable<InviteTables['inviteCodes']> | undefined> {
+  return database
+    .selectFrom('inviteCodes')
+    .selectAll()
+    .where('code', '=', code)
+    .forShare()
+    .executeTakeFirst();
+}
+
+export async function deactivateInviteCode(
+  database: Database,
+  targetId: string,
+  status: Exclude<InviteCodeStatus, 'active'>,
+): Promise<void> {
+  await database
+    .updateTable('inviteCodes')
+    .set({ status })
+    .where('targetId', '=', targetId)
+    .where('status', '=', 'active')
+    .execute();
+}
+
+export async function insertRedemption(
+  database: Database,
+  redemption: InviteTables['inviteRedemptions'],
+): Promise<void> {
+  await database
+    .insertInto('inviteRedemptions')
+    .values(redemption)
+    .onConflict((conflict) => conflict.doNothing())
+    .execute();
+}
+
+/** Returns the condition that `userId` has redeemed an invite code of `targetId`. */
+export function hasRedeemedInvite(targetId: Expression<string>, userId: string): Expression<SqlBool> {
+  const builder = expressionBuilder<DatabaseTables>();
+  return builder.exists(
+    builder
+      .selectFrom('inviteRedemptions')
+      .select('inviteRedemptions.userId')
+      .where('inviteRedemptions.targetId', '=', targetId)
+      .where('inviteRedemptions.userId', '=', userId),
+  );
+}

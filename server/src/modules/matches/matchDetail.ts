@@ -1,0 +1,77 @@
+import type { MatchDetail } from '@cinque/core';
+import { jsonArrayFrom, jsonObjectFrom } from 'kysely/helpers/postgres';
+
+import type { ServiceContext } from '../../context';
+import type { TransactionContext } from '../../database/transaction';
+import type { Topic } from '../../realtime/topic';
+import { buildInvite } from '../invites/inviteService';
+import { toUserSummary, USER_SUMMARY_COLUMNS } from '../users/userSummary';
+import { selectVenue } from '../venues/venueQueries';
+import { assertCanViewMatch } from './matchAccess';
+import { incrementMatchVersion } from './matchQueries';
+
+/** Reads the record in one statement, so its content agrees with its `version`. The caller checks access. */
+export async function getMatchDetail(context: ServiceContext, matchId: string): Promise<MatchDetail> {
+  const row = await context.database
+    .selectFrom('matches')
+    .selectAll()
+    .select((builder) => [
+      selectVenue(builder.ref('matches.venueId')).as('venue'),
+      jsonObjectFrom(
+        builder.selectFrom('users').select(USER_SUMMARY_COLUMNS).whereRef('users.id', '=', 'matches.hostId'),
+      )
+        .$notNull()
+        .as('host'),
+      jsonArrayFrom(
+        builder
+          .selectFrom('matchParticipants')
+          .innerJoin('users', 'users.id', 'matchParticipants.userId')
+          .select([...USER_SUMMARY_COLUMNS, 'side'])
+          .whereRef('matchId', '=', 'matches.id')
+          .orderBy('joinSequence'),
+      ).as('participants'),
+    ])
+    .where('id', '=', matchId)
+    .executeTakeFirstOrThrow();
+
+  return {
+    id: row.id,
+    version: row.version,
+    title: row.title,
+    sport: row.sport,
+    startsAt: row.startsAt.toISOString(),
+    durationMinutes: row.durationMinutes,
+    venue: row.venue,
+    capacity: row.capacity,
+    level: row.level,
+    visibility: row.visibility,
+    status: row.status === 'open' && row.participants.length >= row.capacity ? 'full' : row.status,
+    invite: buildInvite(context, row.inviteCode),
+    host: toUserSummary(row.host),
+    participants: row.participants.map((participant) => ({
+      user: toUserSummary(participant),
+      side: participant.side,
+    })),
+    scoreA: row.scoreA,
+    scoreB: row.scoreB,
+    finishedAt: row.finishedAt?.toISOString() ?? null,
+  };
+}
+
+/** Ends every write to a locked match: increments its version and emits `match.updated` after the commit. */
+export async function publishMatchUpdate(
+  transaction: TransactionContext,
+  matchId: string,
+): Promise<MatchDetail> {
+  await incrementMatchVersion(transaction.database, matchId);
+  const match = await getMatchDetail(transaction, matchId);
+  transaction.runAfterCommit(() =>
+    transaction.realtime.toRoom({ topic: 'match', id: matchId }).emit('match.updated', match),
+  );
+  return match;
+}
+
+export const matchTopic: Topic<'match'> = {
+  assertAccess: (context, userId, matchId) => assertCanViewMatch(context.database, { userId, matchId }),
+  getRecord: getMatchDetail,
+};

@@ -1,0 +1,36 @@
+import type { Insertable, Selectable, Updateable } from 'kysely';
+
+import type { Database } from '../../database/database';
+import type { UserTables } from './userTables';
+
+export type UserRow = Selectable<UserTables['users']>;
+
+export function getUserRow(database: Database, userId: string): Promise<UserRow> {
+  return database.selectFrom('users').selectAll().where('id', '=', userId).executeTakeFirstOrThrow();
+}
+
+/** Inserts `user`, or returns the unchanged row that already has its email. */
+export function insertUserIfAbsent(
+  database: Database,
+  user: Insertable<UserTables['users']>,
+): Promise<UserRow> {
+  return database
+    .insertInto('users')
+    .values(user)
+    .onConflict((conflict) => conflict.column('email').doUpdateSet({ email: user.email }))
+    .returningAll()
+    .executeTakeFirstOrThrow();
+}
+
+export function updateUserRow(
+  database: Database,
+  userId: string,
+  changes: Updateable<UserTables['users']>,
+): Promise<UserRow> {
+  return database
+    .updateTable('users')
+    .set(changes)
+    .where('id', '=', userId)
+    .returningAll()
+    .executeTakeFirstOrThrow();
+}

@@ -1,0 +1,43 @@
+import type { Account, Language, ProfileRequest } from '@cinque/core';
+
+import type { ServiceContext } from '../../context';
+import { getUserRow, insertUserIfAbsent, updateUserRow, type UserRow } from './userQueries';
+import { toUserSummary } from './userSummary';
+
+export async function getAccount(context: ServiceContext, userId: string): Promise<Account> {
+  return toAccount(await getUserRow(context.database, userId));
+}
+
+/** Returns the account of `email`, which the caller has verified, and creates it on first sign-in. */
+export async function findOrCreateAccount(
+  context: ServiceContext,
+  { email, language }: { email: string; language: Language },
+): Promise<Account> {
+  return toAccount(
+    await insertUserIfAbsent(context.database, { email, language, createdAt: context.clock.now() }),
+  );
+}
+
+export async function saveProfile(
+  context: ServiceContext,
+  { userId, ...profile }: ProfileRequest & { userId: string },
+): Promise<Account> {
+  return toAccount(await updateUserRow(context.database, userId, profile));
+}
+
+export async function saveLanguage(
+  context: ServiceContext,
+  { userId, language }: { userId: string; language: Language },
+): Promise<Account> {
+  return toAccount(await updateUserRow(context.database, userId, { language }));
+}
+
+function toAccount(row: UserRow): Account {
+  return {
+    ...toUserSummary(row),
+    email: row.email,
+    sports: row.sports,
+    language: row.language,
+    hasProfile: row.displayName !== '',
+  };
+}

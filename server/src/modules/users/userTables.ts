@@ -1,0 +1,18 @@
+import type { Language, Level, Sport } from '@cinque/core';
+import type { Generated } from 'kysely';
+
+export interface UserTables {
+  users: {
+    id: Generated<string>;
+    email: string;
+    /** Empty until Profile setup. */
+    displayName: Generated<string>;
+    photoKey: string | null;
+    sports: Generated<Sport[]>;
+    level: Generated<Level>;
+    language: Language;
+    starSum: Generated<number>;
+    ratingCount: Generated<number>;
+    createdAt: Date;
+  };
+}

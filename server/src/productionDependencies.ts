@@ -1,0 +1,18 @@
+import { systemClock } from './adapters/clock';
+import { createSmtpMailer } from './adapters/smtpMailer';
+import { type Environment, parseConfig } from './config';
+import type { ServerDependencies } from './context';
+import { createDatabase } from './database/database';
+import type { Logger } from './logger';
+
+/** Builds the real adapters. Throws with the variable's name if `environment` is incomplete. */
+export function createProductionDependencies(environment: Environment, logger: Logger): ServerDependencies {
+  const config = parseConfig(environment);
+  return {
+    config,
+    logger,
+    database: createDatabase(config.DATABASE_URL, logger),
+    clock: systemClock,
+    mailer: createSmtpMailer(environment),
+  };
+}

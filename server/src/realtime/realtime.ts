@@ -1,0 +1,42 @@
+import type { Room } from '@cinque/core';
+
+import { getPendingRoomName, getRoomName, getSessionRoomName, getUserRoomName } from './roomNames';
+import type { SocketServer } from './socketTypes';
+
+type Emitter = Pick<ReturnType<SocketServer['to']>, 'emit'>;
+
+/** Reaches the sockets of every server process. Services call it from `runAfterCommit`. */
+export interface Realtime {
+  toRoom(room: Room): Emitter;
+  toUsers(userIds: string[]): Emitter;
+  /** Empties `room` and makes its clients subscribe again. Call it whenever someone may have lost access. */
+  resetRoom(room: Room): void;
+  disconnectSession(sessionId: string): void;
+}
+
+// Socket.IO broadcasts to every socket when the list of rooms is empty; this room keeps it non-empty.
+const EMPTY_ROOM_NAME = 'empty';
+
+export function createRealtime(socketServer: SocketServer): Realtime {
+  function resetLocalRoom(room: Room): void {
+    const { adapter, sockets } = socketServer.sockets;
+    for (const roomName of [getRoomName(room), getPendingRoomName(room)]) {
+      for (const socketId of [...(adapter.rooms.get(roomName) ?? [])]) {
+        const socket = sockets.get(socketId);
+        void socket?.leave(roomName);
+        socket?.emit('room.reset', room);
+      }
+    }
+  }
+  socketServer.on('room.reset', resetLocalRoom);
+
+  return {
+    toRoom: (room) => socketServer.to(getRoomName(room)),
+    toUsers: (userIds) => socketServer.to([EMPTY_ROOM_NAME, ...userIds.map(getUserRoomName)]),
+    resetRoom(room) {
+      resetLocalRoom(room);
+      socketServer.serverSideEmit('room.reset', room);
+    },
+    disconnectSession: (sessionId) => socketServer.in(getSessionRoomName(sessionId)).disconnectSockets(true),
+  };
+}

@@ -1,0 +1,48 @@
+import { type Room, roomSchema, type TopicName, type TopicRecords } from '@cinque/core';
+
+import type { ServiceContext } from '../context';
+import { getPendingRoomName, getRoomName } from './roomNames';
+import { topics } from './socketHandlers';
+import { createSocketListener } from './socketListener';
+import type { ClientSocket } from './socketTypes';
+
+export function registerSubscriptionHandlers(context: ServiceContext, socket: ClientSocket): void {
+  socket.on(
+    'room.subscribe',
+    createSocketListener(context, roomSchema, (room) => joinRoom(context, socket, room)),
+  );
+  socket.on(
+    'room.unsubscribe',
+    createSocketListener(context, roomSchema, (room) => leaveRoom(socket, room)),
+  );
+}
+
+async function joinRoom(
+  context: ServiceContext,
+  socket: ClientSocket,
+  room: Room,
+): Promise<TopicRecords[TopicName]> {
+  const topic = topics[room.topic];
+  const pendingRoomName = getPendingRoomName(room);
+
+  await socket.join(pendingRoomName);
+  try {
+    await topic.assertAccess(context, socket.data.userId, room.id);
+  } catch (error) {
+    await leaveRoom(socket, room);
+    throw error;
+  }
+  // A reset or an unsubscribe during the access check removed the socket from the pending room.
+  if (socket.rooms.has(pendingRoomName)) {
+    await socket.join(getRoomName(room));
+    await socket.leave(pendingRoomName);
+  }
+  // Reading after the join leaves no gap: a write is either in this record or in a later event.
+  return topic.getRecord(context, room.id);
+}
+
+async function leaveRoom(socket: ClientSocket, room: Room): Promise<null> {
+  await socket.leave(getPendingRoomName(room));
+  await socket.leave(getRoomName(room));
+  return null;
+}

@@ -1,0 +1,22 @@
+import type { Server } from './createServer';
+import { startJobWorkers } from './jobs/jobQueue';
+import { logError } from './logger';
+
+/** Serves requests and runs jobs until SIGINT or SIGTERM, then shuts down gracefully. */
+export async function runServer(server: Server): Promise<void> {
+  const { config, logger } = server.context;
+  await server.listen();
+  await startJobWorkers(server.context);
+  logger.info('listening', { host: config.HOST, port: config.PORT });
+
+  const signalReceived = new Promise((resolve) => process.on('SIGINT', resolve).on('SIGTERM', resolve));
+  signalReceived
+    .then(() => server.close())
+    .then(
+      () => process.exit(0),
+      (error: unknown) => {
+        logError(logger, 'shutdown failed', error);
+        process.exit(1);
+      },
+    );
+}
