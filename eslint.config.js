@@ -60,7 +60,7 @@ export default defineConfig(
     },
   },
   {
-    files: ['**/*.config.{js,cjs}', 'mobile/tests/**'],
+    files: ['{mobile,dev/*}/*.js', 'mobile/tests/**'],
     rules: { '@typescript-eslint/no-require-imports': 'off' },
   },
   { files: ['mobile/tests/**'], languageOptions: { globals: globals.jest } },

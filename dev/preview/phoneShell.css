@@ -1,0 +1,14 @@
+/* react-native-safe-area-context measures the insets as the padding of this hidden element. */
+body > div[style*='safe-area-inset-top'] {
+  padding-top: 47px !important;
+  padding-bottom: 24px !important;
+}
+
+/* A phone draws no scrollbar gutter, and no outline around a focused field. */
+* {
+  scrollbar-width: none;
+}
+input,
+textarea {
+  outline: none;
+}

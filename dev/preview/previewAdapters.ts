@@ -1,0 +1,18 @@
+import type { DeviceAdapters } from '@cinque/mobile/adapters/deviceAdapters';
+
+import { fakeDateTimePicker } from './fakes/fakeDateTimePicker';
+import { fakeNetwork } from './fakes/fakeNetwork';
+import { fakeSecureStorage, fakeCacheStorage } from './fakes/fakeStorage';
+import { fakeSystemSettings } from './fakes/fakeSystemSettings';
+import { fakeTextSharing } from './fakes/fakeTextSharing';
+import { fakeToast } from './fakes/fakeToast';
+
+export const previewAdapters: DeviceAdapters = {
+  dateTimePicker: fakeDateTimePicker,
+  network: fakeNetwork,
+  secureStorage: fakeSecureStorage,
+  cacheStorage: fakeCacheStorage,
+  systemSettings: fakeSystemSettings,
+  textSharing: fakeTextSharing,
+  toast: fakeToast,
+};

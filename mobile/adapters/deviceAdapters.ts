@@ -1,0 +1,18 @@
+import type { CacheStorageAdapter } from './cacheStorage';
+import type { DateTimePickerAdapter } from './dateTimePicker';
+import type { NetworkAdapter } from './network';
+import type { SecureStorageAdapter } from './secureStorage';
+import type { SystemSettingsAdapter } from './systemSettings';
+import type { TextSharingAdapter } from './textSharing';
+import type { ToastAdapter } from './toast';
+
+/** The native features that an entry point hands to the app. */
+export interface DeviceAdapters {
+  cacheStorage: CacheStorageAdapter;
+  dateTimePicker: DateTimePickerAdapter;
+  network: NetworkAdapter;
+  secureStorage: SecureStorageAdapter;
+  systemSettings: SystemSettingsAdapter;
+  textSharing: TextSharingAdapter;
+  toast: ToastAdapter;
+}

@@ -1,0 +1,18 @@
+import type { DeviceAdapters } from '../deviceAdapters';
+import { nativeCacheStorage } from './nativeCacheStorage';
+import { nativeDateTimePicker } from './nativeDateTimePicker';
+import { nativeNetwork } from './nativeNetwork';
+import { nativeSecureStorage } from './nativeSecureStorage';
+import { nativeSystemSettings } from './nativeSystemSettings';
+import { nativeTextSharing } from './nativeTextSharing';
+import { nativeToast } from './nativeToast';
+
+export const nativeAdapters: DeviceAdapters = {
+  cacheStorage: nativeCacheStorage,
+  dateTimePicker: nativeDateTimePicker,
+  network: nativeNetwork,
+  secureStorage: nativeSecureStorage,
+  systemSettings: nativeSystemSettings,
+  textSharing: nativeTextSharing,
+  toast: nativeToast,
+};

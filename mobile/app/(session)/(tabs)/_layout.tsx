@@ -1,0 +1,22 @@
+import { Tabs } from 'expo-router/js-tabs';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { type BottomTab, TabBar } from '../../../components/ui/TabBar';
+
+export default function TabsLayout(): ReactNode {
+  const { t } = useTranslation();
+  const tabs: BottomTab[] = [
+    { routeName: 'index', label: t('tabs.home'), icon: 'home-outline', selectedIcon: 'home' },
+    {
+      routeName: 'profile',
+      label: t('tabs.profile'),
+      icon: 'person-circle-outline',
+      selectedIcon: 'person-circle',
+    },
+  ];
+
+  return (
+    <Tabs screenOptions={{ headerShown: false }} tabBar={(props) => <TabBar {...props} tabs={tabs} />} />
+  );
+}

@@ -1,0 +1,36 @@
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { AppearanceSettings } from '../../../components/settings/AppearanceSettings';
+import { SignOutRow } from '../../../components/settings/SignOutRow';
+import { ListCard } from '../../../components/ui/Card';
+import { Icon } from '../../../components/ui/Icon';
+import { ListRow } from '../../../components/ui/ListRow';
+import { Screen } from '../../../components/ui/Screen';
+import { ScrollBody } from '../../../components/ui/ScrollBody';
+import { useAccount } from '../../../hooks/account/useAccount';
+
+export default function SettingsScreen(): ReactNode {
+  const { t } = useTranslation();
+  const { data: account } = useAccount();
+
+  return (
+    <Screen title={t('settings.title')}>
+      <ScrollBody>
+        <ListCard>
+          <ListRow
+            title={t('profile.editTitle')}
+            subtitle={account?.email}
+            leading={<Icon name="person-outline" color="foreground-muted" />}
+            onPress={() => router.push('/settings/profile')}
+          />
+        </ListCard>
+        <AppearanceSettings />
+        <ListCard>
+          <SignOutRow />
+        </ListCard>
+      </ScrollBody>
+    </Screen>
+  );
+}

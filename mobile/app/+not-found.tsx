@@ -1,0 +1,21 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '../components/ui/Button';
+import { EmptyState } from '../components/ui/EmptyState';
+import { Screen } from '../components/ui/Screen';
+import { ScrollBody } from '../components/ui/ScrollBody';
+import { navigateToStart } from '../utils/navigation';
+
+export default function NotFoundScreen(): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <Screen title="Cinque">
+      <ScrollBody>
+        <EmptyState icon="help" title={t('common.notFound')} message={t('common.notFoundHint')}>
+          <Button label={t('common.goHome')} onPress={navigateToStart} />
+        </EmptyState>
+      </ScrollBody>
+    </Screen>
+  );
+}

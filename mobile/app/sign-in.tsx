@@ -1,0 +1,36 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { EmailForm } from '../components/session/EmailForm';
+import { SignInHero } from '../components/session/SignInHero';
+import { Mark } from '../components/ui/Mark';
+import { Notice } from '../components/ui/Notice';
+import { ScrollBody } from '../components/ui/ScrollBody';
+import { Text } from '../components/ui/Text';
+import { useSessionStore } from '../store/sessionStore';
+
+export default function SignInScreen(): ReactNode {
+  const { t } = useTranslation();
+  const hasExpired = useSessionStore((state) => state.hasExpired);
+
+  return (
+    <ScrollBody layout="edgeToEdge">
+      <SignInHero />
+      <View className="gap-3 px-6 pb-4">
+        <View className="mb-2 flex-row items-center gap-3">
+          <Mark size={48} />
+          <Text variant="display">Cinque</Text>
+        </View>
+        <Text role="heading" variant="headline">
+          {t('signIn.headline')}
+        </Text>
+        <Text color="foreground-secondary" className="mb-2">
+          {t('signIn.tagline')}
+        </Text>
+        {hasExpired && <Notice tone="warning" message={t('signIn.sessionExpired')} />}
+        <EmailForm />
+      </View>
+    </ScrollBody>
+  );
+}

@@ -1,0 +1,83 @@
+import { type Account, DEFAULT_SPORT, profileSchema } from '@cinque/core';
+import type { ReactNode } from 'react';
+import { useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import { useSaveProfile } from '../../hooks/account/useAccount';
+import { useDraftForm } from '../../hooks/useDraftForm';
+import { Avatar } from '../ui/Avatar';
+import { Button } from '../ui/Button';
+import { FormField } from '../ui/Field';
+import { Footer } from '../ui/Footer';
+import { LevelField } from '../ui/LevelField';
+import { PitchCard } from '../ui/PitchCard';
+import { ScrollBody } from '../ui/ScrollBody';
+import { MultipleSportsPicker } from '../ui/SportPickers';
+import { Text } from '../ui/Text';
+import { TextField } from '../ui/TextField';
+
+interface ProfileFormProps {
+  account: Account;
+  submitLabel: string;
+  onSaved?: () => void;
+}
+
+export function ProfileForm({ account, submitLabel, onSaved }: ProfileFormProps): ReactNode {
+  const { t } = useTranslation();
+  const saveProfile = useSaveProfile();
+  const form = useDraftForm({
+    draftKey: 'profile',
+    schema: profileSchema,
+    defaultValues: {
+      displayName: account.displayName,
+      sports: account.hasProfile ? account.sports : [DEFAULT_SPORT],
+      level: account.level,
+    },
+  });
+  const displayName = useWatch({ control: form.control, name: 'displayName' });
+
+  function submitProfile(): void {
+    form.submitForm((profile) =>
+      saveProfile.mutate(profile, {
+        onSuccess() {
+          form.discardDraft();
+          onSaved?.();
+        },
+        onRefusal: form.showRefusal,
+      }),
+    );
+  }
+
+  return (
+    <>
+      <ScrollBody layout="form">
+        <PitchCard className="items-center gap-3 p-5">
+          <Avatar user={{ ...account, displayName }} size={88} ringColor="on-dark" />
+          <Text variant="compact" color="pitch-text" className="text-center">
+            {t('profile.setupHint')}
+          </Text>
+        </PitchCard>
+        <FormField control={form.control} name="displayName" label={t('profile.displayName')}>
+          {(field) => (
+            <TextField
+              {...field}
+              placeholder={t('profile.displayNamePlaceholder')}
+              autoComplete="name"
+              autoCapitalize="words"
+              returnKeyType="done"
+            />
+          )}
+        </FormField>
+        <FormField control={form.control} name="sports" label={t('profile.sports')}>
+          {(field) => <MultipleSportsPicker {...field} />}
+        </FormField>
+        <FormField control={form.control} name="level" label={t('levels.label')} isLabelHidden>
+          {(field) => <LevelField {...field} />}
+        </FormField>
+      </ScrollBody>
+      <Footer>
+        <Button label={submitLabel} isLoading={saveProfile.isPending} onPress={submitProfile} />
+      </Footer>
+    </>
+  );
+}

@@ -1,0 +1,41 @@
+import { QueryClientProvider } from '@tanstack/react-query';
+import { type ReactNode, useEffect, useState } from 'react';
+
+import { SessionContext } from '../../hooks/session/useSession';
+import { useAppEnvironment } from '../../hooks/useAdapters';
+import { ApiContext } from '../../hooks/useApi';
+import { createSessionServices, startSessionServices } from '../../services/sessionServices';
+import { clearSession, type Session, useSessionStore } from '../../store/sessionStore';
+import { OverlayHost } from '../ui/Overlay';
+
+/** Owns the services of one session. Its `key` must be the token, so that a new session gets new services. */
+export function SessionProvider({
+  session: { token, userId },
+  children,
+}: {
+  session: Session;
+  children: ReactNode;
+}): ReactNode {
+  const { adapters, apiUrl } = useAppEnvironment();
+  const [isRestored, setIsRestored] = useState(false);
+
+  const [services] = useState(() =>
+    createSessionServices({ adapters, apiUrl, token, userId }, () => {
+      // A late 401 for this token must not end a newer session.
+      if (useSessionStore.getState().session?.token === token) {
+        void clearSession(adapters.secureStorage, { hasExpired: true });
+      }
+    }),
+  );
+  useEffect(() => startSessionServices(services, () => setIsRestored(true)), [services]);
+
+  return (
+    <SessionContext value={services}>
+      <ApiContext value={services.api}>
+        <QueryClientProvider client={services.queryClient}>
+          <OverlayHost>{isRestored && children}</OverlayHost>
+        </QueryClientProvider>
+      </ApiContext>
+    </SessionContext>
+  );
+}

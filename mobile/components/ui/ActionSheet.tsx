@@ -1,0 +1,69 @@
+import type { ReactNode } from 'react';
+
+import type { DisclosureProps } from '../../hooks/useDisclosure';
+import { ListCard } from './Card';
+import { Icon, type IconName } from './Icon';
+import { ListRow } from './ListRow';
+import { Sheet, SheetBody } from './Sheet';
+
+export interface SheetAction {
+  label: string;
+  icon: IconName;
+  onPress: () => void;
+  description?: string;
+  isDestructive?: boolean;
+  /** Keeps the action visible but unavailable, with this reason under it. */
+  disabledReason?: string;
+}
+
+interface ActionSheetProps extends DisclosureProps {
+  title: string;
+  subtitle?: string;
+  /** `false` stands for an action that this user never has. */
+  actions: (SheetAction | false)[];
+}
+
+/** The overflow menu. Choosing an action closes it. */
+export function ActionSheet({ actions, ...sheetProps }: ActionSheetProps): ReactNode {
+  return (
+    <Sheet {...sheetProps}>
+      <SheetBody>
+        <ListCard>
+          {actions.map(
+            (action) =>
+              action && <ActionRow key={action.label} action={action} onClose={sheetProps.onClose} />,
+          )}
+        </ListCard>
+      </SheetBody>
+    </Sheet>
+  );
+}
+
+function ActionRow({ action, onClose }: { action: SheetAction; onClose: () => void }): ReactNode {
+  const { label, icon, description, isDestructive, disabledReason } = action;
+  if (disabledReason !== undefined) {
+    return (
+      <ListRow
+        title={label}
+        subtitle={disabledReason}
+        titleColor="foreground-muted"
+        leading={<Icon name={icon} color="foreground-muted" />}
+      />
+    );
+  }
+
+  const color = isDestructive ? 'danger-text' : 'foreground';
+  return (
+    <ListRow
+      title={label}
+      subtitle={description}
+      titleColor={color}
+      leading={<Icon name={icon} color={color} />}
+      trailing={null}
+      onPress={() => {
+        onClose();
+        action.onPress();
+      }}
+    />
+  );
+}

@@ -1,0 +1,33 @@
+import clsx from 'clsx';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { Icon, type IconName } from './Icon';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+interface ChipProps {
+  label: string;
+  icon?: IconName;
+  role: 'radio' | 'checkbox';
+  isSelected: boolean;
+  onPress: () => void;
+}
+
+export function Chip({ label, icon, role, isSelected, onPress }: ChipProps): ReactNode {
+  return (
+    <Touchable role={role} aria-label={label} aria-checked={isSelected} className="py-1" onPress={onPress}>
+      <View
+        className={clsx(
+          'min-h-9 flex-row items-center gap-1.5 rounded-full border px-3',
+          isSelected ? 'border-foreground-secondary bg-surface-selected' : 'border-border bg-surface',
+        )}
+      >
+        {icon && <Icon name={icon} size={16} color={isSelected ? 'foreground' : 'foreground-muted'} />}
+        <Text variant="meta" weight="semibold" color={isSelected ? 'foreground' : 'foreground-muted'}>
+          {label}
+        </Text>
+      </View>
+    </Touchable>
+  );
+}

@@ -1,0 +1,32 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import Svg, { Polygon } from 'react-native-svg';
+
+import { Initials } from './Initials';
+
+const CORNER_RADIUS_RATIO = 0.26;
+
+interface CrestProps {
+  /** Colours are #RRGGBB. */
+  team: { name: string; primaryColor: string; secondaryColor: string; crestKey: string | null };
+  size?: number;
+}
+
+/** A team. It is decorative, because a name always stands beside it. */
+export function Crest({ team, size = 44 }: CrestProps): ReactNode {
+  const borderRadius = size * CORNER_RADIUS_RATIO;
+  return (
+    <View
+      aria-hidden
+      className="items-center justify-center overflow-hidden"
+      style={{ width: size, height: size, borderRadius, backgroundColor: team.primaryColor }}
+    >
+      <Svg width={size} height={size} viewBox="0 0 100 100" style={StyleSheet.absoluteFill}>
+        <Polygon points="0,0 30,0 0,67" fill={team.secondaryColor} />
+      </Svg>
+      <Initials name={team.name} backgroundColor={team.primaryColor} containerSize={size} />
+      {/* The outline keeps the shape of a crest whose colour equals the surface. */}
+      <View className="absolute inset-0 border border-foreground/10" style={{ borderRadius }} />
+    </View>
+  );
+}

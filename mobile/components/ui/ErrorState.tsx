@@ -1,0 +1,37 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { describeError } from '../../locales/errorTexts';
+import { isRefusal } from '../../services/requestError';
+import { navigateToStart } from '../../utils/navigation';
+import { Button } from './Button';
+import { EmptyState } from './EmptyState';
+
+interface ErrorStateProps {
+  error: unknown;
+  onRetry: () => void;
+}
+
+/** A failed read: Try again for a network or server error, and the reason with a way onward for a refusal. */
+export function ErrorState({ error, onRetry }: ErrorStateProps): ReactNode {
+  const { t } = useTranslation();
+
+  return (
+    <View className="grow px-4">
+      {isRefusal(error) ? (
+        <EmptyState icon="lock-closed-outline" title={describeError(error)}>
+          <Button variant="secondary" label={t('common.goHome')} onPress={navigateToStart} />
+        </EmptyState>
+      ) : (
+        <EmptyState
+          icon="cloud-offline-outline"
+          title={t('common.loadFailed')}
+          message={describeError(error)}
+        >
+          <Button icon="refresh" label={t('common.tryAgain')} onPress={onRetry} />
+        </EmptyState>
+      )}
+    </View>
+  );
+}

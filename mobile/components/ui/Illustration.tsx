@@ -1,0 +1,63 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import Svg, { Circle } from 'react-native-svg';
+
+import { useTheme } from '../../hooks/useTheme';
+import { CourtLines } from './CourtLines';
+import { Icon, type IconName } from './Icon';
+import { Mark } from './Mark';
+
+const COURT_WIDTH = 244;
+const COURT_HEIGHT = 144;
+const ICON_VARIANT_SCALE = 0.7;
+const OPEN_SPOTS = [
+  { x: 20, y: 72 },
+  { x: 69, y: 36 },
+  { x: 69, y: 108 },
+  { x: 175, y: 36 },
+  { x: 175, y: 108 },
+  { x: 224, y: 72 },
+];
+
+/** An empty court with `icon` on the centre spot, or a larger one with the ball. */
+export function Illustration({ icon }: { icon?: IconName }): ReactNode {
+  const { colors } = useTheme();
+  const scale = icon ? ICON_VARIANT_SCALE : 1;
+
+  return (
+    <View aria-hidden>
+      <Svg
+        width={COURT_WIDTH * scale}
+        height={COURT_HEIGHT * scale}
+        viewBox={`-1 -1 ${COURT_WIDTH + 2} ${COURT_HEIGHT + 2}`}
+      >
+        <CourtLines
+          sport="five_a_side"
+          width={COURT_WIDTH}
+          height={COURT_HEIGHT}
+          color={colors['border-strong']}
+        />
+        {OPEN_SPOTS.map(({ x, y }) => (
+          <Circle
+            key={`${x},${y}`}
+            cx={x}
+            cy={y}
+            r={11}
+            fill="none"
+            stroke={colors['foreground-muted']}
+            strokeDasharray="3 3"
+          />
+        ))}
+      </Svg>
+      <View className="absolute inset-0 items-center justify-center">
+        {icon ? (
+          <View className="size-14 items-center justify-center rounded-full border border-border-strong bg-surface">
+            <Icon name={icon} size={26} color="primary-text" />
+          </View>
+        ) : (
+          <Mark size={32} />
+        )}
+      </View>
+    </View>
+  );
+}

@@ -1,0 +1,65 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import type { ColorToken } from '../../constants/colors';
+import { Icon } from './Icon';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+const ROW_CLASS_NAME = 'min-h-14 flex-1 flex-row items-center gap-3 px-4 py-3';
+
+interface ListRowProps {
+  title: string;
+  subtitle?: string;
+  titleColor?: ColorToken;
+  leading?: ReactNode;
+  /** A badge or value. It replaces the chevron of a pressable row; null shows neither. */
+  trailing?: ReactNode;
+  /** A control of its own, kept outside the pressable area so that screen readers reach it. */
+  action?: ReactNode;
+  onPress?: () => void;
+}
+
+export function ListRow({
+  title,
+  subtitle,
+  titleColor,
+  leading,
+  trailing,
+  action,
+  onPress,
+}: ListRowProps): ReactNode {
+  const content = (
+    <>
+      {leading}
+      <View className="flex-1 gap-0.5">
+        <Text weight="semibold" color={titleColor} numberOfLines={2}>
+          {title}
+        </Text>
+        {subtitle ? (
+          <Text variant="meta" numberOfLines={2}>
+            {subtitle}
+          </Text>
+        ) : null}
+      </View>
+      {trailing === undefined && onPress && !action ? (
+        <Icon name="chevron-forward" size={18} color="foreground-muted" />
+      ) : (
+        trailing
+      )}
+    </>
+  );
+
+  return (
+    <View className="flex-row items-center">
+      {onPress ? (
+        <Touchable className={ROW_CLASS_NAME} onPress={() => onPress()}>
+          {content}
+        </Touchable>
+      ) : (
+        <View className={ROW_CLASS_NAME}>{content}</View>
+      )}
+      {action ? <View className="-ml-2 pr-3">{action}</View> : null}
+    </View>
+  );
+}

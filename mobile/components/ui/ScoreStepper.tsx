@@ -1,0 +1,46 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import type { ControlProps } from './Field';
+import { IconButton } from './IconButton';
+import { NumberInput } from './NumberInput';
+import { Text } from './Text';
+
+interface ScoreStepperProps extends ControlProps<number> {
+  /** A crest or shirt above the side's name, which is `label`. */
+  emblem: ReactNode;
+  maximum: number;
+}
+
+/** One side's column on a result sheet. */
+export function ScoreStepper({ emblem, ...props }: ScoreStepperProps): ReactNode {
+  const { value, onChange, label, maximum } = props;
+  const { t } = useTranslation();
+
+  return (
+    <View className="grow items-center gap-2">
+      {emblem}
+      <Text variant="compact" weight="semibold" numberOfLines={2} className="grow text-center">
+        {label}
+      </Text>
+      <NumberInput {...props} minimum={0} className="h-16 w-32 font-display text-[44px]" />
+      <View className="flex-row gap-2.5">
+        <IconButton
+          isOutlined
+          icon="remove"
+          label={t('common.decrease', { label })}
+          isDisabled={value <= 0}
+          onPress={() => onChange(value - 1)}
+        />
+        <IconButton
+          isOutlined
+          icon="add"
+          label={t('common.increase', { label })}
+          isDisabled={value >= maximum}
+          onPress={() => onChange(value + 1)}
+        />
+      </View>
+    </View>
+  );
+}

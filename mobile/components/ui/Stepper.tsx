@@ -1,0 +1,45 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { type ControlProps, getControlClassName } from './Field';
+import { IconButton } from './IconButton';
+import { NumberInput } from './NumberInput';
+import { Text } from './Text';
+
+interface StepperProps extends ControlProps<number> {
+  minimum: number;
+  maximum: number;
+  step?: number;
+  /** Adds a unit, as in "60 min". Without it, the number can also be typed. */
+  formatValue?: (value: number) => string;
+}
+
+export function Stepper({ step = 1, formatValue, ...props }: StepperProps): ReactNode {
+  const { value, onChange, label, hasError, minimum, maximum } = props;
+  const { t } = useTranslation();
+
+  return (
+    <View className={getControlClassName({ hasError })}>
+      <IconButton
+        icon="remove-outline"
+        label={t('common.decrease', { label })}
+        isDisabled={value <= minimum}
+        onPress={() => onChange(Math.max(minimum, value - step))}
+      />
+      {formatValue ? (
+        <Text aria-live="polite" variant="input" weight="semibold" isTabular className="flex-1 text-center">
+          {formatValue(value)}
+        </Text>
+      ) : (
+        <NumberInput {...props} className="min-h-11 min-w-0 flex-1 font-semibold text-input" />
+      )}
+      <IconButton
+        icon="add-outline"
+        label={t('common.increase', { label })}
+        isDisabled={value >= maximum}
+        onPress={() => onChange(Math.min(maximum, value + step))}
+      />
+    </View>
+  );
+}

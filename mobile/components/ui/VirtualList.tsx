@@ -1,0 +1,58 @@
+import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
+import type { UseInfiniteQueryResult } from '@tanstack/react-query';
+import type { ReactNode, Ref } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { Spinner } from './Spinner';
+import { TextButton } from './TextButton';
+import { useRefreshControl } from './useRefreshControl';
+
+const PAGE_MARGIN = 16;
+
+type Paging = Pick<UseInfiniteQueryResult, 'hasNextPage' | 'isFetchingNextPage' | 'isFetchNextPageError'> & {
+  fetchNextPage: () => Promise<unknown>;
+};
+
+interface VirtualListProps<Item> extends Omit<FlashListProps<Item>, 'onRefresh'> {
+  ref?: Ref<FlashListRef<Item>>;
+  onRefresh?: () => Promise<unknown>;
+  /** The result of `usePagedQuery`; the list loads its next page near the end. */
+  paging?: Paging;
+}
+
+/** The body of a screen whose list is unbounded. */
+export function VirtualList<Item>({ onRefresh, paging, ...props }: VirtualListProps<Item>): ReactNode {
+  const { t } = useTranslation();
+  const insets = useSafeAreaInsets();
+
+  function loadNextPage(): void {
+    if (paging?.hasNextPage && !paging.isFetchingNextPage) {
+      void paging.fetchNextPage();
+    }
+  }
+
+  return (
+    <FlashList
+      keyboardShouldPersistTaps="handled"
+      // The default would keep a row that is added at the top out of view.
+      maintainVisibleContentPosition={{ disabled: true }}
+      contentContainerStyle={{ padding: PAGE_MARGIN, paddingBottom: PAGE_MARGIN + insets.bottom }}
+      refreshControl={useRefreshControl(onRefresh)}
+      onEndReached={loadNextPage}
+      ListFooterComponent={
+        paging?.hasNextPage ? (
+          <View className="h-16 justify-center">
+            {paging.isFetchNextPageError ? (
+              <TextButton label={t('common.tryAgain')} onPress={loadNextPage} />
+            ) : (
+              <Spinner />
+            )}
+          </View>
+        ) : null
+      }
+      {...props}
+    />
+  );
+}

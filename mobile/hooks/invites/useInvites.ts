@@ -1,0 +1,42 @@
+import type { Invite, InviteTarget } from '@cinque/core';
+import type { UseQueryResult } from '@tanstack/react-query';
+import { useTranslation } from 'react-i18next';
+
+import type { ApiClient } from '../../services/apiClient';
+import { useAdapters } from '../useAdapters';
+import { useApi } from '../useApi';
+import { type ApiMutation, useApiMutation } from '../useApiMutation';
+import { useApiQuery } from '../useApiQuery';
+
+const TARGET_ROUTES = { match: '/matches', tournament: '/tournaments', team: '/teams' };
+
+export function getTargetHref({ targetType, targetId }: InviteTarget): string {
+  return `${TARGET_ROUTES[targetType]}/${targetId}`;
+}
+
+/** Redeems a code that the user submits. */
+export function useRedeemInvite(): ApiMutation<InviteTarget, string> {
+  return useApiMutation({ sendRequest: redeemInvite });
+}
+
+/** Redeems the code of an opened link at once. */
+export function useInviteTarget(code: string): UseQueryResult<InviteTarget> {
+  const api = useApi();
+  return useApiQuery({
+    queryKey: ['invite', code],
+    queryFn: () => redeemInvite(api, code),
+    gcTime: 0,
+    staleTime: 'static',
+  });
+}
+
+/** Returns the function that opens the share sheet with `summary`, the link and the code. */
+export function useShareInvite(): (invite: Invite, summary: string) => void {
+  const { t } = useTranslation();
+  const { textSharing } = useAdapters();
+  return (invite, summary) => void textSharing.shareText(t('invites.shareMessage', { ...invite, summary }));
+}
+
+function redeemInvite(api: ApiClient, code: string): Promise<InviteTarget> {
+  return api.post('/invite-redemptions', { code });
+}

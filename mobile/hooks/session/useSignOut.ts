@@ -1,0 +1,22 @@
+import type { SessionServices } from '../../services/sessionServices';
+import { deleteUserDrafts } from '../../store/draftStore';
+import { usePendingRouteStore } from '../../store/pendingRouteStore';
+import { clearSession } from '../../store/sessionStore';
+import { type ApiMutation, useApiMutation } from '../useApiMutation';
+import { useSession } from './useSession';
+
+/** Signing out needs the server, because a token left valid would keep receiving the account's pushes. */
+export function useSignOut(): ApiMutation<void> {
+  const services = useSession();
+  return useApiMutation({
+    sendRequest: (api) => api.delete('/auth/session'),
+    onSuccess: () => removeAccountFromPhone(services),
+  });
+}
+
+async function removeAccountFromPhone({ adapters, outbox, userId }: SessionServices): Promise<void> {
+  outbox.store.setState({ entries: [] });
+  deleteUserDrafts(userId);
+  usePendingRouteStore.setState({ route: null });
+  await clearSession(adapters.secureStorage, { hasExpired: false });
+}

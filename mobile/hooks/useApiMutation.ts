@@ -1,0 +1,83 @@
+import { useMutation } from '@tanstack/react-query';
+import { useRef } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { describeError } from '../locales/errorTexts';
+import type { ApiClient } from '../services/apiClient';
+import { type RequestError, toRequestError } from '../services/requestError';
+import { useAdapters } from './useAdapters';
+import { useApi } from './useApi';
+
+interface ApiMutationOptions<Reply, Variables> {
+  sendRequest: (api: ApiClient, variables: Variables) => Promise<Reply>;
+  /** Updates the cache. It runs even if the screen has closed. */
+  onSuccess?: (reply: Reply, variables: Variables) => unknown;
+}
+
+export interface MutationCallbacks<Reply> {
+  /** Runs only while the calling component is mounted. */
+  onSuccess?: (reply: Reply) => void;
+  /** Shows a refusal in place. Without it, the reason appears in a toast. */
+  onRefusal?: (error: RequestError) => void;
+}
+
+export interface ApiMutation<Reply, Variables = void> {
+  /** Does nothing while an earlier call is pending. */
+  mutate: (variables: Variables, callbacks?: MutationCallbacks<Reply>) => void;
+  isPending: boolean;
+  /** The variables of the latest call. */
+  variables: Variables | undefined;
+}
+
+/** `useMutation` with the app's failure handling: a network or server error shows the retry toast. */
+export function useApiMutation<Reply, Variables = void>({
+  sendRequest,
+  onSuccess,
+}: ApiMutationOptions<Reply, Variables>): ApiMutation<Reply, Variables> {
+  const { t } = useTranslation();
+  const { toast } = useAdapters();
+  const api = useApi();
+  const mutation = useMutation({
+    mutationFn: (variables: Variables) => sendRequest(api, variables),
+    onSuccess,
+  });
+  // `isPending` changes on the next render, which is too late for a double tap.
+  const isInFlight = useRef(false);
+
+  function mutate(variables: Variables, callbacks: MutationCallbacks<Reply> = {}): void {
+    if (isInFlight.current) {
+      return;
+    }
+    isInFlight.current = true;
+    if (mutation.isError) {
+      toast.dismissToast();
+    }
+
+    mutation
+      .mutateAsync(variables, { onSuccess: callbacks.onSuccess })
+      .finally(() => (isInFlight.current = false))
+      .catch((error: unknown) =>
+        showFailure(toRequestError(error), callbacks, () => mutate(variables, callbacks)),
+      );
+  }
+
+  function showFailure(
+    error: RequestError,
+    { onRefusal }: MutationCallbacks<Reply>,
+    onRetry: () => void,
+  ): void {
+    if (error.code === 'UNAUTHENTICATED') {
+      // Sign-in replaces the screen and gives the reason.
+      return;
+    }
+    if (!error.isRefusal) {
+      toast.showToast({ text: describeError(error), action: { label: t('common.retry'), onPress: onRetry } });
+    } else if (onRefusal) {
+      onRefusal(error);
+    } else {
+      toast.showToast({ text: describeError(error) });
+    }
+  }
+
+  return { mutate, isPending: mutation.isPending, variables: mutation.variables };
+}

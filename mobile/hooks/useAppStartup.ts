@@ -1,0 +1,52 @@
+import { Inter_400Regular } from '@expo-google-fonts/inter/400Regular';
+import { Inter_600SemiBold } from '@expo-google-fonts/inter/600SemiBold';
+import { Inter_700Bold } from '@expo-google-fonts/inter/700Bold';
+import { Orbitron_700Bold } from '@expo-google-fonts/orbitron/700Bold';
+import Ionicons from '@expo/vector-icons/Ionicons';
+import { focusManager, onlineManager } from '@tanstack/react-query';
+import { loadAsync as loadFonts } from 'expo-font';
+import { colorScheme } from 'nativewind';
+import { useEffect, useState } from 'react';
+import { AppState } from 'react-native';
+
+import { getPhoneLanguage, i18n } from '../locales/i18n';
+import { draftStore } from '../store/draftStore';
+import { usePendingRouteStore } from '../store/pendingRouteStore';
+import { restoreSession } from '../store/sessionStore';
+import { useSettingsStore } from '../store/settingsStore';
+import { useAdapters } from './useAdapters';
+
+/** Loads fonts and stored state, and follows the phone's network and foreground state. Returns true when screens can render. */
+export function useAppStartup(): boolean {
+  const { network, secureStorage } = useAdapters();
+  const [isReady, setIsReady] = useState(false);
+
+  useEffect(() => onlineManager.setEventListener(network.watchConnection), [network]);
+  useEffect(() => {
+    const subscription = AppState.addEventListener('change', (state) =>
+      focusManager.setFocused(state === 'active'),
+    );
+    return () => subscription.remove();
+  }, []);
+  useEffect(() => useSettingsStore.subscribe(applySettings), []);
+
+  useEffect(() => {
+    // A step that fails leaves its default in place: the system font, or no session.
+    void Promise.allSettled([
+      loadFonts({ Inter_400Regular, Inter_600SemiBold, Inter_700Bold, Orbitron_700Bold, ...Ionicons.font }),
+      restoreSession(secureStorage),
+      ...[useSettingsStore, usePendingRouteStore, draftStore].map(async (store) => store.persist.rehydrate()),
+    ]).then(() => {
+      applySettings();
+      setIsReady(true);
+    });
+  }, [secureStorage]);
+
+  return isReady;
+}
+
+function applySettings(): void {
+  const { theme, language } = useSettingsStore.getState();
+  colorScheme.set(theme);
+  void i18n.changeLanguage(language === 'system' ? getPhoneLanguage() : language);
+}

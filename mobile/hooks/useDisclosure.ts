@@ -1,0 +1,13 @@
+import { useMemo, useState } from 'react';
+
+export interface DisclosureProps {
+  isOpen: boolean;
+  onClose: () => void;
+}
+
+/** Holds whether a sheet or dialog is open. Spread `props` into it. */
+export function useDisclosure(): { open: () => void; close: () => void; props: DisclosureProps } {
+  const [isOpen, setIsOpen] = useState(false);
+  const actions = useMemo(() => ({ open: () => setIsOpen(true), close: () => setIsOpen(false) }), []);
+  return { ...actions, props: { isOpen, onClose: actions.close } };
+}

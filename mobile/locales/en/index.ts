@@ -1,0 +1,36 @@
+import type { ErrorCode } from '@cinque/core';
+
+import { common, offline, tabs, dates, validation, commonErrors } from './common';
+import { home } from './home';
+import { invites, inviteErrors } from './invites';
+import { matchErrors } from './matches';
+import { profile, profileErrors } from './profile';
+import { settings } from './settings';
+import { signIn, signInErrors } from './signIn';
+import { sports, levels } from './sports';
+import { venueErrors } from './venues';
+
+const errors = {
+  ...commonErrors,
+  ...inviteErrors,
+  ...matchErrors,
+  ...profileErrors,
+  ...signInErrors,
+  ...venueErrors,
+} satisfies Record<ErrorCode | 'NETWORK_ERROR', string>;
+
+export const english = {
+  common,
+  offline,
+  tabs,
+  dates,
+  validation,
+  home,
+  invites,
+  profile,
+  settings,
+  signIn,
+  sports,
+  levels,
+  errors,
+};

@@ -1,0 +1,15 @@
+export const settings = {
+  title: 'Settings',
+  theme: 'Theme',
+  language: 'Language',
+  system: 'System',
+  dark: 'Dark',
+  light: 'Light',
+  en: 'English',
+  it: 'Italiano',
+  signOut: 'Sign out',
+  signOutTitle: 'Sign out?',
+  signOutMessage: 'Your matches stay in your account. Drafts are removed from this phone.',
+  signOutUnsent_one: "1 message or result hasn't been sent yet. Signing out discards it.",
+  signOutUnsent_other: "{{count}} messages or results haven't been sent yet. Signing out discards them.",
+};

@@ -1,0 +1,1 @@
+export const venueErrors = { VENUE_NOT_FOUND: 'This pitch is no longer listed. Pick another.' };

@@ -1,0 +1,19 @@
+import * as z from 'zod';
+import { create } from 'zustand';
+import { persist } from 'zustand/middleware';
+
+import { createPersistOptions } from './persistence';
+
+const pendingRouteStateSchema = z.object({
+  /** `userId` restricts the route to the account whose session expired on it. */
+  route: z.object({ href: z.string(), userId: z.string().optional() }).nullable(),
+});
+type PendingRouteState = z.infer<typeof pendingRouteStateSchema>;
+
+/** The screen to open after sign-in. It is stored because the phone may end the app while the user reads the mail. */
+export const usePendingRouteStore = create<PendingRouteState>()(
+  persist(
+    (): PendingRouteState => ({ route: null }),
+    createPersistOptions('pending-route', pendingRouteStateSchema),
+  ),
+);

@@ -1,0 +1,4 @@
+module.exports = {
+  getLocales: () => [{ languageCode: 'en', regionCode: 'IT' }],
+  getCalendars: () => [{ timeZone: 'Europe/Rome' }],
+};

@@ -1,0 +1,1 @@
+module.exports = { Snackbar: { show: jest.fn(), dismiss: jest.fn() } };
