@@ -1,0 +1,48 @@
+import { mkdir, writeFile } from 'node:fs/promises';
+import { dirname } from 'node:path';
+
+import { ROOT_DIRECTORY } from '@cinque/dev/environment';
+import { expect, type Page } from '@playwright/test';
+
+// A spinner never settles, so the number of comparisons is bounded.
+const MAX_FRAME_COMPARISONS = 6;
+
+/** Writes `screenshots/<name>.dark.png` and `screenshots/<name>.light.png`. */
+export async function captureScreen(page: Page, name: string) {
+  for (const colorScheme of ['light', 'dark'] as const) {
+    await page.emulateMedia({ colorScheme });
+    await expect(page.locator('html.dark')).toHaveCount(colorScheme === 'dark' ? 1 : 0);
+
+    const outputPath = `${ROOT_DIRECTORY}screenshots/${name}.${colorScheme}.png`;
+    await mkdir(dirname(outputPath), { recursive: true });
+    await writeFile(outputPath, await captureSettledFrame(page));
+  }
+}
+
+/** Restarts the app without its cache file, and captures the current screen while `apiPattern` hangs and then fails. */
+export async function captureLoadingAndError(page: Page, name: string, apiPattern: string | RegExp) {
+  let failRequests;
+  const failure = new Promise((resolve) => (failRequests = resolve));
+  await page.route(apiPattern, (route) => failure.then(() => route.fulfill({ status: 500 })));
+  await page.routeWebSocket(/socket\.io/, (socket) => socket.close());
+  await page.addInitScript(() => localStorage.removeItem('cache:query-cache.json'));
+  await page.reload();
+
+  await page.getByRole('progressbar', { name: 'Loading' }).first().waitFor();
+  await captureScreen(page, `${name}-loading`);
+  failRequests();
+  await page.getByRole('button', { name: 'Try again' }).first().waitFor();
+  await captureScreen(page, `${name}-error`);
+}
+
+async function captureSettledFrame(page: Page) {
+  let frame = await page.screenshot();
+  for (let comparisonCount = 0; comparisonCount < MAX_FRAME_COMPARISONS; comparisonCount++) {
+    const previousFrame = frame;
+    frame = await page.screenshot();
+    if (frame.equals(previousFrame)) {
+      break;
+    }
+  }
+  return frame;
+}
