@@ -1,4 +1,5 @@
 export * from './contracts/auth';
+export * from './contracts/chat';
 export * from './contracts/common';
 export * from './contracts/errorCodes';
 export * from './contracts/errors';

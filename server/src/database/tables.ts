@@ -1,4 +1,6 @@
 import type { AuthTables } from '../modules/auth/authTables';
+import type { BlockTables } from '../modules/blocks/blockTables';
+import type { ChatTables } from '../modules/chat/chatTables';
 import type { IdempotencyTables } from '../modules/idempotency/idempotencyTables';
 import type { InviteTables } from '../modules/invites/inviteTables';
 import type { MatchTables } from '../modules/matches/matchTables';
@@ -6,4 +8,12 @@ import type { UserTables } from '../modules/users/userTables';
 import type { VenueTables } from '../modules/venues/venueTables';
 
 export interface DatabaseTables
-  extends AuthTables, IdempotencyTables, InviteTables, MatchTables, UserTables, VenueTables {}
+  extends
+    AuthTables,
+    BlockTables,
+    ChatTables,
+    IdempotencyTables,
+    InviteTables,
+    MatchTables,
+    UserTables,
+    VenueTables {}

@@ -1,0 +1,3 @@
+export interface BlockTables {
+  userBlocks: { blockerId: string; blockedId: string; createdAt: Date };
+}
