@@ -1,7 +1,8 @@
 import type { MatchTopics } from './matches';
+import type { TeamTopics } from './teams';
 
 /** The record type that the rooms of each topic carry. */
-export type TopicRecords = MatchTopics;
+export type TopicRecords = MatchTopics & TeamTopics;
 export type TopicName = keyof TopicRecords;
 
-export const TOPIC_NAMES = ['match'] as const satisfies TopicName[];
+export const TOPIC_NAMES = ['match', 'team'] as const satisfies TopicName[];

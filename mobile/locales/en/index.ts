@@ -8,6 +8,7 @@ import { profile, profileErrors } from './profile';
 import { settings } from './settings';
 import { signIn, signInErrors } from './signIn';
 import { sports, levels } from './sports';
+import { teamErrors } from './teams';
 import { venueErrors } from './venues';
 
 const errors = {
@@ -16,6 +17,7 @@ const errors = {
   ...matchErrors,
   ...profileErrors,
   ...signInErrors,
+  ...teamErrors,
   ...venueErrors,
 } satisfies Record<ErrorCode | 'NETWORK_ERROR', string>;
 

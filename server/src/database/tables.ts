@@ -4,6 +4,7 @@ import type { ChatTables } from '../modules/chat/chatTables';
 import type { IdempotencyTables } from '../modules/idempotency/idempotencyTables';
 import type { InviteTables } from '../modules/invites/inviteTables';
 import type { MatchTables } from '../modules/matches/matchTables';
+import type { TeamTables } from '../modules/teams/teamTables';
 import type { UserTables } from '../modules/users/userTables';
 import type { VenueTables } from '../modules/venues/venueTables';
 
@@ -15,5 +16,6 @@ export interface DatabaseTables
     IdempotencyTables,
     InviteTables,
     MatchTables,
+    TeamTables,
     UserTables,
     VenueTables {}

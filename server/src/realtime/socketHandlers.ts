@@ -2,11 +2,13 @@ import type { TopicName } from '@cinque/core';
 
 import type { ServiceContext } from '../context';
 import { matchTopic } from '../modules/matches/matchDetail';
+import { teamTopic } from '../modules/teams/teamDetail';
 import type { ClientSocket } from './socketTypes';
 import type { Topic } from './topic';
 
 export const topics: { [Name in TopicName]: Topic<Name> } = {
   match: matchTopic,
+  team: teamTopic,
 };
 
 /** Each is called once per connection, and adds the listeners of one module. */

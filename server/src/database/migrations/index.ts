@@ -7,6 +7,7 @@ import * as idempotency from './0045_idempotency';
 import * as venues from './0060_venues';
 import * as invites from './0070_invites';
 import * as matches from './0080_matches';
+import * as teams from './0090_teams';
 import * as chat from './0140_chat';
 import * as safety from './0160_safety';
 
@@ -19,6 +20,7 @@ export const migrations: Record<string, Migration> = {
   '0060_venues': venues,
   '0070_invites': invites,
   '0080_matches': matches,
+  '0090_teams': teams,
   '0140_chat': chat,
   '0160_safety': safety,
 };

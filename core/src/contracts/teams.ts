@@ -1,0 +1,99 @@
+import * as z from 'zod';
+
+import { type Sport, TEAM_ROLES, type TeamRole } from '../rules/sports';
+import { TEAM_COLORS } from '../rules/teamColors';
+import {
+  createSingleLineSchema,
+  idempotencyShape,
+  idSchema,
+  MAX_NAME_LENGTH,
+  pageQuerySchema,
+  sportSchema,
+  type VersionedRecord,
+} from './common';
+import type { Invite } from './invites';
+import type { UserSummary } from './users';
+
+export const MIN_SHIRT_NUMBER = 1;
+export const MAX_SHIRT_NUMBER = 99;
+export const MAX_ROSTER_SIZE = 50;
+
+const teamColorSchema = z.enum(TEAM_COLORS);
+export type TeamColor = z.infer<typeof teamColorSchema>;
+
+export const teamSettingsSchema = z.object({
+  name: createSingleLineSchema(MAX_NAME_LENGTH).min(1),
+  sport: sportSchema,
+  primaryColor: teamColorSchema,
+  secondaryColor: teamColorSchema,
+  crestKey: idSchema.nullable().default(null),
+});
+export type TeamSettings = z.infer<typeof teamSettingsSchema>;
+
+export const memberSettingsSchema = z.object({
+  role: z.enum(TEAM_ROLES),
+  shirtNumber: z.int().min(MIN_SHIRT_NUMBER).max(MAX_SHIRT_NUMBER).nullable().default(null),
+});
+export type MemberSettings = z.infer<typeof memberSettingsSchema>;
+
+/** `role` and `shirtNumber` are those of the creator, who becomes the captain. */
+export const newTeamSchema = teamSettingsSchema.extend(memberSettingsSchema.shape);
+
+export const createTeamSchema = newTeamSchema.extend(idempotencyShape);
+export type CreateTeamRequest = z.infer<typeof createTeamSchema>;
+
+export const teamMemberParamsSchema = z.object({ id: idSchema, memberId: idSchema });
+export const transferCaptaincySchema = z.object({ memberId: idSchema });
+
+export const teamSearchSchema = pageQuerySchema.extend({
+  name: createSingleLineSchema(MAX_NAME_LENGTH).min(1),
+});
+export type TeamSearchQuery = z.infer<typeof teamSearchSchema>;
+
+export interface TeamSummary extends TeamSettings {
+  id: string;
+  captainId: string;
+  memberCount: number;
+}
+
+export interface TeamSearchResult extends TeamSummary {
+  /** Tells apart teams of the same name. */
+  captainName: string;
+}
+
+export interface TeamMember extends MemberSettings {
+  user: UserSummary;
+}
+
+export interface TeamDetail extends VersionedRecord, TeamSettings {
+  captainId: string;
+  invite: Invite;
+  /** The active members, by role and then by shirt number. */
+  members: TeamMember[];
+}
+
+export interface JoinRequest {
+  user: UserSummary;
+  requestedAt: string;
+}
+
+export interface MyTeam extends TeamSummary {
+  status: 'active' | 'requested';
+  /** Zero for anyone but the captain. */
+  joinRequestCount: number;
+}
+
+export interface TeamTopics {
+  team: TeamDetail;
+}
+
+export type TeamErrorCode =
+  | 'TEAM_NOT_FOUND'
+  | 'NOT_TEAM_CAPTAIN'
+  | 'TEAM_MEMBER_NOT_FOUND'
+  | 'JOIN_REQUEST_NOT_FOUND'
+  | 'SHIRT_NUMBER_TAKEN'
+  | 'ROLE_NOT_IN_SPORT'
+  | 'ROSTER_FULL'
+  | 'CAPTAIN_MUST_TRANSFER'
+  | 'TEAM_SPORT_LOCKED';

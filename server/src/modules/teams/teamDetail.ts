@@ -1,0 +1,71 @@
+import { TEAM_ROLES, type TeamDetail } from '@cinque/core';
+import { type NotNull, sql } from 'kysely';
+import { jsonArrayFrom } from 'kysely/helpers/postgres';
+
+import type { ServiceContext } from '../../context';
+import type { TransactionContext } from '../../database/transaction';
+import type { Topic } from '../../realtime/topic';
+import { buildInvite } from '../invites/inviteService';
+import { toUserSummary, USER_SUMMARY_COLUMNS } from '../users/userSummary';
+import { getTeamRow } from './teamAccess';
+import { incrementTeamVersion } from './teamQueries';
+
+/** Reads the record in one statement, so its content agrees with its `version`. */
+export async function getTeamDetail(context: ServiceContext, teamId: string): Promise<TeamDetail> {
+  const row = await context.database
+    .selectFrom('teams')
+    .selectAll()
+    .select((builder) =>
+      jsonArrayFrom(
+        builder
+          .selectFrom('teamMembers')
+          .innerJoin('users', 'users.id', 'teamMembers.userId')
+          .select([...USER_SUMMARY_COLUMNS, 'role', 'shirtNumber'])
+          .$narrowType<{ role: NotNull }>()
+          .whereRef('teamId', '=', 'teams.id')
+          .where('teamMembers.status', '=', 'active')
+          .orderBy(sql`array_position(${TEAM_ROLES}::text[], role)`)
+          .orderBy('shirtNumber')
+          .orderBy('statusChangedAt'),
+      ).as('members'),
+    )
+    .where('id', '=', teamId)
+    .executeTakeFirstOrThrow();
+
+  return {
+    id: row.id,
+    version: row.version,
+    name: row.name,
+    sport: row.sport,
+    primaryColor: row.primaryColor,
+    secondaryColor: row.secondaryColor,
+    crestKey: row.crestKey,
+    captainId: row.captainId,
+    invite: buildInvite(context, row.inviteCode),
+    members: row.members.map((member) => ({
+      user: toUserSummary(member),
+      role: member.role,
+      shirtNumber: member.shirtNumber,
+    })),
+  };
+}
+
+/** Ends every write to a locked team: increments its version and emits `team.updated` after the commit. */
+export async function publishTeamUpdate(
+  transaction: TransactionContext,
+  teamId: string,
+): Promise<TeamDetail> {
+  await incrementTeamVersion(transaction.database, teamId);
+  const team = await getTeamDetail(transaction, teamId);
+  transaction.runAfterCommit(() =>
+    transaction.realtime.toRoom({ topic: 'team', id: teamId }).emit('team.updated', team),
+  );
+  return team;
+}
+
+export const teamTopic: Topic<'team'> = {
+  async assertAccess(context, _userId, teamId) {
+    await getTeamRow(context.database, teamId);
+  },
+  getRecord: getTeamDetail,
+};
