@@ -5,6 +5,8 @@ export * from './contracts/errorCodes';
 export * from './contracts/errors';
 export * from './contracts/invites';
 export * from './contracts/matches';
+export * from './contracts/notifications';
+export * from './contracts/push';
 export * from './contracts/rooms';
 export * from './contracts/socketEvents';
 export * from './contracts/teams';

@@ -2,6 +2,7 @@ import type PgBoss from 'pg-boss';
 
 import type { Clock } from './adapters/clock';
 import type { Mailer } from './adapters/mailer';
+import type { PushTransport } from './adapters/pushTransport';
 import type { Config } from './config';
 import type { Database } from './database/database';
 import type { RateLimiter } from './http/rateLimiter';
@@ -15,6 +16,7 @@ export interface ServerDependencies {
   logger: Logger;
   clock: Clock;
   mailer: Mailer;
+  pushTransport: PushTransport;
 }
 
 /** The first parameter of every service function. */

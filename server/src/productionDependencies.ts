@@ -14,5 +14,6 @@ export function createProductionDependencies(environment: Environment, logger: L
     database: createDatabase(config.DATABASE_URL, logger),
     clock: systemClock,
     mailer: createSmtpMailer(environment),
+    pushTransport: {},
   };
 }

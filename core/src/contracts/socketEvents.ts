@@ -1,10 +1,14 @@
 import type { ChatServerEvents } from './chat';
+import type { NotificationServerEvents } from './notifications';
 import type { RoomServerEvents, RoomClientEvents } from './rooms';
 import type { TopicName, TopicRecords } from './topics';
 
 /** Each topic has an event, such as `match.updated`, that carries the whole record. */
 type TopicEvents = { [Topic in TopicName as `${Topic}.updated`]: (record: TopicRecords[Topic]) => void };
 
-export type ServerToClientEvents = TopicEvents & ChatServerEvents & RoomServerEvents;
+export type ServerToClientEvents = TopicEvents &
+  ChatServerEvents &
+  NotificationServerEvents &
+  RoomServerEvents;
 
 export type ClientToServerEvents = RoomClientEvents;

@@ -6,10 +6,12 @@ import { createLogger } from '@cinque/server/logger';
 
 import { createFakeClock, type FakeClock } from './fakeClock';
 import { createFakeMailer, type FakeMailer } from './fakeMailer';
+import { createFakePushTransport, type FakePushTransport } from './fakePushTransport';
 
 export interface FakeDependencies extends ServerDependencies {
   clock: FakeClock;
   mailer: FakeMailer;
+  pushTransport: FakePushTransport;
 }
 
 /** Builds what the dev server and the tests hand to `createServer`: real PostgreSQL, and fakes for outside services. */
@@ -22,5 +24,6 @@ export function createFakeDependencies(config: Config, onMail?: (mail: Mail) => 
     database: createDatabase(config.DATABASE_URL, logger),
     clock: createFakeClock(),
     mailer: createFakeMailer(onMail),
+    pushTransport: createFakePushTransport(),
   };
 }

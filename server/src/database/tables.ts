@@ -4,6 +4,8 @@ import type { ChatTables } from '../modules/chat/chatTables';
 import type { IdempotencyTables } from '../modules/idempotency/idempotencyTables';
 import type { InviteTables } from '../modules/invites/inviteTables';
 import type { MatchTables } from '../modules/matches/matchTables';
+import type { NotificationTables } from '../modules/notifications/notificationTables';
+import type { PushTables } from '../modules/push/pushTables';
 import type { TeamTables } from '../modules/teams/teamTables';
 import type { UserTables } from '../modules/users/userTables';
 import type { VenueTables } from '../modules/venues/venueTables';
@@ -16,6 +18,8 @@ export interface DatabaseTables
     IdempotencyTables,
     InviteTables,
     MatchTables,
+    NotificationTables,
+    PushTables,
     TeamTables,
     UserTables,
     VenueTables {}

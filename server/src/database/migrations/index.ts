@@ -10,6 +10,7 @@ import * as matches from './0080_matches';
 import * as teams from './0090_teams';
 import * as chat from './0140_chat';
 import * as safety from './0160_safety';
+import * as notifications from './0170_notifications';
 
 /** Imported statically so that the compiled server contains them. They run in key order. */
 export const migrations: Record<string, Migration> = {
@@ -23,4 +24,5 @@ export const migrations: Record<string, Migration> = {
   '0090_teams': teams,
   '0140_chat': chat,
   '0160_safety': safety,
+  '0170_notifications': notifications,
 };

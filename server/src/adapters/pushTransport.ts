@@ -1,0 +1,25 @@
+import type { NotificationText, PushGatewayName, PushKind } from '@cinque/core';
+
+export interface PushMessage extends NotificationText {
+  /** Constant across retries. The phone replaces a displayed push that has the same id. */
+  id: string;
+  kind: PushKind;
+  /** The app route that a tap opens. */
+  route: string;
+  /** iOS stacks the pushes that share a `groupId`. */
+  groupId: string;
+}
+
+export type PushOutcome =
+  | { status: 'accepted' | 'invalid_token' }
+  /** The gateway refused the credentials or the payload; a retry would fail in the same way. */
+  | { status: 'refused'; reason: string }
+  /** A rate limit, server error, timeout or network failure. */
+  | { status: 'unavailable'; reason: string };
+
+export interface PushGateway {
+  sendMessage(token: string, message: PushMessage): Promise<PushOutcome>;
+}
+
+/** A gateway that is not configured is absent. */
+export type PushTransport = Partial<Record<PushGatewayName, PushGateway>>;

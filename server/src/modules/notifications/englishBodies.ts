@@ -1,0 +1,80 @@
+import type { NotificationEvent } from '@cinque/core';
+
+import { formatKickoff, formatKickoffAndVenue } from './kickoffText';
+
+const UNKNOWN_TEAM_NAME = 'To be decided';
+
+export function buildEnglishBody(event: NotificationEvent, actorName: string): string {
+  switch (event.type) {
+    case 'match_invited':
+      return `${actorName} invited you. In or out? ${formatKickoffAndVenue(event.match, 'en')}`;
+    case 'match_changed':
+      return `The match has moved: ${formatKickoffAndVenue(event.match, 'en')}`;
+    case 'match_cancelled':
+      return `The match is cancelled: ${formatKickoffAndVenue(event.match, 'en')}`;
+    case 'match_removed':
+      return `${actorName} took you off the player list.`;
+    case 'match_player_left':
+      return `${actorName} can no longer play: ${formatKickoffAndVenue(event.match, 'en')}`;
+    case 'match_host_assigned':
+      return `You are now the host: ${formatKickoffAndVenue(event.match, 'en')}`;
+    case 'match_promoted':
+      return `A spot opened up and you’re in! ${formatKickoffAndVenue(event.match, 'en')}`;
+    case 'match_answer_reminder':
+      return `${actorName} is waiting for your answer. In or out? ${formatKickoffAndVenue(event.match, 'en')}`;
+    case 'match_kickoff_reminder':
+      return `You’re playing soon: ${formatKickoffAndVenue(event.match, 'en')}`;
+    case 'match_score_reminder':
+      return 'How did it end? Enter the score so everyone can rate their teammates.';
+    case 'match_finished':
+      return 'The score is in. You have 7 days to rate your teammates.';
+    case 'team_invited':
+      return `${actorName} invited you to join the team.`;
+    case 'team_join_requested':
+      return `${actorName} asked to join the team.`;
+    case 'team_join_accepted':
+      return `You’re on the team! ${actorName} accepted your request.`;
+    case 'team_join_refused':
+      return 'Your request to join was not accepted.';
+    case 'team_removed':
+      return `${actorName} took you off the roster.`;
+    case 'team_captain_assigned':
+      return 'You are now the captain.';
+    case 'tournament_invited':
+      return `${actorName} invited you to the tournament.`;
+    case 'tournament_changed':
+      return 'The tournament details have changed. Check the dates and the venue.';
+    case 'tournament_cancelled':
+      return 'The tournament is cancelled.';
+    case 'organizer_assigned':
+      return `${actorName} made you an organizer.`;
+    case 'documents_requested':
+      return 'This official tournament needs your identity document. Add it or share it.';
+    case 'registration_submitted':
+      return `${event.teamName} registered and is waiting for your approval.`;
+    case 'registration_approved':
+      return `${event.teamName} is in! The registration was approved.`;
+    case 'registration_refused':
+      return `The registration of ${event.teamName} was refused: ${event.reason}`;
+    case 'registration_withdrawn':
+      return `${event.teamName} has withdrawn from the tournament.`;
+    case 'fixtures_drawn':
+      return 'The draw is out. See who you play.';
+    case 'fixtures_scheduled':
+      return 'The schedule is out. See when you play.';
+    case 'fixtures_delayed':
+      return `The remaining matches start ${event.delayMinutes} min later.`;
+    case 'fixture_moved':
+      return `${event.fixture.teamAName ?? UNKNOWN_TEAM_NAME} v ${event.fixture.teamBName ?? UNKNOWN_TEAM_NAME} has a new time or pitch: ${formatKickoff(event.startsAt, event.timeZone, 'en')}`;
+    case 'result_entered':
+      return `Result: ${event.fixture.teamAName} ${event.scoreA}–${event.scoreB} ${event.fixture.teamBName}`;
+    case 'standings_published':
+      return 'The standings are live.';
+    case 'mvp_voting_opened':
+      return 'The tournament is over. You have 72 hours to vote for the MVP.';
+    case 'mvp_decided':
+      return 'The votes are counted. See who the MVP is.';
+    case 'mvp_won':
+      return 'You’re the MVP! The players voted for you.';
+  }
+}

@@ -1,0 +1,80 @@
+import type { NotificationEvent } from '@cinque/core';
+
+import { formatKickoff, formatKickoffAndVenue } from './kickoffText';
+
+const UNKNOWN_TEAM_NAME = 'Da definire';
+
+export function buildItalianBody(event: NotificationEvent, actorName: string): string {
+  switch (event.type) {
+    case 'match_invited':
+      return `${actorName} ti invita a giocare. Ci sei? ${formatKickoffAndVenue(event.match, 'it')}`;
+    case 'match_changed':
+      return `La partita è stata spostata: ${formatKickoffAndVenue(event.match, 'it')}`;
+    case 'match_cancelled':
+      return `La partita è annullata: ${formatKickoffAndVenue(event.match, 'it')}`;
+    case 'match_removed':
+      return `${actorName} ha tolto il tuo nome dalla lista dei giocatori.`;
+    case 'match_player_left':
+      return `${actorName} non può più giocare: ${formatKickoffAndVenue(event.match, 'it')}`;
+    case 'match_host_assigned':
+      return `Ora organizzi tu la partita: ${formatKickoffAndVenue(event.match, 'it')}`;
+    case 'match_promoted':
+      return `Si è liberato un posto: giochi tu! ${formatKickoffAndVenue(event.match, 'it')}`;
+    case 'match_answer_reminder':
+      return `${actorName} aspetta la tua risposta. Ci sei? ${formatKickoffAndVenue(event.match, 'it')}`;
+    case 'match_kickoff_reminder':
+      return `Tra poco si gioca: ${formatKickoffAndVenue(event.match, 'it')}`;
+    case 'match_score_reminder':
+      return 'Com’è finita? Inserisci il risultato, così tutti possono valutare i compagni.';
+    case 'match_finished':
+      return 'C’è il risultato. Hai 7 giorni per valutare i compagni.';
+    case 'team_invited':
+      return `${actorName} ti invita a entrare in squadra.`;
+    case 'team_join_requested':
+      return `${actorName} chiede di entrare in squadra.`;
+    case 'team_join_accepted':
+      return `Sei in squadra! ${actorName} ha accettato la tua richiesta.`;
+    case 'team_join_refused':
+      return 'La tua richiesta di entrare in squadra non è stata accettata.';
+    case 'team_removed':
+      return `${actorName} ha tolto il tuo nome dalla rosa.`;
+    case 'team_captain_assigned':
+      return 'Ora la fascia di capitano è tua.';
+    case 'tournament_invited':
+      return `${actorName} ti invita al torneo.`;
+    case 'tournament_changed':
+      return 'I dettagli del torneo sono cambiati. Controlla le date e il campo.';
+    case 'tournament_cancelled':
+      return 'Il torneo è annullato.';
+    case 'organizer_assigned':
+      return `Ora organizzi il torneo con ${actorName}.`;
+    case 'documents_requested':
+      return 'Per questo torneo ufficiale serve il tuo documento. Aggiungilo o condividilo.';
+    case 'registration_submitted':
+      return `L’iscrizione di ${event.teamName} aspetta la tua approvazione.`;
+    case 'registration_approved':
+      return `${event.teamName} è nel torneo! L’iscrizione è stata approvata.`;
+    case 'registration_refused':
+      return `L’iscrizione di ${event.teamName} è stata rifiutata: ${event.reason}`;
+    case 'registration_withdrawn':
+      return `La squadra ${event.teamName} si è ritirata dal torneo.`;
+    case 'fixtures_drawn':
+      return 'Il sorteggio è fatto. Scopri contro chi giochi.';
+    case 'fixtures_scheduled':
+      return 'È uscito il calendario. Scopri quando giochi.';
+    case 'fixtures_delayed':
+      return `Le partite rimanenti iniziano ${event.delayMinutes} min più tardi.`;
+    case 'fixture_moved':
+      return `${event.fixture.teamAName ?? UNKNOWN_TEAM_NAME} – ${event.fixture.teamBName ?? UNKNOWN_TEAM_NAME} cambia orario o campo: ${formatKickoff(event.startsAt, event.timeZone, 'it')}`;
+    case 'result_entered':
+      return `Risultato: ${event.fixture.teamAName} ${event.scoreA}–${event.scoreB} ${event.fixture.teamBName}`;
+    case 'standings_published':
+      return 'La classifica è online.';
+    case 'mvp_voting_opened':
+      return 'Il torneo è finito. Hai 72 ore per votare l’MVP.';
+    case 'mvp_decided':
+      return 'I voti sono stati contati. Scopri chi è l’MVP.';
+    case 'mvp_won':
+      return 'Sei l’MVP! I giocatori hanno votato per te.';
+  }
+}

@@ -1,0 +1,19 @@
+import type { Language } from '@cinque/core';
+import { enGB } from 'date-fns/locale/en-GB';
+import { it } from 'date-fns/locale/it';
+import { formatInTimeZone } from 'date-fns-tz';
+
+const DATE_LOCALES = { en: enGB, it };
+
+/** Formats as "Thu 14 Jan, 21:00". A notification may be read days later, so the date is never relative. */
+export function formatKickoff(startsAt: string, timeZone: string, language: Language): string {
+  return formatInTimeZone(startsAt, timeZone, 'EEE d MMM, HH:mm', { locale: DATE_LOCALES[language] });
+}
+
+/** Formats as "Thu 14 Jan, 21:00 · Centro Sportivo Barca". */
+export function formatKickoffAndVenue(
+  { startsAt, venue }: { startsAt: string; venue: { name: string; timeZone: string } },
+  language: Language,
+): string {
+  return `${formatKickoff(startsAt, venue.timeZone, language)} · ${venue.name}`;
+}

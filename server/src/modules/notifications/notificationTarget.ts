@@ -1,0 +1,42 @@
+import type { NotificationEvent, NotificationType, PushKind } from '@cinque/core';
+
+interface NotificationTarget {
+  kind: PushKind;
+  /** The match, team or tournament that the event belongs to. */
+  recordId: string;
+  /** The app route that a tap opens. */
+  route: string;
+}
+
+/** A tournament event that is not listed opens the Overview tab. */
+const TOURNAMENT_ROUTE_SUFFIXES: Partial<Record<NotificationType, string>> = {
+  organizer_assigned: '/console',
+  registration_submitted: '/console',
+  registration_approved: '?tab=teams',
+  registration_refused: '?tab=teams',
+  registration_withdrawn: '?tab=teams',
+  fixtures_drawn: '?tab=schedule',
+  fixtures_scheduled: '?tab=schedule',
+  fixtures_delayed: '?tab=schedule',
+  standings_published: '?tab=standings',
+  mvp_voting_opened: '?tab=mvp',
+  mvp_decided: '?tab=mvp',
+  mvp_won: '?tab=mvp',
+};
+
+export function getNotificationTarget(event: NotificationEvent): NotificationTarget {
+  if ('match' in event) {
+    return { kind: 'invite', recordId: event.match.id, route: `/matches/${event.match.id}` };
+  }
+  if ('team' in event) {
+    return { kind: 'invite', recordId: event.team.id, route: `/teams/${event.team.id}` };
+  }
+  return {
+    kind: event.type === 'tournament_invited' ? 'invite' : 'tournament',
+    recordId: event.tournament.id,
+    route:
+      'fixture' in event
+        ? `/fixtures/${event.fixture.id}`
+        : `/tournaments/${event.tournament.id}${TOURNAMENT_ROUTE_SUFFIXES[event.type] ?? ''}`,
+  };
+}
