@@ -2,6 +2,7 @@ import type { AuthTables } from '../modules/auth/authTables';
 import type { BlockTables } from '../modules/blocks/blockTables';
 import type { ChatTables } from '../modules/chat/chatTables';
 import type { IdempotencyTables } from '../modules/idempotency/idempotencyTables';
+import type { InvitationTables } from '../modules/invitations/invitationTables';
 import type { InviteTables } from '../modules/invites/inviteTables';
 import type { MatchTables } from '../modules/matches/matchTables';
 import type { NotificationTables } from '../modules/notifications/notificationTables';
@@ -16,6 +17,7 @@ export interface DatabaseTables
     BlockTables,
     ChatTables,
     IdempotencyTables,
+    InvitationTables,
     InviteTables,
     MatchTables,
     NotificationTables,

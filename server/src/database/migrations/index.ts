@@ -11,6 +11,7 @@ import * as teams from './0090_teams';
 import * as chat from './0140_chat';
 import * as safety from './0160_safety';
 import * as notifications from './0170_notifications';
+import * as invitations from './0180_invitations';
 
 /** Imported statically so that the compiled server contains them. They run in key order. */
 export const migrations: Record<string, Migration> = {
@@ -25,4 +26,5 @@ export const migrations: Record<string, Migration> = {
   '0140_chat': chat,
   '0160_safety': safety,
   '0170_notifications': notifications,
+  '0180_invitations': invitations,
 };

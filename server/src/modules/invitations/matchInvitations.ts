@@ -1,0 +1,45 @@
+import type { MatchDetail } from '@cinque/core';
+
+import type { Database } from '../../database/database';
+import type { TransactionContext } from '../../database/transaction';
+import { notifyUsers } from '../notifications/notifyUsers';
+import { insertInvitations } from './invitationQueries';
+
+/** Invites and notifies those `userIds` who neither play nor are invited yet. The caller checks access. */
+export async function inviteToMatch(
+  transaction: TransactionContext,
+  { match, inviterId, userIds }: { match: MatchDetail; inviterId: string; userIds: string[] },
+): Promise<void> {
+  const participantIds = new Set(match.participants.map((participant) => participant.user.id));
+  const inviteeIds = await insertInvitations(transaction.database, {
+    targetType: 'match',
+    targetId: match.id,
+    inviterId,
+    userIds: userIds.filter((userId) => !participantIds.has(userId)),
+    createdAt: transaction.clock.now(),
+  });
+  await notifyUsers(transaction, { type: 'match_invited', match, userIds: inviteeIds, actorId: inviterId });
+}
+
+/** Lists everyone who was invited to `matchId`, whatever their answer. */
+export async function listInviteeIds(database: Database, matchId: string): Promise<string[]> {
+  const rows = await database
+    .selectFrom('invitations')
+    .select('userId')
+    .where('targetId', '=', matchId)
+    .execute();
+  return rows.map((row) => row.userId);
+}
+
+/** Records the answer Out. It does nothing for a user without an invitation. */
+export async function declineInvitation(
+  database: Database,
+  { matchId, userId }: { matchId: string; userId: string },
+): Promise<void> {
+  await database
+    .updateTable('invitations')
+    .set({ isDeclined: true })
+    .where('targetId', '=', matchId)
+    .where('userId', '=', userId)
+    .execute();
+}
