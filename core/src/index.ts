@@ -3,6 +3,7 @@ export * from './contracts/chat';
 export * from './contracts/common';
 export * from './contracts/errorCodes';
 export * from './contracts/errors';
+export * from './contracts/home';
 export * from './contracts/invites';
 export * from './contracts/matches';
 export * from './contracts/notifications';

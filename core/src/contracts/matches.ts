@@ -9,6 +9,7 @@ import {
   type Level,
   levelSchema,
   MAX_NAME_LENGTH,
+  pageQuerySchema,
   sportSchema,
   type VersionedRecord,
   type Visibility,
@@ -41,11 +42,16 @@ export type MatchStatus = 'open' | 'full' | 'finished' | 'cancelled';
 export type MatchSide = 'A' | 'B' | 'none';
 
 export interface MatchParticipant {
-  user: UserSummary;
+  id: string;
+  /** Null for a guest. */
+  user: UserSummary | null;
+  guestName: string | null;
   side: MatchSide;
+  isNoShow: boolean;
 }
 
-export interface MatchDetail extends VersionedRecord {
+export interface MatchFacts {
+  id: string;
   /** Empty when the host gave none. */
   title: string;
   sport: Sport;
@@ -56,14 +62,38 @@ export interface MatchDetail extends VersionedRecord {
   level: Level;
   visibility: Visibility;
   status: MatchStatus;
+  scoreA: number | null;
+  scoreB: number | null;
+}
+
+export interface MatchDetail extends MatchFacts, VersionedRecord {
+  /** The total price of the pitch, in euro cents. */
+  costCents: number | null;
+  repeatsWeekly: boolean;
+  /** The match that followed this one in its weekly series. */
+  nextMatchId: string | null;
   invite: Invite;
   host: UserSummary;
   /** In join order. */
   participants: MatchParticipant[];
-  scoreA: number | null;
-  scoreB: number | null;
+  /** In promotion order. */
+  waitlist: UserSummary[];
   finishedAt: string | null;
 }
+
+/** A match that the caller hosts, plays in or waits for. */
+export interface MatchSummary extends MatchFacts {
+  participantCount: number;
+  /** The earliest participants, for a row of avatars. */
+  firstParticipants: Pick<UserSummary, 'id' | 'displayName' | 'photoKey'>[];
+  /** The side that the caller plays on; null unless they play. */
+  ownSide: MatchSide | null;
+  /** From 1; null unless the caller waits. */
+  waitlistPosition: number | null;
+}
+
+export const matchListQuerySchema = pageQuerySchema.extend({ period: z.enum(['upcoming', 'past']) });
+export type MatchListQuery = z.infer<typeof matchListQuerySchema>;
 
 export interface MatchTopics {
   match: MatchDetail;

@@ -3,7 +3,7 @@ import type { ErrorCode } from '@cinque/core';
 import { common, offline, tabs, dates, validation, commonErrors } from './common';
 import { home } from './home';
 import { invites, inviteErrors } from './invites';
-import { matchErrors } from './matches';
+import { matches, matchErrors } from './matches';
 import { profile, profileErrors } from './profile';
 import { settings } from './settings';
 import { signIn, signInErrors } from './signIn';
@@ -29,6 +29,7 @@ export const english = {
   validation,
   home,
   invites,
+  matches,
   profile,
   settings,
   signIn,

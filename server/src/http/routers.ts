@@ -3,6 +3,7 @@ import type { Router } from 'express';
 import type { ServiceContext } from '../context';
 import { createAuthPublicRouter, createAuthSessionRouter } from '../modules/auth/authRoutes';
 import { createHealthPublicRouter } from '../modules/health/healthRoutes';
+import { createHomeRouter } from '../modules/home/homeRoutes';
 import { createInviteRouter } from '../modules/invites/inviteRoutes';
 import { createMatchRouter } from '../modules/matches/matchRoutes';
 import { createUserSessionRouter } from '../modules/users/userRoutes';
@@ -16,4 +17,8 @@ export const publicRouterFactories: RouterFactory[] = [createAuthPublicRouter, c
 export const sessionRouterFactories: RouterFactory[] = [createAuthSessionRouter, createUserSessionRouter];
 
 /** Routes that need a session and a profile. */
-export const profileRouterFactories: RouterFactory[] = [createInviteRouter, createMatchRouter];
+export const profileRouterFactories: RouterFactory[] = [
+  createHomeRouter,
+  createInviteRouter,
+  createMatchRouter,
+];

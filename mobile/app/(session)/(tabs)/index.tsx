@@ -1,21 +1,25 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
-import { JoinByCodeField } from '../../../components/invites/JoinByCodeField';
-import { EmptyState } from '../../../components/ui/EmptyState';
+import { CreateMenu } from '../../../components/home/CreateMenu';
+import { HomeContent } from '../../../components/home/HomeContent';
+import { QueryState } from '../../../components/ui/QueryState';
 import { Screen } from '../../../components/ui/Screen';
 import { ScrollBody } from '../../../components/ui/ScrollBody';
+import { Skeleton } from '../../../components/ui/Skeleton';
+import { useHome } from '../../../hooks/home/useHome';
 
 export default function HomeScreen(): ReactNode {
-  const { t } = useTranslation();
+  const homeQuery = useHome();
 
   return (
-    <Screen isRoot title="Cinque">
-      <ScrollBody>
-        <EmptyState title={t('home.emptyTitle')} message={t('home.emptyMessage')}>
-          <JoinByCodeField />
-        </EmptyState>
-      </ScrollBody>
+    <Screen isRoot title="Cinque" action={<CreateMenu />}>
+      <QueryState query={homeQuery} skeleton={<Skeleton cardHeights={[174, 48]} rowCount={4} />}>
+        {(home) => (
+          <ScrollBody onRefresh={homeQuery.refetch}>
+            <HomeContent home={home} />
+          </ScrollBody>
+        )}
+      </QueryState>
     </Screen>
   );
 }

@@ -14,6 +14,7 @@ export async function up(database: Kysely<unknown>): Promise<void> {
     CREATE TABLE invite_redemptions (
       target_id uuid NOT NULL,
       user_id uuid NOT NULL REFERENCES users ON DELETE CASCADE,
+      code text REFERENCES invite_codes,
       redeemed_at timestamptz NOT NULL,
       PRIMARY KEY (target_id, user_id)
     );

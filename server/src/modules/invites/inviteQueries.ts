@@ -1,5 +1,5 @@
 import type { InviteTarget } from '@cinque/core';
-import { type Expression, expressionBuilder, type Selectable, type SqlBool } from 'kysely';
+import { type Expression, expressionBuilder, type Insertable, type Selectable, type SqlBool } from 'kysely';
 
 import type { Database } from '../../database/database';
 import type { DatabaseTables } from '../../database/tables';
@@ -48,12 +48,43 @@ export async function deactivateInviteCode(
 
 export async function insertRedemption(
   database: Database,
-  redemption: InviteTables['inviteRedemptions'],
+  redemption: Insertable<InviteTables['inviteRedemptions']>,
 ): Promise<void> {
   await database
     .insertInto('inviteRedemptions')
     .values(redemption)
     .onConflict((conflict) => conflict.doNothing())
+    .execute();
+}
+
+/** Also clears the `code` of an existing row, so that it outlasts a replacement of that code. */
+export async function upsertRedemptionsWithoutCode(
+  database: Database,
+  redemptions: Omit<InviteTables['inviteRedemptions'], 'code'>[],
+): Promise<void> {
+  await database
+    .insertInto('inviteRedemptions')
+    .values(redemptions)
+    .onConflict((conflict) => conflict.columns(['targetId', 'userId']).doUpdateSet({ code: null }))
+    .execute();
+}
+
+export async function deleteCodeRedemptions(database: Database, targetId: string): Promise<void> {
+  await database
+    .deleteFrom('inviteRedemptions')
+    .where('targetId', '=', targetId)
+    .where('code', 'is not', null)
+    .execute();
+}
+
+export async function deleteRedemption(
+  database: Database,
+  { targetId, userId }: { targetId: string; userId: string },
+): Promise<void> {
+  await database
+    .deleteFrom('inviteRedemptions')
+    .where('targetId', '=', targetId)
+    .where('userId', '=', userId)
     .execute();
 }
 

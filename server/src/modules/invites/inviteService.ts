@@ -12,7 +12,14 @@ import { ApiError } from '../../apiError';
 import type { ServiceContext } from '../../context';
 import { runInTransaction, type TransactionContext } from '../../database/transaction';
 import type { RateLimit } from '../../http/rateLimiter';
-import { insertInviteCode, insertRedemption, lockInviteCode } from './inviteQueries';
+import {
+  deactivateInviteCode,
+  deleteCodeRedemptions,
+  insertInviteCode,
+  insertRedemption,
+  lockInviteCode,
+  upsertRedemptionsWithoutCode,
+} from './inviteQueries';
 
 const GUESSES_PER_USER: RateLimit = { name: 'invite-codes-per-user', maxCount: 30, windowSeconds: 600 };
 
@@ -26,6 +33,39 @@ export async function issueInviteCode(
     code = generateCode();
   }
   return code;
+}
+
+/** Makes the active code of `targetId` answer EVENT_CLOSED. View access that it gave remains. */
+export function closeInviteCode(transaction: TransactionContext, targetId: string): Promise<void> {
+  return deactivateInviteCode(transaction.database, targetId, 'closed');
+}
+
+/**
+ * Retires the active code of `target`, revokes the view access that it gave, and returns a new code.
+ * The caller stores the code and resets the record's room.
+ */
+export async function replaceInviteCode(
+  transaction: TransactionContext,
+  target: InviteTarget,
+): Promise<string> {
+  await deactivateInviteCode(transaction.database, target.targetId, 'replaced');
+  await deleteCodeRedemptions(transaction.database, target.targetId);
+  return issueInviteCode(transaction, target);
+}
+
+/** Lets `userIds` view the private record `targetId` without its code. */
+export async function grantViewAccess(
+  transaction: TransactionContext,
+  { targetId, userIds }: { targetId: string; userIds: string[] },
+): Promise<void> {
+  if (userIds.length === 0) {
+    return;
+  }
+  const redeemedAt = transaction.clock.now();
+  await upsertRedemptionsWithoutCode(
+    transaction.database,
+    [...new Set(userIds)].map((userId) => ({ targetId, userId, redeemedAt })),
+  );
 }
 
 /** Returns the record that `code` opens, and gives `userId` view access to it. */
@@ -46,7 +86,7 @@ export async function redeemInviteCode(
     if (row.status === 'closed') {
       throw new ApiError(410, 'EVENT_CLOSED', `the ${row.targetType} of invite code ${code} is closed`);
     }
-    await insertRedemption(database, { targetId: row.targetId, userId, redeemedAt: clock.now() });
+    await insertRedemption(database, { targetId: row.targetId, userId, code, redeemedAt: clock.now() });
     return { targetType: row.targetType, targetId: row.targetId };
   });
 }

@@ -1,4 +1,4 @@
-import type { MatchDetail } from '@cinque/core';
+import type { MatchDetail, MatchFacts, Venue } from '@cinque/core';
 import { jsonArrayFrom, jsonObjectFrom } from 'kysely/helpers/postgres';
 
 import type { ServiceContext } from '../../context';
@@ -8,7 +8,7 @@ import { buildInvite } from '../invites/inviteService';
 import { toUserSummary, USER_SUMMARY_COLUMNS } from '../users/userSummary';
 import { selectVenue } from '../venues/venueQueries';
 import { assertCanViewMatch } from './matchAccess';
-import { incrementMatchVersion } from './matchQueries';
+import { incrementMatchVersion, type MatchRow } from './matchQueries';
 
 /** Reads the record in one statement, so its content agrees with its `version`. The caller checks access. */
 export async function getMatchDetail(context: ServiceContext, matchId: string): Promise<MatchDetail> {
@@ -25,18 +25,53 @@ export async function getMatchDetail(context: ServiceContext, matchId: string): 
       jsonArrayFrom(
         builder
           .selectFrom('matchParticipants')
-          .innerJoin('users', 'users.id', 'matchParticipants.userId')
-          .select([...USER_SUMMARY_COLUMNS, 'side'])
+          .select((participant) => [
+            'matchParticipants.id',
+            'guestName',
+            'side',
+            'isNoShow',
+            jsonObjectFrom(
+              participant
+                .selectFrom('users')
+                .select(USER_SUMMARY_COLUMNS)
+                .whereRef('users.id', '=', 'matchParticipants.userId'),
+            ).as('user'),
+          ])
           .whereRef('matchId', '=', 'matches.id')
           .orderBy('joinSequence'),
       ).as('participants'),
+      jsonArrayFrom(
+        builder
+          .selectFrom('matchWaitlistEntries')
+          .innerJoin('users', 'users.id', 'matchWaitlistEntries.userId')
+          .select(USER_SUMMARY_COLUMNS)
+          .whereRef('matchId', '=', 'matches.id')
+          .orderBy('queueSequence'),
+      ).as('waitlist'),
     ])
     .where('id', '=', matchId)
     .executeTakeFirstOrThrow();
 
   return {
-    id: row.id,
+    ...toMatchFacts({ ...row, participantCount: row.participants.length }),
     version: row.version,
+    costCents: row.costCents,
+    repeatsWeekly: row.repeatsWeekly,
+    nextMatchId: row.nextMatchId,
+    invite: buildInvite(context, row.inviteCode),
+    host: toUserSummary(row.host),
+    participants: row.participants.map(({ user, ...participant }) => ({
+      ...participant,
+      user: user && toUserSummary(user),
+    })),
+    waitlist: row.waitlist.map(toUserSummary),
+    finishedAt: row.finishedAt?.toISOString() ?? null,
+  };
+}
+
+export function toMatchFacts(row: MatchRow & { venue: Venue; participantCount: number }): MatchFacts {
+  return {
+    id: row.id,
     title: row.title,
     sport: row.sport,
     startsAt: row.startsAt.toISOString(),
@@ -45,16 +80,9 @@ export async function getMatchDetail(context: ServiceContext, matchId: string): 
     capacity: row.capacity,
     level: row.level,
     visibility: row.visibility,
-    status: row.status === 'open' && row.participants.length >= row.capacity ? 'full' : row.status,
-    invite: buildInvite(context, row.inviteCode),
-    host: toUserSummary(row.host),
-    participants: row.participants.map((participant) => ({
-      user: toUserSummary(participant),
-      side: participant.side,
-    })),
+    status: row.status === 'open' && row.participantCount >= row.capacity ? 'full' : row.status,
     scoreA: row.scoreA,
     scoreB: row.scoreB,
-    finishedAt: row.finishedAt?.toISOString() ?? null,
   };
 }
 

@@ -1,9 +1,12 @@
-import type { Insertable, Selectable } from 'kysely';
+import { type Insertable, type Selectable, sql } from 'kysely';
 
 import type { Database } from '../../database/database';
 import type { MatchTables } from './matchTables';
 
 export type MatchRow = Selectable<MatchTables['matches']>;
+
+/** The SQL counterpart of `getMatchEnd`. */
+export const MATCH_END = sql<Date>`matches.starts_at + make_interval(mins => matches.duration_minutes)`;
 
 export async function insertMatch(
   database: Database,

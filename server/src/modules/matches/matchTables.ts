@@ -13,6 +13,11 @@ export interface MatchTables {
     capacity: number;
     level: Level;
     visibility: Visibility;
+    costCents: number | null;
+    /** True only for the latest match of a weekly series. */
+    repeatsWeekly: Generated<boolean>;
+    /** The match that followed this one in its weekly series. */
+    nextMatchId: string | null;
     inviteCode: string;
     /** `full` is derived from the participant count. */
     status: Generated<Exclude<MatchStatus, 'full'>>;
@@ -22,11 +27,18 @@ export interface MatchTables {
     version: Generated<number>;
     createdAt: Date;
   };
+  /** One row per taken spot. */
   matchParticipants: {
+    id: Generated<string>;
     matchId: string;
-    userId: string;
+    /** Null for a guest. */
+    userId: string | null;
+    guestName: string | null;
     side: Generated<MatchSide>;
+    isNoShow: Generated<boolean>;
+    hasPaid: Generated<boolean>;
     joinSequence: GeneratedAlways<number>;
     joinedAt: Date;
   };
+  matchWaitlistEntries: { matchId: string; userId: string; queueSequence: GeneratedAlways<number> };
 }

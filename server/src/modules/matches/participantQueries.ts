@@ -3,6 +3,7 @@ import type { Insertable } from 'kysely';
 import type { Database } from '../../database/database';
 import type { MatchTables } from './matchTables';
 
+/** Returns the user ids of the participants in join order. Guests have none. */
 export async function listParticipantIds(database: Database, matchId: string): Promise<string[]> {
   const rows = await database
     .selectFrom('matchParticipants')
@@ -10,7 +11,7 @@ export async function listParticipantIds(database: Database, matchId: string): P
     .where('matchId', '=', matchId)
     .orderBy('joinSequence')
     .execute();
-  return rows.map((row) => row.userId);
+  return rows.flatMap((row) => row.userId ?? []);
 }
 
 export async function insertParticipant(

@@ -1,0 +1,13 @@
+import type { MatchSummary } from './matches';
+
+/** Everything that Home shows, in one reply. */
+export interface Home {
+  /** The first page, soonest first. */
+  upcomingMatches: MatchSummary[];
+  /** The latest few, latest first. */
+  pastMatches: MatchSummary[];
+  /** Recently ended matches whose score the caller, as host, has not entered. */
+  matchesAwaitingScore: MatchSummary[];
+  /** Supplies the defaults of Create match. */
+  lastHostedMatch: MatchSummary | null;
+}

@@ -1,0 +1,54 @@
+import type { Home } from '@cinque/core';
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { JoinByCodeField } from '../invites/JoinByCodeField';
+import { ScorePrompts } from '../matches/ScorePrompts';
+import { Button } from '../ui/Button';
+import { EmptyState } from '../ui/EmptyState';
+import { TextButton } from '../ui/TextButton';
+import { ComingUpSection, PastMatchesSection } from './MatchSections';
+import { NextMatchCard, NoMatchCard } from './NextMatchCard';
+import { listUpcomingRows } from './upcomingRows';
+
+export function HomeContent({ home }: { home: Home }): ReactNode {
+  const hasRecords = Object.values(home).some((value) => Array.isArray(value) && value.length > 0);
+  if (!hasRecords) {
+    return <EmptyHome />;
+  }
+
+  const nextMatch = home.upcomingMatches.find((match) => match.waitlistPosition === null);
+  const laterRows = listUpcomingRows(home).filter((row) => row.key !== nextMatch?.id);
+
+  return (
+    <>
+      {nextMatch && <NextMatchCard match={nextMatch} />}
+      {!nextMatch && laterRows.length === 0 && <NoMatchCard />}
+      <HomePrompts home={home} />
+      <JoinByCodeField />
+      <ComingUpSection rows={laterRows} />
+      <PastMatchesSection matches={home.pastMatches} />
+    </>
+  );
+}
+
+/** Whatever waits for the user's answer, one `PromptCard` each. */
+function HomePrompts({ home }: { home: Home }): ReactNode {
+  return (
+    <>
+      <ScorePrompts matches={home.matchesAwaitingScore} />
+    </>
+  );
+}
+
+function EmptyHome(): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <EmptyState title={t('home.emptyTitle')} message={t('home.emptyMessage')}>
+      <Button icon="add" label={t('home.createMatch')} onPress={() => router.push('/matches/new')} />
+      <JoinByCodeField />
+      <TextButton label={t('home.findGame')} onPress={() => router.navigate('/discover')} />
+    </EmptyState>
+  );
+}

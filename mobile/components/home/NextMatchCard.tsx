@@ -1,0 +1,109 @@
+import { DEFAULT_SPORT, type MatchSummary, type Sport } from '@cinque/core';
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import Svg, { G } from 'react-native-svg';
+
+import { useHomeMatchUpdates } from '../../hooks/home/useHome';
+import { useNow } from '../../hooks/useNow';
+import { useTheme } from '../../hooks/useTheme';
+import { formatDateTime, formatTimeZoneNote } from '../../utils/dates';
+import { formatCountdown, getMatchTitle } from '../../utils/matchTexts';
+import { joinFacts } from '../../utils/text';
+import { Avatar } from '../ui/Avatar';
+import { Badge } from '../ui/Badge';
+import { Button } from '../ui/Button';
+import { CourtLines } from '../ui/CourtLines';
+import { PitchCard } from '../ui/PitchCard';
+import { ProgressSegments } from '../ui/ProgressSegments';
+import { Text } from '../ui/Text';
+import { Touchable } from '../ui/Touchable';
+
+const BACKDROP_SIZE = 260;
+
+export function NextMatchCard({ match }: { match: MatchSummary }): ReactNode {
+  const { t } = useTranslation();
+  const now = useNow();
+  useHomeMatchUpdates(match.id);
+  const { startsAt, venue, capacity, participantCount, firstParticipants } = match;
+  const hiddenCount = participantCount - firstParticipants.length;
+
+  return (
+    <Touchable onPress={() => router.push(`/matches/${match.id}`)}>
+      <PitchCard className="gap-2.5 p-4">
+        <CourtBackdrop sport={match.sport} />
+        <View className="flex-row items-center gap-2">
+          <Text variant="label" color="pitch-text" className="flex-1">
+            {t('home.nextMatch')}
+          </Text>
+          <Badge tone="onDark" label={formatCountdown(match, now)} />
+        </View>
+        <View>
+          <Text variant="title" color="on-dark">
+            {formatDateTime(startsAt, venue.timeZone, now)}
+          </Text>
+          <Text variant="compact" color="pitch-text" numberOfLines={2}>
+            {joinFacts(formatTimeZoneNote(startsAt, venue), getMatchTitle(match), venue.name)}
+          </Text>
+        </View>
+        <View className="flex-row items-center">
+          {firstParticipants.map((participant) => (
+            <View key={participant.id} className="-mr-1.5">
+              <Avatar user={participant} size={32} ringColor="pitch-end" />
+            </View>
+          ))}
+          <Text variant="meta" weight="semibold" color="on-dark" className="ml-3">
+            {hiddenCount > 0 && `+${hiddenCount}`}
+          </Text>
+          <Text variant="compact" weight="semibold" color="on-dark" className="flex-1 text-right">
+            {match.status === 'full'
+              ? t('errors.MATCH_FULL')
+              : t('matches.spotsLeft', { count: capacity - participantCount })}
+          </Text>
+        </View>
+        <ProgressSegments
+          isOnPitch
+          filledCount={participantCount}
+          totalCount={capacity}
+          label={t('matches.players')}
+        />
+      </PitchCard>
+    </Touchable>
+  );
+}
+
+/** Stands in for the next match when nothing is planned. */
+export function NoMatchCard(): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <PitchCard className="items-start gap-3 p-4">
+      <CourtBackdrop sport={DEFAULT_SPORT} />
+      <Text variant="label" color="pitch-text">
+        {t('home.nextMatch')}
+      </Text>
+      <Text variant="title" color="on-dark">
+        {t('home.nothingPlanned')}
+      </Text>
+      <Button
+        isCompact
+        icon="add"
+        label={t('home.createMatch')}
+        onPress={() => router.push('/matches/new')}
+      />
+    </PitchCard>
+  );
+}
+
+function CourtBackdrop({ sport }: { sport: Sport }): ReactNode {
+  const { colors } = useTheme();
+  return (
+    <View className="absolute right-0 top-0">
+      <Svg width={BACKDROP_SIZE} height={BACKDROP_SIZE}>
+        <G transform="translate(118 -62) rotate(24)">
+          <CourtLines sport={sport} width={300} height={180} color={colors['on-dark']} opacity={0.14} />
+        </G>
+      </Svg>
+    </View>
+  );
+}

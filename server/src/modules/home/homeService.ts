@@ -1,0 +1,24 @@
+import type { Home } from '@cinque/core';
+
+import type { ServiceContext } from '../../context';
+import { findLastHostedMatch, listMatchesAwaitingScore, listOwnMatches } from '../matches/matchLists';
+
+const UPCOMING_MATCH_LIMIT = 30;
+const PAST_MATCH_LIMIT = 3;
+
+/** The queries run in sequence, so that one request holds one pooled connection at a time. */
+export async function getHome(context: ServiceContext, userId: string): Promise<Home> {
+  const upcomingPage = await listOwnMatches(context, {
+    userId,
+    period: 'upcoming',
+    limit: UPCOMING_MATCH_LIMIT,
+  });
+  const pastPage = await listOwnMatches(context, { userId, period: 'past', limit: PAST_MATCH_LIMIT });
+
+  return {
+    upcomingMatches: upcomingPage.items,
+    pastMatches: pastPage.items,
+    matchesAwaitingScore: await listMatchesAwaitingScore(context, userId),
+    lastHostedMatch: await findLastHostedMatch(context, userId),
+  };
+}
