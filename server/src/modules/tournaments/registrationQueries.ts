@@ -1,0 +1,52 @@
+import type { RegistrationStatus } from '@cinque/core';
+import { type AliasableExpression, expressionBuilder, type Insertable, type Selectable, type Updateable } from 'kysely';
+
+import type { Database } from '../../database/database';
+import type { DatabaseTables } from '../../database/tables';
+import type { TournamentTables } from './tournamentTables';
+
+export type RegistrationRow = Selectable<TournamentTables['registrations']>;
+
+/** Returns a subquery that counts the registrations in `status` of the row of `tournaments` in the enclosing query. */
+export function selectRegistrationCount(status: RegistrationStatus): AliasableExpression<number> {
+  return expressionBuilder<DatabaseTables, 'tournaments'>()
+    .selectFrom('registrations')
+    .select((builder) => builder.fn.countAll<number>().as('count'))
+    .whereRef('registrations.tournamentId', '=', 'tournaments.id')
+    .where('registrations.status', '=', status)
+    .$asScalar();
+}
+
+/** Returns the rows in order of entry. */
+export function listRegistrationRows(
+  database: Database,
+  tournamentId: string,
+  statuses: readonly RegistrationStatus[],
+): Promise<RegistrationRow[]> {
+  return database
+    .selectFrom('registrations')
+    .selectAll()
+    .where('tournamentId', '=', tournamentId)
+    .where('status', 'in', statuses)
+    .orderBy('entrySequence')
+    .execute();
+}
+
+export async function insertRegistrations(
+  database: Database,
+  registrations: Insertable<TournamentTables['registrations']>[],
+): Promise<void> {
+  await database.insertInto('registrations').values(registrations).execute();
+}
+
+export async function updateRegistration(
+  database: Database,
+  registrationId: string,
+  changes: Updateable<TournamentTables['registrations']>,
+): Promise<void> {
+  await database.updateTable('registrations').set(changes).where('id', '=', registrationId).execute();
+}
+
+export async function deleteRegistration(database: Database, registrationId: string): Promise<void> {
+  await database.deleteFrom('registrations').where('id', '=', registrationId).execute();
+}

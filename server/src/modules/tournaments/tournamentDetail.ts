@@ -1,0 +1,121 @@
+import type { TournamentDetail, TournamentTeam } from '@cinque/core';
+import { expressionBuilder, type RawBuilder, sql } from 'kysely';
+import { jsonArrayFrom, jsonObjectFrom } from 'kysely/helpers/postgres';
+
+import type { ServiceContext } from '../../context';
+import type { DatabaseTables } from '../../database/tables';
+import type { TransactionContext } from '../../database/transaction';
+import type { Topic } from '../../realtime/topic';
+import { buildInvite } from '../invites/inviteService';
+import { toUserSummary, USER_SUMMARY_COLUMNS } from '../users/userSummary';
+import { selectVenue } from '../venues/venueQueries';
+import { selectRegistrationCount } from './registrationQueries';
+import { assertCanViewTournament } from './tournamentAccess';
+import { incrementTournamentVersion } from './tournamentQueries';
+
+/** Reads the record in one statement, so its content agrees with its `version`. The caller checks access. */
+export async function getTournamentDetail(
+  context: ServiceContext,
+  tournamentId: string,
+): Promise<TournamentDetail> {
+  const row = await context.database
+    .selectFrom('tournaments')
+    .selectAll()
+    .select((builder) => [
+      selectVenue(builder.ref('tournaments.venueId')).as('venue'),
+      selectTeams(tournamentId).as('teams'),
+      selectRegistrationCount('pending').as('pendingRegistrationCount'),
+      jsonArrayFrom(
+        builder
+          .selectFrom('tournamentOrganizers')
+          .innerJoin('users', 'users.id', 'tournamentOrganizers.userId')
+          .select(USER_SUMMARY_COLUMNS)
+          .where('tournamentId', '=', tournamentId)
+          .orderBy('appointmentSequence'),
+      ).as('organizers'),
+      jsonObjectFrom(
+        builder.selectFrom('users').select(USER_SUMMARY_COLUMNS).whereRef('users.id', '=', 'tournaments.mvpUserId'),
+      ).as('mvp'),
+    ])
+    .where('id', '=', tournamentId)
+    .executeTakeFirstOrThrow();
+
+  return {
+    id: row.id,
+    version: row.version,
+    name: row.name,
+    sport: row.sport,
+    format: row.format,
+    legCount: row.legCount,
+    groupSize: row.groupSize,
+    advancePerGroup: row.advancePerGroup,
+    bestNextPlacedCount: row.bestNextPlacedCount,
+    hasThirdPlaceMatch: row.hasThirdPlaceMatch,
+    maxTeams: row.maxTeams,
+    teamSize: row.teamSize,
+    isOfficial: row.isOfficial,
+    level: row.level,
+    visibility: row.visibility,
+    registrationDeadline: row.registrationDeadline.toISOString(),
+    startDate: row.startDate,
+    endDate: row.endDate,
+    status: row.status,
+    venue: row.venue,
+    invite: buildInvite(context, row.inviteCode),
+    rulebook: row.rulebookKey === null ? null : { key: row.rulebookKey, fileName: row.rulebookFileName ?? '' },
+    organizers: row.organizers.map(toUserSummary),
+    teams: row.teams,
+    pendingRegistrationCount: row.pendingRegistrationCount,
+    areStandingsPublished: row.areStandingsPublished,
+    finishedAt: row.finishedAt?.toISOString() ?? null,
+    championId: row.championId,
+    mvp: row.mvp && toUserSummary(row.mvp),
+  };
+}
+
+function selectTeams(tournamentId: string): RawBuilder<TournamentTeam[]> {
+  return jsonArrayFrom(
+    expressionBuilder<DatabaseTables>()
+      .selectFrom('registrations')
+      .leftJoin('teams', 'teams.id', 'registrations.teamId')
+      .select([
+        'registrations.id',
+        'registrations.teamId',
+        'teams.captainId',
+        'registrations.name',
+        'registrations.primaryColor',
+        'registrations.secondaryColor',
+        'teams.crestKey',
+        'registrations.status',
+        'registrations.seed',
+        'registrations.groupLabel',
+        sql<string[]>`ARRAY(
+          SELECT user_id FROM squad_members WHERE registration_id = registrations.id ORDER BY user_id
+        )`.as('playerIds'),
+      ])
+      .where('registrations.tournamentId', '=', tournamentId)
+      .where('registrations.status', 'in', ['approved', 'withdrawn'])
+      .$narrowType<{ status: TournamentTeam['status'] }>()
+      .orderBy('registrations.seed')
+      .orderBy('registrations.entrySequence'),
+  );
+}
+
+/** Ends a write to a locked tournament: increments its version and emits `tournament.updated` after the commit. */
+export async function publishTournamentUpdate(
+  transaction: TransactionContext,
+  tournamentId: string,
+): Promise<TournamentDetail> {
+  await incrementTournamentVersion(transaction.database, tournamentId);
+  const tournament = await getTournamentDetail(transaction, tournamentId);
+  transaction.runAfterCommit(() =>
+    transaction.realtime.toRoom({ topic: 'tournament', id: tournamentId }).emit('tournament.updated', tournament),
+  );
+  return tournament;
+}
+
+export const tournamentTopic: Topic<'tournament'> = {
+  assertAccess: (context, userId, tournamentId) =>
+    assertCanViewTournament(context.database, { userId, tournamentId }),
+  getRecord: getTournamentDetail,
+};
