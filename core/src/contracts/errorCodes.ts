@@ -1,16 +1,22 @@
 import type { AuthErrorCode } from './auth';
 import type { CommonErrorCode } from './common';
+import type { DocumentErrorCode } from './documents';
 import type { InviteErrorCode } from './invites';
 import type { MatchErrorCode } from './matches';
+import type { RegistrationErrorCode } from './registrations';
 import type { TeamErrorCode } from './teams';
+import type { TournamentErrorCode } from './tournaments';
 import type { UserErrorCode } from './users';
 import type { VenueErrorCode } from './venues';
 
 export type ErrorCode =
   | AuthErrorCode
   | CommonErrorCode
+  | DocumentErrorCode
   | InviteErrorCode
   | MatchErrorCode
+  | RegistrationErrorCode
   | TeamErrorCode
+  | TournamentErrorCode
   | UserErrorCode
   | VenueErrorCode;

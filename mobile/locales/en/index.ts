@@ -9,6 +9,7 @@ import { settings } from './settings';
 import { signIn, signInErrors } from './signIn';
 import { sports, levels } from './sports';
 import { teamErrors } from './teams';
+import { tournamentErrors, registrationErrors, documentErrors } from './tournamentErrors';
 import { venueErrors } from './venues';
 
 const errors = {
@@ -18,6 +19,9 @@ const errors = {
   ...profileErrors,
   ...signInErrors,
   ...teamErrors,
+  ...tournamentErrors,
+  ...registrationErrors,
+  ...documentErrors,
   ...venueErrors,
 } satisfies Record<ErrorCode | 'NETWORK_ERROR', string>;
 

@@ -1,6 +1,7 @@
 import type { AuthTables } from '../modules/auth/authTables';
 import type { BlockTables } from '../modules/blocks/blockTables';
 import type { ChatTables } from '../modules/chat/chatTables';
+import type { DocumentTables } from '../modules/documents/documentTables';
 import type { IdempotencyTables } from '../modules/idempotency/idempotencyTables';
 import type { InvitationTables } from '../modules/invitations/invitationTables';
 import type { InviteTables } from '../modules/invites/inviteTables';
@@ -8,6 +9,7 @@ import type { MatchTables } from '../modules/matches/matchTables';
 import type { NotificationTables } from '../modules/notifications/notificationTables';
 import type { PushTables } from '../modules/push/pushTables';
 import type { TeamTables } from '../modules/teams/teamTables';
+import type { TournamentTables } from '../modules/tournaments/tournamentTables';
 import type { UserTables } from '../modules/users/userTables';
 import type { VenueTables } from '../modules/venues/venueTables';
 
@@ -16,6 +18,7 @@ export interface DatabaseTables
     AuthTables,
     BlockTables,
     ChatTables,
+    DocumentTables,
     IdempotencyTables,
     InvitationTables,
     InviteTables,
@@ -23,5 +26,6 @@ export interface DatabaseTables
     NotificationTables,
     PushTables,
     TeamTables,
+    TournamentTables,
     UserTables,
     VenueTables {}

@@ -6,6 +6,7 @@ import { createHealthPublicRouter } from '../modules/health/healthRoutes';
 import { createHomeRouter } from '../modules/home/homeRoutes';
 import { createInviteRouter } from '../modules/invites/inviteRoutes';
 import { createMatchRouter } from '../modules/matches/matchRoutes';
+import { createTournamentRouter } from '../modules/tournaments/tournamentRoutes';
 import { createUserSessionRouter } from '../modules/users/userRoutes';
 
 type RouterFactory = (context: ServiceContext) => Router;
@@ -21,4 +22,5 @@ export const profileRouterFactories: RouterFactory[] = [
   createHomeRouter,
   createInviteRouter,
   createMatchRouter,
+  createTournamentRouter,
 ];

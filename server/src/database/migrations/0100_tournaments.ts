@@ -50,7 +50,7 @@ export async function up(database: Kysely<unknown>): Promise<void> {
     CREATE TABLE registrations (
       id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
       tournament_id uuid NOT NULL REFERENCES tournaments ON DELETE CASCADE,
-      team_id uuid REFERENCES teams ON DELETE SET NULL,
+      team_id uuid REFERENCES teams,
       name text NOT NULL,
       primary_color text NOT NULL,
       secondary_color text NOT NULL,

@@ -8,6 +8,8 @@ import * as venues from './0060_venues';
 import * as invites from './0070_invites';
 import * as matches from './0080_matches';
 import * as teams from './0090_teams';
+import * as tournaments from './0100_tournaments';
+import * as documents from './0110_documents';
 import * as chat from './0140_chat';
 import * as safety from './0160_safety';
 import * as notifications from './0170_notifications';
@@ -23,6 +25,8 @@ export const migrations: Record<string, Migration> = {
   '0070_invites': invites,
   '0080_matches': matches,
   '0090_teams': teams,
+  '0100_tournaments': tournaments,
+  '0110_documents': documents,
   '0140_chat': chat,
   '0160_safety': safety,
   '0170_notifications': notifications,

@@ -10,8 +10,13 @@ import { buildInvite } from '../invites/inviteService';
 import { toUserSummary, USER_SUMMARY_COLUMNS } from '../users/userSummary';
 import { selectVenue } from '../venues/venueQueries';
 import { selectRegistrationCount } from './registrationQueries';
-import { assertCanViewTournament } from './tournamentAccess';
+import { assertCanViewTournament, type TournamentAction } from './tournamentAccess';
 import { incrementTournamentVersion } from './tournamentQueries';
+
+export async function getTournament(context: ServiceContext, action: TournamentAction): Promise<TournamentDetail> {
+  await assertCanViewTournament(context.database, action);
+  return getTournamentDetail(context, action.tournamentId);
+}
 
 /** Reads the record in one statement, so its content agrees with its `version`. The caller checks access. */
 export async function getTournamentDetail(

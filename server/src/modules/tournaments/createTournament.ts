@@ -1,0 +1,35 @@
+import type { CreateTournamentRequest, TournamentDetail } from '@cinque/core';
+
+import type { ServiceContext } from '../../context';
+import { runInTransaction } from '../../database/transaction';
+import { claimIdempotencyKey } from '../idempotency/idempotencyService';
+import { issueInviteCode } from '../invites/inviteService';
+import { assertSettingsValid } from './settingsChecks';
+import { getTournament, getTournamentDetail } from './tournamentDetail';
+import { insertOrganizer, insertTournament } from './tournamentQueries';
+
+/** Creates a draft whose only organizer is `userId`. */
+export function createTournament(
+  context: ServiceContext,
+  input: CreateTournamentRequest & { userId: string },
+): Promise<TournamentDetail> {
+  const { userId, idempotencyKey, ...settings } = input;
+
+  return runInTransaction(context, async (transaction) => {
+    const { recordId: tournamentId, isRetry } = await claimIdempotencyKey(transaction, { userId, idempotencyKey });
+    if (isRetry) {
+      return getTournament(transaction, { userId, tournamentId });
+    }
+
+    await assertSettingsValid(transaction, settings);
+    await insertTournament(transaction.database, {
+      ...settings,
+      id: tournamentId,
+      registrationDeadline: new Date(settings.registrationDeadline),
+      inviteCode: await issueInviteCode(transaction, { targetType: 'tournament', targetId: tournamentId }),
+      createdAt: transaction.clock.now(),
+    });
+    await insertOrganizer(transaction.database, { tournamentId, userId });
+    return getTournamentDetail(transaction, tournamentId);
+  });
+}

@@ -1,0 +1,81 @@
+import { PRE_DRAW_STATUSES, type TournamentDetail } from '@cinque/core';
+
+import type { ServiceContext } from '../../context';
+import { runInTransaction } from '../../database/transaction';
+import { postSystemMessage } from '../chat/postSystemMessage';
+import { notifyUsers } from '../notifications/notifyUsers';
+import {
+  assertBelowMaxTeams,
+  assertRegistrationActive,
+  getRegistrationRow,
+  type RegistrationAction,
+} from './registrationAccess';
+import { updateRegistration } from './registrationQueries';
+import { assertDocumentsOnFile, assertSquadSize } from './squadChecks';
+import { listSquadPlayerIds, replaceSquad } from './squadQueries';
+import { assertTournamentStatus, lockTournamentAsOrganizer } from './tournamentAccess';
+import { getTournamentDetail, publishTournamentUpdate } from './tournamentDetail';
+import { resetTournamentRooms } from './tournamentRooms';
+
+/** A pending registration can be approved after the deadline, until the draw. */
+export function approveRegistration(context: ServiceContext, action: RegistrationAction): Promise<TournamentDetail> {
+  const { userId, tournamentId, registrationId } = action;
+
+  return runInTransaction(context, async (transaction) => {
+    const { database } = transaction;
+    // The row lock serializes concurrent approvals, so the approved count cannot exceed maxTeams.
+    const tournament = await lockTournamentAsOrganizer(database, action);
+    const registration = await getRegistrationRow(database, action);
+    if (registration.status === 'approved') {
+      return getTournamentDetail(transaction, tournamentId);
+    }
+
+    assertTournamentStatus(tournament, PRE_DRAW_STATUSES);
+    assertRegistrationActive(registration);
+    await assertBelowMaxTeams(database, tournament);
+    const playerIds = await listSquadPlayerIds(database, registrationId);
+    assertSquadSize(tournament, playerIds.length);
+    if (tournament.isOfficial) {
+      await assertDocumentsOnFile(database, playerIds, 'SQUAD_DOCUMENTS_MISSING');
+    }
+
+    await updateRegistration(database, registrationId, { status: 'approved' });
+    const teamName = registration.name;
+    const userIds = [...playerIds, registration.captainId].filter((id) => id !== null);
+    await notifyUsers(transaction, { type: 'registration_approved', userIds, actorId: userId, tournament, teamName });
+    await postSystemMessage(transaction, { threadId: tournamentId, event: { type: 'teamEntered', teamName } });
+    return publishTournamentUpdate(transaction, tournamentId);
+  });
+}
+
+/** Refuses a pending or approved team before the draw. Emptying the squad ends access to its documents. */
+export function refuseRegistration(
+  context: ServiceContext,
+  input: RegistrationAction & { reason: string },
+): Promise<TournamentDetail> {
+  const { userId, tournamentId, registrationId, reason } = input;
+
+  return runInTransaction(context, async (transaction) => {
+    const { database } = transaction;
+    const tournament = await lockTournamentAsOrganizer(database, input);
+    const registration = await getRegistrationRow(database, input);
+    if (registration.status === 'refused') {
+      return getTournamentDetail(transaction, tournamentId);
+    }
+
+    // A request that was still pending at the draw can be answered afterwards.
+    assertTournamentStatus(tournament, registration.status === 'pending' ? ['registration', 'running'] : PRE_DRAW_STATUSES);
+    await updateRegistration(database, registrationId, { status: 'refused', refusalReason: reason });
+    await replaceSquad(database, input, []);
+    await notifyUsers(transaction, {
+      type: 'registration_refused',
+      userIds: registration.captainId === null ? [] : [registration.captainId],
+      actorId: userId,
+      tournament,
+      teamName: registration.name,
+      reason,
+    });
+    resetTournamentRooms(transaction, tournamentId);
+    return publishTournamentUpdate(transaction, tournamentId);
+  });
+}
