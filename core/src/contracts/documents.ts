@@ -27,7 +27,9 @@ export const documentFieldsSchema = z.object({
 });
 
 /** `shareWithTournamentId` is set when the form was opened from that tournament's request. */
-export const saveDocumentsSchema = documentFieldsSchema.extend({ shareWithTournamentId: idSchema.optional() });
+export const saveDocumentsSchema = documentFieldsSchema.extend({
+  shareWithTournamentId: idSchema.optional(),
+});
 export type SaveDocumentsRequest = z.infer<typeof saveDocumentsSchema>;
 
 export const playerDocumentsParamsSchema = z.object({ id: idSchema, playerId: idSchema });
@@ -54,7 +56,4 @@ export interface DocumentView {
 }
 
 export type DocumentErrorCode =
-  | 'TAX_CODE_CHECK_LETTER'
-  | 'DOCUMENTS_NOT_ON_FILE'
-  | 'DOCUMENTS_NOT_REQUESTED'
-  | 'DOCUMENTS_NOT_ACCESSIBLE';
+  'TAX_CODE_CHECK_LETTER' | 'DOCUMENTS_NOT_ON_FILE' | 'DOCUMENTS_NOT_REQUESTED' | 'DOCUMENTS_NOT_ACCESSIBLE';

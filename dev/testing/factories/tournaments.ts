@@ -1,6 +1,11 @@
 import { randomUUID } from 'node:crypto';
 
-import { type CreateTournamentRequest, DEFAULT_SPORT, selectNamedTeamColors, type TournamentDetail } from '@cinque/core';
+import {
+  type CreateTournamentRequest,
+  DEFAULT_SPORT,
+  selectNamedTeamColors,
+  type TournamentDetail,
+} from '@cinque/core';
 import { redeemInviteCode } from '@cinque/server/modules/invites/inviteService';
 import { createTournament } from '@cinque/server/modules/tournaments/createTournament';
 import { approveRegistration } from '@cinque/server/modules/tournaments/decideRegistration';
@@ -89,7 +94,9 @@ export async function createTestTournament(
     isDraft = false,
     registeredTeamCount = 0,
     namedTeamCount = 0,
-    teamNames = Array.from({ length: namedTeamCount }, (_, index) => getTestTeamName(registeredTeamCount + index)),
+    teamNames = Array.from({ length: namedTeamCount }, (_, index) =>
+      getTestTeamName(registeredTeamCount + index),
+    ),
     ...overrides
   } = options;
   const { context } = server;
@@ -107,13 +114,16 @@ export async function createTestTournament(
 
   const registeredTeams: TestRegistration[] = [];
   for (let index = 0; index < registeredTeamCount; index++) {
-    const registration = await createTestRegistration(server, tournament, { ...selectNamedTeamColors(index), name: getTestTeamName(index) });
+    const registration = await createTestRegistration(server, tournament, {
+      ...selectNamedTeamColors(index),
+      name: getTestTeamName(index),
+    });
     await approveRegistration(context, { ...action, registrationId: registration.registrationId });
     registeredTeams.push(registration);
   }
   if (teamNames.length > 0) {
- await addNamedTeams(context, { ...action, names: teamNames });
-}
+    await addNamedTeams(context, { ...action, names: teamNames });
+  }
   return { tournament: await getTournamentDetail(context, tournament.id), organizer, registeredTeams };
 }
 
@@ -123,9 +133,17 @@ export async function createTestRegistration(
   tournament: TournamentDetail,
   teamOptions: Parameters<typeof createTestTeam>[1] = {},
 ): Promise<TestRegistration> {
-  const testTeam = await createTestTeam(server, { sport: tournament.sport, memberCount: tournament.teamSize, ...teamOptions });
+  const testTeam = await createTestTeam(server, {
+    sport: tournament.sport,
+    memberCount: tournament.teamSize,
+    ...teamOptions,
+  });
   const userId = testTeam.captain.id;
   await redeemInviteCode(server.context, { userId, code: tournament.invite.code });
-  const { registrationId } = await registerTeam(server.context, { userId, tournamentId: tournament.id, teamId: testTeam.team.id });
+  const { registrationId } = await registerTeam(server.context, {
+    userId,
+    tournamentId: tournament.id,
+    teamId: testTeam.team.id,
+  });
   return { ...testTeam, registrationId };
 }

@@ -27,7 +27,8 @@ export const registrationErrors = {
   SQUAD_PLAYER_NOT_ON_ROSTER: 'One of these players has left the team. Check the squad again.',
   PLAYER_IN_OTHER_SQUAD: '{{playerName}} already plays for {{teamName}} in this tournament.',
   SQUAD_DOCUMENTS_MISSING: "Can't approve yet: no document on file for {{playerNames}}.",
-  ADDED_PLAYER_DOCUMENTS_MISSING: "Can't add yet: no document on file for {{playerNames}}. They can add one in Settings.",
+  ADDED_PLAYER_DOCUMENTS_MISSING:
+    "Can't add yet: no document on file for {{playerNames}}. They can add one in Settings.",
   NAMED_TEAMS_NOT_ALLOWED: 'In an official tournament, each captain registers their own team.',
   NAMED_TEAM_DUPLICATE: 'Another team in this tournament has this name.',
   REGISTERED_TEAM_NOT_RENAMABLE: 'Only its captain can rename this team.',

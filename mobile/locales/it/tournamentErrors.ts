@@ -13,7 +13,8 @@ export const tournamentErrors = {
   SETTING_LOCKED_BY_DRAW: 'Non si può cambiare dopo il sorteggio.',
   LAST_ORGANIZER: "Sei l'unico organizzatore. Prima nominane un altro.",
   TOO_MANY_ORGANIZERS: 'Un torneo può avere fino a {{maxCount}} organizzatori.',
-  ORGANIZER_CANDIDATE_NOT_FOUND: "Prima manda l'invito. Potrai nominare questa persona quando lo avrà aperto.",
+  ORGANIZER_CANDIDATE_NOT_FOUND:
+    "Prima manda l'invito. Potrai nominare questa persona quando lo avrà aperto.",
 };
 
 export const registrationErrors = {
@@ -34,7 +35,8 @@ export const registrationErrors = {
 };
 
 export const documentErrors = {
-  TAX_CODE_CHECK_LETTER: "L'ultima lettera non corrisponde al resto del codice. Controlla che non ci siano errori.",
+  TAX_CODE_CHECK_LETTER:
+    "L'ultima lettera non corrisponde al resto del codice. Controlla che non ci siano errori.",
   DOCUMENTS_NOT_ON_FILE: 'Prima aggiungi i tuoi documenti.',
   DOCUMENTS_NOT_REQUESTED: 'A questo torneo non servono più i tuoi documenti.',
   DOCUMENTS_NOT_ACCESSIBLE: 'Questi documenti non sono condivisi con te.',

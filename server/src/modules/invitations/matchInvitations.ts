@@ -10,7 +10,7 @@ export async function inviteToMatch(
   transaction: TransactionContext,
   { match, inviterId, userIds }: { match: MatchDetail; inviterId: string; userIds: string[] },
 ): Promise<void> {
-  const participantIds = new Set(match.participants.map((participant) => participant.user.id));
+  const participantIds = new Set(match.participants.map((participant) => participant.user?.id));
   const inviteeIds = await insertInvitations(transaction.database, {
     targetType: 'match',
     targetId: match.id,

@@ -16,7 +16,10 @@ export function createTournament(
   const { userId, idempotencyKey, ...settings } = input;
 
   return runInTransaction(context, async (transaction) => {
-    const { recordId: tournamentId, isRetry } = await claimIdempotencyKey(transaction, { userId, idempotencyKey });
+    const { recordId: tournamentId, isRetry } = await claimIdempotencyKey(transaction, {
+      userId,
+      idempotencyKey,
+    });
     if (isRetry) {
       return getTournament(transaction, { userId, tournamentId });
     }

@@ -18,7 +18,10 @@ import { getTournamentDetail, publishTournamentUpdate } from './tournamentDetail
 import { resetTournamentRooms } from './tournamentRooms';
 
 /** A pending registration can be approved after the deadline, until the draw. */
-export function approveRegistration(context: ServiceContext, action: RegistrationAction): Promise<TournamentDetail> {
+export function approveRegistration(
+  context: ServiceContext,
+  action: RegistrationAction,
+): Promise<TournamentDetail> {
   const { userId, tournamentId, registrationId } = action;
 
   return runInTransaction(context, async (transaction) => {
@@ -42,8 +45,17 @@ export function approveRegistration(context: ServiceContext, action: Registratio
     await updateRegistration(database, registrationId, { status: 'approved' });
     const teamName = registration.name;
     const userIds = [...playerIds, registration.captainId].filter((id) => id !== null);
-    await notifyUsers(transaction, { type: 'registration_approved', userIds, actorId: userId, tournament, teamName });
-    await postSystemMessage(transaction, { threadId: tournamentId, event: { type: 'teamEntered', teamName } });
+    await notifyUsers(transaction, {
+      type: 'registration_approved',
+      userIds,
+      actorId: userId,
+      tournament,
+      teamName,
+    });
+    await postSystemMessage(transaction, {
+      threadId: tournamentId,
+      event: { type: 'teamEntered', teamName },
+    });
     return publishTournamentUpdate(transaction, tournamentId);
   });
 }
@@ -64,7 +76,10 @@ export function refuseRegistration(
     }
 
     // A request that was still pending at the draw can be answered afterwards.
-    assertTournamentStatus(tournament, registration.status === 'pending' ? ['registration', 'running'] : PRE_DRAW_STATUSES);
+    assertTournamentStatus(
+      tournament,
+      registration.status === 'pending' ? ['registration', 'running'] : PRE_DRAW_STATUSES,
+    );
     await updateRegistration(database, registrationId, { status: 'refused', refusalReason: reason });
     await replaceSquad(database, input, []);
     await notifyUsers(transaction, {

@@ -32,7 +32,9 @@ export function addNamedTeams(
       throw new ApiError(409, 'NAMED_TEAMS_NOT_ALLOWED', `tournament ${tournamentId} is official`);
     }
 
-    const existingNames = (await listRegistrationRows(database, tournamentId, ['approved'])).map(({ name }) => name);
+    const existingNames = (await listRegistrationRows(database, tournamentId, ['approved'])).map(
+      ({ name }) => name,
+    );
     const { newNames } = partitionTeamNames(input.names, existingNames);
     if (newNames.length === 0) {
       return getTournamentDetail(transaction, tournamentId);
@@ -41,7 +43,9 @@ export function addNamedTeams(
     const teamCount = existingNames.length + newNames.length;
     const maxTeams = input.canRaiseMaxTeams ? MAX_TOURNAMENT_TEAMS : tournament.maxTeams;
     if (teamCount > maxTeams) {
-      throw new ApiError(409, 'TOURNAMENT_FULL', `teamCount ${teamCount} would exceed maxTeams ${maxTeams}`, { maxTeams });
+      throw new ApiError(409, 'TOURNAMENT_FULL', `teamCount ${teamCount} would exceed maxTeams ${maxTeams}`, {
+        maxTeams,
+      });
     }
 
     await updateTournament(database, tournamentId, { maxTeams: Math.max(tournament.maxTeams, teamCount) });
@@ -70,14 +74,20 @@ export function renameNamedTeam(
     assertTournamentStatus(await lockTournamentAsOrganizer(database, input), ACTIVE_TOURNAMENT_STATUSES);
     const { teamId } = await getRegistrationRow(database, input);
     if (teamId !== null) {
-      throw new ApiError(409, 'REGISTERED_TEAM_NOT_RENAMABLE', `registration ${registrationId} takes its name from team ${teamId}`);
+      throw new ApiError(
+        409,
+        'REGISTERED_TEAM_NOT_RENAMABLE',
+        `registration ${registrationId} takes its name from team ${teamId}`,
+      );
     }
 
     const otherNames = (await listRegistrationRows(database, tournamentId, ['approved', 'withdrawn']))
       .filter((registration) => registration.id !== registrationId)
       .map((registration) => registration.name);
     if (partitionTeamNames([name], otherNames).newNames.length === 0) {
-      throw new ApiError(409, 'NAMED_TEAM_DUPLICATE', `name is already used in tournament ${tournamentId}`, { field: 'name' });
+      throw new ApiError(409, 'NAMED_TEAM_DUPLICATE', `name is already used in tournament ${tournamentId}`, {
+        field: 'name',
+      });
     }
 
     await updateRegistration(database, registrationId, { name });

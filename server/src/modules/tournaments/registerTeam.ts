@@ -24,18 +24,31 @@ export function registerTeam(
     const team = await lockRosterAsCaptain(database, { userId, teamId });
     const tournament = await lockTournament(database, tournamentId);
 
-    const activeRegistrations = await listRegistrationRows(database, tournamentId, ACTIVE_REGISTRATION_STATUSES);
+    const activeRegistrations = await listRegistrationRows(
+      database,
+      tournamentId,
+      ACTIVE_REGISTRATION_STATUSES,
+    );
     const existingRegistration = activeRegistrations.find((registration) => registration.teamId === teamId);
     // A retried request finds the team registered and succeeds without a write.
     if (existingRegistration !== undefined) {
-      return { registrationId: existingRegistration.id, tournament: await getTournamentDetail(transaction, tournamentId) };
+      return {
+        registrationId: existingRegistration.id,
+        tournament: await getTournamentDetail(transaction, tournamentId),
+      };
     }
 
     await assertAcceptsTeam(transaction, tournament, team);
     const registrationId = await upsertPendingRegistration(transaction, tournamentId, team);
     const { rosterIds } = team;
     const playerIds = input.playerIds ?? rosterIds;
-    await assertSquadAllowed(database, { tournament, registrationId, playerIds, rosterIds, requiredPlayerIds: rosterIds });
+    await assertSquadAllowed(database, {
+      tournament,
+      registrationId,
+      playerIds,
+      rosterIds,
+      requiredPlayerIds: rosterIds,
+    });
     await replaceSquad(database, { tournamentId, registrationId }, playerIds);
 
     await notifyUsers(transaction, {
@@ -48,7 +61,12 @@ export function registerTeam(
     if (tournament.isOfficial) {
       // Registering implies the captain's own consent, and no one else's.
       await updateDocumentConsent(database, input, true);
-      await notifyUsers(transaction, { type: 'documents_requested', userIds: playerIds, actorId: userId, tournament });
+      await notifyUsers(transaction, {
+        type: 'documents_requested',
+        userIds: playerIds,
+        actorId: userId,
+        tournament,
+      });
     }
     return { registrationId, tournament: await publishTournamentUpdate(transaction, tournamentId) };
   });

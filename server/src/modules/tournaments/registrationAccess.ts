@@ -30,7 +30,11 @@ export async function getRegistrationRow(
   return row;
 }
 
-export function createRegistrationNotFoundError({ userId, tournamentId, registrationId }: RegistrationAction): ApiError {
+export function createRegistrationNotFoundError({
+  userId,
+  tournamentId,
+  registrationId,
+}: RegistrationAction): ApiError {
   return new ApiError(
     404,
     'REGISTRATION_NOT_FOUND',
@@ -45,7 +49,10 @@ export function assertRegistrationActive({ id, status }: RegistrationRow): void 
 }
 
 /** `tournament` must be locked. Only approved teams count towards `maxTeams`. */
-export async function assertBelowMaxTeams(database: Database, { id, maxTeams }: TournamentRow): Promise<void> {
+export async function assertBelowMaxTeams(
+  database: Database,
+  { id, maxTeams }: TournamentRow,
+): Promise<void> {
   if ((await listRegistrationRows(database, id, ['approved'])).length >= maxTeams) {
     throw new ApiError(409, 'TOURNAMENT_FULL', `tournament ${id} is at maxTeams ${maxTeams}`, { maxTeams });
   }

@@ -1,5 +1,11 @@
 import type { RegistrationStatus } from '@cinque/core';
-import { type AliasableExpression, expressionBuilder, type Insertable, type Selectable, type Updateable } from 'kysely';
+import {
+  type AliasableExpression,
+  expressionBuilder,
+  type Insertable,
+  type Selectable,
+  type Updateable,
+} from 'kysely';
 
 import type { Database } from '../../database/database';
 import type { DatabaseTables } from '../../database/tables';

@@ -33,7 +33,11 @@ export async function assertSquadAllowed(database: Database, proposal: SquadProp
   }
   const omittedId = requiredPlayerIds.find((playerId) => !playerIds.includes(playerId));
   if (tournament.isOfficial && omittedId !== undefined) {
-    throw new ApiError(409, 'SQUAD_TRIM_NOT_ALLOWED', `playerIds omits user ${omittedId} in an official tournament`);
+    throw new ApiError(
+      409,
+      'SQUAD_TRIM_NOT_ALLOWED',
+      `playerIds omits user ${omittedId} in an official tournament`,
+    );
   }
   assertSquadSize(tournament, playerIds.length);
   await assertNotInOtherSquad(database, { tournamentId: tournament.id, registrationId }, playerIds);
@@ -63,13 +67,22 @@ export async function assertDocumentsOnFile(
     .orderBy('users.displayName')
     .execute();
   if (players.length > 0) {
-    throw new ApiError(409, errorCode, `no documents on file for users ${players.map(({ id }) => id).join(', ')}`, {
-      playerNames: players.map((player) => player.displayName).join(', '),
-    });
+    throw new ApiError(
+      409,
+      errorCode,
+      `no documents on file for users ${players.map(({ id }) => id).join(', ')}`,
+      {
+        playerNames: players.map((player) => player.displayName).join(', '),
+      },
+    );
   }
 }
 
-async function assertNotInOtherSquad(database: Database, squadKey: SquadKey, playerIds: string[]): Promise<void> {
+async function assertNotInOtherSquad(
+  database: Database,
+  squadKey: SquadKey,
+  playerIds: string[],
+): Promise<void> {
   const conflict = await database
     .selectFrom('squadMembers')
     .innerJoin('users', 'users.id', 'squadMembers.userId')

@@ -14,8 +14,16 @@ export interface SquadKey {
 }
 
 /** The shared lock makes a roster change wait until the squad that copies the roster is committed. */
-export async function lockTeamRoster(database: Database, teamId: string): Promise<TeamWithRoster | undefined> {
-  const team = await database.selectFrom('teams').selectAll().where('id', '=', teamId).forShare().executeTakeFirst();
+export async function lockTeamRoster(
+  database: Database,
+  teamId: string,
+): Promise<TeamWithRoster | undefined> {
+  const team = await database
+    .selectFrom('teams')
+    .selectAll()
+    .where('id', '=', teamId)
+    .forShare()
+    .executeTakeFirst();
   const members = await database
     .selectFrom('teamMembers')
     .select('userId')
@@ -35,7 +43,11 @@ export async function listSquadPlayerIds(database: Database, registrationId: str
 }
 
 /** Makes `playerIds` the squad. A player who stays keeps their consent; one in another squad is skipped. */
-export async function replaceSquad(database: Database, squadKey: SquadKey, playerIds: string[]): Promise<void> {
+export async function replaceSquad(
+  database: Database,
+  squadKey: SquadKey,
+  playerIds: string[],
+): Promise<void> {
   const { tournamentId, registrationId } = squadKey;
   await database
     .deleteFrom('squadMembers')

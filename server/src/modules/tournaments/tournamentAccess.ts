@@ -105,7 +105,11 @@ export async function assertIsOrganizer(database: Database, action: TournamentAc
   const { userId, tournamentId } = action;
   if (!(await listOrganizerIds(database, tournamentId)).includes(userId)) {
     await assertCanViewTournament(database, action);
-    throw new ApiError(403, 'NOT_ORGANIZER', `user ${userId} is not an organizer of tournament ${tournamentId}`);
+    throw new ApiError(
+      403,
+      'NOT_ORGANIZER',
+      `user ${userId} is not an organizer of tournament ${tournamentId}`,
+    );
   }
 }
 

@@ -13,7 +13,10 @@ import { selectRegistrationCount } from './registrationQueries';
 import { assertCanViewTournament, type TournamentAction } from './tournamentAccess';
 import { incrementTournamentVersion } from './tournamentQueries';
 
-export async function getTournament(context: ServiceContext, action: TournamentAction): Promise<TournamentDetail> {
+export async function getTournament(
+  context: ServiceContext,
+  action: TournamentAction,
+): Promise<TournamentDetail> {
   await assertCanViewTournament(context.database, action);
   return getTournamentDetail(context, action.tournamentId);
 }
@@ -39,7 +42,10 @@ export async function getTournamentDetail(
           .orderBy('appointmentSequence'),
       ).as('organizers'),
       jsonObjectFrom(
-        builder.selectFrom('users').select(USER_SUMMARY_COLUMNS).whereRef('users.id', '=', 'tournaments.mvpUserId'),
+        builder
+          .selectFrom('users')
+          .select(USER_SUMMARY_COLUMNS)
+          .whereRef('users.id', '=', 'tournaments.mvpUserId'),
       ).as('mvp'),
     ])
     .where('id', '=', tournamentId)
@@ -67,7 +73,8 @@ export async function getTournamentDetail(
     status: row.status,
     venue: row.venue,
     invite: buildInvite(context, row.inviteCode),
-    rulebook: row.rulebookKey === null ? null : { key: row.rulebookKey, fileName: row.rulebookFileName ?? '' },
+    rulebook:
+      row.rulebookKey === null ? null : { key: row.rulebookKey, fileName: row.rulebookFileName ?? '' },
     organizers: row.organizers.map(toUserSummary),
     teams: row.teams,
     pendingRegistrationCount: row.pendingRegistrationCount,
@@ -114,7 +121,9 @@ export async function publishTournamentUpdate(
   await incrementTournamentVersion(transaction.database, tournamentId);
   const tournament = await getTournamentDetail(transaction, tournamentId);
   transaction.runAfterCommit(() =>
-    transaction.realtime.toRoom({ topic: 'tournament', id: tournamentId }).emit('tournament.updated', tournament),
+    transaction.realtime
+      .toRoom({ topic: 'tournament', id: tournamentId })
+      .emit('tournament.updated', tournament),
   );
   return tournament;
 }

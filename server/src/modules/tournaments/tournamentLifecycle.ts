@@ -7,7 +7,10 @@ import { assertTournamentStatus, lockTournamentAsOrganizer, type TournamentActio
 import { publishTournamentUpdate } from './tournamentDetail';
 import { updateTournament } from './tournamentQueries';
 
-export function openRegistration(context: ServiceContext, action: TournamentAction): Promise<TournamentDetail> {
+export function openRegistration(
+  context: ServiceContext,
+  action: TournamentAction,
+): Promise<TournamentDetail> {
   return runInTransaction(context, async (transaction) => {
     const tournament = await lockTournamentAsOrganizer(transaction.database, action);
     assertTournamentStatus(tournament, PRE_DRAW_STATUSES);
