@@ -1,0 +1,86 @@
+import { type City, MAX_PLACE_SEARCH_LENGTH, MIN_CITY_SEARCH_LENGTH } from '@cinque/core';
+import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Keyboard, View } from 'react-native';
+
+import { useBestCityMatch, useCitySuggestions } from '../../hooks/places/useCities';
+import { describeError } from '../../locales/errorTexts';
+import { formatCityRegion } from '../../utils/places';
+import { ListCard } from '../ui/Card';
+import { Icon } from '../ui/Icon';
+import { ListRow } from '../ui/ListRow';
+import { Notice } from '../ui/Notice';
+import { Spinner } from '../ui/Spinner';
+import { TextField } from '../ui/TextField';
+
+interface CitySearchProps {
+  autoFocus?: boolean;
+  onSelect: (city: City) => void;
+  /** Shown below the field until there is text to search for. */
+  children?: ReactNode;
+}
+
+/** A city field with suggestions. Submitting it takes the best match. */
+export function CitySearch({ autoFocus, onSelect, children }: CitySearchProps): ReactNode {
+  const { t } = useTranslation();
+  const [text, setText] = useState('');
+  const suggestions = useCitySuggestions(text);
+  const bestMatch = useBestCityMatch();
+  const isSearching = text.trim().length >= MIN_CITY_SEARCH_LENGTH;
+
+  function selectCity(city: City): void {
+    Keyboard.dismiss();
+    onSelect(city);
+  }
+
+  function submitText(): void {
+    if (isSearching) {
+      bestMatch.mutate(text, { onSuccess: (city) => city && selectCity(city) });
+    }
+  }
+
+  function renderSuggestions(): ReactNode {
+    if (suggestions.error) {
+      const action = { label: t('common.retry'), onPress: () => void suggestions.refetch() };
+      return <Notice tone="warning" message={describeError(suggestions.error)} action={action} />;
+    }
+    if (suggestions.data?.length === 0) {
+      return <Notice icon="search" message={t('cities.noMatch')} />;
+    }
+    return (
+      <ListCard>
+        {suggestions.data?.map((city) => (
+          <ListRow
+            key={city.id}
+            title={city.name}
+            subtitle={formatCityRegion(city)}
+            leading={<Icon name="location-outline" color="foreground-muted" />}
+            trailing={null}
+            onPress={() => selectCity(city)}
+          />
+        ))}
+      </ListCard>
+    );
+  }
+
+  return (
+    <View className="gap-3">
+      <TextField
+        label={t('cities.city')}
+        placeholder={t('cities.searchPlaceholder')}
+        icon="search"
+        value={text}
+        maxLength={MAX_PLACE_SEARCH_LENGTH}
+        autoFocus={autoFocus}
+        autoCapitalize="words"
+        autoCorrect={false}
+        textContentType="addressCity"
+        returnKeyType="search"
+        trailing={(suggestions.isFetching || bestMatch.isPending) && <Spinner />}
+        onChange={setText}
+        onSubmitEditing={submitText}
+      />
+      {isSearching ? renderSuggestions() : children}
+    </View>
+  );
+}

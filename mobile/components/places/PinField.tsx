@@ -1,0 +1,69 @@
+import type { City, Coordinates } from '@cinque/core';
+import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useDisclosure } from '../../hooks/useDisclosure';
+import { Button } from '../ui/Button';
+import type { ControlProps } from '../ui/Field';
+import { PickerButton } from '../ui/PickerButton';
+import { Sheet, SheetFooter } from '../ui/Sheet';
+import { TextButton } from '../ui/TextButton';
+import { PlaceMap } from './PlaceMap';
+
+const CITY_VIEW_RADIUS_KM = 3;
+const PIN_VIEW_RADIUS_KM = 0.5;
+
+interface PinFieldProps extends ControlProps<Coordinates | null> {
+  city: City;
+  userPosition: Coordinates | null;
+}
+
+/** An optional point, picked on a map of `city`. */
+export function PinField(props: PinFieldProps): ReactNode {
+  const { value, onChange, label, hasError } = props;
+  const { t } = useTranslation();
+  const mapSheet = useDisclosure();
+
+  function confirmPin(pin: Coordinates | null): void {
+    onChange(pin);
+    mapSheet.close();
+  }
+
+  return (
+    <>
+      <PickerButton
+        label={label}
+        icon={value ? 'checkmark-circle' : 'map-outline'}
+        text={value ? t('venues.pinPlaced') : t('venues.placePin')}
+        isEmpty={value === null}
+        hasError={hasError}
+        onPress={mapSheet.open}
+      />
+      <Sheet {...mapSheet.props} isFullHeight title={t('venues.placePin')} subtitle={t('venues.placePinHint')}>
+        <PinEditor {...props} onChange={confirmPin} />
+      </Sheet>
+    </>
+  );
+}
+
+function PinEditor({ value, onChange, label, city, userPosition }: PinFieldProps): ReactNode {
+  const { t } = useTranslation();
+  const [pin, setPin] = useState(value);
+
+  return (
+    <>
+      <PlaceMap
+        className="mx-4 my-2 flex-1 rounded-card"
+        center={value ?? city}
+        visibleRadiusKm={value ? PIN_VIEW_RADIUS_KM : CITY_VIEW_RADIUS_KM}
+        userPosition={userPosition}
+        pins={pin ? [{ id: 'pin', coordinates: pin, label, isSelected: true }] : []}
+        onPressMap={setPin}
+      />
+      <SheetFooter>
+        <Button label={t('venues.confirmPin')} isDisabled={pin === null} onPress={() => onChange(pin)} />
+        {value && <TextButton label={t('venues.removePin')} onPress={() => onChange(null)} />}
+      </SheetFooter>
+    </>
+  );
+}

@@ -1,0 +1,44 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { SearchArea } from '../../hooks/places/useSearchArea';
+import { useAdapters } from '../../hooks/useAdapters';
+import { ListCard } from '../ui/Card';
+import { IconTile } from '../ui/IconTile';
+import { ListRow } from '../ui/ListRow';
+import { Spinner } from '../ui/Spinner';
+
+interface SearchAreaChoicesProps {
+  area: SearchArea;
+  onChosen?: () => void;
+  /** Further rows. */
+  children?: ReactNode;
+}
+
+/** The ways to set the search area without typing: the phone's position and the home city. */
+export function SearchAreaChoices({ area, onChosen, children }: SearchAreaChoicesProps): ReactNode {
+  const { t } = useTranslation();
+  const { systemSettings } = useAdapters();
+  const isDenied = area.positionStatus === 'denied';
+
+  async function choosePosition(): Promise<void> {
+    if (isDenied) {
+      await systemSettings.openSettings();
+    } else if (await area.followPosition()) {
+      onChosen?.();
+    }
+  }
+
+  return (
+    <ListCard>
+      <ListRow
+        title={isDenied ? t('common.openSettings') : t('searchArea.usePosition')}
+        subtitle={t(`searchArea.positionStatus.${area.positionStatus}`)}
+        leading={<IconTile icon={isDenied ? 'settings-outline' : 'navigate'} tone="accent" />}
+        trailing={area.isLocating ? <Spinner /> : undefined}
+        onPress={() => void choosePosition()}
+      />
+      {children}
+    </ListCard>
+  );
+}

@@ -1,0 +1,94 @@
+import type { Venue, VenueSuggestions } from '@cinque/core';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { SearchArea } from '../../hooks/places/useSearchArea';
+import { useDisclosure } from '../../hooks/useDisclosure';
+import { describeSearchArea, describeVenueLocation } from '../../utils/places';
+import { ListCard } from '../ui/Card';
+import { EmptyState } from '../ui/EmptyState';
+import { Icon, type IconName } from '../ui/Icon';
+import { IconTile } from '../ui/IconTile';
+import { ListRow } from '../ui/ListRow';
+import { Section } from '../ui/Section';
+import { SheetBody } from '../ui/Sheet';
+import { Text } from '../ui/Text';
+import { SearchAreaChoices } from './SearchAreaChoices';
+import { SearchAreaSheet } from './SearchAreaSheet';
+
+interface VenueSelectionProps {
+  area: SearchArea;
+  selectedVenueId?: string;
+  onSelect: (venue: Venue) => void;
+}
+
+interface VenueSuggestionListProps extends VenueSelectionProps {
+  suggestions: VenueSuggestions;
+  isSearching: boolean;
+}
+
+export function VenueSuggestionList({ suggestions, isSearching, ...selection }: VenueSuggestionListProps): ReactNode {
+  const { recent, nearby } = suggestions;
+  const { area } = selection;
+  const { t } = useTranslation();
+  const areaSheet = useDisclosure();
+
+  if (isSearching) {
+    const venues = [...recent, ...nearby];
+    return (
+      <SheetBody>
+        <VenueRows {...selection} venues={venues} icon="location-outline" />
+        {venues.length === 0 && (
+          <EmptyState icon="search" title={t('venues.noMatch')} message={t('venues.noMatchHint')} />
+        )}
+      </SheetBody>
+    );
+  }
+
+  return (
+    <SheetBody>
+      {recent.length > 0 && (
+        <Section title={t('venues.recent')}>
+          <VenueRows {...selection} venues={recent} icon="time-outline" />
+        </Section>
+      )}
+      {area.center ? (
+        <Section title={describeSearchArea(area)} action={{ label: t('searchArea.change'), onPress: areaSheet.open }}>
+          <VenueRows {...selection} venues={nearby} icon="location-outline" />
+          {nearby.length === 0 ? (
+            <EmptyState icon="map-outline" title={t('venues.noneNearby')} message={t('venues.noneNearbyHint')} />
+          ) : (
+            <Text variant="caption" className="text-center">
+              {t('venues.credit')}
+            </Text>
+          )}
+        </Section>
+      ) : (
+        <Section title={t('venues.findNearby')}>
+          <SearchAreaChoices area={area}>
+            <ListRow title={t('cities.choose')} leading={<IconTile icon="search" tone="neutral" />} onPress={areaSheet.open} />
+          </SearchAreaChoices>
+        </Section>
+      )}
+      <SearchAreaSheet {...areaSheet.props} area={area} />
+    </SheetBody>
+  );
+}
+
+function VenueRows(props: VenueSelectionProps & { venues: Venue[]; icon: IconName }): ReactNode {
+  const { venues, icon, area, selectedVenueId, onSelect } = props;
+  return (
+    <ListCard>
+      {venues.map((venue) => (
+        <ListRow
+          key={venue.id}
+          title={venue.name}
+          subtitle={describeVenueLocation(venue, area)}
+          leading={<Icon name={icon} color="foreground-muted" />}
+          trailing={venue.id === selectedVenueId ? <Icon name="checkmark" color="primary-text" /> : null}
+          onPress={() => onSelect(venue)}
+        />
+      ))}
+    </ListCard>
+  );
+}
