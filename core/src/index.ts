@@ -1,6 +1,8 @@
 export * from './contracts/auth';
 export * from './contracts/chat';
+export * from './contracts/cities';
 export * from './contracts/common';
+export * from './contracts/discover';
 export * from './contracts/documents';
 export * from './contracts/errorCodes';
 export * from './contracts/errors';
@@ -17,6 +19,7 @@ export * from './contracts/topics';
 export * from './contracts/tournaments';
 export * from './contracts/users';
 export * from './contracts/venues';
+export * from './rules/geography';
 export * from './rules/inviteCodes';
 export * from './rules/matchTiming';
 export * from './rules/namedTeamColors';

@@ -1,6 +1,8 @@
 import type { DeviceAdapters } from '@cinque/mobile/adapters/deviceAdapters';
 
+import { fakeMap } from '../fakes/mobile/fakeMap';
 import { fakeDateTimePicker } from './fakes/fakeDateTimePicker';
+import { fakeGeolocation } from './fakes/fakeGeolocation';
 import { fakeNetwork } from './fakes/fakeNetwork';
 import { fakeSecureStorage, fakeCacheStorage } from './fakes/fakeStorage';
 import { fakeSystemSettings } from './fakes/fakeSystemSettings';
@@ -8,7 +10,9 @@ import { fakeTextSharing } from './fakes/fakeTextSharing';
 import { fakeToast } from './fakes/fakeToast';
 
 export const previewAdapters: DeviceAdapters = {
+  map: fakeMap,
   dateTimePicker: fakeDateTimePicker,
+  geolocation: fakeGeolocation,
   network: fakeNetwork,
   secureStorage: fakeSecureStorage,
   cacheStorage: fakeCacheStorage,

@@ -1,5 +1,7 @@
 import type { CacheStorageAdapter } from './cacheStorage';
 import type { DateTimePickerAdapter } from './dateTimePicker';
+import type { GeolocationAdapter } from './geolocation';
+import type { MapAdapter } from './map';
 import type { NetworkAdapter } from './network';
 import type { SecureStorageAdapter } from './secureStorage';
 import type { SystemSettingsAdapter } from './systemSettings';
@@ -10,6 +12,8 @@ import type { ToastAdapter } from './toast';
 export interface DeviceAdapters {
   cacheStorage: CacheStorageAdapter;
   dateTimePicker: DateTimePickerAdapter;
+  geolocation: GeolocationAdapter;
+  map: MapAdapter;
   network: NetworkAdapter;
   secureStorage: SecureStorageAdapter;
   systemSettings: SystemSettingsAdapter;

@@ -41,6 +41,10 @@ const DARK_COLORS = {
   danger: '#FF003C',
   'danger-text': '#F87171',
   'on-danger': '#020617',
+  'map-land': '#0B1426',
+  'map-road': '#1E293B',
+  'map-park': '#0B2126',
+  'map-water': '#0C2140',
 };
 
 export type ColorToken = keyof typeof DARK_COLORS;
@@ -68,6 +72,10 @@ const LIGHT_COLORS: ThemeColors = {
   danger: '#DC2626',
   'danger-text': '#991B1B',
   'on-danger': '#FFFFFF',
+  'map-land': '#E9EEF5',
+  'map-road': '#FFFFFF',
+  'map-park': '#D5EBDD',
+  'map-water': '#C7DFF5',
 };
 
 export const THEME_COLORS = { dark: DARK_COLORS, light: LIGHT_COLORS };

@@ -32,7 +32,8 @@ export function formatVenueAddress({ address, cityName }: Venue): string {
 
 /** Formats as "Via Agucchi 121/2 · 3.7 km", with the city if it is not that of `area`. */
 export function describeVenueLocation(venue: Venue, area: SearchArea): string {
-  const address = venue.cityName === area.city?.name && venue.address ? venue.address : formatVenueAddress(venue);
+  const address =
+    venue.cityName === area.city?.name && venue.address ? venue.address : formatVenueAddress(venue);
   return venue.isApproximate
     ? joinFacts(address, i18n.t('venues.approximate'))
     : joinFacts(address, area.center && formatDistance(computeDistanceKm(area.center, venue)));
@@ -47,7 +48,9 @@ export function describeSearchArea({ city, isCityChosen }: SearchArea): string {
 export function buildDirectionsUrl(venue: Venue): string {
   // The coordinates of an approximate venue are the city centre, so the maps app searches for its text.
   const destination = encodeURIComponent(
-    venue.isApproximate ? `${venue.name}, ${formatVenueAddress(venue)}` : `${venue.latitude},${venue.longitude}`,
+    venue.isApproximate
+      ? `${venue.name}, ${formatVenueAddress(venue)}`
+      : `${venue.latitude},${venue.longitude}`,
   );
   return Platform.OS === 'ios'
     ? `https://maps.apple.com/?daddr=${destination}`

@@ -1,4 +1,5 @@
 import type { AuthErrorCode } from './auth';
+import type { CityErrorCode } from './cities';
 import type { CommonErrorCode } from './common';
 import type { DocumentErrorCode } from './documents';
 import type { InviteErrorCode } from './invites';
@@ -11,6 +12,7 @@ import type { VenueErrorCode } from './venues';
 
 export type ErrorCode =
   | AuthErrorCode
+  | CityErrorCode
   | CommonErrorCode
   | DocumentErrorCode
   | InviteErrorCode

@@ -104,7 +104,11 @@ interface MarkerBoxProps {
 /** Centres `children` on the point `x`, `y`. */
 function MarkerBox({ x, y, zIndex, isPressable, children }: MarkerBoxProps): ReactNode {
   const position = { left: x - MARKER_BOX_SIZE / 2, top: y - MARKER_BOX_SIZE / 2, zIndex };
-  return <View style={[styles.markerBox, isPressable ? styles.pressable : styles.inert, position]}>{children}</View>;
+  return (
+    <View style={[styles.markerBox, isPressable ? styles.pressable : styles.inert, position]}>
+      {children}
+    </View>
+  );
 }
 
 const styles = StyleSheet.create({

@@ -9,6 +9,8 @@ export const fakeGeolocation: GeolocationAdapter = {
 
   getPosition() {
     const status = usePermissionStore.getState().location ?? 'undetermined';
-    return Promise.resolve(status === 'granted' ? { status: 'found', position: PIAZZA_MAGGIORE } : { status });
+    return Promise.resolve(
+      status === 'granted' ? { status: 'found', position: PIAZZA_MAGGIORE } : { status },
+    );
   },
 };

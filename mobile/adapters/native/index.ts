@@ -1,6 +1,8 @@
 import type { DeviceAdapters } from '../deviceAdapters';
 import { nativeCacheStorage } from './nativeCacheStorage';
 import { nativeDateTimePicker } from './nativeDateTimePicker';
+import { nativeGeolocation } from './nativeGeolocation';
+import { nativeMap } from './nativeMap';
 import { nativeNetwork } from './nativeNetwork';
 import { nativeSecureStorage } from './nativeSecureStorage';
 import { nativeSystemSettings } from './nativeSystemSettings';
@@ -10,6 +12,8 @@ import { nativeToast } from './nativeToast';
 export const nativeAdapters: DeviceAdapters = {
   cacheStorage: nativeCacheStorage,
   dateTimePicker: nativeDateTimePicker,
+  geolocation: nativeGeolocation,
+  map: nativeMap,
   network: nativeNetwork,
   secureStorage: nativeSecureStorage,
   systemSettings: nativeSystemSettings,

@@ -12,7 +12,12 @@ interface CityPickerSheetProps extends DisclosureProps {
   children?: ReactNode;
 }
 
-export function CityPickerSheet({ title, onSelect, children, ...disclosure }: CityPickerSheetProps): ReactNode {
+export function CityPickerSheet({
+  title,
+  onSelect,
+  children,
+  ...disclosure
+}: CityPickerSheetProps): ReactNode {
   function selectCity(city: City): void {
     onSelect(city);
     disclosure.onClose();

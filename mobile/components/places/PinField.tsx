@@ -39,7 +39,12 @@ export function PinField(props: PinFieldProps): ReactNode {
         hasError={hasError}
         onPress={mapSheet.open}
       />
-      <Sheet {...mapSheet.props} isFullHeight title={t('venues.placePin')} subtitle={t('venues.placePinHint')}>
+      <Sheet
+        {...mapSheet.props}
+        isFullHeight
+        title={t('venues.placePin')}
+        subtitle={t('venues.placePinHint')}
+      >
         <PinEditor {...props} onChange={confirmPin} />
       </Sheet>
     </>

@@ -16,7 +16,13 @@ interface PlaceMapProps extends Omit<MapProps, 'width' | 'height' | 'kmPerPoint'
 }
 
 /** A map that fills its box and frames the area around `center`. */
-export function PlaceMap({ center, visibleRadiusKm, topInset = 0, className, ...mapProps }: PlaceMapProps): ReactNode {
+export function PlaceMap({
+  center,
+  visibleRadiusKm,
+  topInset = 0,
+  className,
+  ...mapProps
+}: PlaceMapProps): ReactNode {
   const { map } = useAdapters();
   const [{ width, height }, setSize] = useState({ width: 0, height: 0 });
   const visibleDiameter = Math.min(width, height - topInset);

@@ -13,7 +13,9 @@ import { TextField } from '../ui/TextField';
 import { CityField } from './CityField';
 import { PinField } from './PinField';
 
-const formSchema = typedVenueSchema.omit({ cityId: true }).extend({ city: citySchema.nullable().pipe(citySchema) });
+const formSchema = typedVenueSchema
+  .omit({ cityId: true })
+  .extend({ city: citySchema.nullable().pipe(citySchema) });
 
 interface TypedVenueFormProps {
   initialName: string;
@@ -56,7 +58,12 @@ export function TypedVenueForm({ initialName, area, onCreated }: TypedVenueFormP
       <SheetBody>
         <FormField control={form.control} name="name" label={t('venues.name')}>
           {(field) => (
-            <TextField {...field} placeholder={t('venues.namePlaceholder')} autoCapitalize="words" returnKeyType="done" />
+            <TextField
+              {...field}
+              placeholder={t('venues.namePlaceholder')}
+              autoCapitalize="words"
+              returnKeyType="done"
+            />
           )}
         </FormField>
         <FormField control={form.control} name="address" label={t('venues.address')}>

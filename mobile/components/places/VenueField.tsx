@@ -36,7 +36,11 @@ export function VenueField({ value, onChange, label, hasError, sport }: VenueFie
         className={clsx(getControlClassName({ hasError }), 'gap-3 px-3.5 py-2.5')}
         onPress={picker.open}
       >
-        <Icon name={value ? 'location' : 'location-outline'} size={22} color={value ? 'primary-text' : 'foreground-muted'} />
+        <Icon
+          name={value ? 'location' : 'location-outline'}
+          size={22}
+          color={value ? 'primary-text' : 'foreground-muted'}
+        />
         {value ? (
           <View className="flex-1 gap-0.5">
             <Text weight="semibold" numberOfLines={2}>

@@ -27,7 +27,11 @@ interface VenueSuggestionListProps extends VenueSelectionProps {
   isSearching: boolean;
 }
 
-export function VenueSuggestionList({ suggestions, isSearching, ...selection }: VenueSuggestionListProps): ReactNode {
+export function VenueSuggestionList({
+  suggestions,
+  isSearching,
+  ...selection
+}: VenueSuggestionListProps): ReactNode {
   const { recent, nearby } = suggestions;
   const { area } = selection;
   const { t } = useTranslation();
@@ -53,10 +57,17 @@ export function VenueSuggestionList({ suggestions, isSearching, ...selection }: 
         </Section>
       )}
       {area.center ? (
-        <Section title={describeSearchArea(area)} action={{ label: t('searchArea.change'), onPress: areaSheet.open }}>
+        <Section
+          title={describeSearchArea(area)}
+          action={{ label: t('searchArea.change'), onPress: areaSheet.open }}
+        >
           <VenueRows {...selection} venues={nearby} icon="location-outline" />
           {nearby.length === 0 ? (
-            <EmptyState icon="map-outline" title={t('venues.noneNearby')} message={t('venues.noneNearbyHint')} />
+            <EmptyState
+              icon="map-outline"
+              title={t('venues.noneNearby')}
+              message={t('venues.noneNearbyHint')}
+            />
           ) : (
             <Text variant="caption" className="text-center">
               {t('venues.credit')}
@@ -66,7 +77,11 @@ export function VenueSuggestionList({ suggestions, isSearching, ...selection }: 
       ) : (
         <Section title={t('venues.findNearby')}>
           <SearchAreaChoices area={area}>
-            <ListRow title={t('cities.choose')} leading={<IconTile icon="search" tone="neutral" />} onPress={areaSheet.open} />
+            <ListRow
+              title={t('cities.choose')}
+              leading={<IconTile icon="search" tone="neutral" />}
+              onPress={areaSheet.open}
+            />
           </SearchAreaChoices>
         </Section>
       )}

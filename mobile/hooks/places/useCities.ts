@@ -1,4 +1,10 @@
-import { type City, type CityList, type Coordinates, type EnclosingCity, MIN_CITY_SEARCH_LENGTH } from '@cinque/core';
+import {
+  type City,
+  type CityList,
+  type Coordinates,
+  type EnclosingCity,
+  MIN_CITY_SEARCH_LENGTH,
+} from '@cinque/core';
 import { keepPreviousData, type UseQueryResult } from '@tanstack/react-query';
 import { getLocales } from 'expo-localization';
 

@@ -27,8 +27,12 @@ export interface SearchArea {
 export function useSearchArea(): SearchArea {
   const { adapters, userId } = useSession();
   const { city: chosenCity } = useDiscoverState(userId);
-  const positionQuery = useApiQuery({ queryKey: ['position'], queryFn: () => adapters.geolocation.getPosition() });
-  const position = positionQuery.data?.status === 'found' ? roundCoordinates(positionQuery.data.position) : null;
+  const positionQuery = useApiQuery({
+    queryKey: ['position'],
+    queryFn: () => adapters.geolocation.getPosition(),
+  });
+  const position =
+    positionQuery.data?.status === 'found' ? roundCoordinates(positionQuery.data.position) : null;
   const enclosingCity = useEnclosingCity(chosenCity ? null : position);
 
   return {

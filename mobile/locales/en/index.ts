@@ -10,7 +10,7 @@ import { signIn, signInErrors } from './signIn';
 import { sports, levels } from './sports';
 import { teamErrors } from './teams';
 import { tournamentErrors, registrationErrors, documentErrors } from './tournamentErrors';
-import { venueErrors } from './venues';
+import { venues, cities, searchArea, venueErrors } from './venues';
 
 const errors = {
   ...commonErrors,
@@ -39,5 +39,8 @@ export const english = {
   signIn,
   sports,
   levels,
+  venues,
+  cities,
+  searchArea,
   errors,
 };
