@@ -1,5 +1,6 @@
 import * as z from 'zod';
 
+import { parseEuroAmount } from '../rules/pitchCost';
 import type { Sport } from '../rules/sports';
 import {
   createSingleLineSchema,
@@ -23,6 +24,9 @@ export const MIN_MATCH_CAPACITY = 2;
 export const MAX_MATCH_CAPACITY = 30;
 export const MIN_MATCH_DURATION_MINUTES = 15;
 export const MAX_MATCH_DURATION_MINUTES = 240;
+export const MAX_MATCH_SCORE = 299;
+export const MAX_WAITLIST_LENGTH = 30;
+const MAX_COST_CENTS = 500_000;
 
 export const matchSettingsSchema = z.object({
   title: createSingleLineSchema(MAX_NAME_LENGTH).default(''),
@@ -34,12 +38,70 @@ export const matchSettingsSchema = z.object({
   level: levelSchema,
   visibility: visibilitySchema,
 });
+export type MatchSettings = z.infer<typeof matchSettingsSchema>;
 
-export const createMatchSchema = matchSettingsSchema.extend(idempotencyShape);
+const costCentsSchema = z.int().min(1).max(MAX_COST_CENTS).nullable();
+
+/** Parses a typed price into cents. Empty text and zero mean that the match has no cost. */
+export const costTextSchema = z.string().transform((input, context) => {
+  const cents = input.trim() === '' ? 0 : parseEuroAmount(input);
+  if (cents === null || cents > MAX_COST_CENTS) {
+    const errorCode: MatchErrorCode = cents === null ? 'COST_MALFORMED' : 'COST_TOO_HIGH';
+    context.issues.push({ code: 'custom', input, params: { errorCode, maxEuros: MAX_COST_CENTS / 100 } });
+    return z.NEVER;
+  }
+  return cents === 0 ? null : cents;
+});
+
+export const createMatchSchema = matchSettingsSchema.extend({
+  ...idempotencyShape,
+  costCents: costCentsSchema.optional(),
+  repeatsWeekly: z.boolean().optional(),
+  /** Play again: the players of this match are invited. */
+  previousMatchId: idSchema.optional(),
+});
 export type CreateMatchRequest = z.infer<typeof createMatchSchema>;
 
+const matchSideSchema = z.enum(['A', 'B', 'none']);
+export type MatchSide = z.infer<typeof matchSideSchema>;
+
+export const joinMatchSchema = z.object({ side: matchSideSchema.optional() }).default({});
+export type JoinMatchRequest = z.infer<typeof joinMatchSchema>;
+
+export const guestSchema = z.object({ name: createSingleLineSchema(MAX_NAME_LENGTH).min(1) });
+export const addGuestSchema = guestSchema.extend(idempotencyShape);
+export type AddGuestRequest = z.infer<typeof addGuestSchema>;
+
+export const matchSidesSchema = z.object({
+  assignments: z
+    .array(z.object({ participantId: idSchema, side: matchSideSchema }))
+    .min(1)
+    .max(MAX_MATCH_CAPACITY),
+});
+export type SideAssignment = z.infer<typeof matchSidesSchema>['assignments'][number];
+
+const sideScoreSchema = z.int().min(0).max(MAX_MATCH_SCORE);
+
+export const matchScoreSchema = z.object({
+  scoreA: sideScoreSchema,
+  scoreB: sideScoreSchema,
+  /** Participant ids. */
+  noShowIds: z.array(idSchema).max(MAX_MATCH_CAPACITY),
+});
+export type MatchScoreRequest = z.infer<typeof matchScoreSchema>;
+
+export const matchUserSchema = z.object({ userId: idSchema });
+export const participantParamsSchema = z.object({ participantId: idSchema });
+export const weeklyRepeatSchema = z.object({ repeatsWeekly: z.boolean() });
+export const matchCostSchema = z.object({ costCents: costCentsSchema });
+export const paymentSchema = z.object({ hasPaid: z.boolean() });
+
+/** Only the host reads it. */
+export interface MatchPayments {
+  paidParticipantIds: string[];
+}
+
 export type MatchStatus = 'open' | 'full' | 'finished' | 'cancelled';
-export type MatchSide = 'A' | 'B' | 'none';
 
 export interface MatchParticipant {
   id: string;
@@ -100,4 +162,16 @@ export interface MatchTopics {
 }
 
 export type MatchErrorCode =
-  'MATCH_NOT_FOUND' | 'MATCH_FULL' | 'MATCH_STARTED' | 'MATCH_ENDED' | 'START_IN_PAST';
+  | 'MATCH_NOT_FOUND'
+  | 'MATCH_FULL'
+  | 'MATCH_NOT_STARTED'
+  | 'MATCH_STARTED'
+  | 'MATCH_ENDED'
+  | 'MATCH_NOT_WEEKLY'
+  | 'HOST_ONLY'
+  | 'START_IN_PAST'
+  | 'CAPACITY_BELOW_PLAYER_COUNT'
+  | 'PARTICIPANT_NOT_FOUND'
+  | 'WAITLIST_FULL'
+  | 'COST_MALFORMED'
+  | 'COST_TOO_HIGH';

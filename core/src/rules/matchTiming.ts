@@ -1,4 +1,8 @@
 import { addMinutes } from 'date-fns/addMinutes';
+import { addWeeks } from 'date-fns/addWeeks';
+import { format } from 'date-fns/format';
+import { parseISO } from 'date-fns/parseISO';
+import { formatInTimeZone, fromZonedTime } from 'date-fns-tz';
 
 import type { MatchStatus } from '../contracts/matches';
 
@@ -24,4 +28,16 @@ export function getMatchPhase(match: MatchSchedule & { status: MatchStatus }, no
     return 'upcoming';
   }
   return now < getMatchEnd(match) ? 'live' : 'ended';
+}
+
+/** Returns the first start after both `startsAt` and `now` on the same weekday and wall-clock time in `timeZone`. */
+export function getNextWeeklyStart(startsAt: Date | string, timeZone: string, now: Date): Date {
+  const localTime = formatInTimeZone(startsAt, timeZone, 'HH:mm:ss');
+  let localDate = parseISO(formatInTimeZone(startsAt, timeZone, 'yyyy-MM-dd'));
+  let nextStart: Date;
+  do {
+    localDate = addWeeks(localDate, 1);
+    nextStart = fromZonedTime(`${format(localDate, 'yyyy-MM-dd')}T${localTime}`, timeZone);
+  } while (nextStart <= now);
+  return nextStart;
 }

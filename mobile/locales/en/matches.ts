@@ -24,5 +24,13 @@ export const matchErrors = {
   MATCH_FULL: 'Match full',
   MATCH_STARTED: 'The match has already kicked off.',
   MATCH_ENDED: 'This match is over.',
+  MATCH_NOT_STARTED: 'You can enter the score after kick-off.',
+  MATCH_NOT_WEEKLY: 'This match no longer repeats every week.',
+  HOST_ONLY: 'Only the host can do this.',
+  CAPACITY_BELOW_PLAYER_COUNT: '{{playerCount}} players are already in. Remove someone first.',
+  PARTICIPANT_NOT_FOUND: 'That player is no longer in the match.',
+  WAITLIST_FULL: 'The waiting list is full too.',
+  COST_MALFORMED: 'Enter an amount in euros, like 70 or 72.50.',
+  COST_TOO_HIGH: 'The maximum is €{{maxEuros}}.',
   START_IN_PAST: 'Pick a time in the future.',
 };

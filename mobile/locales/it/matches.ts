@@ -29,5 +29,13 @@ export const matchErrors = {
   MATCH_FULL: 'Partita al completo',
   MATCH_STARTED: 'La partita è già iniziata.',
   MATCH_ENDED: 'La partita è finita.',
+  MATCH_NOT_STARTED: "Puoi inserire il risultato dopo l'inizio.",
+  MATCH_NOT_WEEKLY: 'Questa partita non si ripete più ogni settimana.',
+  HOST_ONLY: 'Può farlo solo chi organizza.',
+  CAPACITY_BELOW_PLAYER_COUNT: 'Ci sono già {{playerCount}} giocatori. Prima togline qualcuno.',
+  PARTICIPANT_NOT_FOUND: 'Questo giocatore non è più nella partita.',
+  WAITLIST_FULL: "Anche la lista d'attesa è piena.",
+  COST_MALFORMED: 'Inserisci un importo in euro, come 70 o 72,50.',
+  COST_TOO_HIGH: 'Il massimo è {{maxEuros}} €.',
   START_IN_PAST: 'Scegli un orario futuro.',
 };

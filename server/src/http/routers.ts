@@ -6,6 +6,7 @@ import { createHealthPublicRouter } from '../modules/health/healthRoutes';
 import { createHomeRouter } from '../modules/home/homeRoutes';
 import { createInviteRouter } from '../modules/invites/inviteRoutes';
 import { createMatchRouter } from '../modules/matches/matchRoutes';
+import { createParticipantRouter } from '../modules/matches/participantRoutes';
 import { createTournamentRouter } from '../modules/tournaments/tournamentRoutes';
 import { createUserSessionRouter } from '../modules/users/userRoutes';
 
@@ -22,5 +23,6 @@ export const profileRouterFactories: RouterFactory[] = [
   createHomeRouter,
   createInviteRouter,
   createMatchRouter,
+  createParticipantRouter,
   createTournamentRouter,
 ];

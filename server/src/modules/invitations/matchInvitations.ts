@@ -43,3 +43,15 @@ export async function declineInvitation(
     .where('userId', '=', userId)
     .execute();
 }
+
+/** Withdraws the invitation of `userId`, and with it their view access. */
+export async function deleteInvitation(
+  database: Database,
+  { targetId, userId }: { targetId: string; userId: string },
+): Promise<void> {
+  await database
+    .deleteFrom('invitations')
+    .where('targetId', '=', targetId)
+    .where('userId', '=', userId)
+    .execute();
+}

@@ -46,6 +46,20 @@ export async function deactivateInviteCode(
     .execute();
 }
 
+/** Makes the active code of `fromTargetId` open `toTargetId` instead. */
+export async function moveInviteCode(
+  database: Database,
+  fromTargetId: string,
+  toTargetId: string,
+): Promise<void> {
+  await database
+    .updateTable('inviteCodes')
+    .set({ targetId: toTargetId })
+    .where('targetId', '=', fromTargetId)
+    .where('status', '=', 'active')
+    .execute();
+}
+
 export async function insertRedemption(
   database: Database,
   redemption: Insertable<InviteTables['inviteRedemptions']>,

@@ -1,5 +1,6 @@
-import { type Insertable, type Selectable, sql } from 'kysely';
+import { type Insertable, type Selectable, sql, type Updateable } from 'kysely';
 
+import { ApiError } from '../../apiError';
 import type { Database } from '../../database/database';
 import type { MatchTables } from './matchTables';
 
@@ -22,7 +23,24 @@ export function lockMatch(database: Database, matchId: string): Promise<MatchRow
     .selectAll()
     .where('id', '=', matchId)
     .forNoKeyUpdate()
-    .executeTakeFirstOrThrow();
+    .executeTakeFirstOrThrow(() => createMatchNotFoundError(matchId));
+}
+
+/** The same error covers a missing match and a private one, so an id reveals nothing. */
+export function createMatchNotFoundError(matchId: string): ApiError {
+  return new ApiError(
+    404,
+    'MATCH_NOT_FOUND',
+    `match ${matchId} does not exist or is not visible to the caller`,
+  );
+}
+
+export async function updateMatchRow(
+  database: Database,
+  matchId: string,
+  changes: Updateable<MatchTables['matches']>,
+): Promise<void> {
+  await database.updateTable('matches').set(changes).where('id', '=', matchId).execute();
 }
 
 export async function incrementMatchVersion(database: Database, matchId: string): Promise<void> {

@@ -1,10 +1,24 @@
-import { createMatchSchema, idParamsSchema } from '@cinque/core';
+import {
+  createMatchSchema,
+  idParamsSchema,
+  matchCostSchema,
+  matchListQuerySchema,
+  matchScoreSchema,
+  matchSettingsSchema,
+  matchUserSchema,
+  weeklyRepeatSchema,
+} from '@cinque/core';
 import { type Request, type Response, Router } from 'express';
 
 import type { ServiceContext } from '../../context';
-import { joinMatch } from './joinMatch';
+import { cancelMatch, skipWeek } from './cancelMatch';
+import { handOverMatch } from './handOverMatch';
 import type { MatchAction } from './matchAccess';
-import { createMatch, getMatch } from './matchService';
+import { setMatchCost } from './matchCost';
+import { listOwnMatches } from './matchLists';
+import { createMatch, editMatch, getMatch, replaceMatchCode } from './matchService';
+import { saveMatchScore } from './saveMatchScore';
+import { setWeeklyRepeat } from './weeklySeries';
 
 export function createMatchRouter(context: ServiceContext): Router {
   const router = Router();
@@ -14,17 +28,55 @@ export function createMatchRouter(context: ServiceContext): Router {
     response.status(201).json(await createMatch(context, { ...body, userId: response.locals.userId }));
   });
 
+  router.get('/me/matches', async (request, response) => {
+    const query = matchListQuerySchema.parse(request.query);
+    response.json(await listOwnMatches(context, { ...query, userId: response.locals.userId }));
+  });
+
   router.get('/matches/:id', async (request, response) => {
     response.json(await getMatch(context, parseMatchAction(request, response)));
   });
 
-  router.post('/matches/:id/participants', async (request, response) => {
-    response.json(await joinMatch(context, parseMatchAction(request, response)));
+  router.put('/matches/:id', async (request, response) => {
+    const settings = matchSettingsSchema.parse(request.body);
+    response.json(await editMatch(context, { ...parseMatchAction(request, response), settings }));
+  });
+
+  router.put('/matches/:id/host', async (request, response) => {
+    const newHostId = matchUserSchema.parse(request.body).userId;
+    response.json(await handOverMatch(context, { ...parseMatchAction(request, response), newHostId }));
+  });
+
+  router.post('/matches/:id/invite-code', async (request, response) => {
+    response.json(await replaceMatchCode(context, parseMatchAction(request, response)));
+  });
+
+  router.put('/matches/:id/cost', async (request, response) => {
+    const body = matchCostSchema.parse(request.body);
+    response.json(await setMatchCost(context, { ...parseMatchAction(request, response), ...body }));
+  });
+
+  router.put('/matches/:id/repeat', async (request, response) => {
+    const body = weeklyRepeatSchema.parse(request.body);
+    response.json(await setWeeklyRepeat(context, { ...parseMatchAction(request, response), ...body }));
+  });
+
+  router.post('/matches/:id/skip', async (request, response) => {
+    response.json(await skipWeek(context, parseMatchAction(request, response)));
+  });
+
+  router.post('/matches/:id/cancellation', async (request, response) => {
+    response.json(await cancelMatch(context, parseMatchAction(request, response)));
+  });
+
+  router.put('/matches/:id/score', async (request, response) => {
+    const body = matchScoreSchema.parse(request.body);
+    response.json(await saveMatchScore(context, { ...parseMatchAction(request, response), ...body }));
   });
 
   return router;
 }
 
-function parseMatchAction(request: Request, response: Response): MatchAction {
+export function parseMatchAction(request: Request, response: Response): MatchAction {
   return { userId: response.locals.userId, matchId: idParamsSchema.parse(request.params).id };
 }

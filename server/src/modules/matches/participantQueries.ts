@@ -1,22 +1,55 @@
-import type { Insertable } from 'kysely';
+import type { Insertable, Updateable } from 'kysely';
 
 import type { Database } from '../../database/database';
+import type { MatchAction } from './matchAccess';
 import type { MatchTables } from './matchTables';
-
-/** Returns the user ids of the participants in join order. Guests have none. */
-export async function listParticipantIds(database: Database, matchId: string): Promise<string[]> {
-  const rows = await database
-    .selectFrom('matchParticipants')
-    .select('userId')
-    .where('matchId', '=', matchId)
-    .orderBy('joinSequence')
-    .execute();
-  return rows.flatMap((row) => row.userId ?? []);
-}
 
 export async function insertParticipant(
   database: Database,
   participant: Insertable<MatchTables['matchParticipants']>,
 ): Promise<void> {
   await database.insertInto('matchParticipants').values(participant).execute();
+}
+
+export async function updateParticipants(
+  database: Database,
+  participantIds: string[],
+  changes: Updateable<MatchTables['matchParticipants']>,
+): Promise<void> {
+  if (participantIds.length > 0) {
+    await database.updateTable('matchParticipants').set(changes).where('id', 'in', participantIds).execute();
+  }
+}
+
+export async function deleteParticipant(database: Database, participantId: string): Promise<void> {
+  await database.deleteFrom('matchParticipants').where('id', '=', participantId).execute();
+}
+
+export async function listPaidParticipantIds(database: Database, matchId: string): Promise<string[]> {
+  const rows = await database
+    .selectFrom('matchParticipants')
+    .select('id')
+    .where('matchId', '=', matchId)
+    .where('hasPaid', '=', true)
+    .orderBy('joinSequence')
+    .execute();
+  return rows.map((row) => row.id);
+}
+
+export async function insertWaitlistEntry(
+  database: Database,
+  { matchId, userId }: MatchAction,
+): Promise<void> {
+  await database.insertInto('matchWaitlistEntries').values({ matchId, userId }).execute();
+}
+
+export async function deleteWaitlistEntry(
+  database: Database,
+  { matchId, userId }: MatchAction,
+): Promise<void> {
+  await database
+    .deleteFrom('matchWaitlistEntries')
+    .where('matchId', '=', matchId)
+    .where('userId', '=', userId)
+    .execute();
 }
