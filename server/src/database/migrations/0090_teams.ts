@@ -13,7 +13,7 @@ export async function up(database: Kysely<unknown>): Promise<void> {
       captain_id uuid NOT NULL REFERENCES users,
       primary_color text NOT NULL,
       secondary_color text NOT NULL,
-      crest_key uuid,
+      crest_key uuid UNIQUE REFERENCES media_files ON DELETE SET NULL,
       invite_code text NOT NULL REFERENCES invite_codes,
       version integer NOT NULL DEFAULT 1,
       created_at timestamptz NOT NULL,

@@ -1,0 +1,36 @@
+import type { MediaPurpose } from '@cinque/core';
+
+import { ApiError } from '../../apiError';
+import type { ServiceContext } from '../../context';
+import type { MediaRow } from './mediaTables';
+
+/** Rejects with an `ApiError` unless `userId` may read the record `ownerId`, to which `key` is attached. */
+type ReadAccessCheck = (
+  context: ServiceContext,
+  read: { userId: string; ownerId: string; key: string },
+) => Promise<unknown>;
+
+const allowAnyUser: ReadAccessCheck = () => Promise.resolve();
+
+/** Nobody can read an attached file whose purpose is absent here. */
+const READ_ACCESS_CHECKS: Partial<Record<MediaPurpose, ReadAccessCheck>> = {
+  profile_photo: allowAnyUser,
+  crest: allowAnyUser,
+};
+
+/** An attached file follows the access rule of its owner record. Until then, only its uploader can read it. */
+export async function assertCanReadMedia(context: ServiceContext, userId: string, media: MediaRow): Promise<void> {
+  const { key, ownerId } = media;
+  if (ownerId === null && media.uploaderId === userId) {
+    return;
+  }
+  const assertAccess = READ_ACCESS_CHECKS[media.purpose];
+  if (ownerId === null || assertAccess === undefined) {
+    throw createMediaNotFoundError(key);
+  }
+  await assertAccess(context, { userId, ownerId, key });
+}
+
+export function createMediaNotFoundError(key: string): ApiError {
+  return new ApiError(404, 'MEDIA_NOT_FOUND', `media ${key} does not exist or is not readable by this request`);
+}
