@@ -9,6 +9,7 @@ export * from './contracts/errors';
 export * from './contracts/home';
 export * from './contracts/invites';
 export * from './contracts/matches';
+export * from './contracts/media';
 export * from './contracts/notifications';
 export * from './contracts/push';
 export * from './contracts/registrations';

@@ -2,7 +2,7 @@ import { createServer } from '@cinque/server/createServer';
 import { runServer } from '@cinque/server/runServer';
 import { createProxyMiddleware } from 'http-proxy-middleware';
 
-import { createDevConfig, devSettings } from '../environment';
+import { createDevConfig, devSettings, ROOT_DIRECTORY } from '../environment';
 import { createFakeDependencies } from '../fakes/server/fakeDependencies';
 import { getLanAddress, LOOPBACK_ADDRESS } from '../network';
 import { DEMO_ACCOUNTS } from '../seed/demoAccounts';
@@ -18,7 +18,7 @@ const config = createDevConfig({
   HOST: '0.0.0.0',
   PORT: String(PORT),
 });
-const dependencies = createFakeDependencies(config, (mail) =>
+const dependencies = createFakeDependencies(config, `${ROOT_DIRECTORY}.data/media`, (mail) =>
   console.log(`Mail to ${mail.to}: ${mail.subject}`),
 );
 

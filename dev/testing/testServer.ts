@@ -1,4 +1,7 @@
 import { randomBytes } from 'node:crypto';
+import { rm } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
 
 import type { Environment } from '@cinque/server/config';
 import type { ServiceContext } from '@cinque/server/context';
@@ -13,6 +16,7 @@ import { getListeningPort, LOOPBACK_ADDRESS } from '../network';
 /** The real server on a loopback port, with its fakes. It runs no job until a test calls `startJobWorkers`. */
 export interface TestServer extends FakeDependencies {
   url: string;
+  mediaDirectory: string;
   context: ServiceContext;
   /** A client without a session. */
   api: AxiosInstance;
@@ -36,6 +40,7 @@ export async function startServerOnDatabase(
   databaseName: string,
   environment: Environment = {},
 ): Promise<TestServer> {
+  const mediaDirectory = join(tmpdir(), `${databaseName}_media`);
   const dependencies = createFakeDependencies(
     createDevConfig({
       DATABASE_URL: getDatabaseUrl(databaseName),
@@ -43,6 +48,7 @@ export async function startServerOnDatabase(
       PORT: '0',
       ...environment,
     }),
+    mediaDirectory,
   );
   const server = await createServer(dependencies);
   await server.listen();
@@ -51,13 +57,14 @@ export async function startServerOnDatabase(
   return {
     ...dependencies,
     url,
+    mediaDirectory,
     context: server.context,
     api: createApiClient(url),
     close: () => server.close(),
   };
 }
 
-/** Starts a server on a database of its own, which `close` drops. */
+/** Starts a server on a database and a media directory of its own, which `close` deletes. */
 export async function startTestServer(environment?: Environment): Promise<TestServer> {
   const databaseName = await createTestDatabase();
   const server = await startServerOnDatabase(databaseName, environment);
@@ -66,6 +73,7 @@ export async function startTestServer(environment?: Environment): Promise<TestSe
     async close() {
       await server.close();
       await dropDatabase(databaseName);
+      await rm(server.mediaDirectory, { recursive: true, force: true });
     },
   };
 }

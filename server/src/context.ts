@@ -2,6 +2,7 @@ import type PgBoss from 'pg-boss';
 
 import type { Clock } from './adapters/clock';
 import type { Mailer } from './adapters/mailer';
+import type { MediaStorage } from './adapters/mediaStorage';
 import type { PushTransport } from './adapters/pushTransport';
 import type { Config } from './config';
 import type { Database } from './database/database';
@@ -16,6 +17,7 @@ export interface ServerDependencies {
   logger: Logger;
   clock: Clock;
   mailer: Mailer;
+  mediaStorage: MediaStorage;
   pushTransport: PushTransport;
 }
 

@@ -18,7 +18,9 @@ export function encryptBytes(hexKey: string, plaintext: Buffer, associatedData: 
 /** Reverses `encryptBytes`. Throws if `hexKey` or `associatedData` differs, or `encrypted` was altered. */
 export function decryptBytes(hexKey: string, encrypted: Buffer, associatedData: string): Buffer {
   const nonce = encrypted.subarray(0, NONCE_BYTES);
-  const decipher = createDecipheriv(ALGORITHM, Buffer.from(hexKey, 'hex'), nonce, { authTagLength: TAG_BYTES });
+  const decipher = createDecipheriv(ALGORITHM, Buffer.from(hexKey, 'hex'), nonce, {
+    authTagLength: TAG_BYTES,
+  });
   decipher.setAAD(Buffer.from(associatedData));
   decipher.setAuthTag(encrypted.subarray(-TAG_BYTES));
   return Buffer.concat([decipher.update(encrypted.subarray(NONCE_BYTES, -TAG_BYTES)), decipher.final()]);

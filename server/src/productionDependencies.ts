@@ -1,4 +1,5 @@
 import { systemClock } from './adapters/clock';
+import { createDirectoryMediaStorage } from './adapters/directoryMediaStorage';
 import { createSmtpMailer } from './adapters/smtpMailer';
 import { type Environment, parseConfig } from './config';
 import type { ServerDependencies } from './context';
@@ -14,6 +15,7 @@ export function createProductionDependencies(environment: Environment, logger: L
     database: createDatabase(config.DATABASE_URL, logger),
     clock: systemClock,
     mailer: createSmtpMailer(environment),
+    mediaStorage: createDirectoryMediaStorage(environment),
     pushTransport: {},
   };
 }

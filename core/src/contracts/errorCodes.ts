@@ -4,6 +4,7 @@ import type { CommonErrorCode } from './common';
 import type { DocumentErrorCode } from './documents';
 import type { InviteErrorCode } from './invites';
 import type { MatchErrorCode } from './matches';
+import type { MediaErrorCode } from './media';
 import type { RegistrationErrorCode } from './registrations';
 import type { TeamErrorCode } from './teams';
 import type { TournamentErrorCode } from './tournaments';
@@ -17,6 +18,7 @@ export type ErrorCode =
   | DocumentErrorCode
   | InviteErrorCode
   | MatchErrorCode
+  | MediaErrorCode
   | RegistrationErrorCode
   | TeamErrorCode
   | TournamentErrorCode

@@ -6,7 +6,14 @@ export const MAX_UPLOAD_MEGABYTES = 10;
 export const MAX_UPLOAD_BYTES = MAX_UPLOAD_MEGABYTES * 1024 * 1024;
 export const MEDIA_LINK_LIFETIME_SECONDS = 60;
 
-const mediaPurposeSchema = z.enum(['profile_photo', 'crest', 'gallery_photo', 'chat_image', 'rulebook', 'document']);
+const mediaPurposeSchema = z.enum([
+  'profile_photo',
+  'crest',
+  'gallery_photo',
+  'chat_image',
+  'rulebook',
+  'document',
+]);
 export type MediaPurpose = z.infer<typeof mediaPurposeSchema>;
 export type ImagePurpose = Exclude<MediaPurpose, 'rulebook'>;
 

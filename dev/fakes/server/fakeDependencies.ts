@@ -1,3 +1,4 @@
+import { createDirectoryMediaStorage } from '@cinque/server/adapters/directoryMediaStorage';
 import type { Mail } from '@cinque/server/adapters/mailer';
 import type { Config } from '@cinque/server/config';
 import type { ServerDependencies } from '@cinque/server/context';
@@ -14,8 +15,12 @@ export interface FakeDependencies extends ServerDependencies {
   pushTransport: FakePushTransport;
 }
 
-/** Builds what the dev server and the tests hand to `createServer`: real PostgreSQL, and fakes for outside services. */
-export function createFakeDependencies(config: Config, onMail?: (mail: Mail) => void): FakeDependencies {
+/** Builds what the dev server and the tests hand to `createServer`: real PostgreSQL and files, and fakes for outside services. */
+export function createFakeDependencies(
+  config: Config,
+  mediaDirectory: string,
+  onMail?: (mail: Mail) => void,
+): FakeDependencies {
   const logger = createLogger();
   logger.level = 'error';
   return {
@@ -24,6 +29,7 @@ export function createFakeDependencies(config: Config, onMail?: (mail: Mail) => 
     database: createDatabase(config.DATABASE_URL, logger),
     clock: createFakeClock(),
     mailer: createFakeMailer(onMail),
+    mediaStorage: createDirectoryMediaStorage({ MEDIA_DIRECTORY: mediaDirectory }),
     pushTransport: createFakePushTransport(),
   };
 }

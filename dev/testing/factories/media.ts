@@ -23,7 +23,8 @@ export async function createTestMedia(
   purpose: MediaPurpose,
   content?: Buffer,
 ): Promise<string> {
-  const upload = content ?? (await (purpose === 'rulebook' ? createTestPdf() : createTestImage().jpeg().toBuffer()));
+  const upload =
+    content ?? (await (purpose === 'rulebook' ? createTestPdf() : createTestImage().jpeg().toBuffer()));
   const { key } = await uploadMedia(server.context, { userId: user.id, purpose, upload });
   return key;
 }

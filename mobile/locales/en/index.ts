@@ -4,6 +4,7 @@ import { common, offline, tabs, dates, validation, commonErrors } from './common
 import { home } from './home';
 import { invites, inviteErrors } from './invites';
 import { matches, matchErrors } from './matches';
+import { media, mediaErrors } from './media';
 import { profile, profileErrors } from './profile';
 import { settings } from './settings';
 import { signIn, signInErrors } from './signIn';
@@ -16,6 +17,7 @@ const errors = {
   ...commonErrors,
   ...inviteErrors,
   ...matchErrors,
+  ...mediaErrors,
   ...profileErrors,
   ...signInErrors,
   ...teamErrors,
@@ -34,6 +36,7 @@ export const english = {
   home,
   invites,
   matches,
+  media,
   profile,
   settings,
   signIn,

@@ -6,6 +6,7 @@ import type { IdempotencyTables } from '../modules/idempotency/idempotencyTables
 import type { InvitationTables } from '../modules/invitations/invitationTables';
 import type { InviteTables } from '../modules/invites/inviteTables';
 import type { MatchTables } from '../modules/matches/matchTables';
+import type { MediaTables } from '../modules/media/mediaTables';
 import type { NotificationTables } from '../modules/notifications/notificationTables';
 import type { PushTables } from '../modules/push/pushTables';
 import type { TeamTables } from '../modules/teams/teamTables';
@@ -23,6 +24,7 @@ export interface DatabaseTables
     InvitationTables,
     InviteTables,
     MatchTables,
+    MediaTables,
     NotificationTables,
     PushTables,
     TeamTables,

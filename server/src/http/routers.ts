@@ -7,16 +7,25 @@ import { createHomeRouter } from '../modules/home/homeRoutes';
 import { createInviteRouter } from '../modules/invites/inviteRoutes';
 import { createMatchRouter } from '../modules/matches/matchRoutes';
 import { createParticipantRouter } from '../modules/matches/participantRoutes';
+import { createMediaSessionRouter, createMediaPublicRouter } from '../modules/media/mediaRoutes';
 import { createTournamentRouter } from '../modules/tournaments/tournamentRoutes';
 import { createUserSessionRouter } from '../modules/users/userRoutes';
 
 type RouterFactory = (context: ServiceContext) => Router;
 
 /** Routes that need no session. */
-export const publicRouterFactories: RouterFactory[] = [createAuthPublicRouter, createHealthPublicRouter];
+export const publicRouterFactories: RouterFactory[] = [
+  createAuthPublicRouter,
+  createHealthPublicRouter,
+  createMediaPublicRouter,
+];
 
 /** Routes that need a session, and work before Profile setup. */
-export const sessionRouterFactories: RouterFactory[] = [createAuthSessionRouter, createUserSessionRouter];
+export const sessionRouterFactories: RouterFactory[] = [
+  createAuthSessionRouter,
+  createMediaSessionRouter,
+  createUserSessionRouter,
+];
 
 /** Routes that need a session and a profile. */
 export const profileRouterFactories: RouterFactory[] = [

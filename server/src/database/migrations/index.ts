@@ -4,6 +4,7 @@ import * as infrastructure from './0010_infrastructure';
 import * as users from './0030_users';
 import * as auth from './0040_auth';
 import * as idempotency from './0045_idempotency';
+import * as media from './0050_media';
 import * as venues from './0060_venues';
 import * as invites from './0070_invites';
 import * as matches from './0080_matches';
@@ -21,6 +22,7 @@ export const migrations: Record<string, Migration> = {
   '0030_users': users,
   '0040_auth': auth,
   '0045_idempotency': idempotency,
+  '0050_media': media,
   '0060_venues': venues,
   '0070_invites': invites,
   '0080_matches': matches,

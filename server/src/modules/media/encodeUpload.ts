@@ -46,11 +46,18 @@ async function assertAcceptedImage(upload: Buffer): Promise<void> {
     throw new ApiError(415, 'FILE_NOT_IMAGE', 'file content is neither JPEG nor PNG');
   }
   // Reading the header decodes no pixels, so it needs no limit.
-  const { width, height } = await sharp(upload, { limitInputPixels: false }).metadata().catch(rejectCorruptImage);
+  const { width, height } = await sharp(upload, { limitInputPixels: false })
+    .metadata()
+    .catch(rejectCorruptImage);
   if (width * height > MAX_INPUT_MEGAPIXELS * 1_000_000) {
-    throw new ApiError(413, 'IMAGE_TOO_LARGE', `image of ${width}x${height} exceeds ${MAX_INPUT_MEGAPIXELS} megapixels`, {
-      maxMegapixels: MAX_INPUT_MEGAPIXELS,
-    });
+    throw new ApiError(
+      413,
+      'IMAGE_TOO_LARGE',
+      `image of ${width}x${height} exceeds ${MAX_INPUT_MEGAPIXELS} megapixels`,
+      {
+        maxMegapixels: MAX_INPUT_MEGAPIXELS,
+      },
+    );
   }
 }
 
@@ -63,7 +70,9 @@ async function encodeImage(purpose: ImagePurpose, upload: Buffer): Promise<Encod
     const image = sharp(upload, { failOn: 'error' })
       .autoOrient()
       .resize(edgePixels, edgePixels, { fit: 'inside', withoutEnlargement: true });
-    return format === 'png' ? image.png() : image.flatten({ background: 'white' }).jpeg({ quality: JPEG_QUALITY });
+    return format === 'png'
+      ? image.png()
+      : image.flatten({ background: 'white' }).jpeg({ quality: JPEG_QUALITY });
   }
 
   const { data, info } = await resizeImage(maxEdgePixels).toBuffer({ resolveWithObject: true });

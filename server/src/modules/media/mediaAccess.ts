@@ -19,7 +19,11 @@ const READ_ACCESS_CHECKS: Partial<Record<MediaPurpose, ReadAccessCheck>> = {
 };
 
 /** An attached file follows the access rule of its owner record. Until then, only its uploader can read it. */
-export async function assertCanReadMedia(context: ServiceContext, userId: string, media: MediaRow): Promise<void> {
+export async function assertCanReadMedia(
+  context: ServiceContext,
+  userId: string,
+  media: MediaRow,
+): Promise<void> {
   const { key, ownerId } = media;
   if (ownerId === null && media.uploaderId === userId) {
     return;
@@ -32,5 +36,9 @@ export async function assertCanReadMedia(context: ServiceContext, userId: string
 }
 
 export function createMediaNotFoundError(key: string): ApiError {
-  return new ApiError(404, 'MEDIA_NOT_FOUND', `media ${key} does not exist or is not readable by this request`);
+  return new ApiError(
+    404,
+    'MEDIA_NOT_FOUND',
+    `media ${key} does not exist or is not readable by this request`,
+  );
 }

@@ -32,7 +32,12 @@ export function attachMedia(
     .where('ownerId', 'is', null)
     .returningAll()
     .executeTakeFirstOrThrow(
-      () => new ApiError(409, 'MEDIA_NOT_ATTACHABLE', `media ${key} is not an unattached ${purpose} upload of user ${userId}`),
+      () =>
+        new ApiError(
+          409,
+          'MEDIA_NOT_ATTACHABLE',
+          `media ${key} is not an unattached ${purpose} upload of user ${userId}`,
+        ),
     );
 }
 
@@ -75,6 +80,9 @@ export const unattachedMediaCleanupJob: RecurringJob = {
         // The lock excludes a row that a concurrent transaction is attaching.
         .forUpdate()
         .execute();
-      await deleteMedia(transaction, rows.map((row) => row.key));
+      await deleteMedia(
+        transaction,
+        rows.map((row) => row.key),
+      );
     }),
 };

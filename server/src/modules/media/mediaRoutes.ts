@@ -1,4 +1,10 @@
-import { MAX_UPLOAD_BYTES, MAX_UPLOAD_MEGABYTES, mediaParamsSchema, mediaQuerySchema, uploadFieldsSchema } from '@cinque/core';
+import {
+  MAX_UPLOAD_BYTES,
+  MAX_UPLOAD_MEGABYTES,
+  mediaParamsSchema,
+  mediaQuerySchema,
+  uploadFieldsSchema,
+} from '@cinque/core';
 import { type RequestHandler, Router } from 'express';
 import multer from 'multer';
 
@@ -22,12 +28,16 @@ export function createMediaSessionRouter(context: ServiceContext): Router {
 
   const receiveUpload: RequestHandler = async (request, response, next) => {
     await context.rateLimiter.countAction(UPLOADS_PER_USER, response.locals.userId);
-    await parseMultipartBody(request, response, (error: unknown) => next(error && convertMultipartError(error)));
+    await parseMultipartBody(request, response, (error: unknown) =>
+      next(error && convertMultipartError(error)),
+    );
   };
 
   router.post('/media', receiveUpload, async (request, response) => {
     if (request.file === undefined) {
-      throw new ApiError(400, 'VALIDATION_FAILED', 'multipart body has no part named file', { field: 'file' });
+      throw new ApiError(400, 'VALIDATION_FAILED', 'multipart body has no part named file', {
+        field: 'file',
+      });
     }
     const { purpose } = uploadFieldsSchema.parse(request.body);
     const { userId } = response.locals;

@@ -39,7 +39,10 @@ export async function readMedia(
 }
 
 /** Returns a URL that serves this one file, without a session, until it expires. */
-export async function createMediaLink(context: ServiceContext, { userId, key }: MediaRead): Promise<MediaLink> {
+export async function createMediaLink(
+  context: ServiceContext,
+  { userId, key }: MediaRead,
+): Promise<MediaLink> {
   await assertCanReadMedia(context, userId, await getMediaRow(context, key));
 
   const expiresAt = addSeconds(context.clock.now(), MEDIA_LINK_LIFETIME_SECONDS);
@@ -50,14 +53,22 @@ export async function createMediaLink(context: ServiceContext, { userId, key }: 
   };
 }
 
-export async function readLinkedMedia(context: ServiceContext, key: string, linkQuery: unknown): Promise<MediaContent> {
+export async function readLinkedMedia(
+  context: ServiceContext,
+  key: string,
+  linkQuery: unknown,
+): Promise<MediaContent> {
   const link = linkQuerySchema.safeParse(linkQuery).data;
   const isValid =
     link !== undefined &&
     link.expires > context.clock.now().getTime() &&
     timingSafeEqual(Buffer.from(link.signature, 'hex'), signLink(context, key, link.expires));
   if (!isValid) {
-    throw new ApiError(403, 'MEDIA_LINK_INVALID', `link to media ${key} is expired or has an invalid signature`);
+    throw new ApiError(
+      403,
+      'MEDIA_LINK_INVALID',
+      `link to media ${key} is expired or has an invalid signature`,
+    );
   }
 
   const media = await getMediaRow(context, key);
