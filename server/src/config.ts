@@ -31,6 +31,15 @@ export function parseEnvironment<Output>(schema: z.ZodType<Output>, environment:
   return result.data;
 }
 
+/** Parses a group of variables that are set together or not at all. Returns undefined if none is set. */
+export function parseOptionalEnvironment<Output>(
+  schema: z.ZodType<Output> & { shape: object },
+  environment: Environment,
+): Output | undefined {
+  const isConfigured = Object.keys(schema.shape).some((name) => environment[name]);
+  return isConfigured ? parseEnvironment(schema, environment) : undefined;
+}
+
 /** Parses the variables that `createServer` needs. Each adapter parses its own. */
 export function parseConfig(environment: Environment): Config {
   return parseEnvironment(configSchema, environment);

@@ -1,4 +1,6 @@
+import { createApnsGateways } from './adapters/apnsGateways';
 import { systemClock } from './adapters/clock';
+import { createFcmGateway } from './adapters/fcmGateway';
 import { createDirectoryMediaStorage } from './adapters/directoryMediaStorage';
 import { createSmtpMailer } from './adapters/smtpMailer';
 import { type Environment, parseConfig } from './config';
@@ -16,6 +18,6 @@ export function createProductionDependencies(environment: Environment, logger: L
     clock: systemClock,
     mailer: createSmtpMailer(environment),
     mediaStorage: createDirectoryMediaStorage(environment),
-    pushTransport: {},
+    pushTransport: { ...createApnsGateways(environment), fcm: createFcmGateway(environment) },
   };
 }

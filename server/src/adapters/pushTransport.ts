@@ -23,3 +23,9 @@ export interface PushGateway {
 
 /** A gateway that is not configured is absent. */
 export type PushTransport = Partial<Record<PushGatewayName, PushGateway>>;
+
+/** Classifies a failed request by its HTTP `status`, which is undefined when no response arrived. */
+export function classifyFailure(status: number | undefined, reason: string): PushOutcome {
+  const isTemporary = status === undefined || status === 429 || status >= 500;
+  return { status: isTemporary ? 'unavailable' : 'refused', reason };
+}

@@ -8,6 +8,8 @@ import { createInviteRouter } from '../modules/invites/inviteRoutes';
 import { createMatchRouter } from '../modules/matches/matchRoutes';
 import { createParticipantRouter } from '../modules/matches/participantRoutes';
 import { createMediaSessionRouter, createMediaPublicRouter } from '../modules/media/mediaRoutes';
+import { createNotificationRouter } from '../modules/notifications/notificationRoutes';
+import { createPushRouter } from '../modules/push/pushRoutes';
 import { createTournamentRouter } from '../modules/tournaments/tournamentRoutes';
 import { createUserSessionRouter } from '../modules/users/userRoutes';
 
@@ -33,5 +35,7 @@ export const profileRouterFactories: RouterFactory[] = [
   createInviteRouter,
   createMatchRouter,
   createParticipantRouter,
+  createNotificationRouter,
+  createPushRouter,
   createTournamentRouter,
 ];

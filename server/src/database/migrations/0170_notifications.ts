@@ -3,13 +3,12 @@ import { type Kysely, sql } from 'kysely';
 export async function up(database: Kysely<unknown>): Promise<void> {
   await sql`
     CREATE TABLE notifications (
-      id bigint GENERATED ALWAYS AS IDENTITY,
+      id bigint GENERATED ALWAYS AS IDENTITY PRIMARY KEY,
       user_id uuid NOT NULL REFERENCES users ON DELETE CASCADE,
       actor_id uuid REFERENCES users,
       event jsonb NOT NULL,
       is_read boolean NOT NULL DEFAULT false,
-      created_at timestamptz NOT NULL,
-      PRIMARY KEY (user_id, id)
+      created_at timestamptz NOT NULL
     );
     CREATE INDEX ON notifications (user_id, created_at, id);
     CREATE INDEX ON notifications (user_id) WHERE NOT is_read;

@@ -32,3 +32,29 @@ export function listRecipientDevices(
     .where('pushPreferences.isEnabled', 'is not', false)
     .execute();
 }
+
+/** Makes `device` the only one of `sessionId`, and takes its token from any other session. */
+export async function upsertDevice(database: Database, sessionId: string, device: PushDevice): Promise<void> {
+  await database.transaction().execute(async (transaction) => {
+    // The row lock serializes this with a sign-out and with a concurrent token rotation.
+    const session = await transaction
+      .selectFrom('sessions')
+      .select('id')
+      .where('id', '=', sessionId)
+      .forNoKeyUpdate()
+      .executeTakeFirst();
+    if (session === undefined) {
+      return;
+    }
+    await transaction
+      .deleteFrom('pushDevices')
+      .where('sessionId', '=', sessionId)
+      .where('token', '<>', device.token)
+      .execute();
+    await transaction
+      .insertInto('pushDevices')
+      .values({ sessionId, ...device })
+      .onConflict((conflict) => conflict.column('token').doUpdateSet({ sessionId, gateway: device.gateway }))
+      .execute();
+  });
+}

@@ -1,0 +1,26 @@
+import { pushDeviceSchema, pushPreferenceChangesSchema } from '@cinque/core';
+import { Router } from 'express';
+
+import type { ServiceContext } from '../../context';
+import { upsertDevice } from './pushDeviceQueries';
+import { getPushPreferences, savePushPreferences } from './pushPreferences';
+
+export function createPushRouter({ database }: ServiceContext): Router {
+  const router = Router();
+
+  router.put('/me/push-device', async (request, response) => {
+    await upsertDevice(database, response.locals.sessionId, pushDeviceSchema.parse(request.body));
+    response.status(204).end();
+  });
+
+  router.get('/me/push-preferences', async (_request, response) => {
+    response.json(await getPushPreferences(database, response.locals.userId));
+  });
+
+  router.put('/me/push-preferences', async (request, response) => {
+    const changes = pushPreferenceChangesSchema.parse(request.body);
+    response.json(await savePushPreferences(database, response.locals.userId, changes));
+  });
+
+  return router;
+}
