@@ -1,9 +1,10 @@
 import type { UserSummary } from '@cinque/core';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { AVATAR_COLORS, type ColorToken } from '../../constants/colors';
 import { useTheme } from '../../hooks/useTheme';
+import { MediaImage } from '../media/MediaImage';
 import { Icon } from './Icon';
 import { Initials } from './Initials';
 
@@ -33,6 +34,7 @@ export function Avatar({ user, size = 40, ringColor }: AvatarProps): ReactNode {
       ) : (
         <Initials name={user.displayName} backgroundColor={backgroundColor} containerSize={size} />
       )}
+      {user.photoKey !== null && <MediaImage mediaKey={user.photoKey} style={StyleSheet.absoluteFill} />}
     </View>
   );
 }

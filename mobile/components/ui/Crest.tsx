@@ -1,7 +1,8 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Polygon } from 'react-native-svg';
 
+import { MediaImage } from '../media/MediaImage';
 import { Initials } from './Initials';
 
 const CORNER_RADIUS_RATIO = 0.26;
@@ -15,6 +16,10 @@ interface CrestProps {
 /** A team. It is decorative, because a name always stands beside it. */
 export function Crest({ team, size = 44 }: CrestProps): ReactNode {
   const borderRadius = size * CORNER_RADIUS_RATIO;
+  // The initials stand in until the picture has loaded, and would then show through its transparent parts.
+  const [loadedKey, setLoadedKey] = useState<string | null>(null);
+  const isPictureLoaded = team.crestKey !== null && team.crestKey === loadedKey;
+
   return (
     <View
       aria-hidden
@@ -24,7 +29,8 @@ export function Crest({ team, size = 44 }: CrestProps): ReactNode {
       <Svg width={size} height={size} viewBox="0 0 100 100" style={StyleSheet.absoluteFill}>
         <Polygon points="0,0 30,0 0,67" fill={team.secondaryColor} />
       </Svg>
-      <Initials name={team.name} backgroundColor={team.primaryColor} containerSize={size} />
+      {!isPictureLoaded && <Initials name={team.name} backgroundColor={team.primaryColor} containerSize={size} />}
+      {team.crestKey !== null && <MediaImage mediaKey={team.crestKey} style={StyleSheet.absoluteFill} onLoad={() => setLoadedKey(team.crestKey)} />}
       {/* The outline keeps the shape of a crest whose colour equals the surface. */}
       <View className="absolute inset-0 border border-foreground/10" style={{ borderRadius }} />
     </View>

@@ -6,7 +6,6 @@ export const media = {
     library: 'Turn on photos for Cinque in Settings. Only the ones you pick are sent.',
   },
   pickFailed: "Couldn't open that picture. Try another one.",
-  preparing: 'Preparing…',
   uploading: 'Uploading',
   percent: '{{percent}}%',
   addPhoto: 'Add a photo',
@@ -15,6 +14,8 @@ export const media = {
   share: 'Share',
   shareFailed: "Couldn't share this photo. Check your connection.",
   viewer: 'Photo viewer',
+  previous: 'Previous photo',
+  next: 'Next photo',
   position: '{{position}} of {{count}}',
 };
 

@@ -6,7 +6,6 @@ export const media = {
     library: 'Attiva le foto per Cinque nelle Impostazioni. Inviamo solo quelle che scegli.',
   },
   pickFailed: "Impossibile aprire l'immagine. Provane un'altra.",
-  preparing: 'Preparazione…',
   uploading: 'Invio in corso',
   percent: '{{percent}}%',
   addPhoto: 'Aggiungi una foto',
@@ -15,6 +14,8 @@ export const media = {
   share: 'Condividi',
   shareFailed: 'Impossibile condividere la foto. Controlla la connessione.',
   viewer: 'Visualizzatore di foto',
+  previous: 'Foto precedente',
+  next: 'Foto successiva',
   position: '{{position}} di {{count}}',
 };
 

@@ -1,0 +1,103 @@
+import type { ImagePurpose } from '@cinque/core';
+import { useMutation } from '@tanstack/react-query';
+import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { ImageSource } from '../../adapters/imagePicker';
+import type { LocalImage } from '../../adapters/localFiles';
+import { useAdapters } from '../../hooks/useAdapters';
+import type { DisclosureProps } from '../../hooks/useDisclosure';
+import { Button } from '../ui/Button';
+import { ListCard } from '../ui/Card';
+import { Icon } from '../ui/Icon';
+import { ListRow } from '../ui/ListRow';
+import { Notice } from '../ui/Notice';
+import { PermissionDeniedState } from '../ui/PermissionDeniedState';
+import { Sheet, SheetBody } from '../ui/Sheet';
+import { Spinner } from '../ui/Spinner';
+
+const SOURCES = ['library', 'camera'] as const;
+const SOURCE_ICONS = { library: 'images-outline', camera: 'camera-outline' } as const;
+
+interface ImageSourceSheetProps extends DisclosureProps {
+  title: string;
+  purpose: ImagePurpose;
+  selectionLimit?: number;
+  /** Called once for each image. The caller deletes the file when it is no longer needed. */
+  onPicked: (image: LocalImage) => void;
+  /** Adds a row that removes the current picture. */
+  onRemove?: () => void;
+}
+
+/** Offers the library and the camera, and explains a denied permission. */
+export function ImageSourceSheet(props: ImageSourceSheetProps): ReactNode {
+  return (
+    <Sheet title={props.title} isOpen={props.isOpen} onClose={props.onClose}>
+      <SheetBody>
+        <ImageSourceOptions {...props} />
+      </SheetBody>
+    </Sheet>
+  );
+}
+
+function ImageSourceOptions({ purpose, selectionLimit = 1, onPicked, onRemove, onClose }: ImageSourceSheetProps): ReactNode {
+  const { t } = useTranslation();
+  const { imagePicker } = useAdapters();
+  const [deniedSource, setDeniedSource] = useState<ImageSource | null>(null);
+
+  const picking = useMutation({
+    async mutationFn(source: ImageSource) {
+      const isGranted = await imagePicker.requestPermission(source);
+      setDeniedSource(isGranted ? null : source);
+      const images = isGranted ? await imagePicker.pickImages(source, purpose, selectionLimit) : [];
+      if (images.length > 0) {
+        onClose();
+        images.forEach((image) => onPicked(image));
+      }
+    },
+  });
+
+  if (deniedSource !== null) {
+    return <DeniedSource source={deniedSource} onPick={picking.mutate} />;
+  }
+  return (
+    <>
+      {picking.isError && <Notice tone="danger" message={t('media.pickFailed')} />}
+      <ListCard>
+        {SOURCES.map((source) => (
+          <ListRow
+            key={source}
+            title={t(`media.source.${source}`)}
+            leading={<Icon name={SOURCE_ICONS[source]} />}
+            trailing={picking.isPending && picking.variables === source ? <Spinner /> : null}
+            onPress={picking.isPending ? undefined : () => picking.mutate(source)}
+          />
+        ))}
+        {onRemove && (
+          <ListRow
+            title={t('common.remove')}
+            titleColor="danger-text"
+            leading={<Icon name="trash-outline" color="danger-text" />}
+            trailing={null}
+            onPress={() => {
+              onClose();
+              onRemove();
+            }}
+          />
+        )}
+      </ListCard>
+    </>
+  );
+}
+
+function DeniedSource({ source, onPick }: { source: ImageSource; onPick: (source: ImageSource) => void }): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <PermissionDeniedState icon={SOURCE_ICONS[source]} title={t(`media.deniedTitle.${source}`)} message={t(`media.deniedHint.${source}`)}>
+      {/* The denied source stays, for the return from Settings. */}
+      {SOURCES.map((option) => (
+        <Button key={option} variant="secondary" icon={SOURCE_ICONS[option]} label={t(`media.source.${option}`)} onPress={() => onPick(option)} />
+      ))}
+    </PermissionDeniedState>
+  );
+}

@@ -1,0 +1,140 @@
+import { useMutation } from '@tanstack/react-query';
+import { StatusBar } from 'expo-status-bar';
+import { type ReactElement, type ReactNode, useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { fitContainer, Gallery, type GalleryRefType } from 'react-native-zoom-toolkit';
+
+import { useSession } from '../../hooks/session/useSession';
+import { getMediaSource } from '../../services/media';
+import { IconButton } from '../ui/IconButton';
+import { Overlay } from '../ui/Overlay';
+import { Text } from '../ui/Text';
+import { MediaImage } from './MediaImage';
+
+const PAGE_GAP = 16;
+const RENDERED_PAGE_COUNT = 3;
+
+interface ViewerImage {
+  key: string;
+  width: number;
+  height: number;
+}
+
+interface ImageViewerProps<Item> {
+  images: Item[];
+  /** The image to open with. The viewer is closed while `images` lacks it. */
+  initialKey: string | null;
+  onClose: () => void;
+  onIndexChange?: (index: number) => void;
+  /** The caption and actions of the visible image, on a dark background in both themes. */
+  renderFooter?: (image: Item) => ReactNode;
+}
+
+/** Full-screen pictures: swipe between them, pinch or double-tap to zoom, swipe down to close. */
+export function ImageViewer<Item extends ViewerImage>(props: ImageViewerProps<Item>): ReactNode {
+  const { t } = useTranslation();
+  const initialIndex = props.images.findIndex((image) => image.key === props.initialKey);
+
+  return (
+    <Overlay isOpen={initialIndex !== -1} label={t('media.viewer')} placement="fullScreen" onClose={props.onClose}>
+      <ViewerContent {...props} initialIndex={initialIndex} />
+    </Overlay>
+  );
+}
+
+function ViewerContent<Item extends ViewerImage>(props: ImageViewerProps<Item> & { initialIndex: number }): ReactNode {
+  const { images, initialIndex, onClose, onIndexChange, renderFooter } = props;
+  const { t } = useTranslation();
+  const insets = useSafeAreaInsets();
+  const galleryRef = useRef<GalleryRefType>(null);
+  const [index, setIndex] = useState(initialIndex);
+  const image = images[index];
+
+  function changeIndex(newIndex: number): void {
+    setIndex(newIndex);
+    onIndexChange?.(newIndex);
+  }
+
+  return (
+    <View className="flex-1 bg-overlay">
+      <StatusBar style="light" />
+      <Gallery
+        ref={galleryRef}
+        data={images}
+        initialIndex={initialIndex}
+        gap={PAGE_GAP}
+        windowSize={RENDERED_PAGE_COUNT}
+        keyExtractor={({ key }) => key}
+        renderItem={renderPage}
+        onIndexChange={changeIndex}
+        onSwipe={(direction) => direction === 'down' && onClose()}
+      />
+      <View className="absolute inset-x-0 top-0 flex-row items-center bg-overlay/60 px-1.5 pb-1" style={{ paddingTop: insets.top }}>
+        <IconButton icon="close" color="on-dark" label={t('common.close')} onPress={onClose} />
+        <View className="flex-1 items-center">
+          {images.length > 1 && <Pager index={index} count={images.length} onChange={(newIndex) => galleryRef.current?.setIndex(newIndex)} />}
+        </View>
+        {image && <ShareButton mediaKey={image.key} />}
+      </View>
+      {image && renderFooter && (
+        <View className="absolute inset-x-0 bottom-0 bg-overlay/60" style={{ paddingBottom: insets.bottom }}>
+          {renderFooter(image)}
+        </View>
+      )}
+    </View>
+  );
+}
+
+function renderPage(image: ViewerImage): ReactElement {
+  return <ViewerPage image={image} />;
+}
+
+function ViewerPage({ image }: { image: ViewerImage }): ReactNode {
+  const size = fitContainer(image.width / image.height, useWindowDimensions());
+  // The cached thumbnail shows until the full image covers it. Downscaling would blur the zoomed image.
+  return (
+    <View style={size}>
+      <MediaImage mediaKey={image.key} style={StyleSheet.absoluteFill} />
+      <MediaImage mediaKey={image.key} variant="full" allowDownscaling={false} style={StyleSheet.absoluteFill} />
+    </View>
+  );
+}
+
+/** The position, with buttons for those who cannot swipe. */
+function Pager({ index, count, onChange }: { index: number; count: number; onChange: (index: number) => void }): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <View className="flex-row items-center">
+      <IconButton icon="chevron-back" color="on-dark" label={t('media.previous')} isDisabled={index === 0} onPress={() => onChange(index - 1)} />
+      <Text variant="compact" weight="semibold" color="on-dark" isTabular>
+        {t('media.position', { position: index + 1, count })}
+      </Text>
+      <IconButton icon="chevron-forward" color="on-dark" label={t('media.next')} isDisabled={index === count - 1} onPress={() => onChange(index + 1)} />
+    </View>
+  );
+}
+
+function ShareButton({ mediaKey }: { mediaKey: string }): ReactNode {
+  const { t } = useTranslation();
+  const services = useSession();
+  const { fileSharing, toast } = services.adapters;
+  const sharing = useMutation({
+    mutationFn: () =>
+      fileSharing.shareFile({
+        name: `cinque-${mediaKey.slice(0, 8)}.jpg`,
+        mimeType: 'image/jpeg',
+        content: getMediaSource(services, mediaKey),
+      }),
+    onError: () => toast.showToast({ text: t('media.shareFailed') }),
+  });
+
+  return sharing.isPending ? (
+    <View className="size-11 justify-center">
+      <Spinner color="on-dark" />
+    </View>
+  ) : (
+    <IconButton icon="share-outline" color="on-dark" label={t('media.share')} onPress={sharing.mutate} />
+  );
+}

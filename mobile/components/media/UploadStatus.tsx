@@ -1,0 +1,39 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import type { Upload } from '../../hooks/media/useUpload';
+import { describeError } from '../../locales/errorTexts';
+import { isRefusal } from '../../services/requestError';
+import { Notice } from '../ui/Notice';
+import { Text } from '../ui/Text';
+
+/** The percentage of an upload in progress, or the reason why it failed. */
+export function UploadStatus({ upload }: { upload: Upload }): ReactNode {
+  const { t } = useTranslation();
+
+  if (upload.status === 'error') {
+    const retryAction = { label: t('common.retry'), onPress: upload.retry };
+    return <Notice tone="danger" message={describeError(upload.error)} action={isRefusal(upload.error) ? undefined : retryAction} />;
+  }
+  return upload.status === 'pending' ? <UploadProgressBar progress={upload.progress} /> : null;
+}
+
+export function UploadProgressBar({ progress }: { progress: number }): ReactNode {
+  const { t } = useTranslation();
+  const percent = Math.round(progress * 100);
+
+  return (
+    <View accessible role="progressbar" aria-label={t('media.uploading')} aria-valuemin={0} aria-valuemax={100} aria-valuenow={percent} className="gap-1.5">
+      <View className="flex-row justify-between">
+        <Text variant="meta">{t('media.uploading')}</Text>
+        <Text variant="meta" weight="semibold" color="foreground" isTabular>
+          {t('media.percent', { percent })}
+        </Text>
+      </View>
+      <View className="h-1.5 overflow-hidden rounded-full bg-foreground-muted/15">
+        <View className="h-1.5 rounded-full bg-primary" style={{ width: `${percent}%` }} />
+      </View>
+    </View>
+  );
+}

@@ -1,0 +1,38 @@
+import type { MediaPurpose } from '@cinque/core';
+import { type MutationStatus, useMutation } from '@tanstack/react-query';
+import { useEffect, useState } from 'react';
+
+import type { LocalFile } from '../../adapters/localFiles';
+import { uploadMedia } from '../../services/media';
+import { useSession } from '../session/useSession';
+
+export interface Upload {
+  /** The latest file, for a preview. It is deleted from the phone when it is replaced or the component unmounts. */
+  file: LocalFile | undefined;
+  status: MutationStatus;
+  /** From 0 to 1. */
+  progress: number;
+  error: Error | null;
+  start: (file: LocalFile) => void;
+  /** Sends the same file again. */
+  retry: () => void;
+  reset: () => void;
+}
+
+/** Uploads the one file of a form. `onUploaded` runs for the latest file only. */
+export function useUpload(purpose: MediaPurpose, onUploaded: (key: string, file: LocalFile) => void): Upload {
+  const services = useSession();
+  const [progress, setProgress] = useState(0);
+  const { mutate, reset, status, error, variables: file } = useMutation({
+    mutationFn: (newFile: LocalFile) => uploadMedia(services, { file: newFile, purpose, onProgress: setProgress }),
+  });
+
+  useEffect(() => (file ? () => services.adapters.localFiles.deleteFile(file) : undefined), [services, file]);
+
+  function start(newFile: LocalFile): void {
+    setProgress(0);
+    mutate(newFile, { onSuccess: (key) => onUploaded(key, newFile) });
+  }
+
+  return { file, status, progress, error, start, reset, retry: () => file && start(file) };
+}

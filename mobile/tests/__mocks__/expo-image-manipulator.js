@@ -1,0 +1,1 @@
+module.exports = { ImageManipulator: { manipulate: jest.fn() }, SaveFormat: { JPEG: 'jpeg', PNG: 'png' } };
