@@ -18,6 +18,14 @@ const config: ExpoConfig = {
   },
   plugins: [
     'expo-router',
+    [
+      'expo-image-picker',
+      {
+        cameraPermission: 'Cinque uses the camera for your profile photo, match photos and identity document.',
+        photosPermission: 'Cinque sends only the photos that you pick for your profile, team, chats and galleries.',
+        microphonePermission: false,
+      },
+    ],
     ['expo-secure-store', { faceIDPermission: false }],
     [
       'expo-splash-screen',

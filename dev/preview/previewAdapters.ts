@@ -2,7 +2,10 @@ import type { DeviceAdapters } from '@cinque/mobile/adapters/deviceAdapters';
 
 import { fakeMap } from '../fakes/mobile/fakeMap';
 import { fakeDateTimePicker } from './fakes/fakeDateTimePicker';
+import { fakeFileSharing } from './fakes/fakeFileSharing';
 import { fakeGeolocation } from './fakes/fakeGeolocation';
+import { fakeImagePicker } from './fakes/fakeImagePicker';
+import { fakeLocalFiles } from './fakes/fakeLocalFiles';
 import { fakeNetwork } from './fakes/fakeNetwork';
 import { fakeSecureStorage, fakeCacheStorage } from './fakes/fakeStorage';
 import { fakeSystemSettings } from './fakes/fakeSystemSettings';
@@ -12,7 +15,10 @@ import { fakeToast } from './fakes/fakeToast';
 export const previewAdapters: DeviceAdapters = {
   map: fakeMap,
   dateTimePicker: fakeDateTimePicker,
+  fileSharing: fakeFileSharing,
   geolocation: fakeGeolocation,
+  imagePicker: fakeImagePicker,
+  localFiles: fakeLocalFiles,
   network: fakeNetwork,
   secureStorage: fakeSecureStorage,
   cacheStorage: fakeCacheStorage,

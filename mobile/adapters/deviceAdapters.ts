@@ -1,6 +1,9 @@
 import type { CacheStorageAdapter } from './cacheStorage';
 import type { DateTimePickerAdapter } from './dateTimePicker';
+import type { FileSharingAdapter } from './fileSharing';
 import type { GeolocationAdapter } from './geolocation';
+import type { ImagePickerAdapter } from './imagePicker';
+import type { LocalFilesAdapter } from './localFiles';
 import type { MapAdapter } from './map';
 import type { NetworkAdapter } from './network';
 import type { SecureStorageAdapter } from './secureStorage';
@@ -12,7 +15,10 @@ import type { ToastAdapter } from './toast';
 export interface DeviceAdapters {
   cacheStorage: CacheStorageAdapter;
   dateTimePicker: DateTimePickerAdapter;
+  fileSharing: FileSharingAdapter;
   geolocation: GeolocationAdapter;
+  imagePicker: ImagePickerAdapter;
+  localFiles: LocalFilesAdapter;
   map: MapAdapter;
   network: NetworkAdapter;
   secureStorage: SecureStorageAdapter;

@@ -1,7 +1,10 @@
 import type { DeviceAdapters } from '../deviceAdapters';
 import { nativeCacheStorage } from './nativeCacheStorage';
 import { nativeDateTimePicker } from './nativeDateTimePicker';
+import { nativeFileSharing } from './nativeFileSharing';
 import { nativeGeolocation } from './nativeGeolocation';
+import { nativeImagePicker } from './nativeImagePicker';
+import { nativeLocalFiles } from './nativeLocalFiles';
 import { nativeMap } from './nativeMap';
 import { nativeNetwork } from './nativeNetwork';
 import { nativeSecureStorage } from './nativeSecureStorage';
@@ -12,7 +15,10 @@ import { nativeToast } from './nativeToast';
 export const nativeAdapters: DeviceAdapters = {
   cacheStorage: nativeCacheStorage,
   dateTimePicker: nativeDateTimePicker,
+  fileSharing: nativeFileSharing,
   geolocation: nativeGeolocation,
+  imagePicker: nativeImagePicker,
+  localFiles: nativeLocalFiles,
   map: nativeMap,
   network: nativeNetwork,
   secureStorage: nativeSecureStorage,

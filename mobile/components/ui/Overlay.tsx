@@ -38,7 +38,7 @@ export function OverlayHost({ children }: { children: ReactNode }): ReactNode {
 
 interface OverlayProps extends DisclosureProps {
   label: string;
-  placement: 'center' | 'bottom' | 'fullHeight';
+  placement: 'center' | 'bottom' | 'fullHeight' | 'fullScreen';
   children: ReactNode;
 }
 
@@ -82,7 +82,7 @@ function OverlayLayer({ label, placement, onClose, children }: OverlayProps): Re
           style={{
             flex: 1,
             justifyContent: placement === 'center' ? 'center' : 'flex-end',
-            paddingTop: insets.top + TOP_MARGIN,
+            paddingTop: placement === 'fullScreen' ? 0 : insets.top + TOP_MARGIN,
           }}
         >
           <Pressable aria-hidden className="absolute inset-0 bg-overlay/60" onPress={onClose} />
@@ -92,7 +92,7 @@ function OverlayLayer({ label, placement, onClose, children }: OverlayProps): Re
             aria-label={label}
             onAccessibilityEscape={onClose}
             style={[
-              placement === 'fullHeight' ? { flex: 1 } : { flexShrink: 1 },
+              placement === 'fullHeight' || placement === 'fullScreen' ? { flex: 1 } : { flexShrink: 1 },
               {
                 transform: [
                   {

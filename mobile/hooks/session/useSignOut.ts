@@ -1,3 +1,5 @@
+import { Image } from 'expo-image';
+
 import type { SessionServices } from '../../services/sessionServices';
 import { deleteUserDrafts } from '../../store/draftStore';
 import { usePendingRouteStore } from '../../store/pendingRouteStore';
@@ -16,7 +18,9 @@ export function useSignOut(): ApiMutation<void> {
 
 async function removeAccountFromPhone({ adapters, outbox, userId }: SessionServices): Promise<void> {
   outbox.store.setState({ entries: [] });
+  adapters.localFiles.deleteStoredImages();
   deleteUserDrafts(userId);
   usePendingRouteStore.setState({ route: null });
   await clearSession(adapters.secureStorage, { hasExpired: false });
+  await Promise.all([Image.clearMemoryCache(), Image.clearDiskCache()]);
 }
