@@ -21,8 +21,10 @@ const config: ExpoConfig = {
     [
       'expo-image-picker',
       {
-        cameraPermission: 'Cinque uses the camera for your profile photo, match photos and identity document.',
-        photosPermission: 'Cinque sends only the photos that you pick for your profile, team, chats and galleries.',
+        cameraPermission:
+          'Cinque uses the camera for your profile photo, match photos and identity document.',
+        photosPermission:
+          'Cinque sends only the photos that you pick for your profile, team, chats and galleries.',
         microphonePermission: false,
       },
     ],

@@ -1,7 +1,15 @@
 import { TEAM_COLORS } from '@cinque/core';
 
 import { drawCrest, drawIdentityCard, drawPortrait } from './emblems';
-import { drawAerialView, drawBallOnGrass, drawChangingRoom, drawNightMatch, drawSunset, drawTeamPhoto, drawTrophy } from './scenes';
+import {
+  drawAerialView,
+  drawBallOnGrass,
+  drawChangingRoom,
+  drawNightMatch,
+  drawSunset,
+  drawTeamPhoto,
+  drawTrophy,
+} from './scenes';
 
 export interface DemoPicture {
   title: string;

@@ -12,7 +12,9 @@ export function getNoise(seed: number): number {
 }
 
 function drawStops(colors: string[]): string {
-  return colors.map((color, index) => `<stop offset="${index / (colors.length - 1)}" stop-color="${color}"/>`).join('');
+  return colors
+    .map((color, index) => `<stop offset="${index / (colors.length - 1)}" stop-color="${color}"/>`)
+    .join('');
 }
 
 /** Fills the full width from `top` to `bottom` with a vertical gradient. */
@@ -27,9 +29,12 @@ export function drawGlow(x: number, y: number, radius: number, color: string): s
 }
 
 export function drawBall(x: number, y: number, radius: number): string {
-  const panels = repeatShape(5, (index) => `<g transform="rotate(${index * 72})">
+  const panels = repeatShape(
+    5,
+    (index) => `<g transform="rotate(${index * 72})">
     <path d="M0-34V-62M33-80L66-56" stroke="#64748B" stroke-width="2"/>
-    <path d="M0-62L33-80L22-97Q0-103-22-97L-33-80Z" fill="#0F172A"/></g>`);
+    <path d="M0-62L33-80L22-97Q0-103-22-97L-33-80Z" fill="#0F172A"/></g>`,
+  );
   return `<g transform="translate(${x} ${y}) scale(${radius / 100})">
     <radialGradient id="shade" cx=".35" cy=".3" r=".8"><stop offset=".3" stop-color="#020617" stop-opacity="0"/><stop offset="1" stop-color="#020617" stop-opacity=".65"/></radialGradient>
     <circle r="100" fill="#F8FAFC"/>
@@ -39,7 +44,8 @@ export function drawBall(x: number, y: number, radius: number): string {
 
 /** Draws a goal of 300 by 200 units whose left post stands at `x`, `y`. */
 export function drawGoal(x: number, y: number, scale: number, color: string): string {
-  const net = repeatShape(15, (index) => `M${index * 20} 0V-200`) + repeatShape(10, (index) => `M0 ${-index * 20}H300`);
+  const net =
+    repeatShape(15, (index) => `M${index * 20} 0V-200`) + repeatShape(10, (index) => `M0 ${-index * 20}H300`);
   return `<g transform="translate(${x} ${y}) scale(${scale})" stroke="${color}" fill="none">
     <path d="${net}" opacity=".45" stroke-width="1.5"/><path d="M0 0V-200H300V0" stroke-width="9"/></g>`;
 }

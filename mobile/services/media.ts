@@ -13,7 +13,10 @@ interface UploadOptions {
 }
 
 /** Uploads `file` and resolves with its key, which a later request attaches to a record. */
-export async function uploadMedia({ adapters, api }: SessionServices, { file, purpose, onProgress }: UploadOptions): Promise<string> {
+export async function uploadMedia(
+  { adapters, api }: SessionServices,
+  { file, purpose, onProgress }: UploadOptions,
+): Promise<string> {
   const { key } = await api.post<UploadReply>(
     '/media',
     { purpose, file: await adapters.localFiles.createFilePart(file) },

@@ -8,7 +8,8 @@ import { showSystemSheet } from '../systemLayers';
 
 export const fakeFileSharing: FileSharingAdapter = {
   async shareFile({ name, mimeType, content }) {
-    const blob = typeof content === 'string' ? new Blob([content], { type: mimeType }) : await downloadFile(content);
+    const blob =
+      typeof content === 'string' ? new Blob([content], { type: mimeType }) : await downloadFile(content);
     const url = URL.createObjectURL(blob);
 
     await showSystemSheet<void>('Share', (onClose) => (

@@ -23,8 +23,12 @@ export const fakeImagePicker: ImagePickerAdapter = {
 
   async pickImages(source, purpose, selectionLimit) {
     const pictures = await (source === 'camera'
-      ? showSystemSheet<DemoPicture[]>('Camera', (onClose) => <Camera picture={CAMERA_PICTURES[purpose]} onPick={onClose} />)
-      : showSystemSheet<DemoPicture[]>('Photos', (onClose) => <Library selectionLimit={selectionLimit} onPick={onClose} />));
+      ? showSystemSheet<DemoPicture[]>('Camera', (onClose) => (
+          <Camera picture={CAMERA_PICTURES[purpose]} onPick={onClose} />
+        ))
+      : showSystemSheet<DemoPicture[]>('Photos', (onClose) => (
+          <Library selectionLimit={selectionLimit} onPick={onClose} />
+        )));
     return Promise.all((pictures ?? []).map((picture) => rasterizePicture(picture, purpose)));
   },
 };
@@ -59,7 +63,13 @@ function Library({ selectionLimit, onPick }: PickerProps & { selectionLimit: num
     <>
       <ScrollView contentContainerStyle={styles.grid}>
         {Object.values(DEMO_PICTURES).map((picture) => (
-          <Pressable key={picture.title} role="button" aria-label={picture.title} style={styles.cell} onPress={() => selectPicture(picture)}>
+          <Pressable
+            key={picture.title}
+            role="button"
+            aria-label={picture.title}
+            style={styles.cell}
+            onPress={() => selectPicture(picture)}
+          >
             <Image source={{ uri: getSvgUrl(picture) }} style={styles.thumbnail} />
             {selection.includes(picture) && (
               <View style={styles.checkmark}>
@@ -69,7 +79,14 @@ function Library({ selectionLimit, onPick }: PickerProps & { selectionLimit: num
           </Pressable>
         ))}
       </ScrollView>
-      {selectionLimit > 1 && <Button variant="inverse" label="Add" isDisabled={selection.length === 0} onPress={() => onPick(selection)} />}
+      {selectionLimit > 1 && (
+        <Button
+          variant="inverse"
+          label="Add"
+          isDisabled={selection.length === 0}
+          onPress={() => onPick(selection)}
+        />
+      )}
     </>
   );
 }
@@ -87,7 +104,13 @@ async function rasterizePicture(picture: DemoPicture, purpose: ImagePurpose): Pr
 
   const { format } = IMAGE_ENCODINGS[purpose];
   const mimeType = `image/${format}`;
-  return { uri: canvas.toDataURL(mimeType, 0.85), name: `${crypto.randomUUID()}.${format}`, mimeType, width, height };
+  return {
+    uri: canvas.toDataURL(mimeType, 0.85),
+    name: `${crypto.randomUUID()}.${format}`,
+    mimeType,
+    width,
+    height,
+  };
 }
 
 const styles = StyleSheet.create({

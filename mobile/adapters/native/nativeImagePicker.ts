@@ -18,7 +18,9 @@ const SAVE_FORMATS = { jpeg: SaveFormat.JPEG, png: SaveFormat.PNG };
 
 export const nativeImagePicker: ImagePickerAdapter = {
   async requestPermission(source) {
-    const { granted } = await (source === 'camera' ? requestCameraPermissionsAsync() : requestMediaLibraryPermissionsAsync());
+    const { granted } = await (source === 'camera'
+      ? requestCameraPermissionsAsync()
+      : requestMediaLibraryPermissionsAsync());
     return granted;
   },
 
@@ -56,5 +58,11 @@ async function encodeImage(uri: string, purpose: ImagePurpose): Promise<LocalIma
     nativeObject.release();
   }
   deleteIfPresent(new File(uri));
-  return { uri: saved.uri, name: new File(saved.uri).name, mimeType: `image/${format}`, width: saved.width, height: saved.height };
+  return {
+    uri: saved.uri,
+    name: new File(saved.uri).name,
+    mimeType: `image/${format}`,
+    width: saved.width,
+    height: saved.height,
+  };
 }

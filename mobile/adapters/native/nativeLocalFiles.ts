@@ -13,7 +13,10 @@ export const nativeLocalFiles: LocalFilesAdapter = {
     await new File(uri).move(new File(directory, storedImage.name));
     return storedImage;
   },
-  getStoredImage: (image) => ({ ...image, uri: new File(Paths.document, STORED_IMAGES_DIRECTORY, image.name).uri }),
+  getStoredImage: (image) => ({
+    ...image,
+    uri: new File(Paths.document, STORED_IMAGES_DIRECTORY, image.name).uri,
+  }),
   deleteFile: (file) => deleteIfPresent(new File(file.uri)),
   deleteStoredImages: () => deleteIfPresent(new Directory(Paths.document, STORED_IMAGES_DIRECTORY)),
 };

@@ -40,7 +40,13 @@ export function ImageSourceSheet(props: ImageSourceSheetProps): ReactNode {
   );
 }
 
-function ImageSourceOptions({ purpose, selectionLimit = 1, onPicked, onRemove, onClose }: ImageSourceSheetProps): ReactNode {
+function ImageSourceOptions({
+  purpose,
+  selectionLimit = 1,
+  onPicked,
+  onRemove,
+  onClose,
+}: ImageSourceSheetProps): ReactNode {
   const { t } = useTranslation();
   const { imagePicker } = useAdapters();
   const [deniedSource, setDeniedSource] = useState<ImageSource | null>(null);
@@ -90,13 +96,29 @@ function ImageSourceOptions({ purpose, selectionLimit = 1, onPicked, onRemove, o
   );
 }
 
-function DeniedSource({ source, onPick }: { source: ImageSource; onPick: (source: ImageSource) => void }): ReactNode {
+function DeniedSource({
+  source,
+  onPick,
+}: {
+  source: ImageSource;
+  onPick: (source: ImageSource) => void;
+}): ReactNode {
   const { t } = useTranslation();
   return (
-    <PermissionDeniedState icon={SOURCE_ICONS[source]} title={t(`media.deniedTitle.${source}`)} message={t(`media.deniedHint.${source}`)}>
+    <PermissionDeniedState
+      icon={SOURCE_ICONS[source]}
+      title={t(`media.deniedTitle.${source}`)}
+      message={t(`media.deniedHint.${source}`)}
+    >
       {/* The denied source stays, for the return from Settings. */}
       {SOURCES.map((option) => (
-        <Button key={option} variant="secondary" icon={SOURCE_ICONS[option]} label={t(`media.source.${option}`)} onPress={() => onPick(option)} />
+        <Button
+          key={option}
+          variant="secondary"
+          icon={SOURCE_ICONS[option]}
+          label={t(`media.source.${option}`)}
+          onPress={() => onPick(option)}
+        />
       ))}
     </PermissionDeniedState>
   );

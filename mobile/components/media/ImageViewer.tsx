@@ -10,6 +10,7 @@ import { useSession } from '../../hooks/session/useSession';
 import { getMediaSource } from '../../services/media';
 import { IconButton } from '../ui/IconButton';
 import { Overlay } from '../ui/Overlay';
+import { Spinner } from '../ui/Spinner';
 import { Text } from '../ui/Text';
 import { MediaImage } from './MediaImage';
 
@@ -38,13 +39,20 @@ export function ImageViewer<Item extends ViewerImage>(props: ImageViewerProps<It
   const initialIndex = props.images.findIndex((image) => image.key === props.initialKey);
 
   return (
-    <Overlay isOpen={initialIndex !== -1} label={t('media.viewer')} placement="fullScreen" onClose={props.onClose}>
+    <Overlay
+      isOpen={initialIndex !== -1}
+      label={t('media.viewer')}
+      placement="fullScreen"
+      onClose={props.onClose}
+    >
       <ViewerContent {...props} initialIndex={initialIndex} />
     </Overlay>
   );
 }
 
-function ViewerContent<Item extends ViewerImage>(props: ImageViewerProps<Item> & { initialIndex: number }): ReactNode {
+function ViewerContent<Item extends ViewerImage>(
+  props: ImageViewerProps<Item> & { initialIndex: number },
+): ReactNode {
   const { images, initialIndex, onClose, onIndexChange, renderFooter } = props;
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
@@ -71,10 +79,19 @@ function ViewerContent<Item extends ViewerImage>(props: ImageViewerProps<Item> &
         onIndexChange={changeIndex}
         onSwipe={(direction) => direction === 'down' && onClose()}
       />
-      <View className="absolute inset-x-0 top-0 flex-row items-center bg-overlay/60 px-1.5 pb-1" style={{ paddingTop: insets.top }}>
+      <View
+        className="absolute inset-x-0 top-0 flex-row items-center bg-overlay/60 px-1.5 pb-1"
+        style={{ paddingTop: insets.top }}
+      >
         <IconButton icon="close" color="on-dark" label={t('common.close')} onPress={onClose} />
         <View className="flex-1 items-center">
-          {images.length > 1 && <Pager index={index} count={images.length} onChange={(newIndex) => galleryRef.current?.setIndex(newIndex)} />}
+          {images.length > 1 && (
+            <Pager
+              index={index}
+              count={images.length}
+              onChange={(newIndex) => galleryRef.current?.setIndex(newIndex)}
+            />
+          )}
         </View>
         {image && <ShareButton mediaKey={image.key} />}
       </View>
@@ -97,21 +114,46 @@ function ViewerPage({ image }: { image: ViewerImage }): ReactNode {
   return (
     <View style={size}>
       <MediaImage mediaKey={image.key} style={StyleSheet.absoluteFill} />
-      <MediaImage mediaKey={image.key} variant="full" allowDownscaling={false} style={StyleSheet.absoluteFill} />
+      <MediaImage
+        mediaKey={image.key}
+        variant="full"
+        allowDownscaling={false}
+        style={StyleSheet.absoluteFill}
+      />
     </View>
   );
 }
 
 /** The position, with buttons for those who cannot swipe. */
-function Pager({ index, count, onChange }: { index: number; count: number; onChange: (index: number) => void }): ReactNode {
+function Pager({
+  index,
+  count,
+  onChange,
+}: {
+  index: number;
+  count: number;
+  onChange: (index: number) => void;
+}): ReactNode {
   const { t } = useTranslation();
   return (
     <View className="flex-row items-center">
-      <IconButton icon="chevron-back" color="on-dark" label={t('media.previous')} isDisabled={index === 0} onPress={() => onChange(index - 1)} />
+      <IconButton
+        icon="chevron-back"
+        color="on-dark"
+        label={t('media.previous')}
+        isDisabled={index === 0}
+        onPress={() => onChange(index - 1)}
+      />
       <Text variant="compact" weight="semibold" color="on-dark" isTabular>
         {t('media.position', { position: index + 1, count })}
       </Text>
-      <IconButton icon="chevron-forward" color="on-dark" label={t('media.next')} isDisabled={index === count - 1} onPress={() => onChange(index + 1)} />
+      <IconButton
+        icon="chevron-forward"
+        color="on-dark"
+        label={t('media.next')}
+        isDisabled={index === count - 1}
+        onPress={() => onChange(index + 1)}
+      />
     </View>
   );
 }

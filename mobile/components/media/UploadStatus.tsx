@@ -14,7 +14,13 @@ export function UploadStatus({ upload }: { upload: Upload }): ReactNode {
 
   if (upload.status === 'error') {
     const retryAction = { label: t('common.retry'), onPress: upload.retry };
-    return <Notice tone="danger" message={describeError(upload.error)} action={isRefusal(upload.error) ? undefined : retryAction} />;
+    return (
+      <Notice
+        tone="danger"
+        message={describeError(upload.error)}
+        action={isRefusal(upload.error) ? undefined : retryAction}
+      />
+    );
   }
   return upload.status === 'pending' ? <UploadProgressBar progress={upload.progress} /> : null;
 }
@@ -24,7 +30,15 @@ export function UploadProgressBar({ progress }: { progress: number }): ReactNode
   const percent = Math.round(progress * 100);
 
   return (
-    <View accessible role="progressbar" aria-label={t('media.uploading')} aria-valuemin={0} aria-valuemax={100} aria-valuenow={percent} className="gap-1.5">
+    <View
+      accessible
+      role="progressbar"
+      aria-label={t('media.uploading')}
+      aria-valuemin={0}
+      aria-valuemax={100}
+      aria-valuenow={percent}
+      className="gap-1.5"
+    >
       <View className="flex-row justify-between">
         <Text variant="meta">{t('media.uploading')}</Text>
         <Text variant="meta" weight="semibold" color="foreground" isTabular>

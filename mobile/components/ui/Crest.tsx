@@ -29,8 +29,16 @@ export function Crest({ team, size = 44 }: CrestProps): ReactNode {
       <Svg width={size} height={size} viewBox="0 0 100 100" style={StyleSheet.absoluteFill}>
         <Polygon points="0,0 30,0 0,67" fill={team.secondaryColor} />
       </Svg>
-      {!isPictureLoaded && <Initials name={team.name} backgroundColor={team.primaryColor} containerSize={size} />}
-      {team.crestKey !== null && <MediaImage mediaKey={team.crestKey} style={StyleSheet.absoluteFill} onLoad={() => setLoadedKey(team.crestKey)} />}
+      {!isPictureLoaded && (
+        <Initials name={team.name} backgroundColor={team.primaryColor} containerSize={size} />
+      )}
+      {team.crestKey !== null && (
+        <MediaImage
+          mediaKey={team.crestKey}
+          style={StyleSheet.absoluteFill}
+          onLoad={() => setLoadedKey(team.crestKey)}
+        />
+      )}
       {/* The outline keeps the shape of a crest whose colour equals the surface. */}
       <View className="absolute inset-0 border border-foreground/10" style={{ borderRadius }} />
     </View>

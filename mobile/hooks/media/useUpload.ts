@@ -23,8 +23,15 @@ export interface Upload {
 export function useUpload(purpose: MediaPurpose, onUploaded: (key: string, file: LocalFile) => void): Upload {
   const services = useSession();
   const [progress, setProgress] = useState(0);
-  const { mutate, reset, status, error, variables: file } = useMutation({
-    mutationFn: (newFile: LocalFile) => uploadMedia(services, { file: newFile, purpose, onProgress: setProgress }),
+  const {
+    mutate,
+    reset,
+    status,
+    error,
+    variables: file,
+  } = useMutation({
+    mutationFn: (newFile: LocalFile) =>
+      uploadMedia(services, { file: newFile, purpose, onProgress: setProgress }),
   });
 
   useEffect(() => (file ? () => services.adapters.localFiles.deleteFile(file) : undefined), [services, file]);
