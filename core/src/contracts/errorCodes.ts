@@ -2,10 +2,12 @@ import type { AuthErrorCode } from './auth';
 import type { CityErrorCode } from './cities';
 import type { CommonErrorCode } from './common';
 import type { DocumentErrorCode } from './documents';
+import type { FormatPlanErrorCode, FixtureErrorCode } from './fixtures';
 import type { InviteErrorCode } from './invites';
 import type { MatchErrorCode } from './matches';
 import type { MediaErrorCode } from './media';
 import type { RegistrationErrorCode } from './registrations';
+import type { StandingErrorCode } from './standings';
 import type { TeamErrorCode } from './teams';
 import type { TournamentErrorCode } from './tournaments';
 import type { UserErrorCode } from './users';
@@ -16,10 +18,13 @@ export type ErrorCode =
   | CityErrorCode
   | CommonErrorCode
   | DocumentErrorCode
+  | FormatPlanErrorCode
+  | FixtureErrorCode
   | InviteErrorCode
   | MatchErrorCode
   | MediaErrorCode
   | RegistrationErrorCode
+  | StandingErrorCode
   | TeamErrorCode
   | TournamentErrorCode
   | UserErrorCode

@@ -1,4 +1,5 @@
 import type { ChatServerEvents } from './chat';
+import type { FixtureServerEvents } from './fixtures';
 import type { NotificationServerEvents } from './notifications';
 import type { RoomServerEvents, RoomClientEvents } from './rooms';
 import type { TopicName, TopicRecords } from './topics';
@@ -8,6 +9,7 @@ type TopicEvents = { [Topic in TopicName as `${Topic}.updated`]: (record: TopicR
 
 export type ServerToClientEvents = TopicEvents &
   ChatServerEvents &
+  FixtureServerEvents &
   NotificationServerEvents &
   RoomServerEvents;
 

@@ -1,6 +1,8 @@
 import type { ErrorCode } from '@cinque/core';
 
 import { common, offline, tabs, dates, validation, commonErrors } from './common';
+import { fixtureErrors } from './fixtures';
+import { formatPlan, formatPlanErrors } from './formatPlan';
 import { home } from './home';
 import { invites, inviteErrors } from './invites';
 import { matches, matchErrors } from './matches';
@@ -15,6 +17,8 @@ import { venues, cities, searchArea, venueErrors } from './venues';
 
 const errors = {
   ...commonErrors,
+  ...fixtureErrors,
+  ...formatPlanErrors,
   ...inviteErrors,
   ...matchErrors,
   ...mediaErrors,
@@ -33,6 +37,7 @@ export const english = {
   tabs,
   dates,
   validation,
+  formatPlan,
   home,
   invites,
   matches,

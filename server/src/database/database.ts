@@ -31,6 +31,7 @@ export function createPool(databaseUrl: string, poolSize: number, logger: Logger
 export function createDatabase(databaseUrl: string, logger: Logger): Database {
   return new Kysely<DatabaseTables>({
     dialect: new PostgresDialect({ pool: createPool(databaseUrl, QUERY_POOL_SIZE, logger) }),
-    plugins: [new CamelCasePlugin()],
+    // The option maps teamAId to team_a_id.
+    plugins: [new CamelCasePlugin({ underscoreBetweenUppercaseLetters: true })],
   });
 }

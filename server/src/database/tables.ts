@@ -1,6 +1,7 @@
 import type { AuthTables } from '../modules/auth/authTables';
 import type { BlockTables } from '../modules/blocks/blockTables';
 import type { ChatTables } from '../modules/chat/chatTables';
+import type { CompetitionTables } from '../modules/competition/competitionTables';
 import type { DocumentTables } from '../modules/documents/documentTables';
 import type { IdempotencyTables } from '../modules/idempotency/idempotencyTables';
 import type { InvitationTables } from '../modules/invitations/invitationTables';
@@ -19,6 +20,7 @@ export interface DatabaseTables
     AuthTables,
     BlockTables,
     ChatTables,
+    CompetitionTables,
     DocumentTables,
     IdempotencyTables,
     InvitationTables,

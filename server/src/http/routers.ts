@@ -2,6 +2,11 @@ import type { Router } from 'express';
 
 import type { ServiceContext } from '../context';
 import { createAuthPublicRouter, createAuthSessionRouter } from '../modules/auth/authRoutes';
+import {
+  createDrawRouter,
+  createFixtureRouter,
+  createStandingRouter,
+} from '../modules/competition/competitionRoutes';
 import { createHealthPublicRouter } from '../modules/health/healthRoutes';
 import { createHomeRouter } from '../modules/home/homeRoutes';
 import { createInviteRouter } from '../modules/invites/inviteRoutes';
@@ -31,6 +36,9 @@ export const sessionRouterFactories: RouterFactory[] = [
 
 /** Routes that need a session and a profile. */
 export const profileRouterFactories: RouterFactory[] = [
+  createDrawRouter,
+  createFixtureRouter,
+  createStandingRouter,
   createHomeRouter,
   createInviteRouter,
   createMatchRouter,

@@ -1,6 +1,8 @@
 import type { TopicName } from '@cinque/core';
 
 import type { ServiceContext } from '../context';
+import { scheduleTopic } from '../modules/competition/scheduleService';
+import { standingTopic } from '../modules/competition/standingService';
 import { matchTopic } from '../modules/matches/matchDetail';
 import { teamTopic } from '../modules/teams/teamDetail';
 import { tournamentTopic } from '../modules/tournaments/tournamentDetail';
@@ -8,6 +10,8 @@ import type { ClientSocket } from './socketTypes';
 import type { Topic } from './topic';
 
 export const topics: { [Name in TopicName]: Topic<Name> } = {
+  schedule: scheduleTopic,
+  standing: standingTopic,
   match: matchTopic,
   team: teamTopic,
   tournament: tournamentTopic,

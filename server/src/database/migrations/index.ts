@@ -11,6 +11,7 @@ import * as matches from './0080_matches';
 import * as teams from './0090_teams';
 import * as tournaments from './0100_tournaments';
 import * as documents from './0110_documents';
+import * as fixtures from './0120_fixtures';
 import * as chat from './0140_chat';
 import * as safety from './0160_safety';
 import * as notifications from './0170_notifications';
@@ -29,6 +30,7 @@ export const migrations: Record<string, Migration> = {
   '0090_teams': teams,
   '0100_tournaments': tournaments,
   '0110_documents': documents,
+  '0120_fixtures': fixtures,
   '0140_chat': chat,
   '0160_safety': safety,
   '0170_notifications': notifications,

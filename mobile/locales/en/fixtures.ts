@@ -1,0 +1,15 @@
+export const fixtureErrors = {
+  FIXTURE_NOT_FOUND: 'This match is no longer on the schedule.',
+  FIXTURE_TEAMS_UNKNOWN: 'A result can be entered once both teams are known.',
+  FIXTURE_SETTLED_AUTOMATICALLY: 'A withdrawal or a bye settled this match.',
+  PENALTY_WINNER_REQUIRED: 'A knockout draw needs a winner on penalties.',
+  PENALTIES_NOT_ALLOWED: 'Penalties only follow a draw in a knockout match.',
+  RESULT_CONFLICT: 'Another organizer changed this match first.',
+  RESULTS_WOULD_BE_CLEARED: 'This change clears other results, so it needs your confirmation.',
+  DRAW_LOCKED: 'The draw is final after the first result or withdrawal.',
+  TEAM_LIST_OUTDATED: 'The teams have just changed. Check them and try again.',
+  TEAM_NOT_IN_DRAW: 'This team is no longer in the tournament.',
+  TEAM_ALREADY_ELIMINATED: 'This team is already out and has no matches left.',
+  GROUP_STAGE_UNFINISHED: 'Every group match needs a result first.',
+  STANDINGS_NOT_PUBLISHED: "The organizer hasn't published the standings yet.",
+};

@@ -1,0 +1,15 @@
+export const fixtureErrors = {
+  FIXTURE_NOT_FOUND: 'Questa partita non è più in calendario.',
+  FIXTURE_TEAMS_UNKNOWN: 'Il risultato si inserisce quando si conoscono entrambe le squadre.',
+  FIXTURE_SETTLED_AUTOMATICALLY: 'Questa partita è decisa da un ritiro o da un passaggio diretto.',
+  PENALTY_WINNER_REQUIRED: 'In caso di pareggio serve una vincente ai rigori.',
+  PENALTIES_NOT_ALLOWED: "I rigori seguono solo un pareggio nell'eliminazione diretta.",
+  RESULT_CONFLICT: 'Un altro organizzatore ha già modificato questa partita.',
+  RESULTS_WOULD_BE_CLEARED: 'Questa modifica cancella altri risultati: serve la tua conferma.',
+  DRAW_LOCKED: 'Dopo il primo risultato o ritiro il sorteggio è definitivo.',
+  TEAM_LIST_OUTDATED: 'Le squadre sono appena cambiate. Controlla e riprova.',
+  TEAM_NOT_IN_DRAW: 'Questa squadra non è più nel torneo.',
+  TEAM_ALREADY_ELIMINATED: 'Questa squadra è già eliminata e non ha altre partite.',
+  GROUP_STAGE_UNFINISHED: 'Prima serve il risultato di ogni partita dei gironi.',
+  STANDINGS_NOT_PUBLISHED: "L'organizzatore non ha ancora pubblicato la classifica.",
+};

@@ -1,0 +1,69 @@
+import {
+  type CompetitionUpdate,
+  isGroupFinished,
+  isSameTeamSet,
+  listDecidableTies,
+  resolveCompetition,
+  type TeamOrderRequest,
+  type TieDecisionRequest,
+} from '@cinque/core';
+
+import { ApiError } from '../../apiError';
+import type { ServiceContext } from '../../context';
+import { runInTransaction } from '../../database/transaction';
+import type { TournamentAction } from '../tournaments/tournamentAccess';
+import { lockCompetition, resolveWithConsent, saveCompetition } from './competitionWrites';
+import { notifySquads } from './fixtureNotifications';
+
+/** Records the order of teams that no tie-break separates in a finished group. */
+export function decideTie(
+  context: ServiceContext,
+  input: TournamentAction & TieDecisionRequest,
+): Promise<CompetitionUpdate> {
+  const { teamIds } = input;
+
+  return runInTransaction(context, async (transaction) => {
+    const locked = await lockCompetition(transaction.database, input);
+    const { competition } = locked;
+    const ties = resolveCompetition(competition).groups.flatMap(listDecidableTies);
+    if (!ties.some((tie) => isSameTeamSet(tie.teamIds, teamIds))) {
+      throw new ApiError(409, 'TEAM_LIST_OUTDATED', 'teamIds is not an unbroken tie of a finished group');
+    }
+
+    const otherDecisions = competition.tieDecisions.filter((decision) => !isSameTeamSet(decision, teamIds));
+    const edited = { ...competition, tieDecisions: [teamIds, ...otherDecisions] };
+    return saveCompetition(transaction, locked, resolveWithConsent(edited, input.clearedFixtureIds));
+  });
+}
+
+/** Fills the bracket from the final tables. `teamIds` lists the qualifiers that the organizer saw. */
+export function confirmQualifiers(
+  context: ServiceContext,
+  input: TournamentAction & TeamOrderRequest,
+): Promise<CompetitionUpdate> {
+  const { userId, tournamentId, teamIds } = input;
+
+  return runInTransaction(context, async (transaction) => {
+    const locked = await lockCompetition(transaction.database, input);
+    // Any non-null qualifierSeeds counts as confirmed, and is recomputed from the tables.
+    const resolved = resolveCompetition({
+      ...locked.competition,
+      qualifierSeeds: locked.competition.qualifierSeeds ?? [],
+    });
+    if (locked.tournament.format !== 'mixed' || !resolved.groups.every(isGroupFinished)) {
+      throw new ApiError(
+        409,
+        'GROUP_STAGE_UNFINISHED',
+        `tournament ${tournamentId} has no finished qualifying stage`,
+      );
+    }
+    const qualifierIds = resolved.qualifierSeeds?.flatMap((qualifier) => qualifier?.teamId ?? []) ?? [];
+    if (!isSameTeamSet(qualifierIds, teamIds)) {
+      throw new ApiError(409, 'TEAM_LIST_OUTDATED', 'teamIds differs from the current qualifiers');
+    }
+
+    const update = await saveCompetition(transaction, locked, resolved);
+    await notifySquads(transaction, { ...locked, changedFixtures: update.changes.fixtures, actorId: userId });
+    return update;
+  });
+}

@@ -1,0 +1,100 @@
+import {
+  type CompetitionUpdate,
+  findResultBlocker,
+  type Fixture,
+  getWinningSide,
+  isSameResult,
+  needsPenalties,
+  type RecordResultRequest,
+  toFixtureResult,
+} from '@cinque/core';
+
+import { ApiError } from '../../apiError';
+import type { ServiceContext } from '../../context';
+import type { Database } from '../../database/database';
+import { runInTransaction } from '../../database/transaction';
+import { claimIdempotencyKey } from '../idempotency/idempotencyService';
+import { lockCompetition, resolveWithConsent, saveCompetition } from './competitionWrites';
+import { notifySquads } from './fixtureNotifications';
+import { getResultKey, setResultKey } from './fixtureQueries';
+import { createFixtureNotFoundError, type FixtureAction, getFixtureReference } from './scheduleService';
+import { loadStandings } from './standingService';
+
+/** Enters, corrects or removes the result of a fixture, and recomputes the tables and the bracket. */
+export function recordResult(
+  context: ServiceContext,
+  input: FixtureAction & RecordResultRequest,
+): Promise<CompetitionUpdate> {
+  const { userId, fixtureId, idempotencyKey } = input;
+
+  return runInTransaction(context, async (transaction) => {
+    const { database } = transaction;
+    const { tournamentId } = await getFixtureReference(database, input);
+    const locked = await lockCompetition(database, { userId, tournamentId });
+    const { competition } = locked;
+    const fixture = competition.fixtures.find(({ id }) => id === fixtureId);
+    // The draw can be undone before the lock is acquired.
+    if (fixture === undefined) {
+      throw createFixtureNotFoundError(fixtureId);
+    }
+
+    const { isRetry } = await claimIdempotencyKey(transaction, input);
+    if (isRetry) {
+      const standings = await loadStandings(transaction, tournamentId);
+      return {
+        changes: { id: tournamentId, version: standings.version, fixtures: competition.fixtures },
+        standings,
+      };
+    }
+
+    const editedFixture = { ...fixture, ...toFixtureResult(input.result) };
+    assertValidResult(editedFixture);
+    // Two organizers who enter the same result are not in conflict.
+    if (!isSameResult(fixture, editedFixture)) {
+      await assertNotStale(database, fixture, input);
+    }
+
+    const fixtures = competition.fixtures.map((other) => (other === fixture ? editedFixture : other));
+    const resolved = resolveWithConsent({ ...competition, fixtures }, input.clearedFixtureIds);
+    const update = await saveCompetition(transaction, locked, resolved);
+    await setResultKey(database, fixtureId, idempotencyKey);
+    await notifySquads(transaction, { ...locked, changedFixtures: update.changes.fixtures, actorId: userId });
+    return update;
+  });
+}
+
+function assertValidResult(fixture: Fixture): void {
+  const blocker = findResultBlocker(fixture);
+  if (blocker) {
+    throw new ApiError(409, blocker, `fixture ${fixture.id} has an automatic result or lacks a team`);
+  }
+  if (needsPenalties(fixture) && getWinningSide(fixture) === null) {
+    throw new ApiError(
+      400,
+      'PENALTY_WINNER_REQUIRED',
+      `penaltiesA and penaltiesB of drawn fixture ${fixture.id} must differ`,
+    );
+  }
+  if (!needsPenalties(fixture) && (fixture.penaltiesA !== null || fixture.penaltiesB !== null)) {
+    throw new ApiError(400, 'PENALTIES_NOT_ALLOWED', `fixture ${fixture.id} is not a drawn knockout fixture`);
+  }
+}
+
+async function assertNotStale(
+  database: Database,
+  fixture: Fixture,
+  { baseVersion, replacedKeys }: RecordResultRequest,
+): Promise<void> {
+  if (fixture.version === baseVersion) {
+    return;
+  }
+  const resultKey = await getResultKey(database, fixture.id);
+  if (resultKey === null || !replacedKeys.includes(resultKey)) {
+    throw new ApiError(
+      409,
+      'RESULT_CONFLICT',
+      `fixture ${fixture.id} has version ${fixture.version}; baseVersion is ${baseVersion}`,
+      { fixture },
+    );
+  }
+}

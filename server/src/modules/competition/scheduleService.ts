@@ -1,0 +1,80 @@
+import type { FixtureChanges, FixtureReference, Schedule } from '@cinque/core';
+
+import { ApiError } from '../../apiError';
+import type { ServiceContext } from '../../context';
+import type { Database } from '../../database/database';
+import type { TransactionContext } from '../../database/transaction';
+import type { Topic } from '../../realtime/topic';
+import {
+  assertCanViewTournament,
+  canViewTournament,
+  type TournamentAction,
+} from '../tournaments/tournamentAccess';
+import { selectFixtures } from './fixtureQueries';
+
+/** The caller and the fixture that a service acts on. */
+export interface FixtureAction {
+  userId: string;
+  fixtureId: string;
+}
+
+export async function getSchedule(context: ServiceContext, action: TournamentAction): Promise<Schedule> {
+  await assertCanViewTournament(context.database, action);
+  return loadSchedule(context, action.tournamentId);
+}
+
+/** Reads the record in one statement, so its content agrees with its `version`. The caller checks access. */
+export async function loadSchedule(context: ServiceContext, tournamentId: string): Promise<Schedule> {
+  const row = await context.database
+    .selectFrom('competitions')
+    .select(['version', selectFixtures(tournamentId).as('fixtures')])
+    .where('tournamentId', '=', tournamentId)
+    .executeTakeFirst();
+  return { id: tournamentId, version: 0, fixtures: [], ...row };
+}
+
+/** A fixture of a tournament that `userId` may not view is reported as missing. */
+export function getFixtureReference(
+  database: Database,
+  { userId, fixtureId }: FixtureAction,
+): Promise<FixtureReference> {
+  return database
+    .selectFrom('fixtures')
+    .innerJoin('tournaments', 'tournaments.id', 'fixtures.tournamentId')
+    .select(['fixtures.id', 'fixtures.tournamentId'])
+    .where('fixtures.id', '=', fixtureId)
+    .where(canViewTournament(userId))
+    .executeTakeFirstOrThrow(() => createFixtureNotFoundError(fixtureId));
+}
+
+export function createFixtureNotFoundError(fixtureId: string): ApiError {
+  return new ApiError(404, 'FIXTURE_NOT_FOUND', `fixture ${fixtureId} does not exist or is not visible`);
+}
+
+/** Ends a write to the timetable columns of `fixtureIds`. The tournament must be locked and drawn. */
+export async function publishFixtureChanges(
+  transaction: TransactionContext,
+  tournamentId: string,
+  fixtureIds: string[],
+): Promise<FixtureChanges> {
+  const changes = await transaction.database
+    .updateTable('competitions')
+    .set((builder) => ({ version: builder('version', '+', 1) }))
+    .where('tournamentId', '=', tournamentId)
+    .returning(['tournamentId as id', 'version', selectFixtures(tournamentId, fixtureIds).as('fixtures')])
+    .executeTakeFirstOrThrow();
+  emitFixtureChanges(transaction, changes);
+  return changes;
+}
+
+export function emitFixtureChanges(transaction: TransactionContext, changes: FixtureChanges): void {
+  transaction.runAfterCommit(() =>
+    transaction.realtime.toRoom({ topic: 'schedule', id: changes.id }).emit('fixtures.changed', changes),
+  );
+}
+
+export const scheduleTopic: Topic<'schedule'> = {
+  assertAccess: (context, userId, tournamentId) =>
+    assertCanViewTournament(context.database, { userId, tournamentId }),
+  getRecord: loadSchedule,
+};
