@@ -8,6 +8,7 @@ export * from './contracts/errorCodes';
 export * from './contracts/errors';
 export * from './contracts/fixtures';
 export * from './contracts/home';
+export * from './contracts/invitations';
 export * from './contracts/invites';
 export * from './contracts/matches';
 export * from './contracts/media';

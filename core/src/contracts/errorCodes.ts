@@ -3,6 +3,7 @@ import type { CityErrorCode } from './cities';
 import type { CommonErrorCode } from './common';
 import type { DocumentErrorCode } from './documents';
 import type { FormatPlanErrorCode, FixtureErrorCode } from './fixtures';
+import type { InvitationErrorCode } from './invitations';
 import type { InviteErrorCode } from './invites';
 import type { MatchErrorCode } from './matches';
 import type { MediaErrorCode } from './media';
@@ -20,6 +21,7 @@ export type ErrorCode =
   | DocumentErrorCode
   | FormatPlanErrorCode
   | FixtureErrorCode
+  | InvitationErrorCode
   | InviteErrorCode
   | MatchErrorCode
   | MediaErrorCode

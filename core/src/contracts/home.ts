@@ -1,3 +1,4 @@
+import type { InvitedMatch } from './invitations';
 import type { MatchSummary } from './matches';
 
 /** Everything that Home shows, in one reply. */
@@ -8,6 +9,7 @@ export interface Home {
   pastMatches: MatchSummary[];
   /** Recently ended matches whose score the caller, as host, has not entered. */
   matchesAwaitingScore: MatchSummary[];
+  invitedMatches: InvitedMatch[];
   /** Supplies the defaults of Create match. */
   lastHostedMatch: MatchSummary | null;
 }

@@ -4,6 +4,7 @@ import { common, offline, tabs, dates, validation, commonErrors } from './common
 import { fixtureErrors } from './fixtures';
 import { formatPlan, formatPlanErrors } from './formatPlan';
 import { home } from './home';
+import { invitations, invitationErrors } from './invitations';
 import { invites, inviteErrors } from './invites';
 import { matches, matchErrors } from './matches';
 import { media, mediaErrors } from './media';
@@ -19,6 +20,7 @@ const errors = {
   ...commonErrors,
   ...fixtureErrors,
   ...formatPlanErrors,
+  ...invitationErrors,
   ...inviteErrors,
   ...matchErrors,
   ...mediaErrors,
@@ -39,6 +41,7 @@ export const italian = {
   validation,
   formatPlan,
   home,
+  invitations,
   invites,
   matches,
   media,

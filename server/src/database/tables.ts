@@ -10,6 +10,7 @@ import type { MatchTables } from '../modules/matches/matchTables';
 import type { MediaTables } from '../modules/media/mediaTables';
 import type { NotificationTables } from '../modules/notifications/notificationTables';
 import type { PushTables } from '../modules/push/pushTables';
+import type { ReminderTables } from '../modules/reminders/reminderTables';
 import type { TeamTables } from '../modules/teams/teamTables';
 import type { TournamentTables } from '../modules/tournaments/tournamentTables';
 import type { UserTables } from '../modules/users/userTables';
@@ -29,6 +30,7 @@ export interface DatabaseTables
     MediaTables,
     NotificationTables,
     PushTables,
+    ReminderTables,
     TeamTables,
     TournamentTables,
     UserTables,

@@ -9,6 +9,7 @@ import {
 } from '../modules/competition/competitionRoutes';
 import { createHealthPublicRouter } from '../modules/health/healthRoutes';
 import { createHomeRouter } from '../modules/home/homeRoutes';
+import { createInvitationRouter } from '../modules/invitations/invitationRoutes';
 import { createInviteRouter } from '../modules/invites/inviteRoutes';
 import { createMatchRouter } from '../modules/matches/matchRoutes';
 import { createParticipantRouter } from '../modules/matches/participantRoutes';
@@ -40,6 +41,7 @@ export const profileRouterFactories: RouterFactory[] = [
   createFixtureRouter,
   createStandingRouter,
   createHomeRouter,
+  createInvitationRouter,
   createInviteRouter,
   createMatchRouter,
   createParticipantRouter,

@@ -1,16 +1,20 @@
 import { signInCodeCleanupJob } from '../modules/auth/emailSignIn';
+import { teamInvitationCleanupJob } from '../modules/invitations/invitationService';
 import { weeklySeriesJob } from '../modules/matches/weeklySeries';
 import { unattachedMediaCleanupJob } from '../modules/media/mediaAttachment';
 import { mediaFileDeletionJob } from '../modules/media/mediaFiles';
 import { notificationCleanupJob } from '../modules/notifications/notificationService';
 import { pushDeliveryJob } from '../modules/push/pushDelivery';
+import { matchReminderJob } from '../modules/reminders/matchReminders';
 import type { QueuedJob, RecurringJob } from './jobTypes';
 
 export const recurringJobs: RecurringJob[] = [
   signInCodeCleanupJob,
+  teamInvitationCleanupJob,
   weeklySeriesJob,
   unattachedMediaCleanupJob,
   notificationCleanupJob,
+  matchReminderJob,
 ];
 
 export const queuedJobs: QueuedJob<object>[] = [mediaFileDeletionJob, pushDeliveryJob];

@@ -16,6 +16,7 @@ import * as chat from './0140_chat';
 import * as safety from './0160_safety';
 import * as notifications from './0170_notifications';
 import * as invitations from './0180_invitations';
+import * as match_reminders from './0185_match_reminders';
 
 /** Imported statically so that the compiled server contains them. They run in key order. */
 export const migrations: Record<string, Migration> = {
@@ -35,4 +36,5 @@ export const migrations: Record<string, Migration> = {
   '0160_safety': safety,
   '0170_notifications': notifications,
   '0180_invitations': invitations,
+  '0185_match_reminders': match_reminders,
 };

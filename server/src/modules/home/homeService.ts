@@ -1,6 +1,7 @@
 import type { Home } from '@cinque/core';
 
 import type { ServiceContext } from '../../context';
+import { listInvitedMatches } from '../invitations/answerQueries';
 import { findLastHostedMatch, listMatchesAwaitingScore, listOwnMatches } from '../matches/matchLists';
 
 const UPCOMING_MATCH_LIMIT = 30;
@@ -19,6 +20,7 @@ export async function getHome(context: ServiceContext, userId: string): Promise<
     upcomingMatches: upcomingPage.items,
     pastMatches: pastPage.items,
     matchesAwaitingScore: await listMatchesAwaitingScore(context, userId),
+    invitedMatches: await listInvitedMatches(context, userId),
     lastHostedMatch: await findLastHostedMatch(context, userId),
   };
 }

@@ -43,3 +43,11 @@ export function hasInvitation(targetId: Expression<string>, userId: string): Exp
       .where('invitations.userId', '=', userId),
   );
 }
+
+export async function deleteTeamInvitationsBefore(database: Database, cutoff: Date): Promise<void> {
+  await database
+    .deleteFrom('invitations')
+    .where('targetType', '=', 'team')
+    .where('createdAt', '<', cutoff)
+    .execute();
+}

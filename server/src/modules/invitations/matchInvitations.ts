@@ -21,27 +21,29 @@ export async function inviteToMatch(
   await notifyUsers(transaction, { type: 'match_invited', match, userIds: inviteeIds, actorId: inviterId });
 }
 
-/** Lists everyone who was invited to `matchId`, whatever their answer. */
-export async function listInviteeIds(database: Database, matchId: string): Promise<string[]> {
+/** Lists everyone who was invited to `targetId`, whatever their answer. */
+export async function listInviteeIds(database: Database, targetId: string): Promise<string[]> {
   const rows = await database
     .selectFrom('invitations')
     .select('userId')
-    .where('targetId', '=', matchId)
+    .where('targetId', '=', targetId)
     .execute();
   return rows.map((row) => row.userId);
 }
 
-/** Records the answer Out. It does nothing for a user without an invitation. */
+/** Records the answer Out. Returns false if the user has no invitation or has already declined it. */
 export async function declineInvitation(
   database: Database,
   { matchId, userId }: { matchId: string; userId: string },
-): Promise<void> {
-  await database
+): Promise<boolean> {
+  const { numUpdatedRows } = await database
     .updateTable('invitations')
     .set({ isDeclined: true })
     .where('targetId', '=', matchId)
     .where('userId', '=', userId)
-    .execute();
+    .where('isDeclined', '=', false)
+    .executeTakeFirstOrThrow();
+  return numUpdatedRows > 0;
 }
 
 /** Withdraws the invitation of `userId`, and with it their view access. */

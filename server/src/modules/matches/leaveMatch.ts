@@ -13,14 +13,18 @@ import { publishMatchDeparture, publishMatchUpdate } from './matchDetail';
 import { getParticipant, writeMatch, writeMatchAsHost } from './matchWrite';
 import { deleteParticipant, deleteWaitlistEntry } from './participantQueries';
 
-/** Gives up the caller's spot or their entry in the waiting list. A host who steps out remains the host. */
+/**
+ * Gives up the caller's spot or their entry in the waiting list, and answers Out to their invitation.
+ * A host who steps out remains the host.
+ */
 export function leaveMatch(context: ServiceContext, action: MatchAction): Promise<MatchDetail> {
   const { userId, matchId } = action;
 
   return writeMatch(context, action, async (transaction, match) => {
     const participant = findUserParticipant(match, userId);
     if (participant === undefined && getWaitlistPosition(match, userId) === null) {
-      return match;
+      const wasUnanswered = await declineInvitation(transaction.database, action);
+      return wasUnanswered ? publishMatchUpdate(transaction, matchId) : match;
     }
 
     if (participant === undefined) {

@@ -1,0 +1,39 @@
+import { invitationTargetSchema, matchUserSchema, sendInvitationsSchema } from '@cinque/core';
+import { Router } from 'express';
+
+import type { ServiceContext } from '../../context';
+import { parseMatchAction } from '../matches/matchRoutes';
+import { listInvitationCandidates, sendInvitations } from './invitationService';
+import { listMatchInvitations, remindInvitees, withdrawInvitation } from './matchAnswers';
+
+export function createInvitationRouter(context: ServiceContext): Router {
+  const router = Router();
+
+  router.get('/invitation-candidates', async (request, response) => {
+    const target = invitationTargetSchema.parse(request.query);
+    response.json(await listInvitationCandidates(context, { ...target, inviterId: response.locals.userId }));
+  });
+
+  router.post('/invitations', async (request, response) => {
+    const body = sendInvitationsSchema.parse(request.body);
+    await sendInvitations(context, { ...body, inviterId: response.locals.userId });
+    response.status(204).end();
+  });
+
+  router.get('/matches/:id/invitations', async (request, response) => {
+    response.json(await listMatchInvitations(context, parseMatchAction(request, response)));
+  });
+
+  router.post('/matches/:id/invitation-reminders', async (request, response) => {
+    await remindInvitees(context, parseMatchAction(request, response));
+    response.status(204).end();
+  });
+
+  router.delete('/matches/:id/invitations/:userId', async (request, response) => {
+    const inviteeId = matchUserSchema.parse(request.params).userId;
+    await withdrawInvitation(context, { ...parseMatchAction(request, response), inviteeId });
+    response.status(204).end();
+  });
+
+  return router;
+}
