@@ -11,6 +11,7 @@ import type { RegistrationErrorCode } from './registrations';
 import type { StandingErrorCode } from './standings';
 import type { TeamErrorCode } from './teams';
 import type { TournamentErrorCode } from './tournaments';
+import type { TimetableErrorCode } from './timetables';
 import type { UserErrorCode } from './users';
 import type { VenueErrorCode } from './venues';
 
@@ -29,5 +30,6 @@ export type ErrorCode =
   | StandingErrorCode
   | TeamErrorCode
   | TournamentErrorCode
+  | TimetableErrorCode
   | UserErrorCode
   | VenueErrorCode;

@@ -1,0 +1,64 @@
+import type { MvpCandidate, OpenMvpPoll } from '@cinque/core';
+import type { Selectable } from 'kysely';
+
+import type { ServiceContext } from '../../context';
+import type { Database } from '../../database/database';
+import { toUserSummary, USER_SUMMARY_COLUMNS } from '../users/userSummary';
+import type { MvpTables } from './mvpTables';
+
+export type PollRow = Selectable<MvpTables['mvpPolls']> & { mvpUserId: string | null };
+
+export interface Ballot extends MvpCandidate {
+  candidateId: string | null;
+  accountCreatedAt: Date;
+  /** The votes that this voter received as a candidate. */
+  voteCount: number;
+}
+
+export function findPoll(database: Database, tournamentId: string): Promise<PollRow | undefined> {
+  return database
+    .selectFrom('mvpPolls')
+    .innerJoin('tournaments', 'tournaments.id', 'mvpPolls.tournamentId')
+    .selectAll('mvpPolls')
+    .select('mvpUserId')
+    .where('tournamentId', '=', tournamentId)
+    .executeTakeFirst();
+}
+
+export async function listBallots(database: Database, tournamentId: string): Promise<Ballot[]> {
+  const rows = await database
+    .selectFrom('mvpBallots')
+    .innerJoin('users', 'users.id', 'mvpBallots.userId')
+    .select([...USER_SUMMARY_COLUMNS, 'users.createdAt', 'registrationId', 'candidateId'])
+    .where('tournamentId', '=', tournamentId)
+    .orderBy('users.displayName')
+    .orderBy('users.id')
+    .execute();
+
+  const voteCounts = new Map<string | null, number>();
+  for (const { candidateId } of rows) {
+    voteCounts.set(candidateId, (voteCounts.get(candidateId) ?? 0) + 1);
+  }
+  return rows.map((row) => ({
+    user: toUserSummary(row),
+    teamId: row.registrationId,
+    candidateId: row.candidateId,
+    accountCreatedAt: row.createdAt,
+    voteCount: voteCounts.get(row.id) ?? 0,
+  }));
+}
+
+/** Returns the polls that await a vote by `userId`, earliest deadline first. */
+export async function listOpenMvpPolls({ database, clock }: ServiceContext, userId: string): Promise<OpenMvpPoll[]> {
+  const rows = await database
+    .selectFrom('mvpBallots')
+    .innerJoin('mvpPolls', 'mvpPolls.tournamentId', 'mvpBallots.tournamentId')
+    .innerJoin('tournaments', 'tournaments.id', 'mvpPolls.tournamentId')
+    .select(['mvpPolls.tournamentId', 'tournaments.name as tournamentName', 'closesAt'])
+    .where('userId', '=', userId)
+    .where('candidateId', 'is', null)
+    .where('closesAt', '>', clock.now())
+    .orderBy('closesAt')
+    .execute();
+  return rows.map((row) => ({ ...row, closesAt: row.closesAt.toISOString() }));
+}
