@@ -12,6 +12,7 @@ export * from './contracts/invitations';
 export * from './contracts/invites';
 export * from './contracts/matches';
 export * from './contracts/media';
+export * from './contracts/mvp';
 export * from './contracts/notifications';
 export * from './contracts/push';
 export * from './contracts/registrations';

@@ -9,6 +9,7 @@ import type { MatchErrorCode } from './matches';
 import type { MediaErrorCode } from './media';
 import type { RegistrationErrorCode } from './registrations';
 import type { StandingErrorCode } from './standings';
+import type { MvpErrorCode } from './mvp';
 import type { TeamErrorCode } from './teams';
 import type { TournamentErrorCode } from './tournaments';
 import type { TimetableErrorCode } from './timetables';
@@ -28,6 +29,7 @@ export type ErrorCode =
   | MediaErrorCode
   | RegistrationErrorCode
   | StandingErrorCode
+  | MvpErrorCode
   | TeamErrorCode
   | TournamentErrorCode
   | TimetableErrorCode

@@ -8,6 +8,7 @@ import type { InvitationTables } from '../modules/invitations/invitationTables';
 import type { InviteTables } from '../modules/invites/inviteTables';
 import type { MatchTables } from '../modules/matches/matchTables';
 import type { MediaTables } from '../modules/media/mediaTables';
+import type { MvpTables } from '../modules/mvp/mvpTables';
 import type { NotificationTables } from '../modules/notifications/notificationTables';
 import type { PushTables } from '../modules/push/pushTables';
 import type { ReminderTables } from '../modules/reminders/reminderTables';
@@ -28,6 +29,7 @@ export interface DatabaseTables
     InviteTables,
     MatchTables,
     MediaTables,
+    MvpTables,
     NotificationTables,
     PushTables,
     ReminderTables,

@@ -18,6 +18,7 @@ import { createNotificationRouter } from '../modules/notifications/notificationR
 import { createPushRouter } from '../modules/push/pushRoutes';
 import { createTournamentRouter } from '../modules/tournaments/tournamentRoutes';
 import { createUserSessionRouter } from '../modules/users/userRoutes';
+import { createAssetPublicRouter } from '../modules/web/assetRoutes';
 
 type RouterFactory = (context: ServiceContext) => Router;
 
@@ -26,6 +27,7 @@ export const publicRouterFactories: RouterFactory[] = [
   createAuthPublicRouter,
   createHealthPublicRouter,
   createMediaPublicRouter,
+  createAssetPublicRouter,
 ];
 
 /** Routes that need a session, and work before Profile setup. */

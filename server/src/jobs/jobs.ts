@@ -16,5 +16,10 @@ export const recurringJobs: RecurringJob[] = [
   notificationCleanupJob,
   matchReminderJob,
 ];
+import { mvpVoteClosingJob } from '../modules/mvp/closeVotes';
+import { pushDeliveryJob } from '../modules/push/pushDelivery';
+import type { QueuedJob, RecurringJob } from './jobTypes';
+
+export const recurringJobs: RecurringJob[] = [signInCodeCleanupJob, mvpVoteClosingJob];
 
 export const queuedJobs: QueuedJob<object>[] = [mediaFileDeletionJob, pushDeliveryJob];

@@ -1,0 +1,80 @@
+import { getPublicPagePath, type InviteTarget, type Language, parseInviteCode } from '@cinque/core';
+
+import { ApiError } from '../../apiError';
+import type { ServiceContext } from '../../context';
+import type { RateLimit } from '../../http/rateLimiter';
+import { getInviteTarget } from '../invites/inviteService';
+import { getMatchDetail } from '../matches/matchDetail';
+import { formatKickoff } from '../notifications/kickoffText';
+import { getTeamRow } from '../teams/teamAccess';
+import { getTournamentDetail } from '../tournaments/tournamentDetail';
+import { EVENT_TEXTS, formatDateRange } from './eventTexts';
+import { INVITE_TEXTS } from './inviteTexts';
+import type { WebPage } from './webPage';
+
+const GUESSES_PER_ADDRESS: RateLimit = { name: 'invite-pages-per-address', maxCount: 60, windowSeconds: 600 };
+
+/** What anyone who holds the code may read. It names no player. */
+interface TargetSummary {
+  name: string;
+  facts: string[];
+  publicPath?: string | null;
+}
+
+export async function buildInvitePage(
+  context: ServiceContext,
+  { codeText, clientAddress, language }: { codeText: string; clientAddress: string; language: Language },
+): Promise<WebPage> {
+  await context.rateLimiter.countAction(GUESSES_PER_ADDRESS, clientAddress);
+  const code = parseInviteCode(codeText);
+  if (code === null) {
+    throw new ApiError(404, 'INVITE_CODE_NOT_FOUND', 'codeText holds no invite code');
+  }
+
+  const target = await getInviteTarget(context.database, code);
+  const summary = await summarizeTarget(context, target, language);
+  const texts = INVITE_TEXTS[language];
+  return {
+    template: 'invite',
+    title: summary.name,
+    description: summary.facts.join(' · '),
+    values: { ...summary, code, texts, heading: texts.headings[target.targetType] },
+  };
+}
+
+async function summarizeTarget(
+  context: ServiceContext,
+  { targetType, targetId }: InviteTarget,
+  language: Language,
+): Promise<TargetSummary> {
+  const { sports } = EVENT_TEXTS[language];
+  const texts = INVITE_TEXTS[language];
+
+  switch (targetType) {
+    case 'match': {
+      const { title, sport, startsAt, venue, capacity, participants } = await getMatchDetail(context, targetId);
+      const spotCount = capacity - participants.length;
+      return {
+        name: title || sports[sport],
+        facts: [
+          formatKickoff(startsAt, venue.timeZone, language),
+          `${venue.name}, ${venue.cityName}`,
+          spotCount > 0 ? texts.formatSpotCount(spotCount) : texts.matchFull,
+        ],
+      };
+    }
+    case 'tournament': {
+      const tournament = await getTournamentDetail(context, targetId);
+      const { name, sport, venue } = tournament;
+      return {
+        name,
+        facts: [sports[sport], formatDateRange(tournament, language), `${venue.name}, ${venue.cityName}`],
+        publicPath: getPublicPagePath(tournament),
+      };
+    }
+    case 'team': {
+      const { name, sport } = await getTeamRow(context.database, targetId);
+      return { name, facts: [sports[sport]] };
+    }
+  }
+}
