@@ -10,9 +10,10 @@ import type { MediaErrorCode } from './media';
 import type { RegistrationErrorCode } from './registrations';
 import type { StandingErrorCode } from './standings';
 import type { MvpErrorCode } from './mvp';
+import type { RegistrationErrorCode } from './registrations';
 import type { TeamErrorCode } from './teams';
-import type { TournamentErrorCode } from './tournaments';
 import type { TimetableErrorCode } from './timetables';
+import type { TournamentErrorCode } from './tournaments';
 import type { UserErrorCode } from './users';
 import type { VenueErrorCode } from './venues';
 
@@ -30,8 +31,9 @@ export type ErrorCode =
   | RegistrationErrorCode
   | StandingErrorCode
   | MvpErrorCode
+  | RegistrationErrorCode
   | TeamErrorCode
-  | TournamentErrorCode
   | TimetableErrorCode
+  | TournamentErrorCode
   | UserErrorCode
   | VenueErrorCode;

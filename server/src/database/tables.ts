@@ -1,5 +1,6 @@
 import type { AuthTables } from '../modules/auth/authTables';
 import type { BlockTables } from '../modules/blocks/blockTables';
+import type { CalendarTables } from '../modules/calendar/calendarTables';
 import type { ChatTables } from '../modules/chat/chatTables';
 import type { CompetitionTables } from '../modules/competition/competitionTables';
 import type { DocumentTables } from '../modules/documents/documentTables';
@@ -13,6 +14,7 @@ import type { NotificationTables } from '../modules/notifications/notificationTa
 import type { PushTables } from '../modules/push/pushTables';
 import type { ReminderTables } from '../modules/reminders/reminderTables';
 import type { TeamTables } from '../modules/teams/teamTables';
+import type { TimetableTables } from '../modules/timetables/timetableTables';
 import type { TournamentTables } from '../modules/tournaments/tournamentTables';
 import type { UserTables } from '../modules/users/userTables';
 import type { VenueTables } from '../modules/venues/venueTables';
@@ -21,6 +23,7 @@ export interface DatabaseTables
   extends
     AuthTables,
     BlockTables,
+    CalendarTables,
     ChatTables,
     CompetitionTables,
     DocumentTables,
@@ -34,6 +37,7 @@ export interface DatabaseTables
     PushTables,
     ReminderTables,
     TeamTables,
+    TimetableTables,
     TournamentTables,
     UserTables,
     VenueTables {}

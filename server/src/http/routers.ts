@@ -7,6 +7,7 @@ import {
   createFixtureRouter,
   createStandingRouter,
 } from '../modules/competition/competitionRoutes';
+import { createCalendarRouter, createCalendarPublicRouter } from '../modules/calendar/calendarRoutes';
 import { createHealthPublicRouter } from '../modules/health/healthRoutes';
 import { createHomeRouter } from '../modules/home/homeRoutes';
 import { createInvitationRouter } from '../modules/invitations/invitationRoutes';
@@ -19,15 +20,18 @@ import { createPushRouter } from '../modules/push/pushRoutes';
 import { createTournamentRouter } from '../modules/tournaments/tournamentRoutes';
 import { createUserSessionRouter } from '../modules/users/userRoutes';
 import { createAssetPublicRouter } from '../modules/web/assetRoutes';
+import { createPagePublicRouter } from '../modules/web/pageRoutes';
 
 type RouterFactory = (context: ServiceContext) => Router;
 
 /** Routes that need no session. */
 export const publicRouterFactories: RouterFactory[] = [
   createAuthPublicRouter,
+  createCalendarPublicRouter,
   createHealthPublicRouter,
   createMediaPublicRouter,
   createAssetPublicRouter,
+  createPagePublicRouter,
 ];
 
 /** Routes that need a session, and work before Profile setup. */
@@ -42,6 +46,7 @@ export const profileRouterFactories: RouterFactory[] = [
   createDrawRouter,
   createFixtureRouter,
   createStandingRouter,
+  createCalendarRouter,
   createHomeRouter,
   createInvitationRouter,
   createInviteRouter,

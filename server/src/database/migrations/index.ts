@@ -12,7 +12,9 @@ import * as teams from './0090_teams';
 import * as tournaments from './0100_tournaments';
 import * as documents from './0110_documents';
 import * as fixtures from './0120_fixtures';
+import * as timetables from './0125_timetables';
 import * as mvp from './0130_mvp';
+import * as calendar from './0136_calendar';
 import * as chat from './0140_chat';
 import * as safety from './0160_safety';
 import * as notifications from './0170_notifications';
@@ -33,7 +35,9 @@ export const migrations: Record<string, Migration> = {
   '0100_tournaments': tournaments,
   '0110_documents': documents,
   '0120_fixtures': fixtures,
+  '0125_timetables': timetables,
   '0130_mvp': mvp,
+  '0136_calendar': calendar,
   '0140_chat': chat,
   '0160_safety': safety,
   '0170_notifications': notifications,
