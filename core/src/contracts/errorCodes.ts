@@ -7,10 +7,9 @@ import type { InvitationErrorCode } from './invitations';
 import type { InviteErrorCode } from './invites';
 import type { MatchErrorCode } from './matches';
 import type { MediaErrorCode } from './media';
-import type { RegistrationErrorCode } from './registrations';
-import type { StandingErrorCode } from './standings';
 import type { MvpErrorCode } from './mvp';
 import type { RegistrationErrorCode } from './registrations';
+import type { StandingErrorCode } from './standings';
 import type { TeamErrorCode } from './teams';
 import type { TimetableErrorCode } from './timetables';
 import type { TournamentErrorCode } from './tournaments';
@@ -28,10 +27,9 @@ export type ErrorCode =
   | InviteErrorCode
   | MatchErrorCode
   | MediaErrorCode
-  | RegistrationErrorCode
-  | StandingErrorCode
   | MvpErrorCode
   | RegistrationErrorCode
+  | StandingErrorCode
   | TeamErrorCode
   | TimetableErrorCode
   | TournamentErrorCode

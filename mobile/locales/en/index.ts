@@ -1,5 +1,6 @@
 import type { ErrorCode } from '@cinque/core';
 
+import { calendar } from './calendar';
 import { common, offline, tabs, dates, validation, commonErrors } from './common';
 import { fixtureErrors } from './fixtures';
 import { formatPlan, formatPlanErrors } from './formatPlan';
@@ -8,11 +9,13 @@ import { invitations, invitationErrors } from './invitations';
 import { invites, inviteErrors } from './invites';
 import { matches, matchErrors } from './matches';
 import { media, mediaErrors } from './media';
+import { closing, mvp, mvpErrors } from './mvp';
 import { profile, profileErrors } from './profile';
 import { settings } from './settings';
 import { signIn, signInErrors } from './signIn';
 import { sports, levels } from './sports';
 import { teamErrors } from './teams';
+import { timetable, fixtureMoves, fixtureDelays, timetableErrors } from './timetable';
 import { tournamentErrors, registrationErrors, documentErrors } from './tournamentErrors';
 import { venues, cities, searchArea, venueErrors } from './venues';
 
@@ -24,9 +27,11 @@ const errors = {
   ...inviteErrors,
   ...matchErrors,
   ...mediaErrors,
+  ...mvpErrors,
   ...profileErrors,
   ...signInErrors,
   ...teamErrors,
+  ...timetableErrors,
   ...tournamentErrors,
   ...registrationErrors,
   ...documentErrors,
@@ -34,6 +39,7 @@ const errors = {
 } satisfies Record<ErrorCode | 'NETWORK_ERROR', string>;
 
 export const english = {
+  calendar,
   common,
   offline,
   tabs,
@@ -45,11 +51,16 @@ export const english = {
   invites,
   matches,
   media,
+  closing,
+  mvp,
   profile,
   settings,
   signIn,
   sports,
   levels,
+  timetable,
+  fixtureMoves,
+  fixtureDelays,
   venues,
   cities,
   searchArea,

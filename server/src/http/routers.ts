@@ -2,12 +2,12 @@ import type { Router } from 'express';
 
 import type { ServiceContext } from '../context';
 import { createAuthPublicRouter, createAuthSessionRouter } from '../modules/auth/authRoutes';
+import { createCalendarRouter, createCalendarPublicRouter } from '../modules/calendar/calendarRoutes';
 import {
   createDrawRouter,
   createFixtureRouter,
   createStandingRouter,
 } from '../modules/competition/competitionRoutes';
-import { createCalendarRouter, createCalendarPublicRouter } from '../modules/calendar/calendarRoutes';
 import { createHealthPublicRouter } from '../modules/health/healthRoutes';
 import { createHomeRouter } from '../modules/home/homeRoutes';
 import { createInvitationRouter } from '../modules/invitations/invitationRoutes';
@@ -43,10 +43,10 @@ export const sessionRouterFactories: RouterFactory[] = [
 
 /** Routes that need a session and a profile. */
 export const profileRouterFactories: RouterFactory[] = [
+  createCalendarRouter,
   createDrawRouter,
   createFixtureRouter,
   createStandingRouter,
-  createCalendarRouter,
   createHomeRouter,
   createInvitationRouter,
   createInviteRouter,

@@ -3,6 +3,7 @@ import { teamInvitationCleanupJob } from '../modules/invitations/invitationServi
 import { weeklySeriesJob } from '../modules/matches/weeklySeries';
 import { unattachedMediaCleanupJob } from '../modules/media/mediaAttachment';
 import { mediaFileDeletionJob } from '../modules/media/mediaFiles';
+import { mvpVoteClosingJob } from '../modules/mvp/closeVotes';
 import { notificationCleanupJob } from '../modules/notifications/notificationService';
 import { pushDeliveryJob } from '../modules/push/pushDelivery';
 import { matchReminderJob } from '../modules/reminders/matchReminders';
@@ -13,13 +14,9 @@ export const recurringJobs: RecurringJob[] = [
   teamInvitationCleanupJob,
   weeklySeriesJob,
   unattachedMediaCleanupJob,
+  mvpVoteClosingJob,
   notificationCleanupJob,
   matchReminderJob,
 ];
-import { mvpVoteClosingJob } from '../modules/mvp/closeVotes';
-import { pushDeliveryJob } from '../modules/push/pushDelivery';
-import type { QueuedJob, RecurringJob } from './jobTypes';
-
-export const recurringJobs: RecurringJob[] = [signInCodeCleanupJob, mvpVoteClosingJob];
 
 export const queuedJobs: QueuedJob<object>[] = [mediaFileDeletionJob, pushDeliveryJob];

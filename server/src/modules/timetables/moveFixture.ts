@@ -1,0 +1,59 @@
+import { type Booking, findFixtureClashes, type Fixture, type FixtureChanges, type MoveFixtureRequest } from '@cinque/core';
+import { isEqual } from 'date-fns/isEqual';
+
+import { ApiError } from '../../apiError';
+import type { ServiceContext } from '../../context';
+import { runInTransaction } from '../../database/transaction';
+import { lockCompetition } from '../competition/competitionWrites';
+import { getFixtureAudience } from '../competition/fixtureNotifications';
+import { createFixtureNotFoundError, type FixtureAction, getFixtureReference, loadSchedule } from '../competition/scheduleService';
+import { notifyUsers } from '../notifications/notifyUsers';
+import { getVenue } from '../venues/venueService';
+import { storeBookings } from './bookingWrites';
+
+/** Gives one pending fixture another booking, or none, and notifies its squads. */
+export function moveFixture(context: ServiceContext, input: FixtureAction & MoveFixtureRequest): Promise<FixtureChanges> {
+  const { userId, fixtureId, booking } = input;
+
+  return runInTransaction(context, async (transaction) => {
+    const { tournamentId } = await getFixtureReference(transaction.database, input);
+    const { tournament, competition } = await lockCompetition(transaction.database, { userId, tournamentId });
+    const fixture = competition.fixtures.find(({ id }) => id === fixtureId);
+    if (fixture === undefined) {
+      throw createFixtureNotFoundError(fixtureId);
+    }
+    // A retried request finds the booking stored and succeeds without a second notification.
+    if (hasBooking(fixture, booking)) {
+      return loadSchedule(transaction, tournamentId);
+    }
+    assertMovable(competition.fixtures, fixture, input);
+
+    const news = { tournament, actorId: userId, ...(await getFixtureAudience(transaction, fixture)) };
+    if (booking === null) {
+      await notifyUsers(transaction, { ...news, type: 'fixture_postponed' });
+    } else {
+      const { timeZone } = await getVenue(transaction, tournament.venueId);
+      await notifyUsers(transaction, { ...news, type: 'fixture_moved', startsAt: booking.startsAt, timeZone });
+    }
+    return storeBookings(transaction, tournamentId, [{ fixtureId, ...booking }]);
+  });
+}
+
+function hasBooking({ startsAt, pitchNumber, durationMinutes }: Fixture, booking: Booking | null): boolean {
+  if (startsAt === null || booking === null) {
+    return startsAt === booking;
+  }
+  return isEqual(startsAt, booking.startsAt) && pitchNumber === booking.pitchNumber && durationMinutes === booking.durationMinutes;
+}
+
+function assertMovable(fixtures: Fixture[], fixture: Fixture, { booking, isClashAccepted }: MoveFixtureRequest): void {
+  if (fixture.status !== 'pending') {
+    throw new ApiError(409, 'FIXTURE_NOT_MOVABLE', `fixture ${fixture.id} has status ${fixture.status}`);
+  }
+  const clashes = booking === null ? [] : findFixtureClashes(fixtures, fixture, booking);
+  if (clashes.length > 0 && !isClashAccepted) {
+    throw new ApiError(409, 'FIXTURE_CLASH', `booking clashes with ${clashes.length} fixtures; set isClashAccepted`, {
+      clashes: clashes.map((clash) => ({ kind: clash.kind, fixtureId: clash.fixture.id })),
+    });
+  }
+}
