@@ -81,7 +81,10 @@ export const notificationEventSchema = z.discriminatedUnion('type', [
     startsAt: z.string(),
     timeZone: z.string(),
   }),
-  tournamentEventSchema.extend({ type: z.literal('fixture_paired'), fixture: fixtureSnapshotSchema }),
+  tournamentEventSchema.extend({
+    type: z.enum(['fixture_paired', 'fixture_postponed']),
+    fixture: fixtureSnapshotSchema,
+  }),
   tournamentEventSchema.extend({
     type: z.literal('result_entered'),
     fixture: fixtureSnapshotSchema,

@@ -38,10 +38,13 @@ const oneDaySettingsSchema = z
     /** Stops play on every pitch when that is the only way to meet `minRestMinutes`. */
     hasRestBreaks: z.boolean(),
   })
-  .refine(({ firstKickOffTime, lastKickOffTime }) => (lastKickOffTime ?? firstKickOffTime) >= firstKickOffTime, {
-    path: ['lastKickOffTime'],
-    params: { errorCode: 'LAST_KICK_OFF_TOO_EARLY' },
-  });
+  .refine(
+    ({ firstKickOffTime, lastKickOffTime }) => (lastKickOffTime ?? firstKickOffTime) >= firstKickOffTime,
+    {
+      path: ['lastKickOffTime'],
+      params: { errorCode: 'LAST_KICK_OFF_TOO_EARLY' },
+    },
+  );
 export type OneDaySettings = z.infer<typeof oneDaySettingsSchema>;
 
 const leagueSettingsSchema = z
@@ -106,5 +109,7 @@ export type TimetableErrorCode =
 
 function areTimesSpaced(sortedTimes: string[], minGapMinutes: number): boolean {
   const minutesOfDay = sortedTimes.map((time) => Number(time.slice(0, 2)) * 60 + Number(time.slice(3)));
-  return minutesOfDay.every((minute, index) => (minutesOfDay[index + 1] ?? Infinity) - minute >= minGapMinutes);
+  return minutesOfDay.every(
+    (minute, index) => (minutesOfDay[index + 1] ?? Infinity) - minute >= minGapMinutes,
+  );
 }

@@ -24,15 +24,27 @@ export function createFixtureQueue(
   const knockoutNodes: QueuedFixture[] = [];
 
   for (const [index, fixture] of pendingFixtures.entries()) {
-    const node: QueuedFixture = { fixture, index, previousEndMs: 0, unbookedPredecessorCount: 0, successors: [] };
+    const node: QueuedFixture = {
+      fixture,
+      index,
+      previousEndMs: 0,
+      unbookedPredecessorCount: 0,
+      successors: [],
+    };
 
     if (fixture.stage === 'group') {
       const teamIds = listFixtureTeamIds(fixture);
-      linkPredecessors(node, teamIds.flatMap((teamId) => lastGroupNodeByTeamId.get(teamId) ?? []));
+      linkPredecessors(
+        node,
+        teamIds.flatMap((teamId) => lastGroupNodeByTeamId.get(teamId) ?? []),
+      );
       teamIds.forEach((teamId) => lastGroupNodeByTeamId.set(teamId, node));
     } else {
       const earlierNodes = [...lastGroupNodeByTeamId.values(), ...knockoutNodes];
-      linkPredecessors(node, earlierNodes.filter((earlier) => isPrerequisite(earlier.fixture, fixture)));
+      linkPredecessors(
+        node,
+        earlierNodes.filter((earlier) => isPrerequisite(earlier.fixture, fixture)),
+      );
       const playedPrerequisites = playedIntervals.filter((played) => isPrerequisite(played.fixture, fixture));
       node.previousEndMs = Math.max(0, ...playedPrerequisites.map(({ endMs }) => endMs));
       knockoutNodes.push(node);

@@ -2,7 +2,12 @@ import { describe, expect, it } from 'vitest';
 
 import { getMvpDeadline, type MvpTallyEntry, selectMvp } from './mvp';
 
-const BASE_ENTRY: MvpTallyEntry = { voteCount: 3, reputation: 4, ratingCount: 10, createdAt: new Date('2026-06-01') };
+const BASE_ENTRY: MvpTallyEntry = {
+  voteCount: 3,
+  reputation: 4,
+  ratingCount: 10,
+  createdAt: new Date('2026-06-01'),
+};
 
 describe('selectMvp', () => {
   it.each([

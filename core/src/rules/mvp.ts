@@ -36,7 +36,10 @@ export function selectMvp<Entry extends MvpTallyEntry>(
   return winner === undefined ? null : { winner, decidedBy: getDecidingCriterion(winner, runnerUp) };
 }
 
-function getDecidingCriterion(winner: MvpTallyEntry, runnerUp: MvpTallyEntry | undefined): MvpDecidingCriterion {
+function getDecidingCriterion(
+  winner: MvpTallyEntry,
+  runnerUp: MvpTallyEntry | undefined,
+): MvpDecidingCriterion {
   if (winner.voteCount !== runnerUp?.voteCount) {
     return 'votes';
   }

@@ -3,14 +3,27 @@ import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 
 import type { Fixture } from '../contracts/fixtures';
-import { type LeagueSettings, type OneDaySettings, type TimetableSettings, timetableSettingsSchema, WEEKDAYS } from '../contracts/timetables';
+import {
+  type LeagueSettings,
+  type OneDaySettings,
+  type TimetableSettings,
+  timetableSettingsSchema,
+  WEEKDAYS,
+} from '../contracts/timetables';
 import { delayBookings, findFixtureClashes } from './bookings';
 import { generateFixtures } from './fixtureGeneration';
 import { buildFormatPlan, type FormatSettings, planFormat } from './formatPlan';
 import { planTimetable } from './timetable';
 
 const TIME_ZONE = 'Europe/Rome';
-const SINGLE_TABLE: FormatSettings = { format: 'groups', legCount: 1, groupSize: null, advancePerGroup: null, bestNextPlacedCount: 0, hasThirdPlaceMatch: false };
+const SINGLE_TABLE: FormatSettings = {
+  format: 'groups',
+  legCount: 1,
+  groupSize: null,
+  advancePerGroup: null,
+  bestNextPlacedCount: 0,
+  hasThirdPlaceMatch: false,
+};
 const ONE_DAY: OneDaySettings = {
   mode: 'one_day',
   startDate: '2027-01-16',
@@ -22,12 +35,24 @@ const ONE_DAY: OneDaySettings = {
   minRestMinutes: 0,
   hasRestBreaks: false,
 };
-const THURSDAY_LEAGUE: LeagueSettings = { mode: 'league', startDate: '2027-03-15', weekday: 4, kickOffTimes: ['21:00'], skippedDates: [], pitchCount: 2, matchMinutes: 50 };
+const THURSDAY_LEAGUE: LeagueSettings = {
+  mode: 'league',
+  startDate: '2027-03-15',
+  weekday: 4,
+  kickOffTimes: ['21:00'],
+  skippedDates: [],
+  pitchCount: 2,
+  matchMinutes: 50,
+};
 
 function createFixtures(teamCount: number, format: Partial<FormatSettings> = {}) {
   const teamIds = Array.from({ length: teamCount }, (_, index) => `team-${index}`);
   let nextId = 0;
-  return generateFixtures(buildFormatPlan({ ...SINGLE_TABLE, ...format }, teamCount), teamIds, () => `fixture-${nextId++}`);
+  return generateFixtures(
+    buildFormatPlan({ ...SINGLE_TABLE, ...format }, teamCount),
+    teamIds,
+    () => `fixture-${nextId++}`,
+  );
 }
 
 function bookFixtures(fixtures: Fixture[], settings: TimetableSettings): Fixture[] {
@@ -67,7 +92,10 @@ function getShortestRestMinutes(fixtures: Fixture[]) {
         .filter(({ id, stage }) => stage === 'group' || id === later.feederAId || id === later.feederBId)
         .map((earlier) => getGapMinutes(earlier, later)),
     );
-  return Math.min(getShortestGapMinutes(fixtures, ({ teamAId, teamBId }) => [teamAId, teamBId]), ...knockoutGaps);
+  return Math.min(
+    getShortestGapMinutes(fixtures, ({ teamAId, teamBId }) => [teamAId, teamBId]),
+    ...knockoutGaps,
+  );
 }
 
 describe('planTimetable', () => {
@@ -101,25 +129,36 @@ describe('planTimetable', () => {
     hasThirdPlaceMatch: fc.boolean(),
   });
 
-  it.each(Array.from({ length: 63 }, (_, index) => index + 2))('books %i teams without a clash', (teamCount) => {
-    const validFormats = formatArbitrary.filter((format) => planFormat(format, teamCount).isValid);
-    fc.assert(
-      fc.property(validFormats, settingsArbitrary, (format, settings) => {
-        const fixtures = bookFixtures(createFixtures(teamCount, format), settings);
+  it.each(Array.from({ length: 63 }, (_, index) => index + 2))(
+    'books %i teams without a clash',
+    (teamCount) => {
+      const validFormats = formatArbitrary.filter((format) => planFormat(format, teamCount).isValid);
+      fc.assert(
+        fc.property(validFormats, settingsArbitrary, (format, settings) => {
+          const fixtures = bookFixtures(createFixtures(teamCount, format), settings);
 
-        const requiredRest = settings.mode === 'one_day' && settings.hasRestBreaks ? settings.minRestMinutes : 0;
-        expect(fixtures.filter(({ startsAt, pitchNumber }) => !startsAt || pitchNumber > settings.pitchCount)).toEqual([]);
-        expect(getShortestGapMinutes(fixtures, ({ pitchNumber }) => [pitchNumber])).toBeGreaterThanOrEqual(0);
-        expect(getShortestRestMinutes(fixtures)).toBeGreaterThanOrEqual(requiredRest);
-      }),
-      { seed: teamCount, numRuns: 6 },
-    );
-  });
+          const requiredRest =
+            settings.mode === 'one_day' && settings.hasRestBreaks ? settings.minRestMinutes : 0;
+          expect(
+            fixtures.filter(({ startsAt, pitchNumber }) => !startsAt || pitchNumber > settings.pitchCount),
+          ).toEqual([]);
+          expect(getShortestGapMinutes(fixtures, ({ pitchNumber }) => [pitchNumber])).toBeGreaterThanOrEqual(
+            0,
+          );
+          expect(getShortestRestMinutes(fixtures)).toBeGreaterThanOrEqual(requiredRest);
+        }),
+        { seed: teamCount, numRuns: 6 },
+      );
+    },
+  );
 
   it('books around played fixtures, which keep their times', () => {
     const [played, ...others] = bookFixtures(createFixtures(6), ONE_DAY);
 
-    const fixtures = bookFixtures([{ ...played, status: 'played' }, ...others], { ...ONE_DAY, matchMinutes: 10 });
+    const fixtures = bookFixtures([{ ...played, status: 'played' }, ...others], {
+      ...ONE_DAY,
+      matchMinutes: 10,
+    });
 
     expect(fixtures[0]).toMatchObject({ startsAt: played.startsAt, durationMinutes: 25 });
     expect(findFixtureClashes(fixtures, played, played)).toEqual([]);
@@ -160,7 +199,11 @@ describe('a league timetable', () => {
     const fixtures = bookFixtures(createFixtures(18, { legCount: 2 }), { ...THURSDAY_LEAGUE, pitchCount: 9 });
 
     expect(listKickOffs(fixtures, 'EEE yyyy-MM-dd HH:mmxxx')).toEqual(
-      expect.arrayContaining(['Thu 2027-03-25 21:00+01:00', 'Thu 2027-04-01 21:00+02:00', 'Thu 2027-11-04 21:00+01:00']),
+      expect.arrayContaining([
+        'Thu 2027-03-25 21:00+01:00',
+        'Thu 2027-04-01 21:00+02:00',
+        'Thu 2027-11-04 21:00+01:00',
+      ]),
     );
   });
 
@@ -171,7 +214,10 @@ describe('a league timetable', () => {
   });
 
   it('gives a team one fixture per week although later times are free', () => {
-    const fixtures = bookFixtures(createFixtures(4), { ...THURSDAY_LEAGUE, kickOffTimes: ['20:00', '21:00'] });
+    const fixtures = bookFixtures(createFixtures(4), {
+      ...THURSDAY_LEAGUE,
+      kickOffTimes: ['20:00', '21:00'],
+    });
 
     expect(listKickOffs(fixtures, 'd MMM HH:mm')).toEqual(['18 Mar 20:00', '25 Mar 20:00', '1 Apr 20:00']);
   });
@@ -183,7 +229,10 @@ describe('a league timetable', () => {
   });
 
   it('rejects kick-off times that are closer than the match length', () => {
-    const result = timetableSettingsSchema.safeParse({ ...THURSDAY_LEAGUE, kickOffTimes: ['21:00', '20:30'] });
+    const result = timetableSettingsSchema.safeParse({
+      ...THURSDAY_LEAGUE,
+      kickOffTimes: ['21:00', '20:30'],
+    });
 
     expect(result.error.issues).toMatchObject([{ params: { errorCode: 'KICK_OFF_TIMES_OVERLAP' } }]);
   });
@@ -216,7 +265,9 @@ describe('findFixtureClashes', () => {
   });
 
   it('lets a week-1 match be postponed past week 2', () => {
-    expect(findFixtureClashes(league, league[0], { ...league[0], startsAt: '2027-03-29T19:00:00Z' })).toEqual([]);
+    expect(findFixtureClashes(league, league[0], { ...league[0], startsAt: '2027-03-29T19:00:00Z' })).toEqual(
+      [],
+    );
   });
 });
 
@@ -230,7 +281,11 @@ describe('delayBookings', () => {
   });
 
   it('can be limited to the current match day', () => {
-    const bookings = delayBookings(league, { minutes: 15, scope: 'match_day' }, new Date('2027-03-25T20:05:00Z'));
+    const bookings = delayBookings(
+      league,
+      { minutes: 15, scope: 'match_day' },
+      new Date('2027-03-25T20:05:00Z'),
+    );
 
     expect(listKickOffs(bookings, 'd MMM HH:mm')).toEqual(['25 Mar 21:15']);
   });

@@ -101,7 +101,11 @@ function getConstraints(fixtures: TimetableFixture[], settings: TimetableSetting
  * Returns the fixtures that may start at `startMs`: earliest round first, then longest rest. A pitch stays
  * empty to give a team its rest; rest is cut short only when every pitch would be empty.
  */
-function selectCandidates(queue: Set<QueuedFixture>, startMs: number, constraints: Constraints): QueuedFixture[] {
+function selectCandidates(
+  queue: Set<QueuedFixture>,
+  startMs: number,
+  constraints: Constraints,
+): QueuedFixture[] {
   const nearbyIntervals = listPlayedIntervalsNear(startMs, constraints.minRestMs, constraints);
   const available = [...queue]
     .filter(({ previousEndMs }) => previousEndMs <= startMs)

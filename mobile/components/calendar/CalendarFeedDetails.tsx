@@ -29,7 +29,9 @@ export function CalendarFeedDetails({ url }: { url: string }): ReactNode {
 
   function subscribeToFeed(): void {
     // A calendar app subscribes to a webcal address; an https one would be imported once.
-    Linking.openURL(url.replace(/^https?:/, 'webcal:')).catch(() => toast.showToast({ text: t('calendar.noCalendarApp') }));
+    Linking.openURL(url.replace(/^https?:/, 'webcal:')).catch(() =>
+      toast.showToast({ text: t('calendar.noCalendarApp') }),
+    );
   }
 
   return (
@@ -50,7 +52,12 @@ export function CalendarFeedDetails({ url }: { url: string }): ReactNode {
               <Text variant="label">{t('calendar.link')}</Text>
               <Text numberOfLines={1}>{url}</Text>
             </View>
-            <IconButton isOutlined icon="copy-outline" label={t('calendar.copy')} onPress={() => void copyUrl()} />
+            <IconButton
+              isOutlined
+              icon="copy-outline"
+              label={t('calendar.copy')}
+              onPress={() => void copyUrl()}
+            />
           </View>
           <Notice icon="lock-closed" message={t('calendar.privacy')} />
         </Card>

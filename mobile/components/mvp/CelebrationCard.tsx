@@ -69,7 +69,10 @@ function Backdrop(): ReactNode {
   const { colors } = useTheme();
   const glowId = useId();
   const progress = useSharedValue(0);
-  const burstStyle = useAnimatedStyle(() => ({ opacity: progress.get(), transform: [{ scale: progress.get() }] }));
+  const burstStyle = useAnimatedStyle(() => ({
+    opacity: progress.get(),
+    transform: [{ scale: progress.get() }],
+  }));
 
   // With reduced motion enabled, `withTiming` jumps to its end value.
   useEffect(() => {
@@ -89,10 +92,22 @@ function Backdrop(): ReactNode {
           </Defs>
           <Circle r={200} fill={`url(#${glowId})`} />
           {RAY_ANGLES_DEGREES.map((degrees) => (
-            <Polygon key={degrees} points="0,0 -30,-280 30,-280" fill={`url(#${glowId})`} transform={`rotate(${degrees})`} />
+            <Polygon
+              key={degrees}
+              points="0,0 -30,-280 30,-280"
+              fill={`url(#${glowId})`}
+              transform={`rotate(${degrees})`}
+            />
           ))}
           {CONFETTI.map(([x, y, degrees, color]) => (
-            <Rect key={`${x},${y}`} width={11} height={5} rx={1.5} fill={colors[color]} transform={`translate(${x} ${y}) rotate(${degrees})`} />
+            <Rect
+              key={`${x},${y}`}
+              width={11}
+              height={5}
+              rx={1.5}
+              fill={colors[color]}
+              transform={`translate(${x} ${y}) rotate(${degrees})`}
+            />
           ))}
         </Svg>
       </Animated.View>

@@ -14,7 +14,13 @@ export function createApp(context: ServiceContext): Express {
   const app = express();
   // The reverse proxy runs on the same host; X-Forwarded-For from any other address is ignored.
   app.set('trust proxy', 'loopback');
-  app.use(logRequests(context.logger), helmet(), express.json({ limit: MAX_JSON_BODY_BYTES }));
+  // Behind an http PUBLIC_URL, this directive would make browsers request the assets of web pages over https.
+  const upgradeInsecureRequests = context.config.PUBLIC_URL.startsWith('https:') ? [] : null;
+  app.use(
+    logRequests(context.logger),
+    helmet({ contentSecurityPolicy: { directives: { upgradeInsecureRequests } } }),
+    express.json({ limit: MAX_JSON_BODY_BYTES }),
+  );
 
   app.use(publicRouterFactories.map((createRouter) => createRouter(context)));
   app.use(

@@ -15,8 +15,10 @@ import { createInviteRouter } from '../modules/invites/inviteRoutes';
 import { createMatchRouter } from '../modules/matches/matchRoutes';
 import { createParticipantRouter } from '../modules/matches/participantRoutes';
 import { createMediaSessionRouter, createMediaPublicRouter } from '../modules/media/mediaRoutes';
+import { createMvpRouter } from '../modules/mvp/mvpRoutes';
 import { createNotificationRouter } from '../modules/notifications/notificationRoutes';
 import { createPushRouter } from '../modules/push/pushRoutes';
+import { createTimetableRouter } from '../modules/timetables/timetableRoutes';
 import { createTournamentRouter } from '../modules/tournaments/tournamentRoutes';
 import { createUserSessionRouter } from '../modules/users/userRoutes';
 import { createAssetPublicRouter } from '../modules/web/assetRoutes';
@@ -52,7 +54,9 @@ export const profileRouterFactories: RouterFactory[] = [
   createInviteRouter,
   createMatchRouter,
   createParticipantRouter,
+  createMvpRouter,
   createNotificationRouter,
   createPushRouter,
+  createTimetableRouter,
   createTournamentRouter,
 ];

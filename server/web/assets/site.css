@@ -60,45 +60,101 @@
   }
 }
 
-*, ::before, ::after { box-sizing: border-box; margin: 0; }
+*,
+::before,
+::after {
+  box-sizing: border-box;
+  margin: 0;
+}
 body {
   display: flex;
   flex-direction: column;
   min-height: 100dvh;
   background: var(--background);
   color: var(--foreground);
-  font: 0.9375rem/1.45 Inter, system-ui, sans-serif;
+  font:
+    0.9375rem/1.45 Inter,
+    system-ui,
+    sans-serif;
   overflow-wrap: anywhere;
 }
-h1 { font-size: 1.5rem; line-height: 1.2; letter-spacing: -0.4px; }
-h2 { font-size: 1.125rem; }
-a { color: var(--primary-text); }
-:focus-visible { outline: 2px solid var(--foreground); outline-offset: 2px; }
+h1 {
+  font-size: 1.5rem;
+  line-height: 1.2;
+  letter-spacing: -0.4px;
+}
+h2 {
+  font-size: 1.125rem;
+}
+a {
+  color: var(--primary-text);
+}
+:focus-visible {
+  outline: 2px solid var(--foreground);
+  outline-offset: 2px;
+}
 
-.container { width: 100%; max-width: 72rem; margin-inline: auto; padding-inline: 1rem; }
-main { display: flex; flex: 1; flex-direction: column; gap: 0.75rem; padding-block: 1rem; }
-.narrow { max-width: 28rem; justify-content: center; }
-.centered { text-align: center; }
-.site-header { border-bottom: 1px solid var(--border); background: var(--surface); }
-.site-footer { padding-block: 1.5rem; text-align: center; }
+.container {
+  width: 100%;
+  max-width: 72rem;
+  margin-inline: auto;
+  padding-inline: 1rem;
+}
+main {
+  display: flex;
+  flex: 1;
+  flex-direction: column;
+  gap: 0.75rem;
+  padding-block: 1rem;
+}
+.narrow {
+  max-width: 28rem;
+  justify-content: center;
+}
+.centered {
+  text-align: center;
+}
+.site-header {
+  border-bottom: 1px solid var(--border);
+  background: var(--surface);
+}
+.site-footer {
+  padding-block: 1.5rem;
+  text-align: center;
+}
 .wordmark {
   display: flex;
   align-items: center;
   gap: 0.625rem;
   min-height: 3.25rem;
-  font: 700 1.125rem Orbitron, sans-serif;
+  font:
+    700 1.125rem Orbitron,
+    sans-serif;
   letter-spacing: 1.5px;
   text-transform: uppercase;
 }
 .label {
   color: var(--foreground-muted);
-  font: 700 0.75rem/1.4 Orbitron, sans-serif;
+  font:
+    700 0.75rem/1.4 Orbitron,
+    sans-serif;
   letter-spacing: 1px;
   text-transform: uppercase;
 }
-.meta { color: var(--foreground-muted); font-size: 0.8125rem; font-weight: 400; }
-.secondary { color: var(--foreground-secondary); }
-.card { padding: 1rem; border: 1px solid var(--border); border-radius: 1rem; background: var(--surface); }
+.meta {
+  color: var(--foreground-muted);
+  font-size: 0.8125rem;
+  font-weight: 400;
+}
+.secondary {
+  color: var(--foreground-secondary);
+}
+.card {
+  padding: 1rem;
+  border: 1px solid var(--border);
+  border-radius: 1rem;
+  background: var(--surface);
+}
 
 .button {
   display: flex;
@@ -116,8 +172,14 @@ main { display: flex; flex: 1; flex-direction: column; gap: 0.75rem; padding-blo
   text-decoration: none;
   cursor: pointer;
 }
-.button.primary { border-color: var(--primary); background: var(--primary); color: var(--on-bright); }
-.button:active { opacity: 0.7; }
+.button.primary {
+  border-color: var(--primary);
+  background: var(--primary);
+  color: var(--on-bright);
+}
+.button:active {
+  opacity: 0.7;
+}
 
 .pitch {
   border: 1px solid var(--pitch-border);
@@ -127,10 +189,29 @@ main { display: flex; flex: 1; flex-direction: column; gap: 0.75rem; padding-blo
     linear-gradient(135deg, var(--pitch-start), var(--pitch-end));
   color: var(--pitch-text);
 }
-.illustration { display: grid; place-items: center; width: 13rem; height: 8rem; margin: 0 auto 0.75rem; }
-.invite { display: grid; align-content: center; gap: 0.25rem; min-height: 13.5rem; padding: 1.75rem; text-align: center; }
-.invite .label { color: var(--pitch-highlight); }
-.invite h1 { margin-block: 0.25rem; color: var(--on-dark); font-size: 1.75rem; }
+.illustration {
+  display: grid;
+  place-items: center;
+  width: 13rem;
+  height: 8rem;
+  margin: 0 auto 0.75rem;
+}
+.invite {
+  display: grid;
+  align-content: center;
+  gap: 0.25rem;
+  min-height: 13.5rem;
+  padding: 1.75rem;
+  text-align: center;
+}
+.invite .label {
+  color: var(--pitch-highlight);
+}
+.invite h1 {
+  margin-block: 0.25rem;
+  color: var(--on-dark);
+  font-size: 1.75rem;
+}
 .invite-code {
   font-size: 2rem;
   font-variant-numeric: tabular-nums;

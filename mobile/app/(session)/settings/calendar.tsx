@@ -22,7 +22,11 @@ export default function CalendarScreen(): ReactNode {
           url === null ? (
             <ScrollBody>
               <EmptyState icon="calendar" title={t('calendar.headline')} message={t('calendar.intro')}>
-                <Button label={t('calendar.enable')} isLoading={enableFeed.isPending} onPress={enableFeed.mutate} />
+                <Button
+                  label={t('calendar.enable')}
+                  isLoading={enableFeed.isPending}
+                  onPress={enableFeed.mutate}
+                />
               </EmptyState>
             </ScrollBody>
           ) : (

@@ -25,6 +25,12 @@ export default function SettingsScreen(): ReactNode {
             leading={<Icon name="person-outline" color="foreground-muted" />}
             onPress={() => router.push('/settings/profile')}
           />
+          <ListRow
+            title={t('calendar.title')}
+            subtitle={t('calendar.rowHint')}
+            leading={<Icon name="calendar-outline" color="foreground-muted" />}
+            onPress={() => router.push('/settings/calendar')}
+          />
         </ListCard>
         <AppearanceSettings />
         <ListCard>

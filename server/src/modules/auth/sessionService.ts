@@ -49,6 +49,6 @@ export async function endSession(context: ServiceContext, sessionId: string): Pr
   context.realtime.disconnectSession(sessionId);
 }
 
-function hashToken(token: string): Buffer {
+export function hashToken(token: string): Buffer {
   return createHash('sha256').update(token).digest();
 }

@@ -1,7 +1,12 @@
 import { Router } from 'express';
 
 import type { ServiceContext } from '../../context';
-import { enableCalendarFeed, getCalendarFeed, renderCalendarFeed, revokeCalendarFeed } from './calendarService';
+import {
+  enableCalendarFeed,
+  getCalendarFeed,
+  renderCalendarFeed,
+  revokeCalendarFeed,
+} from './calendarService';
 
 export function createCalendarRouter(context: ServiceContext): Router {
   const router = Router();

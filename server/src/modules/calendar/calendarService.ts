@@ -16,7 +16,9 @@ export async function getCalendarFeed(context: ServiceContext, userId: string): 
     .select('nonce')
     .where('userId', '=', userId)
     .executeTakeFirst();
-  return { url: feed ? `${context.config.PUBLIC_URL}/calendar/${deriveToken(context, feed.nonce)}.ics` : null };
+  return {
+    url: feed ? `${context.config.PUBLIC_URL}/calendar/${deriveToken(context, feed.nonce)}.ics` : null,
+  };
 }
 
 /** Creates the feed of `userId`. An existing feed keeps its address. */
@@ -24,7 +26,12 @@ export async function enableCalendarFeed(context: ServiceContext, userId: string
   const nonce = randomUUID();
   await context.database
     .insertInto('calendarFeeds')
-    .values({ userId, nonce, tokenHash: hashToken(deriveToken(context, nonce)), createdAt: context.clock.now() })
+    .values({
+      userId,
+      nonce,
+      tokenHash: hashToken(deriveToken(context, nonce)),
+      createdAt: context.clock.now(),
+    })
     .onConflict((conflict) => conflict.column('userId').doNothing())
     .execute();
   return getCalendarFeed(context, userId);

@@ -42,7 +42,7 @@ interface FixtureAudience {
   userIds: string[];
 }
 
-async function getFixtureAudience(
+export async function getFixtureAudience(
   { database }: TransactionContext,
   { id, teamAId, teamBId }: Fixture,
 ): Promise<FixtureAudience> {

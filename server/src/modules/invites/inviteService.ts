@@ -10,6 +10,7 @@ import {
 
 import { ApiError } from '../../apiError';
 import type { ServiceContext } from '../../context';
+import type { Database } from '../../database/database';
 import { runInTransaction, type TransactionContext } from '../../database/transaction';
 import type { RateLimit } from '../../http/rateLimiter';
 import {
@@ -76,19 +77,25 @@ export async function redeemInviteCode(
   await context.rateLimiter.countAction(GUESSES_PER_USER, userId);
 
   return runInTransaction(context, async ({ database, clock }) => {
-    const row = await lockInviteCode(database, code);
-    if (row === undefined) {
-      throw new ApiError(404, 'INVITE_CODE_NOT_FOUND', `invite code ${code} was never issued`);
-    }
-    if (row.status === 'replaced') {
-      throw new ApiError(410, 'INVITE_CODE_REPLACED', `invite code ${code} was replaced by its owner`);
-    }
-    if (row.status === 'closed') {
-      throw new ApiError(410, 'EVENT_CLOSED', `the ${row.targetType} of invite code ${code} is closed`);
-    }
-    await insertRedemption(database, { targetId: row.targetId, userId, code, redeemedAt: clock.now() });
-    return { targetType: row.targetType, targetId: row.targetId };
+    const target = await getInviteTarget(database, code);
+    await insertRedemption(database, { targetId: target.targetId, userId, code, redeemedAt: clock.now() });
+    return target;
   });
+}
+
+/** Returns the record that `code` opens. Throws unless the code is active. */
+export async function getInviteTarget(database: Database, code: string): Promise<InviteTarget> {
+  const row = await lockInviteCode(database, code);
+  if (row === undefined) {
+    throw new ApiError(404, 'INVITE_CODE_NOT_FOUND', `invite code ${code} was never issued`);
+  }
+  if (row.status === 'replaced') {
+    throw new ApiError(410, 'INVITE_CODE_REPLACED', `invite code ${code} was replaced by its owner`);
+  }
+  if (row.status === 'closed') {
+    throw new ApiError(410, 'EVENT_CLOSED', `the ${row.targetType} of invite code ${code} is closed`);
+  }
+  return { targetType: row.targetType, targetId: row.targetId };
 }
 
 export function buildInvite(context: ServiceContext, code: string): Invite {

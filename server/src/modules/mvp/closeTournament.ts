@@ -8,7 +8,11 @@ import { voidUnplayedFixtures } from '../competition/competitionWrites';
 import { loadSchedule } from '../competition/scheduleService';
 import { loadStandings } from '../competition/standingService';
 import { closeInviteCode } from '../invites/inviteService';
-import { assertTournamentStatus, lockTournamentAsOrganizer, type TournamentAction } from '../tournaments/tournamentAccess';
+import {
+  assertTournamentStatus,
+  lockTournamentAsOrganizer,
+  type TournamentAction,
+} from '../tournaments/tournamentAccess';
 import { getTournamentDetail, publishTournamentUpdate } from '../tournaments/tournamentDetail';
 import { updateTournament } from '../tournaments/tournamentQueries';
 import { openMvpPoll } from './mvpService';

@@ -8,7 +8,11 @@ import { publishTournamentUpdate } from '../tournaments/tournamentDetail';
 import { listTournamentMemberIds, lockTournament, updateTournament } from '../tournaments/tournamentQueries';
 import { findPoll, listBallots } from './mvpQueries';
 
-export const mvpVoteClosingJob: RecurringJob = { name: 'close-mvp-votes', cron: '* * * * *', run: closeDueVotes };
+export const mvpVoteClosingJob: RecurringJob = {
+  name: 'close-mvp-votes',
+  cron: '* * * * *',
+  run: closeDueVotes,
+};
 
 /** Decides every poll whose deadline has passed, however long ago. */
 export async function closeDueVotes(context: ServiceContext): Promise<void> {
@@ -34,7 +38,11 @@ export function closePoll(context: ServiceContext, tournamentId: string): Promis
 
     const ballots = await listBallots(database, tournamentId);
     const selection = selectMvp(
-      ballots.map(({ user, voteCount, accountCreatedAt }) => ({ ...user, voteCount, createdAt: accountCreatedAt })),
+      ballots.map(({ user, voteCount, accountCreatedAt }) => ({
+        ...user,
+        voteCount,
+        createdAt: accountCreatedAt,
+      })),
     );
     await database
       .updateTable('mvpPolls')

@@ -49,7 +49,10 @@ export async function listBallots(database: Database, tournamentId: string): Pro
 }
 
 /** Returns the polls that await a vote by `userId`, earliest deadline first. */
-export async function listOpenMvpPolls({ database, clock }: ServiceContext, userId: string): Promise<OpenMvpPoll[]> {
+export async function listOpenMvpPolls(
+  { database, clock }: ServiceContext,
+  userId: string,
+): Promise<OpenMvpPoll[]> {
   const rows = await database
     .selectFrom('mvpBallots')
     .innerJoin('mvpPolls', 'mvpPolls.tournamentId', 'mvpBallots.tournamentId')

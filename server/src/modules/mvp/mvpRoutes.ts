@@ -20,7 +20,9 @@ export function createMvpRouter(context: ServiceContext): Router {
 
   router.post('/tournaments/:id/mvp/votes', async (request, response) => {
     const body = mvpVoteSchema.parse(request.body);
-    response.status(201).json(await castMvpVote(context, { ...body, ...parseTournamentAction(request, response) }));
+    response
+      .status(201)
+      .json(await castMvpVote(context, { ...body, ...parseTournamentAction(request, response) }));
   });
 
   return router;

@@ -1,4 +1,10 @@
-import { getMvpDeadline, type MvpOutcome, type MvpPoll, type MvpVoteRequest, type TournamentDetail } from '@cinque/core';
+import {
+  getMvpDeadline,
+  type MvpOutcome,
+  type MvpPoll,
+  type MvpVoteRequest,
+  type TournamentDetail,
+} from '@cinque/core';
 
 import { ApiError } from '../../apiError';
 import type { ServiceContext } from '../../context';
@@ -18,7 +24,10 @@ export async function openMvpPoll(
 ): Promise<void> {
   const { database } = transaction;
   const tournamentId = tournament.id;
-  await database.insertInto('mvpPolls').values({ tournamentId, closesAt: getMvpDeadline(finishedAt) }).execute();
+  await database
+    .insertInto('mvpPolls')
+    .values({ tournamentId, closesAt: getMvpDeadline(finishedAt) })
+    .execute();
 
   const ballots = tournament.teams
     .filter((team) => team.status === 'approved')
@@ -65,7 +74,11 @@ export async function castMvpVote(
     const poll = await getPollRow(database, tournamentId);
     if (poll.isClosed || clock.now() >= poll.closesAt) {
       const closesAt = poll.closesAt.toISOString();
-      throw new ApiError(409, 'MVP_VOTING_CLOSED', `voting in tournament ${tournamentId} closed at ${closesAt}`);
+      throw new ApiError(
+        409,
+        'MVP_VOTING_CLOSED',
+        `voting in tournament ${tournamentId} closed at ${closesAt}`,
+      );
     }
 
     assertVoteAllowed(await listBallots(database, tournamentId), vote);
@@ -93,10 +106,18 @@ function assertVoteAllowed(
 ): void {
   const ownBallot = ballots.find((ballot) => ballot.user.id === userId);
   if (ownBallot === undefined) {
-    throw new ApiError(403, 'NOT_MVP_VOTER', `user ${userId} was in no squad of tournament ${tournamentId} at closing`);
+    throw new ApiError(
+      403,
+      'NOT_MVP_VOTER',
+      `user ${userId} was in no squad of tournament ${tournamentId} at closing`,
+    );
   }
   if (ownBallot.candidateId !== null) {
-    throw new ApiError(409, 'ALREADY_VOTED', `user ${userId} has already voted in tournament ${tournamentId}`);
+    throw new ApiError(
+      409,
+      'ALREADY_VOTED',
+      `user ${userId} has already voted in tournament ${tournamentId}`,
+    );
   }
   if (candidateId === userId) {
     throw new ApiError(409, 'SELF_VOTE', `candidateId ${candidateId} is the voter`);

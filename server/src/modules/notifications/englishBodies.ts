@@ -66,6 +66,8 @@ export function buildEnglishBody(event: NotificationEvent, actorName: string): s
       return `The remaining matches start ${event.delayMinutes} min later.`;
     case 'fixture_moved':
       return `${event.fixture.teamAName ?? UNKNOWN_TEAM_NAME} v ${event.fixture.teamBName ?? UNKNOWN_TEAM_NAME} has a new time or pitch: ${formatKickoff(event.startsAt, event.timeZone, 'en')}`;
+    case 'fixture_postponed':
+      return `${event.fixture.teamAName ?? UNKNOWN_TEAM_NAME} v ${event.fixture.teamBName ?? UNKNOWN_TEAM_NAME} is postponed. A new date will follow.`;
     case 'fixture_paired':
       return `Next match: ${event.fixture.teamAName} v ${event.fixture.teamBName}`;
     case 'result_entered':

@@ -66,6 +66,8 @@ export function buildItalianBody(event: NotificationEvent, actorName: string): s
       return `Le partite rimanenti iniziano ${event.delayMinutes} min più tardi.`;
     case 'fixture_moved':
       return `${event.fixture.teamAName ?? UNKNOWN_TEAM_NAME} – ${event.fixture.teamBName ?? UNKNOWN_TEAM_NAME} cambia orario o campo: ${formatKickoff(event.startsAt, event.timeZone, 'it')}`;
+    case 'fixture_postponed':
+      return `${event.fixture.teamAName ?? UNKNOWN_TEAM_NAME} – ${event.fixture.teamBName ?? UNKNOWN_TEAM_NAME} è rinviata a data da destinarsi.`;
     case 'fixture_paired':
       return `Prossima partita: ${event.fixture.teamAName} – ${event.fixture.teamBName}`;
     case 'result_entered':

@@ -18,11 +18,19 @@ export async function storeBookings(
       AS bookings ("fixtureId" uuid, "startsAt" timestamptz, "pitchNumber" int, "durationMinutes" int)
     WHERE id = "fixtureId"
   `.execute(transaction.database);
-  return publishFixtureChanges(transaction, tournamentId, bookings.map(({ fixtureId }) => fixtureId));
+  return publishFixtureChanges(
+    transaction,
+    tournamentId,
+    bookings.map(({ fixtureId }) => fixtureId),
+  );
 }
 
 export function assertHasBookings(bookings: FixtureBooking[], tournamentId: string): void {
   if (bookings.length === 0) {
-    throw new ApiError(409, 'NO_REMAINING_FIXTURES', `tournament ${tournamentId} has no remaining fixture to book`);
+    throw new ApiError(
+      409,
+      'NO_REMAINING_FIXTURES',
+      `tournament ${tournamentId} has no remaining fixture to book`,
+    );
   }
 }

@@ -1,4 +1,10 @@
-import { type Booking, findFixtureClashes, type Fixture, type FixtureChanges, type MoveFixtureRequest } from '@cinque/core';
+import {
+  type Booking,
+  findFixtureClashes,
+  type Fixture,
+  type FixtureChanges,
+  type MoveFixtureRequest,
+} from '@cinque/core';
 import { isEqual } from 'date-fns/isEqual';
 
 import { ApiError } from '../../apiError';
@@ -6,13 +12,21 @@ import type { ServiceContext } from '../../context';
 import { runInTransaction } from '../../database/transaction';
 import { lockCompetition } from '../competition/competitionWrites';
 import { getFixtureAudience } from '../competition/fixtureNotifications';
-import { createFixtureNotFoundError, type FixtureAction, getFixtureReference, loadSchedule } from '../competition/scheduleService';
+import {
+  createFixtureNotFoundError,
+  type FixtureAction,
+  getFixtureReference,
+  loadSchedule,
+} from '../competition/scheduleService';
 import { notifyUsers } from '../notifications/notifyUsers';
 import { getVenue } from '../venues/venueService';
 import { storeBookings } from './bookingWrites';
 
 /** Gives one pending fixture another booking, or none, and notifies its squads. */
-export function moveFixture(context: ServiceContext, input: FixtureAction & MoveFixtureRequest): Promise<FixtureChanges> {
+export function moveFixture(
+  context: ServiceContext,
+  input: FixtureAction & MoveFixtureRequest,
+): Promise<FixtureChanges> {
   const { userId, fixtureId, booking } = input;
 
   return runInTransaction(context, async (transaction) => {
@@ -33,7 +47,12 @@ export function moveFixture(context: ServiceContext, input: FixtureAction & Move
       await notifyUsers(transaction, { ...news, type: 'fixture_postponed' });
     } else {
       const { timeZone } = await getVenue(transaction, tournament.venueId);
-      await notifyUsers(transaction, { ...news, type: 'fixture_moved', startsAt: booking.startsAt, timeZone });
+      await notifyUsers(transaction, {
+        ...news,
+        type: 'fixture_moved',
+        startsAt: booking.startsAt,
+        timeZone,
+      });
     }
     return storeBookings(transaction, tournamentId, [{ fixtureId, ...booking }]);
   });
@@ -43,17 +62,30 @@ function hasBooking({ startsAt, pitchNumber, durationMinutes }: Fixture, booking
   if (startsAt === null || booking === null) {
     return startsAt === booking;
   }
-  return isEqual(startsAt, booking.startsAt) && pitchNumber === booking.pitchNumber && durationMinutes === booking.durationMinutes;
+  return (
+    isEqual(startsAt, booking.startsAt) &&
+    pitchNumber === booking.pitchNumber &&
+    durationMinutes === booking.durationMinutes
+  );
 }
 
-function assertMovable(fixtures: Fixture[], fixture: Fixture, { booking, isClashAccepted }: MoveFixtureRequest): void {
+function assertMovable(
+  fixtures: Fixture[],
+  fixture: Fixture,
+  { booking, isClashAccepted }: MoveFixtureRequest,
+): void {
   if (fixture.status !== 'pending') {
     throw new ApiError(409, 'FIXTURE_NOT_MOVABLE', `fixture ${fixture.id} has status ${fixture.status}`);
   }
   const clashes = booking === null ? [] : findFixtureClashes(fixtures, fixture, booking);
   if (clashes.length > 0 && !isClashAccepted) {
-    throw new ApiError(409, 'FIXTURE_CLASH', `booking clashes with ${clashes.length} fixtures; set isClashAccepted`, {
-      clashes: clashes.map((clash) => ({ kind: clash.kind, fixtureId: clash.fixture.id })),
-    });
+    throw new ApiError(
+      409,
+      'FIXTURE_CLASH',
+      `booking clashes with ${clashes.length} fixtures; set isClashAccepted`,
+      {
+        clashes: clashes.map((clash) => ({ kind: clash.kind, fixtureId: clash.fixture.id })),
+      },
+    );
   }
 }

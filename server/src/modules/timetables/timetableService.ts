@@ -22,7 +22,10 @@ import { listTournamentMemberIds } from '../tournaments/tournamentQueries';
 import { getVenue } from '../venues/venueService';
 import { assertHasBookings, storeBookings } from './bookingWrites';
 
-export async function getSavedTimetable({ database }: ServiceContext, action: TournamentAction): Promise<SavedTimetable> {
+export async function getSavedTimetable(
+  { database }: ServiceContext,
+  action: TournamentAction,
+): Promise<SavedTimetable> {
   await assertIsOrganizer(database, action);
   const row = await database
     .selectFrom('timetables')
@@ -45,7 +48,9 @@ export function saveTimetable(
     const { timeZone } = await getVenue(transaction, tournament.venueId);
     const today = formatInTimeZone(clock.now(), timeZone, 'yyyy-MM-dd');
     if (settings.startDate < today) {
-      throw new ApiError(400, 'TIMETABLE_IN_PAST', `startDate ${settings.startDate} is before ${today}`, { field: 'startDate' });
+      throw new ApiError(400, 'TIMETABLE_IN_PAST', `startDate ${settings.startDate} is before ${today}`, {
+        field: 'startDate',
+      });
     }
 
     const { bookings } = planTimetable(competition.fixtures, settings, timeZone);
@@ -68,7 +73,10 @@ export function saveTimetable(
 }
 
 /** Moves the remaining fixtures later by `minutes`, and notifies the squads that play in them. */
-export function delayFixtures(context: ServiceContext, input: TournamentAction & DelayFixturesRequest): Promise<FixtureChanges> {
+export function delayFixtures(
+  context: ServiceContext,
+  input: TournamentAction & DelayFixturesRequest,
+): Promise<FixtureChanges> {
   const { userId, tournamentId, minutes } = input;
 
   return runInTransaction(context, async (transaction) => {
@@ -83,7 +91,9 @@ export function delayFixtures(context: ServiceContext, input: TournamentAction &
     assertHasBookings(bookings, tournamentId);
 
     const delayedIds = new Set(bookings.map(({ fixtureId }) => fixtureId));
-    const teamIds = new Set(competition.fixtures.filter(({ id }) => delayedIds.has(id)).flatMap(listFixtureTeamIds));
+    const teamIds = new Set(
+      competition.fixtures.filter(({ id }) => delayedIds.has(id)).flatMap(listFixtureTeamIds),
+    );
     const squads = await listSquads(database, [...teamIds]);
     await notifyUsers(transaction, {
       type: 'fixtures_delayed',

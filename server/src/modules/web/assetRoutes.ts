@@ -14,6 +14,9 @@ export function createAssetPublicRouter(): Router {
   ];
 
   return Router()
-    .use('/assets/fonts', fontDirectories.map((directory) => express.static(directory, { maxAge: '30d' })))
+    .use(
+      '/assets/fonts',
+      fontDirectories.map((directory) => express.static(directory, { maxAge: '30d' })),
+    )
     .use('/assets', express.static(join(PACKAGE_DIRECTORY, 'web/assets')));
 }

@@ -43,7 +43,13 @@ export const EVENT_TEXTS: Record<Language, EventTexts> = {
 };
 
 /** Formats two calendar dates as "16–17 Jan 2027", or as one date if they are equal. */
-export function formatDateRange({ startDate, endDate }: { startDate: string; endDate: string }, language: Language): string {
-  const format = new Intl.DateTimeFormat(EVENT_TEXTS[language].localeTag, { dateStyle: 'medium', timeZone: 'UTC' });
+export function formatDateRange(
+  { startDate, endDate }: { startDate: string; endDate: string },
+  language: Language,
+): string {
+  const format = new Intl.DateTimeFormat(EVENT_TEXTS[language].localeTag, {
+    dateStyle: 'medium',
+    timeZone: 'UTC',
+  });
   return format.formatRange(new Date(startDate), new Date(endDate));
 }

@@ -52,7 +52,10 @@ async function summarizeTarget(
 
   switch (targetType) {
     case 'match': {
-      const { title, sport, startsAt, venue, capacity, participants } = await getMatchDetail(context, targetId);
+      const { title, sport, startsAt, venue, capacity, participants } = await getMatchDetail(
+        context,
+        targetId,
+      );
       const spotCount = capacity - participants.length;
       return {
         name: title || sports[sport],

@@ -40,9 +40,15 @@ export const LAYOUT_TEXTS: Record<Language, LayoutTexts> = {
   it: {
     tagline: 'Cinque è l’app gratuita per partite e tornei di calcetto.',
     notFound: { title: 'Qui non c’è niente', description: 'Il link potrebbe essere incompleto o scaduto.' },
-    failure: { title: 'Qualcosa è andato storto da parte nostra', description: 'Ricarica la pagina tra poco.' },
+    failure: {
+      title: 'Qualcosa è andato storto da parte nostra',
+      description: 'Ricarica la pagina tra poco.',
+    },
     refusals: {
-      RATE_LIMITED: { title: 'Troppi tentativi', description: 'Aspetta qualche minuto, poi ricarica la pagina.' },
+      RATE_LIMITED: {
+        title: 'Troppi tentativi',
+        description: 'Aspetta qualche minuto, poi ricarica la pagina.',
+      },
       EVENT_CLOSED: {
         title: 'Questo evento è chiuso',
         description: 'È finito o è stato annullato. Chiedi il link del prossimo.',

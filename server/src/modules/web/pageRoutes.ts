@@ -11,7 +11,11 @@ export function createPagePublicRouter(context: ServiceContext): Router {
   router.get(
     '/join/:code',
     servePage(context, (request, language) =>
-      buildInvitePage(context, { codeText: request.path, clientAddress: getClientAddress(request), language }),
+      buildInvitePage(context, {
+        codeText: request.path,
+        clientAddress: getClientAddress(request),
+        language,
+      }),
     ),
   );
 

@@ -49,7 +49,10 @@ export function servePage(
       path: request.path,
       bodyHtml: eta.render(page.template, page.values),
     });
-    response.status(page.status ?? 200).vary('Accept-Language').set('Cache-Control', 'private, no-cache');
+    response
+      .status(page.status ?? 200)
+      .vary('Accept-Language')
+      .set('Cache-Control', 'private, no-cache');
     response.type('html').send(html);
   };
 }
