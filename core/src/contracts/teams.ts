@@ -2,6 +2,7 @@ import * as z from 'zod';
 
 import { type Sport, TEAM_ROLES, type TeamRole } from '../rules/sports';
 import { TEAM_COLORS } from '../rules/teamColors';
+import { MAX_SHIRT_NUMBER, MIN_SHIRT_NUMBER } from '../rules/teamRoster';
 import {
   createSingleLineSchema,
   idempotencyShape,
@@ -14,8 +15,6 @@ import {
 import type { Invite } from './invites';
 import type { UserSummary } from './users';
 
-export const MIN_SHIRT_NUMBER = 1;
-export const MAX_SHIRT_NUMBER = 99;
 export const MAX_ROSTER_SIZE = 50;
 
 const teamColorSchema = z.enum(TEAM_COLORS);
@@ -42,8 +41,8 @@ export const newTeamSchema = teamSettingsSchema.extend(memberSettingsSchema.shap
 export const createTeamSchema = newTeamSchema.extend(idempotencyShape);
 export type CreateTeamRequest = z.infer<typeof createTeamSchema>;
 
-export const teamMemberParamsSchema = z.object({ id: idSchema, memberId: idSchema });
-export const transferCaptaincySchema = z.object({ memberId: idSchema });
+/** `memberId` is a user id. */
+export const memberIdSchema = z.object({ memberId: idSchema });
 
 export const teamSearchSchema = pageQuerySchema.extend({
   name: createSingleLineSchema(MAX_NAME_LENGTH).min(1),

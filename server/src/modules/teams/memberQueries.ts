@@ -1,3 +1,5 @@
+import { getDefaultRole, type Sport, SPORT_DEFINITIONS } from '@cinque/core';
+
 import type { Database } from '../../database/database';
 import type { TeamTables } from './teamTables';
 
@@ -28,4 +30,30 @@ export async function upsertMember(database: Database, member: MemberRow): Promi
     .values(member)
     .onConflict((conflict) => conflict.columns(['teamId', 'userId']).doUpdateSet(member))
     .execute();
+}
+
+export async function updateMemberRow(
+  database: Database,
+  { teamId, userId }: Pick<MemberRow, 'teamId' | 'userId'>,
+  changes: Partial<MemberRow>,
+): Promise<void> {
+  await database.updateTable('teamMembers').set(changes).where('teamId', '=', teamId).where('userId', '=', userId).execute();
+}
+
+/** Gives the default role of `sport` to each member whose role it lacks. */
+export async function replaceUnsupportedRoles(database: Database, teamId: string, sport: Sport): Promise<void> {
+  await database
+    .updateTable('teamMembers')
+    .set({ role: getDefaultRole(sport) })
+    .where('teamId', '=', teamId)
+    .where('role', 'not in', SPORT_DEFINITIONS[sport].roles)
+    .execute();
+}
+
+export async function findMemberStatus(
+  database: Database,
+  { teamId, userId }: Pick<MemberRow, 'teamId' | 'userId'>,
+): Promise<MemberRow['status'] | undefined> {
+  const row = await database.selectFrom('teamMembers').select('status').where('teamId', '=', teamId).where('userId', '=', userId).executeTakeFirst();
+  return row?.status;
 }

@@ -1,7 +1,8 @@
-import type { Selectable } from 'kysely';
+import type { Selectable, SelectQueryBuilder } from 'kysely';
 
 import { ApiError } from '../../apiError';
 import type { Database } from '../../database/database';
+import type { DatabaseTables } from '../../database/tables';
 import type { TeamTables } from './teamTables';
 
 export type TeamRow = Selectable<TeamTables['teams']>;
@@ -10,6 +11,11 @@ export type TeamRow = Selectable<TeamTables['teams']>;
 export interface TeamAction {
   userId: string;
   teamId: string;
+}
+
+/** `memberId` is the user id of a member, or of someone who asks to join. */
+export interface MemberAction extends TeamAction {
+  memberId: string;
 }
 
 /** Any user with a profile may view a team, so this is the whole view check. */
@@ -24,10 +30,7 @@ export function lockTeam(database: Database, teamId: string): Promise<TeamRow> {
     .executeTakeFirstOrThrow(() => createNotFoundError(teamId));
 }
 
-export async function lockTeamAsCaptain(
-  database: Database,
-  { userId, teamId }: TeamAction,
-): Promise<TeamRow> {
+export async function lockTeamAsCaptain(database: Database, { userId, teamId }: TeamAction): Promise<TeamRow> {
   const team = await lockTeam(database, teamId);
   if (team.captainId !== userId) {
     throw new ApiError(403, 'NOT_TEAM_CAPTAIN', `user ${userId} is not the captain of team ${teamId}`);
@@ -35,7 +38,7 @@ export async function lockTeamAsCaptain(
   return team;
 }
 
-function selectTeam(database: Database, teamId: string) {
+function selectTeam(database: Database, teamId: string): SelectQueryBuilder<DatabaseTables, 'teams', TeamRow> {
   return database.selectFrom('teams').selectAll().where('id', '=', teamId).where('deletedAt', 'is', null);
 }
 

@@ -1,0 +1,86 @@
+import type { MemberSettings, TeamDetail } from '@cinque/core';
+
+import { ApiError } from '../../apiError';
+import type { TransactionContext } from '../../database/transaction';
+import { postSystemMessage } from '../chat/postSystemMessage';
+import { closeInviteCode } from '../invites/inviteService';
+import { deleteMedia } from '../media/mediaAttachment';
+import { notifyUsers } from '../notifications/notifyUsers';
+import { assertRoleInSport, assertShirtNumberFree, getMember } from './memberChecks';
+import { listTeamMembers, updateMemberRow } from './memberQueries';
+import { lockTeam, lockTeamAsCaptain, type MemberAction, type TeamAction, type TeamRow } from './teamAccess';
+import { publishTeamUpdate } from './teamDetail';
+import { updateTeamRow } from './teamQueries';
+
+export async function updateMember(
+  transaction: TransactionContext,
+  { userId, teamId, memberId, role, shirtNumber }: MemberAction & MemberSettings,
+): Promise<TeamDetail> {
+  const { database } = transaction;
+  const team = await lockTeamAsCaptain(database, { userId, teamId });
+  const members = await listTeamMembers(database, teamId);
+  const member = getMember(members, memberId);
+  assertRoleInSport(role, team.sport);
+  assertShirtNumberFree(members, memberId, shirtNumber);
+
+  await updateMemberRow(database, member, { role, shirtNumber });
+  return publishTeamUpdate(transaction, teamId);
+}
+
+export async function transferCaptaincy(transaction: TransactionContext, { userId, teamId, memberId }: MemberAction): Promise<TeamDetail> {
+  const { database } = transaction;
+  const team = await lockTeamAsCaptain(database, { userId, teamId });
+  const { userId: captainId } = getMember(await listTeamMembers(database, teamId), memberId);
+
+  await updateTeamRow(database, teamId, { captainId });
+  await notifyUsers(transaction, { type: 'team_captain_assigned', userIds: [captainId], actorId: userId, team });
+  await postSystemMessage(transaction, { threadId: teamId, event: { type: 'captainChanged' }, userId: captainId });
+  return publishTeamUpdate(transaction, teamId);
+}
+
+export async function removeMember(transaction: TransactionContext, { userId, teamId, memberId }: MemberAction): Promise<TeamDetail> {
+  const { database, clock } = transaction;
+  const team = await lockTeamAsCaptain(database, { userId, teamId });
+  const member = getMember(await listTeamMembers(database, teamId), memberId);
+  assertNotCaptain(team, memberId);
+
+  await updateMemberRow(database, member, { status: 'removed', statusChangedAt: clock.now() });
+  await notifyUsers(transaction, { type: 'team_removed', userIds: [memberId], actorId: userId, team });
+  await postSystemMessage(transaction, { threadId: teamId, event: { type: 'removed' }, userId: memberId });
+  return publishTeamUpdate(transaction, teamId);
+}
+
+/** The captain can leave only as the last member, which deletes the team. */
+export async function leaveTeam(transaction: TransactionContext, { userId, teamId }: TeamAction): Promise<TeamDetail> {
+  const { database, clock } = transaction;
+  const team = await lockTeam(database, teamId);
+  const members = await listTeamMembers(database, teamId);
+  const member = getMember(members, userId);
+  const isLastMember = members.length === 1;
+  if (!isLastMember) {
+    assertNotCaptain(team, userId);
+  }
+
+  await updateMemberRow(database, member, { status: 'removed', statusChangedAt: clock.now() });
+  if (isLastMember) {
+    await deleteTeam(transaction, team);
+  } else {
+    await postSystemMessage(transaction, { threadId: teamId, event: { type: 'left' }, userId });
+  }
+  return publishTeamUpdate(transaction, teamId);
+}
+
+async function deleteTeam(transaction: TransactionContext, team: TeamRow): Promise<void> {
+  await updateTeamRow(transaction.database, team.id, { deletedAt: transaction.clock.now() });
+  await closeInviteCode(transaction, team.id);
+  if (team.crestKey !== null) {
+    await deleteMedia(transaction, [team.crestKey]);
+  }
+  transaction.runAfterCommit(() => transaction.realtime.resetRoom({ topic: 'team', id: team.id }));
+}
+
+function assertNotCaptain(team: TeamRow, userId: string): void {
+  if (team.captainId === userId) {
+    throw new ApiError(409, 'CAPTAIN_MUST_TRANSFER', `user ${userId} is the captain of team ${team.id}`);
+  }
+}

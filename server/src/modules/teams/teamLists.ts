@@ -1,0 +1,64 @@
+import { createSingleLineSchema, idSchema, MAX_NAME_LENGTH, type MyTeam, type Page, type TeamSearchQuery, type TeamSearchResult } from '@cinque/core';
+import { sql } from 'kysely';
+import * as z from 'zod';
+
+import type { ServiceContext } from '../../context';
+import { buildPage, decodeCursor } from '../../database/pagination';
+import { hasNotBlocked } from '../blocks/blockQueries';
+
+const SUMMARY_SELECTIONS = [
+  'teams.id',
+  'teams.name',
+  'teams.sport',
+  'teams.primaryColor',
+  'teams.secondaryColor',
+  'teams.crestKey',
+  'teams.captainId',
+  sql<number>`(SELECT count(*) FROM team_members WHERE team_id = teams.id AND status = 'active')`.as('memberCount'),
+] as const;
+
+const searchCursorSchema = z.tuple([createSingleLineSchema(MAX_NAME_LENGTH), idSchema]);
+
+/** Returns the teams that `userId` plays in, and then those they asked to join. */
+export function listMyTeams({ database }: ServiceContext, userId: string): Promise<MyTeam[]> {
+  const joinRequestCount = sql<number>`(
+    SELECT count(*) FROM team_members AS requests
+    WHERE requests.team_id = teams.id AND requests.status = 'requested' AND teams.captain_id = ${userId}
+      AND ${hasNotBlocked(userId, sql.ref('requests.userId'))}
+  )`;
+
+  return database
+    .selectFrom('teamMembers')
+    .innerJoin('teams', 'teams.id', 'teamMembers.teamId')
+    .select([...SUMMARY_SELECTIONS, 'teamMembers.status', joinRequestCount.as('joinRequestCount')])
+    .where('teamMembers.userId', '=', userId)
+    .where('teamMembers.status', 'in', ['active', 'requested'])
+    .where('teams.deletedAt', 'is', null)
+    .$narrowType<{ status: MyTeam['status'] }>()
+    .orderBy('teamMembers.status')
+    .orderBy('teams.searchName')
+    .execute();
+}
+
+/** Finds the teams whose name contains `name`, ignoring case and accents. The shortest, and so the closest, come first. */
+export async function searchTeams({ database }: ServiceContext, { name, cursor, limit }: TeamSearchQuery): Promise<Page<TeamSearchResult>> {
+  const pattern = `%${toSearchName(name).replace(/[\\%_]/g, '\\$&')}%`;
+  const [lastName, lastId] = decodeCursor(searchCursorSchema, cursor) ?? [];
+  const sortKey = sql`(length(teams.name), teams.name, teams.id)`;
+
+  const teams = await database
+    .selectFrom('teams')
+    .innerJoin('users', 'users.id', 'teams.captainId')
+    .select([...SUMMARY_SELECTIONS, 'users.displayName as captainName'])
+    .where('teams.searchName', 'like', pattern)
+    .where('teams.deletedAt', 'is', null)
+    .$if(cursor !== undefined, (query) => query.where(sortKey, '>', sql`(length(${lastName}::text), ${lastName}, ${lastId})`))
+    .orderBy(sortKey)
+    .limit(limit + 1)
+    .execute();
+  return buildPage(teams, limit, (team) => [team.name, team.id]);
+}
+
+export function toSearchName(name: string): string {
+  return name.normalize('NFKD').replace(/\p{M}/gu, '').replace(/[‘’]/g, "'").toLowerCase();
+}
