@@ -54,6 +54,7 @@ export * from './rules/standings';
 export * from './rules/taxCode';
 export * from './rules/teamColors';
 export * from './rules/teamNameList';
+export * from './rules/teamRoster';
 export * from './rules/text';
 export * from './rules/timetable';
 export * from './rules/tournamentMembership';

@@ -22,11 +22,26 @@ const { captain, host, player, organizer } = DEMO_USER_INDEXES;
 
 /** No user plays in two of them, so all can enter one tournament. */
 export const DEMO_TEAMS: DemoTeam[] = [
-  { name: 'Real Pratello', colors: ['red', 'yellow'], memberIndexes: [captain, 4, 5, host, player, 6, 9, 10], requesterIndex: 8 },
+  {
+    name: 'Real Pratello',
+    colors: ['red', 'yellow'],
+    memberIndexes: [captain, 4, 5, host, player, 6, 9, 10],
+    requesterIndex: 8,
+  },
   { name: 'Atletico Navile', colors: ['blue', 'white'], memberIndexes: [11, 12, 13, 14, 15, 16, 17] },
-  { name: 'Borgo City', colors: ['azure', 'sky'], memberIndexes: [18, 19, 20, 21, 22, 23, 24], hasCrest: true },
+  {
+    name: 'Borgo City',
+    colors: ['azure', 'sky'],
+    memberIndexes: [18, 19, 20, 21, 22, 23, 24],
+    hasCrest: true,
+  },
   { name: 'Cirenaica FC', colors: ['magenta', 'white'], memberIndexes: [25, 26, 27, 28, 29, 7] },
-  { name: 'Savena United', colors: ['green', 'white'], memberIndexes: [30, 31, 32, 33, 34, 35, 36], requesterIndex: organizer },
+  {
+    name: 'Savena United',
+    colors: ['green', 'white'],
+    memberIndexes: [30, 31, 32, 33, 34, 35, 36],
+    requesterIndex: organizer,
+  },
   { name: 'Dinamo Barca', colors: ['purple', 'yellow'], memberIndexes: [37, 38, 39, 40, 41, 42, 43, 44] },
   { name: 'Sporting Murri', colors: ['orange', 'black'], memberIndexes: [45, 46, 47, 48, 49, 50, 51] },
   { name: 'Virtus Reno', colors: ['grey', 'white'], memberIndexes: [52, 53, 54, 55, 56, 57] },
@@ -44,7 +59,9 @@ const COACH: MemberSettings = { role: 'coach', shirtNumber: null };
 
 export async function seedTeams(context: SeedContext): Promise<void> {
   context.clock.setTime(getDemoTime(-45, '19:30'));
-  const teams = await Promise.all(DEMO_TEAMS.map(async (team) => ({ ...team, teamId: await seedTeam(context, team) })));
+  const teams = await Promise.all(
+    DEMO_TEAMS.map(async (team) => ({ ...team, teamId: await seedTeam(context, team) })),
+  );
 
   context.clock.setTime(getDemoTime(-1, '13:10'));
   for (const { teamId, requesterIndex } of teams) {
@@ -54,7 +71,10 @@ export async function seedTeams(context: SeedContext): Promise<void> {
   }
 }
 
-async function seedTeam(context: SeedContext, { name, colors, memberIndexes, hasCrest }: DemoTeam): Promise<string> {
+async function seedTeam(
+  context: SeedContext,
+  { name, colors, memberIndexes, hasCrest }: DemoTeam,
+): Promise<string> {
   const [captainIndex, ...playerIndexes] = memberIndexes;
   const userId = context.getUserId(captainIndex);
   const primaryColor = TEAM_COLORS[colors[0]];
@@ -67,7 +87,9 @@ async function seedTeam(context: SeedContext, { name, colors, memberIndexes, has
     sport: DEFAULT_SPORT,
     primaryColor,
     secondaryColor,
-    crestKey: hasCrest ? await uploadPicture(context, userId, 'crest', drawCrest(primaryColor, secondaryColor)) : null,
+    crestKey: hasCrest
+      ? await uploadPicture(context, userId, 'crest', drawCrest(primaryColor, secondaryColor))
+      : null,
     role: 'midfielder',
     shirtNumber: 10,
   });

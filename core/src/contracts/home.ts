@@ -1,5 +1,6 @@
 import type { InvitedMatch } from './invitations';
 import type { MatchSummary } from './matches';
+import type { MyTeam } from './teams';
 
 /** Everything that Home shows, in one reply. */
 export interface Home {
@@ -10,6 +11,7 @@ export interface Home {
   /** Recently ended matches whose score the caller, as host, has not entered. */
   matchesAwaitingScore: MatchSummary[];
   invitedMatches: InvitedMatch[];
+  teams: MyTeam[];
   /** Supplies the defaults of Create match. */
   lastHostedMatch: MatchSummary | null;
 }

@@ -18,6 +18,7 @@ import { createMediaSessionRouter, createMediaPublicRouter } from '../modules/me
 import { createMvpRouter } from '../modules/mvp/mvpRoutes';
 import { createNotificationRouter } from '../modules/notifications/notificationRoutes';
 import { createPushRouter } from '../modules/push/pushRoutes';
+import { createTeamRouter, createJoinRequestRouter, createRosterRouter } from '../modules/teams/teamRoutes';
 import { createTimetableRouter } from '../modules/timetables/timetableRoutes';
 import { createTournamentRouter } from '../modules/tournaments/tournamentRoutes';
 import { createUserSessionRouter } from '../modules/users/userRoutes';
@@ -57,6 +58,9 @@ export const profileRouterFactories: RouterFactory[] = [
   createMvpRouter,
   createNotificationRouter,
   createPushRouter,
+  createTeamRouter,
+  createJoinRequestRouter,
+  createRosterRouter,
   createTimetableRouter,
   createTournamentRouter,
 ];

@@ -3,6 +3,7 @@ import type { Home } from '@cinque/core';
 import type { ServiceContext } from '../../context';
 import { listInvitedMatches } from '../invitations/answerQueries';
 import { findLastHostedMatch, listMatchesAwaitingScore, listOwnMatches } from '../matches/matchLists';
+import { listMyTeams } from '../teams/teamLists';
 
 const UPCOMING_MATCH_LIMIT = 30;
 const PAST_MATCH_LIMIT = 3;
@@ -21,6 +22,7 @@ export async function getHome(context: ServiceContext, userId: string): Promise<
     pastMatches: pastPage.items,
     matchesAwaitingScore: await listMatchesAwaitingScore(context, userId),
     invitedMatches: await listInvitedMatches(context, userId),
+    teams: await listMyTeams(context, userId),
     lastHostedMatch: await findLastHostedMatch(context, userId),
   };
 }

@@ -18,7 +18,10 @@ import { getTeamDetail, publishTeamUpdate } from './teamDetail';
 const REQUESTS_PER_USER: RateLimit = { name: 'join-requests-per-user', maxCount: 20, windowSeconds: 3600 };
 
 /** Returns every pending request to the captain, oldest first, and only their own to anyone else. */
-export async function listJoinRequests({ database }: ServiceContext, { userId, teamId }: TeamAction): Promise<JoinRequest[]> {
+export async function listJoinRequests(
+  { database }: ServiceContext,
+  { userId, teamId }: TeamAction,
+): Promise<JoinRequest[]> {
   const { captainId } = await getTeamRow(database, teamId);
   const rows = await database
     .selectFrom('teamMembers')
@@ -33,7 +36,10 @@ export async function listJoinRequests({ database }: ServiceContext, { userId, t
   return rows.map((row) => ({ user: toUserSummary(row), requestedAt: row.statusChangedAt.toISOString() }));
 }
 
-export async function requestToJoin(context: ServiceContext, { userId, teamId }: TeamAction): Promise<TeamDetail> {
+export async function requestToJoin(
+  context: ServiceContext,
+  { userId, teamId }: TeamAction,
+): Promise<TeamDetail> {
   await context.rateLimiter.countAction(REQUESTS_PER_USER, userId);
 
   return runInTransaction(context, async (transaction) => {
@@ -45,8 +51,20 @@ export async function requestToJoin(context: ServiceContext, { userId, teamId }:
       return getTeamDetail(transaction, teamId);
     }
 
-    await upsertMember(database, { teamId, userId, status: 'requested', role: null, shirtNumber: null, statusChangedAt: clock.now() });
-    await notifyUsers(transaction, { type: 'team_join_requested', userIds: [team.captainId], actorId: userId, team });
+    await upsertMember(database, {
+      teamId,
+      userId,
+      status: 'requested',
+      role: null,
+      shirtNumber: null,
+      statusChangedAt: clock.now(),
+    });
+    await notifyUsers(transaction, {
+      type: 'team_join_requested',
+      userIds: [team.captainId],
+      actorId: userId,
+      team,
+    });
     return publishTeamUpdate(transaction, teamId);
   });
 }
@@ -81,17 +99,32 @@ export function acceptJoinRequest(
     assertRoleInSport(role, team.sport);
     assertShirtNumberFree(members, memberId, shirtNumber);
     if (members.length >= MAX_ROSTER_SIZE) {
-      throw new ApiError(409, 'ROSTER_FULL', `team ${teamId} has ${MAX_ROSTER_SIZE} members`, { maxCount: MAX_ROSTER_SIZE });
+      throw new ApiError(409, 'ROSTER_FULL', `team ${teamId} has ${MAX_ROSTER_SIZE} members`, {
+        maxCount: MAX_ROSTER_SIZE,
+      });
     }
 
-    await updateMemberRow(database, requester, { status: 'active', role, shirtNumber, statusChangedAt: clock.now() });
-    await notifyUsers(transaction, { type: 'team_join_accepted', userIds: [memberId], actorId: userId, team });
+    await updateMemberRow(database, requester, {
+      status: 'active',
+      role,
+      shirtNumber,
+      statusChangedAt: clock.now(),
+    });
+    await notifyUsers(transaction, {
+      type: 'team_join_accepted',
+      userIds: [memberId],
+      actorId: userId,
+      team,
+    });
     await postSystemMessage(transaction, { threadId: teamId, event: { type: 'joined' }, userId: memberId });
     return publishTeamUpdate(transaction, teamId);
   });
 }
 
-export function refuseJoinRequest(context: ServiceContext, { userId, teamId, memberId }: MemberAction): Promise<TeamDetail> {
+export function refuseJoinRequest(
+  context: ServiceContext,
+  { userId, teamId, memberId }: MemberAction,
+): Promise<TeamDetail> {
   const requester = { teamId, userId: memberId };
 
   return runInTransaction(context, async (transaction) => {
@@ -106,6 +139,10 @@ export function refuseJoinRequest(context: ServiceContext, { userId, teamId, mem
 
 async function assertRequestPending(database: Database, { userId, teamId }: TeamAction): Promise<void> {
   if ((await findMemberStatus(database, { teamId, userId })) !== 'requested') {
-    throw new ApiError(404, 'JOIN_REQUEST_NOT_FOUND', `user ${userId} has no pending request to team ${teamId}`);
+    throw new ApiError(
+      404,
+      'JOIN_REQUEST_NOT_FOUND',
+      `user ${userId} has no pending request to team ${teamId}`,
+    );
   }
 }

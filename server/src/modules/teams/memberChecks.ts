@@ -9,14 +9,23 @@ export function assertRoleInSport(role: TeamRole, sport: Sport): void {
   }
 }
 
-export function assertShirtNumberFree(members: NamedMember[], memberId: string, shirtNumber: number | null): void {
+export function assertShirtNumberFree(
+  members: NamedMember[],
+  memberId: string,
+  shirtNumber: number | null,
+): void {
   const holder = members.find((member) => member.shirtNumber === shirtNumber && member.userId !== memberId);
   if (shirtNumber !== null && holder !== undefined) {
-    throw new ApiError(409, 'SHIRT_NUMBER_TAKEN', `shirtNumber ${shirtNumber} belongs to user ${holder.userId}`, {
-      field: 'shirtNumber',
-      shirtNumber,
-      displayName: holder.displayName,
-    });
+    throw new ApiError(
+      409,
+      'SHIRT_NUMBER_TAKEN',
+      `shirtNumber ${shirtNumber} belongs to user ${holder.userId}`,
+      {
+        field: 'shirtNumber',
+        shirtNumber,
+        displayName: holder.displayName,
+      },
+    );
   }
 }
 

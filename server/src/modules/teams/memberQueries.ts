@@ -37,11 +37,20 @@ export async function updateMemberRow(
   { teamId, userId }: Pick<MemberRow, 'teamId' | 'userId'>,
   changes: Partial<MemberRow>,
 ): Promise<void> {
-  await database.updateTable('teamMembers').set(changes).where('teamId', '=', teamId).where('userId', '=', userId).execute();
+  await database
+    .updateTable('teamMembers')
+    .set(changes)
+    .where('teamId', '=', teamId)
+    .where('userId', '=', userId)
+    .execute();
 }
 
 /** Gives the default role of `sport` to each member whose role it lacks. */
-export async function replaceUnsupportedRoles(database: Database, teamId: string, sport: Sport): Promise<void> {
+export async function replaceUnsupportedRoles(
+  database: Database,
+  teamId: string,
+  sport: Sport,
+): Promise<void> {
   await database
     .updateTable('teamMembers')
     .set({ role: getDefaultRole(sport) })
@@ -54,6 +63,11 @@ export async function findMemberStatus(
   database: Database,
   { teamId, userId }: Pick<MemberRow, 'teamId' | 'userId'>,
 ): Promise<MemberRow['status'] | undefined> {
-  const row = await database.selectFrom('teamMembers').select('status').where('teamId', '=', teamId).where('userId', '=', userId).executeTakeFirst();
+  const row = await database
+    .selectFrom('teamMembers')
+    .select('status')
+    .where('teamId', '=', teamId)
+    .where('userId', '=', userId)
+    .executeTakeFirst();
   return row?.status;
 }

@@ -27,18 +27,33 @@ export async function updateMember(
   return publishTeamUpdate(transaction, teamId);
 }
 
-export async function transferCaptaincy(transaction: TransactionContext, { userId, teamId, memberId }: MemberAction): Promise<TeamDetail> {
+export async function transferCaptaincy(
+  transaction: TransactionContext,
+  { userId, teamId, memberId }: MemberAction,
+): Promise<TeamDetail> {
   const { database } = transaction;
   const team = await lockTeamAsCaptain(database, { userId, teamId });
   const { userId: captainId } = getMember(await listTeamMembers(database, teamId), memberId);
 
   await updateTeamRow(database, teamId, { captainId });
-  await notifyUsers(transaction, { type: 'team_captain_assigned', userIds: [captainId], actorId: userId, team });
-  await postSystemMessage(transaction, { threadId: teamId, event: { type: 'captainChanged' }, userId: captainId });
+  await notifyUsers(transaction, {
+    type: 'team_captain_assigned',
+    userIds: [captainId],
+    actorId: userId,
+    team,
+  });
+  await postSystemMessage(transaction, {
+    threadId: teamId,
+    event: { type: 'captainChanged' },
+    userId: captainId,
+  });
   return publishTeamUpdate(transaction, teamId);
 }
 
-export async function removeMember(transaction: TransactionContext, { userId, teamId, memberId }: MemberAction): Promise<TeamDetail> {
+export async function removeMember(
+  transaction: TransactionContext,
+  { userId, teamId, memberId }: MemberAction,
+): Promise<TeamDetail> {
   const { database, clock } = transaction;
   const team = await lockTeamAsCaptain(database, { userId, teamId });
   const member = getMember(await listTeamMembers(database, teamId), memberId);
@@ -51,7 +66,10 @@ export async function removeMember(transaction: TransactionContext, { userId, te
 }
 
 /** The captain can leave only as the last member, which deletes the team. */
-export async function leaveTeam(transaction: TransactionContext, { userId, teamId }: TeamAction): Promise<TeamDetail> {
+export async function leaveTeam(
+  transaction: TransactionContext,
+  { userId, teamId }: TeamAction,
+): Promise<TeamDetail> {
   const { database, clock } = transaction;
   const team = await lockTeam(database, teamId);
   const members = await listTeamMembers(database, teamId);

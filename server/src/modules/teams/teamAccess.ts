@@ -30,7 +30,10 @@ export function lockTeam(database: Database, teamId: string): Promise<TeamRow> {
     .executeTakeFirstOrThrow(() => createNotFoundError(teamId));
 }
 
-export async function lockTeamAsCaptain(database: Database, { userId, teamId }: TeamAction): Promise<TeamRow> {
+export async function lockTeamAsCaptain(
+  database: Database,
+  { userId, teamId }: TeamAction,
+): Promise<TeamRow> {
   const team = await lockTeam(database, teamId);
   if (team.captainId !== userId) {
     throw new ApiError(403, 'NOT_TEAM_CAPTAIN', `user ${userId} is not the captain of team ${teamId}`);
@@ -38,7 +41,10 @@ export async function lockTeamAsCaptain(database: Database, { userId, teamId }: 
   return team;
 }
 
-function selectTeam(database: Database, teamId: string): SelectQueryBuilder<DatabaseTables, 'teams', TeamRow> {
+function selectTeam(
+  database: Database,
+  teamId: string,
+): SelectQueryBuilder<DatabaseTables, 'teams', TeamRow> {
   return database.selectFrom('teams').selectAll().where('id', '=', teamId).where('deletedAt', 'is', null);
 }
 

@@ -1,4 +1,12 @@
-import { createSingleLineSchema, idSchema, MAX_NAME_LENGTH, type MyTeam, type Page, type TeamSearchQuery, type TeamSearchResult } from '@cinque/core';
+import {
+  createSingleLineSchema,
+  idSchema,
+  MAX_NAME_LENGTH,
+  type MyTeam,
+  type Page,
+  type TeamSearchQuery,
+  type TeamSearchResult,
+} from '@cinque/core';
 import { sql } from 'kysely';
 import * as z from 'zod';
 
@@ -14,7 +22,9 @@ const SUMMARY_SELECTIONS = [
   'teams.secondaryColor',
   'teams.crestKey',
   'teams.captainId',
-  sql<number>`(SELECT count(*) FROM team_members WHERE team_id = teams.id AND status = 'active')`.as('memberCount'),
+  sql<number>`(SELECT count(*) FROM team_members WHERE team_id = teams.id AND status = 'active')`.as(
+    'memberCount',
+  ),
 ] as const;
 
 const searchCursorSchema = z.tuple([createSingleLineSchema(MAX_NAME_LENGTH), idSchema]);
@@ -41,7 +51,10 @@ export function listMyTeams({ database }: ServiceContext, userId: string): Promi
 }
 
 /** Finds the teams whose name contains `name`, ignoring case and accents. The shortest, and so the closest, come first. */
-export async function searchTeams({ database }: ServiceContext, { name, cursor, limit }: TeamSearchQuery): Promise<Page<TeamSearchResult>> {
+export async function searchTeams(
+  { database }: ServiceContext,
+  { name, cursor, limit }: TeamSearchQuery,
+): Promise<Page<TeamSearchResult>> {
   const pattern = `%${toSearchName(name).replace(/[\\%_]/g, '\\$&')}%`;
   const [lastName, lastId] = decodeCursor(searchCursorSchema, cursor) ?? [];
   const sortKey = sql`(length(teams.name), teams.name, teams.id)`;
@@ -52,7 +65,9 @@ export async function searchTeams({ database }: ServiceContext, { name, cursor, 
     .select([...SUMMARY_SELECTIONS, 'users.displayName as captainName'])
     .where('teams.searchName', 'like', pattern)
     .where('teams.deletedAt', 'is', null)
-    .$if(cursor !== undefined, (query) => query.where(sortKey, '>', sql`(length(${lastName}::text), ${lastName}, ${lastId})`))
+    .$if(cursor !== undefined, (query) =>
+      query.where(sortKey, '>', sql`(length(${lastName}::text), ${lastName}, ${lastId})`),
+    )
     .orderBy(sortKey)
     .limit(limit + 1)
     .execute();

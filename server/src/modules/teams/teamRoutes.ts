@@ -1,9 +1,22 @@
-import { createTeamSchema, idParamsSchema, memberIdSchema, memberSettingsSchema, teamSearchSchema, teamSettingsSchema } from '@cinque/core';
+import {
+  createTeamSchema,
+  idParamsSchema,
+  memberIdSchema,
+  memberSettingsSchema,
+  teamSearchSchema,
+  teamSettingsSchema,
+} from '@cinque/core';
 import { type Request, type Response, Router } from 'express';
 
 import type { ServiceContext } from '../../context';
 import { runInTransaction } from '../../database/transaction';
-import { acceptJoinRequest, listJoinRequests, refuseJoinRequest, requestToJoin, withdrawJoinRequest } from './joinRequests';
+import {
+  acceptJoinRequest,
+  listJoinRequests,
+  refuseJoinRequest,
+  requestToJoin,
+  withdrawJoinRequest,
+} from './joinRequests';
 import { leaveTeam, removeMember, transferCaptaincy, updateMember } from './rosterService';
 import type { MemberAction, TeamAction } from './teamAccess';
 import { listMyTeams, searchTeams } from './teamLists';
