@@ -27,22 +27,35 @@ export const discoverQuerySchema = z
   });
 export type DiscoverQuery = z.infer<typeof discoverQuerySchema>;
 
-export const discoverEventSchema = z.object({
-  type: z.enum(['match', 'tournament']),
+const discoverFactsSchema = z.object({
   id: idSchema,
   /** Empty for a match without a title. */
   title: z.string(),
   sport: sportSchema,
   /** Null for a tournament that is open to every level. */
   level: levelSchema.nullable(),
-  /** For a tournament, the start of its first day in the venue's time zone. */
-  startsAt: instantSchema,
   venue: venueSchema,
   distanceKm: z.number(),
-  /** The players of a match, or the approved teams of a tournament. */
-  entrantCount: z.int(),
-  capacity: z.int(),
-  /** `closed` is a tournament past its registration deadline that has not started. */
-  availability: z.enum(['open', 'full', 'closed', 'running']),
 });
+
+const discoverMatchSchema = discoverFactsSchema.extend({
+  type: z.literal('match'),
+  startsAt: instantSchema,
+  openSpotCount: z.int(),
+});
+export type DiscoverMatch = z.infer<typeof discoverMatchSchema>;
+
+const discoverTournamentSchema = discoverFactsSchema.extend({
+  type: z.literal('tournament'),
+  startDate: z.iso.date(),
+  endDate: z.iso.date(),
+  registrationDeadline: instantSchema,
+  isRunning: z.boolean(),
+  /** Counts approved teams. */
+  teamCount: z.int(),
+  maxTeams: z.int(),
+});
+export type DiscoverTournament = z.infer<typeof discoverTournamentSchema>;
+
+export const discoverEventSchema = z.discriminatedUnion('type', [discoverMatchSchema, discoverTournamentSchema]);
 export type DiscoverEvent = z.infer<typeof discoverEventSchema>;

@@ -56,6 +56,10 @@ export function addPlanarOffset(origin: Coordinates, { eastKm, northKm }: Planar
   };
 }
 
+export function roundCoordinates({ latitude, longitude }: Coordinates, decimalCount: number): Coordinates {
+  return { latitude: Number(latitude.toFixed(decimalCount)), longitude: Number(longitude.toFixed(decimalCount)) };
+}
+
 function getKmPerLongitudeDegree(latitude: number): number {
   return KM_PER_LATITUDE_DEGREE * Math.cos(latitude * RADIANS_PER_DEGREE);
 }

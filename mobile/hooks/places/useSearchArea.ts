@@ -1,4 +1,4 @@
-import type { City, Coordinates } from '@cinque/core';
+import { type City, type Coordinates, roundCoordinates } from '@cinque/core';
 
 import type { PositionResult } from '../../adapters/geolocation';
 import { updateDiscoverState, useDiscoverState } from '../../store/discoverStore';
@@ -32,7 +32,7 @@ export function useSearchArea(): SearchArea {
     queryFn: () => adapters.geolocation.getPosition(),
   });
   const position =
-    positionQuery.data?.status === 'found' ? roundCoordinates(positionQuery.data.position) : null;
+    positionQuery.data?.status === 'found' ? roundCoordinates(positionQuery.data.position, POSITION_DECIMALS) : null;
   const enclosingCity = useEnclosingCity(chosenCity ? null : position);
 
   return {
@@ -51,12 +51,5 @@ export function useSearchArea(): SearchArea {
       }
       return isFound;
     },
-  };
-}
-
-function roundCoordinates({ latitude, longitude }: Coordinates): Coordinates {
-  return {
-    latitude: Number(latitude.toFixed(POSITION_DECIMALS)),
-    longitude: Number(longitude.toFixed(POSITION_DECIMALS)),
   };
 }

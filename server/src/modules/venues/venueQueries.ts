@@ -1,11 +1,12 @@
-import type { Venue } from '@cinque/core';
-import { type Expression, expressionBuilder, type RawBuilder } from 'kysely';
+import { foldSearchText, type Venue } from '@cinque/core';
+import { type Expression, expressionBuilder, type Insertable, type RawBuilder } from 'kysely';
 import { jsonObjectFrom } from 'kysely/helpers/postgres';
 
 import type { Database } from '../../database/database';
 import type { DatabaseTables } from '../../database/tables';
+import type { VenueTables } from './venueTables';
 
-const VENUE_COLUMNS = [
+export const VENUE_COLUMNS = [
   'venues.id',
   'venues.name',
   'venues.address',
@@ -26,4 +27,20 @@ export function selectVenue(venueId: Expression<string>): RawBuilder<Venue> {
   return jsonObjectFrom(
     builder.selectFrom('venues').select(VENUE_COLUMNS).where('venues.id', '=', venueId),
   ).$notNull();
+}
+
+export function insertVenue(
+  database: Database,
+  venue: Omit<Insertable<VenueTables['venues']>, 'searchWords'>,
+): Promise<Venue> {
+  return database
+    .insertInto('venues')
+    .values({ ...venue, searchWords: buildSearchWords(venue) })
+    .returning(VENUE_COLUMNS)
+    .executeTakeFirstOrThrow();
+}
+
+/** Returns a tsvector literal: folded text holds only letters, digits and spaces, so nothing needs quoting. */
+export function buildSearchWords(venue: { name: string; address?: string | null; cityName: string }): string {
+  return foldSearchText([venue.name, venue.address, venue.cityName].join(' '));
 }

@@ -1,0 +1,23 @@
+import { computeDistanceKm, type Coordinates } from '@cinque/core';
+
+import type { CityRow } from './cityQueries';
+
+export const ENCLOSING_CITY_RADIUS_KM = 30;
+
+/**
+ * Returns the one of `cities` that `point` most likely lies in. GeoNames has no boundaries, so the distance
+ * is scaled by size: a large city reaches further than its own districts and the villages around it.
+ */
+export function chooseEnclosingCity(point: Coordinates, cities: CityRow[]): CityRow | undefined {
+  return findMinimum(cities, (city) => (computeDistanceKm(point, city) + 1) / Math.cbrt(city.population + 1));
+}
+
+/** Returns the one of `cities` with the nearest centre, which in a large city is a district. */
+export function chooseNearestLocality(point: Coordinates, cities: CityRow[]): CityRow | undefined {
+  return findMinimum(cities, (city) => computeDistanceKm(point, city));
+}
+
+function findMinimum(cities: CityRow[], computeCost: (city: CityRow) => number): CityRow | undefined {
+  const costs = cities.map(computeCost);
+  return cities[costs.indexOf(Math.min(...costs))];
+}

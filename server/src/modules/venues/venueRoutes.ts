@@ -1,0 +1,22 @@
+import { createVenueSchema, venueSearchQuerySchema } from '@cinque/core';
+import { Router } from 'express';
+
+import type { ServiceContext } from '../../context';
+import { createVenue } from './createVenue';
+import { suggestVenues } from './venueSuggestions';
+
+export function createVenueRouter(context: ServiceContext): Router {
+  const router = Router();
+
+  router.get('/venues', async (request, response) => {
+    const query = venueSearchQuerySchema.parse(request.query);
+    response.json(await suggestVenues(context, { ...query, userId: response.locals.userId }));
+  });
+
+  router.post('/venues', async (request, response) => {
+    const body = createVenueSchema.parse(request.body);
+    response.status(201).json(await createVenue(context, { ...body, userId: response.locals.userId }));
+  });
+
+  return router;
+}
