@@ -49,6 +49,7 @@ export * from './rules/publicPage';
 export * from './rules/qualifiers';
 export * from './rules/reputation';
 export * from './rules/roundRobin';
+export * from './rules/searchText';
 export * from './rules/sports';
 export * from './rules/standings';
 export * from './rules/taxCode';

@@ -1,7 +1,7 @@
 /** GeoNames ids. */
 export const CITY_IDS = {
   bologna: 3181928,
-  casalecchio: 3179877,
+  casalecchio: 3180224,
   ferrara: 3177090,
   forli: 3176746,
   imola: 3175537,

@@ -1,4 +1,5 @@
 import { createServer } from '@cinque/server/createServer';
+import { loadBundledPlaces } from '@cinque/server/modules/pitches/loadBundledPlaces';
 import { runServer } from '@cinque/server/runServer';
 import { createProxyMiddleware } from 'http-proxy-middleware';
 
@@ -23,6 +24,7 @@ const dependencies = createFakeDependencies(config, `${ROOT_DIRECTORY}.data/medi
 );
 
 const server = await createServer(dependencies);
+await loadBundledPlaces(dependencies.database);
 await seedDemoData(server.context);
 await runServer(server);
 await startPreviewServer({

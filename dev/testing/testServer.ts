@@ -6,12 +6,14 @@ import { join } from 'node:path';
 import type { Environment } from '@cinque/server/config';
 import type { ServiceContext } from '@cinque/server/context';
 import { createServer } from '@cinque/server/createServer';
+import { loadBundledPlaces } from '@cinque/server/modules/pitches/loadBundledPlaces';
 import axios, { type AxiosInstance } from 'axios';
 
 import { createDatabaseIfAbsent, dropDatabase, getDatabaseUrl } from '../databaseAdministration';
 import { createDevConfig } from '../environment';
 import { createFakeDependencies, type FakeDependencies } from '../fakes/server/fakeDependencies';
 import { getListeningPort, LOOPBACK_ADDRESS } from '../network';
+import { readTestCities } from './testCities';
 
 /** The real server on a loopback port, with its fakes. It runs no job until a test calls `startJobWorkers`. */
 export interface TestServer extends FakeDependencies {
@@ -51,6 +53,7 @@ export async function startServerOnDatabase(
     mediaDirectory,
   );
   const server = await createServer(dependencies);
+  await loadBundledPlaces(dependencies.database, readTestCities);
   await server.listen();
 
   const url = `http://${LOOPBACK_ADDRESS}:${getListeningPort(server.httpServer)}`;

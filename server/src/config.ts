@@ -44,3 +44,8 @@ export function parseOptionalEnvironment<Output>(
 export function parseConfig(environment: Environment): Config {
   return parseEnvironment(configSchema, environment);
 }
+
+/** Parses the one variable that a command without a server needs. */
+export function parseDatabaseUrl(environment: Environment): string {
+  return parseEnvironment(configSchema.pick({ DATABASE_URL: true }), environment).DATABASE_URL;
+}

@@ -57,5 +57,8 @@ const discoverTournamentSchema = discoverFactsSchema.extend({
 });
 export type DiscoverTournament = z.infer<typeof discoverTournamentSchema>;
 
-export const discoverEventSchema = z.discriminatedUnion('type', [discoverMatchSchema, discoverTournamentSchema]);
+export const discoverEventSchema = z.discriminatedUnion('type', [
+  discoverMatchSchema,
+  discoverTournamentSchema,
+]);
 export type DiscoverEvent = z.infer<typeof discoverEventSchema>;

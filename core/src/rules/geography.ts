@@ -57,7 +57,10 @@ export function addPlanarOffset(origin: Coordinates, { eastKm, northKm }: Planar
 }
 
 export function roundCoordinates({ latitude, longitude }: Coordinates, decimalCount: number): Coordinates {
-  return { latitude: Number(latitude.toFixed(decimalCount)), longitude: Number(longitude.toFixed(decimalCount)) };
+  return {
+    latitude: Number(latitude.toFixed(decimalCount)),
+    longitude: Number(longitude.toFixed(decimalCount)),
+  };
 }
 
 function getKmPerLongitudeDegree(latitude: number): number {

@@ -32,7 +32,9 @@ export function useSearchArea(): SearchArea {
     queryFn: () => adapters.geolocation.getPosition(),
   });
   const position =
-    positionQuery.data?.status === 'found' ? roundCoordinates(positionQuery.data.position, POSITION_DECIMALS) : null;
+    positionQuery.data?.status === 'found'
+      ? roundCoordinates(positionQuery.data.position, POSITION_DECIMALS)
+      : null;
   const enclosingCity = useEnclosingCity(chosenCity ? null : position);
 
   return {

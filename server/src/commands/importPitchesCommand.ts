@@ -26,9 +26,13 @@ async function importPitchFile([filePath, ...extraArguments]: string[]): Promise
     const { addedCount, matchedCount, remoteCount } = await database
       .transaction()
       .execute((transaction) => importPitches(transaction, records));
-    console.log(`Records read: ${records.length}. Venues added: ${addedCount}. Already listed: ${matchedCount}.`);
+    console.log(
+      `Records read: ${records.length}. Venues added: ${addedCount}. Already listed: ${matchedCount}.`,
+    );
     if (remoteCount > 0) {
-      console.log(`Skipped, with no town within ${ENCLOSING_CITY_RADIUS_KM} km: ${remoteCount}. Check for swapped coordinates.`);
+      console.log(
+        `Skipped, with no town within ${ENCLOSING_CITY_RADIUS_KM} km: ${remoteCount}. Check for swapped coordinates.`,
+      );
     }
   } finally {
     await database.destroy();

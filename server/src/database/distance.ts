@@ -20,7 +20,11 @@ export function isInBoundingBox(table: LocatedTable, box: BoundingBox): RawBuild
 }
 
 /** The bounding box uses the index; the exact distance then removes the box's corners. */
-export function isWithinRadius(table: LocatedTable, center: Coordinates, radiusKm: number): RawBuilder<SqlBool> {
+export function isWithinRadius(
+  table: LocatedTable,
+  center: Coordinates,
+  radiusKm: number,
+): RawBuilder<SqlBool> {
   return sql`(${isInBoundingBox(table, computeBoundingBox(center, radiusKm))}
     AND ${selectDistanceKm(table, center)} <= ${radiusKm})`;
 }

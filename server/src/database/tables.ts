@@ -2,6 +2,7 @@ import type { AuthTables } from '../modules/auth/authTables';
 import type { BlockTables } from '../modules/blocks/blockTables';
 import type { CalendarTables } from '../modules/calendar/calendarTables';
 import type { ChatTables } from '../modules/chat/chatTables';
+import type { CityTables } from '../modules/cities/cityTables';
 import type { CompetitionTables } from '../modules/competition/competitionTables';
 import type { DocumentTables } from '../modules/documents/documentTables';
 import type { IdempotencyTables } from '../modules/idempotency/idempotencyTables';
@@ -25,6 +26,7 @@ export interface DatabaseTables
     BlockTables,
     CalendarTables,
     ChatTables,
+    CityTables,
     CompetitionTables,
     DocumentTables,
     IdempotencyTables,

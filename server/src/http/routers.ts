@@ -3,11 +3,13 @@ import type { Router } from 'express';
 import type { ServiceContext } from '../context';
 import { createAuthPublicRouter, createAuthSessionRouter } from '../modules/auth/authRoutes';
 import { createCalendarRouter, createCalendarPublicRouter } from '../modules/calendar/calendarRoutes';
+import { createCitySessionRouter } from '../modules/cities/cityRoutes';
 import {
   createDrawRouter,
   createFixtureRouter,
   createStandingRouter,
 } from '../modules/competition/competitionRoutes';
+import { createDiscoverRouter } from '../modules/discover/discoverRoutes';
 import { createHealthPublicRouter } from '../modules/health/healthRoutes';
 import { createHomeRouter } from '../modules/home/homeRoutes';
 import { createInvitationRouter } from '../modules/invitations/invitationRoutes';
@@ -22,6 +24,7 @@ import { createTeamRouter, createJoinRequestRouter, createRosterRouter } from '.
 import { createTimetableRouter } from '../modules/timetables/timetableRoutes';
 import { createTournamentRouter } from '../modules/tournaments/tournamentRoutes';
 import { createUserSessionRouter } from '../modules/users/userRoutes';
+import { createVenueRouter } from '../modules/venues/venueRoutes';
 import { createAssetPublicRouter } from '../modules/web/assetRoutes';
 import { createPagePublicRouter } from '../modules/web/pageRoutes';
 
@@ -40,6 +43,7 @@ export const publicRouterFactories: RouterFactory[] = [
 /** Routes that need a session, and work before Profile setup. */
 export const sessionRouterFactories: RouterFactory[] = [
   createAuthSessionRouter,
+  createCitySessionRouter,
   createMediaSessionRouter,
   createUserSessionRouter,
 ];
@@ -50,6 +54,7 @@ export const profileRouterFactories: RouterFactory[] = [
   createDrawRouter,
   createFixtureRouter,
   createStandingRouter,
+  createDiscoverRouter,
   createHomeRouter,
   createInvitationRouter,
   createInviteRouter,
@@ -63,4 +68,5 @@ export const profileRouterFactories: RouterFactory[] = [
   createRosterRouter,
   createTimetableRouter,
   createTournamentRouter,
+  createVenueRouter,
 ];

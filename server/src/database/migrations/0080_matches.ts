@@ -29,6 +29,7 @@ export async function up(database: Kysely<unknown>): Promise<void> {
       CHECK (NOT repeats_weekly OR (status = 'open' AND next_match_id IS NULL))
     );
     CREATE INDEX ON matches (host_id, starts_at);
+    CREATE INDEX ON matches (venue_id, starts_at) WHERE visibility = 'public';
     CREATE INDEX ON matches (starts_at) WHERE repeats_weekly;
 
     CREATE TABLE match_participants (

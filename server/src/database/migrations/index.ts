@@ -1,6 +1,7 @@
 import type { Migration } from 'kysely';
 
 import * as infrastructure from './0010_infrastructure';
+import * as cities from './0020_cities';
 import * as users from './0030_users';
 import * as auth from './0040_auth';
 import * as idempotency from './0045_idempotency';
@@ -24,6 +25,7 @@ import * as match_reminders from './0185_match_reminders';
 /** Imported statically so that the compiled server contains them. They run in key order. */
 export const migrations: Record<string, Migration> = {
   '0010_infrastructure': infrastructure,
+  '0020_cities': cities,
   '0030_users': users,
   '0040_auth': auth,
   '0045_idempotency': idempotency,

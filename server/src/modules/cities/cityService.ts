@@ -23,12 +23,19 @@ const COUNTRY_NAME_FORMATS = languageSchema.options.map(
 );
 
 /** Searches by prefix. `text` may hold a postcode, and a region or country after a comma or in brackets. */
-export async function searchCities(context: ServiceContext, { text, countryCode }: CitySearchQuery): Promise<CityList> {
+export async function searchCities(
+  context: ServiceContext,
+  { text, countryCode }: CitySearchQuery,
+): Promise<CityList> {
   const [prefix = '', qualifier = ''] = text.replace(POSTCODE, '').split(/[,(]/).map(foldSearchText);
   if (prefix.length < MIN_CITY_SEARCH_LENGTH) {
     return { cities: [] };
   }
-  const candidates = await listCitiesByPrefix(context.database, { prefix, countryCode, limit: CANDIDATE_COUNT });
+  const candidates = await listCitiesByPrefix(context.database, {
+    prefix,
+    countryCode,
+    limit: CANDIDATE_COUNT,
+  });
   const qualifiedCandidates = candidates.filter((city) => matchesQualifier(city, qualifier));
   // A qualifier that names nothing known, such as the province in "Bologna (BO)", is ignored.
   const cities = qualifiedCandidates.length > 0 ? qualifiedCandidates : candidates;

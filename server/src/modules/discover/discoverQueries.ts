@@ -36,7 +36,9 @@ export async function listNearbyMatches(database: Database, search: EventSearch)
       'sport',
       'level',
       'startsAt',
-      sql<number>`capacity - (SELECT count(*) FROM match_participants WHERE match_id = matches.id)`.as('openSpotCount'),
+      sql<number>`capacity - (SELECT count(*) FROM match_participants WHERE match_id = matches.id)`.as(
+        'openSpotCount',
+      ),
       selectVenue(builder.ref('matches.venueId')).as('venue'),
       selectDistanceKm('venues', search).as('distanceKm'),
       sortValue.as('sortValue'),
@@ -96,10 +98,16 @@ export async function listNearbyTournaments(database: Database, search: EventSea
 }
 
 function selectSortValue(search: EventSearch, instant: Expression<unknown>): RawBuilder<number> {
-  return search.order === 'nearest' ? selectDistanceKm('venues', search) : sql`date_part('epoch', ${instant})`;
+  return search.order === 'nearest'
+    ? selectDistanceKm('venues', search)
+    : sql`date_part('epoch', ${instant})`;
 }
 
-function passesFilters(table: 'matches' | 'tournaments', search: EventSearch, sortValue: Expression<number>): Expression<SqlBool> {
+function passesFilters(
+  table: 'matches' | 'tournaments',
+  search: EventSearch,
+  sortValue: Expression<number>,
+): Expression<SqlBool> {
   const { sport, minLevel, maxLevel, radiusKm, after } = search;
   const builder = expressionBuilder<DatabaseTables, typeof table>();
   const conditions = [

@@ -8,7 +8,10 @@ import { listNearbyMatches, listNearbyTournaments } from './discoverQueries';
 const sortKeySchema = z.tuple([z.number(), idSchema]);
 
 /** Lists the public matches and tournaments around a point, as one sequence. */
-export async function discoverEvents(context: ServiceContext, query: DiscoverQuery): Promise<Page<DiscoverEvent>> {
+export async function discoverEvents(
+  context: ServiceContext,
+  query: DiscoverQuery,
+): Promise<Page<DiscoverEvent>> {
   const search = { ...query, now: context.clock.now(), after: decodeCursor(sortKeySchema, query.cursor) };
   const [matches, tournaments] = await Promise.all([
     listNearbyMatches(context.database, search),

@@ -2,7 +2,11 @@ import { type BoundingBox, computeBoundingBox } from '@cinque/core';
 
 import type { Database } from '../../database/database';
 import { type CityRow, listCitiesInBox } from '../cities/cityQueries';
-import { chooseEnclosingCity, chooseNearestLocality, ENCLOSING_CITY_RADIUS_KM } from '../cities/enclosingCity';
+import {
+  chooseEnclosingCity,
+  chooseNearestLocality,
+  ENCLOSING_CITY_RADIUS_KM,
+} from '../cities/enclosingCity';
 import { getTimeZoneAt } from '../venues/timeZones';
 import { buildSearchWords } from '../venues/venueQueries';
 import { mergePitches, type Site } from './mergePitches';
@@ -20,7 +24,10 @@ export interface PitchImportSummary {
 }
 
 /** Upserts `records` as listed venues, inside `transaction`. Typed venues are neither read nor changed. */
-export async function importPitches(transaction: Database, records: readonly PitchRecord[]): Promise<PitchImportSummary> {
+export async function importPitches(
+  transaction: Database,
+  records: readonly PitchRecord[],
+): Promise<PitchImportSummary> {
   await lockPlaceData(transaction);
   const storedSites = await listStoredSites(transaction);
   const sites = mergePitches(normalizePitchRecords(records), storedSites);
@@ -33,7 +40,11 @@ export async function importPitches(transaction: Database, records: readonly Pit
 
   const storedIds = new Set(storedSites.map((site) => site.id));
   const matchedCount = venues.filter((venue) => storedIds.has(venue.id)).length;
-  return { addedCount: venues.length - matchedCount, matchedCount, remoteCount: sites.length - venues.length };
+  return {
+    addedCount: venues.length - matchedCount,
+    matchedCount,
+    remoteCount: sites.length - venues.length,
+  };
 }
 
 function computeCitySearchBox(sites: Site[]): BoundingBox {

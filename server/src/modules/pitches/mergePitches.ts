@@ -41,7 +41,9 @@ export function mergePitches(pitches: Pitch[], storedSites: Site[]): Site[] {
     const [preferred, fallback] = ownSite ? [pitch, site] : [site, pitch];
     site.name = preferred.name ?? fallback.name;
     site.address = preferred.address ?? fallback.address;
-    site.sports = SPORTS.filter((sport) => preferred.sports.includes(sport) || fallback.sports.includes(sport));
+    site.sports = SPORTS.filter(
+      (sport) => preferred.sports.includes(sport) || fallback.sports.includes(sport),
+    );
     mergedSites.add(site);
   }
   return [...mergedSites].filter((site) => site.sports.length > 0);
@@ -58,5 +60,7 @@ function getMergeRadiusKm(siteName: string | null, pitchName: string | null): nu
   if (siteName === null || pitchName === null) {
     return UNNAMED_RADIUS_KM;
   }
-  return getDistinctiveName(siteName) === getDistinctiveName(pitchName) ? SAME_NAME_RADIUS_KM : DIFFERENT_NAME_RADIUS_KM;
+  return getDistinctiveName(siteName) === getDistinctiveName(pitchName)
+    ? SAME_NAME_RADIUS_KM
+    : DIFFERENT_NAME_RADIUS_KM;
 }

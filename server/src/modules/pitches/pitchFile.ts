@@ -76,7 +76,9 @@ function parseJson<Output>(schema: z.ZodType<Output>, json: string, origin: stri
     return schema.parse(JSON.parse(json));
   } catch (error) {
     const issue = error instanceof z.ZodError ? error.issues[0] : undefined;
-    const reason = issue ? `${issue.path.join('.') || 'value'}: ${issue.message}` : `not JSON (${String(error)})`;
+    const reason = issue
+      ? `${issue.path.join('.') || 'value'}: ${issue.message}`
+      : `not JSON (${String(error)})`;
     throw new Error(`${origin}: ${reason}`, { cause: error });
   }
 }

@@ -22,7 +22,10 @@ const COORDINATE_DECIMALS = 6;
 const VENUE_CREATION_LIMIT: RateLimit = { name: 'venue-creation', maxCount: 30, windowSeconds: 3600 };
 
 /** Creates a typed venue. Without a pin it takes the coordinates of its city and is marked approximate. */
-export async function createVenue(context: ServiceContext, input: CreateVenueRequest & { userId: string }): Promise<Venue> {
+export async function createVenue(
+  context: ServiceContext,
+  input: CreateVenueRequest & { userId: string },
+): Promise<Venue> {
   const { userId, idempotencyKey, name, address, cityId, pin } = input;
   await context.rateLimiter.countAction(VENUE_CREATION_LIMIT, userId);
   const city = await getCityRow(context, cityId);

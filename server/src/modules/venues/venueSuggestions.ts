@@ -88,13 +88,18 @@ function listNearbyVenues(
 ): Promise<Venue[]> {
   return selectVisibleVenues(database, userId)
     .where(isWithinRadius('venues', center, NEARBY_VENUE_RADIUS_KM))
-    .$if(sport !== undefined, (query) => query.where(sql<SqlBool>`(sports = '{}' OR ${sport} = ANY (sports))`))
+    .$if(sport !== undefined, (query) =>
+      query.where(sql<SqlBool>`(sports = '{}' OR ${sport} = ANY (sports))`),
+    )
     .orderBy(selectDistanceKm('venues', center))
     .execute();
 }
 
 /** A typed venue can be someone's home, so it is listed only for its creator until it hosts a public event. */
-function selectVisibleVenues(database: Database, userId: string): SelectQueryBuilder<DatabaseTables, 'venues', Venue> {
+function selectVisibleVenues(
+  database: Database,
+  userId: string,
+): SelectQueryBuilder<DatabaseTables, 'venues', Venue> {
   return database
     .selectFrom('venues')
     .select(VENUE_COLUMNS)
