@@ -100,6 +100,7 @@ export interface TournamentSummary {
   status: TournamentStatus;
   startDate: string;
   endDate: string;
+  registrationDeadline: string;
   cityName: string;
   maxTeams: number;
   approvedTeamCount: number;

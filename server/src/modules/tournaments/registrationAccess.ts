@@ -2,7 +2,7 @@ import type { RegistrationStatus } from '@cinque/core';
 
 import { ApiError } from '../../apiError';
 import type { Database } from '../../database/database';
-import { listRegistrationRows, type RegistrationRow } from './registrationQueries';
+import { IS_EXISTING_TEAM, listRegistrationRows, type RegistrationRow } from './registrationQueries';
 import type { TournamentAction } from './tournamentAccess';
 import type { TournamentRow } from './tournamentQueries';
 
@@ -18,7 +18,7 @@ export async function getRegistrationRow(
 ): Promise<RegistrationRow & { captainId: string | null }> {
   const row = await database
     .selectFrom('registrations')
-    .leftJoin('teams', 'teams.id', 'registrations.teamId')
+    .leftJoin('teams', (join) => join.on(IS_EXISTING_TEAM))
     .selectAll('registrations')
     .select('teams.captainId')
     .where('registrations.id', '=', action.registrationId)

@@ -4,6 +4,7 @@ import {
   expressionBuilder,
   type Insertable,
   type Selectable,
+ sql,
   type Updateable,
 } from 'kysely';
 
@@ -12,6 +13,9 @@ import type { DatabaseTables } from '../../database/tables';
 import type { TournamentTables } from './tournamentTables';
 
 export type RegistrationRow = Selectable<TournamentTables['registrations']>;
+
+/** Joins `registrations` to `teams`. A deleted team has no match, like one added by name. */
+export const IS_EXISTING_TEAM = sql<boolean>`teams.id = registrations.team_id AND teams.deleted_at IS NULL`;
 
 /** Returns a subquery that counts the registrations in `status` of the row of `tournaments` in the enclosing query. */
 export function selectRegistrationCount(status: RegistrationStatus): AliasableExpression<number> {

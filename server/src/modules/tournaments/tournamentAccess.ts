@@ -5,6 +5,7 @@ import { ApiError } from '../../apiError';
 import type { Database } from '../../database/database';
 import type { DatabaseTables } from '../../database/tables';
 import { hasRedeemedInvite } from '../invites/inviteQueries';
+import { IS_EXISTING_TEAM } from './registrationQueries';
 import { listOrganizerIds, lockTournament, type TournamentRow } from './tournamentQueries';
 
 /** The caller and the tournament that a service acts on. */
@@ -72,7 +73,7 @@ export function canViewTournament(userId: string): Expression<SqlBool> {
     builder.exists(
       builder
         .selectFrom('registrations')
-        .innerJoin('teams', 'teams.id', 'registrations.teamId')
+        .innerJoin('teams', (join) => join.on(IS_EXISTING_TEAM))
         .select('teams.id')
         .where('registrations.tournamentId', '=', tournamentId)
         .where('registrations.status', '!=', 'refused')

@@ -9,7 +9,7 @@ import type { Topic } from '../../realtime/topic';
 import { buildInvite } from '../invites/inviteService';
 import { toUserSummary, USER_SUMMARY_COLUMNS } from '../users/userSummary';
 import { selectVenue } from '../venues/venueQueries';
-import { selectRegistrationCount } from './registrationQueries';
+import { IS_EXISTING_TEAM, selectRegistrationCount } from './registrationQueries';
 import { assertCanViewTournament, type TournamentAction } from './tournamentAccess';
 import { incrementTournamentVersion } from './tournamentQueries';
 
@@ -89,10 +89,10 @@ function selectTeams(tournamentId: string): RawBuilder<TournamentTeam[]> {
   return jsonArrayFrom(
     expressionBuilder<DatabaseTables>()
       .selectFrom('registrations')
-      .leftJoin('teams', 'teams.id', 'registrations.teamId')
+      .leftJoin('teams', (join) => join.on(IS_EXISTING_TEAM))
       .select([
         'registrations.id',
-        'registrations.teamId',
+        'teams.id as teamId',
         'teams.captainId',
         'registrations.name',
         'registrations.primaryColor',

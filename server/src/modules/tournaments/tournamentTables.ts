@@ -26,7 +26,7 @@ export interface TournamentTables {
   registrations: {
     id: Generated<string>;
     tournamentId: string;
-    /** Null for a team added by name, and for one that was deleted. */
+    /** Null for a team added by name. */
     teamId: string | null;
     name: string;
     primaryColor: string;

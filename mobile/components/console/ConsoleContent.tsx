@@ -1,0 +1,31 @@
+import { PRE_DRAW_STATUSES, type TournamentDetail } from '@cinque/core';
+import type { ReactNode } from 'react';
+
+import { useSession } from '../../hooks/session/useSession';
+import { ListCard } from '../ui/Card';
+import { ScrollBody } from '../ui/ScrollBody';
+import { NextStepFooter } from './NextStepFooter';
+import { ProgressCard } from './ProgressCard';
+import { RegistrationsSection } from './RegistrationsSection';
+import { DocumentsRow, OrganizersRow, RulebookRow } from './SetupRows';
+
+export function ConsoleContent({ tournament }: { tournament: TournamentDetail }): ReactNode {
+  const { queryClient } = useSession();
+  const { status } = tournament;
+  const hasDocuments = tournament.isOfficial && (status === 'registration' || status === 'running');
+
+  return (
+    <>
+      <ScrollBody onRefresh={() => queryClient.refetchQueries({ type: 'active' })}>
+        <ProgressCard tournament={tournament} />
+        {PRE_DRAW_STATUSES.includes(status) && <RegistrationsSection tournament={tournament} />}
+        <ListCard>
+          {hasDocuments && <DocumentsRow tournament={tournament} />}
+          <RulebookRow tournament={tournament} />
+          <OrganizersRow tournament={tournament} />
+        </ListCard>
+      </ScrollBody>
+      <NextStepFooter tournament={tournament} />
+    </>
+  );
+}

@@ -1,0 +1,54 @@
+import type { TournamentDetail } from '@cinque/core';
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useShareInvite } from '../../hooks/invites/useInvites';
+import { useOpenRegistration, useTournamentProgress } from '../../hooks/tournaments/useTournaments';
+import { getTournamentSummary } from '../../utils/tournamentTexts';
+import { Button } from '../ui/Button';
+import { Footer } from '../ui/Footer';
+
+/** The button for the organizer's next step. Pending registrations carry their own buttons instead. */
+export function NextStepFooter({ tournament }: { tournament: TournamentDetail }): ReactNode {
+  const { t } = useTranslation();
+  const { id } = tournament;
+  const { phase, step } = useTournamentProgress(tournament);
+  const openRegistration = useOpenRegistration(id);
+  const shareInvite = useShareInvite();
+
+  switch (step) {
+    case 'enter_teams':
+      return (
+        <Footer>
+          <Button label={t('organizerConsole.openRegistration')} isLoading={openRegistration.isPending} onPress={openRegistration.mutate} />
+        </Footer>
+      );
+    case 'approve_teams':
+      return (
+        phase === 'open' && tournament.pendingRegistrationCount === 0 && (
+          <Footer>
+            <Button
+              icon="share-outline"
+              label={t('organizerConsole.inviteCaptains')}
+              onPress={() => shareInvite(tournament.invite, getTournamentSummary(tournament))}
+            />
+          </Footer>
+        )
+      );
+    case 'draw':
+      return (
+        <Footer>
+          <Button icon="shuffle" label={t('organizerConsole.makeDraw')} onPress={() => router.push(`/tournaments/${id}/draw`)} />
+        </Footer>
+      );
+    case 'play':
+      return (
+        <Footer>
+          <Button label={t('organizerConsole.enterResults')} onPress={() => router.dismissTo(`/tournaments/${id}?tab=schedule`)} />
+        </Footer>
+      );
+    case null:
+      return null;
+  }
+}

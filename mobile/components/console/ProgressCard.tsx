@@ -1,0 +1,47 @@
+import { ORGANIZER_STEPS, type TournamentDetail } from '@cinque/core';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { useTournamentProgress } from '../../hooks/tournaments/useTournaments';
+import { useNow } from '../../hooks/useNow';
+import { describeTournamentPhase } from '../../utils/tournamentTexts';
+import { Badge } from '../ui/Badge';
+import { Card } from '../ui/Card';
+import { IconTile } from '../ui/IconTile';
+import { ProgressSegments } from '../ui/ProgressSegments';
+import { Text } from '../ui/Text';
+
+export function ProgressCard({ tournament }: { tournament: TournamentDetail }): ReactNode {
+  const { t } = useTranslation();
+  const now = useNow();
+  const { phase, step } = useTournamentProgress(tournament);
+  const stepCount = ORGANIZER_STEPS.length;
+  const completedCount = step === null ? stepCount : ORGANIZER_STEPS.indexOf(step);
+
+  return (
+    <Card className="gap-3">
+      <View className="flex-row items-center gap-3">
+        <IconTile icon="trophy" />
+        <View className="flex-1 gap-0.5">
+          <Text weight="semibold" numberOfLines={2}>
+            {tournament.name}
+          </Text>
+          <Text variant="meta">{describeTournamentPhase(tournament, phase, now)}</Text>
+        </View>
+        {tournament.isOfficial && <Badge tone="accent" label={t('tournaments.official')} />}
+      </View>
+      {phase !== 'cancelled' && (
+        <ProgressSegments filledCount={completedCount} totalCount={stepCount} label={t('organizerConsole.progress')} />
+      )}
+      {step !== null && (
+        <Text variant="meta">
+          <Text variant="meta" weight="semibold" color="foreground">
+            {t(`organizerConsole.next.${step}`)}
+          </Text>
+          {` · ${t('organizerConsole.step', { stepNumber: completedCount + 1, stepCount })}`}
+        </Text>
+      )}
+    </Card>
+  );
+}

@@ -1,0 +1,70 @@
+import type { TournamentDetail } from '@cinque/core';
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { useRegistrations } from '../../hooks/tournaments/useRegistrations';
+import { useDisclosure } from '../../hooks/useDisclosure';
+import { NamedTeamsSheet } from '../registrations/NamedTeamsSheet';
+import { RegistrationDecision } from '../registrations/RegistrationDecision';
+import { RegistrationRow } from '../registrations/RegistrationRow';
+import { CardSegment, ListCard } from '../ui/Card';
+import { IconTile } from '../ui/IconTile';
+import { ListRow } from '../ui/ListRow';
+import { Notice } from '../ui/Notice';
+import { QueryState } from '../ui/QueryState';
+import { Section } from '../ui/Section';
+import { SkeletonBlock } from '../ui/Skeleton';
+
+export function RegistrationsSection({ tournament }: { tournament: TournamentDetail }): ReactNode {
+  const { t } = useTranslation();
+  const namedTeamsSheet = useDisclosure();
+  const { id, teams, maxTeams, status, pendingRegistrationCount } = tournament;
+
+  return (
+    <Section title={t('organizerConsole.registrations')} detail={t('organizerConsole.approvedCount', { approvedTeamCount: teams.length, maxTeams })}>
+      {pendingRegistrationCount > 0 && <PendingRegistrations tournament={tournament} />}
+      {pendingRegistrationCount === 0 && teams.length === 0 && (
+        <Notice message={t(status === 'draft' ? 'organizerConsole.draftHint' : 'organizerConsole.noRequests')} />
+      )}
+      {(teams.length > 0 || !tournament.isOfficial) && (
+        <ListCard>
+          {teams.length > 0 && (
+            <ListRow
+              title={t('organizerConsole.teamsIn', { count: teams.length })}
+              subtitle={teams.map((team) => team.name).join(', ')}
+              leading={<IconTile icon="shirt" tone="success" />}
+              onPress={() => router.dismissTo(`/tournaments/${id}?tab=teams`)}
+            />
+          )}
+          {!tournament.isOfficial && (
+            <ListRow title={t('namedTeams.title')} subtitle={t('namedTeams.rowHint')} leading={<IconTile icon="add" />} onPress={namedTeamsSheet.open} />
+          )}
+        </ListCard>
+      )}
+      <NamedTeamsSheet {...namedTeamsSheet.props} tournament={tournament} />
+    </Section>
+  );
+}
+
+function PendingRegistrations({ tournament }: { tournament: TournamentDetail }): ReactNode {
+  return (
+    <QueryState query={useRegistrations(tournament)} skeleton={<SkeletonBlock className="h-32" />}>
+      {(registrations) =>
+        registrations
+          .filter((registration) => registration.status === 'pending')
+          .map((registration) => (
+            <CardSegment key={registration.id} isFirst isLast>
+              <View className="pt-1">
+                <RegistrationRow tournament={tournament} registration={registration} />
+              </View>
+              <View className="px-4 pb-4">
+                <RegistrationDecision tournament={tournament} registration={registration} />
+              </View>
+            </CardSegment>
+          ))
+      }
+    </QueryState>
+  );
+}

@@ -1,0 +1,49 @@
+import type { TournamentDetail } from '@cinque/core';
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useSession } from '../../hooks/session/useSession';
+import { getDisplayName } from '../../utils/text';
+import { joinNames } from '../../utils/tournamentTexts';
+import { Icon } from '../ui/Icon';
+import { ListRow } from '../ui/ListRow';
+
+export function DocumentsRow({ tournament }: { tournament: TournamentDetail }): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <ListRow
+      title={t('documents.review')}
+      subtitle={t('documents.reviewHint')}
+      leading={<Icon name="id-card-outline" color="foreground-muted" />}
+      onPress={() => router.push(`/tournaments/${tournament.id}/documents`)}
+    />
+  );
+}
+
+export function RulebookRow({ tournament }: { tournament: TournamentDetail }): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <ListRow
+      title={t('rulebook.title')}
+      subtitle={tournament.rulebook?.fileName ?? t('rulebook.none')}
+      leading={<Icon name="document-text-outline" color="foreground-muted" />}
+      onPress={() => router.push(`/tournaments/${tournament.id}/rulebook`)}
+    />
+  );
+}
+
+export function OrganizersRow({ tournament }: { tournament: TournamentDetail }): ReactNode {
+  const { t } = useTranslation();
+  const { userId } = useSession();
+  const otherNames = tournament.organizers.filter((organizer) => organizer.id !== userId).map(getDisplayName);
+
+  return (
+    <ListRow
+      title={t('organizers.coOrganizers')}
+      subtitle={otherNames.length === 0 ? t('organizers.onlyYou') : joinNames([t('organizers.you'), ...otherNames])}
+      leading={<Icon name="people-outline" color="foreground-muted" />}
+      onPress={() => router.push(`/tournaments/${tournament.id}/organizers`)}
+    />
+  );
+}

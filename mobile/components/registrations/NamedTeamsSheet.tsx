@@ -1,0 +1,110 @@
+import {
+  MAX_NAME_LENGTH,
+  MAX_TOURNAMENT_TEAMS,
+  parseTeamNameList,
+  partitionTeamNames,
+  selectNamedTeamColors,
+  type TournamentDetail,
+} from '@cinque/core';
+import type { ReactNode } from 'react';
+import { useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import * as z from 'zod';
+
+import { useAddNamedTeams } from '../../hooks/tournaments/useRegistrations';
+import type { DisclosureProps } from '../../hooks/useDisclosure';
+import { useDraftForm } from '../../hooks/useDraftForm';
+import { i18n } from '../../locales/i18n';
+import { Button } from '../ui/Button';
+import { Crest } from '../ui/Crest';
+import { FormField } from '../ui/Field';
+import { Notice } from '../ui/Notice';
+import { Sheet, SheetBody, SheetFooter } from '../ui/Sheet';
+import { Text } from '../ui/Text';
+import { TextField } from '../ui/TextField';
+
+const formSchema = z.object({ text: z.string() });
+
+export function NamedTeamsSheet({ tournament, ...sheetProps }: DisclosureProps & { tournament: TournamentDetail }): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <Sheet {...sheetProps} title={t('namedTeams.title')} subtitle={t('namedTeams.subtitle')}>
+      <NamedTeamsForm tournament={tournament} onSaved={sheetProps.onClose} />
+    </Sheet>
+  );
+}
+
+function NamedTeamsForm({ tournament, onSaved }: { tournament: TournamentDetail; onSaved: () => void }): ReactNode {
+  const { t } = useTranslation();
+  const { id, teams, maxTeams } = tournament;
+  const addNamedTeams = useAddNamedTeams(id);
+  const form = useDraftForm({ draftKey: `named-teams:${id}`, schema: formSchema, defaultValues: { text: '' } });
+  const text = useWatch({ control: form.control, name: 'text' });
+
+  const { newNames, duplicateNames } = partitionTeamNames(parseTeamNameList(text), teams.map((team) => team.name));
+  const teamCount = teams.length + newNames.length;
+  const canRaiseMaxTeams = teamCount > maxTeams && teamCount <= MAX_TOURNAMENT_TEAMS;
+
+  function submitNames(): void {
+    const message = describeListError(newNames, teamCount);
+    if (message !== null) {
+      form.setError('text', { message }, { shouldFocus: true });
+      return;
+    }
+    addNamedTeams.mutate(
+      { names: newNames, canRaiseMaxTeams },
+      {
+        onSuccess() {
+          form.discardDraft();
+          onSaved();
+        },
+      },
+    );
+  }
+
+  return (
+    <>
+      <SheetBody>
+        <FormField control={form.control} name="text" label={t('namedTeams.names')} hint={t('namedTeams.hint')}>
+          {(field) => (
+            <TextField {...field} multiline autoCapitalize="words" autoCorrect={false} placeholder={t('namedTeams.placeholder')} />
+          )}
+        </FormField>
+        {duplicateNames.length > 0 && <Notice message={t('namedTeams.duplicates', { names: [...new Set(duplicateNames)].join(', ') })} />}
+        {canRaiseMaxTeams && <Notice tone="accent" message={t('namedTeams.raisesMaximum', { maxTeams, teamCount })} />}
+        {newNames.length > 0 && <NamePreview names={newNames} firstEntryIndex={teams.length} />}
+      </SheetBody>
+      <SheetFooter>
+        <Button label={t('namedTeams.submit', { count: newNames.length })} isLoading={addNamedTeams.isPending} onPress={() => form.submitForm(submitNames)} />
+      </SheetFooter>
+    </>
+  );
+}
+
+function describeListError(names: string[], teamCount: number): string | null {
+  const longName = names.find((name) => name.length > MAX_NAME_LENGTH);
+  if (longName !== undefined) {
+    return i18n.t('namedTeams.nameTooLong', { name: longName.slice(0, MAX_NAME_LENGTH), limit: MAX_NAME_LENGTH });
+  }
+  if (teamCount > MAX_TOURNAMENT_TEAMS) {
+    return i18n.t('namedTeams.tooMany', { teamCount, limit: MAX_TOURNAMENT_TEAMS });
+  }
+  return names.length === 0 ? i18n.t('namedTeams.noNewName') : null;
+}
+
+/** Shows how the text was split, before anything is saved. */
+function NamePreview({ names, firstEntryIndex }: { names: string[]; firstEntryIndex: number }): ReactNode {
+  return (
+    <View className="flex-row flex-wrap gap-2">
+      {names.slice(0, MAX_TOURNAMENT_TEAMS).map((name, index) => (
+        <View key={name} className="max-w-full flex-row items-center gap-2 rounded-control border border-border bg-surface py-1.5 pl-1.5 pr-3">
+          <Crest team={{ ...selectNamedTeamColors(firstEntryIndex + index), name, crestKey: null }} size={26} />
+          <Text variant="meta" weight="semibold" color="foreground" numberOfLines={1} className="shrink">
+            {name}
+          </Text>
+        </View>
+      ))}
+    </View>
+  );
+}

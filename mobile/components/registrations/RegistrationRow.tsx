@@ -1,0 +1,43 @@
+import type { Registration, RegistrationStatus, TournamentDetail } from '@cinque/core';
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { getRegistrationHref, type RegistrationKey } from '../../hooks/tournaments/useRegistrations';
+import { describeSquad } from '../../utils/tournamentTexts';
+import { Badge } from '../ui/Badge';
+import { Crest } from '../ui/Crest';
+import { ListRow } from '../ui/ListRow';
+import type { Tone } from '../ui/tones';
+
+const STATUS_TONES: Record<RegistrationStatus, Tone> = {
+  pending: 'warning',
+  approved: 'success',
+  refused: 'danger',
+  withdrawn: 'neutral',
+};
+
+export interface RegistrationProps {
+  tournament: TournamentDetail;
+  registration: Registration;
+}
+
+export function getRegistrationKey({ tournament, registration }: RegistrationProps): RegistrationKey {
+  return { tournamentId: tournament.id, registrationId: registration.id };
+}
+
+export function RegistrationRow({ hasStatus, ...props }: RegistrationProps & { hasStatus?: boolean }): ReactNode {
+  const { t } = useTranslation();
+  const { registration } = props;
+  const { status } = registration;
+
+  return (
+    <ListRow
+      title={registration.name}
+      subtitle={registration.refusalReason ?? describeSquad(registration)}
+      leading={<Crest team={registration} />}
+      trailing={hasStatus ? <Badge tone={STATUS_TONES[status]} label={t(`registrations.status.${status}`)} /> : undefined}
+      onPress={() => router.push(getRegistrationHref(getRegistrationKey(props)))}
+    />
+  );
+}

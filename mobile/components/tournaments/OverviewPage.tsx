@@ -1,0 +1,100 @@
+import { ACTIVE_TOURNAMENT_STATUSES, isOrganizer, PRE_DRAW_STATUSES, type TournamentDetail } from '@cinque/core';
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { useSession } from '../../hooks/session/useSession';
+import { useTournament, useTournamentProgress } from '../../hooks/tournaments/useTournaments';
+import { useNow } from '../../hooks/useNow';
+import { getDisplayName } from '../../utils/text';
+import { describeTournamentPhase, getTournamentSummary } from '../../utils/tournamentTexts';
+import { InviteCodeCard } from '../invites/InviteCodeCard';
+import { OwnRegistrations, RegisterFooter } from '../registrations/RegistrationEntry';
+import { Avatar } from '../ui/Avatar';
+import { Card, ListCard } from '../ui/Card';
+import { CountBadge } from '../ui/CountBadge';
+import { IconTile } from '../ui/IconTile';
+import { ListRow } from '../ui/ListRow';
+import { ProgressSegments } from '../ui/ProgressSegments';
+import { ScrollBody } from '../ui/ScrollBody';
+import { Section } from '../ui/Section';
+import { Text } from '../ui/Text';
+import { TournamentFacts } from './TournamentFacts';
+import { TournamentPhaseBadge } from './TournamentPhaseBadge';
+
+export function OverviewPage({ tournament }: { tournament: TournamentDetail }): ReactNode {
+  const { t } = useTranslation();
+  const { userId } = useSession();
+  const { refetch } = useTournament(tournament.id);
+  const isRegistering = tournament.status === 'registration';
+
+  return (
+    <>
+      <ScrollBody onRefresh={refetch}>
+        {isOrganizer(tournament, userId) && <ConsoleLink tournament={tournament} />}
+        <StatusCard tournament={tournament} />
+        {isRegistering && <OwnRegistrations tournament={tournament} />}
+        <TournamentFacts tournament={tournament} />
+        {ACTIVE_TOURNAMENT_STATUSES.includes(tournament.status) && (
+          <InviteCodeCard invite={tournament.invite} summary={getTournamentSummary(tournament)} />
+        )}
+        <Section title={t('organizers.title')} detail={tournament.organizers.length}>
+          <ListCard>
+            {tournament.organizers.map((organizer) => (
+              <ListRow
+                key={organizer.id}
+                title={getDisplayName(organizer)}
+                leading={<Avatar user={organizer} />}
+                onPress={() => router.push(`/players/${organizer.id}`)}
+              />
+            ))}
+          </ListCard>
+        </Section>
+      </ScrollBody>
+      {isRegistering && <RegisterFooter tournament={tournament} />}
+    </>
+  );
+}
+
+function ConsoleLink({ tournament }: { tournament: TournamentDetail }): ReactNode {
+  const { t } = useTranslation();
+  const { step } = useTournamentProgress(tournament);
+  const pendingCount = tournament.status === 'registration' ? tournament.pendingRegistrationCount : 0;
+
+  return (
+    <ListCard>
+      <ListRow
+        title={t('organizerConsole.open')}
+        subtitle={step ? t(`organizerConsole.next.${step}`) : undefined}
+        leading={<IconTile icon="options" />}
+        trailing={pendingCount > 0 ? <CountBadge count={pendingCount} /> : undefined}
+        onPress={() => router.push(`/tournaments/${tournament.id}/console`)}
+      />
+    </ListCard>
+  );
+}
+
+function StatusCard({ tournament }: { tournament: TournamentDetail }): ReactNode {
+  const { t } = useTranslation();
+  const now = useNow();
+  const { phase, approvedTeamCount } = useTournamentProgress(tournament);
+  const { maxTeams, status } = tournament;
+  const isBeforeDraw = PRE_DRAW_STATUSES.includes(status);
+  const teamCountText = isBeforeDraw
+    ? t('tournaments.teamsEntered', { approvedTeamCount, maxTeams })
+    : t('tournaments.teamCount', { count: approvedTeamCount });
+
+  return (
+    <Card className="gap-3">
+      <View className="flex-row items-center gap-3">
+        <View className="flex-1 gap-0.5">
+          <Text weight="semibold">{describeTournamentPhase(tournament, phase, now)}</Text>
+          <Text variant="meta">{teamCountText}</Text>
+        </View>
+        <TournamentPhaseBadge phase={phase} />
+      </View>
+      {isBeforeDraw && <ProgressSegments filledCount={approvedTeamCount} totalCount={maxTeams} label={teamCountText} />}
+    </Card>
+  );
+}

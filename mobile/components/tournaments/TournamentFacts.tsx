@@ -1,0 +1,61 @@
+import { PRE_DRAW_STATUSES, SPORT_DEFINITIONS, type TournamentDetail } from '@cinque/core';
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useNow } from '../../hooks/useNow';
+import { formatDateTime, formatRelativeDate, formatTimeZoneNote } from '../../utils/dates';
+import { joinFacts } from '../../utils/text';
+import { ListCard } from '../ui/Card';
+import { Icon } from '../ui/Icon';
+import { ListRow } from '../ui/ListRow';
+
+export function TournamentFacts({ tournament }: { tournament: TournamentDetail }): ReactNode {
+  const { t } = useTranslation();
+  const now = useNow();
+  const { id, sport, level, venue, rulebook, startDate, endDate, registrationDeadline } = tournament;
+  const isBeforeDraw = PRE_DRAW_STATUSES.includes(tournament.status);
+  const dates = [...new Set([startDate, endDate])].map((date) => formatRelativeDate(date, venue.timeZone, now));
+  const deadline = joinFacts(
+    formatDateTime(registrationDeadline, venue.timeZone, now),
+    formatTimeZoneNote(registrationDeadline, venue),
+  );
+
+  return (
+    <ListCard>
+      <ListRow
+        title={dates.join(' – ')}
+        subtitle={isBeforeDraw ? t('tournaments.deadline', { deadline }) : undefined}
+        leading={<Icon name="calendar-outline" color="foreground-muted" />}
+      />
+      <ListRow
+        title={t(`tournamentFormats.${tournament.format}.label`)}
+        leading={<Icon name="git-network-outline" color="foreground-muted" />}
+      />
+      <ListRow
+        title={t(`sports.${sport}`)}
+        subtitle={joinFacts(
+          t('tournaments.minimumSquad', { count: tournament.teamSize }),
+          level === null ? t('tournaments.anyLevel') : t('levels.number', { level }),
+          t(`tournaments.visibility.${tournament.visibility}`),
+        )}
+        leading={<Icon name={SPORT_DEFINITIONS[sport].icon} color="foreground-muted" />}
+      />
+      {tournament.isOfficial && (
+        <ListRow
+          title={t('tournamentForm.official')}
+          subtitle={t('tournaments.officialHint')}
+          leading={<Icon name="shield-checkmark-outline" color="accent-text" />}
+        />
+      )}
+      {rulebook && (
+        <ListRow
+          title={t('rulebook.title')}
+          subtitle={rulebook.fileName}
+          leading={<Icon name="document-text-outline" color="foreground-muted" />}
+          onPress={() => router.push(`/tournaments/${id}/rulebook`)}
+        />
+      )}
+    </ListCard>
+  );
+}

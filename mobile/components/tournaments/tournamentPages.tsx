@@ -1,0 +1,23 @@
+import type { TournamentDetail } from '@cinque/core';
+import type { ComponentType } from 'react';
+
+import type { english } from '../../locales/en';
+import { OverviewPage } from './OverviewPage';
+import { TeamsPage } from './TeamsPage';
+
+interface TournamentPage {
+  value: keyof typeof english.tournamentTabs;
+  /** Fills the body of the screen, with its own scroll view and footer. */
+  Page: ComponentType<{ tournament: TournamentDetail }>;
+  /** Omitted for a page that every tournament has. */
+  isAvailable?: (tournament: TournamentDetail, userId: string) => boolean;
+}
+
+const TOURNAMENT_PAGES: TournamentPage[] = [
+  { value: 'overview', Page: OverviewPage },
+  { value: 'teams', Page: TeamsPage },
+];
+
+export function listTournamentPages(tournament: TournamentDetail, userId: string): TournamentPage[] {
+  return TOURNAMENT_PAGES.filter((page) => page.isAvailable?.(tournament, userId) ?? true);
+}

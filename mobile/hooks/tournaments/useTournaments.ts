@@ -1,0 +1,46 @@
+import {
+  countApprovedTeams,
+  getOrganizerStep,
+  getTournamentPhase,
+  type OrganizerStep,
+  type TournamentDetail,
+  type TournamentPhase,
+} from '@cinque/core';
+import type { UseQueryResult } from '@tanstack/react-query';
+
+import type { ApiClient } from '../../services/apiClient';
+import { cacheRecord } from '../../services/recordCache';
+import { useSession } from '../session/useSession';
+import { type ApiMutation, useApiMutation } from '../useApiMutation';
+import { useLiveRecord } from '../useLiveRecord';
+import { useNow } from '../useNow';
+
+interface TournamentProgress {
+  approvedTeamCount: number;
+  phase: TournamentPhase;
+  step: OrganizerStep | null;
+}
+
+export function useTournament(tournamentId: string): UseQueryResult<TournamentDetail> {
+  return useLiveRecord({ topic: 'tournament', id: tournamentId, path: `/tournaments/${tournamentId}` });
+}
+
+/** Follows the clock, so that registration closes on screen at the deadline. */
+export function useTournamentProgress(tournament: TournamentDetail): TournamentProgress {
+  const now = useNow();
+  const approvedTeamCount = countApprovedTeams(tournament);
+  const state = { ...tournament, approvedTeamCount };
+  return { approvedTeamCount, phase: getTournamentPhase(state, now), step: getOrganizerStep(state, now) };
+}
+
+/** A write whose reply is the updated tournament. */
+export function useTournamentMutation<Variables = void>(
+  sendRequest: (api: ApiClient, variables: Variables) => Promise<TournamentDetail>,
+): ApiMutation<TournamentDetail, Variables> {
+  const { queryClient } = useSession();
+  return useApiMutation({ sendRequest, onSuccess: (tournament) => cacheRecord(queryClient, 'tournament', tournament) });
+}
+
+export function useOpenRegistration(tournamentId: string): ApiMutation<TournamentDetail> {
+  return useTournamentMutation((api) => api.post(`/tournaments/${tournamentId}/registration-opening`));
+}

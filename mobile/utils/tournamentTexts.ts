@@ -1,0 +1,44 @@
+import type { Registration, TournamentDetail, TournamentPhase } from '@cinque/core';
+
+import { i18n } from '../locales/i18n';
+import { formatDateRange, formatRelativeTime } from './dates';
+import { joinFacts } from './text';
+
+/** Returns the line that starts a shared invite. */
+export function getTournamentSummary({ name, startDate, endDate, venue }: TournamentDetail): string {
+  return joinFacts(name, formatDateRange(startDate, endDate), venue.name);
+}
+
+/** Returns a line such as "Registration closes in 2 days". */
+export function describeTournamentPhase(tournament: TournamentDetail, phase: TournamentPhase, now: Date): string {
+  return i18n.t(`tournamentPhases.${phase}.description`, {
+    deadline: formatRelativeTime(tournament.registrationDeadline, now),
+  });
+}
+
+/** Returns a line such as "6 players · 5 of 6 documents". */
+export function describeSquad({ squad }: Registration): string {
+  const playerCount = i18n.t('registrations.playerCount', { count: squad.length });
+  const statuses = squad.flatMap((member) => member.documentStatus ?? []);
+  if (statuses.length === 0) {
+    return playerCount;
+  }
+
+  const counts = {
+    totalCount: statuses.length,
+    onFileCount: statuses.filter((status) => status !== 'missing').length,
+    sharedCount: statuses.filter((status) => status === 'shared').length,
+  };
+  if (counts.onFileCount < counts.totalCount) {
+    return joinFacts(playerCount, i18n.t('registrations.documentsOnFile', counts));
+  }
+  const areAllShared = counts.sharedCount === counts.totalCount;
+  return joinFacts(playerCount, i18n.t(areAllShared ? 'registrations.allDocumentsShared' : 'registrations.documentsShared', counts));
+}
+
+/** Joins names as in "You, Sara Conti and Luca Bassi". */
+export function joinNames(names: string[]): string {
+  return names.length < 2
+    ? names.join('')
+    : i18n.t('tournaments.nameList', { firstNames: names.slice(0, -1).join(', '), lastName: names.at(-1) });
+}

@@ -1,0 +1,100 @@
+import { ACTIVE_TOURNAMENT_STATUSES, type DocumentStatus, type Registration } from '@cinque/core';
+import { expressionBuilder, sql } from 'kysely';
+import { jsonArrayFrom } from 'kysely/helpers/postgres';
+
+import type { ServiceContext } from '../../context';
+import type { DatabaseTables } from '../../database/tables';
+import { toUserSummary, USER_SUMMARY_COLUMNS } from '../users/userSummary';
+import {
+  ACTIVE_REGISTRATION_STATUSES,
+  createRegistrationNotFoundError,
+  type RegistrationAction,
+} from './registrationAccess';
+import { IS_EXISTING_TEAM } from './registrationQueries';
+import { assertCanViewTournament, isTournamentOrganizer, type TournamentAction } from './tournamentAccess';
+
+/** The document status of the row of `squad_members` in the enclosing query. */
+export const DOCUMENT_STATUS = sql<DocumentStatus>`CASE
+  WHEN NOT EXISTS (SELECT FROM identity_documents WHERE user_id = squad_members.user_id) THEN 'missing'
+  WHEN squad_members.has_shared_documents THEN 'shared'
+  ELSE 'not_shared'
+END`;
+
+const SQUAD = jsonArrayFrom(
+  expressionBuilder<DatabaseTables, 'registrations'>()
+    .selectFrom('squadMembers')
+    .innerJoin('users', 'users.id', 'squadMembers.userId')
+    .leftJoin('teamMembers', (join) =>
+      join.onRef('teamMembers.teamId', '=', 'registrations.teamId').onRef('teamMembers.userId', '=', 'users.id'),
+    )
+    .select([...USER_SUMMARY_COLUMNS, 'teamMembers.role', 'teamMembers.shirtNumber', DOCUMENT_STATUS.as('documentStatus')])
+    .whereRef('squadMembers.registrationId', '=', 'registrations.id')
+    .orderBy('teamMembers.shirtNumber')
+    .orderBy('users.displayName'),
+);
+
+export async function getRegistration(context: ServiceContext, action: RegistrationAction): Promise<Registration> {
+  const [registration] = await listRegistrations(context, action);
+  if (registration === undefined) {
+    throw createRegistrationNotFoundError(action);
+  }
+  return registration;
+}
+
+/**
+ * Returns the registrations that `userId` may see, in order of entry. A pending or refused one is visible to
+ * the organizers and its own team; document statuses are visible to the organizers and its captain.
+ */
+export async function listRegistrations(
+  { database }: ServiceContext,
+  { userId, tournamentId, registrationId }: TournamentAction & { registrationId?: string },
+): Promise<Registration[]> {
+  await assertCanViewTournament(database, { userId, tournamentId });
+  const rows = await database
+    .selectFrom('registrations')
+    .innerJoin('tournaments', 'tournaments.id', 'registrations.tournamentId')
+    .leftJoin('teams', (join) => join.on(IS_EXISTING_TEAM))
+    .selectAll('registrations')
+    .select((builder) => [
+      'teams.id as existingTeamId',
+      'teams.captainId',
+      'teams.crestKey',
+      SQUAD.as('squad'),
+      builder.parens(isTournamentOrganizer(tournamentId, userId)).as('isOrganizer'),
+      builder('tournaments.isOfficial', '=', true)
+        .and('tournaments.status', 'in', ACTIVE_TOURNAMENT_STATUSES)
+        .and('registrations.status', 'in', ACTIVE_REGISTRATION_STATUSES)
+        .as('needsDocuments'),
+    ])
+    .where((builder) => builder.and({ 'registrations.tournamentId': tournamentId, 'registrations.id': registrationId }))
+    .orderBy('registrations.entrySequence')
+    .execute();
+
+  return rows.flatMap((row): Registration[] => {
+    const isManager = Boolean(row.isOrganizer) || row.captainId === userId;
+    const isEntered = row.status === 'approved' || row.status === 'withdrawn';
+    if (!isManager && !isEntered && !row.squad.some((member) => member.id === userId)) {
+      return [];
+    }
+    return [
+      {
+        id: row.id,
+        teamId: row.existingTeamId,
+        captainId: row.captainId,
+        name: row.name,
+        primaryColor: row.primaryColor,
+        secondaryColor: row.secondaryColor,
+        crestKey: row.crestKey,
+        status: row.status,
+        refusalReason: row.refusalReason,
+        submittedAt: row.submittedAt.toISOString(),
+        squad: row.squad.map((member) => ({
+          user: toUserSummary(member),
+          role: member.role,
+          shirtNumber: member.shirtNumber,
+          documentStatus: isManager && row.needsDocuments ? member.documentStatus : undefined,
+        })),
+      },
+    ];
+  });
+}
