@@ -59,3 +59,4 @@ export * from './rules/teamRoster';
 export * from './rules/text';
 export * from './rules/timetable';
 export * from './rules/tournamentMembership';
+export * from './rules/tournamentProgress';

@@ -46,6 +46,17 @@ export function formatDate(date: string, pattern = 'EEE d MMM'): string {
   return text.charAt(0).toUpperCase() + text.slice(1);
 }
 
+/** Formats two calendar dates as "Sat 16 Jan", "16–17 Jan" or "30 Jan – 2 Feb". */
+export function formatDateRange(startDate: string, endDate: string): string {
+  if (startDate === endDate) {
+    return formatDate(startDate);
+  }
+  const isSameMonth = startDate.slice(0, 7) === endDate.slice(0, 7);
+  return isSameMonth
+    ? `${formatDate(startDate, 'd')}–${formatDate(endDate, 'd MMM')}`
+    : `${formatDate(startDate, 'd MMM')} – ${formatDate(endDate, 'd MMM')}`;
+}
+
 /** Formats a calendar date as "Today", "Tomorrow", "Yesterday" or "Sat 16 Jan", with the year if it is another. */
 export function formatRelativeDate(date: string, timeZone: string, now: Date): string {
   const today = toLocalDateTime(now, timeZone).date;

@@ -10,7 +10,11 @@ export function getTournamentSummary({ name, startDate, endDate, venue }: Tourna
 }
 
 /** Returns a line such as "Registration closes in 2 days". */
-export function describeTournamentPhase(tournament: TournamentDetail, phase: TournamentPhase, now: Date): string {
+export function describeTournamentPhase(
+  tournament: TournamentDetail,
+  phase: TournamentPhase,
+  now: Date,
+): string {
   return i18n.t(`tournamentPhases.${phase}.description`, {
     deadline: formatRelativeTime(tournament.registrationDeadline, now),
   });
@@ -33,7 +37,10 @@ export function describeSquad({ squad }: Registration): string {
     return joinFacts(playerCount, i18n.t('registrations.documentsOnFile', counts));
   }
   const areAllShared = counts.sharedCount === counts.totalCount;
-  return joinFacts(playerCount, i18n.t(areAllShared ? 'registrations.allDocumentsShared' : 'registrations.documentsShared', counts));
+  return joinFacts(
+    playerCount,
+    i18n.t(areAllShared ? 'registrations.allDocumentsShared' : 'registrations.documentsShared', counts),
+  );
 }
 
 /** Joins names as in "You, Sara Conti and Luca Bassi". */

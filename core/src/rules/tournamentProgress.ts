@@ -4,7 +4,8 @@ export const ORGANIZER_STEPS = ['create', 'enter_teams', 'approve_teams', 'draw'
 export type OrganizerStep = Exclude<(typeof ORGANIZER_STEPS)[number], 'create'>;
 
 /** The status, with `registration` split by whether a captain can still register. */
-export type TournamentPhase = Exclude<TournamentDetail['status'], 'registration'> | 'open' | 'full' | 'deadline_passed';
+export type TournamentPhase =
+  Exclude<TournamentDetail['status'], 'registration'> | 'open' | 'full' | 'deadline_passed';
 
 interface TournamentState extends Pick<TournamentDetail, 'status' | 'maxTeams' | 'registrationDeadline'> {
   approvedTeamCount: number;

@@ -21,12 +21,17 @@ export function NextStepFooter({ tournament }: { tournament: TournamentDetail })
     case 'enter_teams':
       return (
         <Footer>
-          <Button label={t('organizerConsole.openRegistration')} isLoading={openRegistration.isPending} onPress={openRegistration.mutate} />
+          <Button
+            label={t('organizerConsole.openRegistration')}
+            isLoading={openRegistration.isPending}
+            onPress={openRegistration.mutate}
+          />
         </Footer>
       );
     case 'approve_teams':
       return (
-        phase === 'open' && tournament.pendingRegistrationCount === 0 && (
+        phase === 'open' &&
+        tournament.pendingRegistrationCount === 0 && (
           <Footer>
             <Button
               icon="share-outline"
@@ -39,13 +44,20 @@ export function NextStepFooter({ tournament }: { tournament: TournamentDetail })
     case 'draw':
       return (
         <Footer>
-          <Button icon="shuffle" label={t('organizerConsole.makeDraw')} onPress={() => router.push(`/tournaments/${id}/draw`)} />
+          <Button
+            icon="shuffle"
+            label={t('organizerConsole.makeDraw')}
+            onPress={() => router.push(`/tournaments/${id}/draw`)}
+          />
         </Footer>
       );
     case 'play':
       return (
         <Footer>
-          <Button label={t('organizerConsole.enterResults')} onPress={() => router.dismissTo(`/tournaments/${id}?tab=schedule`)} />
+          <Button
+            label={t('organizerConsole.enterResults')}
+            onPress={() => router.dismissTo(`/tournaments/${id}?tab=schedule`)}
+          />
         </Footer>
       );
     case null:

@@ -32,7 +32,11 @@ export function ProgressCard({ tournament }: { tournament: TournamentDetail }): 
         {tournament.isOfficial && <Badge tone="accent" label={t('tournaments.official')} />}
       </View>
       {phase !== 'cancelled' && (
-        <ProgressSegments filledCount={completedCount} totalCount={stepCount} label={t('organizerConsole.progress')} />
+        <ProgressSegments
+          filledCount={completedCount}
+          totalCount={stepCount}
+          label={t('organizerConsole.progress')}
+        />
       )}
       {step !== null && (
         <Text variant="meta">

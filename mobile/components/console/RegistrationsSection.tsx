@@ -23,10 +23,15 @@ export function RegistrationsSection({ tournament }: { tournament: TournamentDet
   const { id, teams, maxTeams, status, pendingRegistrationCount } = tournament;
 
   return (
-    <Section title={t('organizerConsole.registrations')} detail={t('organizerConsole.approvedCount', { approvedTeamCount: teams.length, maxTeams })}>
+    <Section
+      title={t('organizerConsole.registrations')}
+      detail={t('organizerConsole.approvedCount', { approvedTeamCount: teams.length, maxTeams })}
+    >
       {pendingRegistrationCount > 0 && <PendingRegistrations tournament={tournament} />}
       {pendingRegistrationCount === 0 && teams.length === 0 && (
-        <Notice message={t(status === 'draft' ? 'organizerConsole.draftHint' : 'organizerConsole.noRequests')} />
+        <Notice
+          message={t(status === 'draft' ? 'organizerConsole.draftHint' : 'organizerConsole.noRequests')}
+        />
       )}
       {(teams.length > 0 || !tournament.isOfficial) && (
         <ListCard>
@@ -39,7 +44,12 @@ export function RegistrationsSection({ tournament }: { tournament: TournamentDet
             />
           )}
           {!tournament.isOfficial && (
-            <ListRow title={t('namedTeams.title')} subtitle={t('namedTeams.rowHint')} leading={<IconTile icon="add" />} onPress={namedTeamsSheet.open} />
+            <ListRow
+              title={t('namedTeams.title')}
+              subtitle={t('namedTeams.rowHint')}
+              leading={<IconTile icon="add" />}
+              onPress={namedTeamsSheet.open}
+            />
           )}
         </ListCard>
       )}

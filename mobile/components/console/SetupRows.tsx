@@ -41,7 +41,9 @@ export function OrganizersRow({ tournament }: { tournament: TournamentDetail }):
   return (
     <ListRow
       title={t('organizers.coOrganizers')}
-      subtitle={otherNames.length === 0 ? t('organizers.onlyYou') : joinNames([t('organizers.you'), ...otherNames])}
+      subtitle={
+        otherNames.length === 0 ? t('organizers.onlyYou') : joinNames([t('organizers.you'), ...otherNames])
+      }
       leading={<Icon name="people-outline" color="foreground-muted" />}
       onPress={() => router.push(`/tournaments/${tournament.id}/organizers`)}
     />

@@ -26,7 +26,10 @@ import { TextField } from '../ui/TextField';
 
 const formSchema = z.object({ text: z.string() });
 
-export function NamedTeamsSheet({ tournament, ...sheetProps }: DisclosureProps & { tournament: TournamentDetail }): ReactNode {
+export function NamedTeamsSheet({
+  tournament,
+  ...sheetProps
+}: DisclosureProps & { tournament: TournamentDetail }): ReactNode {
   const { t } = useTranslation();
   return (
     <Sheet {...sheetProps} title={t('namedTeams.title')} subtitle={t('namedTeams.subtitle')}>
@@ -35,14 +38,27 @@ export function NamedTeamsSheet({ tournament, ...sheetProps }: DisclosureProps &
   );
 }
 
-function NamedTeamsForm({ tournament, onSaved }: { tournament: TournamentDetail; onSaved: () => void }): ReactNode {
+function NamedTeamsForm({
+  tournament,
+  onSaved,
+}: {
+  tournament: TournamentDetail;
+  onSaved: () => void;
+}): ReactNode {
   const { t } = useTranslation();
   const { id, teams, maxTeams } = tournament;
   const addNamedTeams = useAddNamedTeams(id);
-  const form = useDraftForm({ draftKey: `named-teams:${id}`, schema: formSchema, defaultValues: { text: '' } });
+  const form = useDraftForm({
+    draftKey: `named-teams:${id}`,
+    schema: formSchema,
+    defaultValues: { text: '' },
+  });
   const text = useWatch({ control: form.control, name: 'text' });
 
-  const { newNames, duplicateNames } = partitionTeamNames(parseTeamNameList(text), teams.map((team) => team.name));
+  const { newNames, duplicateNames } = partitionTeamNames(
+    parseTeamNameList(text),
+    teams.map((team) => team.name),
+  );
   const teamCount = teams.length + newNames.length;
   const canRaiseMaxTeams = teamCount > maxTeams && teamCount <= MAX_TOURNAMENT_TEAMS;
 
@@ -66,17 +82,36 @@ function NamedTeamsForm({ tournament, onSaved }: { tournament: TournamentDetail;
   return (
     <>
       <SheetBody>
-        <FormField control={form.control} name="text" label={t('namedTeams.names')} hint={t('namedTeams.hint')}>
+        <FormField
+          control={form.control}
+          name="text"
+          label={t('namedTeams.names')}
+          hint={t('namedTeams.hint')}
+        >
           {(field) => (
-            <TextField {...field} multiline autoCapitalize="words" autoCorrect={false} placeholder={t('namedTeams.placeholder')} />
+            <TextField
+              {...field}
+              multiline
+              autoCapitalize="words"
+              autoCorrect={false}
+              placeholder={t('namedTeams.placeholder')}
+            />
           )}
         </FormField>
-        {duplicateNames.length > 0 && <Notice message={t('namedTeams.duplicates', { names: [...new Set(duplicateNames)].join(', ') })} />}
-        {canRaiseMaxTeams && <Notice tone="accent" message={t('namedTeams.raisesMaximum', { maxTeams, teamCount })} />}
+        {duplicateNames.length > 0 && (
+          <Notice message={t('namedTeams.duplicates', { names: [...new Set(duplicateNames)].join(', ') })} />
+        )}
+        {canRaiseMaxTeams && (
+          <Notice tone="accent" message={t('namedTeams.raisesMaximum', { maxTeams, teamCount })} />
+        )}
         {newNames.length > 0 && <NamePreview names={newNames} firstEntryIndex={teams.length} />}
       </SheetBody>
       <SheetFooter>
-        <Button label={t('namedTeams.submit', { count: newNames.length })} isLoading={addNamedTeams.isPending} onPress={() => form.submitForm(submitNames)} />
+        <Button
+          label={t('namedTeams.submit', { count: newNames.length })}
+          isLoading={addNamedTeams.isPending}
+          onPress={() => form.submitForm(submitNames)}
+        />
       </SheetFooter>
     </>
   );
@@ -85,7 +120,10 @@ function NamedTeamsForm({ tournament, onSaved }: { tournament: TournamentDetail;
 function describeListError(names: string[], teamCount: number): string | null {
   const longName = names.find((name) => name.length > MAX_NAME_LENGTH);
   if (longName !== undefined) {
-    return i18n.t('namedTeams.nameTooLong', { name: longName.slice(0, MAX_NAME_LENGTH), limit: MAX_NAME_LENGTH });
+    return i18n.t('namedTeams.nameTooLong', {
+      name: longName.slice(0, MAX_NAME_LENGTH),
+      limit: MAX_NAME_LENGTH,
+    });
   }
   if (teamCount > MAX_TOURNAMENT_TEAMS) {
     return i18n.t('namedTeams.tooMany', { teamCount, limit: MAX_TOURNAMENT_TEAMS });
@@ -98,8 +136,14 @@ function NamePreview({ names, firstEntryIndex }: { names: string[]; firstEntryIn
   return (
     <View className="flex-row flex-wrap gap-2">
       {names.slice(0, MAX_TOURNAMENT_TEAMS).map((name, index) => (
-        <View key={name} className="max-w-full flex-row items-center gap-2 rounded-control border border-border bg-surface py-1.5 pl-1.5 pr-3">
-          <Crest team={{ ...selectNamedTeamColors(firstEntryIndex + index), name, crestKey: null }} size={26} />
+        <View
+          key={name}
+          className="max-w-full flex-row items-center gap-2 rounded-control border border-border bg-surface py-1.5 pl-1.5 pr-3"
+        >
+          <Crest
+            team={{ ...selectNamedTeamColors(firstEntryIndex + index), name, crestKey: null }}
+            size={26}
+          />
           <Text variant="meta" weight="semibold" color="foreground" numberOfLines={1} className="shrink">
             {name}
           </Text>

@@ -46,7 +46,9 @@ export function RegistrationDecision(props: RegistrationProps): ReactNode {
           label={t('registrations.approve')}
           accessibilityLabel={t('registrations.approveTeam', { name })}
           isLoading={approve.isPending}
-          onPress={() => approve.mutate(undefined, { onSuccess: playSuccessHaptic, onRefusal: setApprovalError })}
+          onPress={() =>
+            approve.mutate(undefined, { onSuccess: playSuccessHaptic, onRefusal: setApprovalError })
+          }
         />
       </View>
       <RefusalSheet {...props} {...refusalSheet.props} />
@@ -67,7 +69,11 @@ function ApprovalErrorNotice({ error, ...props }: RegistrationProps & { error: R
     .map((member) => getDisplayName(member.user));
   return (
     names.length > 0 && (
-      <Notice tone="warning" message={t('registrations.approvalBlocked', { count: names.length, names: joinNames(names) })} action={remindAction} />
+      <Notice
+        tone="warning"
+        message={t('registrations.approvalBlocked', { count: names.length, names: joinNames(names) })}
+        action={remindAction}
+      />
     )
   );
 }
@@ -75,7 +81,12 @@ function ApprovalErrorNotice({ error, ...props }: RegistrationProps & { error: R
 export function RefusalSheet({ isOpen, onClose, ...props }: RegistrationProps & DisclosureProps): ReactNode {
   const { t } = useTranslation();
   return (
-    <Sheet isOpen={isOpen} onClose={onClose} title={t('registrations.refuseTeam', { name: props.registration.name })} subtitle={t('registrations.refusalHint')}>
+    <Sheet
+      isOpen={isOpen}
+      onClose={onClose}
+      title={t('registrations.refuseTeam', { name: props.registration.name })}
+      subtitle={t('registrations.refusalHint')}
+    >
       <RefusalForm {...props} onSaved={onClose} />
     </Sheet>
   );
@@ -109,9 +120,17 @@ function RefusalForm({ onSaved, ...props }: RegistrationProps & { onSaved: () =>
           {(field) => (
             <>
               <View role="radiogroup" className="flex-row flex-wrap gap-x-2">
-                {COMMON_REASONS.map((reasonKey) => t(`registrations.commonReasons.${reasonKey}`)).map((reason) => (
-                  <Chip key={reason} role="radio" label={reason} isSelected={field.value === reason} onPress={() => field.onChange(reason)} />
-                ))}
+                {COMMON_REASONS.map((reasonKey) => t(`registrations.commonReasons.${reasonKey}`)).map(
+                  (reason) => (
+                    <Chip
+                      key={reason}
+                      role="radio"
+                      label={reason}
+                      isSelected={field.value === reason}
+                      onPress={() => field.onChange(reason)}
+                    />
+                  ),
+                )}
               </View>
               <TextField {...field} multiline placeholder={t('registrations.reasonPlaceholder')} />
             </>
@@ -119,7 +138,12 @@ function RefusalForm({ onSaved, ...props }: RegistrationProps & { onSaved: () =>
         </FormField>
       </SheetBody>
       <SheetFooter>
-        <Button variant="danger" label={t('registrations.confirmRefusal')} isLoading={refuse.isPending} onPress={submitRefusal} />
+        <Button
+          variant="danger"
+          label={t('registrations.confirmRefusal')}
+          isLoading={refuse.isPending}
+          onPress={submitRefusal}
+        />
       </SheetFooter>
     </>
   );

@@ -28,7 +28,12 @@ export function OwnRegistrations({ tournament }: { tournament: TournamentDetail 
   return (
     <ListCard>
       {registrations.map((registration) => (
-        <RegistrationRow key={registration.id} tournament={tournament} registration={registration} hasStatus />
+        <RegistrationRow
+          key={registration.id}
+          tournament={tournament}
+          registration={registration}
+          hasStatus
+        />
       ))}
     </ListCard>
   );

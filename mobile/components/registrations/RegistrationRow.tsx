@@ -26,7 +26,10 @@ export function getRegistrationKey({ tournament, registration }: RegistrationPro
   return { tournamentId: tournament.id, registrationId: registration.id };
 }
 
-export function RegistrationRow({ hasStatus, ...props }: RegistrationProps & { hasStatus?: boolean }): ReactNode {
+export function RegistrationRow({
+  hasStatus,
+  ...props
+}: RegistrationProps & { hasStatus?: boolean }): ReactNode {
   const { t } = useTranslation();
   const { registration } = props;
   const { status } = registration;
@@ -36,7 +39,11 @@ export function RegistrationRow({ hasStatus, ...props }: RegistrationProps & { h
       title={registration.name}
       subtitle={registration.refusalReason ?? describeSquad(registration)}
       leading={<Crest team={registration} />}
-      trailing={hasStatus ? <Badge tone={STATUS_TONES[status]} label={t(`registrations.status.${status}`)} /> : undefined}
+      trailing={
+        hasStatus ? (
+          <Badge tone={STATUS_TONES[status]} label={t(`registrations.status.${status}`)} />
+        ) : undefined
+      }
       onPress={() => router.push(getRegistrationHref(getRegistrationKey(props)))}
     />
   );

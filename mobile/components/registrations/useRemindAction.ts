@@ -15,7 +15,8 @@ export function useRemindAction(registrationKey: RegistrationKey): TextButtonPro
     isLoading: remindSquad.isPending,
     onPress: () =>
       remindSquad.mutate(undefined, {
-        onSuccess: ({ remindedCount }) => toast.showToast({ text: t('registrations.reminded', { count: remindedCount }) }),
+        onSuccess: ({ remindedCount }) =>
+          toast.showToast({ text: t('registrations.reminded', { count: remindedCount }) }),
       }),
   };
 }

@@ -1,4 +1,9 @@
-import { ACTIVE_TOURNAMENT_STATUSES, isOrganizer, PRE_DRAW_STATUSES, type TournamentDetail } from '@cinque/core';
+import {
+  ACTIVE_TOURNAMENT_STATUSES,
+  isOrganizer,
+  PRE_DRAW_STATUSES,
+  type TournamentDetail,
+} from '@cinque/core';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -94,7 +99,9 @@ function StatusCard({ tournament }: { tournament: TournamentDetail }): ReactNode
         </View>
         <TournamentPhaseBadge phase={phase} />
       </View>
-      {isBeforeDraw && <ProgressSegments filledCount={approvedTeamCount} totalCount={maxTeams} label={teamCountText} />}
+      {isBeforeDraw && (
+        <ProgressSegments filledCount={approvedTeamCount} totalCount={maxTeams} label={teamCountText} />
+      )}
     </Card>
   );
 }

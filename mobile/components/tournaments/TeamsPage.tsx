@@ -1,4 +1,10 @@
-import { findUserTeam, isOrganizer, PRE_DRAW_STATUSES, type TournamentDetail, type TournamentTeam } from '@cinque/core';
+import {
+  findUserTeam,
+  isOrganizer,
+  PRE_DRAW_STATUSES,
+  type TournamentDetail,
+  type TournamentTeam,
+} from '@cinque/core';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -39,13 +45,23 @@ export function TeamsPage({ tournament }: { tournament: TournamentDetail }): Rea
             {status === 'registration' && <OwnRegistrations tournament={tournament} />}
             <Section
               title={t('tournamentTabs.teams')}
-              detail={isBeforeDraw ? t('tournaments.countOfMaximum', { approvedTeamCount: teams.length, maxTeams }) : teams.length}
-              action={canAddNamedTeams ? { label: t('namedTeams.add'), onPress: namedTeamsSheet.open } : undefined}
+              detail={
+                isBeforeDraw
+                  ? t('tournaments.countOfMaximum', { approvedTeamCount: teams.length, maxTeams })
+                  : teams.length
+              }
+              action={
+                canAddNamedTeams ? { label: t('namedTeams.add'), onPress: namedTeamsSheet.open } : undefined
+              }
             />
           </>
         }
         ListEmptyComponent={
-          <EmptyState icon="shirt-outline" title={t('registrations.emptyTitle')} message={isBeforeDraw ? emptyMessage : undefined} />
+          <EmptyState
+            icon="shirt-outline"
+            title={t('registrations.emptyTitle')}
+            message={isBeforeDraw ? emptyMessage : undefined}
+          />
         }
         renderItem={({ item, index }) => (
           <CardSegment isFirst={index === 0} isLast={index === teams.length - 1}>
@@ -70,12 +86,16 @@ function TeamRow({ tournament, team }: { tournament: TournamentDetail; team: Tou
       titleColor={team.status === 'withdrawn' ? 'foreground-muted' : undefined}
       subtitle={joinFacts(
         team.status === 'withdrawn' && t('registrations.status.withdrawn'),
-        team.groupLabel && tournament.groupSize !== null && t('registrations.group', { label: team.groupLabel }),
+        team.groupLabel &&
+          tournament.groupSize !== null &&
+          t('registrations.group', { label: team.groupLabel }),
         team.playerIds.length > 0 && t('registrations.playerCount', { count: team.playerIds.length }),
       )}
       leading={<Crest team={team} size={40} />}
       trailing={isOwnTeam ? <Badge tone="accent" label={t('registrations.ownTeam')} /> : undefined}
-      onPress={() => router.push(getRegistrationHref({ tournamentId: tournament.id, registrationId: team.id }))}
+      onPress={() =>
+        router.push(getRegistrationHref({ tournamentId: tournament.id, registrationId: team.id }))
+      }
     />
   );
 }

@@ -24,7 +24,11 @@ export function TournamentBanner({ tournament }: { tournament: TournamentDetail 
     <View className="px-4 pb-1">
       <Banner
         title={name}
-        subtitle={joinFacts(formatDateRange(startDate, endDate), t('tournaments.teamCount', { count: teamCount }), venue.cityName)}
+        subtitle={joinFacts(
+          formatDateRange(startDate, endDate),
+          t('tournaments.teamCount', { count: teamCount }),
+          venue.cityName,
+        )}
         backgroundColor={colors['tournament-banner']}
         wideBandColor={colors.primary}
         narrowBandColor={colors.accent}

@@ -15,7 +15,9 @@ export function TournamentFacts({ tournament }: { tournament: TournamentDetail }
   const now = useNow();
   const { id, sport, level, venue, rulebook, startDate, endDate, registrationDeadline } = tournament;
   const isBeforeDraw = PRE_DRAW_STATUSES.includes(tournament.status);
-  const dates = [...new Set([startDate, endDate])].map((date) => formatRelativeDate(date, venue.timeZone, now));
+  const dates = [...new Set([startDate, endDate])].map((date) =>
+    formatRelativeDate(date, venue.timeZone, now),
+  );
   const deadline = joinFacts(
     formatDateTime(registrationDeadline, venue.timeZone, now),
     formatTimeZoneNote(registrationDeadline, venue),

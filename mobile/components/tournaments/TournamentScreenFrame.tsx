@@ -21,7 +21,12 @@ interface TournamentScreenFrameProps {
 }
 
 /** A screen under `/tournaments/[id]`. It loads the tournament and renders the states without content. */
-export function TournamentScreenFrame({ title, isForOrganizers, renderAction, children }: TournamentScreenFrameProps): ReactNode {
+export function TournamentScreenFrame({
+  title,
+  isForOrganizers,
+  renderAction,
+  children,
+}: TournamentScreenFrameProps): ReactNode {
   const { t } = useTranslation();
   const { id } = useLocalSearchParams<{ id: string }>();
   const { userId } = useSession();
@@ -38,7 +43,11 @@ export function TournamentScreenFrame({ title, isForOrganizers, renderAction, ch
           ) : (
             <ScrollBody>
               <EmptyState icon="lock-closed-outline" title={t('tournaments.organizersOnly')}>
-                <Button variant="secondary" label={t('tournaments.view')} onPress={() => router.dismissTo(`/tournaments/${id}`)} />
+                <Button
+                  variant="secondary"
+                  label={t('tournaments.view')}
+                  onPress={() => router.dismissTo(`/tournaments/${id}`)}
+                />
               </EmptyState>
             </ScrollBody>
           )

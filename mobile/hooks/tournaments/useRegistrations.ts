@@ -45,14 +45,18 @@ export function useRegisterTeam(
 }
 
 export function useAddNamedTeams(tournamentId: string): ApiMutation<TournamentDetail, NamedTeamsRequest> {
-  return useTournamentMutation((api, request) => api.post(`/tournaments/${tournamentId}/named-teams`, request));
+  return useTournamentMutation((api, request) =>
+    api.post(`/tournaments/${tournamentId}/named-teams`, request),
+  );
 }
 
 export function useApproveRegistration(key: RegistrationKey): ApiMutation<TournamentDetail> {
   return useTournamentMutation((api) => api.post(`${getRegistrationPath(key)}/approval`));
 }
 
-export function useRefuseRegistration(key: RegistrationKey): ApiMutation<TournamentDetail, { reason: string }> {
+export function useRefuseRegistration(
+  key: RegistrationKey,
+): ApiMutation<TournamentDetail, { reason: string }> {
   return useTournamentMutation((api, request) => api.post(`${getRegistrationPath(key)}/refusal`, request));
 }
 

@@ -38,7 +38,10 @@ export function useTournamentMutation<Variables = void>(
   sendRequest: (api: ApiClient, variables: Variables) => Promise<TournamentDetail>,
 ): ApiMutation<TournamentDetail, Variables> {
   const { queryClient } = useSession();
-  return useApiMutation({ sendRequest, onSuccess: (tournament) => cacheRecord(queryClient, 'tournament', tournament) });
+  return useApiMutation({
+    sendRequest,
+    onSuccess: (tournament) => cacheRecord(queryClient, 'tournament', tournament),
+  });
 }
 
 export function useOpenRegistration(tournamentId: string): ApiMutation<TournamentDetail> {

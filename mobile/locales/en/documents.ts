@@ -2,7 +2,8 @@ export const documents = {
   title: 'My documents',
   settingsHint: 'For official tournaments. Encrypted and private.',
   privacyTitle: 'Only you decide who sees these',
-  privacy: 'They are stored encrypted. Organizers of an official tournament can read them only after you share, and you see every time they do.',
+  privacy:
+    'They are stored encrypted. Organizers of an official tournament can read them only after you share, and you see every time they do.',
   type: 'Document',
   types: { id_card: 'ID card', passport: 'Passport', licence: 'Licence' },
   number: 'Document number',
@@ -22,7 +23,8 @@ export const documents = {
   edit: 'Edit documents',
   delete: 'Delete documents',
   deleteTitle: 'Delete your documents?',
-  deleteMessage: 'The details and the photo are erased and no longer shared. Your team can’t be approved for an official tournament without them.',
+  deleteMessage:
+    'The details and the photo are erased and no longer shared. Your team can’t be approved for an official tournament without them.',
   status: { missing: 'Missing', not_shared: 'Not shared', shared: 'Shared' },
   sharing: 'Shared with',
   notRequested: 'No tournament is asking for them right now.',
@@ -41,5 +43,6 @@ export const documents = {
   reviewHint: 'Check who has shared what',
   reviewTitle: 'Documents',
   reviewEmpty: 'Once a team registers, its players are asked to share their documents.',
-  readIsLogged: 'The player sees that you opened these. Access ends when the team leaves or the tournament closes.',
+  readIsLogged:
+    'The player sees that you opened these. Access ends when the team leaves or the tournament closes.',
 };

@@ -2,6 +2,7 @@ import type { ErrorCode } from '@cinque/core';
 
 import { calendar } from './calendar';
 import { common, offline, tabs, dates, validation, commonErrors } from './common';
+import { documents } from './documents';
 import { fixtureErrors } from './fixtures';
 import { formatPlan, formatPlanErrors } from './formatPlan';
 import { home } from './home';
@@ -11,12 +12,23 @@ import { matches, matchErrors } from './matches';
 import { media, mediaErrors } from './media';
 import { closing, mvp, mvpErrors } from './mvp';
 import { profile, profileErrors } from './profile';
+import { registrations, namedTeams } from './registrations';
 import { settings } from './settings';
 import { signIn, signInErrors } from './signIn';
 import { sports, levels } from './sports';
 import { teamErrors } from './teams';
 import { timetable, fixtureMoves, fixtureDelays, timetableErrors } from './timetable';
 import { tournamentErrors, registrationErrors, documentErrors } from './tournamentErrors';
+import {
+  tournaments,
+  tournamentTabs,
+  tournamentPhases,
+  tournamentFormats,
+  tournamentForm,
+  organizerConsole,
+  organizers,
+  rulebook,
+} from './tournaments';
 import { venues, cities, searchArea, venueErrors } from './venues';
 
 const errors = {
@@ -45,6 +57,7 @@ export const english = {
   tabs,
   dates,
   validation,
+  documents,
   formatPlan,
   home,
   invitations,
@@ -54,6 +67,8 @@ export const english = {
   closing,
   mvp,
   profile,
+  registrations,
+  namedTeams,
   settings,
   signIn,
   sports,
@@ -61,6 +76,14 @@ export const english = {
   timetable,
   fixtureMoves,
   fixtureDelays,
+  tournaments,
+  tournamentTabs,
+  tournamentPhases,
+  tournamentFormats,
+  tournamentForm,
+  organizerConsole,
+  organizers,
+  rulebook,
   venues,
   cities,
   searchArea,

@@ -10,7 +10,8 @@ export const registrations = {
   empty: 'Approved teams appear here.',
   emptyForOrganizer: 'Add teams by name, or let captains register with the invite code.',
   noTeamTitle: 'Only a captain can register',
-  noTeamMessage: 'You don’t captain a team for {{sport}}. Send the invite to your captain, or start your own team.',
+  noTeamMessage:
+    'You don’t captain a team for {{sport}}. Send the invite to your captain, or start your own team.',
   createTeam: 'Create a team',
   sendToCaptain: 'Send to my captain',
   squad: 'Squad',
@@ -48,7 +49,8 @@ export const registrations = {
   viewTeam: 'View team',
   withdraw: 'Withdraw team',
   withdrawTitle: 'Withdraw {{name}}?',
-  withdrawMessage: 'The team gives up its spot, and the organizers and your players are told. You can register again while registration is open.',
+  withdrawMessage:
+    'The team gives up its spot, and the organizers and your players are told. You can register again while registration is open.',
 };
 
 export const namedTeams = {

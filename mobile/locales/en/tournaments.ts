@@ -112,7 +112,8 @@ export const organizerConsole = {
   codeReplaced: 'The new code is {{code}}',
   cancel: 'Cancel tournament',
   cancelTitle: 'Cancel {{name}}?',
-  cancelMessage: 'Everyone is notified, the code stops working and no more results can be entered. This can’t be undone.',
+  cancelMessage:
+    'Everyone is notified, the code stops working and no more results can be entered. This can’t be undone.',
   keep: 'Keep tournament',
 };
 
@@ -122,7 +123,8 @@ export const organizers = {
   you: 'You',
   onlyYou: 'Just you. Share the work with someone.',
   rights: 'Every organizer can approve teams, enter results and change the tournament.',
-  officialRights: 'Every organizer can approve teams, enter results, change the tournament and read the documents that players share.',
+  officialRights:
+    'Every organizer can approve teams, enter results, change the tournament and read the documents that players share.',
   appoint: 'Appoint a co-organizer',
   search: 'Search by name',
   candidatesHint: 'Your teammates, and everyone who plays in or follows this tournament.',

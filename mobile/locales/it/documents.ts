@@ -2,7 +2,8 @@ export const documents = {
   title: 'I miei documenti',
   settingsHint: 'Per i tornei ufficiali. Cifrati e privati.',
   privacyTitle: 'Decidi solo tu chi li vede',
-  privacy: 'Sono conservati cifrati. Gli organizzatori di un torneo ufficiale li leggono solo se li condividi, e tu vedi ogni accesso.',
+  privacy:
+    'Sono conservati cifrati. Gli organizzatori di un torneo ufficiale li leggono solo se li condividi, e tu vedi ogni accesso.',
   type: 'Documento',
   types: { id_card: "Carta d'id.", passport: 'Passaporto', licence: 'Patente' },
   number: 'Numero del documento',
@@ -22,7 +23,8 @@ export const documents = {
   edit: 'Modifica i documenti',
   delete: 'Elimina i documenti',
   deleteTitle: 'Eliminare i tuoi documenti?',
-  deleteMessage: 'Dati e foto vengono cancellati e non sono più condivisi. Senza, la tua squadra non può essere approvata in un torneo ufficiale.',
+  deleteMessage:
+    'Dati e foto vengono cancellati e non sono più condivisi. Senza, la tua squadra non può essere approvata in un torneo ufficiale.',
   status: { missing: 'Mancanti', not_shared: 'Non condivisi', shared: 'Condivisi' },
   sharing: 'Condivisi con',
   notRequested: 'Al momento nessun torneo li richiede.',
@@ -41,5 +43,6 @@ export const documents = {
   reviewHint: 'Guarda chi li ha condivisi',
   reviewTitle: 'Documenti',
   reviewEmpty: 'Quando una squadra si iscrive, chiediamo ai suoi giocatori di condividere i documenti.',
-  readIsLogged: "Il giocatore vede che li hai aperti. L'accesso termina quando la squadra esce o il torneo si chiude.",
+  readIsLogged:
+    "Il giocatore vede che li hai aperti. L'accesso termina quando la squadra esce o il torneo si chiude.",
 };

@@ -10,7 +10,8 @@ export const registrations = {
   empty: 'Le squadre approvate compaiono qui.',
   emptyForOrganizer: 'Aggiungi le squadre per nome, o lascia che i capitani si iscrivano con il codice.',
   noTeamTitle: 'Solo un capitano può iscrivere',
-  noTeamMessage: "Non sei capitano di una squadra di {{sport}}. Manda l'invito al tuo capitano, o crea la tua squadra.",
+  noTeamMessage:
+    "Non sei capitano di una squadra di {{sport}}. Manda l'invito al tuo capitano, o crea la tua squadra.",
   createTeam: 'Crea una squadra',
   sendToCaptain: 'Manda al capitano',
   squad: 'Lista',
@@ -48,7 +49,8 @@ export const registrations = {
   viewTeam: 'Vai alla squadra',
   withdraw: 'Ritira la squadra',
   withdrawTitle: 'Ritirare {{name}}?',
-  withdrawMessage: 'La squadra rinuncia al posto e avvisiamo organizzatori e giocatori. Puoi iscriverla di nuovo finché le iscrizioni sono aperte.',
+  withdrawMessage:
+    'La squadra rinuncia al posto e avvisiamo organizzatori e giocatori. Puoi iscriverla di nuovo finché le iscrizioni sono aperte.',
 };
 
 export const namedTeams = {

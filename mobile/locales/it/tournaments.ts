@@ -45,7 +45,10 @@ export const tournamentPhases = {
 
 export const tournamentFormats = {
   groups: { label: 'Gironi', description: 'Tutti contro tutti. Decide la classifica.' },
-  knockout: { label: 'Eliminazione diretta', description: 'Chi perde esce. I bye vanno alle teste di serie.' },
+  knockout: {
+    label: 'Eliminazione diretta',
+    description: 'Chi perde esce. I bye vanno alle teste di serie.',
+  },
   mixed: { label: 'Gironi + eliminazione', description: 'Le migliori di ogni girone vanno al tabellone.' },
 };
 
@@ -112,7 +115,8 @@ export const organizerConsole = {
   codeReplaced: 'Il nuovo codice è {{code}}',
   cancel: 'Annulla il torneo',
   cancelTitle: 'Annullare {{name}}?',
-  cancelMessage: 'Tutti vengono avvisati, il codice smette di funzionare e non si inseriscono altri risultati. Non si torna indietro.',
+  cancelMessage:
+    'Tutti vengono avvisati, il codice smette di funzionare e non si inseriscono altri risultati. Non si torna indietro.',
   keep: 'Mantieni il torneo',
 };
 
@@ -122,7 +126,8 @@ export const organizers = {
   you: 'Tu',
   onlyYou: 'Solo tu. Dividi il lavoro con qualcuno.',
   rights: 'Ogni organizzatore può approvare squadre, inserire risultati e modificare il torneo.',
-  officialRights: 'Ogni organizzatore può approvare squadre, inserire risultati, modificare il torneo e leggere i documenti condivisi dai giocatori.',
+  officialRights:
+    'Ogni organizzatore può approvare squadre, inserire risultati, modificare il torneo e leggere i documenti condivisi dai giocatori.',
   appoint: 'Nomina un co-organizzatore',
   search: 'Cerca per nome',
   candidatesHint: 'I tuoi compagni di squadra e chi gioca o segue questo torneo.',
@@ -152,5 +157,6 @@ export const rulebook = {
   removeMessage: 'Le squadre non potranno più leggere {{fileName}}.',
   page: 'Pagina {{pageNumber}} di {{pageCount}}',
   openFailed: 'Impossibile aprire il regolamento',
-  openFailedHint: 'Controlla la connessione. Se non basta, il PDF potrebbe essere danneggiato o protetto da password.',
+  openFailedHint:
+    'Controlla la connessione. Se non basta, il PDF potrebbe essere danneggiato o protetto da password.',
 };

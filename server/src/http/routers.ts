@@ -22,6 +22,7 @@ import { createNotificationRouter } from '../modules/notifications/notificationR
 import { createPushRouter } from '../modules/push/pushRoutes';
 import { createTeamRouter, createJoinRequestRouter, createRosterRouter } from '../modules/teams/teamRoutes';
 import { createTimetableRouter } from '../modules/timetables/timetableRoutes';
+import { createRegistrationRouter } from '../modules/tournaments/registrationRoutes';
 import { createTournamentRouter } from '../modules/tournaments/tournamentRoutes';
 import { createUserSessionRouter } from '../modules/users/userRoutes';
 import { createVenueRouter } from '../modules/venues/venueRoutes';
@@ -67,6 +68,7 @@ export const profileRouterFactories: RouterFactory[] = [
   createJoinRequestRouter,
   createRosterRouter,
   createTimetableRouter,
+  createRegistrationRouter,
   createTournamentRouter,
   createVenueRouter,
 ];

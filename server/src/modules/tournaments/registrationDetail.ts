@@ -25,15 +25,25 @@ const SQUAD = jsonArrayFrom(
     .selectFrom('squadMembers')
     .innerJoin('users', 'users.id', 'squadMembers.userId')
     .leftJoin('teamMembers', (join) =>
-      join.onRef('teamMembers.teamId', '=', 'registrations.teamId').onRef('teamMembers.userId', '=', 'users.id'),
+      join
+        .onRef('teamMembers.teamId', '=', 'registrations.teamId')
+        .onRef('teamMembers.userId', '=', 'users.id'),
     )
-    .select([...USER_SUMMARY_COLUMNS, 'teamMembers.role', 'teamMembers.shirtNumber', DOCUMENT_STATUS.as('documentStatus')])
+    .select([
+      ...USER_SUMMARY_COLUMNS,
+      'teamMembers.role',
+      'teamMembers.shirtNumber',
+      DOCUMENT_STATUS.as('documentStatus'),
+    ])
     .whereRef('squadMembers.registrationId', '=', 'registrations.id')
     .orderBy('teamMembers.shirtNumber')
     .orderBy('users.displayName'),
 );
 
-export async function getRegistration(context: ServiceContext, action: RegistrationAction): Promise<Registration> {
+export async function getRegistration(
+  context: ServiceContext,
+  action: RegistrationAction,
+): Promise<Registration> {
   const [registration] = await listRegistrations(context, action);
   if (registration === undefined) {
     throw createRegistrationNotFoundError(action);
@@ -66,7 +76,9 @@ export async function listRegistrations(
         .and('registrations.status', 'in', ACTIVE_REGISTRATION_STATUSES)
         .as('needsDocuments'),
     ])
-    .where((builder) => builder.and({ 'registrations.tournamentId': tournamentId, 'registrations.id': registrationId }))
+    .where((builder) =>
+      builder.and({ 'registrations.tournamentId': tournamentId, 'registrations.id': registrationId }),
+    )
     .orderBy('registrations.entrySequence')
     .execute();
 

@@ -4,7 +4,7 @@ import {
   expressionBuilder,
   type Insertable,
   type Selectable,
- sql,
+  sql,
   type Updateable,
 } from 'kysely';
 

@@ -25,7 +25,9 @@ export function createRegistrationRouter(context: ServiceContext): Router {
 
   router.post('/tournaments/:id/registrations', async (request, response) => {
     const body = registerTeamSchema.parse(request.body);
-    response.status(201).json(await registerTeam(context, { ...body, ...parseTournamentAction(request, response) }));
+    response
+      .status(201)
+      .json(await registerTeam(context, { ...body, ...parseTournamentAction(request, response) }));
   });
 
   router.post('/tournaments/:id/named-teams', async (request, response) => {
@@ -48,7 +50,9 @@ export function createRegistrationRouter(context: ServiceContext): Router {
 
   router.post('/tournaments/:id/registrations/:registrationId/refusal', async (request, response) => {
     const body = refuseRegistrationSchema.parse(request.body);
-    response.json(await refuseRegistration(context, { ...body, ...parseRegistrationAction(request, response) }));
+    response.json(
+      await refuseRegistration(context, { ...body, ...parseRegistrationAction(request, response) }),
+    );
   });
 
   router.put('/tournaments/:id/registrations/:registrationId/squad', async (request, response) => {

@@ -30,7 +30,11 @@ export async function syncTeamRegistrations(transaction: TransactionContext, tea
   const tournaments = await database
     .selectFrom('tournaments')
     .selectAll()
-    .where('id', 'in', database.selectFrom('registrations').select('tournamentId').where('teamId', '=', teamId))
+    .where(
+      'id',
+      'in',
+      database.selectFrom('registrations').select('tournamentId').where('teamId', '=', teamId),
+    )
     .where('status', 'in', ACTIVE_TOURNAMENT_STATUSES)
     .orderBy('id')
     .forNoKeyUpdate()
@@ -53,7 +57,10 @@ export async function syncTeamRegistrations(transaction: TransactionContext, tea
   }
 }
 
-async function syncEntry(transaction: TransactionContext, { team, tournament, registration }: TeamEntry): Promise<void> {
+async function syncEntry(
+  transaction: TransactionContext,
+  { team, tournament, registration }: TeamEntry,
+): Promise<void> {
   const { database } = transaction;
   const isPending = registration.status === 'pending';
   if (team.deletedAt !== null && (isPending || PRE_DRAW_STATUSES.includes(tournament.status))) {
@@ -64,9 +71,13 @@ async function syncEntry(transaction: TransactionContext, { team, tournament, re
   const previousIds = await listSquadPlayerIds(database, registration.id);
   // Approval checks the documents of every rostered member, so a pending official squad follows the roster.
   const playerIds =
-    tournament.isOfficial && isPending ? team.rosterIds : previousIds.filter((id) => team.rosterIds.includes(id));
+    tournament.isOfficial && isPending
+      ? team.rosterIds
+      : previousIds.filter((id) => team.rosterIds.includes(id));
   await replaceSquad(database, { tournamentId: tournament.id, registrationId: registration.id }, playerIds);
 
-  const addedIds = (await listSquadPlayerIds(database, registration.id)).filter((id) => !previousIds.includes(id));
+  const addedIds = (await listSquadPlayerIds(database, registration.id)).filter(
+    (id) => !previousIds.includes(id),
+  );
   await notifyUsers(transaction, { type: 'documents_requested', userIds: addedIds, tournament });
 }

@@ -35,14 +35,25 @@ export function updateSquad(
 
     const previousIds = await listSquadPlayerIds(database, registrationId);
     const addedIds = playerIds.filter((playerId) => !previousIds.includes(playerId));
-    await assertSquadAllowed(database, { tournament, registrationId, playerIds, rosterIds, requiredPlayerIds: previousIds });
+    await assertSquadAllowed(database, {
+      tournament,
+      registrationId,
+      playerIds,
+      rosterIds,
+      requiredPlayerIds: previousIds,
+    });
     if (tournament.isOfficial && registration.status === 'approved') {
       await assertDocumentsOnFile(database, addedIds, 'ADDED_PLAYER_DOCUMENTS_MISSING');
     }
 
     await replaceSquad(database, input, playerIds);
     if (tournament.isOfficial) {
-      await notifyUsers(transaction, { type: 'documents_requested', userIds: addedIds, actorId: userId, tournament });
+      await notifyUsers(transaction, {
+        type: 'documents_requested',
+        userIds: addedIds,
+        actorId: userId,
+        tournament,
+      });
     }
     resetTournamentRooms(transaction, tournamentId);
     return publishTournamentUpdate(transaction, tournamentId);

@@ -25,7 +25,11 @@ export function withdrawRegistration(context: ServiceContext, action: Registrati
     if (registration.captainId === null) {
       await assertIsOrganizer(database, action);
     } else if (registration.captainId !== userId) {
-      throw new ApiError(403, 'NOT_TEAM_CAPTAIN', `user ${userId} is not the captain of registration ${registrationId}`);
+      throw new ApiError(
+        403,
+        'NOT_TEAM_CAPTAIN',
+        `user ${userId} is not the captain of registration ${registrationId}`,
+      );
     }
     const isOutsideDraw = registration.status === 'pending' || registration.status === 'refused';
     assertTournamentStatus(tournament, isOutsideDraw ? ACTIVE_TOURNAMENT_STATUSES : PRE_DRAW_STATUSES);
@@ -39,17 +43,33 @@ export function withdrawRegistration(context: ServiceContext, action: Registrati
 /** Deletes the row with its squad, and tells those concerned. `tournament` must be locked. */
 export async function removeRegistration(
   transaction: TransactionContext,
-  { tournament, registration, actorId }: { tournament: TournamentRow; registration: RegistrationRow; actorId: string },
+  {
+    tournament,
+    registration,
+    actorId,
+  }: { tournament: TournamentRow; registration: RegistrationRow; actorId: string },
 ): Promise<void> {
   const { database } = transaction;
   const { id, teamId, status, name: teamName } = registration;
-  const userIds = [...(await listOrganizerIds(database, tournament.id)), ...(await listSquadPlayerIds(database, id))];
+  const userIds = [
+    ...(await listOrganizerIds(database, tournament.id)),
+    ...(await listSquadPlayerIds(database, id)),
+  ];
   await deleteRegistration(database, id);
 
   if (teamId !== null && status !== 'refused') {
-    await notifyUsers(transaction, { type: 'registration_withdrawn', userIds, actorId, tournament, teamName });
+    await notifyUsers(transaction, {
+      type: 'registration_withdrawn',
+      userIds,
+      actorId,
+      tournament,
+      teamName,
+    });
   }
   if (teamId !== null && status === 'approved') {
-    await postSystemMessage(transaction, { threadId: tournament.id, event: { type: 'teamWithdrew', teamName } });
+    await postSystemMessage(transaction, {
+      threadId: tournament.id,
+      event: { type: 'teamWithdrew', teamName },
+    });
   }
 }

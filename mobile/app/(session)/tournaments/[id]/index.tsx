@@ -31,7 +31,8 @@ export default function TournamentScreen(): ReactNode {
     <Screen
       title={t('tournaments.title')}
       action={
-        tournament && ACTIVE_TOURNAMENT_STATUSES.includes(tournament.status) && (
+        tournament &&
+        ACTIVE_TOURNAMENT_STATUSES.includes(tournament.status) && (
           <IconButton
             icon="share-outline"
             label={t('invites.share')}
@@ -40,7 +41,8 @@ export default function TournamentScreen(): ReactNode {
         )
       }
       subheader={
-        tournament && selectedPage && (
+        tournament &&
+        selectedPage && (
           <>
             <TournamentBanner tournament={tournament} />
             <PageTabs
