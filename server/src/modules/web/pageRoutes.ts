@@ -1,8 +1,10 @@
+import { idParamsSchema } from '@cinque/core';
 import { Router } from 'express';
 
 import type { ServiceContext } from '../../context';
 import { getClientAddress } from '../../http/clientAddress';
 import { buildInvitePage } from './invitePage';
+import { buildTournamentPage, getPageVersion } from './tournamentPage';
 import { servePage } from './webPage';
 
 export function createPagePublicRouter(context: ServiceContext): Router {
@@ -18,6 +20,18 @@ export function createPagePublicRouter(context: ServiceContext): Router {
       }),
     ),
   );
+
+  router.get(
+    '/live/:id',
+    servePage(context, (request, language) =>
+      buildTournamentPage(context, { tournamentId: idParamsSchema.parse(request.params).id, language }),
+    ),
+  );
+
+  router.get('/live/:id/version', async (request, response) => {
+    const version = await getPageVersion(context, idParamsSchema.parse(request.params).id);
+    response.set('Cache-Control', 'no-store').json({ version });
+  });
 
   return router;
 }

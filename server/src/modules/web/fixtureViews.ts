@@ -1,0 +1,147 @@
+import {
+  type Fixture,
+  type FixtureSide,
+  getInitials,
+  getLoserId,
+  type Language,
+  type TournamentDetail,
+  type TournamentTeam,
+} from '@cinque/core';
+import { formatInTimeZone } from 'date-fns-tz';
+
+import { formatKickoff } from '../notifications/kickoffText';
+import { EVENT_TEXTS } from './eventTexts';
+import { TOURNAMENT_TEXTS } from './tournamentTexts';
+
+export interface PageSource {
+  tournament: TournamentDetail;
+  fixtures: Fixture[];
+  language: Language;
+}
+
+/** All that a template receives of a team, so no player data can reach the page. */
+export interface TeamView {
+  name: string;
+  /** Null for a slot that no team fills yet. */
+  crest: { initials: string; primaryColor: string; secondaryColor: string } | null;
+}
+
+interface SideView extends TeamView {
+  /** Empty for an unplayed fixture, which prints as a blank box. */
+  score: string;
+  isLoser: boolean;
+}
+
+interface ScheduleRound {
+  title: string;
+  rows: { day: string | null; status: string; facts: string[]; sides: SideView[] }[];
+}
+
+interface BracketRound {
+  title: string;
+  cells: { caption: string; sides: SideView[] }[];
+}
+
+const SIDES = ['A', 'B'] as const;
+
+export function toTeamView({ name, primaryColor, secondaryColor }: TournamentTeam): TeamView {
+  return { name, crest: { initials: getInitials(name), primaryColor, secondaryColor } };
+}
+
+export function findTeamView(tournament: TournamentDetail, teamId: string | null): TeamView | undefined {
+  const team = tournament.teams.find(({ id }) => id === teamId);
+  return team && toTeamView(team);
+}
+
+export function buildScheduleRounds(source: PageSource): ScheduleRound[] {
+  const { tournament, fixtures, language } = source;
+  const { timeZone } = tournament.venue;
+  const { localeTag, pitch } = EVENT_TEXTS[language];
+  const texts = TOURNAMENT_TEXTS[language];
+  const dayFormat = new Intl.DateTimeFormat(localeTag, { weekday: 'short', day: 'numeric', month: 'short', timeZone });
+  const hasSeveralGroups = new Set(fixtures.flatMap(({ groupLabel }) => groupLabel ?? [])).size > 1;
+
+  const rowsByTitle = new Map<string, ScheduleRound['rows']>(fixtures.map((fixture) => [getRoundTitle(fixture, language), []]));
+  for (const fixture of [...fixtures].sort(compareKickOffs)) {
+    const { status, startsAt, pitchNumber, groupLabel } = fixture;
+    const isUpcoming = status === 'pending' && startsAt !== null;
+    rowsByTitle.get(getRoundTitle(fixture, language))?.push({
+      day: startsAt && dayFormat.format(new Date(startsAt)),
+      status: isUpcoming ? formatInTimeZone(startsAt, timeZone, 'HH:mm') : texts.fixtureStatuses[status],
+      facts: [
+        ...(isUpcoming ? [`${pitch} ${pitchNumber}`] : []),
+        ...(hasSeveralGroups && groupLabel !== null ? [`${texts.group} ${groupLabel}`] : []),
+      ],
+      sides: SIDES.map((side) => toSideView(source, fixture, side)),
+    });
+  }
+  return [...rowsByTitle].map(([title, rows]) => ({ title, rows }));
+}
+
+/** Returns one column per knockout round, with a cell for each position, first-round byes included. */
+export function buildBracketRounds(source: PageSource): BracketRound[] {
+  const { tournament, language } = source;
+  const { fixtureStatuses } = TOURNAMENT_TEXTS[language];
+  const fixtures = source.fixtures.filter(({ stage }) => stage === 'knockout');
+
+  function findFixture(round: number, position: number): Fixture | undefined {
+    return fixtures.find((fixture) => fixture.round === round && fixture.bracketPosition === position);
+  }
+
+  function buildCell(round: number, position: number): BracketRound['cells'][number] {
+    const fixture = findFixture(round, position);
+    if (fixture === undefined) {
+      const nextFixture = findFixture(round + 1, Math.ceil(position / 2));
+      const side = nextFixture && toSideView(source, nextFixture, position % 2 === 1 ? 'A' : 'B');
+      return { caption: fixtureStatuses.bye, sides: side ? [{ ...side, score: '–', isLoser: false }] : [] };
+    }
+    const { status, startsAt } = fixture;
+    return {
+      caption: status === 'pending' && startsAt ? formatKickoff(startsAt, tournament.venue.timeZone, language) : fixtureStatuses[status],
+      sides: SIDES.map((side) => toSideView(source, fixture, side)),
+    };
+  }
+
+  const oneFixturePerRound = new Map(fixtures.map((fixture) => [fixture.round, fixture])).values();
+  return [...oneFixturePerRound].map((fixture) => ({
+    title: getRoundTitle(fixture, language),
+    cells: Array.from({ length: 2 ** countRoundsToFinal(fixture) }, (_, index) => buildCell(fixture.round, index + 1)),
+  }));
+}
+
+function toSideView(source: PageSource, fixture: Fixture, side: FixtureSide): SideView {
+  const teamId = fixture[`team${side}Id`];
+  const team = findTeamView(source.tournament, teamId) ?? { name: describeSlot(source, fixture, side), crest: null };
+  const penalties = fixture[`penalties${side}`];
+  const score = `${fixture[`score${side}`] ?? '–'}${penalties === null ? '' : ` (${penalties})`}`;
+  return { ...team, score: fixture.status === 'pending' ? '' : score, isLoser: teamId !== null && teamId === getLoserId(fixture) };
+}
+
+/** Returns "Winner SF2", "Loser SF1" or "Qualifier 3". */
+function describeSlot({ fixtures, language }: PageSource, fixture: Fixture, side: FixtureSide): string {
+  const texts = TOURNAMENT_TEXTS[language];
+  const feeder = fixtures.find(({ id }) => id === fixture[`feeder${side}Id`]);
+  if (feeder === undefined) {
+    return `${texts.qualifier} ${fixture[`seed${side}`]}`;
+  }
+  const outcome = fixture.stage === 'third_place' ? texts.loser : texts.winner;
+  return `${outcome} ${texts.knockoutCodes[countRoundsToFinal(feeder)]}${feeder.bracketPosition}`;
+}
+
+function getRoundTitle(fixture: Fixture, language: Language): string {
+  const texts = TOURNAMENT_TEXTS[language];
+  if (fixture.stage === 'third_place') {
+    return texts.thirdPlace;
+  }
+  const knockoutTitle = fixture.stage === 'knockout' ? texts.knockoutRounds[countRoundsToFinal(fixture)] : undefined;
+  return knockoutTitle ?? `${texts.round} ${fixture.round}`;
+}
+
+function countRoundsToFinal({ roundTeamCount }: Fixture): number {
+  return Math.log2(roundTeamCount ?? 2) - 1;
+}
+
+/** Fixtures without a date come first, so that they stand under no day's heading. */
+function compareKickOffs(first: Fixture, second: Fixture): number {
+  return (first.startsAt ?? '').localeCompare(second.startsAt ?? '');
+}

@@ -1,0 +1,95 @@
+import {
+  getGoalDifference,
+  getPublicPagePath,
+  type GroupStandingRow,
+  type Language,
+} from '@cinque/core';
+
+import { ApiError } from '../../apiError';
+import type { ServiceContext } from '../../context';
+import { loadSchedule } from '../competition/scheduleService';
+import { loadStandings } from '../competition/standingService';
+import { getTournamentDetail } from '../tournaments/tournamentDetail';
+import { EVENT_TEXTS, formatDateRange } from './eventTexts';
+import { buildBracketRounds, buildScheduleRounds, findTeamView, type PageSource, type TeamView, toTeamView } from './fixtureViews';
+import { TOURNAMENT_TEXTS } from './tournamentTexts';
+import type { WebPage } from './webPage';
+
+interface StandingRowView {
+  team: TeamView | undefined;
+  isQualifying: boolean;
+  tieBreakNote: string | null;
+  /** In the order of `columns` in the texts. */
+  cells: (number | string)[];
+}
+
+/** Returns a value that changes whenever the page does. A tournament without a public page is reported as missing. */
+export async function getPageVersion({ database }: ServiceContext, tournamentId: string): Promise<string> {
+  const row = await database
+    .selectFrom('tournaments')
+    .leftJoin('competitions', 'competitions.tournamentId', 'tournaments.id')
+    .select(['id', 'visibility', 'status', 'tournaments.version', 'competitions.version as scheduleVersion'])
+    .where('id', '=', tournamentId)
+    .executeTakeFirst();
+  if (row === undefined || getPublicPagePath(row) === null) {
+    throw new ApiError(404, 'TOURNAMENT_NOT_FOUND', `tournament ${tournamentId} does not exist or is not public`);
+  }
+  return `${row.version}.${row.scheduleVersion ?? 0}`;
+}
+
+export async function buildTournamentPage(
+  context: ServiceContext,
+  { tournamentId, language }: { tournamentId: string; language: Language },
+): Promise<WebPage> {
+  // The version is read first, so a write between these reads makes the browser fetch the page again.
+  const version = await getPageVersion(context, tournamentId);
+  const tournament = await getTournamentDetail(context, tournamentId);
+  const { fixtures } = await loadSchedule(context, tournamentId);
+  const groups = tournament.areStandingsPublished ? (await loadStandings(context, tournamentId)).groups : [];
+
+  const { name, sport, status, venue, teams } = tournament;
+  const source = { tournament, fixtures, language };
+  const texts = TOURNAMENT_TEXTS[language];
+  const settledCount = fixtures.filter((fixture) => fixture.status !== 'pending').length;
+  const facts = [
+    `${formatDateRange(tournament, language)} · ${texts.formatTeamCount(teams.length)}`,
+    `${venue.name}, ${venue.cityName}`,
+  ];
+
+  return {
+    template: 'tournament',
+    title: name,
+    description: [EVENT_TEXTS[language].sports[sport], ...facts].join(' · '),
+    isIndexable: true,
+    stylesheets: ['tournament.css', 'fixtures.css', 'print.css'],
+    script: 'tournament.js',
+    values: {
+      tournamentId,
+      version,
+      name,
+      status,
+      facts,
+      texts,
+      url: `${context.config.PUBLIC_URL}${getPublicPagePath(tournament)}`,
+      progress: fixtures.length > 0 ? texts.formatProgress(settledCount, fixtures.length) : '',
+      champion: findTeamView(tournament, tournament.championId),
+      teams: teams.map(toTeamView),
+      groups: groups.map(({ label, rows }) => ({
+        title: groups.length > 1 ? `${texts.group} ${label}` : texts.teams,
+        rows: rows.map((row) => toStandingRowView(source, row)),
+      })),
+      bracketRounds: buildBracketRounds(source),
+      scheduleRounds: buildScheduleRounds(source),
+    },
+  };
+}
+
+function toStandingRowView({ tournament, language }: PageSource, row: GroupStandingRow): StandingRowView {
+  const goalDifference = getGoalDifference(row).toLocaleString(language, { signDisplay: 'exceptZero' });
+  return {
+    team: findTeamView(tournament, row.teamId),
+    isQualifying: row.qualification !== null,
+    tieBreakNote: row.tieBreak ? TOURNAMENT_TEXTS[language].tieBreaks[row.tieBreak.rule] : null,
+    cells: [row.played, row.won, row.drawn, row.lost, goalDifference, row.points],
+  };
+}
