@@ -5,13 +5,6 @@ export function getDisplayName(user: { displayName: string }): string {
   return user.displayName === '' ? i18n.t('common.deletedUser') : user.displayName;
 }
 
-/** Returns the first letters of the first and last word of `name`. */
-export function getInitials(name: string): string {
-  const words = name.match(/[\p{L}\p{N}]+/gu) ?? [name];
-  const outerWords = words.filter((_word, index) => index === 0 || index === words.length - 1);
-  return outerWords.map((word) => [...word][0]?.toUpperCase()).join('');
-}
-
 /** Joins the facts of a meta line, as in "21:00 · Level 3", and skips absent ones. */
 export function joinFacts(...facts: (string | false | null | undefined)[]): string {
   return facts.filter(Boolean).join(' · ');

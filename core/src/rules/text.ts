@@ -12,3 +12,10 @@ export function normalizeMultilineText(text: string): string {
 export function normalizeSingleLineText(text: string): string {
   return normalizeMultilineText(text).replace(/\s+/g, ' ');
 }
+
+/** Returns the first letters of the first and last word of `name`. */
+export function getInitials(name: string): string {
+  const words = name.match(/[\p{L}\p{N}]+/gu) ?? [name];
+  const outerWords = words.filter((_word, index) => index === 0 || index === words.length - 1);
+  return outerWords.map((word) => [...word][0]?.toUpperCase()).join('');
+}

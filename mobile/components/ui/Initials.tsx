@@ -1,10 +1,10 @@
+import { getInitials } from '@cinque/core';
 import type { ReactNode } from 'react';
 import { Text } from 'react-native';
 
 import { FONT_FAMILIES } from '../../constants/fonts';
 import { useTheme } from '../../hooks/useTheme';
 import { selectTextToken } from '../../utils/contrast';
-import { getInitials } from '../../utils/text';
 
 const FONT_SIZE_RATIO = 0.38;
 

@@ -24,7 +24,9 @@ async function refreshPage() {
   if (!pageResponse.ok) {
     throw new Error(`page request failed with status ${pageResponse.status}`);
   }
-  const newMain = new DOMParser().parseFromString(await pageResponse.text(), 'text/html').querySelector('main');
+  const newMain = new DOMParser()
+    .parseFromString(await pageResponse.text(), 'text/html')
+    .querySelector('main');
   const left = main.querySelector('.bracket')?.scrollLeft;
   main.replaceWith(newMain);
   newMain.querySelector('.bracket')?.scrollTo({ left });

@@ -58,10 +58,17 @@ export function buildScheduleRounds(source: PageSource): ScheduleRound[] {
   const { timeZone } = tournament.venue;
   const { localeTag, pitch } = EVENT_TEXTS[language];
   const texts = TOURNAMENT_TEXTS[language];
-  const dayFormat = new Intl.DateTimeFormat(localeTag, { weekday: 'short', day: 'numeric', month: 'short', timeZone });
+  const dayFormat = new Intl.DateTimeFormat(localeTag, {
+    weekday: 'short',
+    day: 'numeric',
+    month: 'short',
+    timeZone,
+  });
   const hasSeveralGroups = new Set(fixtures.flatMap(({ groupLabel }) => groupLabel ?? [])).size > 1;
 
-  const rowsByTitle = new Map<string, ScheduleRound['rows']>(fixtures.map((fixture) => [getRoundTitle(fixture, language), []]));
+  const rowsByTitle = new Map<string, ScheduleRound['rows']>(
+    fixtures.map((fixture) => [getRoundTitle(fixture, language), []]),
+  );
   for (const fixture of [...fixtures].sort(compareKickOffs)) {
     const { status, startsAt, pitchNumber, groupLabel } = fixture;
     const isUpcoming = status === 'pending' && startsAt !== null;
@@ -97,7 +104,10 @@ export function buildBracketRounds(source: PageSource): BracketRound[] {
     }
     const { status, startsAt } = fixture;
     return {
-      caption: status === 'pending' && startsAt ? formatKickoff(startsAt, tournament.venue.timeZone, language) : fixtureStatuses[status],
+      caption:
+        status === 'pending' && startsAt
+          ? formatKickoff(startsAt, tournament.venue.timeZone, language)
+          : fixtureStatuses[status],
       sides: SIDES.map((side) => toSideView(source, fixture, side)),
     };
   }
@@ -105,16 +115,25 @@ export function buildBracketRounds(source: PageSource): BracketRound[] {
   const oneFixturePerRound = new Map(fixtures.map((fixture) => [fixture.round, fixture])).values();
   return [...oneFixturePerRound].map((fixture) => ({
     title: getRoundTitle(fixture, language),
-    cells: Array.from({ length: 2 ** countRoundsToFinal(fixture) }, (_, index) => buildCell(fixture.round, index + 1)),
+    cells: Array.from({ length: 2 ** countRoundsToFinal(fixture) }, (_, index) =>
+      buildCell(fixture.round, index + 1),
+    ),
   }));
 }
 
 function toSideView(source: PageSource, fixture: Fixture, side: FixtureSide): SideView {
   const teamId = fixture[`team${side}Id`];
-  const team = findTeamView(source.tournament, teamId) ?? { name: describeSlot(source, fixture, side), crest: null };
+  const team = findTeamView(source.tournament, teamId) ?? {
+    name: describeSlot(source, fixture, side),
+    crest: null,
+  };
   const penalties = fixture[`penalties${side}`];
   const score = `${fixture[`score${side}`] ?? '–'}${penalties === null ? '' : ` (${penalties})`}`;
-  return { ...team, score: fixture.status === 'pending' ? '' : score, isLoser: teamId !== null && teamId === getLoserId(fixture) };
+  return {
+    ...team,
+    score: fixture.status === 'pending' ? '' : score,
+    isLoser: teamId !== null && teamId === getLoserId(fixture),
+  };
 }
 
 /** Returns "Winner SF2", "Loser SF1" or "Qualifier 3". */
@@ -133,7 +152,8 @@ function getRoundTitle(fixture: Fixture, language: Language): string {
   if (fixture.stage === 'third_place') {
     return texts.thirdPlace;
   }
-  const knockoutTitle = fixture.stage === 'knockout' ? texts.knockoutRounds[countRoundsToFinal(fixture)] : undefined;
+  const knockoutTitle =
+    fixture.stage === 'knockout' ? texts.knockoutRounds[countRoundsToFinal(fixture)] : undefined;
   return knockoutTitle ?? `${texts.round} ${fixture.round}`;
 }
 

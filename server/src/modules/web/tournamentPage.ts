@@ -1,9 +1,4 @@
-import {
-  getGoalDifference,
-  getPublicPagePath,
-  type GroupStandingRow,
-  type Language,
-} from '@cinque/core';
+import { getGoalDifference, getPublicPagePath, type GroupStandingRow, type Language } from '@cinque/core';
 
 import { ApiError } from '../../apiError';
 import type { ServiceContext } from '../../context';
@@ -11,7 +6,14 @@ import { loadSchedule } from '../competition/scheduleService';
 import { loadStandings } from '../competition/standingService';
 import { getTournamentDetail } from '../tournaments/tournamentDetail';
 import { EVENT_TEXTS, formatDateRange } from './eventTexts';
-import { buildBracketRounds, buildScheduleRounds, findTeamView, type PageSource, type TeamView, toTeamView } from './fixtureViews';
+import {
+  buildBracketRounds,
+  buildScheduleRounds,
+  findTeamView,
+  type PageSource,
+  type TeamView,
+  toTeamView,
+} from './fixtureViews';
 import { TOURNAMENT_TEXTS } from './tournamentTexts';
 import type { WebPage } from './webPage';
 
@@ -32,7 +34,11 @@ export async function getPageVersion({ database }: ServiceContext, tournamentId:
     .where('id', '=', tournamentId)
     .executeTakeFirst();
   if (row === undefined || getPublicPagePath(row) === null) {
-    throw new ApiError(404, 'TOURNAMENT_NOT_FOUND', `tournament ${tournamentId} does not exist or is not public`);
+    throw new ApiError(
+      404,
+      'TOURNAMENT_NOT_FOUND',
+      `tournament ${tournamentId} does not exist or is not public`,
+    );
   }
   return `${row.version}.${row.scheduleVersion ?? 0}`;
 }

@@ -1,7 +1,13 @@
 import type { Language } from '@cinque/core';
 
 const ENGLISH_TEXTS = {
-  statuses: { draft: 'Draft', registration: 'Coming up', running: 'Live', finished: 'Finished', cancelled: 'Cancelled' },
+  statuses: {
+    draft: 'Draft',
+    registration: 'Coming up',
+    running: 'Live',
+    finished: 'Finished',
+    cancelled: 'Cancelled',
+  },
   reconnecting: 'Reconnecting…',
   openApp: 'Open in Cinque',
   print: 'Print',
@@ -16,7 +22,11 @@ const ENGLISH_TEXTS = {
   round: 'Round',
   columns: ['P', 'W', 'D', 'L', 'GD', 'Pts'],
   qualifies: 'Qualifies for the knockout stage',
-  tieBreaks: { head_to_head: 'Ahead on head-to-head', decision: 'Ahead by the organizer’s decision', seed: null },
+  tieBreaks: {
+    head_to_head: 'Ahead on head-to-head',
+    decision: 'Ahead by the organizer’s decision',
+    seed: null,
+  },
   /** From the final backwards. */
   knockoutRounds: ['Final', 'Semi-finals', 'Quarter-finals', 'Round of 16', 'Round of 32', 'Round of 64'],
   knockoutCodes: ['F', 'SF', 'QF', 'R16-', 'R32-', 'R64-'],
@@ -24,7 +34,14 @@ const ENGLISH_TEXTS = {
   winner: 'Winner',
   loser: 'Loser',
   qualifier: 'Qualifier',
-  fixtureStatuses: { pending: 'TBC', played: 'FT', forfeit: 'Forfeit', double_forfeit: 'Double forfeit', void: 'Void', bye: 'Bye' },
+  fixtureStatuses: {
+    pending: 'TBC',
+    played: 'FT',
+    forfeit: 'Forfeit',
+    double_forfeit: 'Double forfeit',
+    void: 'Void',
+    bye: 'Bye',
+  },
   formatTeamCount: (count: number) => (count === 1 ? '1 team' : `${count} teams`),
   formatProgress: (playedCount: number, totalCount: number) => `${playedCount} of ${totalCount} played`,
 };
@@ -33,7 +50,13 @@ export type TournamentTexts = typeof ENGLISH_TEXTS;
 export const TOURNAMENT_TEXTS: Record<Language, TournamentTexts> = {
   en: ENGLISH_TEXTS,
   it: {
-    statuses: { draft: 'Bozza', registration: 'In arrivo', running: 'In diretta', finished: 'Concluso', cancelled: 'Annullato' },
+    statuses: {
+      draft: 'Bozza',
+      registration: 'In arrivo',
+      running: 'In diretta',
+      finished: 'Concluso',
+      cancelled: 'Annullato',
+    },
     reconnecting: 'Riconnessione…',
     openApp: 'Apri in Cinque',
     print: 'Stampa',
@@ -48,14 +71,25 @@ export const TOURNAMENT_TEXTS: Record<Language, TournamentTexts> = {
     round: 'Turno',
     columns: ['G', 'V', 'N', 'P', 'DR', 'Pt'],
     qualifies: 'Si qualifica alla fase finale',
-    tieBreaks: { head_to_head: 'Avanti per gli scontri diretti', decision: 'Avanti per decisione di chi organizza', seed: null },
+    tieBreaks: {
+      head_to_head: 'Avanti per gli scontri diretti',
+      decision: 'Avanti per decisione di chi organizza',
+      seed: null,
+    },
     knockoutRounds: ['Finale', 'Semifinali', 'Quarti', 'Ottavi', 'Sedicesimi', 'Trentaduesimi'],
     knockoutCodes: ['F', 'SF', 'QF', 'R16-', 'R32-', 'R64-'],
     thirdPlace: 'Terzo posto',
     winner: 'Vincente',
     loser: 'Perdente',
     qualifier: 'Qualificata',
-    fixtureStatuses: { pending: 'Da fissare', played: 'Finita', forfeit: 'A tavolino', double_forfeit: 'Doppia rinuncia', void: 'Annullata', bye: 'Bye' },
+    fixtureStatuses: {
+      pending: 'Da fissare',
+      played: 'Finita',
+      forfeit: 'A tavolino',
+      double_forfeit: 'Doppia rinuncia',
+      void: 'Annullata',
+      bye: 'Bye',
+    },
     formatTeamCount: (count) => (count === 1 ? '1 squadra' : `${count} squadre`),
     formatProgress: (playedCount, totalCount) => `Giocate: ${playedCount} su ${totalCount}`,
   },
