@@ -1,10 +1,18 @@
-import type { MatchFacts } from '@cinque/core';
+import { getMatchEnd, type MatchFacts, type MatchParticipant, type UserSummary } from '@cinque/core';
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { differenceInMinutes } from 'date-fns/differenceInMinutes';
 import { toZonedTime } from 'date-fns-tz';
 
 import { i18n } from '../locales/i18n';
-import { formatDuration } from './dates';
+import {
+  formatDate,
+  formatDateTime,
+  formatDuration,
+  formatTime,
+  formatTimeZoneNote,
+  toLocalDateTime,
+} from './dates';
+import { formatReputation, getDisplayName, joinFacts } from './text';
 
 const MINUTES_PER_DAY = 24 * 60;
 
@@ -27,4 +35,37 @@ export function formatCountdown({ startsAt, venue }: MatchFacts, now: Date): str
     toZonedTime(now, venue.timeZone),
   );
   return i18n.t('matches.startsInDays', { count });
+}
+
+/** Formats as "Tonight, 21:00–22:00", and names the venue's time zone if the phone has another. */
+export function formatMatchTime(match: MatchFacts, now: Date): string {
+  const { startsAt, venue } = match;
+  const timeRange = `${formatDateTime(startsAt, venue.timeZone, now)}–${formatTime(getMatchEnd(match), venue.timeZone)}`;
+  return joinFacts(timeRange, formatTimeZoneNote(startsAt, venue));
+}
+
+/** Returns the first line of a shared invite. Its date is absolute, because the message is read later. */
+export function formatInviteSummary(match: MatchFacts): string {
+  const { date, time } = toLocalDateTime(match.startsAt, match.venue.timeZone);
+  return joinFacts(getMatchTitle(match), `${formatDate(date)}, ${time}`, match.venue.name);
+}
+
+export function getParticipantName({ user, guestName }: MatchParticipant): string {
+  return user === null ? (guestName ?? '') : getDisplayName(user);
+}
+
+/** Formats as "Level 3 · ★ 4.31". A player without ratings has no reputation to show. */
+export function formatPlayerSkill({ level, reputation, ratingCount }: UserSummary): string {
+  return joinFacts(i18n.t('levels.number', { level }), ratingCount > 0 && formatReputation(reputation));
+}
+
+/** Formats as "€7" or "€7.50", in the conventions of the app's language. */
+export function formatEuros(cents: number): string {
+  const fractionDigits = cents % 100 === 0 ? 0 : 2;
+  return new Intl.NumberFormat(i18n.t('dates.localeTag'), {
+    style: 'currency',
+    currency: 'EUR',
+    minimumFractionDigits: fractionDigits,
+    maximumFractionDigits: fractionDigits,
+  }).format(cents / 100);
 }

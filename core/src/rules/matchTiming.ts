@@ -30,6 +30,11 @@ export function getMatchPhase(match: MatchSchedule & { status: MatchStatus }, no
   return now < getMatchEnd(match) ? 'live' : 'ended';
 }
 
+/** True while players can join: until the match is finished, cancelled or past its scheduled end. */
+export function isActivePhase(phase: MatchPhase): boolean {
+  return phase === 'upcoming' || phase === 'live';
+}
+
 /** Returns the first start after both `startsAt` and `now` on the same weekday and wall-clock time in `timeZone`. */
 export function getNextWeeklyStart(startsAt: Date | string, timeZone: string, now: Date): Date {
   const localTime = formatInTimeZone(startsAt, timeZone, 'HH:mm:ss');

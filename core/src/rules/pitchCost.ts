@@ -1,3 +1,5 @@
+import type { MatchDetail } from '../contracts/matches';
+import { getMatchPhase } from './matchTiming';
 import { normalizeSingleLineText } from './text';
 
 const CURRENCY_PATTERN = /^(€|euros?|eur) ?| ?(€|euros?|eur)$/i;
@@ -17,4 +19,9 @@ export function parseEuroAmount(input: string): number | null {
 /** Returns the share of the payer at `payerIndex`. The earliest payers cover the odd cents, so the shares sum to `totalCents`. */
 export function getCostShare(totalCents: number, payerCount: number, payerIndex: number): number {
   return Math.floor(totalCents / payerCount) + (payerIndex < totalCents % payerCount ? 1 : 0);
+}
+
+/** The cost is split as if the match were full until kick-off, and among its participants from then on. */
+export function getPayerCount(match: MatchDetail, now: Date): number {
+  return getMatchPhase(match, now) === 'upcoming' ? match.capacity : Math.max(1, match.participants.length);
 }

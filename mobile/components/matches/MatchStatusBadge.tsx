@@ -32,12 +32,8 @@ export function MatchStatusBadge({
     return <Badge {...PHASE_STYLES[phase]} label={t(`matches.phases.${phase}`)} />;
   }
   if (waitlistPosition !== null) {
-    return (
-      <Badge
-        tone="warning"
-        label={t('matches.waitingPosition', { count: waitlistPosition, ordinal: true })}
-      />
-    );
+    const position = t('matchWaitlist.position', { count: waitlistPosition, ordinal: true });
+    return <Badge tone="warning" label={t('matchWaitlist.badge', { position })} />;
   }
   if (isPlaying) {
     return <Badge tone="success" label={t('matches.youAreIn')} />;

@@ -1,4 +1,20 @@
 export const matches = {
+  title: 'Match',
+  lineUp: 'Line-up',
+  openSpot: 'Open',
+  takeSpot: 'Take an open spot with the {{side}}',
+  inviteToSpot: 'Invite someone to play with the {{side}}',
+  sides: {
+    A: 'Whites',
+    B: 'Bibs',
+    none: 'No side',
+  },
+  join: 'Join match',
+  joinShort: 'Join',
+  leaveLocked: "You can't leave after kick-off.",
+  cancelledNotice: 'The host cancelled this match.',
+  playAgain: 'Play again',
+  pickNewDate: 'Pick a new date',
   players: 'Players',
   youAreIn: "You're in",
   full: 'Full',
@@ -6,17 +22,69 @@ export const matches = {
   spots_other: '{{count}} spots',
   spotsLeft_one: '1 spot left',
   spotsLeft_other: '{{count}} spots left',
-  waitingPosition_ordinal_one: 'Waiting · {{count}}st',
-  waitingPosition_ordinal_two: 'Waiting · {{count}}nd',
-  waitingPosition_ordinal_few: 'Waiting · {{count}}rd',
-  waitingPosition_ordinal_many: 'Waiting · {{count}}th',
-  waitingPosition_ordinal_other: 'Waiting · {{count}}th',
   playingNow: 'Playing now',
   startsIn: 'In {{duration}}',
   startsInDays_one: 'In 1 day',
   startsInDays_other: 'In {{count}} days',
   phases: { live: 'Live', ended: 'No score yet', finished: 'Finished', cancelled: 'Cancelled' },
   outcomes: { won: 'Won {{score}}', drawn: 'Drew {{score}}', lost: 'Lost {{score}}', watched: '{{score}}' },
+};
+
+export const matchList = {
+  title: 'My matches',
+  upcoming: {
+    tab: 'Coming up',
+    emptyTitle: 'Nothing planned yet',
+    emptyMessage: 'Matches that you host or join appear here.',
+  },
+  past: {
+    tab: 'Past',
+    emptyTitle: 'No past matches',
+    emptyMessage: 'Your results collect here after the final whistle.',
+  },
+};
+
+export const matchPlayers = {
+  count: '{{playerCount}} of {{capacity}}',
+  host: 'Host',
+  hostNotPlaying: 'Host · not playing',
+  guest: 'Guest',
+  noShow: 'No-show',
+  balance: 'Balance sides',
+  balanced: 'Sides balanced by level and reputation',
+  manage: 'Manage {{name}}',
+  moveTo: {
+    A: 'Move to Whites',
+    B: 'Move to Bibs',
+    none: 'Decide the side later',
+  },
+  swap: 'Swap with…',
+  swapTitle: 'Swap {{name}} with',
+  remove: 'Remove from match',
+  removeTitle: 'Remove {{name}}?',
+  removeMessage: "They'll be told and will leave the chat.",
+  spotOpens: 'The spot opens up again.',
+  spotGoesToWaitlist: 'The spot goes to the first on the waiting list.',
+  addGuest: 'Add a guest',
+  addGuestHint: "A friend who doesn't have the app",
+  noSpotForGuest: 'Every spot is taken',
+  guestName: "Guest's name",
+  guestHint: 'A guest takes a spot, and neither rates nor is rated.',
+  confirmGuest: 'Add guest',
+};
+
+export const matchWaitlist = {
+  title: 'Waiting list',
+  join: 'Join waiting list',
+  position_ordinal_one: '{{count}}st',
+  position_ordinal_two: '{{count}}nd',
+  position_ordinal_few: '{{count}}rd',
+  position_ordinal_many: '{{count}}th',
+  position_ordinal_other: '{{count}}th',
+  badge: 'Waiting · {{position}}',
+  note: "You're {{position}} in line. We'll tell you when you're in.",
+  remove: 'Remove {{name}} from the waiting list',
+  removeMessage: "They'll be told and will lose their place in line.",
 };
 
 export const matchErrors = {

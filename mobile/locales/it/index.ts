@@ -8,7 +8,8 @@ import { formatPlan, formatPlanErrors } from './formatPlan';
 import { home } from './home';
 import { invitations, invitationErrors } from './invitations';
 import { invites, inviteErrors } from './invites';
-import { matches, matchErrors } from './matches';
+import { matchForm, matchHost, matchConfirmations, matchSeries, matchCost, matchScore } from './matchHosting';
+import { matches, matchList, matchPlayers, matchWaitlist, matchErrors } from './matches';
 import { media, mediaErrors } from './media';
 import { closing, mvp, mvpErrors } from './mvp';
 import { profile, profileErrors } from './profile';
@@ -62,7 +63,16 @@ export const italian = {
   home,
   invitations,
   invites,
+  matchForm,
+  matchHost,
+  matchConfirmations,
+  matchSeries,
+  matchCost,
+  matchScore,
   matches,
+  matchList,
+  matchPlayers,
+  matchWaitlist,
   media,
   closing,
   mvp,

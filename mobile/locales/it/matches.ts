@@ -1,4 +1,20 @@
 export const matches = {
+  title: 'Partita',
+  lineUp: 'Formazioni',
+  openSpot: 'Libero',
+  takeSpot: 'Prendi un posto libero: {{side}}',
+  inviteToSpot: 'Invita qualcuno per un posto libero: {{side}}',
+  sides: {
+    A: 'Bianchi',
+    B: 'Pettorine',
+    none: 'Senza squadra',
+  },
+  join: 'Partecipa',
+  joinShort: 'Entra',
+  leaveLocked: "Non puoi uscire dopo l'inizio.",
+  cancelledNotice: 'Chi organizza ha annullato la partita.',
+  playAgain: 'Gioca ancora',
+  pickNewDate: 'Scegli una nuova data',
   players: 'Giocatori',
   youAreIn: 'Ci sei',
   full: 'Completa',
@@ -6,11 +22,6 @@ export const matches = {
   spots_other: '{{count}} posti',
   spotsLeft_one: '1 posto libero',
   spotsLeft_other: '{{count}} posti liberi',
-  waitingPosition_ordinal_one: 'In attesa · {{count}}º',
-  waitingPosition_ordinal_two: 'In attesa · {{count}}º',
-  waitingPosition_ordinal_few: 'In attesa · {{count}}º',
-  waitingPosition_ordinal_many: 'In attesa · {{count}}º',
-  waitingPosition_ordinal_other: 'In attesa · {{count}}º',
   playingNow: 'In corso',
   startsIn: 'Tra {{duration}}',
   startsInDays_one: 'Tra 1 giorno',
@@ -22,6 +33,63 @@ export const matches = {
     lost: 'Persa {{score}}',
     watched: '{{score}}',
   },
+};
+
+export const matchList = {
+  title: 'Le mie partite',
+  upcoming: {
+    tab: 'In programma',
+    emptyTitle: 'Niente in programma',
+    emptyMessage: 'Qui trovi le partite che organizzi o a cui partecipi.',
+  },
+  past: {
+    tab: 'Passate',
+    emptyTitle: 'Nessuna partita passata',
+    emptyMessage: 'Dopo il fischio finale trovi qui i tuoi risultati.',
+  },
+};
+
+export const matchPlayers = {
+  count: '{{playerCount}} su {{capacity}}',
+  host: 'Organizza',
+  hostNotPlaying: 'Organizza · non gioca',
+  guest: 'Ospite',
+  noShow: 'Assente',
+  balance: 'Equilibra',
+  balanced: 'Squadre equilibrate per livello e reputazione',
+  manage: 'Gestisci {{name}}',
+  moveTo: {
+    A: 'Sposta nei Bianchi',
+    B: 'Sposta nelle Pettorine',
+    none: 'Decidi la squadra dopo',
+  },
+  swap: 'Scambia con…',
+  swapTitle: 'Scambia {{name}} con',
+  remove: 'Togli dalla partita',
+  removeTitle: 'Togliere {{name}}?',
+  removeMessage: 'Riceverà un avviso e uscirà dalla chat.',
+  spotOpens: 'Il posto torna libero.',
+  spotGoesToWaitlist: "Il posto va a chi è in testa alla lista d'attesa.",
+  addGuest: 'Aggiungi un ospite',
+  addGuestHint: "Per chi non ha l'app",
+  noSpotForGuest: 'Tutti i posti sono occupati',
+  guestName: "Nome dell'ospite",
+  guestHint: 'Un ospite occupa un posto, ma non dà né riceve voti.',
+  confirmGuest: 'Aggiungi ospite',
+};
+
+export const matchWaitlist = {
+  title: "Lista d'attesa",
+  join: "Entra in lista d'attesa",
+  position_ordinal_one: '{{count}}º',
+  position_ordinal_two: '{{count}}º',
+  position_ordinal_few: '{{count}}º',
+  position_ordinal_many: '{{count}}º',
+  position_ordinal_other: '{{count}}º',
+  badge: 'In attesa · {{position}}',
+  note: 'Sei al {{position}} posto. Ti avvisiamo quando entri.',
+  remove: "Togli {{name}} dalla lista d'attesa",
+  removeMessage: 'Riceverà un avviso e perderà il posto in lista.',
 };
 
 export const matchErrors = {

@@ -1,0 +1,144 @@
+import type { MatchParticipant, MatchSide, Sport } from '@cinque/core';
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useWindowDimensions, View } from 'react-native';
+import Animated, { LayoutAnimationConfig, LinearTransition, ZoomIn } from 'react-native-reanimated';
+import Svg, { G } from 'react-native-svg';
+
+import { useShareInvite } from '../../hooks/invites/useInvites';
+import { useJoinMatch } from '../../hooks/matches/useMatchMutations';
+import { useMatchViewer } from '../../hooks/matches/useMatchViewer';
+import { useTheme } from '../../hooks/useTheme';
+import { layOutLineUp } from '../../utils/lineUpLayout';
+import { formatInviteSummary, getParticipantName } from '../../utils/matchTexts';
+import { CourtLines } from '../ui/CourtLines';
+import { Icon } from '../ui/Icon';
+import { PitchCard } from '../ui/PitchCard';
+import { Text } from '../ui/Text';
+import { Touchable } from '../ui/Touchable';
+import type { MatchProps } from './matchProps';
+import { ParticipantAvatar } from './ParticipantAvatar';
+import { SIDE_COLORS } from './SideShirt';
+
+/** The page margins and the card's border. */
+const HORIZONTAL_INSETS = 34;
+const COURT_MARGIN = 7;
+
+/** Both sides on the pitch. An open spot joins its side, or shares the invite for a user who is already in. */
+export function LineUp({ match }: MatchProps): ReactNode {
+  const { t } = useTranslation();
+  const { isActive, isMember } = useMatchViewer(match);
+  const joinMatch = useJoinMatch(match.id);
+  const shareInvite = useShareInvite();
+
+  const participants = match.participants.filter(({ isNoShow }) => !isNoShow);
+  const { spots, ...pitch } = layOutLineUp(
+    { sport: match.sport, participants, capacity: isActive ? match.capacity : participants.length },
+    useWindowDimensions().width - HORIZONTAL_INSETS,
+  );
+
+  function fillSpot(side: MatchSide): void {
+    if (isMember) {
+      shareInvite(match.invite, formatInviteSummary(match));
+    } else {
+      joinMatch.mutate({ side });
+    }
+  }
+
+  return (
+    <PitchCard role="group" aria-label={t('matches.lineUp')}>
+      <Court sport={match.sport} {...pitch} />
+      <LayoutAnimationConfig skipEntering>
+        {spots.map(({ key, side, participant, ...frame }) => (
+          <Animated.View
+            key={key}
+            entering={ZoomIn}
+            layout={LinearTransition}
+            style={{ position: 'absolute', ...frame }}
+          >
+            {participant ? (
+              <TakenSpot participant={participant} />
+            ) : (
+              <OpenSpot
+                label={t(isMember ? 'matches.inviteToSpot' : 'matches.takeSpot', {
+                  side: t(`matches.sides.${side}`),
+                })}
+                onPress={() => fillSpot(side)}
+              />
+            )}
+          </Animated.View>
+        ))}
+      </LayoutAnimationConfig>
+    </PitchCard>
+  );
+}
+
+function Court({
+  sport,
+  width,
+  height,
+  isPortrait,
+}: {
+  sport: Sport;
+  width: number;
+  height: number;
+  isPortrait: boolean;
+}): ReactNode {
+  const { colors } = useTheme();
+  const [length, breadth] = isPortrait ? [height, width] : [width, height];
+  const rotation = isPortrait ? `translate(${width} 0) rotate(90) ` : '';
+
+  return (
+    <Svg width={width} height={height}>
+      <G transform={`${rotation}translate(${COURT_MARGIN} ${COURT_MARGIN})`}>
+        <CourtLines
+          sport={sport}
+          width={length - 2 * COURT_MARGIN}
+          height={breadth - 2 * COURT_MARGIN}
+          color={colors['on-dark']}
+          opacity={0.25}
+        />
+      </G>
+    </Svg>
+  );
+}
+
+function TakenSpot({ participant }: { participant: MatchParticipant }): ReactNode {
+  const { t } = useTranslation();
+  const { user, side } = participant;
+  const name = getParticipantName(participant);
+
+  return (
+    <Touchable
+      aria-label={`${name}, ${t(`matches.sides.${side}`)}`}
+      disabled={user === null}
+      className="items-center gap-0.5 pt-1"
+      onPress={() => router.push(`/players/${user?.id}`)}
+    >
+      <ParticipantAvatar participant={participant} size={36} ringColor={SIDE_COLORS[side]} />
+      <SpotName name={name.split(' ')[0] ?? name} />
+    </Touchable>
+  );
+}
+
+function OpenSpot({ label, onPress }: { label: string; onPress: () => void }): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <Touchable aria-label={label} className="items-center gap-0.5 pt-1" onPress={onPress}>
+      <View className="size-9 items-center justify-center rounded-full border border-dashed border-on-dark/80 bg-pitch-end/50">
+        <Icon name="add" size={18} color="on-dark" />
+      </View>
+      <SpotName name={t('matches.openSpot')} />
+    </Touchable>
+  );
+}
+
+/** The size is fixed because spots are; the list of players has the full names and follows the text size setting. */
+function SpotName({ name }: { name: string }): ReactNode {
+  return (
+    <Text variant="caption" weight="semibold" color="on-dark" numberOfLines={1} allowFontScaling={false}>
+      {name}
+    </Text>
+  );
+}

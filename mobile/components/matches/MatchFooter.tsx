@@ -1,0 +1,147 @@
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { useShareInvite } from '../../hooks/invites/useInvites';
+import { useJoinMatch, useJoinWaitlist, useLeaveMatch } from '../../hooks/matches/useMatchMutations';
+import { useMatchViewer } from '../../hooks/matches/useMatchViewer';
+import { useDisclosure } from '../../hooks/useDisclosure';
+import { formatInviteSummary } from '../../utils/matchTexts';
+import { ScoreSheet } from '../matchForm/ScoreSheet';
+import { Button } from '../ui/Button';
+import { Footer } from '../ui/Footer';
+import { Text } from '../ui/Text';
+import { MatchConfirmation } from './MatchConfirmation';
+import type { MatchProps } from './matchProps';
+
+/** The user's next step, by their role and the phase of the match. */
+export function MatchFooter({ match }: MatchProps): ReactNode {
+  const { t } = useTranslation();
+  const { phase, isActive, isHost } = useMatchViewer(match);
+  const scoreSheet = useDisclosure();
+  const isScoreDue = isHost && (phase === 'live' || phase === 'ended');
+  const RoleFooter = isActive ? ActiveMatchFooter : PastMatchFooter;
+
+  return (
+    <>
+      {isScoreDue ? (
+        <Footer>
+          <Button icon="flag-outline" label={t('matchScore.enter')} onPress={scoreSheet.open} />
+        </Footer>
+      ) : (
+        <RoleFooter match={match} />
+      )}
+      <ScoreSheet {...scoreSheet.props} match={match} />
+    </>
+  );
+}
+
+function ActiveMatchFooter({ match }: MatchProps): ReactNode {
+  const { t } = useTranslation();
+  const { phase, isMember, isPlaying, waitlistPosition } = useMatchViewer(match);
+  const shareInvite = useShareInvite();
+
+  if (waitlistPosition !== null) {
+    const position = t('matchWaitlist.position', { count: waitlistPosition, ordinal: true });
+    return (
+      <Footer note={t('matchWaitlist.note', { position })}>
+        <LeaveButton match={match} />
+      </Footer>
+    );
+  }
+  if (!isMember) {
+    return (
+      <Footer>
+        {match.status === 'full' && (
+          <Text weight="semibold" color="warning-text" aria-live="polite" className="text-center">
+            {t('errors.MATCH_FULL')}
+          </Text>
+        )}
+        <JoinButton match={match} />
+      </Footer>
+    );
+  }
+  return (
+    <Footer note={phase === 'live' ? t('matches.leaveLocked') : undefined}>
+      <View className="flex-row gap-3">
+        {isPlaying ? <LeaveButton match={match} /> : <JoinButton match={match} isSecondary />}
+        <Button
+          icon="share-outline"
+          label={t('invites.share')}
+          className="flex-1"
+          onPress={() => shareInvite(match.invite, formatInviteSummary(match))}
+        />
+      </View>
+    </Footer>
+  );
+}
+
+function PastMatchFooter({ match }: MatchProps): ReactNode {
+  const { t } = useTranslation();
+  const { phase, isMember, waitlistPosition } = useMatchViewer(match);
+  const { nextMatchId } = match;
+
+  if (nextMatchId !== null && (isMember || waitlistPosition !== null || match.visibility === 'public')) {
+    return (
+      <Footer>
+        <Button
+          icon="repeat"
+          label={t('matchSeries.openNext')}
+          onPress={() => router.push(`/matches/${nextMatchId}`)}
+        />
+      </Footer>
+    );
+  }
+  if (!isMember || phase === 'ended') {
+    return null;
+  }
+  return (
+    <Footer>
+      <Button
+        icon="refresh"
+        label={phase === 'finished' ? t('matches.playAgain') : t('matches.pickNewDate')}
+        onPress={() => router.push(`/matches/new?previousMatchId=${match.id}`)}
+      />
+    </Footer>
+  );
+}
+
+function JoinButton({ match, isSecondary }: MatchProps & { isSecondary?: boolean }): ReactNode {
+  const { t } = useTranslation();
+  const joinMatch = useJoinMatch(match.id);
+  const joinWaitlist = useJoinWaitlist(match.id);
+  const isFull = match.status === 'full';
+  const fullLabel = isFull ? t('matchWaitlist.join') : t('matches.join');
+
+  return (
+    <Button
+      variant={isSecondary ? 'secondary' : 'primary'}
+      label={isSecondary ? t('matches.joinShort') : fullLabel}
+      accessibilityLabel={fullLabel}
+      isLoading={joinMatch.isPending || joinWaitlist.isPending}
+      onPress={() => (isFull ? joinWaitlist.mutate() : joinMatch.mutate({}))}
+    />
+  );
+}
+
+function LeaveButton({ match }: MatchProps): ReactNode {
+  const { t } = useTranslation();
+  const { phase, isHost, isPlaying } = useMatchViewer(match);
+  const leaveMatch = useLeaveMatch(match.id);
+  const dialog = useDisclosure();
+  const spotAction = isHost ? 'stepOut' : 'leave';
+  const action = isPlaying ? spotAction : 'leaveWaitlist';
+
+  return (
+    <>
+      <Button
+        variant="secondary"
+        label={t(`matchConfirmations.${action}.confirm`)}
+        isDisabled={isPlaying && phase === 'live'}
+        onPress={dialog.open}
+      />
+      <MatchConfirmation {...dialog.props} name={action} mutation={leaveMatch} />
+    </>
+  );
+}

@@ -1,0 +1,50 @@
+import { getCostShare, getPayerCount } from '@cinque/core';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { useMatchViewer } from '../../hooks/matches/useMatchViewer';
+import { formatEuros, formatMatchTime, getMatchTitle } from '../../utils/matchTexts';
+import { joinFacts } from '../../utils/text';
+import { Notice } from '../ui/Notice';
+import { Text } from '../ui/Text';
+import type { MatchProps } from './matchProps';
+import { MatchStatusBadge } from './MatchStatusBadge';
+
+export function MatchHeading({ match }: MatchProps): ReactNode {
+  const { t } = useTranslation();
+  const { now, phase, isHost, isPlaying, waitlistPosition } = useMatchViewer(match);
+  const { costCents, level } = match;
+  const costFact =
+    costCents !== null &&
+    phase !== 'cancelled' &&
+    t('matchCost.each', { amount: formatEuros(getCostShare(costCents, getPayerCount(match, now), 0)) });
+
+  return (
+    <>
+      <View className="gap-1">
+        <View className="flex-row flex-wrap items-center justify-between gap-x-3 gap-y-1">
+          <Text role="heading" variant="title" className="shrink">
+            {getMatchTitle(match)}
+          </Text>
+          <MatchStatusBadge
+            phase={phase}
+            openSpotCount={match.capacity - match.participants.length}
+            waitlistPosition={waitlistPosition}
+            isPlaying={isPlaying}
+          />
+        </View>
+        <Text color="foreground-secondary">
+          {joinFacts(formatMatchTime(match, now), t('levels.number', { level }), costFact)}
+        </Text>
+      </View>
+      {phase === 'cancelled' && (
+        <Notice
+          tone="danger"
+          message={match.nextMatchId === null ? t('matches.cancelledNotice') : t('matchSeries.skippedNotice')}
+        />
+      )}
+      {phase === 'ended' && !isHost && <Notice icon="hourglass-outline" message={t('matchScore.awaited')} />}
+    </>
+  );
+}

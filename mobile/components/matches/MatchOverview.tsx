@@ -1,0 +1,39 @@
+import type { ReactNode } from 'react';
+
+import { useMatchViewer } from '../../hooks/matches/useMatchViewer';
+import { useSession } from '../../hooks/session/useSession';
+import { getRecordQueryKey } from '../../services/recordCache';
+import { formatInviteSummary } from '../../utils/matchTexts';
+import { InviteCodeCard } from '../invites/InviteCodeCard';
+import { VenueCard } from '../places/VenueCard';
+import { ScrollBody } from '../ui/ScrollBody';
+import { LineUp } from './LineUp';
+import { MatchDetailsCard } from './MatchDetailsCard';
+import { MatchFooter } from './MatchFooter';
+import { MatchHeading } from './MatchHeading';
+import type { MatchProps } from './matchProps';
+import { MatchScoreCard } from './MatchScoreCard';
+import { PlayersSection } from './PlayersSection';
+import { WaitlistSection } from './WaitlistSection';
+
+export function MatchOverview({ match }: MatchProps): ReactNode {
+  const { queryClient } = useSession();
+  const { isActive } = useMatchViewer(match);
+  const queryKey = getRecordQueryKey({ topic: 'match', id: match.id });
+
+  return (
+    <>
+      <ScrollBody onRefresh={() => queryClient.refetchQueries({ queryKey })}>
+        <MatchHeading match={match} />
+        {match.status === 'finished' && <MatchScoreCard match={match} />}
+        {match.status !== 'cancelled' && <LineUp match={match} />}
+        {isActive && <InviteCodeCard invite={match.invite} summary={formatInviteSummary(match)} />}
+        <VenueCard venue={match.venue} />
+        <MatchDetailsCard match={match} />
+        <PlayersSection match={match} />
+        {isActive && match.waitlist.length > 0 && <WaitlistSection match={match} />}
+      </ScrollBody>
+      <MatchFooter match={match} />
+    </>
+  );
+}

@@ -1,0 +1,111 @@
+import type { MatchParticipant } from '@cinque/core';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useAssignSides, useRemoveParticipant } from '../../hooks/matches/useMatchMutations';
+import { useMatchViewer } from '../../hooks/matches/useMatchViewer';
+import { useDisclosure } from '../../hooks/useDisclosure';
+import { getParticipantName } from '../../utils/matchTexts';
+import { ActionSheet, type SheetAction } from '../ui/ActionSheet';
+import { ConfirmDialog } from '../ui/ConfirmDialog';
+import { IconButton } from '../ui/IconButton';
+import { HandOverDialog } from './HandOverSheet';
+import type { MatchProps, MatchSheetProps } from './matchProps';
+import { ParticipantPickerSheet } from './ParticipantPickerSheet';
+
+const SIDE_ICONS = { A: 'shirt-outline', B: 'shirt', none: 'remove-circle-outline' } as const;
+
+interface ParticipantProps {
+  participant: MatchParticipant;
+}
+
+/** What the host can do with one participant. */
+export function ParticipantMenu({ match, participant }: MatchProps & ParticipantProps): ReactNode {
+  const { t } = useTranslation();
+  const { isActive } = useMatchViewer(match);
+  const assignSides = useAssignSides(match.id);
+  const menu = useDisclosure();
+  const swapSheet = useDisclosure();
+  const handOverDialog = useDisclosure();
+  const removeDialog = useDisclosure();
+
+  const { id: participantId, user, side } = participant;
+  const name = getParticipantName(participant);
+  const isHost = user?.id === match.host.id;
+  const opponents = match.participants.filter((other) => other.side !== side);
+
+  const actions: (SheetAction | false)[] = [
+    ...(['A', 'B', 'none'] as const).map(
+      (newSide) =>
+        newSide !== side && {
+          label: t(`matchPlayers.moveTo.${newSide}`),
+          icon: SIDE_ICONS[newSide],
+          onPress: () => assignSides.mutate([{ participantId, side: newSide }]),
+        },
+    ),
+    opponents.length > 0 && {
+      label: t('matchPlayers.swap'),
+      icon: 'swap-horizontal',
+      onPress: swapSheet.open,
+    },
+    user !== null &&
+      !isHost && { label: t('matchHost.makeHost'), icon: 'key-outline', onPress: handOverDialog.open },
+    isActive &&
+      !isHost && {
+        label: t('matchPlayers.remove'),
+        icon: 'person-remove-outline',
+        isDestructive: true,
+        onPress: removeDialog.open,
+      },
+  ];
+
+  function swapSides(opponent: MatchParticipant): void {
+    assignSides.mutate([
+      { participantId, side: opponent.side },
+      { participantId: opponent.id, side },
+    ]);
+  }
+
+  return (
+    <>
+      <IconButton
+        icon="ellipsis-horizontal"
+        color="foreground-muted"
+        label={t('matchPlayers.manage', { name })}
+        isDisabled={assignSides.isPending}
+        onPress={menu.open}
+      />
+      <ActionSheet {...menu.props} title={name} subtitle={t(`matches.sides.${side}`)} actions={actions} />
+      <ParticipantPickerSheet
+        {...swapSheet.props}
+        title={t('matchPlayers.swapTitle', { name })}
+        participants={opponents}
+        onSelect={swapSides}
+      />
+      {user && <HandOverDialog {...handOverDialog.props} match={match} newHost={user} />}
+      <RemoveDialog {...removeDialog.props} match={match} participant={participant} />
+    </>
+  );
+}
+
+function RemoveDialog({ match, participant, ...dialogProps }: MatchSheetProps & ParticipantProps): ReactNode {
+  const { t } = useTranslation();
+  const removeParticipant = useRemoveParticipant(match.id);
+  const spotConsequence = t(
+    match.waitlist.length > 0 ? 'matchPlayers.spotGoesToWaitlist' : 'matchPlayers.spotOpens',
+  );
+
+  return (
+    <ConfirmDialog
+      {...dialogProps}
+      isDestructive
+      title={t('matchPlayers.removeTitle', { name: getParticipantName(participant) })}
+      message={
+        participant.user === null ? spotConsequence : `${spotConsequence} ${t('matchPlayers.removeMessage')}`
+      }
+      confirmLabel={t('common.remove')}
+      isLoading={removeParticipant.isPending}
+      onConfirm={() => removeParticipant.mutate(participant.id)}
+    />
+  );
+}

@@ -1,0 +1,73 @@
+import type { UserSummary } from '@cinque/core';
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useRemoveFromWaitlist } from '../../hooks/matches/useMatchMutations';
+import { useMatchViewer } from '../../hooks/matches/useMatchViewer';
+import { useDisclosure } from '../../hooks/useDisclosure';
+import { formatPlayerSkill } from '../../utils/matchTexts';
+import { getDisplayName } from '../../utils/text';
+import { Avatar } from '../ui/Avatar';
+import { Badge } from '../ui/Badge';
+import { ListCard } from '../ui/Card';
+import { ConfirmDialog } from '../ui/ConfirmDialog';
+import { IconButton } from '../ui/IconButton';
+import { ListRow } from '../ui/ListRow';
+import { Section } from '../ui/Section';
+import type { MatchProps } from './matchProps';
+
+export function WaitlistSection({ match }: MatchProps): ReactNode {
+  const { t } = useTranslation();
+  const { isHost } = useMatchViewer(match);
+
+  return (
+    <Section title={t('matchWaitlist.title')} detail={match.waitlist.length}>
+      <ListCard>
+        {match.waitlist.map((user, index) => (
+          <ListRow
+            key={user.id}
+            title={getDisplayName(user)}
+            subtitle={formatPlayerSkill(user)}
+            leading={<Avatar user={user} />}
+            trailing={
+              <Badge
+                tone="warning"
+                label={t('matchWaitlist.position', { count: index + 1, ordinal: true })}
+              />
+            }
+            action={isHost && <RemoveButton matchId={match.id} user={user} />}
+            onPress={() => router.push(`/players/${user.id}`)}
+          />
+        ))}
+      </ListCard>
+    </Section>
+  );
+}
+
+function RemoveButton({ matchId, user }: { matchId: string; user: UserSummary }): ReactNode {
+  const { t } = useTranslation();
+  const removeFromWaitlist = useRemoveFromWaitlist(matchId);
+  const dialog = useDisclosure();
+  const name = getDisplayName(user);
+
+  return (
+    <>
+      <IconButton
+        icon="close"
+        color="foreground-muted"
+        label={t('matchWaitlist.remove', { name })}
+        onPress={dialog.open}
+      />
+      <ConfirmDialog
+        {...dialog.props}
+        isDestructive
+        title={t('matchPlayers.removeTitle', { name })}
+        message={t('matchWaitlist.removeMessage')}
+        confirmLabel={t('common.remove')}
+        isLoading={removeFromWaitlist.isPending}
+        onConfirm={() => removeFromWaitlist.mutate(user.id)}
+      />
+    </>
+  );
+}
