@@ -7,6 +7,7 @@ import { fakeGeolocation } from './fakes/fakeGeolocation';
 import { fakeImagePicker } from './fakes/fakeImagePicker';
 import { fakeLocalFiles } from './fakes/fakeLocalFiles';
 import { fakeNetwork } from './fakes/fakeNetwork';
+import { fakePush } from './fakes/fakePush';
 import { fakeSecureStorage, fakeCacheStorage } from './fakes/fakeStorage';
 import { fakeSystemSettings } from './fakes/fakeSystemSettings';
 import { fakeTextSharing } from './fakes/fakeTextSharing';
@@ -20,6 +21,7 @@ export const previewAdapters: DeviceAdapters = {
   imagePicker: fakeImagePicker,
   localFiles: fakeLocalFiles,
   network: fakeNetwork,
+  push: fakePush,
   secureStorage: fakeSecureStorage,
   cacheStorage: fakeCacheStorage,
   systemSettings: fakeSystemSettings,

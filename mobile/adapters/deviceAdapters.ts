@@ -6,6 +6,7 @@ import type { ImagePickerAdapter } from './imagePicker';
 import type { LocalFilesAdapter } from './localFiles';
 import type { MapAdapter } from './map';
 import type { NetworkAdapter } from './network';
+import type { PushAdapter } from './push';
 import type { SecureStorageAdapter } from './secureStorage';
 import type { SystemSettingsAdapter } from './systemSettings';
 import type { TextSharingAdapter } from './textSharing';
@@ -21,6 +22,7 @@ export interface DeviceAdapters {
   localFiles: LocalFilesAdapter;
   map: MapAdapter;
   network: NetworkAdapter;
+  push: PushAdapter;
   secureStorage: SecureStorageAdapter;
   systemSettings: SystemSettingsAdapter;
   textSharing: TextSharingAdapter;

@@ -7,6 +7,7 @@ import { nativeImagePicker } from './nativeImagePicker';
 import { nativeLocalFiles } from './nativeLocalFiles';
 import { nativeMap } from './nativeMap';
 import { nativeNetwork } from './nativeNetwork';
+import { nativePush } from './nativePush';
 import { nativeSecureStorage } from './nativeSecureStorage';
 import { nativeSystemSettings } from './nativeSystemSettings';
 import { nativeTextSharing } from './nativeTextSharing';
@@ -21,6 +22,7 @@ export const nativeAdapters: DeviceAdapters = {
   localFiles: nativeLocalFiles,
   map: nativeMap,
   network: nativeNetwork,
+  push: nativePush,
   secureStorage: nativeSecureStorage,
   systemSettings: nativeSystemSettings,
   textSharing: nativeTextSharing,

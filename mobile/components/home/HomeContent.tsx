@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 
 import { JoinByCodeField } from '../invites/JoinByCodeField';
 import { ScorePrompts } from '../matches/ScorePrompts';
+import { PushOffer } from '../notifications/PushOffer';
 import { Button } from '../ui/Button';
 import { EmptyState } from '../ui/EmptyState';
 import { TextButton } from '../ui/TextButton';
@@ -26,6 +27,7 @@ export function HomeContent({ home }: { home: Home }): ReactNode {
       {nextMatch && <NextMatchCard match={nextMatch} />}
       {!nextMatch && laterRows.length === 0 && <NoMatchCard />}
       <HomePrompts home={home} />
+      <PushOffer />
       <JoinByCodeField />
       <ComingUpSection rows={laterRows} />
       <PastMatchesSection matches={home.pastMatches} />

@@ -1,6 +1,8 @@
 import { useEffect } from 'react';
 
 import { useLanguageSync } from '../../hooks/account/useAccount';
+import { useNotificationUpdates } from '../../hooks/notifications/useNotifications';
+import { usePushRegistration, usePushRouting } from '../../hooks/notifications/usePush';
 import { usePendingRoute } from '../../hooks/session/usePendingRoute';
 import { useSession } from '../../hooks/session/useSession';
 import { startLiveUpdates } from '../../services/liveUpdates';
@@ -11,5 +13,8 @@ export function SessionEffects(): null {
   useEffect(() => startLiveUpdates(socket, queryClient), [socket, queryClient]);
   useLanguageSync();
   usePendingRoute();
+  useNotificationUpdates();
+  usePushRegistration();
+  usePushRouting();
   return null;
 }

@@ -22,5 +22,6 @@ async function removeAccountFromPhone({ adapters, outbox, userId }: SessionServi
   deleteUserDrafts(userId);
   usePendingRouteStore.setState({ route: null });
   await clearSession(adapters.secureStorage, { hasExpired: false });
+  await adapters.push.dismissPushes();
   await Promise.all([Image.clearMemoryCache(), Image.clearDiskCache()]);
 }

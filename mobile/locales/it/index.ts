@@ -12,6 +12,7 @@ import { matchForm, matchHost, matchConfirmations, matchSeries, matchCost, match
 import { matches, matchList, matchPlayers, matchWaitlist, matchErrors } from './matches';
 import { media, mediaErrors } from './media';
 import { closing, mvp, mvpErrors } from './mvp';
+import { notifications } from './notifications';
 import { profile, profileErrors } from './profile';
 import { registrations, namedTeams } from './registrations';
 import { settings } from './settings';
@@ -76,6 +77,7 @@ export const italian = {
   media,
   closing,
   mvp,
+  notifications,
   profile,
   registrations,
   namedTeams,

@@ -26,6 +26,11 @@ export default function SettingsScreen(): ReactNode {
             onPress={() => router.push('/settings/profile')}
           />
           <ListRow
+            title={t('notifications.title')}
+            leading={<Icon name="notifications-outline" color="foreground-muted" />}
+            onPress={() => router.push('/settings/notifications')}
+          />
+          <ListRow
             title={t('calendar.title')}
             subtitle={t('calendar.rowHint')}
             leading={<Icon name="calendar-outline" color="foreground-muted" />}

@@ -1,0 +1,32 @@
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { NotificationList } from '../../components/notifications/NotificationList';
+import { IconButton } from '../../components/ui/IconButton';
+import { QueryState } from '../../components/ui/QueryState';
+import { Screen } from '../../components/ui/Screen';
+import { Skeleton } from '../../components/ui/Skeleton';
+import { useNotifications } from '../../hooks/notifications/useNotifications';
+
+export default function NotificationsScreen(): ReactNode {
+  const { t } = useTranslation();
+  const query = useNotifications();
+
+  return (
+    <Screen
+      title={t('notifications.title')}
+      action={
+        <IconButton
+          icon="options-outline"
+          label={t('notifications.settings')}
+          onPress={() => router.push('/settings/notifications')}
+        />
+      }
+    >
+      <QueryState query={query} skeleton={<Skeleton rowCount={7} />}>
+        {(notifications) => <NotificationList notifications={notifications} query={query} />}
+      </QueryState>
+    </Screen>
+  );
+}

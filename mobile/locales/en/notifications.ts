@@ -1,0 +1,21 @@
+export const notifications = {
+  title: 'Notifications',
+  settings: 'Notification settings',
+  new: 'New',
+  emptyTitle: 'All quiet for now',
+  emptyMessage: 'Invites, changes of plan and results will show up here.',
+  offerTitle: 'Never miss a kick-off',
+  offerMessage: 'Know at once when a match moves, a spot opens up or a teammate writes.',
+  turnOn: 'Notify me',
+  notNow: 'Not now',
+  deniedTitle: 'Notifications are off on this phone',
+  deniedMessage: 'Allow them in the phone’s settings to hear about cancellations and new times at once.',
+  togglesTitle: 'Notify me about',
+  togglesNote: 'The bell on Home and the unread counts in Chats always stay up to date.',
+  kinds: { invite: 'Invites and match changes', tournament: 'Tournament updates', message: 'Chat messages' },
+  kindHints: {
+    invite: 'Invitations, reminders, new times, cancellations and team requests',
+    tournament: 'Registrations, fixtures, results and the MVP vote',
+    message: 'Every chat that you haven’t muted',
+  },
+};

@@ -1,0 +1,1 @@
+module.exports = { getIosPushNotificationServiceEnvironmentAsync: jest.fn(async () => null) };
