@@ -2,6 +2,7 @@ import { TOPIC_NAMES, type TopicName, type TopicRecords } from '@cinque/core';
 import { focusManager, onlineManager, type QueryClient } from '@tanstack/react-query';
 
 import { cacheRecord } from './recordCache';
+import { cacheFixtureChanges } from './scheduleCache';
 import type { AppSocket } from './socket';
 
 const POLL_INTERVAL_MS = 5000;
@@ -23,6 +24,7 @@ export function startLiveUpdates(socket: AppSocket, queryClient: QueryClient): (
       cacheRecord(queryClient, topic, record),
     );
   }
+  socket.on('fixtures.changed', (changes) => cacheFixtureChanges(queryClient, changes));
   // The server replays nothing that was emitted while the socket was down.
   socket.on('connect', refetchVisibleQueries).connect();
 

@@ -1,6 +1,7 @@
 import type * as z from 'zod';
 
 import type { OutboxEntry, OutboxKind } from './outbox';
+import { resultChannel } from './resultChannel';
 import type { SessionServices } from './sessionServices';
 
 /** How one kind of outbox entry is read and sent. */
@@ -11,7 +12,7 @@ export interface OutboxChannel<Payload> {
   sendPayload(services: SessionServices, payload: Payload): Promise<void>;
 }
 
-const OUTBOX_CHANNELS: OutboxChannel<unknown>[] = [];
+const OUTBOX_CHANNELS: OutboxChannel<unknown>[] = [resultChannel];
 
 export async function sendOutboxEntry(services: SessionServices, entry: OutboxEntry): Promise<void> {
   const channel = OUTBOX_CHANNELS.find(({ kind }) => kind === entry.kind);

@@ -1,6 +1,7 @@
 import * as z from 'zod';
 
 import { idempotencyShape, idSchema, type VersionedRecord } from './common';
+import { renameNamedTeamSchema } from './registrations';
 import type { Standings } from './standings';
 import { MAX_TOURNAMENT_TEAMS } from './tournaments';
 
@@ -119,6 +120,14 @@ export const teamWithdrawalSchema = z.object({
   mode: z.enum(['forfeit', 'void']),
 });
 export type TeamWithdrawalRequest = z.infer<typeof teamWithdrawalSchema>;
+
+/** The replacement is a pending registration, or a new team without an account. */
+export const teamReplacementSchema = z.object({
+  ...clearingShape,
+  teamId: idSchema,
+  replacement: z.union([z.object({ registrationId: idSchema }), renameNamedTeamSchema]),
+});
+export type TeamReplacementRequest = z.infer<typeof teamReplacementSchema>;
 
 export interface FixtureTopics {
   schedule: Schedule;

@@ -1,8 +1,16 @@
-import { idParamsSchema, recordResultSchema, teamOrderSchema, tieDecisionSchema } from '@cinque/core';
+import {
+  idParamsSchema,
+  recordResultSchema,
+  teamOrderSchema,
+  teamReplacementSchema,
+  teamWithdrawalSchema,
+  tieDecisionSchema,
+} from '@cinque/core';
 import { type Request, type Response, Router } from 'express';
 
 import type { ServiceContext } from '../../context';
 import { parseTournamentAction } from '../tournaments/tournamentParams';
+import { replaceDrawnTeam, withdrawDrawnTeam } from './drawnTeams';
 import { drawTournament, reorderDraw, undoDraw } from './drawService';
 import { confirmQualifiers, decideTie } from './groupDecisions';
 import { recordResult } from './recordResult';
@@ -23,6 +31,16 @@ export function createDrawRouter(context: ServiceContext): Router {
 
   router.delete('/tournaments/:id/draw', async (request, response) => {
     response.json(await undoDraw(context, parseTournamentAction(request, response)));
+  });
+
+  router.post('/tournaments/:id/withdrawals', async (request, response) => {
+    const body = teamWithdrawalSchema.parse(request.body);
+    response.json(await withdrawDrawnTeam(context, { ...body, ...parseTournamentAction(request, response) }));
+  });
+
+  router.post('/tournaments/:id/replacements', async (request, response) => {
+    const body = teamReplacementSchema.parse(request.body);
+    response.json(await replaceDrawnTeam(context, { ...body, ...parseTournamentAction(request, response) }));
   });
 
   return router;

@@ -1,7 +1,7 @@
 import { PRE_DRAW_STATUSES, type TournamentDetail } from '@cinque/core';
 
 import type { ServiceContext } from '../../context';
-import { runInTransaction } from '../../database/transaction';
+import { runInTransaction, type TransactionContext } from '../../database/transaction';
 import { postSystemMessage } from '../chat/postSystemMessage';
 import { notifyUsers } from '../notifications/notifyUsers';
 import {
@@ -10,11 +10,12 @@ import {
   getRegistrationRow,
   type RegistrationAction,
 } from './registrationAccess';
-import { updateRegistration } from './registrationQueries';
+import { type RegistrationRow, updateRegistration } from './registrationQueries';
 import { assertDocumentsOnFile, assertSquadSize } from './squadChecks';
 import { listSquadPlayerIds, replaceSquad } from './squadQueries';
 import { assertTournamentStatus, lockTournamentAsOrganizer } from './tournamentAccess';
 import { getTournamentDetail, publishTournamentUpdate } from './tournamentDetail';
+import type { TournamentRow } from './tournamentQueries';
 import { resetTournamentRooms } from './tournamentRooms';
 
 /** A pending registration can be approved after the deadline, until the draw. */
@@ -36,27 +37,42 @@ export function approveRegistration(
     assertTournamentStatus(tournament, PRE_DRAW_STATUSES);
     assertRegistrationActive(registration);
     await assertBelowMaxTeams(database, tournament);
-    const playerIds = await listSquadPlayerIds(database, registrationId);
-    assertSquadSize(tournament, playerIds.length);
-    if (tournament.isOfficial) {
-      await assertDocumentsOnFile(database, playerIds, 'SQUAD_DOCUMENTS_MISSING');
-    }
-
-    await updateRegistration(database, registrationId, { status: 'approved' });
-    const teamName = registration.name;
-    const userIds = [...playerIds, registration.captainId].filter((id) => id !== null);
-    await notifyUsers(transaction, {
-      type: 'registration_approved',
-      userIds,
-      actorId: userId,
-      tournament,
-      teamName,
-    });
-    await postSystemMessage(transaction, {
-      threadId: tournamentId,
-      event: { type: 'teamEntered', teamName },
-    });
+    await admitRegistration(transaction, { tournament, registration, actorId: userId });
     return publishTournamentUpdate(transaction, tournamentId);
+  });
+}
+
+interface Admission {
+  tournament: TournamentRow;
+  registration: RegistrationRow & { captainId: string | null };
+  actorId: string;
+}
+
+/** Checks the squad of a pending registration, approves it and tells its players. `tournament` must be locked. */
+export async function admitRegistration(
+  transaction: TransactionContext,
+  { tournament, registration, actorId }: Admission,
+): Promise<void> {
+  const { database } = transaction;
+  const playerIds = await listSquadPlayerIds(database, registration.id);
+  assertSquadSize(tournament, playerIds.length);
+  if (tournament.isOfficial) {
+    await assertDocumentsOnFile(database, playerIds, 'SQUAD_DOCUMENTS_MISSING');
+  }
+
+  await updateRegistration(database, registration.id, { status: 'approved' });
+  const teamName = registration.name;
+  const userIds = [...playerIds, registration.captainId].filter((id) => id !== null);
+  await notifyUsers(transaction, {
+    type: 'registration_approved',
+    userIds,
+    actorId,
+    tournament,
+    teamName,
+  });
+  await postSystemMessage(transaction, {
+    threadId: tournament.id,
+    event: { type: 'teamEntered', teamName },
   });
 }
 

@@ -10,12 +10,13 @@ import {
 
 import { ApiError } from '../../apiError';
 import type { ServiceContext } from '../../context';
+import type { Database } from '../../database/database';
 import { runInTransaction } from '../../database/transaction';
 import { getRegistrationRow, type RegistrationAction } from './registrationAccess';
 import { insertRegistrations, listRegistrationRows, updateRegistration } from './registrationQueries';
 import { assertTournamentStatus, lockTournamentAsOrganizer, type TournamentAction } from './tournamentAccess';
 import { getTournamentDetail, publishTournamentUpdate } from './tournamentDetail';
-import { updateTournament } from './tournamentQueries';
+import { type TournamentRow, updateTournament } from './tournamentQueries';
 
 /** Enters approved teams that have no account. A name that is already entered is skipped, so a retry adds nothing. */
 export function addNamedTeams(
@@ -28,9 +29,7 @@ export function addNamedTeams(
     const { database, clock } = transaction;
     const tournament = await lockTournamentAsOrganizer(database, input);
     assertTournamentStatus(tournament, PRE_DRAW_STATUSES);
-    if (tournament.isOfficial) {
-      throw new ApiError(409, 'NAMED_TEAMS_NOT_ALLOWED', `tournament ${tournamentId} is official`);
-    }
+    assertNamedTeamsAllowed(tournament);
 
     const existingNames = (await listRegistrationRows(database, tournamentId, ['approved'])).map(
       ({ name }) => name,
@@ -81,16 +80,29 @@ export function renameNamedTeam(
       );
     }
 
-    const otherNames = (await listRegistrationRows(database, tournamentId, ['approved', 'withdrawn']))
-      .filter((registration) => registration.id !== registrationId)
-      .map((registration) => registration.name);
-    if (partitionTeamNames([name], otherNames).newNames.length === 0) {
-      throw new ApiError(409, 'NAMED_TEAM_DUPLICATE', `name is already used in tournament ${tournamentId}`, {
-        field: 'name',
-      });
-    }
-
+    await assertTeamNameAvailable(database, input);
     await updateRegistration(database, registrationId, { name });
     return publishTournamentUpdate(transaction, tournamentId);
   });
+}
+
+export function assertNamedTeamsAllowed(tournament: TournamentRow): void {
+  if (tournament.isOfficial) {
+    throw new ApiError(409, 'NAMED_TEAMS_NOT_ALLOWED', `tournament ${tournament.id} is official`);
+  }
+}
+
+/** Checks `name` against every entered team except `registrationId`. */
+export async function assertTeamNameAvailable(
+  database: Database,
+  { tournamentId, registrationId, name }: { tournamentId: string; registrationId: string; name: string },
+): Promise<void> {
+  const otherNames = (await listRegistrationRows(database, tournamentId, ['approved', 'withdrawn']))
+    .filter((registration) => registration.id !== registrationId)
+    .map((registration) => registration.name);
+  if (partitionTeamNames([name], otherNames).newNames.length === 0) {
+    throw new ApiError(409, 'NAMED_TEAM_DUPLICATE', `name is already used in tournament ${tournamentId}`, {
+      field: 'name',
+    });
+  }
 }
