@@ -46,6 +46,11 @@ export interface DocumentRequest {
   status: DocumentStatus;
 }
 
+export interface OwnDocuments {
+  documents: IdentityDocuments | null;
+  requests: DocumentRequest[];
+}
+
 /** One read of the caller's documents by an organizer. */
 export interface DocumentView {
   id: number;

@@ -1,6 +1,5 @@
 import * as z from 'zod';
 
-import type { Sport } from '../rules/sports';
 import {
   createSingleLineSchema,
   idempotencyShape,
@@ -20,6 +19,7 @@ export const MIN_TOURNAMENT_TEAMS = 2;
 export const MAX_TOURNAMENT_TEAMS = 64;
 export const MAX_TEAM_SIZE = 30;
 export const MAX_ORGANIZER_COUNT = 10;
+const MAX_FILE_NAME_LENGTH = 255;
 
 const tournamentDateSchema = z.iso.date().startsWith('20');
 
@@ -50,6 +50,14 @@ export type TournamentSettings = z.infer<typeof tournamentSettingsSchema>;
 export const createTournamentSchema = tournamentSettingsSchema.extend(idempotencyShape);
 export type CreateTournamentRequest = z.infer<typeof createTournamentSchema>;
 
+export const rulebookSchema = z.object({
+  key: idSchema,
+  fileName: createSingleLineSchema(MAX_FILE_NAME_LENGTH).min(1),
+});
+export type Rulebook = z.infer<typeof rulebookSchema>;
+
+export const organizerParamsSchema = z.object({ id: idSchema, organizerId: idSchema });
+
 export type TournamentStatus = 'draft' | 'registration' | 'running' | 'finished' | 'cancelled';
 
 /** A team in a tournament. `id` is that of its registration, which fixtures and standings refer to. */
@@ -68,11 +76,6 @@ export interface TournamentTeam {
   seed: number | null;
   groupLabel: string | null;
   playerIds: string[];
-}
-
-export interface Rulebook {
-  key: string;
-  fileName: string;
 }
 
 export interface TournamentDetail extends VersionedRecord, Omit<TournamentSettings, 'venueId'> {
@@ -96,7 +99,6 @@ export interface TournamentDetail extends VersionedRecord, Omit<TournamentSettin
 export interface TournamentSummary {
   id: string;
   name: string;
-  sport: Sport;
   status: TournamentStatus;
   startDate: string;
   endDate: string;
@@ -106,6 +108,8 @@ export interface TournamentSummary {
   approvedTeamCount: number;
   /** 0 unless the caller is an organizer. */
   pendingRegistrationCount: number;
+  /** The position of the caller's team in a published table, once it has played. */
+  ownStanding: { rank: number; points: number; groupLabel: string | null } | null;
 }
 
 export interface TournamentTopics {

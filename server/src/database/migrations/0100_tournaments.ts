@@ -21,7 +21,7 @@ export async function up(database: Kysely<unknown>): Promise<void> {
       start_date date NOT NULL,
       end_date date NOT NULL CHECK (end_date >= start_date),
       venue_id uuid NOT NULL REFERENCES venues,
-      rulebook_key uuid UNIQUE,
+      rulebook_key uuid UNIQUE REFERENCES media_files ON DELETE SET NULL,
       rulebook_file_name text,
       invite_code text NOT NULL REFERENCES invite_codes,
       status text NOT NULL DEFAULT 'draft'

@@ -7,7 +7,7 @@ export async function up(database: Kysely<unknown>): Promise<void> {
       document_type text NOT NULL CHECK (document_type IN ('id_card', 'passport', 'licence')),
       encrypted_document_number bytea NOT NULL,
       encrypted_tax_code bytea NOT NULL,
-      image_key uuid NOT NULL UNIQUE,
+      image_key uuid NOT NULL UNIQUE REFERENCES media_files ON DELETE CASCADE,
       updated_at timestamptz NOT NULL
     );
 

@@ -1,4 +1,4 @@
-import type { RegisterTeamRequest, TournamentDetail } from '@cinque/core';
+import { acceptsReplacementTeams, type RegisterTeamRequest, type TournamentDetail } from '@cinque/core';
 
 import { ApiError } from '../../apiError';
 import type { ServiceContext } from '../../context';
@@ -38,7 +38,10 @@ export function registerTeam(
       };
     }
 
-    await assertAcceptsTeam(transaction, tournament, team);
+    await assertRegistrationOpen(transaction, tournament);
+    if (team.sport !== tournament.sport) {
+      throw new ApiError(409, 'TEAM_SPORT_MISMATCH', `team sport ${team.sport} is not ${tournament.sport}`);
+    }
     const registrationId = await upsertPendingRegistration(transaction, tournamentId, team);
     const { rosterIds } = team;
     const playerIds = input.playerIds ?? rosterIds;
@@ -72,26 +75,22 @@ export function registerTeam(
   });
 }
 
-async function assertAcceptsTeam(
-  { database, clock }: TransactionContext,
-  tournament: TournamentRow,
-  team: TeamWithRoster,
-): Promise<void> {
+async function assertRegistrationOpen(transaction: TransactionContext, tournament: TournamentRow): Promise<void> {
+  if (acceptsReplacementTeams(await getTournamentDetail(transaction, tournament.id))) {
+    return;
+  }
   assertTournamentStatus(tournament, ['registration']);
-  if (clock.now() >= tournament.registrationDeadline) {
+  if (transaction.clock.now() >= tournament.registrationDeadline) {
     throw new ApiError(
       409,
       'REGISTRATION_DEADLINE_PASSED',
       `registrationDeadline ${tournament.registrationDeadline.toISOString()} has passed`,
     );
   }
-  await assertBelowMaxTeams(database, tournament);
-  if (team.sport !== tournament.sport) {
-    throw new ApiError(409, 'TEAM_SPORT_MISMATCH', `team sport ${team.sport} is not ${tournament.sport}`);
-  }
+  await assertBelowMaxTeams(transaction.database, tournament);
 }
 
-/** A refused team that registers again reuses its row. */
+/** A refused team that registers again reuses its row. A withdrawn one cannot, because fixtures refer to it. */
 async function upsertPendingRegistration(
   { database, clock }: TransactionContext,
   tournamentId: string,
@@ -101,8 +100,8 @@ async function upsertPendingRegistration(
   const { id } = await database
     .insertInto('registrations')
     .values({ ...submission, tournamentId, teamId, name, primaryColor, secondaryColor })
-    .onConflict((conflict) => conflict.columns(['teamId', 'tournamentId']).doUpdateSet(submission))
+    .onConflict((conflict) => conflict.columns(['teamId', 'tournamentId']).doUpdateSet(submission).where('registrations.status', '=', 'refused'))
     .returning('id')
-    .executeTakeFirstOrThrow();
+    .executeTakeFirstOrThrow(() => new ApiError(409, 'REGISTRATION_NOT_ACTIVE', `team ${teamId} withdrew after the draw`));
   return id;
 }

@@ -5,11 +5,7 @@ import { jsonArrayFrom } from 'kysely/helpers/postgres';
 import type { ServiceContext } from '../../context';
 import type { DatabaseTables } from '../../database/tables';
 import { toUserSummary, USER_SUMMARY_COLUMNS } from '../users/userSummary';
-import {
-  ACTIVE_REGISTRATION_STATUSES,
-  createRegistrationNotFoundError,
-  type RegistrationAction,
-} from './registrationAccess';
+import { ACTIVE_REGISTRATION_STATUSES } from './registrationAccess';
 import { IS_EXISTING_TEAM } from './registrationQueries';
 import { assertCanViewTournament, isTournamentOrganizer, type TournamentAction } from './tournamentAccess';
 
@@ -19,6 +15,13 @@ export const DOCUMENT_STATUS = sql<DocumentStatus>`CASE
   WHEN squad_members.has_shared_documents THEN 'shared'
   ELSE 'not_shared'
 END`;
+
+/** The condition that the enclosing query's registration is active and its tournament is official. */
+export const NEEDS_DOCUMENTS = sql<boolean>`(
+  tournaments.is_official
+  AND tournaments.status = ANY(${ACTIVE_TOURNAMENT_STATUSES})
+  AND registrations.status = ANY(${ACTIVE_REGISTRATION_STATUSES})
+)`;
 
 const SQUAD = jsonArrayFrom(
   expressionBuilder<DatabaseTables, 'registrations'>()
@@ -40,24 +43,13 @@ const SQUAD = jsonArrayFrom(
     .orderBy('users.displayName'),
 );
 
-export async function getRegistration(
-  context: ServiceContext,
-  action: RegistrationAction,
-): Promise<Registration> {
-  const [registration] = await listRegistrations(context, action);
-  if (registration === undefined) {
-    throw createRegistrationNotFoundError(action);
-  }
-  return registration;
-}
-
 /**
  * Returns the registrations that `userId` may see, in order of entry. A pending or refused one is visible to
  * the organizers and its own team; document statuses are visible to the organizers and its captain.
  */
 export async function listRegistrations(
   { database }: ServiceContext,
-  { userId, tournamentId, registrationId }: TournamentAction & { registrationId?: string },
+  { userId, tournamentId }: TournamentAction,
 ): Promise<Registration[]> {
   await assertCanViewTournament(database, { userId, tournamentId });
   const rows = await database
@@ -71,14 +63,9 @@ export async function listRegistrations(
       'teams.crestKey',
       SQUAD.as('squad'),
       builder.parens(isTournamentOrganizer(tournamentId, userId)).as('isOrganizer'),
-      builder('tournaments.isOfficial', '=', true)
-        .and('tournaments.status', 'in', ACTIVE_TOURNAMENT_STATUSES)
-        .and('registrations.status', 'in', ACTIVE_REGISTRATION_STATUSES)
-        .as('needsDocuments'),
+      NEEDS_DOCUMENTS.as('needsDocuments'),
     ])
-    .where((builder) =>
-      builder.and({ 'registrations.tournamentId': tournamentId, 'registrations.id': registrationId }),
-    )
+    .where('registrations.tournamentId', '=', tournamentId)
     .orderBy('registrations.entrySequence')
     .execute();
 

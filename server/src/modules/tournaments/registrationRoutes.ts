@@ -11,7 +11,7 @@ import type { ServiceContext } from '../../context';
 import { approveRegistration, refuseRegistration } from './decideRegistration';
 import { addNamedTeams, renameNamedTeam } from './namedTeams';
 import { registerTeam } from './registerTeam';
-import { getRegistration, listRegistrations } from './registrationDetail';
+import { listRegistrations } from './registrationDetail';
 import { parseRegistrationAction, parseTournamentAction } from './tournamentParams';
 import { updateSquad } from './updateSquad';
 import { withdrawRegistration } from './withdrawRegistration';
@@ -33,10 +33,6 @@ export function createRegistrationRouter(context: ServiceContext): Router {
   router.post('/tournaments/:id/named-teams', async (request, response) => {
     const body = namedTeamsSchema.parse(request.body);
     response.json(await addNamedTeams(context, { ...body, ...parseTournamentAction(request, response) }));
-  });
-
-  router.get('/tournaments/:id/registrations/:registrationId', async (request, response) => {
-    response.json(await getRegistration(context, parseRegistrationAction(request, response)));
   });
 
   router.delete('/tournaments/:id/registrations/:registrationId', async (request, response) => {

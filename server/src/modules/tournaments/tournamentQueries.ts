@@ -1,6 +1,7 @@
 import type { Insertable, Selectable, Updateable } from 'kysely';
 
 import type { Database } from '../../database/database';
+import { IS_EXISTING_TEAM } from './registrationQueries';
 import type { TournamentTables } from './tournamentTables';
 
 export type TournamentRow = Selectable<TournamentTables['tournaments']>;
@@ -68,6 +69,26 @@ export async function listTournamentMemberIds(database: Database, tournamentId: 
         .where('squadMembers.tournamentId', '=', tournamentId)
         .where('registrations.status', '=', 'approved'),
     )
+    .execute();
+  return rows.map((row) => row.userId);
+}
+
+/** Returns everyone who follows the tournament: organizers, entered squads and captains, and holders of its code. */
+export async function listTournamentFollowerIds(database: Database, tournamentId: string): Promise<string[]> {
+  const rows = await database
+    .selectFrom('tournamentOrganizers')
+    .select('userId')
+    .where('tournamentId', '=', tournamentId)
+    .union([
+      database.selectFrom('squadMembers').select('userId').where('tournamentId', '=', tournamentId),
+      database.selectFrom('inviteRedemptions').select('userId').where('targetId', '=', tournamentId),
+      database
+        .selectFrom('registrations')
+        .innerJoin('teams', (join) => join.on(IS_EXISTING_TEAM))
+        .select('teams.captainId as userId')
+        .where('tournamentId', '=', tournamentId)
+        .where('status', '!=', 'refused'),
+    ])
     .execute();
   return rows.map((row) => row.userId);
 }

@@ -1,14 +1,23 @@
-import { createTournamentSchema } from '@cinque/core';
-import { Router } from 'express';
+import { createTournamentSchema, organizerParamsSchema, pageQuerySchema, rulebookSchema, tournamentSettingsSchema } from '@cinque/core';
+import { type Request, type Response, Router } from 'express';
 
 import type { ServiceContext } from '../../context';
+import { runInTransaction } from '../../database/transaction';
 import { createTournament } from './createTournament';
+import { editTournament, setRulebook } from './editTournament';
+import { appointOrganizer, listOrganizerCandidates, type OrganizerAction, removeOrganizer } from './organizers';
+import { listOwnTournaments } from './ownTournaments';
 import { getTournament } from './tournamentDetail';
-import { openRegistration } from './tournamentLifecycle';
+import { cancelTournament, openRegistration, replaceTournamentCode } from './tournamentLifecycle';
 import { parseTournamentAction } from './tournamentParams';
 
 export function createTournamentRouter(context: ServiceContext): Router {
   const router = Router();
+
+  router.get('/me/tournaments', async (request, response) => {
+    const query = pageQuerySchema.parse(request.query);
+    response.json(await listOwnTournaments(context, { ...query, userId: response.locals.userId }));
+  });
 
   router.post('/tournaments', async (request, response) => {
     const body = createTournamentSchema.parse(request.body);
@@ -19,9 +28,57 @@ export function createTournamentRouter(context: ServiceContext): Router {
     response.json(await getTournament(context, parseTournamentAction(request, response)));
   });
 
+  router.put('/tournaments/:id', async (request, response) => {
+    const body = tournamentSettingsSchema.parse(request.body);
+    response.json(await editTournament(context, { ...body, ...parseTournamentAction(request, response) }));
+  });
+
   router.post('/tournaments/:id/registration-opening', async (request, response) => {
     response.json(await openRegistration(context, parseTournamentAction(request, response)));
   });
 
+  router.post('/tournaments/:id/cancellation', async (request, response) => {
+    const action = parseTournamentAction(request, response);
+    response.json(await runInTransaction(context, (transaction) => cancelTournament(transaction, action)));
+  });
+
+  router.post('/tournaments/:id/invite-code', async (request, response) => {
+    response.json(await replaceTournamentCode(context, parseTournamentAction(request, response)));
+  });
+
+  router.put('/tournaments/:id/rulebook', async (request, response) => {
+    const rulebook = rulebookSchema.parse(request.body);
+    response.json(await setRulebook(context, { ...parseTournamentAction(request, response), rulebook }));
+  });
+
+  router.delete('/tournaments/:id/rulebook', async (request, response) => {
+    response.json(await setRulebook(context, { ...parseTournamentAction(request, response), rulebook: null }));
+  });
+
   return router;
+}
+
+export function createOrganizerRouter(context: ServiceContext): Router {
+  const router = Router();
+
+  router.get('/tournaments/:id/organizer-candidates', async (request, response) => {
+    response.json(await listOrganizerCandidates(context, parseTournamentAction(request, response)));
+  });
+
+  router.put('/tournaments/:id/organizers/:organizerId', async (request, response) => {
+    const action = parseOrganizerAction(request, response);
+    response.json(await runInTransaction(context, (transaction) => appointOrganizer(transaction, action)));
+  });
+
+  router.delete('/tournaments/:id/organizers/:organizerId', async (request, response) => {
+    const action = parseOrganizerAction(request, response);
+    response.json(await runInTransaction(context, (transaction) => removeOrganizer(transaction, action)));
+  });
+
+  return router;
+}
+
+function parseOrganizerAction(request: Request, response: Response): OrganizerAction {
+  const { id, organizerId } = organizerParamsSchema.parse(request.params);
+  return { userId: response.locals.userId, tournamentId: id, organizerId };
 }

@@ -1,0 +1,27 @@
+import type { DocumentRequest } from '@cinque/core';
+import type { SelectQueryBuilder } from 'kysely';
+
+import type { Database } from '../../database/database';
+import type { DatabaseTables } from '../../database/tables';
+import { DOCUMENT_STATUS, NEEDS_DOCUMENTS } from '../tournaments/registrationDetail';
+
+/** Starts a query over the squad memberships of `playerId` in active registrations of official tournaments. */
+export function selectOfficialEntries(
+  database: Database,
+  playerId: string,
+): SelectQueryBuilder<DatabaseTables, 'squadMembers' | 'registrations' | 'tournaments', object> {
+  return database
+    .selectFrom('squadMembers')
+    .innerJoin('registrations', 'registrations.id', 'squadMembers.registrationId')
+    .innerJoin('tournaments', 'tournaments.id', 'squadMembers.tournamentId')
+    .where('squadMembers.userId', '=', playerId)
+    .where(NEEDS_DOCUMENTS);
+}
+
+export function listDocumentRequests(database: Database, userId: string): Promise<DocumentRequest[]> {
+  return selectOfficialEntries(database, userId)
+    .select(['tournaments.id as tournamentId', 'tournaments.name as tournamentName', 'registrations.name as teamName', DOCUMENT_STATUS.as('status')])
+    .orderBy('tournaments.startDate')
+    .orderBy('tournaments.id')
+    .execute();
+}

@@ -1,0 +1,58 @@
+import { type OwnDocuments, pageQuerySchema, playerDocumentsParamsSchema, saveDocumentsSchema } from '@cinque/core';
+import { Router } from 'express';
+
+import type { ServiceContext } from '../../context';
+import { runInTransaction } from '../../database/transaction';
+import { parseRegistrationAction, parseTournamentAction } from '../tournaments/tournamentParams';
+import { listDocumentRequests } from './documentQueries';
+import { deleteDocuments, findDocuments, readPlayerDocuments, saveDocuments } from './documentService';
+import { remindSquad, setDocumentSharing } from './documentSharing';
+import { listDocumentViews } from './documentViews';
+
+export function createDocumentRouter(context: ServiceContext): Router {
+  const router = Router();
+
+  router.get('/me/documents', async (_request, response) => {
+    const { userId } = response.locals;
+    response.json({
+      documents: await findDocuments(context, userId),
+      requests: await listDocumentRequests(context.database, userId),
+    } satisfies OwnDocuments);
+  });
+
+  router.put('/me/documents', async (request, response) => {
+    const body = saveDocumentsSchema.parse(request.body);
+    response.json(await saveDocuments(context, { ...body, userId: response.locals.userId }));
+  });
+
+  router.delete('/me/documents', async (_request, response) => {
+    await runInTransaction(context, (transaction) => deleteDocuments(transaction, response.locals.userId));
+    response.status(204).end();
+  });
+
+  router.get('/me/document-views', async (request, response) => {
+    const query = pageQuerySchema.parse(request.query);
+    response.json(await listDocumentViews(context, { ...query, userId: response.locals.userId }));
+  });
+
+  router.put('/tournaments/:id/document-consent', async (request, response) => {
+    await setDocumentSharing(context, { ...parseTournamentAction(request, response), isShared: true });
+    response.status(204).end();
+  });
+
+  router.delete('/tournaments/:id/document-consent', async (request, response) => {
+    await setDocumentSharing(context, { ...parseTournamentAction(request, response), isShared: false });
+    response.status(204).end();
+  });
+
+  router.get('/tournaments/:id/players/:playerId/documents', async (request, response) => {
+    const { playerId } = playerDocumentsParamsSchema.parse(request.params);
+    response.json(await readPlayerDocuments(context, { ...parseTournamentAction(request, response), playerId }));
+  });
+
+  router.post('/tournaments/:id/registrations/:registrationId/document-reminders', async (request, response) => {
+    response.json(await remindSquad(context, parseRegistrationAction(request, response)));
+  });
+
+  return router;
+}

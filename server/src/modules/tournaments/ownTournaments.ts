@@ -1,0 +1,75 @@
+import type { GroupStanding, Page, PageQuery, TournamentSummary } from '@cinque/core';
+import { type RawBuilder, sql } from 'kysely';
+import * as z from 'zod';
+
+import type { ServiceContext } from '../../context';
+import { buildPage, decodeCursor } from '../../database/pagination';
+import { IS_EXISTING_TEAM, selectRegistrationCount } from './registrationQueries';
+import { isTournamentOrganizer } from './tournamentAccess';
+
+const sortKeySchema = z.tuple([z.boolean(), z.int32(), z.uuid()]);
+
+const IS_CLOSED = sql<boolean>`(tournaments.status IN ('finished', 'cancelled'))`;
+const DAY_ORDER = sql<number>`(start_date - DATE 'epoch') * CASE WHEN ${IS_CLOSED} THEN -1 ELSE 1 END`;
+
+/** Lists the tournaments that `userId` follows: active ones soonest first, then closed ones latest first. */
+export async function listOwnTournaments(
+  { database }: ServiceContext,
+  { userId, cursor, limit }: PageQuery & { userId: string },
+): Promise<Page<TournamentSummary>> {
+  const sortKey = decodeCursor(sortKeySchema, cursor);
+  const rows = await database
+    .selectFrom('tournaments')
+    .innerJoin('venues', 'venues.id', 'tournaments.venueId')
+    .leftJoin('squadMembers', (join) =>
+      join.onRef('squadMembers.tournamentId', '=', 'tournaments.id').on('squadMembers.userId', '=', userId),
+    )
+    .leftJoin('competitions', (join) =>
+      join.onRef('competitions.tournamentId', '=', 'squadMembers.tournamentId').on('areStandingsPublished', '=', true).on('tournaments.status', '=', 'running'),
+    )
+    .select(['tournaments.id', 'tournaments.name', 'tournaments.status', 'startDate', 'endDate', 'registrationDeadline', 'cityName', 'maxTeams'])
+    .select((builder) => [
+      'squadMembers.registrationId',
+      'competitions.groupStandings',
+      selectRegistrationCount('approved').as('approvedTeamCount'),
+      builder.case().when(isTournamentOrganizer(builder.ref('tournaments.id'), userId)).then(selectRegistrationCount('pending')).else(0).end().as('pendingRegistrationCount'),
+      sql`json_build_array(${IS_CLOSED}, ${DAY_ORDER}, tournaments.id)`.as('sortKey'),
+    ])
+    .where('tournaments.id', 'in', selectFollowedIds(userId))
+    .where(sortKey ? sql<boolean>`(${IS_CLOSED}, ${DAY_ORDER}, tournaments.id) > (${sql.join(sortKey)})` : sql.lit(true))
+    .orderBy(IS_CLOSED)
+    .orderBy(DAY_ORDER)
+    .orderBy('tournaments.id')
+    .limit(limit + 1)
+    .execute();
+
+  const page = buildPage(rows, limit, (row) => row.sortKey);
+  return {
+    ...page,
+    items: page.items.map(({ sortKey, registrationId, groupStandings, ...summary }) => ({
+      ...summary,
+      registrationDeadline: summary.registrationDeadline.toISOString(),
+      ownStanding: findOwnStanding(groupStandings ?? [], registrationId),
+    })),
+  };
+}
+
+function selectFollowedIds(userId: string): RawBuilder<string> {
+  return sql`(
+    SELECT tournament_id FROM tournament_organizers WHERE user_id = ${userId}
+    UNION SELECT tournament_id FROM squad_members WHERE user_id = ${userId}
+    UNION SELECT target_id FROM invite_redemptions WHERE user_id = ${userId}
+    UNION SELECT tournament_id FROM registrations JOIN teams ON ${IS_EXISTING_TEAM}
+      WHERE captain_id = ${userId} AND status <> 'refused'
+  )`;
+}
+
+function findOwnStanding(groups: GroupStanding[], registrationId: string | null): TournamentSummary['ownStanding'] {
+  for (const { label, rows } of groups) {
+    const row = rows.find(({ teamId, played }) => teamId === registrationId && played > 0);
+    if (row !== undefined) {
+      return { rank: rows.indexOf(row) + 1, points: row.points, groupLabel: groups.length > 1 ? label : null };
+    }
+  }
+  return null;
+}
