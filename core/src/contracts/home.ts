@@ -1,6 +1,8 @@
+import type { DocumentRequest } from './documents';
 import type { InvitedMatch } from './invitations';
 import type { MatchSummary } from './matches';
 import type { MyTeam } from './teams';
+import type { TournamentSummary } from './tournaments';
 
 /** Everything that Home shows, in one reply. */
 export interface Home {
@@ -14,4 +16,8 @@ export interface Home {
   teams: MyTeam[];
   /** Supplies the defaults of Create match. */
   lastHostedMatch: MatchSummary | null;
+  /** The first page, active ones first. */
+  tournaments: TournamentSummary[];
+  /** The official tournaments that wait for the caller's documents. */
+  documentRequests: DocumentRequest[];
 }

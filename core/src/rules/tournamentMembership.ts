@@ -20,6 +20,9 @@ export function findUserTeam(
 }
 
 /** Returns whether a captain may register after the draw, to take over a withdrawn team or one added by name. */
-export function acceptsReplacementTeams({ status, teams }: Pick<TournamentDetail, 'status' | 'teams'>): boolean {
+export function acceptsReplacementTeams({
+  status,
+  teams,
+}: Pick<TournamentDetail, 'status' | 'teams'>): boolean {
   return status === 'running' && teams.some((team) => team.teamId === null || team.status === 'withdrawn');
 }

@@ -10,6 +10,7 @@ import {
   createStandingRouter,
 } from '../modules/competition/competitionRoutes';
 import { createDiscoverRouter } from '../modules/discover/discoverRoutes';
+import { createDocumentRouter } from '../modules/documents/documentRoutes';
 import { createHealthPublicRouter } from '../modules/health/healthRoutes';
 import { createHomeRouter } from '../modules/home/homeRoutes';
 import { createInvitationRouter } from '../modules/invitations/invitationRoutes';
@@ -23,7 +24,7 @@ import { createPushRouter } from '../modules/push/pushRoutes';
 import { createTeamRouter, createJoinRequestRouter, createRosterRouter } from '../modules/teams/teamRoutes';
 import { createTimetableRouter } from '../modules/timetables/timetableRoutes';
 import { createRegistrationRouter } from '../modules/tournaments/registrationRoutes';
-import { createTournamentRouter } from '../modules/tournaments/tournamentRoutes';
+import { createTournamentRouter, createOrganizerRouter } from '../modules/tournaments/tournamentRoutes';
 import { createUserSessionRouter } from '../modules/users/userRoutes';
 import { createVenueRouter } from '../modules/venues/venueRoutes';
 import { createAssetPublicRouter } from '../modules/web/assetRoutes';
@@ -56,6 +57,7 @@ export const profileRouterFactories: RouterFactory[] = [
   createFixtureRouter,
   createStandingRouter,
   createDiscoverRouter,
+  createDocumentRouter,
   createHomeRouter,
   createInvitationRouter,
   createInviteRouter,
@@ -70,5 +72,6 @@ export const profileRouterFactories: RouterFactory[] = [
   createTimetableRouter,
   createRegistrationRouter,
   createTournamentRouter,
+  createOrganizerRouter,
   createVenueRouter,
 ];

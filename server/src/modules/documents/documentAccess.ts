@@ -33,7 +33,11 @@ export async function authorizeDocumentRead(
     .execute();
   const grant = grants.find(({ id }) => tournamentId === undefined || id === tournamentId);
   if (grant === undefined) {
-    throw new ApiError(403, 'DOCUMENTS_NOT_ACCESSIBLE', `documents of user ${ownerId} are not readable by user ${userId}`);
+    throw new ApiError(
+      403,
+      'DOCUMENTS_NOT_ACCESSIBLE',
+      `documents of user ${ownerId} are not readable by user ${userId}`,
+    );
   }
 
   await database

@@ -20,7 +20,12 @@ export function selectOfficialEntries(
 
 export function listDocumentRequests(database: Database, userId: string): Promise<DocumentRequest[]> {
   return selectOfficialEntries(database, userId)
-    .select(['tournaments.id as tournamentId', 'tournaments.name as tournamentName', 'registrations.name as teamName', DOCUMENT_STATUS.as('status')])
+    .select([
+      'tournaments.id as tournamentId',
+      'tournaments.name as tournamentName',
+      'registrations.name as teamName',
+      DOCUMENT_STATUS.as('status'),
+    ])
     .orderBy('tournaments.startDate')
     .orderBy('tournaments.id')
     .execute();

@@ -1,4 +1,9 @@
-import { type OwnDocuments, pageQuerySchema, playerDocumentsParamsSchema, saveDocumentsSchema } from '@cinque/core';
+import {
+  type OwnDocuments,
+  pageQuerySchema,
+  playerDocumentsParamsSchema,
+  saveDocumentsSchema,
+} from '@cinque/core';
 import { Router } from 'express';
 
 import type { ServiceContext } from '../../context';
@@ -47,12 +52,17 @@ export function createDocumentRouter(context: ServiceContext): Router {
 
   router.get('/tournaments/:id/players/:playerId/documents', async (request, response) => {
     const { playerId } = playerDocumentsParamsSchema.parse(request.params);
-    response.json(await readPlayerDocuments(context, { ...parseTournamentAction(request, response), playerId }));
+    response.json(
+      await readPlayerDocuments(context, { ...parseTournamentAction(request, response), playerId }),
+    );
   });
 
-  router.post('/tournaments/:id/registrations/:registrationId/document-reminders', async (request, response) => {
-    response.json(await remindSquad(context, parseRegistrationAction(request, response)));
-  });
+  router.post(
+    '/tournaments/:id/registrations/:registrationId/document-reminders',
+    async (request, response) => {
+      response.json(await remindSquad(context, parseRegistrationAction(request, response)));
+    },
+  );
 
   return router;
 }

@@ -13,13 +13,21 @@ import { authorizeDocumentRead } from './documentAccess';
 import { selectOfficialEntries } from './documentQueries';
 
 /** Returns the decrypted documents of `ownerId`, or null if none are on file. The caller checks access. */
-export async function findDocuments({ database, config }: ServiceContext, ownerId: string): Promise<IdentityDocuments | null> {
-  const row = await database.selectFrom('identityDocuments').selectAll().where('userId', '=', ownerId).executeTakeFirst();
+export async function findDocuments(
+  { database, config }: ServiceContext,
+  ownerId: string,
+): Promise<IdentityDocuments | null> {
+  const row = await database
+    .selectFrom('identityDocuments')
+    .selectAll()
+    .where('userId', '=', ownerId)
+    .executeTakeFirst();
   if (row === undefined) {
     return null;
   }
 
-  const decryptField = (name: string, value: Buffer): string => decryptBytes(config.ENCRYPTION_KEY, value, `${ownerId}:${name}`).toString();
+  const decryptField = (name: string, value: Buffer): string =>
+    decryptBytes(config.ENCRYPTION_KEY, value, `${ownerId}:${name}`).toString();
   return {
     documentType: row.documentType,
     documentNumber: decryptField('documentNumber', row.encryptedDocumentNumber),
@@ -37,10 +45,14 @@ export async function readPlayerDocuments(
   return findDocuments(context, playerId);
 }
 
-export function saveDocuments(context: ServiceContext, input: SaveDocumentsRequest & { userId: string }): Promise<IdentityDocuments> {
+export function saveDocuments(
+  context: ServiceContext,
+  input: SaveDocumentsRequest & { userId: string },
+): Promise<IdentityDocuments> {
   const { userId, documentType, documentNumber, taxCode, imageKey } = input;
   const updatedAt = context.clock.now();
-  const encryptField = (name: string, value: string): Buffer => encryptBytes(context.config.ENCRYPTION_KEY, Buffer.from(value), `${userId}:${name}`);
+  const encryptField = (name: string, value: string): Buffer =>
+    encryptBytes(context.config.ENCRYPTION_KEY, Buffer.from(value), `${userId}:${name}`);
   const columns = {
     documentType,
     encryptedDocumentNumber: encryptField('documentNumber', documentNumber),
@@ -93,10 +105,21 @@ export async function deleteDocuments(transaction: TransactionContext, userId: s
 }
 
 /** Serializes writes to the documents of `userId`, and locks the tournaments that show their status. */
-async function lockDocuments(database: Database, userId: string): Promise<{ previousImageKey?: string; tournamentIds: string[] }> {
+async function lockDocuments(
+  database: Database,
+  userId: string,
+): Promise<{ previousImageKey?: string; tournamentIds: string[] }> {
   // The first save has no row to lock.
   await sql`SELECT pg_advisory_xact_lock(hashtextextended(${`documents:${userId}`}, 0))`.execute(database);
-  const tournaments = await selectOfficialEntries(database, userId).select('tournaments.id').orderBy('tournaments.id').forNoKeyUpdate('tournaments').execute();
-  const row = await database.selectFrom('identityDocuments').select('imageKey').where('userId', '=', userId).executeTakeFirst();
+  const tournaments = await selectOfficialEntries(database, userId)
+    .select('tournaments.id')
+    .orderBy('tournaments.id')
+    .forNoKeyUpdate('tournaments')
+    .execute();
+  const row = await database
+    .selectFrom('identityDocuments')
+    .select('imageKey')
+    .where('userId', '=', userId)
+    .executeTakeFirst();
   return { previousImageKey: row?.imageKey, tournamentIds: tournaments.map(({ id }) => id) };
 }

@@ -19,7 +19,11 @@ export async function listDocumentViews(
       'part',
       'viewedAt',
       'tournaments.name as tournamentName',
-      jsonObjectFrom(builder.selectFrom('users').select(USER_SUMMARY_COLUMNS).whereRef('users.id', '=', 'viewerId')).$notNull().as('viewer'),
+      jsonObjectFrom(
+        builder.selectFrom('users').select(USER_SUMMARY_COLUMNS).whereRef('users.id', '=', 'viewerId'),
+      )
+        .$notNull()
+        .as('viewer'),
     ])
     .where('ownerId', '=', userId)
     .where('documentViews.id', '<', decodeCursor(z.int(), cursor) ?? Number.MAX_SAFE_INTEGER)
@@ -27,6 +31,10 @@ export async function listDocumentViews(
     .limit(limit + 1)
     .execute();
 
-  const views = rows.map((row) => ({ ...row, viewer: toUserSummary(row.viewer), viewedAt: row.viewedAt.toISOString() }));
+  const views = rows.map((row) => ({
+    ...row,
+    viewer: toUserSummary(row.viewer),
+    viewedAt: row.viewedAt.toISOString(),
+  }));
   return buildPage(views, limit, (view) => view.id);
 }

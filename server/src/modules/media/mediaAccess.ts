@@ -2,6 +2,8 @@ import type { MediaPurpose } from '@cinque/core';
 
 import { ApiError } from '../../apiError';
 import type { ServiceContext } from '../../context';
+import { authorizeDocumentRead } from '../documents/documentAccess';
+import { assertCanViewTournament } from '../tournaments/tournamentAccess';
 import type { MediaRow } from './mediaTables';
 
 /** Rejects with an `ApiError` unless `userId` may read the record `ownerId`, to which `key` is attached. */
@@ -16,6 +18,10 @@ const allowAnyUser: ReadAccessCheck = () => Promise.resolve();
 const READ_ACCESS_CHECKS: Partial<Record<MediaPurpose, ReadAccessCheck>> = {
   profile_photo: allowAnyUser,
   crest: allowAnyUser,
+  rulebook: (context, { userId, ownerId }) =>
+    assertCanViewTournament(context.database, { userId, tournamentId: ownerId }),
+  document: (context, { userId, ownerId }) =>
+    authorizeDocumentRead(context, { userId, ownerId, part: 'image' }),
 };
 
 /** An attached file follows the access rule of its owner record. Until then, only its uploader can read it. */

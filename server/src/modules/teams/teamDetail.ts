@@ -6,6 +6,7 @@ import type { ServiceContext } from '../../context';
 import type { TransactionContext } from '../../database/transaction';
 import type { Topic } from '../../realtime/topic';
 import { buildInvite } from '../invites/inviteService';
+import { syncTeamRegistrations } from '../tournaments/teamChanges';
 import { toUserSummary, USER_SUMMARY_COLUMNS } from '../users/userSummary';
 import { getTeamRow } from './teamAccess';
 import { incrementTeamVersion } from './teamQueries';
@@ -56,6 +57,7 @@ export async function publishTeamUpdate(
   teamId: string,
 ): Promise<TeamDetail> {
   await incrementTeamVersion(transaction.database, teamId);
+  await syncTeamRegistrations(transaction, teamId);
   const team = await getTeamDetail(transaction, teamId);
   transaction.runAfterCommit(() =>
     transaction.realtime.toRoom({ topic: 'team', id: teamId }).emit('team.updated', team),

@@ -1,4 +1,9 @@
-import { ACTIVE_TOURNAMENT_STATUSES, type Rulebook, type TournamentDetail, type TournamentSettings } from '@cinque/core';
+import {
+  ACTIVE_TOURNAMENT_STATUSES,
+  type Rulebook,
+  type TournamentDetail,
+  type TournamentSettings,
+} from '@cinque/core';
 
 import { ApiError } from '../../apiError';
 import type { ServiceContext } from '../../context';
@@ -30,7 +35,10 @@ const SETTINGS_LOCKED_BY_DRAW: SettingName[] = [
 ];
 const NOTIFIED_SETTINGS: SettingName[] = ['startDate', 'endDate', 'venueId'];
 
-export function editTournament(context: ServiceContext, input: TournamentAction & TournamentSettings): Promise<TournamentDetail> {
+export function editTournament(
+  context: ServiceContext,
+  input: TournamentAction & TournamentSettings,
+): Promise<TournamentDetail> {
   const { userId, tournamentId, ...settings } = input;
 
   return runInTransaction(context, async (transaction) => {
@@ -41,12 +49,17 @@ export function editTournament(context: ServiceContext, input: TournamentAction 
 
     const lockedField = previous.status === 'running' && SETTINGS_LOCKED_BY_DRAW.find(isChanged);
     if (lockedField) {
-      throw new ApiError(409, 'SETTING_LOCKED_BY_DRAW', `${lockedField} cannot change after the draw`, { field: lockedField });
+      throw new ApiError(409, 'SETTING_LOCKED_BY_DRAW', `${lockedField} cannot change after the draw`, {
+        field: lockedField,
+      });
     }
     await assertFitsEnteredTeams(database, previous, settings);
     await assertSettingsValid(transaction, settings, previous);
 
-    await updateTournament(database, tournamentId, { ...settings, registrationDeadline: new Date(settings.registrationDeadline) });
+    await updateTournament(database, tournamentId, {
+      ...settings,
+      registrationDeadline: new Date(settings.registrationDeadline),
+    });
     if (isChanged('visibility')) {
       resetTournamentRooms(transaction, tournamentId);
     }
@@ -60,27 +73,48 @@ export function editTournament(context: ServiceContext, input: TournamentAction 
 }
 
 /** A null `rulebook` removes the current one. */
-export function setRulebook(context: ServiceContext, input: TournamentAction & { rulebook: Rulebook | null }): Promise<TournamentDetail> {
+export function setRulebook(
+  context: ServiceContext,
+  input: TournamentAction & { rulebook: Rulebook | null },
+): Promise<TournamentDetail> {
   const { userId, tournamentId, rulebook } = input;
   const key = rulebook?.key ?? null;
 
   return runInTransaction(context, async (transaction) => {
     const tournament = await lockTournamentAsOrganizer(transaction.database, input);
     assertTournamentStatus(tournament, ACTIVE_TOURNAMENT_STATUSES);
-    await replaceMedia(transaction, { previousKey: tournament.rulebookKey, key, userId, purpose: 'rulebook', ownerId: tournamentId });
-    await updateTournament(transaction.database, tournamentId, { rulebookKey: key, rulebookFileName: rulebook?.fileName ?? null });
+    await replaceMedia(transaction, {
+      previousKey: tournament.rulebookKey,
+      key,
+      userId,
+      purpose: 'rulebook',
+      ownerId: tournamentId,
+    });
+    await updateTournament(transaction.database, tournamentId, {
+      rulebookKey: key,
+      rulebookFileName: rulebook?.fileName ?? null,
+    });
     return publishTournamentUpdate(transaction, tournamentId);
   });
 }
 
-async function assertFitsEnteredTeams(database: Database, previous: TournamentRow, settings: TournamentSettings): Promise<void> {
+async function assertFitsEnteredTeams(
+  database: Database,
+  previous: TournamentRow,
+  settings: TournamentSettings,
+): Promise<void> {
   const registrations = await listRegistrationRows(database, previous.id, ACTIVE_REGISTRATION_STATUSES);
   const approvedCount = registrations.filter(({ status }) => status === 'approved').length;
   if (settings.maxTeams < approvedCount) {
-    throw new ApiError(409, 'MAX_TEAMS_BELOW_APPROVED', `maxTeams ${settings.maxTeams} is below approvedCount ${approvedCount}`, {
-      field: 'maxTeams',
-      approvedCount,
-    });
+    throw new ApiError(
+      409,
+      'MAX_TEAMS_BELOW_APPROVED',
+      `maxTeams ${settings.maxTeams} is below approvedCount ${approvedCount}`,
+      {
+        field: 'maxTeams',
+        approvedCount,
+      },
+    );
   }
 
   const squads = registrations.filter(({ teamId }) => teamId !== null);
@@ -92,7 +126,9 @@ async function assertFitsEnteredTeams(database: Database, previous: TournamentRo
   };
   for (const [field, hasConflict] of Object.entries(conflicts)) {
     if (hasConflict) {
-      throw new ApiError(409, 'SETTING_LOCKED_BY_TEAMS', `${field} conflicts with the entered teams`, { field });
+      throw new ApiError(409, 'SETTING_LOCKED_BY_TEAMS', `${field} conflicts with the entered teams`, {
+        field,
+      });
     }
   }
 }

@@ -1,4 +1,9 @@
-import { ACTIVE_TOURNAMENT_STATUSES, MAX_ORGANIZER_COUNT, type TournamentDetail, type UserSummary } from '@cinque/core';
+import {
+  ACTIVE_TOURNAMENT_STATUSES,
+  MAX_ORGANIZER_COUNT,
+  type TournamentDetail,
+  type UserSummary,
+} from '@cinque/core';
 
 import { ApiError } from '../../apiError';
 import type { ServiceContext } from '../../context';
@@ -6,7 +11,12 @@ import type { TransactionContext } from '../../database/transaction';
 import { hasNotBlocked } from '../blocks/blockQueries';
 import { notifyUsers } from '../notifications/notifyUsers';
 import { toUserSummary, USER_SUMMARY_COLUMNS } from '../users/userSummary';
-import { assertIsOrganizer, assertTournamentStatus, lockTournamentAsOrganizer, type TournamentAction } from './tournamentAccess';
+import {
+  assertIsOrganizer,
+  assertTournamentStatus,
+  lockTournamentAsOrganizer,
+  type TournamentAction,
+} from './tournamentAccess';
 import { getTournamentDetail, publishTournamentUpdate } from './tournamentDetail';
 import { insertOrganizer, listOrganizerIds, listTournamentFollowerIds } from './tournamentQueries';
 import { resetTournamentRooms } from './tournamentRooms';
@@ -16,7 +26,10 @@ export interface OrganizerAction extends TournamentAction {
 }
 
 /** Returns whom `userId` may appoint: their teammates and the tournament's followers, so never a stranger. */
-export async function listOrganizerCandidates({ database }: ServiceContext, action: TournamentAction): Promise<UserSummary[]> {
+export async function listOrganizerCandidates(
+  { database }: ServiceContext,
+  action: TournamentAction,
+): Promise<UserSummary[]> {
   const { userId, tournamentId } = action;
   await assertIsOrganizer(database, action);
 
@@ -28,7 +41,10 @@ export async function listOrganizerCandidates({ database }: ServiceContext, acti
     .where('own.status', '=', 'active')
     .where('other.status', '=', 'active')
     .execute();
-  const candidateIds = [...(await listTournamentFollowerIds(database, tournamentId)), ...teammates.map((teammate) => teammate.userId)];
+  const candidateIds = [
+    ...(await listTournamentFollowerIds(database, tournamentId)),
+    ...teammates.map((teammate) => teammate.userId),
+  ];
 
   const rows = await database
     .selectFrom('users')
@@ -43,7 +59,10 @@ export async function listOrganizerCandidates({ database }: ServiceContext, acti
 }
 
 /** Runs in the caller's transaction. */
-export async function appointOrganizer(transaction: TransactionContext, action: OrganizerAction): Promise<TournamentDetail> {
+export async function appointOrganizer(
+  transaction: TransactionContext,
+  action: OrganizerAction,
+): Promise<TournamentDetail> {
   const { database } = transaction;
   const { userId, tournamentId, organizerId } = action;
   const tournament = await lockTournamentAsOrganizer(database, action);
@@ -54,31 +73,56 @@ export async function appointOrganizer(transaction: TransactionContext, action: 
 
   assertTournamentStatus(tournament, ACTIVE_TOURNAMENT_STATUSES);
   if (organizerIds.length >= MAX_ORGANIZER_COUNT) {
-    throw new ApiError(409, 'TOO_MANY_ORGANIZERS', `tournament ${tournamentId} has ${MAX_ORGANIZER_COUNT} organizers`, {
-      maxCount: MAX_ORGANIZER_COUNT,
-    });
+    throw new ApiError(
+      409,
+      'TOO_MANY_ORGANIZERS',
+      `tournament ${tournamentId} has ${MAX_ORGANIZER_COUNT} organizers`,
+      {
+        maxCount: MAX_ORGANIZER_COUNT,
+      },
+    );
   }
   if (!(await listOrganizerCandidates(transaction, action)).some(({ id }) => id === organizerId)) {
-    throw new ApiError(404, 'ORGANIZER_CANDIDATE_NOT_FOUND', `user ${organizerId} is not a candidate of user ${userId}`);
+    throw new ApiError(
+      404,
+      'ORGANIZER_CANDIDATE_NOT_FOUND',
+      `user ${organizerId} is not a candidate of user ${userId}`,
+    );
   }
 
   await insertOrganizer(database, { tournamentId, userId: organizerId });
-  await notifyUsers(transaction, { type: 'organizer_assigned', userIds: [organizerId], actorId: userId, tournament });
+  await notifyUsers(transaction, {
+    type: 'organizer_assigned',
+    userIds: [organizerId],
+    actorId: userId,
+    tournament,
+  });
   return publishTournamentUpdate(transaction, tournamentId);
 }
 
 /** Removes another organizer, or the caller. The last one cannot leave an active tournament. Runs in the caller's transaction. */
-export async function removeOrganizer(transaction: TransactionContext, action: OrganizerAction): Promise<TournamentDetail> {
+export async function removeOrganizer(
+  transaction: TransactionContext,
+  action: OrganizerAction,
+): Promise<TournamentDetail> {
   const { database } = transaction;
   const { tournamentId, organizerId } = action;
   const { status } = await lockTournamentAsOrganizer(database, action);
 
   const isLastOrganizer = (await listOrganizerIds(database, tournamentId)).every((id) => id === organizerId);
   if (isLastOrganizer && ACTIVE_TOURNAMENT_STATUSES.includes(status)) {
-    throw new ApiError(409, 'LAST_ORGANIZER', `user ${organizerId} is the only organizer of tournament ${tournamentId}`);
+    throw new ApiError(
+      409,
+      'LAST_ORGANIZER',
+      `user ${organizerId} is the only organizer of tournament ${tournamentId}`,
+    );
   }
 
-  await database.deleteFrom('tournamentOrganizers').where('tournamentId', '=', tournamentId).where('userId', '=', organizerId).execute();
+  await database
+    .deleteFrom('tournamentOrganizers')
+    .where('tournamentId', '=', tournamentId)
+    .where('userId', '=', organizerId)
+    .execute();
   resetTournamentRooms(transaction, tournamentId);
   return publishTournamentUpdate(transaction, tournamentId);
 }

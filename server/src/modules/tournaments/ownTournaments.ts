@@ -25,18 +25,40 @@ export async function listOwnTournaments(
       join.onRef('squadMembers.tournamentId', '=', 'tournaments.id').on('squadMembers.userId', '=', userId),
     )
     .leftJoin('competitions', (join) =>
-      join.onRef('competitions.tournamentId', '=', 'squadMembers.tournamentId').on('areStandingsPublished', '=', true).on('tournaments.status', '=', 'running'),
+      join
+        .onRef('competitions.tournamentId', '=', 'squadMembers.tournamentId')
+        .on('areStandingsPublished', '=', true)
+        .on('tournaments.status', '=', 'running'),
     )
-    .select(['tournaments.id', 'tournaments.name', 'tournaments.status', 'startDate', 'endDate', 'registrationDeadline', 'cityName', 'maxTeams'])
+    .select([
+      'tournaments.id',
+      'tournaments.name',
+      'tournaments.status',
+      'startDate',
+      'endDate',
+      'registrationDeadline',
+      'cityName',
+      'maxTeams',
+    ])
     .select((builder) => [
       'squadMembers.registrationId',
       'competitions.groupStandings',
       selectRegistrationCount('approved').as('approvedTeamCount'),
-      builder.case().when(isTournamentOrganizer(builder.ref('tournaments.id'), userId)).then(selectRegistrationCount('pending')).else(0).end().as('pendingRegistrationCount'),
+      builder
+        .case()
+        .when(isTournamentOrganizer(builder.ref('tournaments.id'), userId))
+        .then(selectRegistrationCount('pending'))
+        .else(0)
+        .end()
+        .as('pendingRegistrationCount'),
       sql`json_build_array(${IS_CLOSED}, ${DAY_ORDER}, tournaments.id)`.as('sortKey'),
     ])
     .where('tournaments.id', 'in', selectFollowedIds(userId))
-    .where(sortKey ? sql<boolean>`(${IS_CLOSED}, ${DAY_ORDER}, tournaments.id) > (${sql.join(sortKey)})` : sql.lit(true))
+    .where(
+      sortKey
+        ? sql<boolean>`(${IS_CLOSED}, ${DAY_ORDER}, tournaments.id) > (${sql.join(sortKey)})`
+        : sql.lit(true),
+    )
     .orderBy(IS_CLOSED)
     .orderBy(DAY_ORDER)
     .orderBy('tournaments.id')
@@ -64,11 +86,18 @@ function selectFollowedIds(userId: string): RawBuilder<string> {
   )`;
 }
 
-function findOwnStanding(groups: GroupStanding[], registrationId: string | null): TournamentSummary['ownStanding'] {
+function findOwnStanding(
+  groups: GroupStanding[],
+  registrationId: string | null,
+): TournamentSummary['ownStanding'] {
   for (const { label, rows } of groups) {
     const row = rows.find(({ teamId, played }) => teamId === registrationId && played > 0);
     if (row !== undefined) {
-      return { rank: rows.indexOf(row) + 1, points: row.points, groupLabel: groups.length > 1 ? label : null };
+      return {
+        rank: rows.indexOf(row) + 1,
+        points: row.points,
+        groupLabel: groups.length > 1 ? label : null,
+      };
     }
   }
   return null;

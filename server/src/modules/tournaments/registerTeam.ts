@@ -75,7 +75,10 @@ export function registerTeam(
   });
 }
 
-async function assertRegistrationOpen(transaction: TransactionContext, tournament: TournamentRow): Promise<void> {
+async function assertRegistrationOpen(
+  transaction: TransactionContext,
+  tournament: TournamentRow,
+): Promise<void> {
   if (acceptsReplacementTeams(await getTournamentDetail(transaction, tournament.id))) {
     return;
   }
@@ -100,8 +103,15 @@ async function upsertPendingRegistration(
   const { id } = await database
     .insertInto('registrations')
     .values({ ...submission, tournamentId, teamId, name, primaryColor, secondaryColor })
-    .onConflict((conflict) => conflict.columns(['teamId', 'tournamentId']).doUpdateSet(submission).where('registrations.status', '=', 'refused'))
+    .onConflict((conflict) =>
+      conflict
+        .columns(['teamId', 'tournamentId'])
+        .doUpdateSet(submission)
+        .where('registrations.status', '=', 'refused'),
+    )
     .returning('id')
-    .executeTakeFirstOrThrow(() => new ApiError(409, 'REGISTRATION_NOT_ACTIVE', `team ${teamId} withdrew after the draw`));
+    .executeTakeFirstOrThrow(
+      () => new ApiError(409, 'REGISTRATION_NOT_ACTIVE', `team ${teamId} withdrew after the draw`),
+    );
   return id;
 }

@@ -33,13 +33,21 @@ export async function assertSettingsValid(
     assertDeadlineInFuture(deadline, now);
   }
   if (toVenueDate(deadline) > startDate) {
-    throw createFieldError('DEADLINE_AFTER_START', 'registrationDeadline', `${deadline.toISOString()} is after startDate ${startDate}`);
+    throw createFieldError(
+      'DEADLINE_AFTER_START',
+      'registrationDeadline',
+      `${deadline.toISOString()} is after startDate ${startDate}`,
+    );
   }
 }
 
 export function assertDeadlineInFuture(deadline: Date, now: Date): void {
   if (deadline <= now) {
-    throw createFieldError('DEADLINE_IN_PAST', 'registrationDeadline', `${deadline.toISOString()} is not in the future`);
+    throw createFieldError(
+      'DEADLINE_IN_PAST',
+      'registrationDeadline',
+      `${deadline.toISOString()} is not in the future`,
+    );
   }
 }
 

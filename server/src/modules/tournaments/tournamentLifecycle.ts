@@ -11,7 +11,10 @@ import { getTournamentDetail, publishTournamentUpdate } from './tournamentDetail
 import { listTournamentFollowerIds, updateTournament } from './tournamentQueries';
 import { resetTournamentRooms } from './tournamentRooms';
 
-export function openRegistration(context: ServiceContext, action: TournamentAction): Promise<TournamentDetail> {
+export function openRegistration(
+  context: ServiceContext,
+  action: TournamentAction,
+): Promise<TournamentDetail> {
   return runInTransaction(context, async (transaction) => {
     const tournament = await lockTournamentAsOrganizer(transaction.database, action);
     assertTournamentStatus(tournament, PRE_DRAW_STATUSES);
@@ -22,7 +25,10 @@ export function openRegistration(context: ServiceContext, action: TournamentActi
 }
 
 /** Runs in the caller's transaction. */
-export async function cancelTournament(transaction: TransactionContext, action: TournamentAction): Promise<TournamentDetail> {
+export async function cancelTournament(
+  transaction: TransactionContext,
+  action: TournamentAction,
+): Promise<TournamentDetail> {
   const { database } = transaction;
   const { userId, tournamentId } = action;
   const tournament = await lockTournamentAsOrganizer(database, action);
@@ -42,12 +48,21 @@ export async function cancelTournament(transaction: TransactionContext, action: 
 }
 
 /** Ends the access of those who only held the old code. Organizers and entered teams keep theirs. */
-export function replaceTournamentCode(context: ServiceContext, action: TournamentAction): Promise<TournamentDetail> {
+export function replaceTournamentCode(
+  context: ServiceContext,
+  action: TournamentAction,
+): Promise<TournamentDetail> {
   const { tournamentId } = action;
 
   return runInTransaction(context, async (transaction) => {
-    assertTournamentStatus(await lockTournamentAsOrganizer(transaction.database, action), ACTIVE_TOURNAMENT_STATUSES);
-    const inviteCode = await replaceInviteCode(transaction, { targetType: 'tournament', targetId: tournamentId });
+    assertTournamentStatus(
+      await lockTournamentAsOrganizer(transaction.database, action),
+      ACTIVE_TOURNAMENT_STATUSES,
+    );
+    const inviteCode = await replaceInviteCode(transaction, {
+      targetType: 'tournament',
+      targetId: tournamentId,
+    });
     await updateTournament(transaction.database, tournamentId, { inviteCode });
     resetTournamentRooms(transaction, tournamentId);
     return publishTournamentUpdate(transaction, tournamentId);

@@ -1,11 +1,22 @@
-import { createTournamentSchema, organizerParamsSchema, pageQuerySchema, rulebookSchema, tournamentSettingsSchema } from '@cinque/core';
+import {
+  createTournamentSchema,
+  organizerParamsSchema,
+  pageQuerySchema,
+  rulebookSchema,
+  tournamentSettingsSchema,
+} from '@cinque/core';
 import { type Request, type Response, Router } from 'express';
 
 import type { ServiceContext } from '../../context';
 import { runInTransaction } from '../../database/transaction';
 import { createTournament } from './createTournament';
 import { editTournament, setRulebook } from './editTournament';
-import { appointOrganizer, listOrganizerCandidates, type OrganizerAction, removeOrganizer } from './organizers';
+import {
+  appointOrganizer,
+  listOrganizerCandidates,
+  type OrganizerAction,
+  removeOrganizer,
+} from './organizers';
 import { listOwnTournaments } from './ownTournaments';
 import { getTournament } from './tournamentDetail';
 import { cancelTournament, openRegistration, replaceTournamentCode } from './tournamentLifecycle';
@@ -52,7 +63,9 @@ export function createTournamentRouter(context: ServiceContext): Router {
   });
 
   router.delete('/tournaments/:id/rulebook', async (request, response) => {
-    response.json(await setRulebook(context, { ...parseTournamentAction(request, response), rulebook: null }));
+    response.json(
+      await setRulebook(context, { ...parseTournamentAction(request, response), rulebook: null }),
+    );
   });
 
   return router;
