@@ -3,10 +3,13 @@ import type { ServiceContext } from '@cinque/server/context';
 import { findOrCreateAccount, saveProfile } from '@cinque/server/modules/users/userService';
 
 import { getDemoEmail } from './demoAccounts';
+import { CITY_IDS } from './demoCities';
 import { getDemoName } from './demoNames';
 
 const DEMO_USER_COUNT = 64;
 const DEMO_LEVELS: Level[] = [3, 4, 3, 4, 5, 2, 3];
+const { bologna, casalecchio, ferrara, imola, modena } = CITY_IDS;
+const DEMO_HOME_CITY_IDS = [bologna, bologna, bologna, bologna, casalecchio, bologna, modena, imola, ferrara];
 
 /** Returns the ids of the demo users, by user index. */
 export function seedUsers(context: ServiceContext): Promise<string[]> {
@@ -18,6 +21,7 @@ export function seedUsers(context: ServiceContext): Promise<string[]> {
         displayName: getDemoName(userIndex),
         sports: SPORTS.filter((sport, sportIndex) => sport === DEFAULT_SPORT || sportIndex === userIndex % 5),
         level: DEMO_LEVELS[userIndex % DEMO_LEVELS.length] ?? 3,
+        homeCityId: DEMO_HOME_CITY_IDS[userIndex % DEMO_HOME_CITY_IDS.length],
       });
       return id;
     }),

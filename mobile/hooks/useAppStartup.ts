@@ -10,6 +10,7 @@ import { useEffect, useState } from 'react';
 import { AppState } from 'react-native';
 
 import { getPhoneLanguage, i18n } from '../locales/i18n';
+import { useDiscoverStore } from '../store/discoverStore';
 import { draftStore } from '../store/draftStore';
 import { usePendingRouteStore } from '../store/pendingRouteStore';
 import { restoreSession } from '../store/sessionStore';
@@ -35,7 +36,9 @@ export function useAppStartup(): boolean {
     void Promise.allSettled([
       loadFonts({ Inter_400Regular, Inter_600SemiBold, Inter_700Bold, Orbitron_700Bold, ...Ionicons.font }),
       restoreSession(secureStorage),
-      ...[useSettingsStore, usePendingRouteStore, draftStore].map(async (store) => store.persist.rehydrate()),
+      ...[useSettingsStore, usePendingRouteStore, useDiscoverStore, draftStore].map(async (store) =>
+        store.persist.rehydrate(),
+      ),
     ]).then(() => {
       applySettings();
       setIsReady(true);

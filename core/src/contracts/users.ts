@@ -1,6 +1,7 @@
 import * as z from 'zod';
 
 import { type Sport, SPORTS } from '../rules/sports';
+import { type City, cityIdSchema } from './cities';
 import { createSingleLineSchema, type Level, levelSchema, MAX_NAME_LENGTH, sportSchema } from './common';
 
 export const languageSchema = z.enum(['en', 'it']);
@@ -14,6 +15,8 @@ export const profileSchema = z.object({
     .max(SPORTS.length)
     .overwrite((sports) => [...new Set(sports)]),
   level: levelSchema,
+  /** Null removes the home city; omitting it keeps the stored one. */
+  homeCityId: cityIdSchema.nullish(),
 });
 export type ProfileRequest = z.infer<typeof profileSchema>;
 
@@ -34,6 +37,7 @@ export interface Account extends UserSummary {
   email: string;
   sports: Sport[];
   language: Language;
+  homeCity: City | null;
   /** False until Profile setup is saved; `displayName` is empty until then. */
   hasProfile: boolean;
 }

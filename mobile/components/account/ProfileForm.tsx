@@ -1,10 +1,11 @@
-import { type Account, DEFAULT_SPORT, profileSchema } from '@cinque/core';
+import { type Account, citySchema, DEFAULT_SPORT, profileSchema } from '@cinque/core';
 import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { useSaveProfile } from '../../hooks/account/useAccount';
 import { useDraftForm } from '../../hooks/useDraftForm';
+import { CityField } from '../places/CityField';
 import { Avatar } from '../ui/Avatar';
 import { Button } from '../ui/Button';
 import { FormField } from '../ui/Field';
@@ -15,6 +16,8 @@ import { ScrollBody } from '../ui/ScrollBody';
 import { MultipleSportsPicker } from '../ui/SportPickers';
 import { Text } from '../ui/Text';
 import { TextField } from '../ui/TextField';
+
+const formSchema = profileSchema.omit({ homeCityId: true }).extend({ homeCity: citySchema.nullable() });
 
 interface ProfileFormProps {
   account: Account;
@@ -27,24 +30,28 @@ export function ProfileForm({ account, submitLabel, onSaved }: ProfileFormProps)
   const saveProfile = useSaveProfile();
   const form = useDraftForm({
     draftKey: 'profile',
-    schema: profileSchema,
+    schema: formSchema,
     defaultValues: {
       displayName: account.displayName,
       sports: account.hasProfile ? account.sports : [DEFAULT_SPORT],
       level: account.level,
+      homeCity: account.homeCity,
     },
   });
   const displayName = useWatch({ control: form.control, name: 'displayName' });
 
   function submitProfile(): void {
-    form.submitForm((profile) =>
-      saveProfile.mutate(profile, {
-        onSuccess() {
-          form.discardDraft();
-          onSaved?.();
+    form.submitForm(({ homeCity, ...profile }) =>
+      saveProfile.mutate(
+        { ...profile, homeCityId: homeCity?.id ?? null },
+        {
+          onSuccess() {
+            form.discardDraft();
+            onSaved?.();
+          },
+          onRefusal: form.showRefusal,
         },
-        onRefusal: form.showRefusal,
-      }),
+      ),
     );
   }
 
@@ -73,6 +80,14 @@ export function ProfileForm({ account, submitLabel, onSaved }: ProfileFormProps)
         </FormField>
         <FormField control={form.control} name="level" label={t('levels.label')} isLabelHidden>
           {(field) => <LevelField {...field} />}
+        </FormField>
+        <FormField
+          control={form.control}
+          name="homeCity"
+          label={t('cities.homeCity')}
+          hint={t('cities.homeCityHint')}
+        >
+          {(field) => <CityField {...field} isClearable />}
         </FormField>
       </ScrollBody>
       <Footer>

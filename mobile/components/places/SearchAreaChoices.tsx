@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useAccount } from '../../hooks/account/useAccount';
 import type { SearchArea } from '../../hooks/places/useSearchArea';
 import { useAdapters } from '../../hooks/useAdapters';
 import { ListCard } from '../ui/Card';
@@ -19,6 +20,7 @@ interface SearchAreaChoicesProps {
 export function SearchAreaChoices({ area, onChosen, children }: SearchAreaChoicesProps): ReactNode {
   const { t } = useTranslation();
   const { systemSettings } = useAdapters();
+  const homeCity = useAccount().data?.homeCity;
   const isDenied = area.positionStatus === 'denied';
 
   async function choosePosition(): Promise<void> {
@@ -38,6 +40,17 @@ export function SearchAreaChoices({ area, onChosen, children }: SearchAreaChoice
         trailing={area.isLocating ? <Spinner /> : undefined}
         onPress={() => void choosePosition()}
       />
+      {homeCity && (
+        <ListRow
+          title={homeCity.name}
+          subtitle={t('cities.homeCity')}
+          leading={<IconTile icon="home" tone="neutral" />}
+          onPress={() => {
+            area.chooseCity(homeCity);
+            onChosen?.();
+          }}
+        />
+      )}
       {children}
     </ListCard>
   );

@@ -1,6 +1,7 @@
 import { Image } from 'expo-image';
 
 import type { SessionServices } from '../../services/sessionServices';
+import { deleteDiscoverState } from '../../store/discoverStore';
 import { deleteUserDrafts } from '../../store/draftStore';
 import { usePendingRouteStore } from '../../store/pendingRouteStore';
 import { clearSession } from '../../store/sessionStore';
@@ -20,6 +21,7 @@ async function removeAccountFromPhone({ adapters, outbox, userId }: SessionServi
   outbox.store.setState({ entries: [] });
   adapters.localFiles.deleteStoredImages();
   deleteUserDrafts(userId);
+  deleteDiscoverState(userId);
   usePendingRouteStore.setState({ route: null });
   await clearSession(adapters.secureStorage, { hasExpired: false });
   await adapters.push.dismissPushes();

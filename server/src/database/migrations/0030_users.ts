@@ -14,10 +14,12 @@ export async function up(database: Kysely<unknown>): Promise<void> {
       photo_key uuid,
       sports text[] NOT NULL DEFAULT '{}',
       level skill_level NOT NULL DEFAULT 3,
+      home_city_id integer REFERENCES cities,
       language text NOT NULL CHECK (language IN ('en', 'it')),
       star_sum integer NOT NULL DEFAULT 0,
       rating_count integer NOT NULL DEFAULT 0,
       created_at timestamptz NOT NULL
     );
+    CREATE INDEX ON users (home_city_id);
   `.execute(database);
 }

@@ -1,11 +1,13 @@
 import type { Account, Language, ProfileRequest } from '@cinque/core';
 
 import type { ServiceContext } from '../../context';
+import { toCity } from '../cities/cityQueries';
+import { getCityRow } from '../cities/cityService';
 import { getUserRow, insertUserIfAbsent, updateUserRow, type UserRow } from './userQueries';
 import { toUserSummary } from './userSummary';
 
 export async function getAccount(context: ServiceContext, userId: string): Promise<Account> {
-  return toAccount(await getUserRow(context.database, userId));
+  return buildAccount(context, await getUserRow(context.database, userId));
 }
 
 /** Returns the account of `email`, which the caller has verified, and creates it on first sign-in. */
@@ -13,7 +15,8 @@ export async function findOrCreateAccount(
   context: ServiceContext,
   { email, language }: { email: string; language: Language },
 ): Promise<Account> {
-  return toAccount(
+  return buildAccount(
+    context,
     await insertUserIfAbsent(context.database, { email, language, createdAt: context.clock.now() }),
   );
 }
@@ -22,22 +25,26 @@ export async function saveProfile(
   context: ServiceContext,
   { userId, ...profile }: ProfileRequest & { userId: string },
 ): Promise<Account> {
-  return toAccount(await updateUserRow(context.database, userId, profile));
+  if (profile.homeCityId) {
+    await getCityRow(context, profile.homeCityId);
+  }
+  return buildAccount(context, await updateUserRow(context.database, userId, profile));
 }
 
 export async function saveLanguage(
   context: ServiceContext,
   { userId, language }: { userId: string; language: Language },
 ): Promise<Account> {
-  return toAccount(await updateUserRow(context.database, userId, { language }));
+  return buildAccount(context, await updateUserRow(context.database, userId, { language }));
 }
 
-function toAccount(row: UserRow): Account {
+async function buildAccount(context: ServiceContext, row: UserRow): Promise<Account> {
   return {
     ...toUserSummary(row),
     email: row.email,
     sports: row.sports,
     language: row.language,
+    homeCity: row.homeCityId === null ? null : toCity(await getCityRow(context, row.homeCityId)),
     hasProfile: row.displayName !== '',
   };
 }

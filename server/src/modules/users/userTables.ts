@@ -10,6 +10,7 @@ export interface UserTables {
     photoKey: string | null;
     sports: Generated<Sport[]>;
     level: Generated<Level>;
+    homeCityId: number | null;
     language: Language;
     starSum: Generated<number>;
     ratingCount: Generated<number>;
