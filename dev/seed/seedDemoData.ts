@@ -2,10 +2,11 @@ import type { ServiceContext } from '@cinque/server/context';
 
 import { createFakeClock } from '../fakes/server/fakeClock';
 import type { SeedContext } from './seedContext';
+import { seedMatches } from './seedMatches';
 import { seedTeams } from './seedTeams';
 import { seedUsers } from './seedUsers';
 
-const SEED_STEPS: ((context: SeedContext) => Promise<void>)[] = [seedTeams];
+const SEED_STEPS: ((context: SeedContext) => Promise<void>)[] = [seedMatches, seedTeams];
 
 /** Fills an empty database with a busy week in Bologna. A database that has users is left unchanged. */
 export async function seedDemoData(context: ServiceContext): Promise<void> {

@@ -1,9 +1,16 @@
 import { randomUUID } from 'node:crypto';
 
-import { type CreateMatchRequest, DEFAULT_SPORT, type MatchDetail } from '@cinque/core';
+import {
+  type CreateMatchRequest,
+  DEFAULT_SPORT,
+  getMatchEnd,
+  type MatchDetail,
+  type MatchScoreRequest,
+} from '@cinque/core';
 import { redeemInviteCode } from '@cinque/server/modules/invites/inviteService';
-import { joinMatch } from '@cinque/server/modules/matches/joinMatch';
+import { joinWaitlist } from '@cinque/server/modules/matches/joinMatch';
 import { createMatch } from '@cinque/server/modules/matches/matchService';
+import { saveMatchScore } from '@cinque/server/modules/matches/saveMatchScore';
 import { addDays } from 'date-fns/addDays';
 import { startOfHour } from 'date-fns/startOfHour';
 
@@ -13,14 +20,16 @@ import { createTestVenue } from './venues';
 
 interface TestMatchOptions extends Partial<CreateMatchRequest> {
   host?: TestUser;
-  /** Includes the host. */
+  /** Includes the host. Users beyond the capacity wait. */
   participantCount?: number;
+  /** Users who join after the host, instead of new ones. Those beyond the capacity wait. */
+  players?: TestUser[];
 }
 
 interface TestMatch {
   match: MatchDetail;
   host: TestUser;
-  /** The participants other than the host, in join order. */
+  /** The users other than the host, in join order. */
   players: TestUser[];
 }
 
@@ -47,16 +56,37 @@ export async function createTestMatch(
   server: TestServer,
   options: TestMatchOptions = {},
 ): Promise<TestMatch> {
-  const { host = await createTestUser(server), participantCount = 1, ...overrides } = options;
+  const {
+    host = await createTestUser(server),
+    participantCount = 1,
+    players = await createTestUsers(server, participantCount - 1),
+    ...overrides
+  } = options;
   let match = await createMatch(server.context, {
     ...(await buildMatchRequest(server, overrides)),
     userId: host.id,
   });
 
-  const players = await createTestUsers(server, participantCount - 1);
   for (const player of players) {
     await redeemInviteCode(server.context, { userId: player.id, code: match.invite.code });
-    match = await joinMatch(server.context, { userId: player.id, matchId: match.id });
+    match = await joinWaitlist(server.context, { userId: player.id, matchId: match.id });
   }
   return { match, host, players };
+}
+
+/** Moves the server's clock to the scheduled end of `match`, and enters its score as the host. */
+export function finishTestMatch(
+  server: TestServer,
+  match: MatchDetail,
+  overrides: Partial<MatchScoreRequest> = {},
+): Promise<MatchDetail> {
+  server.clock.setTime(getMatchEnd(match));
+  return saveMatchScore(server.context, {
+    userId: match.host.id,
+    matchId: match.id,
+    scoreA: 6,
+    scoreB: 4,
+    noShowIds: [],
+    ...overrides,
+  });
 }
