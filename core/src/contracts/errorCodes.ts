@@ -1,5 +1,6 @@
 import type { AuthErrorCode } from './auth';
 import type { CityErrorCode } from './cities';
+import type { ChatErrorCode } from './chat';
 import type { CommonErrorCode } from './common';
 import type { DocumentErrorCode } from './documents';
 import type { FormatPlanErrorCode, FixtureErrorCode } from './fixtures';
@@ -19,6 +20,7 @@ import type { VenueErrorCode } from './venues';
 export type ErrorCode =
   | AuthErrorCode
   | CityErrorCode
+  | ChatErrorCode
   | CommonErrorCode
   | DocumentErrorCode
   | FormatPlanErrorCode

@@ -1,5 +1,6 @@
 import type { ChatServerEvents } from './chat';
 import type { FixtureServerEvents } from './fixtures';
+import type { ChatServerEvents, ChatClientEvents } from './chat';
 import type { NotificationServerEvents } from './notifications';
 import type { RoomServerEvents, RoomClientEvents } from './rooms';
 import type { TopicName, TopicRecords } from './topics';
@@ -13,4 +14,4 @@ export type ServerToClientEvents = TopicEvents &
   NotificationServerEvents &
   RoomServerEvents;
 
-export type ClientToServerEvents = RoomClientEvents;
+export type ClientToServerEvents = ChatClientEvents & RoomClientEvents;

@@ -11,6 +11,7 @@ import {
 } from '../modules/competition/competitionRoutes';
 import { createDiscoverRouter } from '../modules/discover/discoverRoutes';
 import { createDocumentRouter } from '../modules/documents/documentRoutes';
+import { createChatRouter } from '../modules/chat/chatRoutes';
 import { createHealthPublicRouter } from '../modules/health/healthRoutes';
 import { createHomeRouter } from '../modules/home/homeRoutes';
 import { createInvitationRouter } from '../modules/invitations/invitationRoutes';
@@ -58,6 +59,7 @@ export const profileRouterFactories: RouterFactory[] = [
   createStandingRouter,
   createDiscoverRouter,
   createDocumentRouter,
+  createChatRouter,
   createHomeRouter,
   createInvitationRouter,
   createInviteRouter,

@@ -3,6 +3,7 @@ import type { TopicName } from '@cinque/core';
 import type { ServiceContext } from '../context';
 import { scheduleTopic } from '../modules/competition/scheduleService';
 import { standingTopic } from '../modules/competition/standingService';
+import { registerChatSocketHandlers } from '../modules/chat/chatRoutes';
 import { matchTopic } from '../modules/matches/matchDetail';
 import { teamTopic } from '../modules/teams/teamDetail';
 import { tournamentTopic } from '../modules/tournaments/tournamentDetail';
@@ -18,4 +19,6 @@ export const topics: { [Name in TopicName]: Topic<Name> } = {
 };
 
 /** Each is called once per connection, and adds the listeners of one module. */
-export const socketHandlerRegistrars: ((context: ServiceContext, socket: ClientSocket) => void)[] = [];
+export const socketHandlerRegistrars: ((context: ServiceContext, socket: ClientSocket) => void)[] = [
+  registerChatSocketHandlers,
+];

@@ -1,9 +1,9 @@
-import type { SystemEvent, ThreadOwnerType } from '@cinque/core';
+import type { SystemEvent } from '@cinque/core';
 import type { Generated } from 'kysely';
 
 export interface ChatTables {
   /** A view over the tables of matches, teams and tournaments. */
-  threadMembers: { threadId: string; ownerType: ThreadOwnerType; userId: string; isModerator: boolean };
+  threadMembers: { threadId: string; userId: string; isModerator: boolean };
   chatThreads: { id: string; version: number; lastMessageAt: Date };
   messages: {
     id: Generated<string>;

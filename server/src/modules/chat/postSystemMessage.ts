@@ -1,8 +1,7 @@
 import type { SystemEvent } from '@cinque/core';
 
 import type { TransactionContext } from '../../database/transaction';
-import { insertMessage } from './messageQueries';
-import { allocateSequence, listRecipientIds } from './threadQueries';
+import { appendMessage } from './appendMessage';
 
 interface SystemMessage {
   /** The id of the match, tournament or team. */
@@ -17,17 +16,5 @@ export async function postSystemMessage(
   transaction: TransactionContext,
   { threadId, event, userId }: SystemMessage,
 ): Promise<void> {
-  const { database, clock, realtime } = transaction;
-  const createdAt = clock.now();
-  const sequence = await allocateSequence(database, threadId, createdAt);
-  const message = await insertMessage(database, {
-    threadId,
-    sequence,
-    version: sequence,
-    senderId: userId,
-    event,
-    createdAt,
-  });
-  const recipientIds = await listRecipientIds(database, threadId, null);
-  transaction.runAfterCommit(() => realtime.toUsers(recipientIds).emit('message.new', message));
+  await appendMessage(transaction, { threadId, event, senderId: userId });
 }

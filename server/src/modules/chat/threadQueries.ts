@@ -1,4 +1,5 @@
-import { sql } from 'kysely';
+import type { ChatMessage } from '@cinque/core';
+import { type AliasedSelectQueryBuilder, sql } from 'kysely';
 
 import type { Database } from '../../database/database';
 import { hasNotBlocked } from '../blocks/blockQueries';
@@ -18,18 +19,36 @@ export async function allocateSequence(database: Database, threadId: string, now
   return version;
 }
 
-/** Lists the members of a thread, without those who blocked `authorId`. A system line has no author. */
-export async function listRecipientIds(
+/** Returns the version for a deletion. The thread stays locked until the transaction ends. */
+export async function incrementThreadVersion(database: Database, threadId: string): Promise<number> {
+  const { version } = await database
+    .updateTable('chatThreads')
+    .set((builder) => ({ version: builder('version', '+', 1) }))
+    .where('id', '=', threadId)
+    .returning('version')
+    .executeTakeFirstOrThrow();
+  return version;
+}
+
+/** Returns 0 for a thread without messages. */
+export async function getThreadVersion(database: Database, threadId: string): Promise<number> {
+  const row = await database.selectFrom('chatThreads').select('version').where('id', '=', threadId).executeTakeFirst();
+  return row?.version ?? 0;
+}
+
+/** A subquery with one row for each thread that `userId` reads. */
+export function selectUserThreads(
   database: Database,
-  threadId: string,
-  authorId: string | null,
-): Promise<string[]> {
-  const rows = await database
-    .selectFrom('threadMembers')
-    .select('userId')
-    .distinct()
-    .where('threadId', '=', threadId)
-    .where(hasNotBlocked(sql.ref('threadMembers.userId'), sql.val(authorId)))
-    .execute();
-  return rows.map((row) => row.userId);
+  userId: string,
+): AliasedSelectQueryBuilder<{ threadId: string }, 'userThreads'> {
+  return database.selectFrom('threadMembers').select('threadId').distinct().where('userId', '=', userId).as('userThreads');
+}
+
+/** Lists the members who receive `message`: all of them for a system line, otherwise those who have not blocked its sender. */
+export async function listRecipientIds(database: Database, message: ChatMessage): Promise<string[]> {
+  let query = database.selectFrom('threadMembers').select('userId').distinct().where('threadId', '=', message.threadId);
+  if (message.sender !== null && message.event === null) {
+    query = query.where(hasNotBlocked(sql.ref('threadMembers.userId'), message.sender.id));
+  }
+  return (await query.execute()).map((row) => row.userId);
 }

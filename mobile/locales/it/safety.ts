@@ -1,0 +1,33 @@
+export const safety = {
+  reportTitle: { message: 'Segnala messaggio', photo: 'Segnala foto', user: 'Segnala giocatore' },
+  reportHint: '{{name}} non saprà chi ha fatto la segnalazione.',
+  reason: 'Qual è il problema?',
+  reasons: {
+    harassment: 'Molestie o odio',
+    inappropriate: 'Contenuti sessuali o violenti',
+    spam: 'Spam o truffa',
+    other: 'Altro',
+  },
+  note: 'Dettagli (facoltativi)',
+  alsoBlock: 'Blocca anche {{name}}',
+  sendReport: 'Invia segnalazione',
+  reportSent: 'Grazie. Esamineremo la segnalazione.',
+  block: 'Blocca {{name}}',
+  blockTitle: 'Bloccare {{name}}?',
+  blockConsequence:
+    'Non vedrai i suoi messaggi né le sue foto, e non potrà invitarti. Non riceverà avvisi. Puoi annullare dalle Impostazioni.',
+  blockConfirm: 'Blocca',
+  blocked: 'Hai bloccato {{name}}',
+  unblock: 'Sblocca',
+  unblockUser: 'Sblocca {{name}}',
+  unblocked: 'Hai sbloccato {{name}}',
+  blockedUsers: 'Utenti bloccati',
+  blockedUsersHint: 'Non vedi i loro messaggi né le loro foto, e non possono invitarti.',
+  noBlockedUsers: 'Non hai bloccato nessuno',
+  noBlockedUsersHint: 'Per bloccare qualcuno, tieni premuto un suo messaggio o apri il suo profilo.',
+};
+
+export const safetyErrors = {
+  TARGET_IS_SELF: 'Non puoi segnalare o bloccare il tuo account.',
+  ACCOUNT_SUSPENDED: 'Questo account è sospeso per violazione dei termini di Cinque. Per contestare, scrivi a {{supportEmail}}.',
+};
