@@ -11,6 +11,7 @@ import type { MediaErrorCode } from './media';
 import type { MvpErrorCode } from './mvp';
 import type { RegistrationErrorCode } from './registrations';
 import type { StandingErrorCode } from './standings';
+import type { SafetyErrorCode } from './safety';
 import type { TeamErrorCode } from './teams';
 import type { TimetableErrorCode } from './timetables';
 import type { TournamentErrorCode } from './tournaments';
@@ -32,6 +33,7 @@ export type ErrorCode =
   | MvpErrorCode
   | RegistrationErrorCode
   | StandingErrorCode
+  | SafetyErrorCode
   | TeamErrorCode
   | TimetableErrorCode
   | TournamentErrorCode

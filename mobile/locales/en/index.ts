@@ -1,6 +1,7 @@
 import type { ErrorCode } from '@cinque/core';
 
 import { calendar } from './calendar';
+import { chat, chatErrors } from './chat';
 import { common, offline, tabs, dates, validation, commonErrors } from './common';
 import { documents } from './documents';
 import { fixtureErrors } from './fixtures';
@@ -15,6 +16,7 @@ import { closing, mvp, mvpErrors } from './mvp';
 import { notifications } from './notifications';
 import { profile, profileErrors } from './profile';
 import { registrations, namedTeams } from './registrations';
+import { safety, safetyErrors } from './safety';
 import { settings } from './settings';
 import { signIn, signInErrors } from './signIn';
 import { sports, levels } from './sports';
@@ -34,6 +36,7 @@ import {
 import { venues, cities, searchArea, venueErrors } from './venues';
 
 const errors = {
+  ...chatErrors,
   ...commonErrors,
   ...fixtureErrors,
   ...formatPlanErrors,
@@ -43,6 +46,7 @@ const errors = {
   ...mediaErrors,
   ...mvpErrors,
   ...profileErrors,
+  ...safetyErrors,
   ...signInErrors,
   ...teamErrors,
   ...timetableErrors,
@@ -54,6 +58,7 @@ const errors = {
 
 export const english = {
   calendar,
+  chat,
   common,
   offline,
   tabs,
@@ -81,6 +86,7 @@ export const english = {
   profile,
   registrations,
   namedTeams,
+  safety,
   settings,
   signIn,
   sports,

@@ -14,6 +14,7 @@ import type { MvpTables } from '../modules/mvp/mvpTables';
 import type { NotificationTables } from '../modules/notifications/notificationTables';
 import type { PushTables } from '../modules/push/pushTables';
 import type { ReminderTables } from '../modules/reminders/reminderTables';
+import type { SafetyTables } from '../modules/safety/safetyTables';
 import type { TeamTables } from '../modules/teams/teamTables';
 import type { TimetableTables } from '../modules/timetables/timetableTables';
 import type { TournamentTables } from '../modules/tournaments/tournamentTables';
@@ -38,6 +39,7 @@ export interface DatabaseTables
     NotificationTables,
     PushTables,
     ReminderTables,
+    SafetyTables,
     TeamTables,
     TimetableTables,
     TournamentTables,

@@ -11,6 +11,7 @@ import {
 } from '../modules/competition/competitionRoutes';
 import { createDiscoverRouter } from '../modules/discover/discoverRoutes';
 import { createDocumentRouter } from '../modules/documents/documentRoutes';
+import { createBlockRouter } from '../modules/blocks/blockRoutes';
 import { createChatRouter } from '../modules/chat/chatRoutes';
 import { createHealthPublicRouter } from '../modules/health/healthRoutes';
 import { createHomeRouter } from '../modules/home/homeRoutes';
@@ -26,6 +27,8 @@ import { createTeamRouter, createJoinRequestRouter, createRosterRouter } from '.
 import { createTimetableRouter } from '../modules/timetables/timetableRoutes';
 import { createRegistrationRouter } from '../modules/tournaments/registrationRoutes';
 import { createTournamentRouter, createOrganizerRouter } from '../modules/tournaments/tournamentRoutes';
+import { createTournamentRouter } from '../modules/tournaments/tournamentRoutes';
+import { createReportRouter } from '../modules/safety/reportRoutes';
 import { createUserSessionRouter } from '../modules/users/userRoutes';
 import { createVenueRouter } from '../modules/venues/venueRoutes';
 import { createAssetPublicRouter } from '../modules/web/assetRoutes';
@@ -59,6 +62,7 @@ export const profileRouterFactories: RouterFactory[] = [
   createStandingRouter,
   createDiscoverRouter,
   createDocumentRouter,
+  createBlockRouter,
   createChatRouter,
   createHomeRouter,
   createInvitationRouter,
@@ -76,4 +80,5 @@ export const profileRouterFactories: RouterFactory[] = [
   createTournamentRouter,
   createOrganizerRouter,
   createVenueRouter,
+  createReportRouter,
 ];

@@ -7,6 +7,7 @@ import { mvpVoteClosingJob } from '../modules/mvp/closeVotes';
 import { notificationCleanupJob } from '../modules/notifications/notificationService';
 import { pushDeliveryJob } from '../modules/push/pushDelivery';
 import { matchReminderJob } from '../modules/reminders/matchReminders';
+import { reportMailJob } from '../modules/safety/reportService';
 import type { QueuedJob, RecurringJob } from './jobTypes';
 
 export const recurringJobs: RecurringJob[] = [
@@ -20,3 +21,4 @@ export const recurringJobs: RecurringJob[] = [
 ];
 
 export const queuedJobs: QueuedJob<object>[] = [mediaFileDeletionJob, pushDeliveryJob];
+export const queuedJobs: QueuedJob<object>[] = [pushDeliveryJob, reportMailJob];

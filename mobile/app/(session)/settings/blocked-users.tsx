@@ -1,0 +1,21 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { BlockedUserList } from '../../../components/safety/BlockedUserList';
+import { QueryState } from '../../../components/ui/QueryState';
+import { Screen } from '../../../components/ui/Screen';
+import { Skeleton } from '../../../components/ui/Skeleton';
+import { useBlockedUsers } from '../../../hooks/safety/useSafety';
+
+export default function BlockedUsersScreen(): ReactNode {
+  const { t } = useTranslation();
+  const blockedUsersQuery = useBlockedUsers();
+
+  return (
+    <Screen title={t('safety.blockedUsers')}>
+      <QueryState query={blockedUsersQuery} skeleton={<Skeleton rowCount={3} />}>
+        {(users) => <BlockedUserList users={users} onRefresh={blockedUsersQuery.refetch} />}
+      </QueryState>
+    </Screen>
+  );
+}

@@ -1,0 +1,86 @@
+import { MAX_MESSAGE_LENGTH, normalizeMultilineText } from '@cinque/core';
+import clsx from 'clsx';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { TextInput, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { useMessageDraft } from '../../hooks/chat/useMessageDraft';
+import { useDisclosure } from '../../hooks/useDisclosure';
+import { useTheme } from '../../hooks/useTheme';
+import { ImageSourceSheet } from '../media/ImageSourceSheet';
+import { Icon } from '../ui/Icon';
+import { IconButton } from '../ui/IconButton';
+import { MAX_FONT_SCALE, Text } from '../ui/Text';
+import { Touchable } from '../ui/Touchable';
+import { AttachmentStrip } from './AttachmentStrip';
+
+const IMAGE_SELECTION_LIMIT = 10;
+
+export function Composer({ threadId, onSend }: { threadId: string; onSend: () => void }): ReactNode {
+  const { t } = useTranslation();
+  const { colorScheme, colors } = useTheme();
+  const insets = useSafeAreaInsets();
+  const imageSheet = useDisclosure();
+  const draft = useMessageDraft(threadId);
+
+  const textLength = normalizeMultilineText(draft.text).length;
+  const isTooLong = textLength > MAX_MESSAGE_LENGTH;
+
+  return (
+    <View className="border-t border-border bg-surface" style={{ paddingBottom: insets.bottom }}>
+      {draft.images.length > 0 && <AttachmentStrip images={draft.images} onRemove={draft.removeImage} />}
+      {isTooLong && (
+        <Text role="alert" variant="meta" color="danger-text" className="px-4 pt-2 text-center">
+          {t('chat.tooLong', { count: textLength - MAX_MESSAGE_LENGTH })}
+        </Text>
+      )}
+      <View className="flex-row items-end gap-1.5 py-2.5 pl-1.5 pr-3">
+        <IconButton icon="image-outline" color="foreground-muted" label={t('chat.addPhoto')} onPress={imageSheet.open} />
+        <TextInput
+          multiline
+          aria-label={t('chat.placeholder')}
+          placeholder={t('chat.placeholder')}
+          className={clsx(
+            'mr-1 max-h-32 min-h-11 min-w-0 flex-1 rounded-[22px] border bg-background px-4 py-[11px] font-regular text-input text-foreground',
+            isTooLong ? 'border-danger' : 'border-border',
+          )}
+          placeholderTextColor={colors['foreground-muted']}
+          cursorColor={colors.primary}
+          keyboardAppearance={colorScheme}
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
+          value={draft.text}
+          onChangeText={draft.setText}
+        />
+        <SendButton
+          isDisabled={isTooLong || (textLength === 0 && draft.images.length === 0)}
+          onPress={() => {
+            draft.sendDraft();
+            onSend();
+          }}
+        />
+      </View>
+      <ImageSourceSheet
+        {...imageSheet.props}
+        title={t('chat.addPhoto')}
+        purpose="chat_image"
+        selectionLimit={IMAGE_SELECTION_LIMIT}
+        onPicked={draft.addImage}
+      />
+    </View>
+  );
+}
+
+function SendButton({ isDisabled, onPress }: { isDisabled: boolean; onPress: () => void }): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <Touchable
+      aria-label={t('chat.send')}
+      disabled={isDisabled}
+      className={clsx('size-11 items-center justify-center rounded-full', isDisabled ? 'bg-primary/20' : 'bg-primary')}
+      onPress={onPress}
+    >
+      <Icon name="arrow-up" size={22} color={isDisabled ? 'primary-text' : 'on-bright'} />
+    </Touchable>
+  );
+}

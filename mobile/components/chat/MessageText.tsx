@@ -1,0 +1,30 @@
+import { Fragment, type ReactNode } from 'react';
+
+import { findLinks, useOpenLink } from '../../hooks/chat/useLinks';
+import { Text } from '../ui/Text';
+
+interface MessageTextProps {
+  text: string;
+  isOwn: boolean;
+  /** A link takes the touch from its bubble, so it handles the long press too. */
+  onLongPress: () => void;
+}
+
+export function MessageText({ text, isOwn, onLongPress }: MessageTextProps): ReactNode {
+  const openLink = useOpenLink();
+  const links = findLinks(text);
+
+  return (
+    <Text color={isOwn ? 'on-dark' : 'foreground'} className="px-3 py-2">
+      {links.map((link, index) => (
+        <Fragment key={link.start}>
+          {text.slice(links[index - 1]?.end, link.start)}
+          <Text role="link" color={isOwn ? 'on-dark' : 'accent-text'} className="underline" onPress={() => openLink(link.href)} onLongPress={onLongPress}>
+            {link.value}
+          </Text>
+        </Fragment>
+      ))}
+      {text.slice(links.at(-1)?.end)}
+    </Text>
+  );
+}

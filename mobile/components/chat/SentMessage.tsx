@@ -1,0 +1,81 @@
+import type { ChatMessage } from '@cinque/core';
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { useSession } from '../../hooks/session/useSession';
+import { formatTime, getPhoneTimeZone } from '../../utils/dates';
+import { getDisplayName } from '../../utils/text';
+import { MediaImage } from '../media/MediaImage';
+import { Avatar } from '../ui/Avatar';
+import { Text } from '../ui/Text';
+import { Touchable } from '../ui/Touchable';
+import { DeletedBubble, MessageBubble } from './MessageBubble';
+
+interface SentMessageProps {
+  message: ChatMessage;
+  isFirstOfGroup: boolean;
+  isLastOfGroup: boolean;
+  onOpenActions: () => void;
+  onOpenImage: () => void;
+}
+
+export function SentMessage({ message, isFirstOfGroup, isLastOfGroup, onOpenActions, onOpenImage }: SentMessageProps): ReactNode {
+  const { t } = useTranslation();
+  const { userId } = useSession();
+  const { sender, image } = message;
+  const isOwn = sender === null || sender.id === userId;
+  const time = formatTime(message.createdAt, getPhoneTimeZone());
+
+  const bubble = message.isDeleted ? (
+    <DeletedBubble />
+  ) : (
+    <MessageBubble
+      text={message.text}
+      isOwn={isOwn}
+      isFirstOfGroup={isFirstOfGroup}
+      image={image && { ...image, content: <MediaImage mediaKey={image.key} variant="thumbnail" style={StyleSheet.absoluteFill} /> }}
+      onPress={image ? onOpenImage : undefined}
+      onLongPress={onOpenActions}
+    />
+  );
+
+  if (isOwn) {
+    return (
+      <View className="items-end gap-1 pl-14">
+        {bubble}
+        {isLastOfGroup && <Text variant="caption">{time}</Text>}
+      </View>
+    );
+  }
+
+  const name = getDisplayName(sender);
+  return (
+    <View className="flex-row items-end gap-2 pr-10">
+      <View className="w-8">
+        {isLastOfGroup && (
+          <Touchable
+            aria-label={t('chat.viewProfile', { name })}
+            disabled={sender.displayName === ''}
+            hitSlop={6}
+            onPress={() => router.push(`/players/${sender.id}`)}
+          >
+            <Avatar user={sender} size={32} />
+          </Touchable>
+        )}
+      </View>
+      <View className="flex-1 items-start gap-1">
+        {isFirstOfGroup && (
+          <View className="max-w-full flex-row gap-1.5 pl-3">
+            <Text variant="caption" weight="semibold" color="foreground-secondary" numberOfLines={1} className="shrink">
+              {name}
+            </Text>
+            <Text variant="caption">{time}</Text>
+          </View>
+        )}
+        {bubble}
+      </View>
+    </View>
+  );
+}

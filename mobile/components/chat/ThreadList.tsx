@@ -1,0 +1,46 @@
+import type { ThreadSummary } from '@cinque/core';
+import type { UseInfiniteQueryResult } from '@tanstack/react-query';
+import { type ReactNode, useState } from 'react';
+
+import { useMuteAction } from '../../hooks/chat/useMuteAction';
+import { useThreadStatuses } from '../../hooks/chat/useThreads';
+import { useNow } from '../../hooks/useNow';
+import { selectThreadStatus } from '../../services/chat/chatCache';
+import { getThreadTitle } from '../../utils/chatTexts';
+import { ActionSheet } from '../ui/ActionSheet';
+import { CardSegment } from '../ui/Card';
+import { VirtualList } from '../ui/VirtualList';
+import { ThreadRow } from './ThreadRow';
+
+interface ThreadListProps {
+  threads: ThreadSummary[];
+  query: UseInfiniteQueryResult<ThreadSummary[]>;
+}
+
+export function ThreadList({ threads, query }: ThreadListProps): ReactNode {
+  const statuses = useThreadStatuses();
+  const now = useNow();
+  const [selectedThread, setSelectedThread] = useState<ThreadSummary | null>(null);
+
+  return (
+    <>
+      <VirtualList
+        data={threads}
+        keyExtractor={(thread) => thread.id}
+        paging={query}
+        onRefresh={query.refetch}
+        renderItem={({ item: thread, index }) => (
+          <CardSegment isFirst={index === 0} isLast={index === threads.length - 1}>
+            <ThreadRow thread={thread} status={selectThreadStatus(statuses, thread.id)} now={now} onLongPress={() => setSelectedThread(thread)} />
+          </CardSegment>
+        )}
+      />
+      {selectedThread && <ThreadActions thread={selectedThread} onClose={() => setSelectedThread(null)} />}
+    </>
+  );
+}
+
+function ThreadActions({ thread, onClose }: { thread: ThreadSummary; onClose: () => void }): ReactNode {
+  const muteAction = useMuteAction(thread.id);
+  return <ActionSheet isOpen title={getThreadTitle(thread.owner)} actions={[muteAction]} onClose={onClose} />;
+}

@@ -1,0 +1,71 @@
+import type { UserSummary } from '@cinque/core';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useUnblockUser } from '../../hooks/safety/useSafety';
+import { getDisplayName } from '../../utils/text';
+import { Avatar } from '../ui/Avatar';
+import { Button } from '../ui/Button';
+import { CardSegment } from '../ui/Card';
+import { EmptyState } from '../ui/EmptyState';
+import { ListRow } from '../ui/ListRow';
+import { ScrollBody } from '../ui/ScrollBody';
+import { Text } from '../ui/Text';
+import { VirtualList } from '../ui/VirtualList';
+
+interface BlockedUserListProps {
+  users: UserSummary[];
+  onRefresh: () => Promise<unknown>;
+}
+
+export function BlockedUserList({ users, onRefresh }: BlockedUserListProps): ReactNode {
+  const { t } = useTranslation();
+  if (users.length === 0) {
+    return (
+      <ScrollBody onRefresh={onRefresh}>
+        <EmptyState icon="shield-checkmark-outline" title={t('safety.noBlockedUsers')} message={t('safety.noBlockedUsersHint')} />
+      </ScrollBody>
+    );
+  }
+
+  return (
+    <VirtualList
+      data={users}
+      keyExtractor={(user) => user.id}
+      onRefresh={onRefresh}
+      ListHeaderComponent={
+        <Text variant="meta" className="pb-3">
+          {t('safety.blockedUsersHint')}
+        </Text>
+      }
+      renderItem={({ item: user, index }) => (
+        <CardSegment isFirst={index === 0} isLast={index === users.length - 1}>
+          <BlockedUserRow key={user.id} user={user} />
+        </CardSegment>
+      )}
+    />
+  );
+}
+
+function BlockedUserRow({ user }: { user: UserSummary }): ReactNode {
+  const { t } = useTranslation();
+  const unblockUser = useUnblockUser();
+  const name = getDisplayName(user);
+
+  return (
+    <ListRow
+      title={name}
+      leading={<Avatar user={user} />}
+      action={
+        <Button
+          isCompact
+          variant="secondary"
+          label={t('safety.unblock')}
+          accessibilityLabel={t('safety.unblockUser', { name })}
+          isLoading={unblockUser.isPending}
+          onPress={() => unblockUser.mutate(user)}
+        />
+      }
+    />
+  );
+}

@@ -1,0 +1,98 @@
+import { REPORT_REASONS, reportDetailsSchema, type ReportReason, type ReportTarget } from '@cinque/core';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import * as z from 'zod';
+
+import { type NamedUser, useReportContent } from '../../hooks/safety/useSafety';
+import type { DisclosureProps } from '../../hooks/useDisclosure';
+import { useDraftForm } from '../../hooks/useDraftForm';
+import { getDisplayName } from '../../utils/text';
+import { Button } from '../ui/Button';
+import { ListCard } from '../ui/Card';
+import { type ControlProps, FormField } from '../ui/Field';
+import { Icon } from '../ui/Icon';
+import { Sheet, SheetBody, SheetFooter } from '../ui/Sheet';
+import { SwitchRow } from '../ui/SwitchRow';
+import { Text } from '../ui/Text';
+import { TextField } from '../ui/TextField';
+import { Touchable } from '../ui/Touchable';
+
+const reportFormSchema = reportDetailsSchema.extend({ shouldBlock: z.boolean() });
+
+interface ReportSheetProps extends DisclosureProps {
+  target: ReportTarget;
+  /** The author of the message or photo, or the reported user. */
+  user: NamedUser;
+}
+
+/** Reports a message, photo or user, and offers to block `user` with it. */
+export function ReportSheet({ target, user, ...sheetProps }: ReportSheetProps): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <Sheet {...sheetProps} title={t(`safety.reportTitle.${target.targetType}`)} subtitle={t('safety.reportHint', { name: getDisplayName(user) })}>
+      <ReportForm target={target} user={user} onClose={sheetProps.onClose} />
+    </Sheet>
+  );
+}
+
+function ReportForm({ target, user, onClose }: Omit<ReportSheetProps, 'isOpen'>): ReactNode {
+  const { t } = useTranslation();
+  const reportContent = useReportContent();
+  const { control, submitForm, showRefusal, discardDraft } = useDraftForm({
+    schema: reportFormSchema,
+    draftKey: `report:${target.targetId}`,
+    defaultValues: { note: '', shouldBlock: false },
+  });
+
+  function sendReport({ shouldBlock, ...details }: z.infer<typeof reportFormSchema>): void {
+    reportContent.mutate(
+      { report: { ...target, ...details }, userIdToBlock: shouldBlock ? user.id : null },
+      {
+        onRefusal: showRefusal,
+        onSuccess() {
+          discardDraft();
+          onClose();
+        },
+      },
+    );
+  }
+
+  return (
+    <>
+      <SheetBody>
+        <FormField control={control} name="reason" label={t('safety.reason')}>
+          {(field) => <ReasonPicker {...field} />}
+        </FormField>
+        <FormField control={control} name="note" label={t('safety.note')}>
+          {(field) => <TextField {...field} multiline />}
+        </FormField>
+        <FormField isLabelHidden control={control} name="shouldBlock" label={t('safety.alsoBlock', { name: getDisplayName(user) })}>
+          {(field) => <SwitchRow {...field} />}
+        </FormField>
+      </SheetBody>
+      <SheetFooter>
+        <Button label={t('safety.sendReport')} isLoading={reportContent.isPending} onPress={() => submitForm(sendReport)} />
+      </SheetFooter>
+    </>
+  );
+}
+
+function ReasonPicker({ value, onChange }: ControlProps<ReportReason>): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <ListCard>
+      {REPORT_REASONS.map((reason) => (
+        <Touchable
+          key={reason}
+          role="radio"
+          aria-checked={reason === value}
+          className="min-h-12 flex-row items-center gap-3 px-4 py-2"
+          onPress={() => onChange(reason)}
+        >
+          <Icon name={reason === value ? 'radio-button-on' : 'radio-button-off'} color={reason === value ? 'primary' : 'foreground-muted'} />
+          <Text className="flex-1">{t(`safety.reasons.${reason}`)}</Text>
+        </Touchable>
+      ))}
+    </ListCard>
+  );
+}

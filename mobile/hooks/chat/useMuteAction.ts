@@ -1,0 +1,27 @@
+import type { ThreadStatus } from '@cinque/core';
+import { useTranslation } from 'react-i18next';
+
+import type { SheetAction } from '../../components/ui/ActionSheet';
+import { cacheThreadStatus } from '../../services/chat/chatCache';
+import { useSession } from '../session/useSession';
+import { useApiMutation } from '../useApiMutation';
+import { useThreadStatus } from './useThreads';
+
+/** Returns Mute or Unmute for an overflow menu. Offer it to the thread's members only. */
+export function useMuteAction(threadId: string): SheetAction {
+  const { t } = useTranslation();
+  const { queryClient, adapters } = useSession();
+  const { isMuted } = useThreadStatus(threadId);
+  const setMuted = useApiMutation({
+    sendRequest: (api, body: { isMuted: boolean }) => api.put<ThreadStatus>(`/threads/${threadId}/mute`, body),
+    onSuccess(status) {
+      cacheThreadStatus(queryClient, status);
+      adapters.toast.showToast({ text: t(status.isMuted ? 'chat.muted' : 'chat.unmuted') });
+    },
+  });
+
+  const onPress = (): void => setMuted.mutate({ isMuted: !isMuted });
+  return isMuted
+    ? { label: t('chat.unmute'), icon: 'notifications-outline', onPress }
+    : { label: t('chat.mute'), icon: 'notifications-off-outline', onPress };
+}

@@ -1,0 +1,57 @@
+import type { ThreadStatus, ThreadSummary } from '@cinque/core';
+import { focusManager, type UseInfiniteQueryResult, useMutation } from '@tanstack/react-query';
+import { useIsFocused } from 'expo-router';
+import { useEffect, useSyncExternalStore } from 'react';
+
+import { cacheThreadStatus, selectThreadStatus, THREAD_STATUSES_QUERY_KEY, THREADS_QUERY_KEY } from '../../services/chat/chatCache';
+import { useSession } from '../session/useSession';
+import { useApiQuery, usePagedQuery } from '../useApiQuery';
+
+export function useThreads(): UseInfiniteQueryResult<ThreadSummary[]> {
+  return usePagedQuery({ queryKey: THREADS_QUERY_KEY, path: '/threads', meta: { isPersisted: true } });
+}
+
+export function useThreadStatuses(): ThreadStatus[] | undefined {
+  const { api } = useSession();
+  return useApiQuery({
+    queryKey: THREAD_STATUSES_QUERY_KEY,
+    queryFn: () => api.get<ThreadStatus[]>('/threads/statuses'),
+    meta: { isPersisted: true },
+  }).data;
+}
+
+export function useThreadStatus(threadId: string): ThreadStatus {
+  return selectThreadStatus(useThreadStatuses(), threadId);
+}
+
+/** Returns the number of unread messages in threads that are not muted. */
+export function useUnreadMessageCount(): number {
+  const statuses = useThreadStatuses() ?? [];
+  return statuses.reduce((total, { isMuted, unreadCount }) => total + (isMuted ? 0 : unreadCount), 0);
+}
+
+/** Marks a thread read up to `sequence` while its screen is visible. After a failure, the next refetch of the statuses repeats it. */
+export function useReadMarker(status: ThreadStatus, sequence: number, isEnabled: boolean): void {
+  const { api, queryClient } = useSession();
+  const isScreenFocused = useIsFocused();
+  const isAppActive = useSyncExternalStore(subscribeToFocus, () => focusManager.isFocused());
+  const { mutate: markRead } = useMutation({
+    mutationFn: (readSequence: number) =>
+      api.put<ThreadStatus>(`/threads/${status.threadId}/read-position`, { sequence: readSequence }),
+    onSuccess: (savedStatus) => cacheThreadStatus(queryClient, savedStatus),
+    // Offline, the badge still clears for the messages that the user has just seen.
+    onError: () => cacheThreadStatus(queryClient, { ...status, unreadCount: 0 }),
+  });
+
+  const hasUnreadMessages = status.unreadCount > 0 && sequence > status.lastReadSequence;
+  const shouldMarkRead = isEnabled && isScreenFocused && isAppActive && hasUnreadMessages;
+  useEffect(() => {
+    if (shouldMarkRead) {
+      markRead(sequence);
+    }
+  }, [shouldMarkRead, sequence, markRead]);
+}
+
+function subscribeToFocus(listener: () => void): () => void {
+  return focusManager.subscribe(listener);
+}

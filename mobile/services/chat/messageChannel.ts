@@ -1,0 +1,63 @@
+import type { ChatMessage, SendMessageRequest } from '@cinque/core';
+import * as z from 'zod';
+import { create } from 'zustand';
+
+import { storedImageSchema } from '../../adapters/localFiles';
+import { uploadMedia } from '../media';
+import type { OutboxChannel } from '../outboxChannels';
+import { RequestError } from '../requestError';
+import type { SessionServices } from '../sessionServices';
+import { cacheMessage } from './chatCache';
+
+const ACKNOWLEDGEMENT_TIMEOUT_MS = 4000;
+
+const unsentMessageSchema = z.object({
+  threadId: z.string(),
+  clientId: z.string(),
+  text: z.string(),
+  image: storedImageSchema.nullable(),
+});
+export type UnsentMessage = z.infer<typeof unsentMessageSchema>;
+
+/** The image upload in progress. The outbox sends one message at a time. */
+export const useMessageUploadStore = create<{ clientId: string | null; progress: number }>(() => ({ clientId: null, progress: 0 }));
+
+export const messageChannel: OutboxChannel<UnsentMessage> = {
+  kind: 'message',
+  payloadSchema: unsentMessageSchema,
+  async sendPayload(services, unsentMessage) {
+    const { threadId, clientId, text } = unsentMessage;
+    const imageKey = await uploadImage(services, unsentMessage);
+    const message = await sendMessage(services, { threadId, clientId, text, imageKey });
+    void cacheMessage(services.queryClient, message);
+  },
+};
+
+async function uploadImage(services: SessionServices, { clientId, image }: UnsentMessage): Promise<string | null> {
+  if (image === null) {
+    return null;
+  }
+  try {
+    return await uploadMedia(services, {
+      file: services.adapters.localFiles.getStoredImage(image),
+      purpose: 'chat_image',
+      onProgress: (progress) => useMessageUploadStore.setState({ clientId, progress }),
+    });
+  } finally {
+    useMessageUploadStore.setState({ clientId: null });
+  }
+}
+
+/** Sends over the socket, or over REST if the socket is down or gives no acknowledgement. */
+async function sendMessage({ socket, api }: SessionServices, request: SendMessageRequest): Promise<ChatMessage> {
+  const reply = socket.connected
+    ? await socket.timeout(ACKNOWLEDGEMENT_TIMEOUT_MS).emitWithAck('message.send', request).catch(() => null)
+    : null;
+  if (reply === null) {
+    return api.post<ChatMessage>(`/threads/${request.threadId}/messages`, request);
+  }
+  if (!reply.ok) {
+    throw new RequestError(reply.status, reply.error.code, reply.error.details);
+  }
+  return reply.data;
+}
