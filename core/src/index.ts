@@ -62,3 +62,4 @@ export * from './rules/timetable';
 export * from './rules/tournamentMembership';
 export * from './rules/tournamentProgress';
 export * from './rules/threadRoute';
+export * from './rules/tournamentMembership';

@@ -1,6 +1,6 @@
 import type { AuthErrorCode } from './auth';
-import type { CityErrorCode } from './cities';
 import type { ChatErrorCode } from './chat';
+import type { CityErrorCode } from './cities';
 import type { CommonErrorCode } from './common';
 import type { DocumentErrorCode } from './documents';
 import type { FormatPlanErrorCode, FixtureErrorCode } from './fixtures';
@@ -10,8 +10,8 @@ import type { MatchErrorCode } from './matches';
 import type { MediaErrorCode } from './media';
 import type { MvpErrorCode } from './mvp';
 import type { RegistrationErrorCode } from './registrations';
-import type { StandingErrorCode } from './standings';
 import type { SafetyErrorCode } from './safety';
+import type { StandingErrorCode } from './standings';
 import type { TeamErrorCode } from './teams';
 import type { TimetableErrorCode } from './timetables';
 import type { TournamentErrorCode } from './tournaments';
@@ -20,8 +20,8 @@ import type { VenueErrorCode } from './venues';
 
 export type ErrorCode =
   | AuthErrorCode
-  | CityErrorCode
   | ChatErrorCode
+  | CityErrorCode
   | CommonErrorCode
   | DocumentErrorCode
   | FormatPlanErrorCode
@@ -32,8 +32,8 @@ export type ErrorCode =
   | MediaErrorCode
   | MvpErrorCode
   | RegistrationErrorCode
-  | StandingErrorCode
   | SafetyErrorCode
+  | StandingErrorCode
   | TeamErrorCode
   | TimetableErrorCode
   | TournamentErrorCode

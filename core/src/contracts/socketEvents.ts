@@ -1,6 +1,5 @@
-import type { ChatServerEvents } from './chat';
-import type { FixtureServerEvents } from './fixtures';
 import type { ChatServerEvents, ChatClientEvents } from './chat';
+import type { FixtureServerEvents } from './fixtures';
 import type { NotificationServerEvents } from './notifications';
 import type { RoomServerEvents, RoomClientEvents } from './rooms';
 import type { TopicName, TopicRecords } from './topics';

@@ -33,6 +33,20 @@ export const messageChannel: OutboxChannel<UnsentMessage> = {
   },
 };
 
+/** Deletes the stored image of each message that leaves the outbox, whether it was sent or discarded. */
+export function deleteImagesOfRemovedEntries({ outbox, adapters: { localFiles } }: SessionServices): void {
+  outbox.store.subscribe(({ entries }, { entries: previousEntries }) => {
+    const remainingKeys = new Set(entries.map(({ key }) => key));
+    const removedEntries = previousEntries.filter(({ kind, key }) => kind === 'message' && !remainingKeys.has(key));
+    for (const { payload } of removedEntries) {
+      const { image } = unsentMessageSchema.parse(payload);
+      if (image !== null) {
+        localFiles.deleteFile(localFiles.getStoredImage(image));
+      }
+    }
+  });
+}
+
 async function uploadImage(services: SessionServices, { clientId, image }: UnsentMessage): Promise<string | null> {
   if (image === null) {
     return null;

@@ -4,6 +4,8 @@ import type { ServiceContext } from '../context';
 import { createAuthPublicRouter, createAuthSessionRouter } from '../modules/auth/authRoutes';
 import { createCalendarRouter, createCalendarPublicRouter } from '../modules/calendar/calendarRoutes';
 import { createCitySessionRouter } from '../modules/cities/cityRoutes';
+import { createBlockRouter } from '../modules/blocks/blockRoutes';
+import { createChatRouter } from '../modules/chat/chatRoutes';
 import {
   createDrawRouter,
   createFixtureRouter,
@@ -29,6 +31,7 @@ import { createRegistrationRouter } from '../modules/tournaments/registrationRou
 import { createTournamentRouter, createOrganizerRouter } from '../modules/tournaments/tournamentRoutes';
 import { createTournamentRouter } from '../modules/tournaments/tournamentRoutes';
 import { createReportRouter } from '../modules/safety/reportRoutes';
+import { createTournamentRouter } from '../modules/tournaments/tournamentRoutes';
 import { createUserSessionRouter } from '../modules/users/userRoutes';
 import { createVenueRouter } from '../modules/venues/venueRoutes';
 import { createAssetPublicRouter } from '../modules/web/assetRoutes';
@@ -64,6 +67,11 @@ export const profileRouterFactories: RouterFactory[] = [
   createDocumentRouter,
   createBlockRouter,
   createChatRouter,
+  createBlockRouter,
+  createChatRouter,
+  createDrawRouter,
+  createFixtureRouter,
+  createStandingRouter,
   createHomeRouter,
   createInvitationRouter,
   createInviteRouter,
@@ -81,4 +89,5 @@ export const profileRouterFactories: RouterFactory[] = [
   createOrganizerRouter,
   createVenueRouter,
   createReportRouter,
+  createTournamentRouter,
 ];

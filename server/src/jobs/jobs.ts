@@ -20,5 +20,4 @@ export const recurringJobs: RecurringJob[] = [
   matchReminderJob,
 ];
 
-export const queuedJobs: QueuedJob<object>[] = [mediaFileDeletionJob, pushDeliveryJob];
-export const queuedJobs: QueuedJob<object>[] = [pushDeliveryJob, reportMailJob];
+export const queuedJobs: QueuedJob<object>[] = [mediaFileDeletionJob, pushDeliveryJob, reportMailJob];

@@ -1,9 +1,9 @@
 import type { TopicName } from '@cinque/core';
 
 import type { ServiceContext } from '../context';
+import { registerChatSocketHandlers } from '../modules/chat/chatRoutes';
 import { scheduleTopic } from '../modules/competition/scheduleService';
 import { standingTopic } from '../modules/competition/standingService';
-import { registerChatSocketHandlers } from '../modules/chat/chatRoutes';
 import { matchTopic } from '../modules/matches/matchDetail';
 import { teamTopic } from '../modules/teams/teamDetail';
 import { tournamentTopic } from '../modules/tournaments/tournamentDetail';

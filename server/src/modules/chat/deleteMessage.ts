@@ -3,6 +3,7 @@ import type { ChatMessage } from '@cinque/core';
 import { ApiError } from '../../apiError';
 import type { ServiceContext } from '../../context';
 import { runInTransaction } from '../../database/transaction';
+import { deleteMedia } from '../media/mediaAttachment';
 import { getReadableMessage, type MessageAction } from './messageAccess';
 import { eraseMessageContent } from './messageQueries';
 import { incrementThreadVersion, listRecipientIds } from './threadQueries';
@@ -25,6 +26,9 @@ export async function eraseMessage(context: ServiceContext, message: ChatMessage
     const { database, realtime } = transaction;
     const version = await incrementThreadVersion(database, message.threadId);
     const deletedMessage = await eraseMessageContent(database, message.id, version);
+    if (message.image !== null) {
+      await deleteMedia(transaction, [message.image.key]);
+    }
 
     const recipientIds = await listRecipientIds(database, deletedMessage);
     transaction.runAfterCommit(() => realtime.toUsers(recipientIds).emit('message.deleted', deletedMessage));

@@ -1,5 +1,4 @@
 import { type ChatMessage, getThreadRoute, type SendMessageRequest } from '@cinque/core';
-import pg from 'pg';
 
 import type { ServiceContext } from '../../context';
 import { runInTransaction, type TransactionContext } from '../../database/transaction';
@@ -29,11 +28,12 @@ export async function sendMessage(context: ServiceContext, input: SendMessageInp
   try {
     return await runInTransaction(context, (transaction) => createMessage(transaction, input));
   } catch (error) {
-    // A concurrent request with this clientId committed first; the rollback returned the sequence number.
-    if (error instanceof pg.DatabaseError && error.constraint === 'messages_sender_id_client_id_key') {
-      return sendMessage(context, input);
+    // The unique index rejects a request whose concurrent duplicate committed first.
+    const duplicate = await findMessage(context.database, { senderId: userId, clientId });
+    if (duplicate === undefined) {
+      throw error;
     }
-    throw error;
+    return duplicate;
   }
 }
 

@@ -22,6 +22,11 @@ export function findReport(database: Database, reportId: string): Promise<Report
   return database.selectFrom('contentReports').selectAll().where('id', '=', reportId).executeTakeFirst();
 }
 
+export async function isMediaReported(database: Database, mediaKey: string): Promise<boolean> {
+  const row = await database.selectFrom('contentReports').select('id').where('mediaKey', '=', mediaKey).executeTakeFirst();
+  return row !== undefined;
+}
+
 /** Oldest first. */
 export function listOpenReports(database: Database): Promise<ReportRow[]> {
   return database.selectFrom('contentReports').selectAll().where('resolvedAt', 'is', null).orderBy('createdAt').execute();

@@ -1,0 +1,81 @@
+import type { Language, ReportTarget } from '@cinque/core';
+
+import { ApiError } from '../../apiError';
+import type { ServiceContext } from '../../context';
+import { runInTransaction } from '../../database/transaction';
+import { eraseMessage } from '../chat/deleteMessage';
+import { getReadableMessage } from '../chat/messageAccess';
+import { findMessage } from '../chat/messageQueries';
+import { assertCanReadMedia, createMediaNotFoundError } from '../media/mediaAccess';
+import { deleteMedia } from '../media/mediaAttachment';
+import type { MediaRow } from '../media/mediaTables';
+import { getMediaRow } from '../media/readMedia';
+import { getUserRow, updateUserRow } from '../users/userQueries';
+import type { ReportedContent } from './safetyTables';
+
+const REPLACEMENT_NAMES: Record<Language, string> = { en: 'Player', it: 'Giocatore' };
+
+interface ReportTargetHandler {
+  /** Throws an `ApiError` unless `userId` can see the target. */
+  readContent(context: ServiceContext, userId: string, targetId: string): Promise<ReportedContent>;
+  /** Runs no access check; only the operator command calls it. */
+  removeContent(context: ServiceContext, targetId: string): Promise<void>;
+}
+
+const messageHandler: ReportTargetHandler = {
+  async readContent({ database }, userId, messageId) {
+    const { message, senderId } = await getReadableMessage(database, { userId, messageId });
+    return { authorId: senderId, contentText: message.text, mediaKey: message.image?.key ?? null };
+  },
+  async removeContent(context, messageId) {
+    const message = await findMessage(context.database, { id: messageId });
+    if (message === undefined || message.event !== null) {
+      throw new ApiError(404, 'MESSAGE_NOT_FOUND', `message ${messageId} does not exist or is a system line`);
+    }
+    await eraseMessage(context, message);
+  },
+};
+
+const photoHandler: ReportTargetHandler = {
+  async readContent(context, userId, key) {
+    const media = await getGalleryMedia(context, key);
+    await assertCanReadMedia(context, userId, media);
+    return { authorId: media.uploaderId, contentText: '', mediaKey: key };
+  },
+  async removeContent(context, key) {
+    const media = await getGalleryMedia(context, key);
+    await runInTransaction(context, (transaction) => deleteMedia(transaction, [media.key]));
+  },
+};
+
+const userHandler: ReportTargetHandler = {
+  async readContent({ database }, _userId, targetId) {
+    const { id, displayName, photoKey } = await getUserRow(database, targetId);
+    return { authorId: id, contentText: displayName, mediaKey: photoKey };
+  },
+  removeContent: (context, userId) =>
+    runInTransaction(context, async (transaction) => {
+      const { displayName, language, photoKey } = await getUserRow(transaction.database, userId);
+      // An empty name marks a deleted account or an unfinished profile, and stays empty.
+      if (displayName !== '') {
+        await updateUserRow(transaction.database, userId, { displayName: REPLACEMENT_NAMES[language] });
+      }
+      if (photoKey !== null) {
+        await deleteMedia(transaction, [photoKey]);
+      }
+    }),
+};
+
+export const REPORT_TARGET_HANDLERS: Record<ReportTarget['targetType'], ReportTargetHandler> = {
+  message: messageHandler,
+  photo: photoHandler,
+  user: userHandler,
+};
+
+async function getGalleryMedia(context: ServiceContext, key: string): Promise<MediaRow> {
+  const media = await getMediaRow(context, key);
+  if (media.purpose !== 'gallery_photo') {
+    throw createMediaNotFoundError(key);
+  }
+  return media;
+}
