@@ -12,3 +12,8 @@ input,
 textarea {
   outline: none;
 }
+
+/* A phone's multiline field grows with its text. */
+textarea {
+  field-sizing: content;
+}

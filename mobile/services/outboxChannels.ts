@@ -1,5 +1,6 @@
 import type * as z from 'zod';
 
+import { messageChannel } from './chat/messageChannel';
 import type { OutboxEntry, OutboxKind } from './outbox';
 import { resultChannel } from './resultChannel';
 import type { SessionServices } from './sessionServices';
@@ -12,7 +13,7 @@ export interface OutboxChannel<Payload> {
   sendPayload(services: SessionServices, payload: Payload): Promise<void>;
 }
 
-const OUTBOX_CHANNELS: OutboxChannel<unknown>[] = [resultChannel];
+const OUTBOX_CHANNELS: OutboxChannel<unknown>[] = [messageChannel, resultChannel];
 
 export async function sendOutboxEntry(services: SessionServices, entry: OutboxEntry): Promise<void> {
   const channel = OUTBOX_CHANNELS.find(({ kind }) => kind === entry.kind);

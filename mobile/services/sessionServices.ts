@@ -3,6 +3,8 @@ import { persistQueryClient } from '@tanstack/react-query-persist-client';
 
 import type { DeviceAdapters } from '../adapters/deviceAdapters';
 import { type ApiClient, createApiClient } from './apiClient';
+import { listenToChatEvents } from './chat/chatEvents';
+import { deleteImagesOfRemovedEntries } from './chat/messageChannel';
 import { createOutbox, type Outbox } from './outbox';
 import { sendOutboxEntry } from './outboxChannels';
 import { createCachePersistence, createQueryClient } from './queryCache';
@@ -41,6 +43,8 @@ export function createSessionServices(
     outbox: createOutbox(userId, (entry) => sendOutboxEntry(services, entry)),
   };
   socket.on('connect', services.outbox.sendEntries);
+  listenToChatEvents(services);
+  deleteImagesOfRemovedEntries(services);
   return services;
 }
 

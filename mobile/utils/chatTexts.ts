@@ -9,7 +9,11 @@ export function getThreadTitle(owner: ThreadOwner): string {
   return owner.type === 'match' ? getMatchTitle(owner) : owner.name;
 }
 
-export function describeSystemEvent(event: SystemEvent, subject: ChatMessage['sender'], ownerType: ThreadOwnerType): string {
+export function describeSystemEvent(
+  event: SystemEvent,
+  subject: ChatMessage['sender'],
+  ownerType: ThreadOwnerType,
+): string {
   if (event.type === 'timeChanged') {
     const { date, time } = toLocalDateTime(event.startsAt, event.timeZone);
     return i18n.t('chat.events.timeChanged', { date: formatDate(date), time });
@@ -22,7 +26,11 @@ export function describeSystemEvent(event: SystemEvent, subject: ChatMessage['se
 }
 
 /** Formats a thread's last message for the Chats list, as in "Sara: Who has the ball?". */
-export function formatMessagePreview(message: ChatMessage, ownerType: ThreadOwnerType, userId: string): string {
+export function formatMessagePreview(
+  message: ChatMessage,
+  ownerType: ThreadOwnerType,
+  userId: string,
+): string {
   const { event, sender, text, image } = message;
   if (event !== null) {
     return describeSystemEvent(event, sender, ownerType);

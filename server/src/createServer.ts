@@ -1,5 +1,6 @@
 import { once } from 'node:events';
 import { createServer as createHttpServer, type Server as HttpServer } from 'node:http';
+import { setTimeout } from 'node:timers/promises';
 
 import type { ServerDependencies, ServiceContext } from './context';
 import { createPool } from './database/database';
@@ -12,6 +13,7 @@ import { createSocketServer, SOCKET_POOL_SIZE } from './realtime/createSocketSer
 import { createRealtime } from './realtime/realtime';
 
 const RATE_LIMIT_POOL_SIZE = 2;
+const POOL_DRAIN_POLL_MS = 10;
 
 export interface Server {
   context: ServiceContext;
@@ -51,6 +53,10 @@ export async function createServer(dependencies: ServerDependencies): Promise<Se
     async close() {
       await socketServer.close();
       await jobQueue.stop();
+      // Ending a pool drops its queued queries, which here are events for other processes.
+      while (socketPool.waitingCount > 0 || socketPool.idleCount < socketPool.totalCount) {
+        await setTimeout(POOL_DRAIN_POLL_MS);
+      }
       await Promise.all([socketPool.end(), rateLimitPool.end(), database.destroy()]);
     },
   };

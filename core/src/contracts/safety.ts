@@ -8,7 +8,10 @@ export type ReportReason = (typeof REPORT_REASONS)[number];
 const MAX_REPORT_NOTE_LENGTH = 500;
 
 /** The `targetId` of a photo is its media key. */
-export const reportTargetSchema = z.object({ targetType: z.enum(['message', 'photo', 'user']), targetId: idSchema });
+export const reportTargetSchema = z.object({
+  targetType: z.enum(['message', 'photo', 'user']),
+  targetId: idSchema,
+});
 export type ReportTarget = z.infer<typeof reportTargetSchema>;
 
 export const reportDetailsSchema = z.object({

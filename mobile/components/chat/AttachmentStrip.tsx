@@ -17,7 +17,12 @@ export function AttachmentStrip({ images, onRemove }: AttachmentStripProps): Rea
   const { t } = useTranslation();
 
   return (
-    <ScrollView horizontal keyboardShouldPersistTaps="handled" showsHorizontalScrollIndicator={false} contentContainerClassName="gap-2 px-4 pt-3">
+    <ScrollView
+      horizontal
+      keyboardShouldPersistTaps="handled"
+      showsHorizontalScrollIndicator={false}
+      contentContainerClassName="gap-2 px-4 pt-3"
+    >
       {images.map((image, index) => (
         <Touchable
           key={index}

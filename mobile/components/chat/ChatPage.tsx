@@ -44,7 +44,12 @@ export function ChatPage({ threadId, ownerType, isMember, onShowJoin }: ChatPage
   }
 
   return (
-    <KeyboardAvoidingView automaticOffset behavior="padding" keyboardVerticalOffset={-insets.bottom} style={{ flex: 1 }}>
+    <KeyboardAvoidingView
+      automaticOffset
+      behavior="padding"
+      keyboardVerticalOffset={-insets.bottom}
+      style={{ flex: 1 }}
+    >
       {hasRows ? (
         <MessageList
           threadId={threadId}
@@ -57,7 +62,13 @@ export function ChatPage({ threadId, ownerType, isMember, onShowJoin }: ChatPage
       ) : (
         <ChatPlaceholder>
           <QueryState query={historyQuery} skeleton={<ChatSkeleton />}>
-            {() => <EmptyState icon="chatbubbles-outline" title={t('chat.noMessages')} message={t(`chat.emptyHint.${ownerType}`)} />}
+            {() => (
+              <EmptyState
+                icon="chatbubbles-outline"
+                title={t('chat.noMessages')}
+                message={t(`chat.emptyHint.${ownerType}`)}
+              />
+            )}
           </QueryState>
         </ChatPlaceholder>
       )}

@@ -41,7 +41,11 @@ export function MembersOnlyState({ ownerType, onShowJoin }: MembersOnlyStateProp
   return (
     <ChatPlaceholder>
       <View className="grow px-4">
-        <EmptyState icon="lock-closed-outline" title={t(`chat.lockedTitle.${ownerType}`)} message={t(`chat.lockedHint.${ownerType}`)}>
+        <EmptyState
+          icon="lock-closed-outline"
+          title={t(`chat.lockedTitle.${ownerType}`)}
+          message={t(`chat.lockedHint.${ownerType}`)}
+        >
           <Button variant="secondary" label={t(`chat.lockedAction.${ownerType}`)} onPress={onShowJoin} />
         </EmptyState>
       </View>

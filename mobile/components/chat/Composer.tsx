@@ -36,7 +36,12 @@ export function Composer({ threadId, onSend }: { threadId: string; onSend: () =>
         </Text>
       )}
       <View className="flex-row items-end gap-1.5 py-2.5 pl-1.5 pr-3">
-        <IconButton icon="image-outline" color="foreground-muted" label={t('chat.addPhoto')} onPress={imageSheet.open} />
+        <IconButton
+          icon="image-outline"
+          color="foreground-muted"
+          label={t('chat.addPhoto')}
+          onPress={imageSheet.open}
+        />
         <TextInput
           multiline
           aria-label={t('chat.placeholder')}
@@ -77,7 +82,10 @@ function SendButton({ isDisabled, onPress }: { isDisabled: boolean; onPress: () 
     <Touchable
       aria-label={t('chat.send')}
       disabled={isDisabled}
-      className={clsx('size-11 items-center justify-center rounded-full', isDisabled ? 'bg-primary/20' : 'bg-primary')}
+      className={clsx(
+        'size-11 items-center justify-center rounded-full',
+        isDisabled ? 'bg-primary/20' : 'bg-primary',
+      )}
       onPress={onPress}
     >
       <Icon name="arrow-up" size={22} color={isDisabled ? 'primary-text' : 'on-bright'} />

@@ -30,15 +30,27 @@ export function MessageActions({ item, canModerate, ...sheetProps }: MessageActi
   if ('payload' in item) {
     return <UnsentMessageActions {...sheetProps} message={item.payload} />;
   }
-  return item.sender && <SentMessageActions {...sheetProps} message={item} sender={item.sender} canModerate={canModerate} />;
+  return (
+    item.sender && (
+      <SentMessageActions {...sheetProps} message={item} sender={item.sender} canModerate={canModerate} />
+    )
+  );
 }
 
-function UnsentMessageActions({ message, ...sheetProps }: DisclosureProps & { message: UnsentMessage }): ReactNode {
+function UnsentMessageActions({
+  message,
+  ...sheetProps
+}: DisclosureProps & { message: UnsentMessage }): ReactNode {
   const { t } = useTranslation();
   const { discardMessage } = useMessageOutbox();
   const actions: SheetAction[] = [
     ...useTextActions(message.text),
-    { label: t('chat.deleteOwn'), icon: 'trash-outline', isDestructive: true, onPress: () => discardMessage(message) },
+    {
+      label: t('chat.deleteOwn'),
+      icon: 'trash-outline',
+      isDestructive: true,
+      onPress: () => discardMessage(message),
+    },
   ];
   return <ActionSheet {...sheetProps} title={t('chat.you')} actions={actions} />;
 }
@@ -49,7 +61,12 @@ interface SentMessageActionsProps extends DisclosureProps {
   canModerate: boolean;
 }
 
-function SentMessageActions({ message, sender, canModerate, ...sheetProps }: SentMessageActionsProps): ReactNode {
+function SentMessageActions({
+  message,
+  sender,
+  canModerate,
+  ...sheetProps
+}: SentMessageActionsProps): ReactNode {
   const { t } = useTranslation();
   const isOwn = useSession().userId === sender.id;
   const textActions = useTextActions(message.text);
@@ -67,7 +84,11 @@ function SentMessageActions({ message, sender, canModerate, ...sheetProps }: Sen
         subtitle={formatDateTime(message.createdAt, getPhoneTimeZone(), new Date())}
         actions={[
           ...textActions,
-          !isOwn && { label: t('safety.reportTitle.message'), icon: 'flag-outline', onPress: reportSheet.open },
+          !isOwn && {
+            label: t('safety.reportTitle.message'),
+            icon: 'flag-outline',
+            onPress: reportSheet.open,
+          },
           !isOwn && { label: t('safety.block', { name }), icon: 'ban-outline', onPress: blockDialog.open },
           (isOwn || canModerate) && {
             label: t(isOwn ? 'chat.deleteOwn' : 'chat.removeOther'),
@@ -86,7 +107,11 @@ function SentMessageActions({ message, sender, canModerate, ...sheetProps }: Sen
         isLoading={deleteMessage.isPending}
         onConfirm={() => deleteMessage.mutate(message.id, { onSuccess: deleteDialog.close })}
       />
-      <ReportSheet {...reportSheet.props} target={{ targetType: 'message', targetId: message.id }} user={sender} />
+      <ReportSheet
+        {...reportSheet.props}
+        target={{ targetType: 'message', targetId: message.id }}
+        user={sender}
+      />
       <BlockDialog {...blockDialog.props} user={sender} />
     </>
   );
@@ -105,7 +130,9 @@ function useTextActions(text: string): SheetAction[] {
     await setStringAsync(text);
     toast.showToast({ text: t('chat.copied') });
   }
-  const hrefByLabel = new Map(findLinks(text).map(({ value, href }) => [t('chat.openLink', { link: value }), href]));
+  const hrefByLabel = new Map(
+    findLinks(text).map(({ value, href }) => [t('chat.openLink', { link: value }), href]),
+  );
   return [
     { label: t('chat.copy'), icon: 'copy-outline', onPress: () => void copyText() },
     ...[...hrefByLabel]

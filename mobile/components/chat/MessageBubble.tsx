@@ -21,7 +21,14 @@ interface MessageBubbleProps {
   onLongPress: () => void;
 }
 
-export function MessageBubble({ text, isOwn, isFirstOfGroup, image, onPress, onLongPress }: MessageBubbleProps): ReactNode {
+export function MessageBubble({
+  text,
+  isOwn,
+  isFirstOfGroup,
+  image,
+  onPress,
+  onLongPress,
+}: MessageBubbleProps): ReactNode {
   const { t } = useTranslation();
 
   return (
@@ -41,7 +48,12 @@ export function MessageBubble({ text, isOwn, isFirstOfGroup, image, onPress, onL
       {image && (
         <View
           className="bg-surface-inset"
-          style={{ aspectRatio: Math.min(Math.max(image.width / image.height, MIN_IMAGE_ASPECT_RATIO), MAX_IMAGE_ASPECT_RATIO) }}
+          style={{
+            aspectRatio: Math.min(
+              Math.max(image.width / image.height, MIN_IMAGE_ASPECT_RATIO),
+              MAX_IMAGE_ASPECT_RATIO,
+            ),
+          }}
         >
           {image.content}
         </View>

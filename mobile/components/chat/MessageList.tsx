@@ -56,7 +56,9 @@ export function MessageList(props: MessageListProps): ReactNode {
         ref={listRef}
         inverted
         data={rows}
-        renderItem={({ item: { key, ...row } }) => <MessageRow key={key} {...row} {...handlers} ownerType={ownerType} />}
+        renderItem={({ item: { key, ...row } }) => (
+          <MessageRow key={key} {...row} {...handlers} ownerType={ownerType} />
+        )}
         initialNumToRender={INITIAL_ROW_COUNT}
         windowSize={MOUNTED_SCREEN_COUNT}
         maintainVisibleContentPosition={{ minIndexForVisible: 0, autoscrollToTopThreshold: FOLLOW_DISTANCE }}
@@ -67,14 +69,23 @@ export function MessageList(props: MessageListProps): ReactNode {
         ListFooterComponent={
           history?.hasOlderMessages ? (
             <View className="h-14 justify-center">
-              {hasFailed ? <TextButton label={t('chat.olderFailed')} onPress={loadOlderMessages} /> : <Spinner />}
+              {hasFailed ? (
+                <TextButton label={t('chat.olderFailed')} onPress={loadOlderMessages} />
+              ) : (
+                <Spinner />
+              )}
             </View>
           ) : null
         }
       />
       {!isAtLatest && (
         <View className="absolute bottom-3 right-3 rounded-full border border-border-strong bg-surface-modal">
-          <IconButton icon="chevron-down" label={t('chat.jumpToLatest')} badgeCount={status.unreadCount} onPress={onJumpToLatest} />
+          <IconButton
+            icon="chevron-down"
+            label={t('chat.jumpToLatest')}
+            badgeCount={status.unreadCount}
+            onPress={onJumpToLatest}
+          />
         </View>
       )}
       {overlays}

@@ -34,9 +34,18 @@ export const MessageRow = memo(function MessageRow(props: MessageRowProps): Reac
   );
 });
 
-function RowContent({ item, ownerType, isFirstOfGroup, isLastOfGroup, onOpenActions, onOpenImage }: MessageRowProps): ReactNode {
+function RowContent({
+  item,
+  ownerType,
+  isFirstOfGroup,
+  isLastOfGroup,
+  onOpenActions,
+  onOpenImage,
+}: MessageRowProps): ReactNode {
   if ('payload' in item) {
-    return <OutboxMessage entry={item} isFirstOfGroup={isFirstOfGroup} onOpenActions={() => onOpenActions(item)} />;
+    return (
+      <OutboxMessage entry={item} isFirstOfGroup={isFirstOfGroup} onOpenActions={() => onOpenActions(item)} />
+    );
   }
   if (item.event !== null) {
     return (

@@ -19,7 +19,13 @@ export function MessageText({ text, isOwn, onLongPress }: MessageTextProps): Rea
       {links.map((link, index) => (
         <Fragment key={link.start}>
           {text.slice(links[index - 1]?.end, link.start)}
-          <Text role="link" color={isOwn ? 'on-dark' : 'accent-text'} className="underline" onPress={() => openLink(link.href)} onLongPress={onLongPress}>
+          <Text
+            role="link"
+            color={isOwn ? 'on-dark' : 'accent-text'}
+            className="underline"
+            onPress={() => openLink(link.href)}
+            onLongPress={onLongPress}
+          >
             {link.value}
           </Text>
         </Fragment>

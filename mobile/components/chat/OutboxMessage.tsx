@@ -26,7 +26,9 @@ export function OutboxMessage({ entry, isFirstOfGroup, onOpenActions }: OutboxMe
   const { localFiles } = useAdapters();
   const { retryMessage, discardMessage } = useMessageOutbox();
   const { payload: message, refusal } = entry;
-  const uploadProgress = useMessageUploadStore(({ clientId, progress }) => (clientId === message.clientId ? progress : null));
+  const uploadProgress = useMessageUploadStore(({ clientId, progress }) =>
+    clientId === message.clientId ? progress : null,
+  );
   const image = message.image && localFiles.getStoredImage(message.image);
 
   return (
@@ -51,7 +53,12 @@ export function OutboxMessage({ entry, isFirstOfGroup, onOpenActions }: OutboxMe
             {t('chat.notSent', { reason: describeError(refusal) })}
           </Text>
           <View className="flex-row gap-5">
-            <TextButton icon="trash-outline" color="foreground-secondary" label={t('common.delete')} onPress={() => discardMessage(message)} />
+            <TextButton
+              icon="trash-outline"
+              color="foreground-secondary"
+              label={t('common.delete')}
+              onPress={() => discardMessage(message)}
+            />
             <TextButton icon="refresh" label={t('common.retry')} onPress={() => retryMessage(message)} />
           </View>
         </View>

@@ -21,7 +21,13 @@ interface SentMessageProps {
   onOpenImage: () => void;
 }
 
-export function SentMessage({ message, isFirstOfGroup, isLastOfGroup, onOpenActions, onOpenImage }: SentMessageProps): ReactNode {
+export function SentMessage({
+  message,
+  isFirstOfGroup,
+  isLastOfGroup,
+  onOpenActions,
+  onOpenImage,
+}: SentMessageProps): ReactNode {
   const { t } = useTranslation();
   const { userId } = useSession();
   const { sender, image } = message;
@@ -35,7 +41,12 @@ export function SentMessage({ message, isFirstOfGroup, isLastOfGroup, onOpenActi
       text={message.text}
       isOwn={isOwn}
       isFirstOfGroup={isFirstOfGroup}
-      image={image && { ...image, content: <MediaImage mediaKey={image.key} variant="thumbnail" style={StyleSheet.absoluteFill} /> }}
+      image={
+        image && {
+          ...image,
+          content: <MediaImage mediaKey={image.key} variant="thumbnail" style={StyleSheet.absoluteFill} />,
+        }
+      }
       onPress={image ? onOpenImage : undefined}
       onLongPress={onOpenActions}
     />
@@ -68,7 +79,13 @@ export function SentMessage({ message, isFirstOfGroup, isLastOfGroup, onOpenActi
       <View className="flex-1 items-start gap-1">
         {isFirstOfGroup && (
           <View className="max-w-full flex-row gap-1.5 pl-3">
-            <Text variant="caption" weight="semibold" color="foreground-secondary" numberOfLines={1} className="shrink">
+            <Text
+              variant="caption"
+              weight="semibold"
+              color="foreground-secondary"
+              numberOfLines={1}
+              className="shrink"
+            >
               {name}
             </Text>
             <Text variant="caption">{time}</Text>

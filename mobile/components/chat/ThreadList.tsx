@@ -31,7 +31,12 @@ export function ThreadList({ threads, query }: ThreadListProps): ReactNode {
         onRefresh={query.refetch}
         renderItem={({ item: thread, index }) => (
           <CardSegment isFirst={index === 0} isLast={index === threads.length - 1}>
-            <ThreadRow thread={thread} status={selectThreadStatus(statuses, thread.id)} now={now} onLongPress={() => setSelectedThread(thread)} />
+            <ThreadRow
+              thread={thread}
+              status={selectThreadStatus(statuses, thread.id)}
+              now={now}
+              onLongPress={() => setSelectedThread(thread)}
+            />
           </CardSegment>
         )}
       />

@@ -34,7 +34,12 @@ export function ThreadRow({ thread, status, now, onLongPress }: ThreadRowProps):
 
   return (
     <Touchable
-      aria-label={joinFacts(formatLabelWithCount(title, unreadCount), isMuted && t('chat.muted'), preview, time)}
+      aria-label={joinFacts(
+        formatLabelWithCount(title, unreadCount),
+        isMuted && t('chat.muted'),
+        preview,
+        time,
+      )}
       accessibilityActions={[{ name: 'longpress', label: t('common.moreActions') }]}
       className="flex-row items-center gap-3 px-4 py-3.5"
       onPress={() => router.push(getThreadRoute(owner.type, thread.id))}
@@ -52,7 +57,12 @@ export function ThreadRow({ thread, status, now, onLongPress }: ThreadRowProps):
           </Text>
         </View>
         <View className="flex-row items-center gap-2">
-          <Text variant="compact" color={unreadCount > 0 ? 'foreground' : 'foreground-muted'} numberOfLines={1} className="flex-1">
+          <Text
+            variant="compact"
+            color={unreadCount > 0 ? 'foreground' : 'foreground-muted'}
+            numberOfLines={1}
+            className="flex-1"
+          >
             {preview}
           </Text>
           {isMuted && <Icon name="notifications-off-outline" size={16} color="foreground-muted" />}

@@ -40,13 +40,21 @@ interface GroupedItem {
 }
 
 /** Builds the rows of a thread, newest first. A message keeps its row key when the server confirms it. */
-export function buildMessageRows({ messages, unsentEntries, userId, lastReadSequence }: RowSource): MessageRowData[] {
+export function buildMessageRows({
+  messages,
+  unsentEntries,
+  userId,
+  lastReadSequence,
+}: RowSource): MessageRowData[] {
   const sentItems = messages.map(toSentItem);
   const sentKeys = new Set(sentItems.map(({ key }) => key));
   // `message.new` can arrive before the acknowledgement that removes the outbox entry.
-  const unsentItems = unsentEntries.map((entry) => toUnsentItem(entry, userId)).filter(({ key }) => !sentKeys.has(key));
+  const unsentItems = unsentEntries
+    .map((entry) => toUnsentItem(entry, userId))
+    .filter(({ key }) => !sentKeys.has(key));
   const firstUnreadMessage = messages.findLast(
-    ({ sequence, sender, event }) => lastReadSequence !== null && sequence > lastReadSequence && event === null && sender?.id !== userId,
+    ({ sequence, sender, event }) =>
+      lastReadSequence !== null && sequence > lastReadSequence && event === null && sender?.id !== userId,
   );
 
   function isSameGroup(older: GroupedItem | undefined, newer: GroupedItem | undefined): boolean {

@@ -9,7 +9,10 @@ import type { MessageRowHandlers } from './MessageRow';
 import type { ThreadItem } from './messageRows';
 
 /** Returns the menu and the image viewer that all rows share, and stable handlers that open them. */
-export function useMessageOverlays(history: ThreadHistory | undefined): { handlers: MessageRowHandlers; overlays: ReactNode } {
+export function useMessageOverlays(history: ThreadHistory | undefined): {
+  handlers: MessageRowHandlers;
+  overlays: ReactNode;
+} {
   const { open: openActionSheet, props: actionSheetProps } = useDisclosure();
   const [selectedItem, setSelectedItem] = useState<ThreadItem | null>(null);
   const [viewedImage, setViewedImage] = useState<ChatMessage['image']>(null);
@@ -27,8 +30,20 @@ export function useMessageOverlays(history: ThreadHistory | undefined): { handle
 
   const overlays = (
     <>
-      {selectedItem && <MessageActions {...actionSheetProps} item={selectedItem} canModerate={history?.canModerate ?? false} />}
-      {viewedImage && <ImageViewer images={[viewedImage]} initialKey={viewedImage.key} onClose={() => setViewedImage(null)} />}
+      {selectedItem && (
+        <MessageActions
+          {...actionSheetProps}
+          item={selectedItem}
+          canModerate={history?.canModerate ?? false}
+        />
+      )}
+      {viewedImage && (
+        <ImageViewer
+          images={[viewedImage]}
+          initialKey={viewedImage.key}
+          onClose={() => setViewedImage(null)}
+        />
+      )}
     </>
   );
   return { handlers, overlays };

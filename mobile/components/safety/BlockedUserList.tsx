@@ -23,7 +23,11 @@ export function BlockedUserList({ users, onRefresh }: BlockedUserListProps): Rea
   if (users.length === 0) {
     return (
       <ScrollBody onRefresh={onRefresh}>
-        <EmptyState icon="shield-checkmark-outline" title={t('safety.noBlockedUsers')} message={t('safety.noBlockedUsersHint')} />
+        <EmptyState
+          icon="shield-checkmark-outline"
+          title={t('safety.noBlockedUsers')}
+          message={t('safety.noBlockedUsersHint')}
+        />
       </ScrollBody>
     );
   }

@@ -29,7 +29,11 @@ interface ReportSheetProps extends DisclosureProps {
 export function ReportSheet({ target, user, ...sheetProps }: ReportSheetProps): ReactNode {
   const { t } = useTranslation();
   return (
-    <Sheet {...sheetProps} title={t(`safety.reportTitle.${target.targetType}`)} subtitle={t('safety.reportHint', { name: getDisplayName(user) })}>
+    <Sheet
+      {...sheetProps}
+      title={t(`safety.reportTitle.${target.targetType}`)}
+      subtitle={t('safety.reportHint', { name: getDisplayName(user) })}
+    >
       <ReportForm target={target} user={user} onClose={sheetProps.onClose} />
     </Sheet>
   );
@@ -66,12 +70,21 @@ function ReportForm({ target, user, onClose }: Omit<ReportSheetProps, 'isOpen'>)
         <FormField control={control} name="note" label={t('safety.note')}>
           {(field) => <TextField {...field} multiline />}
         </FormField>
-        <FormField isLabelHidden control={control} name="shouldBlock" label={t('safety.alsoBlock', { name: getDisplayName(user) })}>
+        <FormField
+          isLabelHidden
+          control={control}
+          name="shouldBlock"
+          label={t('safety.alsoBlock', { name: getDisplayName(user) })}
+        >
           {(field) => <SwitchRow {...field} />}
         </FormField>
       </SheetBody>
       <SheetFooter>
-        <Button label={t('safety.sendReport')} isLoading={reportContent.isPending} onPress={() => submitForm(sendReport)} />
+        <Button
+          label={t('safety.sendReport')}
+          isLoading={reportContent.isPending}
+          onPress={() => submitForm(sendReport)}
+        />
       </SheetFooter>
     </>
   );
@@ -89,7 +102,10 @@ function ReasonPicker({ value, onChange }: ControlProps<ReportReason>): ReactNod
           className="min-h-12 flex-row items-center gap-3 px-4 py-2"
           onPress={() => onChange(reason)}
         >
-          <Icon name={reason === value ? 'radio-button-on' : 'radio-button-off'} color={reason === value ? 'primary' : 'foreground-muted'} />
+          <Icon
+            name={reason === value ? 'radio-button-on' : 'radio-button-off'}
+            color={reason === value ? 'primary' : 'foreground-muted'}
+          />
           <Text className="flex-1">{t(`safety.reasons.${reason}`)}</Text>
         </Touchable>
       ))}

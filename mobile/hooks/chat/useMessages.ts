@@ -3,7 +3,13 @@ import { useMutation, type UseQueryResult } from '@tanstack/react-query';
 import { useEffect } from 'react';
 
 import { cacheMessage, getHistoryQueryKey, updateHistory } from '../../services/chat/chatCache';
-import { getFirstSequence, mergeLatestPage, mergeOlderPage, type ThreadHistory, trimToLatestPage } from '../../services/chat/threadHistory';
+import {
+  getFirstSequence,
+  mergeLatestPage,
+  mergeOlderPage,
+  type ThreadHistory,
+  trimToLatestPage,
+} from '../../services/chat/threadHistory';
 import { useSession } from '../session/useSession';
 import { type ApiMutation, useApiMutation } from '../useApiMutation';
 import { useApiQuery } from '../useApiQuery';

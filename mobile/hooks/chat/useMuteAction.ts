@@ -13,7 +13,8 @@ export function useMuteAction(threadId: string): SheetAction {
   const { queryClient, adapters } = useSession();
   const { isMuted } = useThreadStatus(threadId);
   const setMuted = useApiMutation({
-    sendRequest: (api, body: { isMuted: boolean }) => api.put<ThreadStatus>(`/threads/${threadId}/mute`, body),
+    sendRequest: (api, body: { isMuted: boolean }) =>
+      api.put<ThreadStatus>(`/threads/${threadId}/mute`, body),
     onSuccess(status) {
       cacheThreadStatus(queryClient, status);
       adapters.toast.showToast({ text: t(status.isMuted ? 'chat.muted' : 'chat.unmuted') });

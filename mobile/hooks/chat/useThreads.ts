@@ -3,7 +3,12 @@ import { focusManager, type UseInfiniteQueryResult, useMutation } from '@tanstac
 import { useIsFocused } from 'expo-router';
 import { useEffect, useSyncExternalStore } from 'react';
 
-import { cacheThreadStatus, selectThreadStatus, THREAD_STATUSES_QUERY_KEY, THREADS_QUERY_KEY } from '../../services/chat/chatCache';
+import {
+  cacheThreadStatus,
+  selectThreadStatus,
+  THREAD_STATUSES_QUERY_KEY,
+  THREADS_QUERY_KEY,
+} from '../../services/chat/chatCache';
 import { useSession } from '../session/useSession';
 import { useApiQuery, usePagedQuery } from '../useApiQuery';
 

@@ -29,7 +29,9 @@ export function useMessageOutbox(): MessageOutbox {
   return {
     async queueMessages(threadId, text, images) {
       const attachments: (StoredImage | null)[] =
-        images.length === 0 ? [null] : await Promise.all(images.map((image) => adapters.localFiles.storeImage(image)));
+        images.length === 0
+          ? [null]
+          : await Promise.all(images.map((image) => adapters.localFiles.storeImage(image)));
       attachments.forEach((image, index) =>
         addEntry({
           threadId,

@@ -28,7 +28,8 @@ export function useBlockUser(): ApiMutation<void, NamedUser> {
   const services = useSession();
   return useApiMutation({
     sendRequest: (_api, user) => blockUser(services, user.id),
-    onSuccess: (_reply, user) => services.adapters.toast.showToast({ text: t('safety.blocked', { name: getDisplayName(user) }) }),
+    onSuccess: (_reply, user) =>
+      services.adapters.toast.showToast({ text: t('safety.blocked', { name: getDisplayName(user) }) }),
   });
 }
 
@@ -46,7 +47,10 @@ export function useUnblockUser(): ApiMutation<UserSummary[], NamedUser> {
   });
 }
 
-export function useReportContent(): ApiMutation<void, { report: ReportRequest; userIdToBlock: string | null }> {
+export function useReportContent(): ApiMutation<
+  void,
+  { report: ReportRequest; userIdToBlock: string | null }
+> {
   const { t } = useTranslation();
   const services = useSession();
   return useApiMutation({
@@ -65,7 +69,11 @@ async function blockUser({ api, queryClient }: SessionServices, userId: string):
   // A refetch replaces only the latest page of a history.
   queryClient.setQueriesData<ThreadHistory>(
     { queryKey: HISTORIES_QUERY_KEY },
-    (history) => history && { ...history, messages: history.messages.filter(({ sender, event }) => event !== null || sender?.id !== userId) },
+    (history) =>
+      history && {
+        ...history,
+        messages: history.messages.filter(({ sender, event }) => event !== null || sender?.id !== userId),
+      },
   );
   // A block also changes galleries, invitations, previews and unread counts.
   void queryClient.invalidateQueries();

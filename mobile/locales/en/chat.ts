@@ -50,9 +50,21 @@ export const chat = {
   },
   lockedAction: { match: 'See the match', team: 'See the team', tournament: 'See the teams' },
   events: {
-    joined: { match: '{{name}} joined the match', team: '{{name}} joined the team', tournament: '{{name}} joined the tournament' },
-    left: { match: '{{name}} left the match', team: '{{name}} left the team', tournament: '{{name}} left the tournament' },
-    cancelled: { match: 'The match was cancelled', team: 'The team was closed', tournament: 'The tournament was cancelled' },
+    joined: {
+      match: '{{name}} joined the match',
+      team: '{{name}} joined the team',
+      tournament: '{{name}} joined the tournament',
+    },
+    left: {
+      match: '{{name}} left the match',
+      team: '{{name}} left the team',
+      tournament: '{{name}} left the tournament',
+    },
+    cancelled: {
+      match: 'The match was cancelled',
+      team: 'The team was closed',
+      tournament: 'The tournament was cancelled',
+    },
     removed: '{{name}} was removed',
     hostChanged: '{{name}} is now the host',
     captainChanged: '{{name}} is now the captain',

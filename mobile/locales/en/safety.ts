@@ -29,5 +29,6 @@ export const safety = {
 
 export const safetyErrors = {
   TARGET_IS_SELF: "You can't report or block yourself.",
-  ACCOUNT_SUSPENDED: "This account is suspended for breaking Cinque's terms. To appeal, write to {{supportEmail}}.",
+  ACCOUNT_SUSPENDED:
+    "This account is suspended for breaking Cinque's terms. To appeal, write to {{supportEmail}}.",
 };

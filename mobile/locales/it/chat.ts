@@ -50,9 +50,21 @@ export const chat = {
   },
   lockedAction: { match: 'Vedi la partita', team: 'Vedi la squadra', tournament: 'Vedi le squadre' },
   events: {
-    joined: { match: '{{name}} si unisce alla partita', team: '{{name}} entra in squadra', tournament: '{{name}} entra nel torneo' },
-    left: { match: '{{name}} ha lasciato la partita', team: '{{name}} ha lasciato la squadra', tournament: '{{name}} ha lasciato il torneo' },
-    cancelled: { match: 'La partita è stata annullata', team: 'La squadra è stata chiusa', tournament: 'Il torneo è stato annullato' },
+    joined: {
+      match: '{{name}} si unisce alla partita',
+      team: '{{name}} entra in squadra',
+      tournament: '{{name}} entra nel torneo',
+    },
+    left: {
+      match: '{{name}} ha lasciato la partita',
+      team: '{{name}} ha lasciato la squadra',
+      tournament: '{{name}} ha lasciato il torneo',
+    },
+    cancelled: {
+      match: 'La partita è stata annullata',
+      team: 'La squadra è stata chiusa',
+      tournament: 'Il torneo è stato annullato',
+    },
     removed: '{{name}} non fa più parte del gruppo',
     hostChanged: 'Ora organizza {{name}}',
     captainChanged: 'La fascia di capitano passa a {{name}}',

@@ -29,5 +29,6 @@ export const safety = {
 
 export const safetyErrors = {
   TARGET_IS_SELF: 'Non puoi segnalare o bloccare il tuo account.',
-  ACCOUNT_SUSPENDED: 'Questo account è sospeso per violazione dei termini di Cinque. Per contestare, scrivi a {{supportEmail}}.',
+  ACCOUNT_SUSPENDED:
+    'Questo account è sospeso per violazione dei termini di Cinque. Per contestare, scrivi a {{supportEmail}}.',
 };

@@ -17,7 +17,10 @@ export function updateHistory(
   threadId: string,
   update: (history: ThreadHistory) => ThreadHistory,
 ): ThreadHistory | undefined {
-  return queryClient.setQueryData<ThreadHistory>(getHistoryQueryKey(threadId), (history) => history && update(history));
+  return queryClient.setQueryData<ThreadHistory>(
+    getHistoryQueryKey(threadId),
+    (history) => history && update(history),
+  );
 }
 
 /** Caches a sent or deleted message. If it reveals a gap in the open thread, fetches the missing changes. */
@@ -27,7 +30,10 @@ export async function cacheMessage(queryClient: QueryClient, message: ChatMessag
     return history !== undefined && history.version >= message.version;
   }
   function refetchHistory(): Promise<void> {
-    return queryClient.invalidateQueries({ queryKey: getHistoryQueryKey(message.threadId) }, { cancelRefetch: false });
+    return queryClient.invalidateQueries(
+      { queryKey: getHistoryQueryKey(message.threadId) },
+      { cancelRefetch: false },
+    );
   }
 
   void queryClient.invalidateQueries({ queryKey: THREADS_QUERY_KEY });
@@ -44,7 +50,13 @@ export async function cacheMessage(queryClient: QueryClient, message: ChatMessag
 /** The server lists no status for a thread that is read and not muted. */
 export function selectThreadStatus(statuses: ThreadStatus[] | undefined, threadId: string): ThreadStatus {
   return (
-    statuses?.find((status) => status.threadId === threadId) ?? { threadId, version: 0, lastReadSequence: 0, unreadCount: 0, isMuted: false }
+    statuses?.find((status) => status.threadId === threadId) ?? {
+      threadId,
+      version: 0,
+      lastReadSequence: 0,
+      unreadCount: 0,
+      isMuted: false,
+    }
   );
 }
 
@@ -53,7 +65,10 @@ export function cacheThreadStatus(queryClient: QueryClient, status: ThreadStatus
   const statuses = queryClient.getQueryData<ThreadStatus[]>(THREAD_STATUSES_QUERY_KEY) ?? [];
   const isCurrent = status.version >= selectThreadStatus(statuses, status.threadId).version;
   if (isCurrent) {
-    queryClient.setQueryData(THREAD_STATUSES_QUERY_KEY, [...statuses.filter(({ threadId }) => threadId !== status.threadId), status]);
+    queryClient.setQueryData(THREAD_STATUSES_QUERY_KEY, [
+      ...statuses.filter(({ threadId }) => threadId !== status.threadId),
+      status,
+    ]);
   }
   // A reply in flight may predate `status` and would overwrite it.
   if (!isCurrent || queryClient.isFetching({ queryKey: THREAD_STATUSES_QUERY_KEY }) > 0) {
@@ -67,7 +82,8 @@ export function countUnreadMessage(queryClient: QueryClient, { threadId, sequenc
   cacheThreadStatus(queryClient, {
     ...status,
     version: sequence,
-    lastReadSequence: status.unreadCount === 0 ? Math.max(status.lastReadSequence, sequence - 1) : status.lastReadSequence,
+    lastReadSequence:
+      status.unreadCount === 0 ? Math.max(status.lastReadSequence, sequence - 1) : status.lastReadSequence,
     unreadCount: sequence > status.version ? status.unreadCount + 1 : status.unreadCount,
   });
 }

@@ -20,7 +20,10 @@ const unsentMessageSchema = z.object({
 export type UnsentMessage = z.infer<typeof unsentMessageSchema>;
 
 /** The image upload in progress. The outbox sends one message at a time. */
-export const useMessageUploadStore = create<{ clientId: string | null; progress: number }>(() => ({ clientId: null, progress: 0 }));
+export const useMessageUploadStore = create<{ clientId: string | null; progress: number }>(() => ({
+  clientId: null,
+  progress: 0,
+}));
 
 export const messageChannel: OutboxChannel<UnsentMessage> = {
   kind: 'message',
@@ -37,7 +40,9 @@ export const messageChannel: OutboxChannel<UnsentMessage> = {
 export function deleteImagesOfRemovedEntries({ outbox, adapters: { localFiles } }: SessionServices): void {
   outbox.store.subscribe(({ entries }, { entries: previousEntries }) => {
     const remainingKeys = new Set(entries.map(({ key }) => key));
-    const removedEntries = previousEntries.filter(({ kind, key }) => kind === 'message' && !remainingKeys.has(key));
+    const removedEntries = previousEntries.filter(
+      ({ kind, key }) => kind === 'message' && !remainingKeys.has(key),
+    );
     for (const { payload } of removedEntries) {
       const { image } = unsentMessageSchema.parse(payload);
       if (image !== null) {
@@ -47,7 +52,10 @@ export function deleteImagesOfRemovedEntries({ outbox, adapters: { localFiles } 
   });
 }
 
-async function uploadImage(services: SessionServices, { clientId, image }: UnsentMessage): Promise<string | null> {
+async function uploadImage(
+  services: SessionServices,
+  { clientId, image }: UnsentMessage,
+): Promise<string | null> {
   if (image === null) {
     return null;
   }
@@ -63,9 +71,15 @@ async function uploadImage(services: SessionServices, { clientId, image }: Unsen
 }
 
 /** Sends over the socket, or over REST if the socket is down or gives no acknowledgement. */
-async function sendMessage({ socket, api }: SessionServices, request: SendMessageRequest): Promise<ChatMessage> {
+async function sendMessage(
+  { socket, api }: SessionServices,
+  request: SendMessageRequest,
+): Promise<ChatMessage> {
   const reply = socket.connected
-    ? await socket.timeout(ACKNOWLEDGEMENT_TIMEOUT_MS).emitWithAck('message.send', request).catch(() => null)
+    ? await socket
+        .timeout(ACKNOWLEDGEMENT_TIMEOUT_MS)
+        .emitWithAck('message.send', request)
+        .catch(() => null)
     : null;
   if (reply === null) {
     return api.post<ChatMessage>(`/threads/${request.threadId}/messages`, request);

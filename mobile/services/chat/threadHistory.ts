@@ -22,7 +22,10 @@ export function mergeLatestPage(history: ThreadHistory | undefined, page: Messag
   const olderMessages = hasGap ? [] : history.messages.filter(({ sequence }) => sequence < firstSequence);
   // Reusing an equal object keeps its row from rendering again.
   const pageMessages = page.messages.map((message) =>
-    replaceEqualDeep(history.messages.find(({ id }) => id === message.id), message),
+    replaceEqualDeep(
+      history.messages.find(({ id }) => id === message.id),
+      message,
+    ),
   );
   const changesDuringRequest = history.messages.filter(({ version }) => version > page.version);
 
@@ -38,7 +41,11 @@ export function mergeLatestPage(history: ThreadHistory | undefined, page: Messag
 }
 
 /** Appends the page before `beforeSequence`, unless `history` no longer starts there. */
-export function mergeOlderPage(history: ThreadHistory, page: MessagePage, beforeSequence: number): ThreadHistory {
+export function mergeOlderPage(
+  history: ThreadHistory,
+  page: MessagePage,
+  beforeSequence: number,
+): ThreadHistory {
   if (getFirstSequence(history) !== beforeSequence) {
     return history;
   }
@@ -70,5 +77,8 @@ function applyChanges(history: ThreadHistory, changedMessages: ChatMessage[]): T
       messagesById.set(message.id, message);
     }
   }
-  return { ...history, messages: [...messagesById.values()].sort((first, second) => second.sequence - first.sequence) };
+  return {
+    ...history,
+    messages: [...messagesById.values()].sort((first, second) => second.sequence - first.sequence),
+  };
 }

@@ -2,10 +2,10 @@ import type { Router } from 'express';
 
 import type { ServiceContext } from '../context';
 import { createAuthPublicRouter, createAuthSessionRouter } from '../modules/auth/authRoutes';
-import { createCalendarRouter, createCalendarPublicRouter } from '../modules/calendar/calendarRoutes';
-import { createCitySessionRouter } from '../modules/cities/cityRoutes';
 import { createBlockRouter } from '../modules/blocks/blockRoutes';
+import { createCalendarRouter, createCalendarPublicRouter } from '../modules/calendar/calendarRoutes';
 import { createChatRouter } from '../modules/chat/chatRoutes';
+import { createCitySessionRouter } from '../modules/cities/cityRoutes';
 import {
   createDrawRouter,
   createFixtureRouter,
@@ -13,8 +13,6 @@ import {
 } from '../modules/competition/competitionRoutes';
 import { createDiscoverRouter } from '../modules/discover/discoverRoutes';
 import { createDocumentRouter } from '../modules/documents/documentRoutes';
-import { createBlockRouter } from '../modules/blocks/blockRoutes';
-import { createChatRouter } from '../modules/chat/chatRoutes';
 import { createHealthPublicRouter } from '../modules/health/healthRoutes';
 import { createHomeRouter } from '../modules/home/homeRoutes';
 import { createInvitationRouter } from '../modules/invitations/invitationRoutes';
@@ -25,13 +23,11 @@ import { createMediaSessionRouter, createMediaPublicRouter } from '../modules/me
 import { createMvpRouter } from '../modules/mvp/mvpRoutes';
 import { createNotificationRouter } from '../modules/notifications/notificationRoutes';
 import { createPushRouter } from '../modules/push/pushRoutes';
+import { createReportRouter } from '../modules/safety/reportRoutes';
 import { createTeamRouter, createJoinRequestRouter, createRosterRouter } from '../modules/teams/teamRoutes';
 import { createTimetableRouter } from '../modules/timetables/timetableRoutes';
 import { createRegistrationRouter } from '../modules/tournaments/registrationRoutes';
 import { createTournamentRouter, createOrganizerRouter } from '../modules/tournaments/tournamentRoutes';
-import { createTournamentRouter } from '../modules/tournaments/tournamentRoutes';
-import { createReportRouter } from '../modules/safety/reportRoutes';
-import { createTournamentRouter } from '../modules/tournaments/tournamentRoutes';
 import { createUserSessionRouter } from '../modules/users/userRoutes';
 import { createVenueRouter } from '../modules/venues/venueRoutes';
 import { createAssetPublicRouter } from '../modules/web/assetRoutes';
@@ -59,19 +55,14 @@ export const sessionRouterFactories: RouterFactory[] = [
 
 /** Routes that need a session and a profile. */
 export const profileRouterFactories: RouterFactory[] = [
+  createBlockRouter,
   createCalendarRouter,
+  createChatRouter,
   createDrawRouter,
   createFixtureRouter,
   createStandingRouter,
   createDiscoverRouter,
   createDocumentRouter,
-  createBlockRouter,
-  createChatRouter,
-  createBlockRouter,
-  createChatRouter,
-  createDrawRouter,
-  createFixtureRouter,
-  createStandingRouter,
   createHomeRouter,
   createInvitationRouter,
   createInviteRouter,
@@ -80,6 +71,7 @@ export const profileRouterFactories: RouterFactory[] = [
   createMvpRouter,
   createNotificationRouter,
   createPushRouter,
+  createReportRouter,
   createTeamRouter,
   createJoinRequestRouter,
   createRosterRouter,
@@ -88,6 +80,4 @@ export const profileRouterFactories: RouterFactory[] = [
   createTournamentRouter,
   createOrganizerRouter,
   createVenueRouter,
-  createReportRouter,
-  createTournamentRouter,
 ];

@@ -3,11 +3,20 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { type BottomTab, TabBar } from '../../../components/ui/TabBar';
+import { useUnreadMessageCount } from '../../../hooks/chat/useThreads';
 
 export default function TabsLayout(): ReactNode {
   const { t } = useTranslation();
+  const unreadMessageCount = useUnreadMessageCount();
   const tabs: BottomTab[] = [
     { routeName: 'index', label: t('tabs.home'), icon: 'home-outline', selectedIcon: 'home' },
+    {
+      routeName: 'chats',
+      label: t('tabs.chats'),
+      icon: 'chatbubbles-outline',
+      selectedIcon: 'chatbubbles',
+      badgeCount: unreadMessageCount,
+    },
     {
       routeName: 'profile',
       label: t('tabs.profile'),

@@ -23,8 +23,16 @@ export default function ChatsScreen(): ReactNode {
             <ThreadList threads={threads} query={threadsQuery} />
           ) : (
             <ScrollBody onRefresh={threadsQuery.refetch}>
-              <EmptyState icon="chatbubbles-outline" title={t('chat.noChats')} message={t('chat.noChatsHint')}>
-                <Button icon="compass-outline" label={t('chat.findGame')} onPress={() => router.navigate('/discover')} />
+              <EmptyState
+                icon="chatbubbles-outline"
+                title={t('chat.noChats')}
+                message={t('chat.noChatsHint')}
+              >
+                <Button
+                  icon="compass-outline"
+                  label={t('chat.findGame')}
+                  onPress={() => router.navigate('/discover')}
+                />
               </EmptyState>
             </ScrollBody>
           )

@@ -36,6 +36,11 @@ export default function SettingsScreen(): ReactNode {
             leading={<Icon name="calendar-outline" color="foreground-muted" />}
             onPress={() => router.push('/settings/calendar')}
           />
+          <ListRow
+            title={t('safety.blockedUsers')}
+            leading={<Icon name="ban-outline" color="foreground-muted" />}
+            onPress={() => router.push('/settings/blocked-users')}
+          />
         </ListCard>
         <AppearanceSettings />
         <ListCard>

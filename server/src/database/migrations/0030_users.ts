@@ -18,7 +18,8 @@ export async function up(database: Kysely<unknown>): Promise<void> {
       language text NOT NULL CHECK (language IN ('en', 'it')),
       star_sum integer NOT NULL DEFAULT 0,
       rating_count integer NOT NULL DEFAULT 0,
-      created_at timestamptz NOT NULL
+      created_at timestamptz NOT NULL,
+      suspended_at timestamptz
     );
     CREATE INDEX ON users (home_city_id);
   `.execute(database);

@@ -10,6 +10,7 @@ export async function insertSession(
   await database.insertInto('sessions').values(session).execute();
 }
 
+/** Ignores the session of a suspended user, which a sign-in concurrent with the suspension can leave behind. */
 export function findSession(
   database: Database,
   tokenHash: Buffer,
@@ -19,9 +20,14 @@ export function findSession(
     .innerJoin('users', 'users.id', 'sessions.userId')
     .select(['sessions.id', 'sessions.userId', 'users.displayName'])
     .where('tokenHash', '=', tokenHash)
+    .where('users.suspendedAt', 'is', null)
     .executeTakeFirst();
 }
 
 export async function deleteSession(database: Database, sessionId: string): Promise<void> {
   await database.deleteFrom('sessions').where('id', '=', sessionId).execute();
+}
+
+export function deleteUserSessions(database: Database, userId: string): Promise<{ id: string }[]> {
+  return database.deleteFrom('sessions').where('userId', '=', userId).returning('id').execute();
 }

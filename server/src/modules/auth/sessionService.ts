@@ -2,7 +2,8 @@ import { createHash, randomBytes } from 'node:crypto';
 
 import { ApiError } from '../../apiError';
 import type { ServiceContext } from '../../context';
-import { deleteSession, findSession, insertSession } from './sessionQueries';
+import { getUserRow } from '../users/userQueries';
+import { deleteSession, deleteUserSessions, findSession, insertSession } from './sessionQueries';
 
 const SESSION_TOKEN_BYTES = 32;
 
@@ -14,6 +15,13 @@ export interface Session {
 
 /** Returns the bearer token of a new session. Only its hash is stored. */
 export async function createSession(context: ServiceContext, userId: string): Promise<string> {
+  const { suspendedAt } = await getUserRow(context.database, userId);
+  if (suspendedAt !== null) {
+    throw new ApiError(403, 'ACCOUNT_SUSPENDED', `user ${userId} is suspended`, {
+      supportEmail: context.config.SUPPORT_EMAIL,
+    });
+  }
+
   const token = randomBytes(SESSION_TOKEN_BYTES).toString('base64url');
   await insertSession(context.database, {
     userId,
@@ -47,6 +55,12 @@ export function assertHasProfile(session: Session): void {
 export async function endSession(context: ServiceContext, sessionId: string): Promise<void> {
   await deleteSession(context.database, sessionId);
   context.realtime.disconnectSession(sessionId);
+}
+
+export async function endUserSessions(context: ServiceContext, userId: string): Promise<void> {
+  for (const session of await deleteUserSessions(context.database, userId)) {
+    context.realtime.disconnectSession(session.id);
+  }
 }
 
 export function hashToken(token: string): Buffer {

@@ -28,9 +28,17 @@ export async function listBlockedUsers(database: Database, blockerId: string): P
 }
 
 export async function insertBlock(database: Database, block: BlockTables['userBlocks']): Promise<void> {
-  await database.insertInto('userBlocks').values(block).onConflict((conflict) => conflict.doNothing()).execute();
+  await database
+    .insertInto('userBlocks')
+    .values(block)
+    .onConflict((conflict) => conflict.doNothing())
+    .execute();
 }
 
 export async function deleteBlock(database: Database, blockerId: string, blockedId: string): Promise<void> {
-  await database.deleteFrom('userBlocks').where('blockerId', '=', blockerId).where('blockedId', '=', blockedId).execute();
+  await database
+    .deleteFrom('userBlocks')
+    .where('blockerId', '=', blockerId)
+    .where('blockedId', '=', blockedId)
+    .execute();
 }

@@ -14,7 +14,10 @@ interface BlockAction {
 }
 
 /** Returns the updated list. The blocked user is not told. */
-export async function blockUser(context: ServiceContext, { userId, blockedId }: BlockAction): Promise<UserSummary[]> {
+export async function blockUser(
+  context: ServiceContext,
+  { userId, blockedId }: BlockAction,
+): Promise<UserSummary[]> {
   const { database, clock, rateLimiter } = context;
   if (blockedId === userId) {
     throw new ApiError(400, 'TARGET_IS_SELF', `user ${userId} cannot block their own account`);
@@ -26,7 +29,10 @@ export async function blockUser(context: ServiceContext, { userId, blockedId }: 
 }
 
 /** Returns the updated list. */
-export async function unblockUser({ database }: ServiceContext, { userId, blockedId }: BlockAction): Promise<UserSummary[]> {
+export async function unblockUser(
+  { database }: ServiceContext,
+  { userId, blockedId }: BlockAction,
+): Promise<UserSummary[]> {
   await deleteBlock(database, userId, blockedId);
   return listBlockedUsers(database, userId);
 }

@@ -9,7 +9,10 @@ import { allocateSequence, listRecipientIds } from './threadQueries';
 type NewMessage = Omit<Insertable<ChatTables['messages']>, 'sequence' | 'version' | 'createdAt'>;
 
 /** Stores a message at the end of its thread, and emits it after the commit. */
-export async function appendMessage(transaction: TransactionContext, newMessage: NewMessage): Promise<{ message: ChatMessage; recipientIds: string[] }> {
+export async function appendMessage(
+  transaction: TransactionContext,
+  newMessage: NewMessage,
+): Promise<{ message: ChatMessage; recipientIds: string[] }> {
   const { database, clock, realtime } = transaction;
   const createdAt = clock.now();
   const sequence = await allocateSequence(database, newMessage.threadId, createdAt);

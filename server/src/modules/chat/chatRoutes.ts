@@ -1,4 +1,12 @@
-import { idParamsSchema, messageContentSchema, messageQuerySchema, muteThreadSchema, pageQuerySchema, readPositionSchema, sendMessageSchema } from '@cinque/core';
+import {
+  idParamsSchema,
+  messageContentSchema,
+  messageQuerySchema,
+  muteThreadSchema,
+  pageQuerySchema,
+  readPositionSchema,
+  sendMessageSchema,
+} from '@cinque/core';
 import { type Request, type Response, Router } from 'express';
 
 import type { ServiceContext } from '../../context';
@@ -31,7 +39,9 @@ export function createChatRouter(context: ServiceContext): Router {
 
   router.post('/threads/:id/messages', async (request, response) => {
     const body = messageContentSchema.parse(request.body);
-    response.status(201).json(await sendMessage(context, { ...body, ...parseThreadAction(request, response) }));
+    response
+      .status(201)
+      .json(await sendMessage(context, { ...body, ...parseThreadAction(request, response) }));
   });
 
   router.put('/threads/:id/read-position', async (request, response) => {
@@ -55,7 +65,9 @@ export function createChatRouter(context: ServiceContext): Router {
 export function registerChatSocketHandlers(context: ServiceContext, socket: ClientSocket): void {
   socket.on(
     'message.send',
-    createSocketListener(context, sendMessageSchema, (message) => sendMessage(context, { ...message, userId: socket.data.userId })),
+    createSocketListener(context, sendMessageSchema, (message) =>
+      sendMessage(context, { ...message, userId: socket.data.userId }),
+    ),
   );
 }
 

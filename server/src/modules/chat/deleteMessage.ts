@@ -12,7 +12,11 @@ import { incrementThreadVersion, listRecipientIds } from './threadQueries';
 export async function deleteMessage(context: ServiceContext, input: MessageAction): Promise<ChatMessage> {
   const { message, senderId, isModerator } = await getReadableMessage(context.database, input);
   if (senderId !== input.userId && !isModerator) {
-    throw new ApiError(403, 'FORBIDDEN', `user ${input.userId} neither sent nor moderates message ${message.id}`);
+    throw new ApiError(
+      403,
+      'FORBIDDEN',
+      `user ${input.userId} neither sent nor moderates message ${message.id}`,
+    );
   }
   return eraseMessage(context, message);
 }

@@ -18,7 +18,11 @@ export async function getReadableMessage(
   const message = await findMessage(database, { id: messageId });
   const membership = message && (await findMembership(database, { userId, threadId: message.threadId }));
   if (!message?.sender || message.event !== null || membership === undefined) {
-    throw new ApiError(404, 'MESSAGE_NOT_FOUND', `message ${messageId} does not exist or is not visible to user ${userId}`);
+    throw new ApiError(
+      404,
+      'MESSAGE_NOT_FOUND',
+      `message ${messageId} does not exist or is not visible to user ${userId}`,
+    );
   }
   return { message, senderId: message.sender.id, isModerator: membership.isModerator };
 }

@@ -17,7 +17,9 @@ export async function getMessagePage(
 
   const [messages, deletedMessages] = await Promise.all([
     listMessages(database, { userId, threadId, beforeSequence, limit: MESSAGE_PAGE_SIZE + 1 }),
-    knownVersion < version ? listDeletedMessages(database, { userId, threadId, afterVersion: knownVersion }) : [],
+    knownVersion < version
+      ? listDeletedMessages(database, { userId, threadId, afterVersion: knownVersion })
+      : [],
   ]);
   return {
     messages: messages.slice(0, MESSAGE_PAGE_SIZE),

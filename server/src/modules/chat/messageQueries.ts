@@ -1,5 +1,12 @@
 import type { ChatMessage } from '@cinque/core';
-import { type AliasedRawBuilder, type ExpressionBuilder, type Insertable, type Selectable, type SelectQueryBuilder, sql } from 'kysely';
+import {
+  type AliasedRawBuilder,
+  type ExpressionBuilder,
+  type Insertable,
+  type Selectable,
+  type SelectQueryBuilder,
+  sql,
+} from 'kysely';
 import { jsonObjectFrom } from 'kysely/helpers/postgres';
 
 import type { Database } from '../../database/database';
@@ -18,19 +25,25 @@ export async function insertMessage(
     .insertInto('messages')
     .values(message)
     .returningAll()
-    .returning(selectSender).returning(selectImage)
+    .returning(selectSender)
+    .returning(selectImage)
     .executeTakeFirstOrThrow();
   return toChatMessage(row);
 }
 
 /** Keeps the row, so that a late retry of its client id cannot bring the message back. */
-export async function eraseMessageContent(database: Database, messageId: string, version: number): Promise<ChatMessage> {
+export async function eraseMessageContent(
+  database: Database,
+  messageId: string,
+  version: number,
+): Promise<ChatMessage> {
   const row = await database
     .updateTable('messages')
     .set({ text: '', imageKey: null, isDeleted: true, version })
     .where('id', '=', messageId)
     .returningAll()
-    .returning(selectSender).returning(selectImage)
+    .returning(selectSender)
+    .returning(selectImage)
     .executeTakeFirstOrThrow();
   return toChatMessage(row);
 }
@@ -72,7 +85,11 @@ export async function listDeletedMessages(
 }
 
 /** Lists the latest message that `userId` sees in each of `threadIds`. */
-export async function listLastMessages(database: Database, userId: string, threadIds: string[]): Promise<ChatMessage[]> {
+export async function listLastMessages(
+  database: Database,
+  userId: string,
+  threadIds: string[],
+): Promise<ChatMessage[]> {
   const lastMessage = selectVisibleMessages(database, userId)
     .where('threadId', '=', sql.ref<string>('chatThreads.id'))
     .orderBy('sequence', 'desc')
@@ -92,7 +109,10 @@ function selectMessages(database: Database): SelectQueryBuilder<DatabaseTables, 
 }
 
 // A system line stays visible even if it names a blocked user.
-function selectVisibleMessages(database: Database, userId: string): SelectQueryBuilder<DatabaseTables, 'messages', MessageRow> {
+function selectVisibleMessages(
+  database: Database,
+  userId: string,
+): SelectQueryBuilder<DatabaseTables, 'messages', MessageRow> {
   return selectMessages(database).where((builder) =>
     builder('event', 'is not', null).or(hasNotBlocked(userId, builder.ref('messages.senderId'))),
   );
@@ -113,7 +133,10 @@ function selectImage(
   builder: ExpressionBuilder<DatabaseTables, 'messages'>,
 ): AliasedRawBuilder<ChatMessage['image'], 'image'> {
   return jsonObjectFrom(
-    builder.selectFrom('mediaFiles').select(['key', 'width', 'height']).whereRef('key', '=', 'messages.imageKey'),
+    builder
+      .selectFrom('mediaFiles')
+      .select(['key', 'width', 'height'])
+      .whereRef('key', '=', 'messages.imageKey'),
   ).as('image');
 }
 

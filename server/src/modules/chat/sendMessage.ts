@@ -43,12 +43,22 @@ async function createMessage(transaction: TransactionContext, input: SendMessage
   if (imageKey !== null) {
     await attachMedia(transaction, { key: imageKey, userId, purpose: 'chat_image', ownerId: threadId });
   }
-  const { message, recipientIds } = await appendMessage(transaction, { threadId, clientId, text, imageKey, senderId: userId });
+  const { message, recipientIds } = await appendMessage(transaction, {
+    threadId,
+    clientId,
+    text,
+    imageKey,
+    senderId: userId,
+  });
   await pushMessage(transaction, message, recipientIds);
   return message;
 }
 
-async function pushMessage(transaction: TransactionContext, message: ChatMessage, recipientIds: string[]): Promise<void> {
+async function pushMessage(
+  transaction: TransactionContext,
+  message: ChatMessage,
+  recipientIds: string[],
+): Promise<void> {
   const { threadId, sender, text } = message;
   const mutingUserIds = new Set(await listMutingUserIds(transaction.database, threadId));
   const owner = await getThreadOwner(transaction.database, threadId);

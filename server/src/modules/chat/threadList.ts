@@ -13,8 +13,16 @@ export async function listThreads(
   { database }: ServiceContext,
   { userId, cursor, limit }: PageQuery & { userId: string },
 ): Promise<Page<ThreadSummary>> {
-  const threads = await listUserThreads(database, { userId, after: decodeCursor(sortKeySchema, cursor), limit: limit + 1 });
-  const lastMessages = await listLastMessages(database, userId, threads.map((thread) => thread.id));
+  const threads = await listUserThreads(database, {
+    userId,
+    after: decodeCursor(sortKeySchema, cursor),
+    limit: limit + 1,
+  });
+  const lastMessages = await listLastMessages(
+    database,
+    userId,
+    threads.map((thread) => thread.id),
+  );
 
   const summaries = threads.map((thread) => ({
     ...thread,

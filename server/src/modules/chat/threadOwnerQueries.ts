@@ -24,13 +24,18 @@ export async function listUserThreads(
     .orderBy('userThreads.threadId', 'desc')
     .limit(limit);
   if (after !== undefined) {
-    query = query.where(sql<boolean>`(${lastActivityAt}, user_threads.thread_id) < (${after.lastActivityAt}, ${after.id})`);
+    query = query.where(
+      sql<boolean>`(${lastActivityAt}, user_threads.thread_id) < (${after.lastActivityAt}, ${after.id})`,
+    );
   }
   return (await query.execute()).map((row) => ({ ...row, lastActivityAt: row.lastActivityAt.toISOString() }));
 }
 
 export async function getThreadOwner(database: Database, threadId: string): Promise<ThreadOwner> {
-  const { owner } = await database.selectFrom(selectOwner(sql.val(threadId)).as('owners')).select('owner').executeTakeFirstOrThrow();
+  const { owner } = await database
+    .selectFrom(selectOwner(sql.val(threadId)).as('owners'))
+    .select('owner')
+    .executeTakeFirstOrThrow();
   return owner;
 }
 

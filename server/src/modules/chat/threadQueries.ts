@@ -32,7 +32,11 @@ export async function incrementThreadVersion(database: Database, threadId: strin
 
 /** Returns 0 for a thread without messages. */
 export async function getThreadVersion(database: Database, threadId: string): Promise<number> {
-  const row = await database.selectFrom('chatThreads').select('version').where('id', '=', threadId).executeTakeFirst();
+  const row = await database
+    .selectFrom('chatThreads')
+    .select('version')
+    .where('id', '=', threadId)
+    .executeTakeFirst();
   return row?.version ?? 0;
 }
 
@@ -41,12 +45,21 @@ export function selectUserThreads(
   database: Database,
   userId: string,
 ): AliasedSelectQueryBuilder<{ threadId: string }, 'userThreads'> {
-  return database.selectFrom('threadMembers').select('threadId').distinct().where('userId', '=', userId).as('userThreads');
+  return database
+    .selectFrom('threadMembers')
+    .select('threadId')
+    .distinct()
+    .where('userId', '=', userId)
+    .as('userThreads');
 }
 
 /** Lists the members who receive `message`: all of them for a system line, otherwise those who have not blocked its sender. */
 export async function listRecipientIds(database: Database, message: ChatMessage): Promise<string[]> {
-  let query = database.selectFrom('threadMembers').select('userId').distinct().where('threadId', '=', message.threadId);
+  let query = database
+    .selectFrom('threadMembers')
+    .select('userId')
+    .distinct()
+    .where('threadId', '=', message.threadId);
   if (message.sender !== null && message.event === null) {
     query = query.where(hasNotBlocked(sql.ref('threadMembers.userId'), message.sender.id));
   }

@@ -16,12 +16,19 @@ export function listThreadStatuses(database: Database, userId: string): Promise<
     .execute();
 }
 
-export function getThreadStatus(database: Database, { userId, threadId }: ThreadAction): Promise<ThreadStatus> {
+export function getThreadStatus(
+  database: Database,
+  { userId, threadId }: ThreadAction,
+): Promise<ThreadStatus> {
   const thread = database.selectNoFrom(sql<string>`${threadId}::uuid`.as('threadId')).as('userThreads');
   return selectStatuses(database, userId, thread).executeTakeFirstOrThrow();
 }
 
-export async function advanceReadPosition(database: Database, action: ThreadAction, sequence: number): Promise<void> {
+export async function advanceReadPosition(
+  database: Database,
+  action: ThreadAction,
+  sequence: number,
+): Promise<void> {
   await database
     .insertInto('threadSettings')
     .values({ ...action, lastReadSequence: sequence })
@@ -34,7 +41,11 @@ export async function advanceReadPosition(database: Database, action: ThreadActi
     .execute();
 }
 
-export async function upsertMuteSetting(database: Database, action: ThreadAction, isMuted: boolean): Promise<void> {
+export async function upsertMuteSetting(
+  database: Database,
+  action: ThreadAction,
+  isMuted: boolean,
+): Promise<void> {
   await database
     .insertInto('threadSettings')
     .values({ ...action, isMuted })
@@ -75,9 +86,16 @@ function selectStatuses(
     .selectFrom(threads)
     .leftJoin('chatThreads', 'chatThreads.id', 'userThreads.threadId')
     .leftJoin('threadSettings', (join) =>
-      join.onRef('threadSettings.threadId', '=', 'userThreads.threadId').on('threadSettings.userId', '=', userId),
+      join
+        .onRef('threadSettings.threadId', '=', 'userThreads.threadId')
+        .on('threadSettings.userId', '=', userId),
     )
-    .crossJoinLateral(database.selectFrom(unreadMessages).select(sql<number>`count(*)`.as('unreadCount')).as('unread'))
+    .crossJoinLateral(
+      database
+        .selectFrom(unreadMessages)
+        .select(sql<number>`count(*)`.as('unreadCount'))
+        .as('unread'),
+    )
     .select([
       'userThreads.threadId',
       'unread.unreadCount',

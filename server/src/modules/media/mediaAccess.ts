@@ -2,6 +2,7 @@ import type { MediaPurpose } from '@cinque/core';
 
 import { ApiError } from '../../apiError';
 import type { ServiceContext } from '../../context';
+import { requireMembership } from '../chat/threadAccess';
 import { authorizeDocumentRead } from '../documents/documentAccess';
 import { assertCanViewTournament } from '../tournaments/tournamentAccess';
 import type { MediaRow } from './mediaTables';
@@ -18,6 +19,8 @@ const allowAnyUser: ReadAccessCheck = () => Promise.resolve();
 const READ_ACCESS_CHECKS: Partial<Record<MediaPurpose, ReadAccessCheck>> = {
   profile_photo: allowAnyUser,
   crest: allowAnyUser,
+  chat_image: ({ database }, { userId, ownerId }) =>
+    requireMembership(database, { userId, threadId: ownerId }),
   rulebook: (context, { userId, ownerId }) =>
     assertCanViewTournament(context.database, { userId, tournamentId: ownerId }),
   document: (context, { userId, ownerId }) =>

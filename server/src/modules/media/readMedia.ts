@@ -79,7 +79,7 @@ function signLink({ config }: ServiceContext, key: string, expiresAtMs: number):
   return createHmac('sha256', config.SIGNING_SECRET).update(`media-link:${key}:${expiresAtMs}`).digest();
 }
 
-function getMediaRow({ database }: ServiceContext, key: string): Promise<MediaRow> {
+export function getMediaRow({ database }: ServiceContext, key: string): Promise<MediaRow> {
   return database
     .selectFrom('mediaFiles')
     .selectAll()

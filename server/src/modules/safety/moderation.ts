@@ -37,7 +37,10 @@ export function parseModerationArguments(commandArguments: string[]): Moderation
 }
 
 /** Runs one operator command, without access checks, and returns its output. */
-export async function runModerationCommand(context: ServiceContext, command: ModerationArguments): Promise<string> {
+export async function runModerationCommand(
+  context: ServiceContext,
+  command: ModerationArguments,
+): Promise<string> {
   switch (command[0]) {
     case 'reports':
       return (await listOpenReports(context.database)).map(formatReport).join('\n\n') || 'No open reports.';
@@ -70,7 +73,10 @@ async function dismissReport({ database, clock }: ServiceContext, reportId: stri
   return `Dismissed report ${reportId}.`;
 }
 
-async function removeContent(context: ServiceContext, { targetType, targetId }: ReportTarget): Promise<string> {
+async function removeContent(
+  context: ServiceContext,
+  { targetType, targetId }: ReportTarget,
+): Promise<string> {
   await REPORT_TARGET_HANDLERS[targetType].removeContent(context, targetId);
   const reportCount = await resolveReports(context.database, { targetId }, context.clock.now());
   return `Removed the content of ${targetType} ${targetId}. Reports closed: ${reportCount}.`;
@@ -85,7 +91,11 @@ async function suspendAccount(context: ServiceContext, idOrEmail: string): Promi
 }
 
 /** Returns the user's id. */
-async function setSuspensionTime({ database }: ServiceContext, idOrEmail: string, suspendedAt: Date | null): Promise<string> {
+async function setSuspensionTime(
+  { database }: ServiceContext,
+  idOrEmail: string,
+  suspendedAt: Date | null,
+): Promise<string> {
   const { id } = await database
     .updateTable('users')
     .set({ suspendedAt })

@@ -23,13 +23,22 @@ export function findReport(database: Database, reportId: string): Promise<Report
 }
 
 export async function isMediaReported(database: Database, mediaKey: string): Promise<boolean> {
-  const row = await database.selectFrom('contentReports').select('id').where('mediaKey', '=', mediaKey).executeTakeFirst();
+  const row = await database
+    .selectFrom('contentReports')
+    .select('id')
+    .where('mediaKey', '=', mediaKey)
+    .executeTakeFirst();
   return row !== undefined;
 }
 
 /** Oldest first. */
 export function listOpenReports(database: Database): Promise<ReportRow[]> {
-  return database.selectFrom('contentReports').selectAll().where('resolvedAt', 'is', null).orderBy('createdAt').execute();
+  return database
+    .selectFrom('contentReports')
+    .selectAll()
+    .where('resolvedAt', 'is', null)
+    .orderBy('createdAt')
+    .execute();
 }
 
 /** Returns the number of open reports that matched `filter`. */

@@ -13,11 +13,22 @@ import { formatReport } from './reportText';
 const REPORTS_PER_USER: RateLimit = { name: 'reports-per-user', maxCount: 30, windowSeconds: 3600 };
 
 /** Stores a report and mails it to `SUPPORT_EMAIL`. Repeating an open report succeeds without a write. */
-export async function fileReport(context: ServiceContext, { userId, ...report }: ReportRequest & { userId: string }): Promise<void> {
+export async function fileReport(
+  context: ServiceContext,
+  { userId, ...report }: ReportRequest & { userId: string },
+): Promise<void> {
   await context.rateLimiter.countAction(REPORTS_PER_USER, userId);
-  const content = await REPORT_TARGET_HANDLERS[report.targetType].readContent(context, userId, report.targetId);
+  const content = await REPORT_TARGET_HANDLERS[report.targetType].readContent(
+    context,
+    userId,
+    report.targetId,
+  );
   if (content.authorId === userId) {
-    throw new ApiError(400, 'TARGET_IS_SELF', `${report.targetType} ${report.targetId} belongs to the reporter`);
+    throw new ApiError(
+      400,
+      'TARGET_IS_SELF',
+      `${report.targetType} ${report.targetId} belongs to the reporter`,
+    );
   }
 
   await runInTransaction(context, async (transaction) => {

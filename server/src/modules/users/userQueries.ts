@@ -1,12 +1,17 @@
 import type { Insertable, Selectable, Updateable } from 'kysely';
 
+import { ApiError } from '../../apiError';
 import type { Database } from '../../database/database';
 import type { UserTables } from './userTables';
 
 export type UserRow = Selectable<UserTables['users']>;
 
 export function getUserRow(database: Database, userId: string): Promise<UserRow> {
-  return database.selectFrom('users').selectAll().where('id', '=', userId).executeTakeFirstOrThrow();
+  return database
+    .selectFrom('users')
+    .selectAll()
+    .where('id', '=', userId)
+    .executeTakeFirstOrThrow(() => new ApiError(404, 'NOT_FOUND', `user ${userId} does not exist`));
 }
 
 /** Inserts `user`, or returns the unchanged row that already has its email. */

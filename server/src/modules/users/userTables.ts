@@ -15,5 +15,6 @@ export interface UserTables {
     starSum: Generated<number>;
     ratingCount: Generated<number>;
     createdAt: Date;
+    suspendedAt: Date | null;
   };
 }
