@@ -2,6 +2,9 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useThreadStatus } from '../../hooks/chat/useThreads';
+import { useMatchViewer } from '../../hooks/matches/useMatchViewer';
+import { ChatPage } from '../chat/ChatPage';
 import { type PageTab, PageTabs } from '../ui/PageTabs';
 import { MatchOverview } from './MatchOverview';
 import type { MatchProps } from './matchProps';
@@ -27,8 +30,23 @@ export function MatchPage(props: MatchPageProps): ReactNode {
 
 function useMatchPages({ match, tab }: MatchPageProps): { pages: Page[]; selectedPage: Page } {
   const { t } = useTranslation();
+  const { isMember } = useMatchViewer(match);
+  const { unreadCount } = useThreadStatus(match.id);
   const pages: [Page, ...Page[]] = [
     { value: 'match', label: t('matches.title'), content: <MatchOverview match={match} /> },
+    {
+      value: 'chat',
+      label: t('chat.tab'),
+      badgeCount: tab === 'chat' ? 0 : unreadCount,
+      content: (
+        <ChatPage
+          threadId={match.id}
+          ownerType="match"
+          isMember={isMember}
+          onShowJoin={() => router.setParams({ tab: 'match' })}
+        />
+      ),
+    },
   ];
   return { pages, selectedPage: pages.find((page) => page.value === tab) ?? pages[0] };
 }

@@ -2,6 +2,7 @@ import type { TournamentDetail } from '@cinque/core';
 import type { ComponentType } from 'react';
 
 import type { english } from '../../locales/en';
+import { TournamentChatPage } from '../chat/TournamentChatPage';
 import { OverviewPage } from './OverviewPage';
 import { TeamsPage } from './TeamsPage';
 
@@ -16,6 +17,7 @@ interface TournamentPage {
 const TOURNAMENT_PAGES: TournamentPage[] = [
   { value: 'overview', Page: OverviewPage },
   { value: 'teams', Page: TeamsPage },
+  { value: 'chat', Page: TournamentChatPage },
 ];
 
 export function listTournamentPages(tournament: TournamentDetail, userId: string): TournamentPage[] {

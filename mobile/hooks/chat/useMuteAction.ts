@@ -7,7 +7,7 @@ import { useSession } from '../session/useSession';
 import { useApiMutation } from '../useApiMutation';
 import { useThreadStatus } from './useThreads';
 
-/** Returns Mute or Unmute for an overflow menu. Offer it to the thread's members only. */
+/** Returns the Mute or Unmute action of a thread. Offer it to the thread's members only. */
 export function useMuteAction(threadId: string): SheetAction {
   const { t } = useTranslation();
   const { queryClient, adapters } = useSession();

@@ -3,6 +3,8 @@ import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { MuteButton } from '../../../../components/chat/MuteButton';
+import { isTournamentChatMember } from '../../../../components/chat/TournamentChatPage';
 import { TournamentBanner } from '../../../../components/tournaments/TournamentBanner';
 import { listTournamentPages } from '../../../../components/tournaments/tournamentPages';
 import { IconButton } from '../../../../components/ui/IconButton';
@@ -10,6 +12,7 @@ import { PageTabs } from '../../../../components/ui/PageTabs';
 import { QueryState } from '../../../../components/ui/QueryState';
 import { Screen } from '../../../../components/ui/Screen';
 import { Skeleton } from '../../../../components/ui/Skeleton';
+import { useThreadStatus } from '../../../../hooks/chat/useThreads';
 import { useShareInvite } from '../../../../hooks/invites/useInvites';
 import { useSession } from '../../../../hooks/session/useSession';
 import { useTournament } from '../../../../hooks/tournaments/useTournaments';
@@ -22,22 +25,28 @@ export default function TournamentScreen(): ReactNode {
   const { userId } = useSession();
   const shareInvite = useShareInvite();
   const query = useTournament(id);
+  const { unreadCount } = useThreadStatus(id);
 
   const tournament = isRefusal(query.error) ? undefined : query.data;
   const pages = tournament ? listTournamentPages(tournament, userId) : [];
   const selectedPage = pages.find((page) => page.value === tab) ?? pages[0];
+  const isChatOpen = tab === 'chat' && tournament !== undefined && isTournamentChatMember(tournament, userId);
 
   return (
     <Screen
       title={t('tournaments.title')}
       action={
-        tournament &&
-        ACTIVE_TOURNAMENT_STATUSES.includes(tournament.status) && (
-          <IconButton
-            icon="share-outline"
-            label={t('invites.share')}
-            onPress={() => shareInvite(tournament.invite, getTournamentSummary(tournament))}
-          />
+        isChatOpen ? (
+          <MuteButton threadId={id} />
+        ) : (
+          tournament &&
+          ACTIVE_TOURNAMENT_STATUSES.includes(tournament.status) && (
+            <IconButton
+              icon="share-outline"
+              label={t('invites.share')}
+              onPress={() => shareInvite(tournament.invite, getTournamentSummary(tournament))}
+            />
+          )
         )
       }
       subheader={
@@ -46,7 +55,11 @@ export default function TournamentScreen(): ReactNode {
           <>
             <TournamentBanner tournament={tournament} />
             <PageTabs
-              tabs={pages.map(({ value }) => ({ value, label: t(`tournamentTabs.${value}`) }))}
+              tabs={pages.map(({ value }) => ({
+                value,
+                label: t(`tournamentTabs.${value}`),
+                badgeCount: value === 'chat' && !isChatOpen ? unreadCount : 0,
+              }))}
               value={selectedPage.value}
               onChange={(value) => router.setParams({ tab: value })}
             />
