@@ -4,9 +4,10 @@ import { createFakeClock } from '../fakes/server/fakeClock';
 import type { SeedContext } from './seedContext';
 import { seedMatches } from './seedMatches';
 import { seedTeams } from './seedTeams';
+import { seedTournaments } from './seedTournaments';
 import { seedUsers } from './seedUsers';
 
-const SEED_STEPS: ((context: SeedContext) => Promise<void>)[] = [seedMatches, seedTeams];
+const SEED_STEPS: ((context: SeedContext) => Promise<void>)[] = [seedMatches, seedTeams, seedTournaments];
 
 /** Fills an empty database with a busy week in Bologna. A database that has users is left unchanged. */
 export async function seedDemoData(context: ServiceContext): Promise<void> {

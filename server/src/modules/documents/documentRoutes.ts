@@ -14,12 +14,15 @@ import { deleteDocuments, findDocuments, readPlayerDocuments, saveDocuments } fr
 import { remindSquad, setDocumentSharing } from './documentSharing';
 import { listDocumentViews } from './documentViews';
 
+// Without this header, the phone's HTTP cache may write the reply to disk.
+const NO_STORE_HEADERS = { 'Cache-Control': 'no-store' };
+
 export function createDocumentRouter(context: ServiceContext): Router {
   const router = Router();
 
   router.get('/me/documents', async (_request, response) => {
     const { userId } = response.locals;
-    response.json({
+    response.set(NO_STORE_HEADERS).json({
       documents: await findDocuments(context, userId),
       requests: await listDocumentRequests(context.database, userId),
     } satisfies OwnDocuments);
@@ -27,7 +30,9 @@ export function createDocumentRouter(context: ServiceContext): Router {
 
   router.put('/me/documents', async (request, response) => {
     const body = saveDocumentsSchema.parse(request.body);
-    response.json(await saveDocuments(context, { ...body, userId: response.locals.userId }));
+    response
+      .set(NO_STORE_HEADERS)
+      .json(await saveDocuments(context, { ...body, userId: response.locals.userId }));
   });
 
   router.delete('/me/documents', async (_request, response) => {
@@ -52,9 +57,9 @@ export function createDocumentRouter(context: ServiceContext): Router {
 
   router.get('/tournaments/:id/players/:playerId/documents', async (request, response) => {
     const { playerId } = playerDocumentsParamsSchema.parse(request.params);
-    response.json(
-      await readPlayerDocuments(context, { ...parseTournamentAction(request, response), playerId }),
-    );
+    response
+      .set(NO_STORE_HEADERS)
+      .json(await readPlayerDocuments(context, { ...parseTournamentAction(request, response), playerId }));
   });
 
   router.post(
