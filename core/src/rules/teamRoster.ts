@@ -14,3 +14,7 @@ export function listFreeShirtNumbers(members: { shirtNumber: number | null }[]):
     (shirtNumber) => !members.some((member) => member.shirtNumber === shirtNumber),
   );
 }
+
+export function isTeamMember(team: { members: { user: { id: string } }[] }, userId: string): boolean {
+  return team.members.some((member) => member.user.id === userId);
+}

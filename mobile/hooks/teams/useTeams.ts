@@ -28,7 +28,6 @@ export function useTeamSearch(name: string): UseInfiniteQueryResult<TeamSearchRe
     queryKey: ['teams', 'search', name],
     path: '/teams',
     params: { name },
-    enabled: name !== '',
   });
 }
 

@@ -1,0 +1,35 @@
+import { MAX_NAME_LENGTH, normalizeSingleLineText } from '@cinque/core';
+import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { TeamSearchResults } from '../../../components/teams/TeamSearchResults';
+import { EmptyState } from '../../../components/ui/EmptyState';
+import { Screen } from '../../../components/ui/Screen';
+import { TextField } from '../../../components/ui/TextField';
+import { useDebouncedValue } from '../../../hooks/useDebouncedValue';
+
+export default function TeamSearchScreen(): ReactNode {
+  const { t } = useTranslation();
+  const [text, setText] = useState('');
+  const name = useDebouncedValue(normalizeSingleLineText(text));
+
+  return (
+    <Screen
+      title={t('teams.find')}
+      subheader={
+        <View className="px-4 pb-3">
+          <TextField autoFocus icon="search-outline" label={t('teams.name')} placeholder={t('teams.name')} value={text} maxLength={MAX_NAME_LENGTH} autoCorrect={false} returnKeyType="search" onChange={setText} />
+        </View>
+      }
+    >
+      {name === '' ? (
+        <View className="p-4">
+          <EmptyState icon="shirt-outline" title={t('teams.searchTitle')} message={t('teams.searchHint')} />
+        </View>
+      ) : (
+        <TeamSearchResults name={name} />
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,47 @@
+import { type TeamDetail, teamSettingsSchema } from '@cinque/core';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useUpdateTeam } from '../../hooks/teams/useTeamMutations';
+import type { DisclosureProps } from '../../hooks/useDisclosure';
+import { Button } from '../ui/Button';
+import { Sheet, SheetBody, SheetFooter } from '../ui/Sheet';
+import { TeamFields, useTeamForm } from './TeamFields';
+
+export function EditTeamSheet({ team, ...sheetProps }: DisclosureProps & { team: TeamDetail }): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <Sheet {...sheetProps} title={t('teams.edit')}>
+      <EditTeamForm team={team} onClose={sheetProps.onClose} />
+    </Sheet>
+  );
+}
+
+function EditTeamForm({ team, onClose }: { team: TeamDetail; onClose: () => void }): ReactNode {
+  const { t } = useTranslation();
+  const updateTeam = useUpdateTeam(team.id);
+  const form = useTeamForm(`edit-team:${team.id}`, teamSettingsSchema.parse(team));
+
+  function submitSettings(): void {
+    form.submitForm((settings) =>
+      updateTeam.mutate(settings, {
+        onSuccess() {
+          form.discardDraft();
+          onClose();
+        },
+        onRefusal: form.showRefusal,
+      }),
+    );
+  }
+
+  return (
+    <>
+      <SheetBody>
+        <TeamFields form={form} memberCount={team.members.length} />
+      </SheetBody>
+      <SheetFooter>
+        <Button label={t('common.save')} isLoading={updateTeam.isPending || form.crestUpload.status === 'pending'} onPress={submitSettings} />
+      </SheetFooter>
+    </>
+  );
+}

@@ -1,0 +1,44 @@
+import type { TeamDetail, TeamMember } from '@cinque/core';
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
+
+import { getDisplayName, joinFacts } from '../../utils/text';
+import { Avatar } from '../ui/Avatar';
+import { Badge } from '../ui/Badge';
+import { ListRow } from '../ui/ListRow';
+import { MemberEditor } from './MemberEditor';
+import { Shirt } from './Shirt';
+
+// Below this width, divided by the text scale, the badge would leave too little room for the name.
+const MIN_WIDTH_FOR_BADGE = 360;
+
+interface MemberRowProps {
+  team: TeamDetail;
+  member: TeamMember;
+  isEditable: boolean;
+}
+
+export function MemberRow({ team, member, isEditable }: MemberRowProps): ReactNode {
+  const { t } = useTranslation();
+  const { width, fontScale } = useWindowDimensions();
+  const isCaptain = member.user.id === team.captainId;
+  const hasBadge = isCaptain && width / fontScale >= MIN_WIDTH_FOR_BADGE;
+
+  return (
+    <ListRow
+      title={getDisplayName(member.user)}
+      subtitle={joinFacts(isCaptain && !hasBadge && t('teams.captain'), t(`teamRoles.${member.role}`))}
+      leading={<Avatar user={member.user} />}
+      trailing={
+        <>
+          {hasBadge && <Badge tone="accent" label={t('teams.captain')} />}
+          {!isEditable && <Shirt kit={team} shirtNumber={member.shirtNumber} />}
+        </>
+      }
+      action={isEditable && <MemberEditor team={team} member={member} />}
+      onPress={() => router.push(`/players/${member.user.id}`)}
+    />
+  );
+}

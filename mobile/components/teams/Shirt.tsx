@@ -1,0 +1,40 @@
+import type { TeamSettings } from '@cinque/core';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import Svg, { Path } from 'react-native-svg';
+
+import { useTheme } from '../../hooks/useTheme';
+import { selectTextToken } from '../../utils/contrast';
+import { Text } from '../ui/Text';
+
+const OUTLINE_PATH = 'M14 3Q20 8 26 3L34 5.5L39.5 15L33.5 18.5L31 15V37H9V15L6.5 18.5L0.5 15L6 5.5Z';
+const TRIM_PATH = 'M14 3.5Q20 9.5 26 3.5M1 14.2L7 17.7M39 14.2L33 17.7';
+const FONT_SIZE_RATIO = 0.33;
+
+export type Kit = Pick<TeamSettings, 'primaryColor' | 'secondaryColor'>;
+
+interface ShirtProps {
+  kit: Kit;
+  shirtNumber: number | null;
+  size?: number;
+}
+
+export function Shirt({ kit, shirtNumber, size = 42 }: ShirtProps): ReactNode {
+  const { colors } = useTheme();
+  const fontSize = size * FONT_SIZE_RATIO;
+
+  return (
+    <View style={{ width: size, height: size }}>
+      <Svg width={size} height={size} viewBox="0 0 40 40">
+        {/* The stroke keeps the shape of a shirt whose colour equals the surface. */}
+        <Path d={OUTLINE_PATH} fill={kit.primaryColor} stroke={colors.foreground} strokeOpacity={0.25} strokeWidth={0.6} strokeLinejoin="round" />
+        <Path d={TRIM_PATH} fill="none" stroke={kit.secondaryColor} strokeWidth={1.8} />
+      </Svg>
+      <View className="absolute inset-0 items-center justify-center" style={{ paddingTop: size / 12 }}>
+        <Text weight="bold" color={selectTextToken(kit.primaryColor)} allowFontScaling={false} style={{ fontSize, lineHeight: fontSize * 1.25 }}>
+          {shirtNumber}
+        </Text>
+      </View>
+    </View>
+  );
+}
