@@ -18,9 +18,9 @@ import { Section } from '../ui/Section';
 import { JoinRequestCard } from './JoinRequestCard';
 import { MemberRow } from './MemberRow';
 
-export function RosterPage({ team, onRefresh }: { team: TeamDetail; onRefresh: () => Promise<unknown> }): ReactNode {
+export function RosterPage({ team }: { team: TeamDetail }): ReactNode {
   const { t } = useTranslation();
-  const { userId } = useSession();
+  const { userId, queryClient } = useSession();
   const shareInvite = useShareInvite();
   const requestsQuery = useJoinRequests(team.id);
   const requests = requestsQuery.data ?? [];
@@ -31,7 +31,7 @@ export function RosterPage({ team, onRefresh }: { team: TeamDetail; onRefresh: (
 
   return (
     <>
-      <ScrollBody onRefresh={() => Promise.all([onRefresh(), requestsQuery.refetch()])}>
+      <ScrollBody onRefresh={() => queryClient.refetchQueries({ type: 'active' })}>
         {isCaptain && requestsQuery.isLoadingError && (
           <Notice tone="warning" message={t('teams.requestsUnavailable')} action={{ label: t('common.retry'), onPress: () => void requestsQuery.refetch() }} />
         )}

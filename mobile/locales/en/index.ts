@@ -20,7 +20,7 @@ import { safety, safetyErrors } from './safety';
 import { settings } from './settings';
 import { signIn, signInErrors } from './signIn';
 import { sports, levels } from './sports';
-import { teamErrors } from './teams';
+import { teams, teamRoles, teamColors, teamErrors } from './teams';
 import { timetable, fixtureMoves, fixtureDelays, timetableErrors } from './timetable';
 import { tournamentErrors, registrationErrors, documentErrors } from './tournamentErrors';
 import {
@@ -91,6 +91,9 @@ export const english = {
   signIn,
   sports,
   levels,
+  teams,
+  teamRoles,
+  teamColors,
   timetable,
   fixtureMoves,
   fixtureDelays,

@@ -1,5 +1,6 @@
 import {
   createSingleLineSchema,
+  foldSearchText,
   idSchema,
   MAX_NAME_LENGTH,
   type MyTeam,
@@ -50,7 +51,7 @@ export function listMyTeams({ database }: ServiceContext, userId: string): Promi
     .execute();
 }
 
-/** Finds the teams whose name contains `name`, ignoring case and accents. The shortest, and so the closest, come first. */
+/** Finds the teams whose name contains `name`, ignoring case, accents and punctuation. The shortest, and so the closest, come first. */
 export async function searchTeams(
   { database }: ServiceContext,
   { name, cursor, limit }: TeamSearchQuery,
@@ -74,6 +75,7 @@ export async function searchTeams(
   return buildPage(teams, limit, (team) => [team.name, team.id]);
 }
 
+/** Without spaces, "F.C." equals "FC". A name with no letter or digit is compared as it is. */
 export function toSearchName(name: string): string {
-  return name.normalize('NFKD').replace(/\p{M}/gu, '').replace(/[‘’]/g, "'").toLowerCase();
+  return foldSearchText(name).replaceAll(' ', '') || name;
 }

@@ -1,0 +1,44 @@
+import type { TeamDetail } from '@cinque/core';
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { type PageTab, PageTabs } from '../ui/PageTabs';
+import { RosterPage } from './RosterPage';
+import { TeamBanner } from './TeamBanner';
+
+interface TeamPageProps {
+  team: TeamDetail;
+  /** The `tab` route param. An unknown value selects the first page. */
+  tab: string | undefined;
+}
+
+interface Page extends PageTab<string> {
+  /** Fills the screen under the tabs. */
+  content: ReactNode;
+}
+
+export function TeamHeader({ team, tab }: TeamPageProps): ReactNode {
+  const { pages, selectedPage } = useTeamPages({ team, tab });
+  return (
+    <>
+      <View className="px-4 pb-1">
+        <TeamBanner team={team} memberCount={team.members.length} />
+      </View>
+      <PageTabs tabs={pages} value={selectedPage.value} onChange={(value) => router.setParams({ tab: value })} />
+    </>
+  );
+}
+
+export function TeamPage(props: TeamPageProps): ReactNode {
+  return useTeamPages(props).selectedPage.content;
+}
+
+function useTeamPages({ team, tab }: TeamPageProps): { pages: Page[]; selectedPage: Page } {
+  const { t } = useTranslation();
+  const pages: [Page, ...Page[]] = [
+    { value: 'roster', label: t('teams.roster'), content: <RosterPage team={team} /> },
+  ];
+  return { pages, selectedPage: pages.find((page) => page.value === tab) ?? pages[0] };
+}
