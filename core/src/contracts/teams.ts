@@ -36,7 +36,10 @@ export const memberSettingsSchema = z.object({
 export type MemberSettings = z.infer<typeof memberSettingsSchema>;
 
 /** `role` and `shirtNumber` are those of the creator, who becomes the captain. */
-export const createTeamSchema = teamSettingsSchema.extend({ ...memberSettingsSchema.shape, ...idempotencyShape });
+export const createTeamSchema = teamSettingsSchema.extend({
+  ...memberSettingsSchema.shape,
+  ...idempotencyShape,
+});
 export type CreateTeamRequest = z.infer<typeof createTeamSchema>;
 
 /** `memberId` is a user id. */

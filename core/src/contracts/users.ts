@@ -2,7 +2,14 @@ import * as z from 'zod';
 
 import { type Sport, SPORTS } from '../rules/sports';
 import { type City, cityIdSchema } from './cities';
-import { createSingleLineSchema, type Level, levelSchema, MAX_NAME_LENGTH, sportSchema } from './common';
+import {
+  createSingleLineSchema,
+  idSchema,
+  type Level,
+  levelSchema,
+  MAX_NAME_LENGTH,
+  sportSchema,
+} from './common';
 
 export const languageSchema = z.enum(['en', 'it']);
 export type Language = z.infer<typeof languageSchema>;
@@ -17,6 +24,8 @@ export const profileSchema = z.object({
   level: levelSchema,
   /** Null removes the home city; omitting it keeps the stored one. */
   homeCityId: cityIdSchema.nullish(),
+  /** Null removes the photo; omitting it keeps the stored one. */
+  photoKey: idSchema.nullish(),
 });
 export type ProfileRequest = z.infer<typeof profileSchema>;
 

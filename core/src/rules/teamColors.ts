@@ -22,4 +22,6 @@ export const TEAM_COLORS = {
 
 export type TeamColorName = keyof typeof TEAM_COLORS;
 
-export const TEAM_COLOR_NAMES = Object.keys(TEAM_COLORS).filter((name): name is TeamColorName => name in TEAM_COLORS);
+export const TEAM_COLOR_NAMES = Object.keys(TEAM_COLORS).filter(
+  (name): name is TeamColorName => name in TEAM_COLORS,
+);

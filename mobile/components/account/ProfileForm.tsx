@@ -4,18 +4,17 @@ import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { useSaveProfile } from '../../hooks/account/useAccount';
+import { useUpload } from '../../hooks/media/useUpload';
 import { useDraftForm } from '../../hooks/useDraftForm';
 import { CityField } from '../places/CityField';
-import { Avatar } from '../ui/Avatar';
 import { Button } from '../ui/Button';
 import { FormField } from '../ui/Field';
 import { Footer } from '../ui/Footer';
 import { LevelField } from '../ui/LevelField';
-import { PitchCard } from '../ui/PitchCard';
 import { ScrollBody } from '../ui/ScrollBody';
 import { MultipleSportsPicker } from '../ui/SportPickers';
-import { Text } from '../ui/Text';
 import { TextField } from '../ui/TextField';
+import { ProfilePhotoCard } from './ProfilePhotoCard';
 
 const formSchema = profileSchema.omit({ homeCityId: true }).extend({ homeCity: citySchema.nullable() });
 
@@ -35,10 +34,15 @@ export function ProfileForm({ account, submitLabel, onSaved }: ProfileFormProps)
       displayName: account.displayName,
       sports: account.hasProfile ? account.sports : [DEFAULT_SPORT],
       level: account.level,
+      photoKey: account.photoKey,
       homeCity: account.homeCity,
     },
   });
-  const displayName = useWatch({ control: form.control, name: 'displayName' });
+  const [displayName, photoKey = null] = useWatch({
+    control: form.control,
+    name: ['displayName', 'photoKey'],
+  });
+  const photoUpload = useUpload('profile_photo', (key) => form.setValue('photoKey', key));
 
   function submitProfile(): void {
     form.submitForm(({ homeCity, ...profile }) =>
@@ -58,12 +62,11 @@ export function ProfileForm({ account, submitLabel, onSaved }: ProfileFormProps)
   return (
     <>
       <ScrollBody layout="form">
-        <PitchCard className="items-center gap-3 p-5">
-          <Avatar user={{ ...account, displayName }} size={88} ringColor="on-dark" />
-          <Text variant="compact" color="pitch-text" className="text-center">
-            {t('profile.setupHint')}
-          </Text>
-        </PitchCard>
+        <ProfilePhotoCard
+          user={{ ...account, displayName, photoKey }}
+          upload={photoUpload}
+          onRemove={() => form.setValue('photoKey', null)}
+        />
         <FormField control={form.control} name="displayName" label={t('profile.displayName')}>
           {(field) => (
             <TextField
@@ -91,7 +94,11 @@ export function ProfileForm({ account, submitLabel, onSaved }: ProfileFormProps)
         </FormField>
       </ScrollBody>
       <Footer>
-        <Button label={submitLabel} isLoading={saveProfile.isPending} onPress={submitProfile} />
+        <Button
+          label={submitLabel}
+          isLoading={saveProfile.isPending || photoUpload.status === 'pending'}
+          onPress={submitProfile}
+        />
       </Footer>
     </>
   );

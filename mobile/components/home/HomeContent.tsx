@@ -2,10 +2,12 @@ import type { Home } from '@cinque/core';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
 import { JoinByCodeField } from '../invites/JoinByCodeField';
 import { ScorePrompts } from '../matches/ScorePrompts';
 import { PushOffer } from '../notifications/PushOffer';
+import { JoinRequestPrompts, MyTeamsSection } from '../teams/TeamHomeSections';
 import { Button } from '../ui/Button';
 import { EmptyState } from '../ui/EmptyState';
 import { TextButton } from '../ui/TextButton';
@@ -30,6 +32,7 @@ export function HomeContent({ home }: { home: Home }): ReactNode {
       <PushOffer />
       <JoinByCodeField />
       <ComingUpSection rows={laterRows} />
+      <MyTeamsSection teams={home.teams} />
       <PastMatchesSection matches={home.pastMatches} />
     </>
   );
@@ -40,6 +43,7 @@ function HomePrompts({ home }: { home: Home }): ReactNode {
   return (
     <>
       <ScorePrompts matches={home.matchesAwaitingScore} />
+      <JoinRequestPrompts teams={home.teams} />
     </>
   );
 }
@@ -50,7 +54,10 @@ function EmptyHome(): ReactNode {
     <EmptyState title={t('home.emptyTitle')} message={t('home.emptyMessage')}>
       <Button icon="add" label={t('home.createMatch')} onPress={() => router.push('/matches/new')} />
       <JoinByCodeField />
-      <TextButton label={t('home.findGame')} onPress={() => router.navigate('/discover')} />
+      <View className="flex-row flex-wrap justify-center gap-x-8">
+        <TextButton label={t('home.findGame')} onPress={() => router.navigate('/discover')} />
+        <TextButton label={t('teams.find')} onPress={() => router.push('/teams/search')} />
+      </View>
     </EmptyState>
   );
 }

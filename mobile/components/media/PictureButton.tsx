@@ -18,7 +18,15 @@ interface PictureButtonProps {
 }
 
 /** Adds, replaces or removes the one picture of a form. */
-export function PictureButton({ label, purpose, upload, hasPicture, onRemove, className, children }: PictureButtonProps): ReactNode {
+export function PictureButton({
+  label,
+  purpose,
+  upload,
+  hasPicture,
+  onRemove,
+  className,
+  children,
+}: PictureButtonProps): ReactNode {
   const sourceSheet = useDisclosure();
 
   function removePicture(): void {
@@ -31,7 +39,13 @@ export function PictureButton({ label, purpose, upload, hasPicture, onRemove, cl
       <Touchable aria-label={label} className={className} onPress={sourceSheet.open}>
         {children}
       </Touchable>
-      <ImageSourceSheet {...sourceSheet.props} title={label} purpose={purpose} onPicked={upload.start} onRemove={hasPicture ? removePicture : undefined} />
+      <ImageSourceSheet
+        {...sourceSheet.props}
+        title={label}
+        purpose={purpose}
+        onPicked={upload.start}
+        onRemove={hasPicture ? removePicture : undefined}
+      />
     </>
   );
 }

@@ -28,17 +28,29 @@ export function CaptaincySheet({ team, ...sheetProps }: DisclosureProps & { team
         <SheetBody>
           <ListCard>
             {candidates.map(({ user, role }) => (
-              <ListRow key={user.id} title={getDisplayName(user)} subtitle={t(`teamRoles.${role}`)} leading={<Avatar user={user} />} onPress={() => selectSuccessor(user)} />
+              <ListRow
+                key={user.id}
+                title={getDisplayName(user)}
+                subtitle={t(`teamRoles.${role}`)}
+                leading={<Avatar user={user} />}
+                onPress={() => selectSuccessor(user)}
+              />
             ))}
           </ListCard>
         </SheetBody>
       </Sheet>
-      {successor && <CaptaincyDialog isOpen teamId={team.id} user={successor} onClose={() => setSuccessor(null)} />}
+      {successor && (
+        <CaptaincyDialog isOpen teamId={team.id} user={successor} onClose={() => setSuccessor(null)} />
+      )}
     </>
   );
 }
 
-export function CaptaincyDialog({ teamId, user, ...dialogProps }: DisclosureProps & { teamId: string; user: UserSummary }): ReactNode {
+export function CaptaincyDialog({
+  teamId,
+  user,
+  ...dialogProps
+}: DisclosureProps & { teamId: string; user: UserSummary }): ReactNode {
   const { t } = useTranslation();
   const transferCaptaincy = useTransferCaptaincy(teamId, user.id);
 

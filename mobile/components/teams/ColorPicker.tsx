@@ -15,7 +15,10 @@ import { Touchable } from '../ui/Touchable';
 export function ColorPicker({ value, onChange, label, hasError }: ControlProps<TeamColor>): ReactNode {
   const { t } = useTranslation();
   const sheet = useDisclosure();
-  const options = TEAM_COLOR_NAMES.map((name) => ({ color: TEAM_COLORS[name], name: t(`teamColors.${name}`) }));
+  const options = TEAM_COLOR_NAMES.map((name) => ({
+    color: TEAM_COLORS[name],
+    name: t(`teamColors.${name}`),
+  }));
   const selectedName = options.find(({ color }) => color === value)?.name;
 
   function selectColor(color: TeamColor): void {
@@ -25,8 +28,15 @@ export function ColorPicker({ value, onChange, label, hasError }: ControlProps<T
 
   return (
     <>
-      <Touchable aria-label={`${label}, ${selectedName}`} className={clsx(getControlClassName({ hasError }), 'gap-2.5 px-3')} onPress={sheet.open}>
-        <View className="size-6 rounded-full border border-foreground/20" style={{ backgroundColor: value }} />
+      <Touchable
+        aria-label={`${label}, ${selectedName}`}
+        className={clsx(getControlClassName({ hasError }), 'gap-2.5 px-3')}
+        onPress={sheet.open}
+      >
+        <View
+          className="size-6 rounded-full border border-foreground/20"
+          style={{ backgroundColor: value }}
+        />
         <Text variant="input" numberOfLines={1} className="flex-1">
           {selectedName}
         </Text>
@@ -35,8 +45,18 @@ export function ColorPicker({ value, onChange, label, hasError }: ControlProps<T
         <SheetBody>
           <View role="radiogroup" aria-label={label} className="flex-row flex-wrap">
             {options.map(({ color, name }) => (
-              <Touchable key={color} role="radio" aria-label={name} aria-checked={color === value} className="w-[16.6%] items-center py-2" onPress={() => selectColor(color)}>
-                <View className="size-11 items-center justify-center rounded-full border border-foreground/20" style={{ backgroundColor: color }}>
+              <Touchable
+                key={color}
+                role="radio"
+                aria-label={name}
+                aria-checked={color === value}
+                className="w-[16.6%] items-center py-2"
+                onPress={() => selectColor(color)}
+              >
+                <View
+                  className="size-11 items-center justify-center rounded-full border border-foreground/20"
+                  style={{ backgroundColor: color }}
+                >
                   {color === value && <Icon name="checkmark" size={24} color={selectTextToken(color)} />}
                 </View>
               </Touchable>

@@ -40,7 +40,11 @@ function EditTeamForm({ team, onClose }: { team: TeamDetail; onClose: () => void
         <TeamFields form={form} memberCount={team.members.length} />
       </SheetBody>
       <SheetFooter>
-        <Button label={t('common.save')} isLoading={updateTeam.isPending || form.crestUpload.status === 'pending'} onPress={submitSettings} />
+        <Button
+          label={t('common.save')}
+          isLoading={updateTeam.isPending || form.crestUpload.status === 'pending'}
+          onPress={submitSettings}
+        />
       </SheetFooter>
     </>
   );

@@ -15,7 +15,13 @@ import { ConfirmDialog } from '../ui/ConfirmDialog';
 import { Sheet } from '../ui/Sheet';
 import { MemberForm } from './MemberForm';
 
-export function JoinRequestCard({ team, request: { user, requestedAt } }: { team: TeamDetail; request: JoinRequest }): ReactNode {
+export function JoinRequestCard({
+  team,
+  request: { user, requestedAt },
+}: {
+  team: TeamDetail;
+  request: JoinRequest;
+}): ReactNode {
   const { t } = useTranslation();
   const now = useNow();
   const acceptSheet = useDisclosure();
@@ -28,11 +34,20 @@ export function JoinRequestCard({ team, request: { user, requestedAt } }: { team
     <>
       <PromptCard
         title={name}
-        subtitle={joinFacts(t('levels.number', { level: user.level }), user.ratingCount > 0 && formatReputation(user.reputation), formatRelativeTime(requestedAt, now))}
+        subtitle={joinFacts(
+          t('levels.number', { level: user.level }),
+          user.ratingCount > 0 && formatReputation(user.reputation),
+          formatRelativeTime(requestedAt, now),
+        )}
         leading={<Avatar user={user} />}
         onPress={() => router.push(`/players/${user.id}`)}
       >
-        <Button variant="secondary" label={t('teams.refuse')} className="flex-1" onPress={refuseDialog.open} />
+        <Button
+          variant="secondary"
+          label={t('teams.refuse')}
+          className="flex-1"
+          onPress={refuseDialog.open}
+        />
         <Button label={t('teams.accept')} className="flex-1" onPress={acceptSheet.open} />
       </PromptCard>
 

@@ -16,7 +16,13 @@ import { MemberForm } from './MemberForm';
 import { Shirt } from './Shirt';
 
 /** A member's shirt as the captain's button, with the sheet and dialogs that it leads to. */
-export function MemberEditor({ team, member: { user, role, shirtNumber } }: { team: TeamDetail; member: TeamMember }): ReactNode {
+export function MemberEditor({
+  team,
+  member: { user, role, shirtNumber },
+}: {
+  team: TeamDetail;
+  member: TeamMember;
+}): ReactNode {
   const { t } = useTranslation();
   const sheet = useDisclosure();
   const captaincyDialog = useDisclosure();
@@ -27,17 +33,39 @@ export function MemberEditor({ team, member: { user, role, shirtNumber } }: { te
 
   return (
     <>
-      <Touchable aria-label={t('teams.editMember', { name })} aria-valuetext={shirtNumber?.toString()} className="-mr-1 min-h-12 flex-row items-center gap-0.5" onPress={sheet.open}>
+      <Touchable
+        aria-label={t('teams.editMember', { name })}
+        aria-valuetext={shirtNumber?.toString()}
+        className="-mr-1 min-h-12 flex-row items-center gap-0.5"
+        onPress={sheet.open}
+      >
         <Shirt kit={team} shirtNumber={shirtNumber} />
         <Icon name="ellipsis-vertical" size={16} color="foreground-muted" />
       </Touchable>
 
       <Sheet {...sheet.props} title={name} subtitle={team.name}>
-        <MemberForm team={team} defaultValues={{ role, shirtNumber }} submitLabel={t('common.save')} mutation={updateMember} onSaved={sheet.close}>
+        <MemberForm
+          team={team}
+          defaultValues={{ role, shirtNumber }}
+          submitLabel={t('common.save')}
+          mutation={updateMember}
+          onSaved={sheet.close}
+        >
           {user.id !== team.captainId && (
             <ListCard>
-              <ListRow title={t('teams.makeCaptain')} leading={<Icon name="ribbon-outline" />} trailing={null} onPress={captaincyDialog.open} />
-              <ListRow title={t('teams.removeMember')} titleColor="danger-text" leading={<Icon name="person-remove-outline" color="danger-text" />} trailing={null} onPress={removeDialog.open} />
+              <ListRow
+                title={t('teams.makeCaptain')}
+                leading={<Icon name="ribbon-outline" />}
+                trailing={null}
+                onPress={captaincyDialog.open}
+              />
+              <ListRow
+                title={t('teams.removeMember')}
+                titleColor="danger-text"
+                leading={<Icon name="person-remove-outline" color="danger-text" />}
+                trailing={null}
+                onPress={removeDialog.open}
+              />
             </ListCard>
           )}
         </MemberForm>

@@ -1,4 +1,11 @@
-import { listFreeShirtNumbers, type MemberSettings, type memberSettingsSchema, type Sport, SPORT_DEFINITIONS, type TeamMember } from '@cinque/core';
+import {
+  listFreeShirtNumbers,
+  type MemberSettings,
+  type memberSettingsSchema,
+  type Sport,
+  SPORT_DEFINITIONS,
+  type TeamMember,
+} from '@cinque/core';
 import type { ReactNode } from 'react';
 import type { Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -31,7 +38,13 @@ export function MemberFields({ control, team, members, roleLabel }: MemberFields
         {({ value, onChange, label }) => (
           <View role="radiogroup" aria-label={label} className="-my-1 flex-row flex-wrap gap-x-2">
             {SPORT_DEFINITIONS[team.sport].roles.map((role) => (
-              <Chip key={role} role="radio" label={t(`teamRoles.${role}`)} isSelected={role === value} onPress={() => onChange(role)} />
+              <Chip
+                key={role}
+                role="radio"
+                label={t(`teamRoles.${role}`)}
+                isSelected={role === value}
+                onPress={() => onChange(role)}
+              />
             ))}
           </View>
         )}
@@ -43,7 +56,12 @@ export function MemberFields({ control, team, members, roleLabel }: MemberFields
   );
 }
 
-function ShirtNumberInput({ value, onChange, kit, ...field }: ControlProps<number | null> & { kit: Kit }): ReactNode {
+function ShirtNumberInput({
+  value,
+  onChange,
+  kit,
+  ...field
+}: ControlProps<number | null> & { kit: Kit }): ReactNode {
   const { t } = useTranslation();
 
   // A third digit is kept, so that 100 gets the range error instead of becoming 10.
@@ -55,7 +73,15 @@ function ShirtNumberInput({ value, onChange, kit, ...field }: ControlProps<numbe
   return (
     <View className="flex-row items-center gap-3">
       <View className="flex-1">
-        <TextField {...field} value={value?.toString() ?? ''} placeholder={t('teams.shirtNumberPlaceholder')} keyboardType="number-pad" returnKeyType="done" selectTextOnFocus onChange={changeText} />
+        <TextField
+          {...field}
+          value={value?.toString() ?? ''}
+          placeholder={t('teams.shirtNumberPlaceholder')}
+          keyboardType="number-pad"
+          returnKeyType="done"
+          selectTextOnFocus
+          onChange={changeText}
+        />
       </View>
       <Shirt kit={kit} shirtNumber={value} size={52} />
     </View>

@@ -19,12 +19,21 @@ interface MemberFormProps {
 }
 
 /** The content of a sheet that assigns a role and a shirt number. */
-export function MemberForm({ team, defaultValues, submitLabel, mutation, onSaved, children }: MemberFormProps): ReactNode {
+export function MemberForm({
+  team,
+  defaultValues,
+  submitLabel,
+  mutation,
+  onSaved,
+  children,
+}: MemberFormProps): ReactNode {
   const { t } = useTranslation();
   const form = useSchemaForm({ schema: memberSettingsSchema, defaultValues });
 
   function submitSettings(): void {
-    form.submitForm((settings) => mutation.mutate(settings, { onSuccess: onSaved, onRefusal: form.showRefusal }));
+    form.submitForm((settings) =>
+      mutation.mutate(settings, { onSuccess: onSaved, onRefusal: form.showRefusal }),
+    );
   }
 
   return (

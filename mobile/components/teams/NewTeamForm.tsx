@@ -1,4 +1,10 @@
-import { getDefaultRole, memberSettingsSchema, type Sport, SPORT_DEFINITIONS, TEAM_COLORS } from '@cinque/core';
+import {
+  getDefaultRole,
+  memberSettingsSchema,
+  type Sport,
+  SPORT_DEFINITIONS,
+  TEAM_COLORS,
+} from '@cinque/core';
 import { router } from 'expo-router';
 import { type ReactNode, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -57,10 +63,19 @@ export function NewTeamForm({ defaultSport }: { defaultSport: Sport }): ReactNod
     <>
       <ScrollBody layout="form">
         <TeamFields form={teamForm} memberCount={1} />
-        <MemberFields control={captainForm.control} team={teamForm.settings} members={[]} roleLabel={t('teams.ownRole')} />
+        <MemberFields
+          control={captainForm.control}
+          team={teamForm.settings}
+          members={[]}
+          roleLabel={t('teams.ownRole')}
+        />
       </ScrollBody>
       <Footer>
-        <Button label={t('teams.create')} isLoading={createTeam.isPending || teamForm.crestUpload.status === 'pending'} onPress={submitTeam} />
+        <Button
+          label={t('teams.create')}
+          isLoading={createTeam.isPending || teamForm.crestUpload.status === 'pending'}
+          onPress={submitTeam}
+        />
       </Footer>
     </>
   );

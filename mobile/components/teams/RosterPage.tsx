@@ -33,7 +33,11 @@ export function RosterPage({ team }: { team: TeamDetail }): ReactNode {
     <>
       <ScrollBody onRefresh={() => queryClient.refetchQueries({ type: 'active' })}>
         {isCaptain && requestsQuery.isLoadingError && (
-          <Notice tone="warning" message={t('teams.requestsUnavailable')} action={{ label: t('common.retry'), onPress: () => void requestsQuery.refetch() }} />
+          <Notice
+            tone="warning"
+            message={t('teams.requestsUnavailable')}
+            action={{ label: t('common.retry'), onPress: () => void requestsQuery.refetch() }}
+          />
         )}
         {isCaptain && requests.length > 0 && (
           <Section title={t('teams.joinRequests')} detail={requests.length}>
@@ -42,7 +46,11 @@ export function RosterPage({ team }: { team: TeamDetail }): ReactNode {
             ))}
           </Section>
         )}
-        <Section title={t('teams.roster')} detail={team.members.length} action={isMember ? inviteAction : undefined}>
+        <Section
+          title={t('teams.roster')}
+          detail={team.members.length}
+          action={isMember ? inviteAction : undefined}
+        >
           <ListCard>
             {team.members.map((member) => (
               <MemberRow key={member.user.id} team={team} member={member} isEditable={isCaptain} />
@@ -51,10 +59,16 @@ export function RosterPage({ team }: { team: TeamDetail }): ReactNode {
         </Section>
         {isMember && <InviteCodeCard invite={team.invite} summary={inviteSummary} />}
       </ScrollBody>
-      {!isMember && !requestsQuery.isPending && <JoinFooter teamId={team.id} hasRequested={requests.length > 0} />}
+      {!isMember && !requestsQuery.isPending && (
+        <JoinFooter teamId={team.id} hasRequested={requests.length > 0} />
+      )}
       {isCaptain && team.members.length === 1 && requests.length === 0 && (
         <Footer note={t('teams.inviteHint')}>
-          <Button icon="share-outline" label={t('invites.share')} onPress={() => shareInvite(team.invite, inviteSummary)} />
+          <Button
+            icon="share-outline"
+            label={t('invites.share')}
+            onPress={() => shareInvite(team.invite, inviteSummary)}
+          />
         </Footer>
       )}
     </>
@@ -68,11 +82,21 @@ function JoinFooter({ teamId, hasRequested }: { teamId: string; hasRequested: bo
 
   return hasRequested ? (
     <Footer note={t('teams.requestSent')}>
-      <Button variant="secondary" label={t('teams.withdrawRequest')} isLoading={withdrawRequest.isPending} onPress={() => withdrawRequest.mutate()} />
+      <Button
+        variant="secondary"
+        label={t('teams.withdrawRequest')}
+        isLoading={withdrawRequest.isPending}
+        onPress={() => withdrawRequest.mutate()}
+      />
     </Footer>
   ) : (
     <Footer>
-      <Button icon="person-add-outline" label={t('teams.requestToJoin')} isLoading={requestToJoin.isPending} onPress={() => requestToJoin.mutate(undefined, { onSuccess: playSuccessHaptic })} />
+      <Button
+        icon="person-add-outline"
+        label={t('teams.requestToJoin')}
+        isLoading={requestToJoin.isPending}
+        onPress={() => requestToJoin.mutate(undefined, { onSuccess: playSuccessHaptic })}
+      />
     </Footer>
   );
 }

@@ -27,11 +27,23 @@ export function Shirt({ kit, shirtNumber, size = 42 }: ShirtProps): ReactNode {
     <View style={{ width: size, height: size }}>
       <Svg width={size} height={size} viewBox="0 0 40 40">
         {/* The stroke keeps the shape of a shirt whose colour equals the surface. */}
-        <Path d={OUTLINE_PATH} fill={kit.primaryColor} stroke={colors.foreground} strokeOpacity={0.25} strokeWidth={0.6} strokeLinejoin="round" />
+        <Path
+          d={OUTLINE_PATH}
+          fill={kit.primaryColor}
+          stroke={colors.foreground}
+          strokeOpacity={0.25}
+          strokeWidth={0.6}
+          strokeLinejoin="round"
+        />
         <Path d={TRIM_PATH} fill="none" stroke={kit.secondaryColor} strokeWidth={1.8} />
       </Svg>
       <View className="absolute inset-0 items-center justify-center" style={{ paddingTop: size / 12 }}>
-        <Text weight="bold" color={selectTextToken(kit.primaryColor)} allowFontScaling={false} style={{ fontSize, lineHeight: fontSize * 1.25 }}>
+        <Text
+          weight="bold"
+          color={selectTextToken(kit.primaryColor)}
+          allowFontScaling={false}
+          style={{ fontSize, lineHeight: fontSize * 1.25 }}
+        >
           {shirtNumber}
         </Text>
       </View>

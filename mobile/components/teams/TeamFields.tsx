@@ -37,9 +37,20 @@ export function TeamFields({ form, memberCount }: { form: TeamForm; memberCount:
 
   return (
     <>
-      <TeamBanner team={{ ...settings, name: settings.name.trim() || t('teams.unnamed') }} memberCount={memberCount} />
+      <TeamBanner
+        team={{ ...settings, name: settings.name.trim() || t('teams.unnamed') }}
+        memberCount={memberCount}
+      />
       <FormField control={control} name="name" label={t('teams.name')}>
-        {(field) => <TextField {...field} placeholder={t('teams.namePlaceholder')} autoCapitalize="words" autoCorrect={false} returnKeyType="done" />}
+        {(field) => (
+          <TextField
+            {...field}
+            placeholder={t('teams.namePlaceholder')}
+            autoCapitalize="words"
+            autoCorrect={false}
+            returnKeyType="done"
+          />
+        )}
       </FormField>
       <FormField control={control} name="sport" label={t('teams.sport')}>
         {(field) => <SportPicker {...field} />}
@@ -65,8 +76,18 @@ function CrestField({ form: { control, settings, crestUpload } }: { form: TeamFo
     <FormField control={control} name="crestKey" label={t('teams.crest')}>
       {({ onChange }) => (
         <>
-          <PictureButton label={label} purpose="crest" upload={crestUpload} hasPicture={hasCrest} className={`${getControlClassName({})} gap-2.5 px-3.5`} onRemove={() => onChange(null)}>
-            <Icon name={hasCrest ? 'checkmark-circle' : 'image-outline'} color={hasCrest ? 'success-text' : 'foreground-muted'} />
+          <PictureButton
+            label={label}
+            purpose="crest"
+            upload={crestUpload}
+            hasPicture={hasCrest}
+            className={`${getControlClassName({})} gap-2.5 px-3.5`}
+            onRemove={() => onChange(null)}
+          >
+            <Icon
+              name={hasCrest ? 'checkmark-circle' : 'image-outline'}
+              color={hasCrest ? 'success-text' : 'foreground-muted'}
+            />
             <Text variant="input" className="flex-1">
               {label}
             </Text>

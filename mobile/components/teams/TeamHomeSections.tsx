@@ -16,7 +16,11 @@ export function MyTeamsSection({ teams }: { teams: MyTeam[] }): ReactNode {
   const { t } = useTranslation();
 
   return (
-    <Section title={t('teams.myTeams')} detail={teams.length || undefined} action={{ label: t('teams.find'), onPress: () => router.push('/teams/search') }}>
+    <Section
+      title={t('teams.myTeams')}
+      detail={teams.length || undefined}
+      action={{ label: t('teams.find'), onPress: () => router.push('/teams/search') }}
+    >
       <ListCard>
         {teams.map((team) => (
           <ListRow
@@ -24,12 +28,19 @@ export function MyTeamsSection({ teams }: { teams: MyTeam[] }): ReactNode {
             title={team.name}
             subtitle={describeTeam(team)}
             leading={<Crest team={team} />}
-            trailing={team.status === 'requested' ? <Badge tone="warning" label={t('teams.requested')} /> : undefined}
+            trailing={
+              team.status === 'requested' ? <Badge tone="warning" label={t('teams.requested')} /> : undefined
+            }
             onPress={() => router.push(`/teams/${team.id}`)}
           />
         ))}
         {teams.length === 0 && (
-          <ListRow title={t('teams.start')} subtitle={t('teams.startHint')} leading={<IconTile icon="shirt-outline" />} onPress={() => router.push('/teams/new')} />
+          <ListRow
+            title={t('teams.start')}
+            subtitle={t('teams.startHint')}
+            leading={<IconTile icon="shirt-outline" />}
+            onPress={() => router.push('/teams/new')}
+          />
         )}
       </ListCard>
     </Section>

@@ -31,7 +31,12 @@ export function TeamMenu({ team }: { team: TeamDetail }): ReactNode {
         title={team.name}
         actions={[
           isCaptain && { label: t('teams.edit'), icon: 'create-outline', onPress: editSheet.open },
-          isCaptain && hasTeammates && { label: t('teams.transfer'), icon: 'ribbon-outline', onPress: captaincySheet.open },
+          isCaptain &&
+            hasTeammates && {
+              label: t('teams.transfer'),
+              icon: 'ribbon-outline',
+              onPress: captaincySheet.open,
+            },
           isCaptain && { label: t('teams.replaceCode'), icon: 'refresh-outline', onPress: codeDialog.open },
           {
             label: t(hasTeammates ? 'teams.leave.action' : 'teams.delete.action'),

@@ -26,7 +26,11 @@ export function TeamHeader({ team, tab }: TeamPageProps): ReactNode {
       <View className="px-4 pb-1">
         <TeamBanner team={team} memberCount={team.members.length} />
       </View>
-      <PageTabs tabs={pages} value={selectedPage.value} onChange={(value) => router.setParams({ tab: value })} />
+      <PageTabs
+        tabs={pages}
+        value={selectedPage.value}
+        onChange={(value) => router.setParams({ tab: value })}
+      />
     </>
   );
 }

@@ -37,7 +37,12 @@ export function TeamSearchResults({ name }: { name: string }): ReactNode {
           )}
           ListEmptyComponent={
             <EmptyState icon="search-outline" title={t('teams.noResults')} message={t('teams.noResultsHint')}>
-              <Button variant="secondary" icon="add" label={t('teams.start')} onPress={() => router.push('/teams/new')} />
+              <Button
+                variant="secondary"
+                icon="add"
+                label={t('teams.start')}
+                onPress={() => router.push('/teams/new')}
+              />
             </EmptyState>
           }
         />

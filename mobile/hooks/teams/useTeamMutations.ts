@@ -44,7 +44,9 @@ export function useWithdrawJoinRequest(teamId: string): TeamMutation {
 }
 
 export function useAcceptJoinRequest(teamId: string, memberId: string): TeamMutation<MemberSettings> {
-  return useTeamMutation((api, settings) => api.post(`/teams/${teamId}/join-requests/${memberId}/acceptance`, settings));
+  return useTeamMutation((api, settings) =>
+    api.post(`/teams/${teamId}/join-requests/${memberId}/acceptance`, settings),
+  );
 }
 
 export function useRefuseJoinRequest(teamId: string, memberId: string): TeamMutation {

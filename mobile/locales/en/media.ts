@@ -10,7 +10,6 @@ export const media = {
   percent: '{{percent}}%',
   addPhoto: 'Add a photo',
   changePhoto: 'Change photo',
-  profilePhoto: 'Profile photo',
   share: 'Share',
   shareFailed: "Couldn't share this photo. Check your connection.",
   viewer: 'Photo viewer',

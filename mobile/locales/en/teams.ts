@@ -45,7 +45,8 @@ export const teams = {
   transferHint: 'Who takes the armband?',
   makeCaptain: 'Make captain',
   makeCaptainTitle: 'Make {{name}} captain?',
-  makeCaptainMessage: 'They will manage the roster and tournament entries. You stay in the team, and only they can hand the captaincy back.',
+  makeCaptainMessage:
+    'They will manage the roster and tournament entries. You stay in the team, and only they can hand the captaincy back.',
   replaceCode: 'Replace invite code',
   replaceCodeTitle: 'Replace the invite code?',
   replaceCodeMessage: 'The current code, link and QR code stop working. Members and pending requests stay.',
@@ -72,9 +73,35 @@ export const teams = {
   noResultsHint: 'Check the spelling, or ask the captain for the invite code.',
 };
 
-export const teamRoles = { goalkeeper: 'Goalkeeper', defender: 'Defender', midfielder: 'Midfielder', forward: 'Forward', player: 'Player', coach: 'Coach' };
+export const teamRoles = {
+  goalkeeper: 'Goalkeeper',
+  defender: 'Defender',
+  midfielder: 'Midfielder',
+  forward: 'Forward',
+  player: 'Player',
+  coach: 'Coach',
+};
 
-export const teamColors = { red: 'Red', orange: 'Orange', yellow: 'Yellow', lime: 'Lime', green: 'Green', teal: 'Teal', sky: 'Sky blue', azure: 'Azure', blue: 'Blue', navy: 'Navy', purple: 'Purple', magenta: 'Magenta', pink: 'Pink', maroon: 'Maroon', brown: 'Brown', white: 'White', grey: 'Grey', black: 'Black' };
+export const teamColors = {
+  red: 'Red',
+  orange: 'Orange',
+  yellow: 'Yellow',
+  lime: 'Lime',
+  green: 'Green',
+  teal: 'Teal',
+  sky: 'Sky blue',
+  azure: 'Azure',
+  blue: 'Blue',
+  navy: 'Navy',
+  purple: 'Purple',
+  magenta: 'Magenta',
+  pink: 'Pink',
+  maroon: 'Maroon',
+  brown: 'Brown',
+  white: 'White',
+  grey: 'Grey',
+  black: 'Black',
+};
 
 export const teamErrors = {
   TEAM_NOT_FOUND: 'This team no longer exists.',

@@ -10,7 +10,6 @@ export const media = {
   percent: '{{percent}}%',
   addPhoto: 'Aggiungi una foto',
   changePhoto: 'Cambia foto',
-  profilePhoto: 'Foto del profilo',
   share: 'Condividi',
   shareFailed: 'Impossibile condividere la foto. Controlla la connessione.',
   viewer: 'Visualizzatore di foto',

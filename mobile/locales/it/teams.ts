@@ -45,10 +45,12 @@ export const teams = {
   transferHint: 'Chi diventa capitano?',
   makeCaptain: 'Nomina capitano',
   makeCaptainTitle: 'Dare la fascia a {{name}}?',
-  makeCaptainMessage: 'Gestirà la rosa e le iscrizioni ai tornei. Tu resti in squadra, e solo il nuovo capitano può ridarti la fascia.',
+  makeCaptainMessage:
+    'Gestirà la rosa e le iscrizioni ai tornei. Tu resti in squadra, e solo il nuovo capitano può ridarti la fascia.',
   replaceCode: 'Sostituisci il codice',
   replaceCodeTitle: 'Sostituire il codice di invito?',
-  replaceCodeMessage: 'Il codice, il link e il QR attuali smettono di funzionare. Membri e richieste restano.',
+  replaceCodeMessage:
+    'Il codice, il link e il QR attuali smettono di funzionare. Membri e richieste restano.',
   leave: {
     action: 'Lascia la squadra',
     title: 'Lasciare {{name}}?',
@@ -72,9 +74,35 @@ export const teams = {
   noResultsHint: 'Controlla come si scrive, o chiedi il codice al capitano.',
 };
 
-export const teamRoles = { goalkeeper: 'Portiere', defender: 'Difensore', midfielder: 'Centrocampista', forward: 'Attaccante', player: 'Giocatore', coach: 'Allenatore' };
+export const teamRoles = {
+  goalkeeper: 'Portiere',
+  defender: 'Difensore',
+  midfielder: 'Centrocampista',
+  forward: 'Attaccante',
+  player: 'Giocatore',
+  coach: 'Allenatore',
+};
 
-export const teamColors = { red: 'Rosso', orange: 'Arancione', yellow: 'Giallo', lime: 'Lime', green: 'Verde', teal: 'Ottanio', sky: 'Celeste', azure: 'Azzurro', blue: 'Blu', navy: 'Blu notte', purple: 'Viola', magenta: 'Magenta', pink: 'Rosa', maroon: 'Granata', brown: 'Marrone', white: 'Bianco', grey: 'Grigio', black: 'Nero' };
+export const teamColors = {
+  red: 'Rosso',
+  orange: 'Arancione',
+  yellow: 'Giallo',
+  lime: 'Lime',
+  green: 'Verde',
+  teal: 'Ottanio',
+  sky: 'Celeste',
+  azure: 'Azzurro',
+  blue: 'Blu',
+  navy: 'Blu notte',
+  purple: 'Viola',
+  magenta: 'Magenta',
+  pink: 'Rosa',
+  maroon: 'Granata',
+  brown: 'Marrone',
+  white: 'Bianco',
+  grey: 'Grigio',
+  black: 'Nero',
+};
 
 export const teamErrors = {
   TEAM_NOT_FOUND: 'Questa squadra non esiste più.',

@@ -19,7 +19,17 @@ export default function TeamSearchScreen(): ReactNode {
       title={t('teams.find')}
       subheader={
         <View className="px-4 pb-3">
-          <TextField autoFocus icon="search-outline" label={t('teams.name')} placeholder={t('teams.name')} value={text} maxLength={MAX_NAME_LENGTH} autoCorrect={false} returnKeyType="search" onChange={setText} />
+          <TextField
+            autoFocus
+            icon="search-outline"
+            label={t('teams.name')}
+            placeholder={t('teams.name')}
+            value={text}
+            maxLength={MAX_NAME_LENGTH}
+            autoCorrect={false}
+            returnKeyType="search"
+            onChange={setText}
+          />
         </View>
       }
     >

@@ -39,3 +39,12 @@ export function updateUserRow(
     .returningAll()
     .executeTakeFirstOrThrow();
 }
+
+export function lockUser(database: Database, userId: string): Promise<UserRow> {
+  return database
+    .selectFrom('users')
+    .selectAll()
+    .where('id', '=', userId)
+    .forNoKeyUpdate()
+    .executeTakeFirstOrThrow();
+}

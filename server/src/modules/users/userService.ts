@@ -1,9 +1,11 @@
 import type { Account, Language, ProfileRequest } from '@cinque/core';
 
 import type { ServiceContext } from '../../context';
+import { runInTransaction } from '../../database/transaction';
 import { toCity } from '../cities/cityQueries';
 import { getCityRow } from '../cities/cityService';
-import { getUserRow, insertUserIfAbsent, updateUserRow, type UserRow } from './userQueries';
+import { replaceMedia } from '../media/mediaAttachment';
+import { getUserRow, insertUserIfAbsent, lockUser, updateUserRow, type UserRow } from './userQueries';
 import { toUserSummary } from './userSummary';
 
 export async function getAccount(context: ServiceContext, userId: string): Promise<Account> {
@@ -28,7 +30,20 @@ export async function saveProfile(
   if (profile.homeCityId) {
     await getCityRow(context, profile.homeCityId);
   }
-  return buildAccount(context, await updateUserRow(context.database, userId, profile));
+  return runInTransaction(context, async (transaction) => {
+    const { database } = transaction;
+    if (profile.photoKey !== undefined) {
+      const { photoKey: previousKey } = await lockUser(database, userId);
+      await replaceMedia(transaction, {
+        previousKey,
+        key: profile.photoKey,
+        userId,
+        purpose: 'profile_photo',
+        ownerId: userId,
+      });
+    }
+    return buildAccount(transaction, await updateUserRow(database, userId, profile));
+  });
 }
 
 export async function saveLanguage(

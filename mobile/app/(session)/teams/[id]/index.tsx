@@ -20,7 +20,11 @@ export default function TeamScreen(): ReactNode {
   const team = isRefusal(teamQuery.error) ? undefined : teamQuery.data;
 
   return (
-    <Screen title={t('teams.title')} action={team && isTeamMember(team, userId) && <TeamMenu team={team} />} subheader={team && <TeamHeader team={team} tab={tab} />}>
+    <Screen
+      title={t('teams.title')}
+      action={team && isTeamMember(team, userId) && <TeamMenu team={team} />}
+      subheader={team && <TeamHeader team={team} tab={tab} />}
+    >
       <QueryState query={teamQuery} skeleton={<Skeleton cardHeights={[104, 40]} rowCount={6} />}>
         {(loadedTeam) => <TeamPage team={loadedTeam} tab={tab} />}
       </QueryState>
