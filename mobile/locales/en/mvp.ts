@@ -17,7 +17,6 @@ export const closing = {
 };
 
 export const mvp = {
-  label: 'MVP',
   title: 'Tournament MVP',
   notOpenTitle: 'Voting isn’t open yet',
   notOpenMessage: 'When the tournament closes, every player gets one vote and {{hours}} hours to cast it.',

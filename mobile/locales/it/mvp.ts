@@ -17,7 +17,6 @@ export const closing = {
 };
 
 export const mvp = {
-  label: 'MVP',
   title: 'MVP del torneo',
   notOpenTitle: 'Il voto non è ancora aperto',
   notOpenMessage: 'Alla chiusura del torneo ogni giocatore ha un voto e {{hours}} ore per darlo.',

@@ -1,0 +1,47 @@
+import type { MvpOutcome, TournamentDetail } from '@cinque/core';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { getDisplayName, joinFacts } from '../../utils/text';
+import { PlayerCountRow } from '../tournaments/PlayerCountRow';
+import { Avatar } from '../ui/Avatar';
+import { CardSegment } from '../ui/Card';
+import { Notice } from '../ui/Notice';
+import { Section } from '../ui/Section';
+import { VirtualList } from '../ui/VirtualList';
+import { CelebrationCard } from './CelebrationCard';
+
+export function MvpResult({ tournament, outcome }: { tournament: TournamentDetail; outcome: MvpOutcome }): ReactNode {
+  const { t } = useTranslation();
+  const { tally, winnerId, decidedBy } = outcome;
+  const winner = tally.find(({ user }) => user.id === winnerId);
+  const winnerTeam = tournament.teams.find(({ id }) => id === winner?.teamId);
+
+  return (
+    <VirtualList
+      data={tally}
+      keyExtractor={({ user }) => user.id}
+      ListHeaderComponent={
+        <View className="gap-3">
+          {winner && (
+            <CelebrationCard
+              icon="star"
+              label={t('mvp.title')}
+              name={getDisplayName(winner.user)}
+              detail={joinFacts(winnerTeam?.name, t('mvp.voteCount', { count: winner.voteCount }))}
+              emblem={<Avatar user={winner.user} size={88} ringColor="gold" />}
+            />
+          )}
+          {decidedBy !== null && decidedBy !== 'votes' && <Notice message={t(`mvp.decidedBy.${decidedBy}`)} />}
+          <Section title={t('mvp.tally')} />
+        </View>
+      }
+      renderItem={({ item, index }) => (
+        <CardSegment isFirst={index === 0} isLast={index === tally.length - 1}>
+          <PlayerCountRow tournament={tournament} player={item} count={item.voteCount} isLeader={item === winner} />
+        </CardSegment>
+      )}
+    />
+  );
+}

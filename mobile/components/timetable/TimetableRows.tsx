@@ -1,0 +1,42 @@
+import type { TournamentDetail } from '@cinque/core';
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useSchedule } from '../../hooks/competition/useSchedule';
+import { useSavedTimetable } from '../../hooks/timetable/useTimetable';
+import { useDisclosure } from '../../hooks/useDisclosure';
+import { joinFacts } from '../../utils/text';
+import { Icon } from '../ui/Icon';
+import { ListRow } from '../ui/ListRow';
+import { DelaySheet } from './DelaySheet';
+
+export function TimetableRow({ tournament }: { tournament: TournamentDetail }): ReactNode {
+  const { t } = useTranslation();
+  const settings = useSavedTimetable(tournament.id).data?.settings;
+  const summary =
+    settings &&
+    joinFacts(t('timetable.pitchCount', { count: settings.pitchCount }), t('timetable.matchMinutes', { minutes: settings.matchMinutes }));
+
+  return (
+    <ListRow
+      title={t('timetable.title')}
+      subtitle={summary ?? t('timetable.notSet')}
+      leading={<Icon name="calendar-outline" color="foreground-muted" />}
+      onPress={() => router.push(`/tournaments/${tournament.id}/timetable`)}
+    />
+  );
+}
+
+export function DelayRow({ tournament }: { tournament: TournamentDetail }): ReactNode {
+  const { t } = useTranslation();
+  const sheet = useDisclosure();
+  const fixtures = useSchedule(tournament.id).data?.fixtures ?? [];
+
+  return (
+    <>
+      <ListRow title={t('fixtureDelays.title')} subtitle={t('fixtureDelays.rowHint')} leading={<Icon name="timer-outline" color="foreground-muted" />} onPress={sheet.open} />
+      <DelaySheet {...sheet.props} tournament={tournament} fixtures={fixtures} />
+    </>
+  );
+}

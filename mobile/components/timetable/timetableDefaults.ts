@@ -1,0 +1,45 @@
+import { type LeagueSettings, listBookedIntervals, type Fixture, type OneDaySettings, type TimetableSettings, type TournamentDetail, WEEKDAYS } from '@cinque/core';
+import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
+import { parseISO } from 'date-fns/parseISO';
+
+import { toLocalDateTime } from '../../utils/dates';
+
+export const DEFAULT_LAST_KICK_OFF_TIME = '18:00';
+const MIN_LEAGUE_SPAN_DAYS = 7;
+
+/** The form holds the fields of both modes, so switching between them loses nothing. */
+type TimetableFormValues = Omit<OneDaySettings, 'mode'> & Omit<LeagueSettings, 'mode'> & Pick<TimetableSettings, 'mode'>;
+
+export interface TimetableSource {
+  tournament: TournamentDetail;
+  fixtures: Fixture[];
+  savedSettings: TimetableSettings | null;
+}
+
+/** Returns the saved settings, or defaults that suit the tournament's dates. A plan resumes at the next match day. */
+export function getInitialSettings({ tournament, fixtures, savedSettings }: TimetableSource, now: Date): TimetableFormValues {
+  const { timeZone } = tournament.venue;
+  const firstDay = parseISO(tournament.startDate);
+  const spanDays = differenceInCalendarDays(parseISO(tournament.endDate), firstDay);
+  const isLeague = spanDays >= MIN_LEAGUE_SPAN_DAYS;
+
+  const today = toLocalDateTime(now, timeZone).date;
+  const nextInterval = listBookedIntervals(fixtures).find(({ fixture }) => fixture.status === 'pending');
+  const plannedDate = nextInterval ? toLocalDateTime(new Date(nextInterval.startMs), timeZone).date : tournament.startDate;
+
+  return {
+    mode: isLeague ? 'league' : 'one_day',
+    pitchCount: 2,
+    matchMinutes: isLeague ? 50 : 25,
+    firstKickOffTime: '10:00',
+    lastKickOffTime: spanDays > 0 ? DEFAULT_LAST_KICK_OFF_TIME : null,
+    changeoverMinutes: 5,
+    minRestMinutes: 15,
+    hasRestBreaks: false,
+    weekday: WEEKDAYS.find((weekday) => weekday === firstDay.getDay()) ?? WEEKDAYS[0],
+    kickOffTimes: ['20:00', '21:00'],
+    skippedDates: [],
+    ...savedSettings,
+    startDate: plannedDate < today ? today : plannedDate,
+  };
+}

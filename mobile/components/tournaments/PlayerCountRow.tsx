@@ -1,0 +1,32 @@
+import type { TournamentDetail, UserSummary } from '@cinque/core';
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+
+import { getDisplayName } from '../../utils/text';
+import { Avatar } from '../ui/Avatar';
+import { ListRow } from '../ui/ListRow';
+import { Text } from '../ui/Text';
+
+interface PlayerCountRowProps {
+  tournament: TournamentDetail;
+  player: { user: UserSummary; teamId: string };
+  count: number;
+  isLeader: boolean;
+}
+
+/** A player in a ranking by goals or votes. */
+export function PlayerCountRow({ tournament, player, count, isLeader }: PlayerCountRowProps): ReactNode {
+  return (
+    <ListRow
+      title={getDisplayName(player.user)}
+      subtitle={tournament.teams.find(({ id }) => id === player.teamId)?.name}
+      leading={<Avatar user={player.user} ringColor={isLeader ? 'gold' : undefined} />}
+      trailing={
+        <Text variant="section" isTabular color={isLeader ? 'primary-text' : 'foreground'}>
+          {count}
+        </Text>
+      }
+      onPress={() => router.push(`/players/${player.user.id}`)}
+    />
+  );
+}
