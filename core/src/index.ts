@@ -46,7 +46,6 @@ export * from './rules/matchTiming';
 export * from './rules/mvp';
 export * from './rules/namedTeamColors';
 export * from './rules/pitchCost';
-export * from './rules/publicPage';
 export * from './rules/qualifiers';
 export * from './rules/reputation';
 export * from './rules/roundRobin';

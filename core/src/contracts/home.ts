@@ -1,6 +1,7 @@
 import type { DocumentRequest } from './documents';
 import type { InvitedMatch } from './invitations';
 import type { MatchSummary } from './matches';
+import type { OpenMvpPoll } from './mvp';
 import type { MyTeam } from './teams';
 import type { TournamentSummary } from './tournaments';
 
@@ -13,6 +14,7 @@ export interface Home {
   /** Recently ended matches whose score the caller, as host, has not entered. */
   matchesAwaitingScore: MatchSummary[];
   invitedMatches: InvitedMatch[];
+  openMvpPolls: OpenMvpPoll[];
   teams: MyTeam[];
   /** Supplies the defaults of Create match. */
   lastHostedMatch: MatchSummary | null;

@@ -82,6 +82,8 @@ export interface TournamentDetail extends VersionedRecord, Omit<TournamentSettin
   status: TournamentStatus;
   venue: Venue;
   invite: Invite;
+  /** The web page that anyone can follow. Null for a private or draft tournament. */
+  publicPageUrl: string | null;
   rulebook: Rulebook | null;
   /** In order of appointment. */
   organizers: UserSummary[];

@@ -2,6 +2,8 @@ import { PRE_DRAW_STATUSES, type TournamentDetail } from '@cinque/core';
 import type { ReactNode } from 'react';
 
 import { useSession } from '../../hooks/session/useSession';
+import { CloseTournamentRow } from '../mvp/CloseTournament';
+import { DelayRow, TimetableRow } from '../timetable/TimetableRows';
 import { ListCard } from '../ui/Card';
 import { ScrollBody } from '../ui/ScrollBody';
 import { NextStepFooter } from './NextStepFooter';
@@ -20,9 +22,12 @@ export function ConsoleContent({ tournament }: { tournament: TournamentDetail })
         <ProgressCard tournament={tournament} />
         {PRE_DRAW_STATUSES.includes(status) && <RegistrationsSection tournament={tournament} />}
         <ListCard>
+          {status === 'running' && <TimetableRow tournament={tournament} />}
+          {status === 'running' && <DelayRow tournament={tournament} />}
           {hasDocuments && <DocumentsRow tournament={tournament} />}
           <RulebookRow tournament={tournament} />
           <OrganizersRow tournament={tournament} />
+          {status === 'running' && <CloseTournamentRow tournament={tournament} />}
         </ListCard>
       </ScrollBody>
       <NextStepFooter tournament={tournament} />

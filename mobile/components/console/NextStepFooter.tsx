@@ -3,9 +3,11 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useSchedule } from '../../hooks/competition/useSchedule';
 import { useShareInvite } from '../../hooks/invites/useInvites';
 import { useOpenRegistration, useTournamentProgress } from '../../hooks/tournaments/useTournaments';
 import { getTournamentSummary } from '../../utils/tournamentTexts';
+import { CloseTournamentButton } from '../mvp/CloseTournament';
 import { Button } from '../ui/Button';
 import { Footer } from '../ui/Footer';
 
@@ -52,15 +54,26 @@ export function NextStepFooter({ tournament }: { tournament: TournamentDetail })
         </Footer>
       );
     case 'play':
-      return (
-        <Footer>
-          <Button
-            label={t('organizerConsole.enterResults')}
-            onPress={() => router.dismissTo(`/tournaments/${id}?tab=schedule`)}
-          />
-        </Footer>
-      );
+      return <PlayStepFooter tournament={tournament} />;
     case null:
       return null;
   }
+}
+
+function PlayStepFooter({ tournament }: { tournament: TournamentDetail }): ReactNode {
+  const { t } = useTranslation();
+  const isSettled = useSchedule(tournament.id).data?.fixtures.every(({ status }) => status !== 'pending');
+
+  return (
+    <Footer>
+      {isSettled ? (
+        <CloseTournamentButton tournament={tournament} />
+      ) : (
+        <Button
+          label={t('organizerConsole.enterResults')}
+          onPress={() => router.dismissTo(`/tournaments/${tournament.id}?tab=schedule`)}
+        />
+      )}
+    </Footer>
+  );
 }

@@ -6,6 +6,7 @@ import { View } from 'react-native';
 
 import { JoinByCodeField } from '../invites/JoinByCodeField';
 import { ScorePrompts } from '../matches/ScorePrompts';
+import { MvpPrompts } from '../mvp/MvpPrompts';
 import { PushOffer } from '../notifications/PushOffer';
 import { JoinRequestPrompts, MyTeamsSection } from '../teams/TeamHomeSections';
 import { Button } from '../ui/Button';
@@ -42,6 +43,7 @@ export function HomeContent({ home }: { home: Home }): ReactNode {
 function HomePrompts({ home }: { home: Home }): ReactNode {
   return (
     <>
+      <MvpPrompts polls={home.openMvpPolls} />
       <ScorePrompts matches={home.matchesAwaitingScore} />
       <JoinRequestPrompts teams={home.teams} />
     </>

@@ -20,7 +20,14 @@ interface CandidateRowProps {
   onSelect: () => void;
 }
 
-export function CandidateRow({ user, team, isSelected, isOwnVote, isDisabled, onSelect }: CandidateRowProps): ReactNode {
+export function CandidateRow({
+  user,
+  team,
+  isSelected,
+  isOwnVote,
+  isDisabled,
+  onSelect,
+}: CandidateRowProps): ReactNode {
   const { t } = useTranslation();
 
   return (
@@ -39,7 +46,11 @@ export function CandidateRow({ user, team, isSelected, isOwnVote, isDisabled, on
           <View className="flex-row items-center gap-2">
             {isOwnVote && <Badge tone="success" label={t('mvp.yourVote')} />}
             {!isDisabled && (
-              <Icon name={isSelected ? 'star' : 'star-outline'} size={24} color={isSelected ? 'warning' : 'foreground-muted'} />
+              <Icon
+                name={isSelected ? 'star' : 'star-outline'}
+                size={24}
+                color={isSelected ? 'warning' : 'foreground-muted'}
+              />
             )}
           </View>
         }

@@ -17,7 +17,12 @@ export function CloseTournamentRow({ tournament }: { tournament: TournamentDetai
   const dialog = useDisclosure();
   return (
     <>
-      <ListRow title={t('closing.title')} subtitle={t('closing.rowHint')} leading={<Icon name="flag-outline" color="foreground-muted" />} onPress={dialog.open} />
+      <ListRow
+        title={t('closing.title')}
+        subtitle={t('closing.rowHint')}
+        leading={<Icon name="flag-outline" color="foreground-muted" />}
+        onPress={dialog.open}
+      />
       <CloseTournamentDialog {...dialog.props} tournament={tournament} />
     </>
   );
@@ -34,7 +39,10 @@ export function CloseTournamentButton({ tournament }: { tournament: TournamentDe
   );
 }
 
-function CloseTournamentDialog({ tournament, ...disclosure }: DisclosureProps & { tournament: TournamentDetail }): ReactNode {
+function CloseTournamentDialog({
+  tournament,
+  ...disclosure
+}: DisclosureProps & { tournament: TournamentDetail }): ReactNode {
   const { t } = useTranslation();
   const closeTournament = useCloseTournament(tournament.id);
   const fixtures = useSchedule(tournament.id).data?.fixtures;
@@ -50,14 +58,20 @@ function CloseTournamentDialog({ tournament, ...disclosure }: DisclosureProps & 
       {...disclosure}
       title={t('closing.question')}
       message={t('closing.message', { hours: MVP_VOTING_HOURS })}
-      confirmLabel={shouldVoidUnplayed ? t('closing.voidAndClose', { count: unplayedCount }) : t('closing.title')}
+      confirmLabel={
+        shouldVoidUnplayed ? t('closing.voidAndClose', { count: unplayedCount }) : t('closing.title')
+      }
       cancelLabel={t('closing.keepOpen')}
       isDestructive={shouldVoidUnplayed}
       isLoading={closeTournament.isPending}
       onConfirm={() => closeTournament.mutate({ shouldVoidUnplayed })}
     >
-      {shouldVoidUnplayed && <Notice tone="warning" message={t('closing.unplayed', { count: unplayedCount })} />}
-      {champion && <Notice tone="success" icon="trophy" message={t('closing.champion', { name: champion.name })} />}
+      {shouldVoidUnplayed && (
+        <Notice tone="warning" message={t('closing.unplayed', { count: unplayedCount })} />
+      )}
+      {champion && (
+        <Notice tone="success" icon="trophy" message={t('closing.champion', { name: champion.name })} />
+      )}
       {championId === null && <Notice icon="trophy-outline" message={t('closing.noChampion')} />}
       {tournament.isOfficial && <Notice icon="lock-closed" message={t('closing.documentsEnd')} />}
     </ConfirmDialog>

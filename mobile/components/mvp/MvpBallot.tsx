@@ -30,9 +30,13 @@ export function MvpBallot({ tournament, poll, onRefresh }: MvpBallotProps): Reac
   const votedUser = poll.candidates.find(({ user }) => user.id === poll.ownCandidateId)?.user;
   const selectedUser = chosenUser ?? votedUser;
   const rows = tournament.teams
-    .flatMap((team) => poll.candidates.filter(({ teamId }) => teamId === team.id).map(({ user }) => ({ user, team })))
+    .flatMap((team) =>
+      poll.candidates.filter(({ teamId }) => teamId === team.id).map(({ user }) => ({ user, team })),
+    )
     .filter(({ user }) => user.id !== userId)
-    .filter(({ user, team }) => foldSearchText(`${user.displayName} ${team.name}`).includes(foldSearchText(searchText)));
+    .filter(({ user, team }) =>
+      foldSearchText(`${user.displayName} ${team.name}`).includes(foldSearchText(searchText)),
+    );
 
   return (
     <>
@@ -46,7 +50,15 @@ export function MvpBallot({ tournament, poll, onRefresh }: MvpBallotProps): Reac
             <VotingCountdown poll={poll} />
             {!isVoter && <Notice message={t('errors.NOT_MVP_VOTER')} />}
             {poll.candidates.length >= MIN_SEARCHABLE_CANDIDATE_COUNT && (
-              <TextField icon="search" label={t('mvp.search')} placeholder={t('mvp.search')} returnKeyType="search" autoCorrect={false} value={searchText} onChange={setSearchText} />
+              <TextField
+                icon="search"
+                label={t('mvp.search')}
+                placeholder={t('mvp.search')}
+                returnKeyType="search"
+                autoCorrect={false}
+                value={searchText}
+                onChange={setSearchText}
+              />
             )}
           </View>
         }
@@ -65,7 +77,12 @@ export function MvpBallot({ tournament, poll, onRefresh }: MvpBallotProps): Reac
       />
       {isVoter && (
         // The key discards a refusal when the selection changes.
-        <VoteFooter key={chosenUser?.id} tournamentId={tournament.id} selectedUser={selectedUser} votedUser={votedUser} />
+        <VoteFooter
+          key={chosenUser?.id}
+          tournamentId={tournament.id}
+          selectedUser={selectedUser}
+          votedUser={votedUser}
+        />
       )}
     </>
   );

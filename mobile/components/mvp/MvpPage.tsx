@@ -19,7 +19,12 @@ export function MvpPage({ tournament }: { tournament: TournamentDetail }): React
     case 'cancelled':
       return <PollMessage title={t('mvp.noWinnerTitle')} message={t('mvp.cancelledMessage')} />;
     default:
-      return <PollMessage title={t('mvp.notOpenTitle')} message={t('mvp.notOpenMessage', { hours: MVP_VOTING_HOURS })} />;
+      return (
+        <PollMessage
+          title={t('mvp.notOpenTitle')}
+          message={t('mvp.notOpenMessage', { hours: MVP_VOTING_HOURS })}
+        />
+      );
   }
 }
 

@@ -12,7 +12,13 @@ import { Section } from '../ui/Section';
 import { VirtualList } from '../ui/VirtualList';
 import { CelebrationCard } from './CelebrationCard';
 
-export function MvpResult({ tournament, outcome }: { tournament: TournamentDetail; outcome: MvpOutcome }): ReactNode {
+export function MvpResult({
+  tournament,
+  outcome,
+}: {
+  tournament: TournamentDetail;
+  outcome: MvpOutcome;
+}): ReactNode {
   const { t } = useTranslation();
   const { tally, winnerId, decidedBy } = outcome;
   const winner = tally.find(({ user }) => user.id === winnerId);
@@ -33,13 +39,20 @@ export function MvpResult({ tournament, outcome }: { tournament: TournamentDetai
               emblem={<Avatar user={winner.user} size={88} ringColor="gold" />}
             />
           )}
-          {decidedBy !== null && decidedBy !== 'votes' && <Notice message={t(`mvp.decidedBy.${decidedBy}`)} />}
+          {decidedBy !== null && decidedBy !== 'votes' && (
+            <Notice message={t(`mvp.decidedBy.${decidedBy}`)} />
+          )}
           <Section title={t('mvp.tally')} />
         </View>
       }
       renderItem={({ item, index }) => (
         <CardSegment isFirst={index === 0} isLast={index === tally.length - 1}>
-          <PlayerCountRow tournament={tournament} player={item} count={item.voteCount} isLeader={item === winner} />
+          <PlayerCountRow
+            tournament={tournament}
+            player={item}
+            count={item.voteCount}
+            isLeader={item === winner}
+          />
         </CardSegment>
       )}
     />

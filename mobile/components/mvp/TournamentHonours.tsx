@@ -24,7 +24,8 @@ export function TournamentHonours({ tournament }: { tournament: TournamentDetail
 
   const champion = teams.find(({ id }) => id === championId);
   const votingDeadline = getMvpDeadline(finishedAt);
-  const isVotingOpen = mvp === null && now < votingDeadline && teams.some((team) => team.playerIds.length > 0);
+  const isVotingOpen =
+    mvp === null && now < votingDeadline && teams.some((team) => team.playerIds.length > 0);
 
   return (
     <>
@@ -39,7 +40,12 @@ export function TournamentHonours({ tournament }: { tournament: TournamentDetail
       )}
       {mvp && (
         <ListCard>
-          <ListRow title={getDisplayName(mvp)} subtitle={t('mvp.title')} leading={<Avatar user={mvp} size={44} ringColor="gold" />} onPress={openMvpPage} />
+          <ListRow
+            title={getDisplayName(mvp)}
+            subtitle={t('mvp.title')}
+            leading={<Avatar user={mvp} size={44} ringColor="gold" />}
+            onPress={openMvpPage}
+          />
         </ListCard>
       )}
       {isVotingOpen && (

@@ -42,7 +42,12 @@ export function VoteFooter({ tournamentId, selectedUser, votedUser }: VoteFooter
   return (
     <Footer note={getNote()}>
       {refusal !== null && <Notice tone="warning" message={refusal} />}
-      <Button variant={votedUser ? 'secondary' : 'primary'} label={t('mvp.vote')} isLoading={castVote.isPending} onPress={submitVote} />
+      <Button
+        variant={votedUser ? 'secondary' : 'primary'}
+        label={t('mvp.vote')}
+        isLoading={castVote.isPending}
+        onPress={submitVote}
+      />
     </Footer>
   );
 }

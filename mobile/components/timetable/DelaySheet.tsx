@@ -1,4 +1,10 @@
-import { delayBookings, type DelayFixturesRequest, type Fixture, MAX_DELAY_MINUTES, type TournamentDetail } from '@cinque/core';
+import {
+  delayBookings,
+  type DelayFixturesRequest,
+  type Fixture,
+  MAX_DELAY_MINUTES,
+  type TournamentDetail,
+} from '@cinque/core';
 import { randomUUID } from 'expo-crypto';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -26,7 +32,12 @@ interface DelayFormProps {
 export function DelaySheet({ isOpen, ...formProps }: DelayFormProps & DisclosureProps): ReactNode {
   const { t } = useTranslation();
   return (
-    <Sheet isOpen={isOpen} onClose={formProps.onClose} title={t('fixtureDelays.title')} subtitle={t('fixtureDelays.rowHint')}>
+    <Sheet
+      isOpen={isOpen}
+      onClose={formProps.onClose}
+      title={t('fixtureDelays.title')}
+      subtitle={t('fixtureDelays.rowHint')}
+    >
       <DelayForm {...formProps} />
     </Sheet>
   );
@@ -46,7 +57,11 @@ function DelayForm({ tournament, fixtures, onClose }: DelayFormProps): ReactNode
   const duration = formatDuration(minutes);
 
   function submitDelay(): void {
-    const request: DelayFixturesRequest = { idempotencyKey, minutes, scope: isOnlyMatchDay ? 'match_day' : 'all' };
+    const request: DelayFixturesRequest = {
+      idempotencyKey,
+      minutes,
+      scope: isOnlyMatchDay ? 'match_day' : 'all',
+    };
     delayFixtures.mutate(request, {
       onSuccess() {
         onClose();
@@ -59,28 +74,59 @@ function DelayForm({ tournament, fixtures, onClose }: DelayFormProps): ReactNode
     <>
       <SheetBody>
         <Field label={t('fixtureDelays.minutes')}>
-          <MinutesStepper label={t('fixtureDelays.minutes')} minimum={1} maximum={MAX_DELAY_MINUTES} value={minutes} onChange={setMinutes} />
+          <MinutesStepper
+            label={t('fixtureDelays.minutes')}
+            minimum={1}
+            maximum={MAX_DELAY_MINUTES}
+            value={minutes}
+            onChange={setMinutes}
+          />
         </Field>
         {allBookings.length > dayBookings.length && (
-          <SwitchRow label={t('fixtureDelays.onlyMatchDay')} description={t('fixtureDelays.onlyMatchDayHint')} value={isOnlyMatchDay} onChange={setIsOnlyMatchDay} />
+          <SwitchRow
+            label={t('fixtureDelays.onlyMatchDay')}
+            description={t('fixtureDelays.onlyMatchDayHint')}
+            value={isOnlyMatchDay}
+            onChange={setIsOnlyMatchDay}
+          />
         )}
-        <DelayPreview bookings={isOnlyMatchDay ? dayBookings : allBookings} timeZone={tournament.venue.timeZone} />
+        <DelayPreview
+          bookings={isOnlyMatchDay ? dayBookings : allBookings}
+          timeZone={tournament.venue.timeZone}
+        />
       </SheetBody>
       <SheetFooter>
-        <Button label={t('fixtureDelays.confirm', { duration })} isDisabled={allBookings.length === 0} isLoading={delayFixtures.isPending} onPress={submitDelay} />
+        <Button
+          label={t('fixtureDelays.confirm', { duration })}
+          isDisabled={allBookings.length === 0}
+          isLoading={delayFixtures.isPending}
+          onPress={submitDelay}
+        />
       </SheetFooter>
     </>
   );
 }
 
-function DelayPreview({ bookings, timeZone }: { bookings: { startsAt: string }[]; timeZone: string }): ReactNode {
+function DelayPreview({
+  bookings,
+  timeZone,
+}: {
+  bookings: { startsAt: string }[];
+  timeZone: string;
+}): ReactNode {
   const { t } = useTranslation();
   const now = useNow();
-  const [first, last] = [bookings[0], bookings.at(-1)].map((booking) => booking && formatDateTime(booking.startsAt, timeZone, now));
+  const [first, last] = [bookings[0], bookings.at(-1)].map(
+    (booking) => booking && formatDateTime(booking.startsAt, timeZone, now),
+  );
 
   return bookings.length === 0 ? (
     <Notice message={t('errors.NO_REMAINING_FIXTURES')} />
   ) : (
-    <Notice tone="accent" icon="time" message={t('fixtureDelays.preview', { count: bookings.length, first, last })} />
+    <Notice
+      tone="accent"
+      icon="time"
+      message={t('fixtureDelays.preview', { count: bookings.length, first, last })}
+    />
   );
 }

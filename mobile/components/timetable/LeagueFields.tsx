@@ -1,4 +1,12 @@
-import { getLeagueDate, type LeagueSettings, MAX_KICK_OFF_TIME_COUNT, MAX_SKIPPED_DATE_COUNT, type TimetableSettings, type Weekday, WEEKDAYS } from '@cinque/core';
+import {
+  getLeagueDate,
+  type LeagueSettings,
+  MAX_KICK_OFF_TIME_COUNT,
+  MAX_SKIPPED_DATE_COUNT,
+  type TimetableSettings,
+  type Weekday,
+  WEEKDAYS,
+} from '@cinque/core';
 import { addMinutes } from 'date-fns/addMinutes';
 import type { ReactNode } from 'react';
 import type { Control } from 'react-hook-form';
@@ -40,7 +48,12 @@ export function LeagueFields({ control, settings, minimumDate, lastDate }: Leagu
         {(field) => <KickOffTimesField {...field} settings={settings} />}
       </FormField>
       {lastDate !== undefined && (
-        <FormField control={control} name="skippedDates" label={t('timetable.matchDays')} hint={t('timetable.matchDaysHint')}>
+        <FormField
+          control={control}
+          name="skippedDates"
+          label={t('timetable.matchDays')}
+          hint={t('timetable.matchDaysHint')}
+        >
           {(field) => <SkippedDatesPicker {...field} settings={settings} lastDate={lastDate} />}
         </FormField>
       )}
@@ -48,17 +61,33 @@ export function LeagueFields({ control, settings, minimumDate, lastDate }: Leagu
   );
 }
 
-function WeekdayPicker({ value, onChange, label, startDate }: ControlProps<Weekday> & { startDate: string }): ReactNode {
+function WeekdayPicker({
+  value,
+  onChange,
+  label,
+  startDate,
+}: ControlProps<Weekday> & { startDate: string }): ReactNode {
   return (
     <View role="radiogroup" aria-label={label} className="flex-row flex-wrap gap-x-2">
       {WEEKDAYS.map((weekday) => (
-        <Chip key={weekday} role="radio" label={formatDate(getLeagueDate({ startDate, weekday }, 0), 'EEEE')} isSelected={weekday === value} onPress={() => onChange(weekday)} />
+        <Chip
+          key={weekday}
+          role="radio"
+          label={formatDate(getLeagueDate({ startDate, weekday }, 0), 'EEEE')}
+          isSelected={weekday === value}
+          onPress={() => onChange(weekday)}
+        />
       ))}
     </View>
   );
 }
 
-function KickOffTimesField({ value: times, onChange, hasError, settings }: ControlProps<string[]> & { settings: LeagueSettings }): ReactNode {
+function KickOffTimesField({
+  value: times,
+  onChange,
+  hasError,
+  settings,
+}: ControlProps<string[]> & { settings: LeagueSettings }): ReactNode {
   const { t } = useTranslation();
 
   function addTime(): void {
@@ -76,7 +105,9 @@ function KickOffTimesField({ value: times, onChange, hasError, settings }: Contr
               label={t('timetable.kickOffNumber', { number: timeIndex + 1 })}
               value={time}
               hasError={hasError}
-              onChange={(newTime) => onChange(times.map((other, index) => (index === timeIndex ? newTime : other)))}
+              onChange={(newTime) =>
+                onChange(times.map((other, index) => (index === timeIndex ? newTime : other)))
+              }
             />
           </View>
           <IconButton
@@ -88,15 +119,24 @@ function KickOffTimesField({ value: times, onChange, hasError, settings }: Contr
           />
         </View>
       ))}
-      {times.length < MAX_KICK_OFF_TIME_COUNT && <Button isCompact variant="secondary" icon="add" label={t('timetable.addTime')} onPress={addTime} />}
+      {times.length < MAX_KICK_OFF_TIME_COUNT && (
+        <Button isCompact variant="secondary" icon="add" label={t('timetable.addTime')} onPress={addTime} />
+      )}
     </>
   );
 }
 
 type SkippedDatesPickerProps = ControlProps<string[]> & { settings: LeagueSettings; lastDate: string };
 
-function SkippedDatesPicker({ value: skippedDates, onChange, settings, lastDate }: SkippedDatesPickerProps): ReactNode {
-  const dates = Array.from({ length: MAX_SKIPPED_DATE_COUNT }, (_, weekIndex) => getLeagueDate(settings, weekIndex)).filter((date) => date <= lastDate);
+function SkippedDatesPicker({
+  value: skippedDates,
+  onChange,
+  settings,
+  lastDate,
+}: SkippedDatesPickerProps): ReactNode {
+  const dates = Array.from({ length: MAX_SKIPPED_DATE_COUNT }, (_, weekIndex) =>
+    getLeagueDate(settings, weekIndex),
+  ).filter((date) => date <= lastDate);
 
   return (
     <View className="flex-row flex-wrap gap-x-2">
@@ -109,7 +149,9 @@ function SkippedDatesPicker({ value: skippedDates, onChange, settings, lastDate 
             icon={isSkipped ? 'close' : 'checkmark'}
             label={formatDate(date, 'd MMM')}
             isSelected={!isSkipped}
-            onPress={() => onChange(isSkipped ? skippedDates.filter((other) => other !== date) : [...skippedDates, date])}
+            onPress={() =>
+              onChange(isSkipped ? skippedDates.filter((other) => other !== date) : [...skippedDates, date])
+            }
           />
         );
       })}

@@ -10,7 +10,13 @@ import { SwitchRow } from '../ui/SwitchRow';
 import { DEFAULT_LAST_KICK_OFF_TIME } from './timetableDefaults';
 import { MinutesStepper, PitchAndLengthFields } from './TimetableSteppers';
 
-export function OneDayFields({ control, minimumDate }: { control: Control<TimetableSettings>; minimumDate: string }): ReactNode {
+export function OneDayFields({
+  control,
+  minimumDate,
+}: {
+  control: Control<TimetableSettings>;
+  minimumDate: string;
+}): ReactNode {
   const { t } = useTranslation();
 
   return (
@@ -19,13 +25,23 @@ export function OneDayFields({ control, minimumDate }: { control: Control<Timeta
         <FormField control={control} name="startDate" label={t('timetable.date')} className="flex-1">
           {(field) => <DateField {...field} minimumDate={minimumDate} />}
         </FormField>
-        <FormField control={control} name="firstKickOffTime" label={t('timetable.firstKickOff')} className="flex-1">
+        <FormField
+          control={control}
+          name="firstKickOffTime"
+          label={t('timetable.firstKickOff')}
+          className="flex-1"
+        >
           {(field) => <TimeField {...field} />}
         </FormField>
       </View>
       <PitchAndLengthFields control={control} />
       <View className="flex-row items-end gap-3">
-        <FormField control={control} name="changeoverMinutes" label={t('timetable.changeover')} className="flex-1">
+        <FormField
+          control={control}
+          name="changeoverMinutes"
+          label={t('timetable.changeover')}
+          className="flex-1"
+        >
           {(field) => <MinutesStepper {...field} minimum={0} maximum={MAX_CHANGEOVER_MINUTES} />}
         </FormField>
         <FormField control={control} name="minRestMinutes" label={t('timetable.minRest')} className="flex-1">

@@ -57,21 +57,44 @@ export function TimetableForm(source: TimetableSource): ReactNode {
       <ScrollBody layout="form">
         <FormField control={control} name="mode" label={t('timetable.mode')} isLabelHidden>
           {(field) => (
-            <SegmentedControl {...field} options={[{ value: 'one_day', label: t('timetable.oneDay') }, { value: 'league', label: t('timetable.league') }]} />
+            <SegmentedControl
+              {...field}
+              options={[
+                { value: 'one_day', label: t('timetable.oneDay') },
+                { value: 'league', label: t('timetable.league') },
+              ]}
+            />
           )}
         </FormField>
         <TimetablePreview tournament={tournament} summary={summary} />
         {values.mode === 'one_day' ? (
           <OneDayFields control={control} minimumDate={today} />
         ) : (
-          <LeagueFields control={control} settings={values} minimumDate={today} lastDate={summary && toLocalDateTime(summary.endsAt, timeZone).date} />
+          <LeagueFields
+            control={control}
+            settings={values}
+            minimumDate={today}
+            lastDate={summary && toLocalDateTime(summary.endsAt, timeZone).date}
+          />
         )}
-        {summary && <TimetableWarnings tournament={tournament} summary={summary} onAddBreaks={() => form.setValue('hasRestBreaks', true)} />}
+        {summary && (
+          <TimetableWarnings
+            tournament={tournament}
+            summary={summary}
+            onAddBreaks={() => form.setValue('hasRestBreaks', true)}
+          />
+        )}
         {values.mode === 'one_day' && <OneDayOptions control={control} />}
         {savedSettings && <Notice message={t('timetable.replacesTimes')} />}
       </ScrollBody>
-      <Footer note={summary && t('timetable.finishNote', { time: formatDateTime(summary.endsAt, timeZone, now) })}>
-        <Button label={t('timetable.save')} isLoading={saveTimetable.isPending} onPress={() => form.submitForm(submitSettings)} />
+      <Footer
+        note={summary && t('timetable.finishNote', { time: formatDateTime(summary.endsAt, timeZone, now) })}
+      >
+        <Button
+          label={t('timetable.save')}
+          isLoading={saveTimetable.isPending}
+          onPress={() => form.submitForm(submitSettings)}
+        />
       </Footer>
     </>
   );

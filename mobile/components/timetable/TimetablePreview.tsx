@@ -5,7 +5,13 @@ import { View } from 'react-native';
 
 import type { TimetableSummary } from '../../hooks/timetable/useTimetablePreview';
 import { useNow } from '../../hooks/useNow';
-import { formatDateRange, formatDuration, formatRelativeDate, formatTimeZoneNote, toLocalDateTime } from '../../utils/dates';
+import {
+  formatDateRange,
+  formatDuration,
+  formatRelativeDate,
+  formatTimeZoneNote,
+  toLocalDateTime,
+} from '../../utils/dates';
 import { joinFacts } from '../../utils/text';
 import { Icon } from '../ui/Icon';
 import { Notice } from '../ui/Notice';
@@ -43,7 +49,15 @@ export function TimetablePreview({ tournament: { venue }, summary }: TimetablePr
   );
 }
 
-function Endpoint({ label, instant, timeZone }: { label: string; instant: Date; timeZone: string }): ReactNode {
+function Endpoint({
+  label,
+  instant,
+  timeZone,
+}: {
+  label: string;
+  instant: Date;
+  timeZone: string;
+}): ReactNode {
   const now = useNow();
   const { date, time } = toLocalDateTime(instant, timeZone);
   return (
@@ -80,11 +94,19 @@ export function TimetableWarnings({ tournament, summary, onAddBreaks }: Timetabl
       {restMinutes.length > 0 && (
         <Notice
           tone="warning"
-          message={t('timetable.restShortfall', { count: restMinutes.length, rest: formatDuration(Math.min(...restMinutes)) })}
+          message={t('timetable.restShortfall', {
+            count: restMinutes.length,
+            rest: formatDuration(Math.min(...restMinutes)),
+          })}
           action={{ label: t('timetable.addBreaks'), onPress: onAddBreaks }}
         />
       )}
-      {isOutsideDates && <Notice tone="warning" message={t('timetable.outsideDates', { dates: formatDateRange(startDate, endDate) })} />}
+      {isOutsideDates && (
+        <Notice
+          tone="warning"
+          message={t('timetable.outsideDates', { dates: formatDateRange(startDate, endDate) })}
+        />
+      )}
     </>
   );
 }

@@ -16,7 +16,10 @@ export function TimetableRow({ tournament }: { tournament: TournamentDetail }): 
   const settings = useSavedTimetable(tournament.id).data?.settings;
   const summary =
     settings &&
-    joinFacts(t('timetable.pitchCount', { count: settings.pitchCount }), t('timetable.matchMinutes', { minutes: settings.matchMinutes }));
+    joinFacts(
+      t('timetable.pitchCount', { count: settings.pitchCount }),
+      t('timetable.matchMinutes', { minutes: settings.matchMinutes }),
+    );
 
   return (
     <ListRow
@@ -35,7 +38,12 @@ export function DelayRow({ tournament }: { tournament: TournamentDetail }): Reac
 
   return (
     <>
-      <ListRow title={t('fixtureDelays.title')} subtitle={t('fixtureDelays.rowHint')} leading={<Icon name="timer-outline" color="foreground-muted" />} onPress={sheet.open} />
+      <ListRow
+        title={t('fixtureDelays.title')}
+        subtitle={t('fixtureDelays.rowHint')}
+        leading={<Icon name="timer-outline" color="foreground-muted" />}
+        onPress={sheet.open}
+      />
       <DelaySheet {...sheet.props} tournament={tournament} fixtures={fixtures} />
     </>
   );

@@ -1,4 +1,9 @@
-import { MAX_FIXTURE_MINUTES, MAX_PITCH_COUNT, MIN_FIXTURE_MINUTES, type TimetableSettings } from '@cinque/core';
+import {
+  MAX_FIXTURE_MINUTES,
+  MAX_PITCH_COUNT,
+  MIN_FIXTURE_MINUTES,
+  type TimetableSettings,
+} from '@cinque/core';
 import type { ReactNode } from 'react';
 import type { Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -10,7 +15,9 @@ import { Stepper } from '../ui/Stepper';
 const STEP_MINUTES = 5;
 
 /** Steps by five minutes; any other number can be typed. */
-export function MinutesStepper(props: ControlProps<number> & { minimum: number; maximum: number }): ReactNode {
+export function MinutesStepper(
+  props: ControlProps<number> & { minimum: number; maximum: number },
+): ReactNode {
   return <Stepper {...props} step={STEP_MINUTES} />;
 }
 

@@ -1,4 +1,12 @@
-import { type LeagueSettings, listBookedIntervals, type Fixture, type OneDaySettings, type TimetableSettings, type TournamentDetail, WEEKDAYS } from '@cinque/core';
+import {
+  type LeagueSettings,
+  listBookedIntervals,
+  type Fixture,
+  type OneDaySettings,
+  type TimetableSettings,
+  type TournamentDetail,
+  WEEKDAYS,
+} from '@cinque/core';
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { parseISO } from 'date-fns/parseISO';
 
@@ -8,7 +16,9 @@ export const DEFAULT_LAST_KICK_OFF_TIME = '18:00';
 const MIN_LEAGUE_SPAN_DAYS = 7;
 
 /** The form holds the fields of both modes, so switching between them loses nothing. */
-type TimetableFormValues = Omit<OneDaySettings, 'mode'> & Omit<LeagueSettings, 'mode'> & Pick<TimetableSettings, 'mode'>;
+type TimetableFormValues = Omit<OneDaySettings, 'mode'> &
+  Omit<LeagueSettings, 'mode'> &
+  Pick<TimetableSettings, 'mode'>;
 
 export interface TimetableSource {
   tournament: TournamentDetail;
@@ -17,7 +27,10 @@ export interface TimetableSource {
 }
 
 /** Returns the saved settings, or defaults that suit the tournament's dates. A plan resumes at the next match day. */
-export function getInitialSettings({ tournament, fixtures, savedSettings }: TimetableSource, now: Date): TimetableFormValues {
+export function getInitialSettings(
+  { tournament, fixtures, savedSettings }: TimetableSource,
+  now: Date,
+): TimetableFormValues {
   const { timeZone } = tournament.venue;
   const firstDay = parseISO(tournament.startDate);
   const spanDays = differenceInCalendarDays(parseISO(tournament.endDate), firstDay);
@@ -25,7 +38,9 @@ export function getInitialSettings({ tournament, fixtures, savedSettings }: Time
 
   const today = toLocalDateTime(now, timeZone).date;
   const nextInterval = listBookedIntervals(fixtures).find(({ fixture }) => fixture.status === 'pending');
-  const plannedDate = nextInterval ? toLocalDateTime(new Date(nextInterval.startMs), timeZone).date : tournament.startDate;
+  const plannedDate = nextInterval
+    ? toLocalDateTime(new Date(nextInterval.startMs), timeZone).date
+    : tournament.startDate;
 
   return {
     mode: isLeague ? 'league' : 'one_day',

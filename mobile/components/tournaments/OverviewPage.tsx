@@ -15,6 +15,7 @@ import { useNow } from '../../hooks/useNow';
 import { getDisplayName } from '../../utils/text';
 import { describeTournamentPhase, getTournamentSummary } from '../../utils/tournamentTexts';
 import { InviteCodeCard } from '../invites/InviteCodeCard';
+import { TournamentHonours } from '../mvp/TournamentHonours';
 import { OwnRegistrations, RegisterFooter } from '../registrations/RegistrationEntry';
 import { Avatar } from '../ui/Avatar';
 import { Card, ListCard } from '../ui/Card';
@@ -25,6 +26,7 @@ import { ProgressSegments } from '../ui/ProgressSegments';
 import { ScrollBody } from '../ui/ScrollBody';
 import { Section } from '../ui/Section';
 import { Text } from '../ui/Text';
+import { PublicPageCard } from './PublicPageCard';
 import { TournamentFacts } from './TournamentFacts';
 import { TournamentPhaseBadge } from './TournamentPhaseBadge';
 
@@ -37,6 +39,7 @@ export function OverviewPage({ tournament }: { tournament: TournamentDetail }): 
   return (
     <>
       <ScrollBody onRefresh={refetch}>
+        <TournamentHonours tournament={tournament} />
         {isOrganizer(tournament, userId) && <ConsoleLink tournament={tournament} />}
         <StatusCard tournament={tournament} />
         {isRegistering && <OwnRegistrations tournament={tournament} />}
@@ -44,6 +47,7 @@ export function OverviewPage({ tournament }: { tournament: TournamentDetail }): 
         {ACTIVE_TOURNAMENT_STATUSES.includes(tournament.status) && (
           <InviteCodeCard invite={tournament.invite} summary={getTournamentSummary(tournament)} />
         )}
+        <PublicPageCard tournament={tournament} />
         <Section title={t('organizers.title')} detail={tournament.organizers.length}>
           <ListCard>
             {tournament.organizers.map((organizer) => (

@@ -10,7 +10,11 @@ import { IconTile } from '../ui/IconTile';
 import { ListRow } from '../ui/ListRow';
 
 /** Opens or shares the web page of a public tournament. */
-export function PublicPageCard({ tournament: { name, publicPageUrl: url } }: { tournament: TournamentDetail }): ReactNode {
+export function PublicPageCard({
+  tournament: { name, publicPageUrl: url },
+}: {
+  tournament: TournamentDetail;
+}): ReactNode {
   const { t } = useTranslation();
   const { textSharing } = useAdapters();
   if (url === null) {
@@ -24,7 +28,12 @@ export function PublicPageCard({ tournament: { name, publicPageUrl: url } }: { t
         subtitle={t('publicPage.hint')}
         leading={<IconTile icon="globe-outline" tone="accent" />}
         action={
-          <IconButton isOutlined icon="share-outline" label={t('publicPage.share')} onPress={() => void textSharing.shareText(t('publicPage.shareMessage', { name, url }))} />
+          <IconButton
+            isOutlined
+            icon="share-outline"
+            label={t('publicPage.share')}
+            onPress={() => void textSharing.shareText(t('publicPage.shareMessage', { name, url }))}
+          />
         }
         onPress={() => void Linking.openURL(url)}
       />

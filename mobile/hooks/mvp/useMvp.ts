@@ -35,10 +35,13 @@ export function useCastMvpVote(tournamentId: string): ApiMutation<MvpPoll, MvpVo
 }
 
 /** Closing unmounts the control that asked for it, so the hook itself opens the champion on Overview. */
-export function useCloseTournament(tournamentId: string): ApiMutation<TournamentDetail, CloseTournamentRequest> {
+export function useCloseTournament(
+  tournamentId: string,
+): ApiMutation<TournamentDetail, CloseTournamentRequest> {
   const queryClient = useQueryClient();
   return useApiMutation({
-    sendRequest: (api, request) => api.post<TournamentDetail>(`/tournaments/${tournamentId}/closure`, request),
+    sendRequest: (api, request) =>
+      api.post<TournamentDetail>(`/tournaments/${tournamentId}/closure`, request),
     onSuccess(tournament) {
       cacheRecord(queryClient, 'tournament', tournament);
       playSuccessHaptic();

@@ -1,4 +1,10 @@
-import type { DelayFixturesRequest, FixtureChanges, MoveFixtureRequest, SavedTimetable, TimetableSettings } from '@cinque/core';
+import type {
+  DelayFixturesRequest,
+  FixtureChanges,
+  MoveFixtureRequest,
+  SavedTimetable,
+  TimetableSettings,
+} from '@cinque/core';
 import { type QueryKey, useQueryClient, type UseQueryResult } from '@tanstack/react-query';
 
 import { cacheFixtureChanges } from '../../services/scheduleCache';
@@ -18,7 +24,8 @@ export function useSavedTimetable(tournamentId: string): UseQueryResult<SavedTim
 export function useSaveTimetable(tournamentId: string): ApiMutation<FixtureChanges, TimetableSettings> {
   const queryClient = useQueryClient();
   return useApiMutation({
-    sendRequest: (api, settings) => api.put<FixtureChanges>(`/tournaments/${tournamentId}/timetable`, settings),
+    sendRequest: (api, settings) =>
+      api.put<FixtureChanges>(`/tournaments/${tournamentId}/timetable`, settings),
     onSuccess(changes, settings) {
       cacheFixtureChanges(queryClient, changes);
       queryClient.setQueryData<SavedTimetable>(getTimetableQueryKey(tournamentId), { settings });

@@ -1,4 +1,11 @@
-import { type Fixture, getMatchEnd, planTimetable, type RestShortfall, type TimetableSettings, timetableSettingsSchema } from '@cinque/core';
+import {
+  type Fixture,
+  getMatchEnd,
+  planTimetable,
+  type RestShortfall,
+  type TimetableSettings,
+  timetableSettingsSchema,
+} from '@cinque/core';
 import { useDeferredValue, useMemo } from 'react';
 
 export interface TimetableSummary {
@@ -10,7 +17,11 @@ export interface TimetableSummary {
 }
 
 /** Plans the timetable as the server would. Returns undefined while `values` are invalid. */
-export function useTimetablePreview(fixtures: Fixture[], values: TimetableSettings, timeZone: string): TimetableSummary | undefined {
+export function useTimetablePreview(
+  fixtures: Fixture[],
+  values: TimetableSettings,
+  timeZone: string,
+): TimetableSummary | undefined {
   // Planning thousands of fixtures would otherwise delay the control that changed.
   const deferredValues = useDeferredValue(values);
   return useMemo(() => {
@@ -19,7 +30,11 @@ export function useTimetablePreview(fixtures: Fixture[], values: TimetableSettin
   }, [deferredValues, fixtures, timeZone]);
 }
 
-function summarizeTimetable(fixtures: Fixture[], settings: TimetableSettings, timeZone: string): TimetableSummary | undefined {
+function summarizeTimetable(
+  fixtures: Fixture[],
+  settings: TimetableSettings,
+  timeZone: string,
+): TimetableSummary | undefined {
   const { bookings, restShortfalls } = planTimetable(fixtures, settings, timeZone);
   const [firstBooking] = bookings;
   const lastBooking = bookings.at(-1);

@@ -15,6 +15,7 @@ import { media, mediaErrors } from './media';
 import { closing, mvp, mvpErrors } from './mvp';
 import { notifications } from './notifications';
 import { profile, profileErrors } from './profile';
+import { publicPage } from './publicPage';
 import { registrations, namedTeams } from './registrations';
 import { safety, safetyErrors } from './safety';
 import { settings } from './settings';
@@ -84,6 +85,7 @@ export const italian = {
   mvp,
   notifications,
   profile,
+  publicPage,
   registrations,
   namedTeams,
   safety,

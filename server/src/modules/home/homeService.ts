@@ -4,6 +4,7 @@ import type { ServiceContext } from '../../context';
 import { listDocumentRequests } from '../documents/documentQueries';
 import { listInvitedMatches } from '../invitations/answerQueries';
 import { findLastHostedMatch, listMatchesAwaitingScore, listOwnMatches } from '../matches/matchLists';
+import { listOpenMvpPolls } from '../mvp/mvpQueries';
 import { listMyTeams } from '../teams/teamLists';
 import { listOwnTournaments } from '../tournaments/ownTournaments';
 
@@ -27,6 +28,7 @@ export async function getHome(context: ServiceContext, userId: string): Promise<
     pastMatches: pastPage.items,
     matchesAwaitingScore: await listMatchesAwaitingScore(context, userId),
     invitedMatches: await listInvitedMatches(context, userId),
+    openMvpPolls: await listOpenMvpPolls(context, userId),
     teams: await listMyTeams(context, userId),
     lastHostedMatch: await findLastHostedMatch(context, userId),
     tournaments: tournamentPage.items,

@@ -73,6 +73,7 @@ export async function getTournamentDetail(
     status: row.status,
     venue: row.venue,
     invite: buildInvite(context, row.inviteCode),
+    publicPageUrl: hasPublicPage(row) ? `${context.config.PUBLIC_URL}/live/${row.id}` : null,
     rulebook:
       row.rulebookKey === null ? null : { key: row.rulebookKey, fileName: row.rulebookFileName ?? '' },
     organizers: row.organizers.map(toUserSummary),
@@ -83,6 +84,13 @@ export async function getTournamentDetail(
     championId: row.championId,
     mvp: row.mvp && toUserSummary(row.mvp),
   };
+}
+
+export function hasPublicPage({
+  visibility,
+  status,
+}: Pick<TournamentDetail, 'visibility' | 'status'>): boolean {
+  return visibility === 'public' && status !== 'draft';
 }
 
 function selectTeams(tournamentId: string): RawBuilder<TournamentTeam[]> {

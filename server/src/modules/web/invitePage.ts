@@ -1,4 +1,4 @@
-import { getPublicPagePath, type InviteTarget, type Language, parseInviteCode } from '@cinque/core';
+import { type InviteTarget, type Language, parseInviteCode } from '@cinque/core';
 
 import { ApiError } from '../../apiError';
 import type { ServiceContext } from '../../context';
@@ -18,7 +18,7 @@ const GUESSES_PER_ADDRESS: RateLimit = { name: 'invite-pages-per-address', maxCo
 interface TargetSummary {
   name: string;
   facts: string[];
-  publicPath?: string | null;
+  publicPageUrl?: string | null;
 }
 
 export async function buildInvitePage(
@@ -68,11 +68,11 @@ async function summarizeTarget(
     }
     case 'tournament': {
       const tournament = await getTournamentDetail(context, targetId);
-      const { name, sport, venue } = tournament;
+      const { name, sport, venue, publicPageUrl } = tournament;
       return {
         name,
         facts: [sports[sport], formatDateRange(tournament, language), `${venue.name}, ${venue.cityName}`],
-        publicPath: getPublicPagePath(tournament),
+        publicPageUrl,
       };
     }
     case 'team': {

@@ -1,10 +1,10 @@
-import { getGoalDifference, getPublicPagePath, type GroupStandingRow, type Language } from '@cinque/core';
+import { getGoalDifference, type GroupStandingRow, type Language } from '@cinque/core';
 
 import { ApiError } from '../../apiError';
 import type { ServiceContext } from '../../context';
 import { loadSchedule } from '../competition/scheduleService';
 import { loadStandings } from '../competition/standingService';
-import { getTournamentDetail } from '../tournaments/tournamentDetail';
+import { getTournamentDetail, hasPublicPage } from '../tournaments/tournamentDetail';
 import { EVENT_TEXTS, formatDateRange } from './eventTexts';
 import {
   buildBracketRounds,
@@ -33,7 +33,7 @@ export async function getPageVersion({ database }: ServiceContext, tournamentId:
     .select(['id', 'visibility', 'status', 'tournaments.version', 'competitions.version as scheduleVersion'])
     .where('id', '=', tournamentId)
     .executeTakeFirst();
-  if (row === undefined || getPublicPagePath(row) === null) {
+  if (row === undefined || !hasPublicPage(row)) {
     throw new ApiError(
       404,
       'TOURNAMENT_NOT_FOUND',
@@ -76,7 +76,7 @@ export async function buildTournamentPage(
       status,
       facts,
       texts,
-      url: `${context.config.PUBLIC_URL}${getPublicPagePath(tournament)}`,
+      url: tournament.publicPageUrl,
       progress: fixtures.length > 0 ? texts.formatProgress(settledCount, fixtures.length) : '',
       champion: findTeamView(tournament, tournament.championId),
       teams: teams.map(toTeamView),

@@ -33,11 +33,17 @@ function TimetableContent({ tournament }: { tournament: TournamentDetail }): Rea
       {({ fixtures }) =>
         tournament.status === 'running' && fixtures.some(({ status }) => status === 'pending') ? (
           <QueryState query={timetableQuery} skeleton={skeleton}>
-            {({ settings }) => <TimetableForm tournament={tournament} fixtures={fixtures} savedSettings={settings} />}
+            {({ settings }) => (
+              <TimetableForm tournament={tournament} fixtures={fixtures} savedSettings={settings} />
+            )}
           </QueryState>
         ) : (
           <ScrollBody>
-            <EmptyState icon="calendar-outline" title={t('timetable.unavailableTitle')} message={t('timetable.unavailableMessage')}>
+            <EmptyState
+              icon="calendar-outline"
+              title={t('timetable.unavailableTitle')}
+              message={t('timetable.unavailableMessage')}
+            >
               <Button variant="secondary" label={t('common.done')} onPress={navigateBack} />
             </EmptyState>
           </ScrollBody>
