@@ -50,9 +50,8 @@ const discoverTournamentSchema = discoverFactsSchema.extend({
   startDate: z.iso.date(),
   endDate: z.iso.date(),
   registrationDeadline: instantSchema,
-  isRunning: z.boolean(),
-  /** Counts approved teams. */
-  teamCount: z.int(),
+  status: z.enum(['registration', 'running']),
+  approvedTeamCount: z.int(),
   maxTeams: z.int(),
 });
 export type DiscoverTournament = z.infer<typeof discoverTournamentSchema>;

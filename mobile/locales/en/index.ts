@@ -3,6 +3,7 @@ import type { ErrorCode } from '@cinque/core';
 import { calendar } from './calendar';
 import { chat, chatErrors } from './chat';
 import { common, offline, tabs, dates, validation, commonErrors } from './common';
+import { discover, filters } from './discover';
 import { documents } from './documents';
 import { fixtureErrors } from './fixtures';
 import { formatPlan, formatPlanErrors } from './formatPlan';
@@ -65,6 +66,8 @@ export const english = {
   tabs,
   dates,
   validation,
+  discover,
+  filters,
   documents,
   formatPlan,
   home,

@@ -1,4 +1,4 @@
-import type { DiscoverEvent, DiscoverQuery } from '@cinque/core';
+import type { DiscoverEvent, DiscoverQuery, DiscoverTournament } from '@cinque/core';
 import { type Expression, expressionBuilder, type RawBuilder, sql, type SqlBool } from 'kysely';
 
 import type { Database } from '../../database/database';
@@ -73,7 +73,7 @@ export async function listNearbyTournaments(database: Database, search: EventSea
       'registrationDeadline',
       'status',
       'maxTeams',
-      selectRegistrationCount('approved').as('teamCount'),
+      selectRegistrationCount('approved').as('approvedTeamCount'),
       selectVenue(builder.ref('tournaments.venueId')).as('venue'),
       selectDistanceKm('venues', search).as('distanceKm'),
       sortValue.as('sortValue'),
@@ -84,15 +84,15 @@ export async function listNearbyTournaments(database: Database, search: EventSea
     .orderBy('sortValue')
     .orderBy('tournaments.id')
     .limit(search.limit + 1)
+    .$narrowType<Pick<DiscoverTournament, 'status'>>()
     .execute();
 
-  return rows.map(({ sortValue, status, registrationDeadline, ...facts }) => ({
+  return rows.map(({ sortValue, registrationDeadline, ...facts }) => ({
     sortValue,
     event: {
       ...facts,
       type: 'tournament',
       registrationDeadline: registrationDeadline.toISOString(),
-      isRunning: status === 'running',
     },
   }));
 }

@@ -1,0 +1,160 @@
+import clsx from 'clsx';
+import { type ReactNode, useRef, useState } from 'react';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
+import { Dropdown, type IDropdownRef } from 'react-native-element-dropdown';
+
+import { useTheme } from '../../hooks/useTheme';
+import { Icon, type IconName } from './Icon';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+const MENU_WIDTH = 232;
+const MENU_MAX_HEIGHT = 380;
+const MENU_RADIUS = 16;
+const PAGE_MARGIN = 16;
+
+export interface FilterOption<Value> {
+  value: Value;
+  label: string;
+  description?: string;
+  icon?: IconName;
+}
+
+interface FilterDropdownProps<Value> {
+  /** Read by screen readers, before the selected option. */
+  label: string;
+  options: FilterOption<Value>[];
+  value: Value;
+  /** True if `value` is not the default. */
+  isActive: boolean;
+  isDisabled?: boolean;
+  onChange: (value: Value) => void;
+}
+
+/** A row of `FilterDropdown`s, which scrolls sideways if they do not fit. */
+export function FilterBar({ children }: { children: ReactNode }): ReactNode {
+  return (
+    <ScrollView
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      alwaysBounceHorizontal={false}
+      className="shrink-0 grow-0"
+      contentContainerClassName="gap-2 px-4 py-2"
+    >
+      {children}
+    </ScrollView>
+  );
+}
+
+/** A pill that shows the selected option and opens a menu. */
+export function FilterDropdown<Value extends string | number>(props: FilterDropdownProps<Value>): ReactNode {
+  const { label, options, value, isDisabled, onChange } = props;
+  const { colors } = useTheme();
+  const { width: windowWidth } = useWindowDimensions();
+  const anchorRef = useRef<View>(null);
+  const dropdownRef = useRef<IDropdownRef>(null);
+  const [anchorLeft, setAnchorLeft] = useState(0);
+
+  function openMenu(): void {
+    anchorRef.current?.measureInWindow((left) => {
+      setAnchorLeft(left);
+      dropdownRef.current?.open();
+    });
+  }
+
+  function selectOption(option: FilterOption<Value>): void {
+    onChange(option.value);
+    dropdownRef.current?.close();
+  }
+
+  // The library's own touchables have no role, checked state or pressed state, so the pill and rows bring theirs.
+  return (
+    <View ref={anchorRef} collapsable={false}>
+      <Dropdown
+        ref={dropdownRef}
+        mode="auto"
+        data={options}
+        labelField="label"
+        valueField="value"
+        value={value}
+        disable={isDisabled}
+        autoScroll={false}
+        maxHeight={MENU_MAX_HEIGHT}
+        activeColor={colors['surface-selected']}
+        selectedTextProps={{ style: { display: 'none' } }}
+        flatListProps={{ role: 'radiogroup', accessibilityLabel: label, initialNumToRender: options.length }}
+        containerStyle={{
+          left: Math.max(PAGE_MARGIN, Math.min(anchorLeft, windowWidth - MENU_WIDTH - PAGE_MARGIN)),
+          width: MENU_WIDTH,
+          overflow: 'hidden',
+          borderWidth: 1,
+          borderRadius: MENU_RADIUS,
+          borderColor: colors['border-strong'],
+          backgroundColor: colors['surface-modal'],
+        }}
+        renderRightIcon={(isOpen = false) => <FilterPill {...props} isOpen={isOpen} onPress={openMenu} />}
+        renderItem={(option: FilterOption<Value>) => (
+          <OptionRow option={option} isSelected={option.value === value} onPress={() => selectOption(option)} />
+        )}
+        onChange={selectOption}
+      />
+    </View>
+  );
+}
+
+function FilterPill<Value>(props: FilterDropdownProps<Value> & { isOpen: boolean; onPress: () => void }): ReactNode {
+  const { label, options, value, isActive, isDisabled, isOpen, onPress } = props;
+  const option = options.find((candidate) => candidate.value === value);
+  const enabledColor = isActive ? 'primary-text' : 'foreground';
+  const color = isDisabled ? 'foreground-muted' : enabledColor;
+
+  return (
+    <Touchable
+      aria-label={`${label}, ${option?.label}`}
+      aria-expanded={isOpen}
+      disabled={isDisabled}
+      className="py-1"
+      onPress={onPress}
+    >
+      <View className="rounded-full bg-surface">
+        <View
+          className={clsx(
+            'min-h-9 flex-row items-center gap-1.5 rounded-full border px-3',
+            isActive ? 'border-primary/50 bg-primary/15' : 'border-border bg-transparent',
+          )}
+        >
+          {option?.icon && <Icon name={option.icon} size={16} color={color} />}
+          <Text variant="meta" weight="semibold" color={color}>
+            {option?.label}
+          </Text>
+          <Icon name={isOpen ? 'chevron-up' : 'chevron-down'} size={14} color={color} />
+        </View>
+      </View>
+    </Touchable>
+  );
+}
+
+interface OptionRowProps {
+  option: FilterOption<unknown>;
+  isSelected: boolean;
+  onPress: () => void;
+}
+
+function OptionRow({ option, isSelected, onPress }: OptionRowProps): ReactNode {
+  return (
+    <Touchable
+      role="radio"
+      aria-label={option.label}
+      aria-checked={isSelected}
+      className="min-h-11 flex-row items-center gap-2.5 px-4 py-2"
+      onPress={onPress}
+    >
+      {option.icon && <Icon name={option.icon} size={18} color="foreground-muted" />}
+      <View className="flex-1">
+        <Text weight={isSelected ? 'semibold' : 'regular'}>{option.label}</Text>
+        {option.description ? <Text variant="caption">{option.description}</Text> : null}
+      </View>
+      {isSelected && <Icon name="checkmark" size={18} color="primary-text" />}
+    </Touchable>
+  );
+}

@@ -1,0 +1,25 @@
+export const discover = {
+  searchArea: 'Search area',
+  prompts: {
+    undetermined: 'Use your location or type a city to see the public matches and tournaments around it.',
+    denied: 'Cinque has no access to your location. Type a city to see the games around it.',
+    unavailable: "Your phone can't tell where you are. Type a city to see the games around it.",
+  },
+  order: 'Order',
+  orders: { soonest: 'Soonest', nearest: 'Nearest' },
+  teamCount: '{{approvedTeamCount}} of {{maxTeams}}',
+  until: 'Until {{date}}',
+  updated: 'updated {{age}}',
+  refreshFailed: "Couldn't refresh. These results may be out of date.",
+  noEvents: 'No games within {{distance}}',
+  noEventsHint: 'Start a public match and players nearby will find it here.',
+  widen: 'Search within {{distance}}',
+  clearFilters: 'Show all sports and levels',
+};
+
+export const filters = {
+  sport: 'Sport',
+  allSports: 'All sports',
+  distance: 'Distance',
+  anyLevel: 'Any level',
+};
