@@ -12,7 +12,9 @@ const DAYS_PER_WEEK = 7;
 
 /** Returns the calendar date on which `event` starts, at its venue. */
 export function getEventDate(event: DiscoverEvent): string {
-  return event.type === 'match' ? toLocalDateTime(event.startsAt, event.venue.timeZone).date : event.startDate;
+  return event.type === 'match'
+    ? toLocalDateTime(event.startsAt, event.venue.timeZone).date
+    : event.startDate;
 }
 
 /** Returns false for a stored result that has since started (a match) or ended (a tournament). */
@@ -33,7 +35,11 @@ export function describeEvent(event: DiscoverEvent, now: Date): string {
 }
 
 /** Returns one pin per venue, which shows `selectedEvent` or else the venue's first event. */
-export function buildEventPins(events: DiscoverEvent[], selectedEvent: DiscoverEvent | undefined, now: Date): MapPin[] {
+export function buildEventPins(
+  events: DiscoverEvent[],
+  selectedEvent: DiscoverEvent | undefined,
+  now: Date,
+): MapPin[] {
   const pins = new Map<string, MapPin>();
   for (const event of events) {
     const { venue } = event;

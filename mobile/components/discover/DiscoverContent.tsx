@@ -37,10 +37,15 @@ export function DiscoverContent({ center, area, discover }: DiscoverContentProps
   /** Repeated presses on a pin step through the events of its venue. */
   function selectNextEventAtVenue(venueId: string): void {
     const venueEvents = events.filter((event) => event.venue.id === venueId);
-    const event = venueEvents[venueEvents.findIndex((candidate) => candidate === selectedEvent) + 1] ?? venueEvents[0];
+    const event =
+      venueEvents[venueEvents.findIndex((candidate) => candidate === selectedEvent) + 1] ?? venueEvents[0];
     if (event) {
       setSelectedEventId(event.id);
-      void listRef.current?.scrollToIndex({ index: events.indexOf(event), viewPosition: 0.5, animated: !isMotionReduced });
+      void listRef.current?.scrollToIndex({
+        index: events.indexOf(event),
+        viewPosition: 0.5,
+        animated: !isMotionReduced,
+      });
     }
   }
 
@@ -72,7 +77,11 @@ export function DiscoverContent({ center, area, discover }: DiscoverContentProps
         />
       ) : (
         <ScrollView className="flex-1" contentContainerClassName="grow">
-          {query.error ? <ErrorState error={query.error} onRetry={() => void query.refetch()} /> : <Skeleton rowCount={4} />}
+          {query.error ? (
+            <ErrorState error={query.error} onRetry={() => void query.refetch()} />
+          ) : (
+            <Skeleton rowCount={4} />
+          )}
         </ScrollView>
       )}
     </View>

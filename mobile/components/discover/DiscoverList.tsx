@@ -26,7 +26,14 @@ interface DiscoverListProps {
   onSelect: (eventId: string) => void;
 }
 
-export function DiscoverList({ ref, title, discover, events, selectedEventId, onSelect }: DiscoverListProps): ReactNode {
+export function DiscoverList({
+  ref,
+  title,
+  discover,
+  events,
+  selectedEventId,
+  onSelect,
+}: DiscoverListProps): ReactNode {
   function keepSelectionVisible(visibleIds: string[]): void {
     const [firstVisibleId] = visibleIds;
     if (firstVisibleId !== undefined && !visibleIds.some((id) => id === selectedEventId)) {
@@ -50,16 +57,30 @@ export function DiscoverList({ ref, title, discover, events, selectedEventId, on
       ListEmptyComponent={<NoEventsState filters={discover.filters} onChange={discover.changeFilters} />}
       renderItem={({ item, index }) => (
         <CardSegment isFirst={index === 0} isLast={index === events.length - 1}>
-          <DiscoverRow event={item} isSelected={item.id === selectedEventId} onPress={() => openEvent(item)} />
+          <DiscoverRow
+            event={item}
+            isSelected={item.id === selectedEventId}
+            onPress={() => openEvent(item)}
+          />
         </CardSegment>
       )}
       onRefresh={discover.query.refetch}
-      onViewableItemsChanged={({ viewableItems }) => keepSelectionVisible(viewableItems.map(({ item }) => item.id))}
+      onViewableItemsChanged={({ viewableItems }) =>
+        keepSelectionVisible(viewableItems.map(({ item }) => item.id))
+      }
     />
   );
 }
 
-function ListHeader({ title, discover, eventCount }: { title: string; discover: Discover; eventCount: number }): ReactNode {
+function ListHeader({
+  title,
+  discover,
+  eventCount,
+}: {
+  title: string;
+  discover: Discover;
+  eventCount: number;
+}): ReactNode {
   const { filters, query, changeFilters } = discover;
   const { t } = useTranslation();
   const isOnline = useIsOnline();
@@ -77,12 +98,20 @@ function ListHeader({ title, discover, eventCount }: { title: string; discover: 
         <Notice
           tone="warning"
           message={t('discover.refreshFailed')}
-          action={{ label: t('common.retry'), isLoading: query.isFetching, onPress: () => void query.refetch() }}
+          action={{
+            label: t('common.retry'),
+            isLoading: query.isFetching,
+            onPress: () => void query.refetch(),
+          }}
         />
       )}
       {eventCount > 0 && (
         <View className="-mt-2">
-          <Section title={title} detail={query.hasNextPage ? `${eventCount}+` : eventCount} action={isOnline ? orderAction : undefined} />
+          <Section
+            title={title}
+            detail={query.hasNextPage ? `${eventCount}+` : eventCount}
+            action={isOnline ? orderAction : undefined}
+          />
         </View>
       )}
     </View>

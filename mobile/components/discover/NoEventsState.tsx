@@ -43,7 +43,10 @@ export function NoEventsState({ filters, onChange }: DiscoverFilterProps): React
         onPress={() => router.push('/matches/new')}
       />
       {isFiltered && isOnline && (
-        <TextButton label={t('discover.clearFilters')} onPress={() => onChange({ ...DEFAULT_DISCOVER_FILTERS, radiusKm, order })} />
+        <TextButton
+          label={t('discover.clearFilters')}
+          onPress={() => onChange({ ...DEFAULT_DISCOVER_FILTERS, radiusKm, order })}
+        />
       )}
     </View>
   );

@@ -21,7 +21,11 @@ export function SearchAreaPrompt({ area }: { area: SearchArea }): ReactNode {
     <ScrollBody>
       <CitySearch onSelect={area.chooseCity}>
         <View className="pt-6">
-          <EmptyState icon="location-outline" title={t('searchArea.title')} message={t(`discover.prompts.${positionStatus}`)} />
+          <EmptyState
+            icon="location-outline"
+            title={t('searchArea.title')}
+            message={t(`discover.prompts.${positionStatus}`)}
+          />
           <SearchAreaChoices area={area} />
         </View>
       </CitySearch>

@@ -94,7 +94,11 @@ export function FilterDropdown<Value extends string | number>(props: FilterDropd
         }}
         renderRightIcon={(isOpen = false) => <FilterPill {...props} isOpen={isOpen} onPress={openMenu} />}
         renderItem={(option: FilterOption<Value>) => (
-          <OptionRow option={option} isSelected={option.value === value} onPress={() => selectOption(option)} />
+          <OptionRow
+            option={option}
+            isSelected={option.value === value}
+            onPress={() => selectOption(option)}
+          />
         )}
         onChange={selectOption}
       />
@@ -102,7 +106,9 @@ export function FilterDropdown<Value extends string | number>(props: FilterDropd
   );
 }
 
-function FilterPill<Value>(props: FilterDropdownProps<Value> & { isOpen: boolean; onPress: () => void }): ReactNode {
+function FilterPill<Value>(
+  props: FilterDropdownProps<Value> & { isOpen: boolean; onPress: () => void },
+): ReactNode {
   const { label, options, value, isActive, isDisabled, isOpen, onPress } = props;
   const option = options.find((candidate) => candidate.value === value);
   const enabledColor = isActive ? 'primary-text' : 'foreground';

@@ -15,7 +15,11 @@ export function SportFilter({ value, isDisabled, onChange }: SportFilterProps): 
   const { t } = useTranslation();
   const options: FilterOption<Sport | 'all'>[] = [
     { value: 'all', label: t('filters.allSports'), icon: 'apps-outline' },
-    ...SPORTS.map((sport) => ({ value: sport, label: t(`sports.${sport}`), icon: SPORT_DEFINITIONS[sport].icon })),
+    ...SPORTS.map((sport) => ({
+      value: sport,
+      label: t(`sports.${sport}`),
+      icon: SPORT_DEFINITIONS[sport].icon,
+    })),
   ];
 
   return (

@@ -2,7 +2,12 @@ import { type Coordinates, type DiscoverEvent, MAX_PAGE_SIZE } from '@cinque/cor
 import { hashKey, type UseInfiniteQueryResult } from '@tanstack/react-query';
 import { useEffect, useEffectEvent } from 'react';
 
-import { type DiscoverFilters, type DiscoverResults, updateDiscoverState, useDiscoverState } from '../../store/discoverStore';
+import {
+  type DiscoverFilters,
+  type DiscoverResults,
+  updateDiscoverState,
+  useDiscoverState,
+} from '../../store/discoverStore';
 import { useSession } from '../session/useSession';
 import { usePagedQuery } from '../useApiQuery';
 import { useIsOnline } from '../useIsOnline';

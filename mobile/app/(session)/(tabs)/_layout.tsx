@@ -10,6 +10,7 @@ export default function TabsLayout(): ReactNode {
   const unreadMessageCount = useUnreadMessageCount();
   const tabs: BottomTab[] = [
     { routeName: 'index', label: t('tabs.home'), icon: 'home-outline', selectedIcon: 'home' },
+    { routeName: 'discover', label: t('tabs.discover'), icon: 'compass-outline', selectedIcon: 'compass' },
     {
       routeName: 'chats',
       label: t('tabs.chats'),

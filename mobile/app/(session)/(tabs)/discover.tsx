@@ -39,7 +39,11 @@ export default function DiscoverScreen(): ReactNode {
         </View>
       }
     >
-      {center ? <DiscoverContent center={center} area={area} discover={discover} /> : <SearchAreaPrompt area={area} />}
+      {center ? (
+        <DiscoverContent center={center} area={area} discover={discover} />
+      ) : (
+        <SearchAreaPrompt area={area} />
+      )}
       <SearchAreaSheet {...areaSheet.props} area={area} />
     </Screen>
   );
