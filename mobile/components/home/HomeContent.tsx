@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { InvitationPrompts } from '../invitations/InvitationPrompts';
 import { JoinByCodeField } from '../invites/JoinByCodeField';
 import { ScorePrompts } from '../matches/ScorePrompts';
 import { MvpPrompts } from '../mvp/MvpPrompts';
@@ -44,6 +45,7 @@ function HomePrompts({ home }: { home: Home }): ReactNode {
   return (
     <>
       <MvpPrompts polls={home.openMvpPolls} />
+      <InvitationPrompts matches={home.invitedMatches} />
       <ScorePrompts matches={home.matchesAwaitingScore} />
       <JoinRequestPrompts teams={home.teams} />
     </>

@@ -6,12 +6,13 @@ import { useWindowDimensions, View } from 'react-native';
 import Animated, { LayoutAnimationConfig, LinearTransition, ZoomIn } from 'react-native-reanimated';
 import Svg, { G } from 'react-native-svg';
 
-import { useShareInvite } from '../../hooks/invites/useInvites';
 import { useJoinMatch } from '../../hooks/matches/useMatchMutations';
 import { useMatchViewer } from '../../hooks/matches/useMatchViewer';
+import { useDisclosure } from '../../hooks/useDisclosure';
 import { useTheme } from '../../hooks/useTheme';
 import { layOutLineUp } from '../../utils/lineUpLayout';
 import { formatInviteSummary, getParticipantName } from '../../utils/matchTexts';
+import { InviteSheet } from '../invitations/InviteSheet';
 import { CourtLines } from '../ui/CourtLines';
 import { Icon } from '../ui/Icon';
 import { PitchCard } from '../ui/PitchCard';
@@ -25,12 +26,12 @@ import { SIDE_COLORS } from './SideShirt';
 const HORIZONTAL_INSETS = 34;
 const COURT_MARGIN = 7;
 
-/** Both sides on the pitch. An open spot joins its side, or shares the invite for a user who is already in. */
+/** Both sides on the pitch. An open spot joins its side, or opens the Invite sheet for a user who is already in. */
 export function LineUp({ match }: MatchProps): ReactNode {
   const { t } = useTranslation();
   const { isActive, isMember } = useMatchViewer(match);
   const joinMatch = useJoinMatch(match.id);
-  const shareInvite = useShareInvite();
+  const inviteSheet = useDisclosure();
 
   const participants = match.participants.filter(({ isNoShow }) => !isNoShow);
   const { spots, ...pitch } = layOutLineUp(
@@ -40,7 +41,7 @@ export function LineUp({ match }: MatchProps): ReactNode {
 
   function fillSpot(side: MatchSide): void {
     if (isMember) {
-      shareInvite(match.invite, formatInviteSummary(match));
+      inviteSheet.open();
     } else {
       joinMatch.mutate({ side });
     }
@@ -70,6 +71,13 @@ export function LineUp({ match }: MatchProps): ReactNode {
           </Animated.View>
         ))}
       </LayoutAnimationConfig>
+      <InviteSheet
+        {...inviteSheet.props}
+        targetType="match"
+        targetId={match.id}
+        invite={match.invite}
+        summary={formatInviteSummary(match)}
+      />
     </PitchCard>
   );
 }

@@ -3,11 +3,13 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { useOwnInvitation } from '../../hooks/invitations/useInvitations';
 import { useShareInvite } from '../../hooks/invites/useInvites';
 import { useJoinMatch, useJoinWaitlist, useLeaveMatch } from '../../hooks/matches/useMatchMutations';
 import { useMatchViewer } from '../../hooks/matches/useMatchViewer';
 import { useDisclosure } from '../../hooks/useDisclosure';
 import { formatInviteSummary } from '../../utils/matchTexts';
+import { AnswerFooter } from '../invitations/AnswerFooter';
 import { ScoreSheet } from '../matchForm/ScoreSheet';
 import { Button } from '../ui/Button';
 import { Footer } from '../ui/Footer';
@@ -41,6 +43,7 @@ function ActiveMatchFooter({ match }: MatchProps): ReactNode {
   const { t } = useTranslation();
   const { phase, isMember, isPlaying, waitlistPosition } = useMatchViewer(match);
   const shareInvite = useShareInvite();
+  const invitation = useOwnInvitation(match);
 
   if (waitlistPosition !== null) {
     const position = t('matchWaitlist.position', { count: waitlistPosition, ordinal: true });
@@ -49,6 +52,9 @@ function ActiveMatchFooter({ match }: MatchProps): ReactNode {
         <LeaveButton match={match} />
       </Footer>
     );
+  }
+  if (!isMember && invitation && !invitation.isDeclined) {
+    return <AnswerFooter match={match} inviter={invitation.inviter} />;
   }
   if (!isMember) {
     return (

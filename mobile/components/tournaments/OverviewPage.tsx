@@ -1,5 +1,6 @@
 import {
   ACTIVE_TOURNAMENT_STATUSES,
+  findUserTeam,
   isOrganizer,
   PRE_DRAW_STATUSES,
   type TournamentDetail,
@@ -14,6 +15,7 @@ import { useTournament, useTournamentProgress } from '../../hooks/tournaments/us
 import { useNow } from '../../hooks/useNow';
 import { getDisplayName } from '../../utils/text';
 import { describeTournamentPhase, getTournamentSummary } from '../../utils/tournamentTexts';
+import { InvitePlayersCard } from '../invitations/InvitePlayersCard';
 import { InviteCodeCard } from '../invites/InviteCodeCard';
 import { TournamentHonours } from '../mvp/TournamentHonours';
 import { OwnRegistrations, RegisterFooter } from '../registrations/RegistrationEntry';
@@ -35,6 +37,8 @@ export function OverviewPage({ tournament }: { tournament: TournamentDetail }): 
   const { userId } = useSession();
   const { refetch } = useTournament(tournament.id);
   const isRegistering = tournament.status === 'registration';
+  const canInvite =
+    isOrganizer(tournament, userId) || findUserTeam(tournament, userId)?.playerIds.includes(userId);
 
   return (
     <>
@@ -48,6 +52,14 @@ export function OverviewPage({ tournament }: { tournament: TournamentDetail }): 
           <InviteCodeCard invite={tournament.invite} summary={getTournamentSummary(tournament)} />
         )}
         <PublicPageCard tournament={tournament} />
+        {isRegistering && canInvite && (
+          <InvitePlayersCard
+            targetType="tournament"
+            targetId={tournament.id}
+            invite={tournament.invite}
+            summary={getTournamentSummary(tournament)}
+          />
+        )}
         <Section title={t('organizers.title')} detail={tournament.organizers.length}>
           <ListCard>
             {tournament.organizers.map((organizer) => (

@@ -1,0 +1,47 @@
+import type { InvitationCandidate } from '@cinque/core';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { getDisplayName, joinFacts } from '../../utils/text';
+import { Avatar } from '../ui/Avatar';
+import { Badge } from '../ui/Badge';
+import { Icon } from '../ui/Icon';
+import { ListRow } from '../ui/ListRow';
+import { Touchable } from '../ui/Touchable';
+
+interface CandidateRowProps {
+  candidate: InvitationCandidate;
+  isSelected: boolean;
+  onPress: () => void;
+}
+
+export function CandidateRow({ candidate, isSelected, onPress }: CandidateRowProps): ReactNode {
+  const { t } = useTranslation();
+  const { user, sharedTeams, sharedMatchCount: count, status } = candidate;
+  const rowProps = {
+    title: getDisplayName(user),
+    subtitle: joinFacts(sharedTeams[0]?.name, count > 0 && t('invitations.sharedMatches', { count })),
+    leading: <Avatar user={user} />,
+  };
+
+  if (status !== 'available') {
+    const tone = status === 'member' ? 'success' : 'neutral';
+    return (
+      <ListRow {...rowProps} trailing={<Badge tone={tone} label={t(`invitations.statuses.${status}`)} />} />
+    );
+  }
+  return (
+    <Touchable role="checkbox" aria-checked={isSelected} onPress={onPress}>
+      <ListRow
+        {...rowProps}
+        trailing={
+          <Icon
+            name={isSelected ? 'checkmark-circle' : 'ellipse-outline'}
+            size={26}
+            color={isSelected ? 'primary' : 'foreground-muted'}
+          />
+        }
+      />
+    </Touchable>
+  );
+}
