@@ -3,6 +3,7 @@ import type { ServiceContext } from '@cinque/server/context';
 import { createFakeClock } from '../fakes/server/fakeClock';
 import type { SeedContext } from './seedContext';
 import { seedMatches } from './seedMatches';
+import { seedNotifications } from './seedNotifications';
 import { seedTeams } from './seedTeams';
 import { seedTournaments } from './seedTournaments';
 import { seedUsers } from './seedUsers';
@@ -24,7 +25,7 @@ export async function seedDemoData(context: ServiceContext): Promise<void> {
     return userId;
   }
 
-  for (const runStep of SEED_STEPS) {
+  for (const runStep of [...SEED_STEPS, seedNotifications]) {
     await runStep({ ...context, clock: createFakeClock(), getUserId });
   }
 }

@@ -31,6 +31,7 @@ await startPreviewServer({
   port: PREVIEW_PORT,
   apiUrl: `http://${LOOPBACK_ADDRESS}:${PORT}`,
   mailer: dependencies.mailer,
+  pushTransport: dependencies.pushTransport,
   appHandler: createProxyMiddleware({
     target: `http://localhost:${PREVIEW_METRO_PORT}`,
     pathFilter: (path) => !path.startsWith('/api/'),

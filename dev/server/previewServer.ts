@@ -7,6 +7,7 @@ import { createProxyMiddleware } from 'http-proxy-middleware';
 
 import { ROOT_DIRECTORY } from '../environment';
 import type { FakeMailer } from '../fakes/server/fakeMailer';
+import type { FakePushTransport } from '../fakes/server/fakePushTransport';
 import { LOOPBACK_ADDRESS } from '../network';
 import { DEMO_ACCOUNTS } from '../seed/demoAccounts';
 
@@ -16,6 +17,7 @@ interface PreviewServerOptions {
   port: number;
   apiUrl: string;
   mailer: FakeMailer;
+  pushTransport: FakePushTransport;
   /** Serves the web build of the app, from Metro or from an export. */
   appHandler: RequestHandler;
 }
@@ -28,6 +30,7 @@ export async function startPreviewServer({
   port,
   apiUrl,
   mailer,
+  pushTransport,
   appHandler,
 }: PreviewServerOptions): Promise<Server> {
   const apiProxy = createProxyMiddleware({
@@ -37,8 +40,13 @@ export async function startPreviewServer({
   });
 
   const app = express();
-  app.get('/preview/state', (_request, response) => {
-    response.json({ accounts: DEMO_ACCOUNTS, mails: mailer.sentMails.slice(-INBOX_SIZE).reverse() });
+  app.get('/preview/state', (request, response) => {
+    const pushes = pushTransport.getSentMessages(request.get('Push-Token') ?? '');
+    response.json({
+      accounts: DEMO_ACCOUNTS,
+      mails: mailer.sentMails.slice(-INBOX_SIZE).reverse(),
+      pushes: pushes.slice(-INBOX_SIZE).reverse(),
+    });
   });
   app.use('/preview', express.static(`${ROOT_DIRECTORY}dev/server/frame`));
   app.use(apiProxy, appHandler);

@@ -35,6 +35,7 @@ export const test = baseTest.extend<
         port: 0,
         apiUrl: server.url,
         mailer: server.mailer,
+        pushTransport: server.pushTransport,
         appHandler,
       });
       await provide(`http://${LOOPBACK_ADDRESS}:${getListeningPort(previewServer)}`);

@@ -66,6 +66,12 @@
         display: block;
         user-select: all;
       }
+      li button {
+        all: unset;
+        color: #ff7a45;
+        cursor: pointer;
+        outline: revert;
+      }
     </style>
   </head>
   <body>
@@ -79,6 +85,8 @@
       <ul id="accounts"></ul>
       <h2>Inbox</h2>
       <ul id="mails" aria-live="polite"></ul>
+      <h2>Pushes to this phone</h2>
+      <ul id="pushes" aria-live="polite"></ul>
     </aside>
     <script type="module">
       const POLL_INTERVAL_MS = 1000;
@@ -91,12 +99,21 @@
         return item;
       }
 
+      function createPushItem({ title, body, route }) {
+        const item = createItem(title, body);
+        const button = item.appendChild(document.createElement('button'));
+        button.textContent = 'Tap';
+        button.onclick = () => localStorage.setItem('push:tapped-route', route);
+        return item;
+      }
+
       async function refreshLists() {
-        const state = await (await fetch('state')).text();
+        const headers = { 'Push-Token': localStorage.getItem('push:token') ?? '' };
+        const state = await (await fetch('state', { headers })).text();
         // Rendering unchanged state would clear the text selection.
         if (state === renderedState) return;
         renderedState = state;
-        const { accounts, mails } = JSON.parse(state);
+        const { accounts, mails, pushes } = JSON.parse(state);
         document
           .querySelector('#accounts')
           .replaceChildren(
@@ -105,6 +122,7 @@
         document
           .querySelector('#mails')
           .replaceChildren(...mails.map((mail) => createItem(mail.subject, mail.to)));
+        document.querySelector('#pushes').replaceChildren(...pushes.map(createPushItem));
       }
 
       setInterval(refreshLists, POLL_INTERVAL_MS);

@@ -8,6 +8,7 @@ import { useRequestToJoin, useWithdrawJoinRequest } from '../../hooks/teams/useT
 import { useJoinRequests } from '../../hooks/teams/useTeams';
 import { playSuccessHaptic } from '../../utils/haptics';
 import { joinFacts } from '../../utils/text';
+import { InvitePlayersCard } from '../invitations/InvitePlayersCard';
 import { InviteCodeCard } from '../invites/InviteCodeCard';
 import { Button } from '../ui/Button';
 import { ListCard } from '../ui/Card';
@@ -58,6 +59,14 @@ export function RosterPage({ team }: { team: TeamDetail }): ReactNode {
           </ListCard>
         </Section>
         {isMember && <InviteCodeCard invite={team.invite} summary={inviteSummary} />}
+        {isMember && (
+          <InvitePlayersCard
+            targetType="team"
+            targetId={team.id}
+            invite={team.invite}
+            summary={inviteSummary}
+          />
+        )}
       </ScrollBody>
       {!isMember && !requestsQuery.isPending && (
         <JoinFooter teamId={team.id} hasRequested={requests.length > 0} />
