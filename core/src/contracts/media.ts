@@ -36,7 +36,7 @@ export const IMAGE_ENCODINGS: Record<ImagePurpose, ImageEncoding> = {
 /** The text fields of the multipart body of `POST /media`. The file is the part named `file`. */
 export const uploadFieldsSchema = z.object({ purpose: mediaPurposeSchema });
 
-export const mediaParamsSchema = z.object({ key: idSchema });
+export const mediaKeySchema = z.object({ key: idSchema });
 
 export const mediaQuerySchema = z.object({ variant: z.enum(['full', 'thumbnail']).default('full') });
 export type MediaVariant = z.infer<typeof mediaQuerySchema>['variant'];

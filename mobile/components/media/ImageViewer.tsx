@@ -1,6 +1,6 @@
 import { useMutation } from '@tanstack/react-query';
 import { StatusBar } from 'expo-status-bar';
-import { type ReactElement, type ReactNode, useRef, useState } from 'react';
+import { type ReactElement, type ReactNode, useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -23,46 +23,43 @@ interface ViewerImage {
   height: number;
 }
 
-interface ImageViewerProps<Item> {
-  images: Item[];
-  /** The image to open with. The viewer is closed while `images` lacks it. */
-  initialKey: string | null;
+interface ImageViewerProps {
+  images: ViewerImage[];
+  /** The key of the visible element of `images`. */
+  visibleKey: string;
+  onPageChange?: (key: string) => void;
   onClose: () => void;
-  onIndexChange?: (index: number) => void;
   /** The caption and actions of the visible image, on a dark background in both themes. */
-  renderFooter?: (image: Item) => ReactNode;
+  children?: ReactNode;
 }
 
 /** Full-screen pictures: swipe between them, pinch or double-tap to zoom, swipe down to close. */
-export function ImageViewer<Item extends ViewerImage>(props: ImageViewerProps<Item>): ReactNode {
+export function ImageViewer(props: ImageViewerProps): ReactNode {
   const { t } = useTranslation();
-  const initialIndex = props.images.findIndex((image) => image.key === props.initialKey);
-
   return (
-    <Overlay
-      isOpen={initialIndex !== -1}
-      label={t('media.viewer')}
-      placement="fullScreen"
-      onClose={props.onClose}
-    >
-      <ViewerContent {...props} initialIndex={initialIndex} />
+    <Overlay isOpen label={t('media.viewer')} placement="fullScreen" onClose={props.onClose}>
+      <ViewerContent {...props} />
     </Overlay>
   );
 }
 
-function ViewerContent<Item extends ViewerImage>(
-  props: ImageViewerProps<Item> & { initialIndex: number },
-): ReactNode {
-  const { images, initialIndex, onClose, onIndexChange, renderFooter } = props;
+function ViewerContent({ images, visibleKey, onPageChange, onClose, children }: ImageViewerProps): ReactNode {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
+  const index = images.findIndex((image) => image.key === visibleKey);
   const galleryRef = useRef<GalleryRefType>(null);
-  const [index, setIndex] = useState(initialIndex);
-  const image = images[index];
+  const galleryIndex = useRef(index);
+
+  // Gallery tracks an index, which points at another image after a photo is added or deleted before it.
+  useEffect(() => {
+    if (galleryIndex.current !== index) {
+      galleryRef.current?.setIndex(index);
+    }
+  }, [index]);
 
   function changeIndex(newIndex: number): void {
-    setIndex(newIndex);
-    onIndexChange?.(newIndex);
+    galleryIndex.current = newIndex;
+    onPageChange?.(images[newIndex]?.key ?? visibleKey);
   }
 
   return (
@@ -71,7 +68,7 @@ function ViewerContent<Item extends ViewerImage>(
       <Gallery
         ref={galleryRef}
         data={images}
-        initialIndex={initialIndex}
+        initialIndex={index}
         gap={PAGE_GAP}
         windowSize={RENDERED_PAGE_COUNT}
         keyExtractor={({ key }) => key}
@@ -93,11 +90,11 @@ function ViewerContent<Item extends ViewerImage>(
             />
           )}
         </View>
-        {image && <ShareButton mediaKey={image.key} />}
+        <ShareButton mediaKey={visibleKey} />
       </View>
-      {image && renderFooter && (
+      {children !== undefined && (
         <View className="absolute inset-x-0 bottom-0 bg-overlay/60" style={{ paddingBottom: insets.bottom }}>
-          {renderFooter(image)}
+          {children}
         </View>
       )}
     </View>

@@ -1,7 +1,7 @@
 import {
   MAX_UPLOAD_BYTES,
   MAX_UPLOAD_MEGABYTES,
-  mediaParamsSchema,
+  mediaKeySchema,
   mediaQuerySchema,
   uploadFieldsSchema,
 } from '@cinque/core';
@@ -46,7 +46,7 @@ export function createMediaSessionRouter(context: ServiceContext): Router {
 
   router.get('/media/:key', async (request, response) => {
     const { contentType, content } = await readMedia(context, {
-      ...mediaParamsSchema.parse(request.params),
+      ...mediaKeySchema.parse(request.params),
       ...mediaQuerySchema.parse(request.query),
       userId: response.locals.userId,
     });
@@ -54,7 +54,7 @@ export function createMediaSessionRouter(context: ServiceContext): Router {
   });
 
   router.get('/media/:key/link', async (request, response) => {
-    const { key } = mediaParamsSchema.parse(request.params);
+    const { key } = mediaKeySchema.parse(request.params);
     const link = await createMediaLink(context, { key, userId: response.locals.userId });
     response.set('Cache-Control', 'no-store').json(link);
   });
@@ -66,7 +66,7 @@ export function createMediaPublicRouter(context: ServiceContext): Router {
   const router = Router();
 
   router.get('/media/:key/content', async (request, response) => {
-    const { key } = mediaParamsSchema.parse(request.params);
+    const { key } = mediaKeySchema.parse(request.params);
     const { contentType, content } = await readLinkedMedia(context, key, request.query);
     response.set('Cache-Control', 'no-store').type(contentType).send(content);
   });

@@ -13,7 +13,7 @@ import { toUserSummary, USER_SUMMARY_COLUMNS } from '../users/userSummary';
 import { assertRoleInSport, assertShirtNumberFree } from './memberChecks';
 import { findMemberStatus, listTeamMembers, updateMemberRow, upsertMember } from './memberQueries';
 import { getTeamRow, lockTeam, lockTeamAsCaptain, type MemberAction, type TeamAction } from './teamAccess';
-import { getTeamDetail, publishTeamUpdate } from './teamDetail';
+import { getTeamDetail, publishTeamUpdate, syncAndPublishTeam } from './teamDetail';
 
 const REQUESTS_PER_USER: RateLimit = { name: 'join-requests-per-user', maxCount: 20, windowSeconds: 3600 };
 
@@ -117,7 +117,7 @@ export function acceptJoinRequest(
       team,
     });
     await postSystemMessage(transaction, { threadId: teamId, event: { type: 'joined' }, userId: memberId });
-    return publishTeamUpdate(transaction, teamId);
+    return syncAndPublishTeam(transaction, teamId);
   });
 }
 

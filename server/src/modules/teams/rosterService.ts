@@ -9,7 +9,7 @@ import { notifyUsers } from '../notifications/notifyUsers';
 import { assertRoleInSport, assertShirtNumberFree, getMember } from './memberChecks';
 import { listTeamMembers, updateMemberRow } from './memberQueries';
 import { lockTeam, lockTeamAsCaptain, type MemberAction, type TeamAction, type TeamRow } from './teamAccess';
-import { publishTeamUpdate } from './teamDetail';
+import { publishTeamUpdate, syncAndPublishTeam } from './teamDetail';
 import { updateTeamRow } from './teamQueries';
 
 export async function updateMember(
@@ -47,7 +47,7 @@ export async function transferCaptaincy(
     event: { type: 'captainChanged' },
     userId: captainId,
   });
-  return publishTeamUpdate(transaction, teamId);
+  return syncAndPublishTeam(transaction, teamId);
 }
 
 export async function removeMember(
@@ -62,7 +62,7 @@ export async function removeMember(
   await updateMemberRow(database, member, { status: 'removed', statusChangedAt: clock.now() });
   await notifyUsers(transaction, { type: 'team_removed', userIds: [memberId], actorId: userId, team });
   await postSystemMessage(transaction, { threadId: teamId, event: { type: 'removed' }, userId: memberId });
-  return publishTeamUpdate(transaction, teamId);
+  return syncAndPublishTeam(transaction, teamId);
 }
 
 /** The captain can leave only as the last member, which deletes the team. */
@@ -85,7 +85,7 @@ export async function leaveTeam(
   } else {
     await postSystemMessage(transaction, { threadId: teamId, event: { type: 'left' }, userId });
   }
-  return publishTeamUpdate(transaction, teamId);
+  return syncAndPublishTeam(transaction, teamId);
 }
 
 async function deleteTeam(transaction: TransactionContext, team: TeamRow): Promise<void> {

@@ -57,12 +57,17 @@ export async function publishTeamUpdate(
   teamId: string,
 ): Promise<TeamDetail> {
   await incrementTeamVersion(transaction.database, teamId);
-  await syncTeamRegistrations(transaction, teamId);
   const team = await getTeamDetail(transaction, teamId);
   transaction.runAfterCommit(() =>
     transaction.realtime.toRoom({ topic: 'team', id: teamId }).emit('team.updated', team),
   );
   return team;
+}
+
+/** Ends a write that tournaments reflect: one to the team's settings, captain or set of active members. */
+export async function syncAndPublishTeam(transaction: TransactionContext, teamId: string): Promise<TeamDetail> {
+  await syncTeamRegistrations(transaction, teamId);
+  return publishTeamUpdate(transaction, teamId);
 }
 
 export const teamTopic: Topic<'team'> = {

@@ -10,7 +10,7 @@ import { replaceMedia } from '../media/mediaAttachment';
 import { assertRoleInSport } from './memberChecks';
 import { replaceUnsupportedRoles, upsertMember } from './memberQueries';
 import { getTeamRow, lockTeamAsCaptain, type TeamAction } from './teamAccess';
-import { getTeamDetail, publishTeamUpdate } from './teamDetail';
+import { getTeamDetail, publishTeamUpdate, syncAndPublishTeam } from './teamDetail';
 import { toSearchName } from './teamLists';
 import { insertTeam, updateTeamRow } from './teamQueries';
 
@@ -80,7 +80,7 @@ export function updateTeam(
       ownerId: teamId,
     });
     await updateTeamRow(database, teamId, { ...settings, searchName: toSearchName(settings.name) });
-    return publishTeamUpdate(transaction, teamId);
+    return syncAndPublishTeam(transaction, teamId);
   });
 }
 

@@ -1,0 +1,45 @@
+import type { GalleryOwner, Photo } from '@cinque/core';
+import type { UseInfiniteQueryResult } from '@tanstack/react-query';
+import { useEffect } from 'react';
+
+import { useSession } from '../session/useSession';
+import { type ApiMutation, useApiMutation } from '../useApiMutation';
+import { usePagedQuery } from '../useApiQuery';
+
+const PAGE_SIZE = 48;
+
+export function getPhotosQueryKey(ownerId: string): string[] {
+  return ['photos', ownerId];
+}
+
+export function getPhotosPath({ ownerType, ownerId }: GalleryOwner): string {
+  return ownerType === 'match' ? `/matches/${ownerId}/photos` : `/tournaments/${ownerId}/photos`;
+}
+
+/** Reads a gallery, latest first. Its events arrive through the room of the owner's screen. */
+export function usePhotos(owner: GalleryOwner): UseInfiniteQueryResult<Photo[]> {
+  const { queryClient, socket } = useSession();
+
+  useEffect(() => {
+    function refetchPhotos({ ownerId }: GalleryOwner): void {
+      void queryClient.invalidateQueries({ queryKey: getPhotosQueryKey(ownerId) });
+    }
+    socket.on('gallery.changed', refetchPhotos);
+    return () => void socket.off('gallery.changed', refetchPhotos);
+  }, [queryClient, socket]);
+
+  return usePagedQuery({
+    queryKey: getPhotosQueryKey(owner.ownerId),
+    path: getPhotosPath(owner),
+    params: { limit: PAGE_SIZE },
+    meta: { isPersisted: true },
+  });
+}
+
+export function useDeletePhoto(ownerId: string): ApiMutation<void, string> {
+  const { queryClient } = useSession();
+  return useApiMutation({
+    sendRequest: (api, key) => api.delete(`/photos/${key}`),
+    onSuccess: () => queryClient.invalidateQueries({ queryKey: getPhotosQueryKey(ownerId) }),
+  });
+}

@@ -1,0 +1,36 @@
+import { idParamsSchema, mediaKeySchema, pageQuerySchema } from '@cinque/core';
+import { Router } from 'express';
+
+import type { ServiceContext } from '../../context';
+import { addPhoto, deletePhoto, listPhotos } from './galleryService';
+
+const GALLERY_ROUTES = [
+  { ownerType: 'match', path: '/matches/:id/photos' },
+  { ownerType: 'tournament', path: '/tournaments/:id/photos' },
+] as const;
+
+export function createGalleryRouter(context: ServiceContext): Router {
+  const router = Router();
+
+  for (const { ownerType, path } of GALLERY_ROUTES) {
+    router.get(path, async (request, response) => {
+      const { id: ownerId } = idParamsSchema.parse(request.params);
+      const query = pageQuerySchema.parse(request.query);
+      response.json(await listPhotos(context, { ...query, ownerType, ownerId, userId: response.locals.userId }));
+    });
+
+    router.post(path, async (request, response) => {
+      const { id: ownerId } = idParamsSchema.parse(request.params);
+      const { key } = mediaKeySchema.parse(request.body);
+      await addPhoto(context, { key, ownerType, ownerId, userId: response.locals.userId });
+      response.status(204).end();
+    });
+  }
+
+  router.delete('/photos/:key', async (request, response) => {
+    await deletePhoto(context, { ...mediaKeySchema.parse(request.params), userId: response.locals.userId });
+    response.status(204).end();
+  });
+
+  return router;
+}
