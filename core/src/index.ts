@@ -8,6 +8,7 @@ export * from './contracts/documents';
 export * from './contracts/errorCodes';
 export * from './contracts/errors';
 export * from './contracts/fixtures';
+export * from './contracts/galleries';
 export * from './contracts/home';
 export * from './contracts/invitations';
 export * from './contracts/invites';

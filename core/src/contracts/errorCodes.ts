@@ -4,6 +4,7 @@ import type { CityErrorCode } from './cities';
 import type { CommonErrorCode } from './common';
 import type { DocumentErrorCode } from './documents';
 import type { FormatPlanErrorCode, FixtureErrorCode } from './fixtures';
+import type { GalleryErrorCode } from './galleries';
 import type { InvitationErrorCode } from './invitations';
 import type { InviteErrorCode } from './invites';
 import type { MatchErrorCode } from './matches';
@@ -26,6 +27,7 @@ export type ErrorCode =
   | DocumentErrorCode
   | FormatPlanErrorCode
   | FixtureErrorCode
+  | GalleryErrorCode
   | InvitationErrorCode
   | InviteErrorCode
   | MatchErrorCode

@@ -1,5 +1,6 @@
 import type { ChatServerEvents, ChatClientEvents } from './chat';
 import type { FixtureServerEvents } from './fixtures';
+import type { GalleryServerEvents } from './galleries';
 import type { NotificationServerEvents } from './notifications';
 import type { RoomServerEvents, RoomClientEvents } from './rooms';
 import type { TopicName, TopicRecords } from './topics';
@@ -10,6 +11,7 @@ type TopicEvents = { [Topic in TopicName as `${Topic}.updated`]: (record: TopicR
 export type ServerToClientEvents = TopicEvents &
   ChatServerEvents &
   FixtureServerEvents &
+  GalleryServerEvents &
   NotificationServerEvents &
   RoomServerEvents;
 

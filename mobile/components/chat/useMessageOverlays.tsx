@@ -40,7 +40,7 @@ export function useMessageOverlays(history: ThreadHistory | undefined): {
       {viewedImage && (
         <ImageViewer
           images={[viewedImage]}
-          initialKey={viewedImage.key}
+          visibleKey={viewedImage.key}
           onClose={() => setViewedImage(null)}
         />
       )}

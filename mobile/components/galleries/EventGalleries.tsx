@@ -1,12 +1,19 @@
-import { findUserTeam, isMatchMember, isOrganizer, type MatchDetail, type TournamentDetail } from '@cinque/core';
+import { isMatchMember, isOrganizer, type MatchDetail, type TournamentDetail } from '@cinque/core';
 import type { ReactNode } from 'react';
 
 import { useSession } from '../../hooks/session/useSession';
+import { isTournamentChatMember } from '../chat/TournamentChatPage';
 import { GalleryPage } from './GalleryPage';
 
 export function MatchGallery({ match }: { match: MatchDetail }): ReactNode {
   const { userId } = useSession();
-  return <GalleryPage owner={{ ownerType: 'match', ownerId: match.id }} isParticipant={isMatchMember(match, userId)} isOrganizer={match.host.id === userId} />;
+  return (
+    <GalleryPage
+      owner={{ ownerType: 'match', ownerId: match.id }}
+      isParticipant={isMatchMember(match, userId)}
+      isOrganizer={match.host.id === userId}
+    />
+  );
 }
 
 export function TournamentGallery({ tournament }: { tournament: TournamentDetail }): ReactNode {
@@ -14,7 +21,7 @@ export function TournamentGallery({ tournament }: { tournament: TournamentDetail
   return (
     <GalleryPage
       owner={{ ownerType: 'tournament', ownerId: tournament.id }}
-      isParticipant={isOrganizer(tournament, userId) || findUserTeam(tournament, userId) !== undefined}
+      isParticipant={isTournamentChatMember(tournament, userId)}
       isOrganizer={isOrganizer(tournament, userId)}
     />
   );

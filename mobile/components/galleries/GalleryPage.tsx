@@ -49,20 +49,39 @@ export function GalleryPage({ owner, isParticipant, isOrganizer }: GalleryPagePr
         <>
           {photos.length + photoUploads.uploads.length === 0 ? (
             <ScrollBody onRefresh={photosQuery.refetch}>
-              <EmptyState icon="images-outline" title={t('galleries.emptyTitle')} message={t(isParticipant ? 'galleries.emptyHint' : 'galleries.emptyViewerHint')} />
+              <EmptyState
+                icon="images-outline"
+                title={t('galleries.emptyTitle')}
+                message={t(isParticipant ? 'galleries.emptyHint' : 'galleries.emptyViewerHint')}
+              />
             </ScrollBody>
           ) : (
             <PhotoGrid photosQuery={photosQuery} photoUploads={photoUploads} onOpen={showPhoto} />
           )}
           <GalleryFooter photoUploads={photoUploads} isParticipant={isParticipant} />
-          {visiblePhoto && <PhotoViewer ownerId={owner.ownerId} photos={photos} photo={visiblePhoto} isOrganizer={isOrganizer} onPageChange={showPhoto} onClose={() => setVisibleKey(null)} />}
+          {visiblePhoto && (
+            <PhotoViewer
+              ownerId={owner.ownerId}
+              photos={photos}
+              photo={visiblePhoto}
+              isOrganizer={isOrganizer}
+              onPageChange={showPhoto}
+              onClose={() => setVisibleKey(null)}
+            />
+          )}
         </>
       )}
     </QueryState>
   );
 }
 
-function GalleryFooter({ photoUploads, isParticipant }: { photoUploads: PhotoUploads; isParticipant: boolean }): ReactNode {
+function GalleryFooter({
+  photoUploads,
+  isParticipant,
+}: {
+  photoUploads: PhotoUploads;
+  isParticipant: boolean;
+}): ReactNode {
   const { t } = useTranslation();
   const sourceSheet = useDisclosure();
   const failedUploads = photoUploads.uploads.filter((upload) => upload.error !== null).reverse();
@@ -71,18 +90,45 @@ function GalleryFooter({ photoUploads, isParticipant }: { photoUploads: PhotoUpl
   if (firstFailure !== undefined) {
     return (
       <Footer>
-        <Notice tone="danger" message={t('galleries.uploadsFailed', { count: failedUploads.length, reason: describeError(firstFailure.error) })} />
+        <Notice
+          tone="danger"
+          message={t('galleries.uploadsFailed', {
+            count: failedUploads.length,
+            reason: describeError(firstFailure.error),
+          })}
+        />
         <View className="flex-row gap-3">
-          <Button variant="secondary" label={t('galleries.discard')} className="flex-1" onPress={() => failedUploads.forEach(photoUploads.discard)} />
-          <Button icon="refresh" label={t('common.retry')} className="flex-1" onPress={() => failedUploads.forEach(photoUploads.retry)} />
+          <Button
+            variant="secondary"
+            label={t('galleries.discard')}
+            className="flex-1"
+            onPress={() => failedUploads.forEach(photoUploads.discard)}
+          />
+          <Button
+            icon="refresh"
+            label={t('common.retry')}
+            className="flex-1"
+            onPress={() => failedUploads.forEach(photoUploads.retry)}
+          />
         </View>
       </Footer>
     );
   }
   return (
     <Footer note={isParticipant ? undefined : t('errors.GALLERY_PARTICIPANTS_ONLY')}>
-      <Button icon="camera-outline" label={t('galleries.add')} isDisabled={!isParticipant} onPress={sourceSheet.open} />
-      <ImageSourceSheet {...sourceSheet.props} title={t('galleries.add')} purpose="gallery_photo" selectionLimit={SELECTION_LIMIT} onPicked={photoUploads.start} />
+      <Button
+        icon="camera-outline"
+        label={t('galleries.add')}
+        isDisabled={!isParticipant}
+        onPress={sourceSheet.open}
+      />
+      <ImageSourceSheet
+        {...sourceSheet.props}
+        title={t('galleries.add')}
+        purpose="gallery_photo"
+        selectionLimit={SELECTION_LIMIT}
+        onPicked={photoUploads.start}
+      />
     </Footer>
   );
 }

@@ -18,7 +18,8 @@ const COLUMN_COUNT = 3;
 const SKELETON_TILE_COUNT = 12;
 // With the padding of a cell, it adds up to the page margin.
 const GRID_PADDING = 14;
-const TILE_CLASS_NAME = 'aspect-square items-center justify-center overflow-hidden rounded-control bg-surface-inset';
+const TILE_CLASS_NAME =
+  'aspect-square items-center justify-center overflow-hidden rounded-control bg-surface-inset';
 
 interface PhotoGridProps {
   photosQuery: UseInfiniteQueryResult<Photo[]>;
@@ -42,7 +43,11 @@ export function PhotoGrid({ photosQuery, photoUploads, onOpen }: PhotoGridProps)
       getItemType={(item) => ('image' in item ? 'upload' : 'photo')}
       renderItem={({ item }) => (
         <View className="p-0.5">
-          {'image' in item ? <UploadTile upload={item} onRetry={() => photoUploads.retry(item)} /> : <PhotoTile photo={item} onPress={() => onOpen(item.key)} />}
+          {'image' in item ? (
+            <UploadTile upload={item} onRetry={() => photoUploads.retry(item)} />
+          ) : (
+            <PhotoTile photo={item} onPress={() => onOpen(item.key)} />
+          )}
         </View>
       )}
       onRefresh={photosQuery.refetch}
@@ -67,7 +72,11 @@ export function PhotoGridSkeleton(): ReactNode {
 function PhotoTile({ photo, onPress }: { photo: Photo; onPress: () => void }): ReactNode {
   const { t } = useTranslation();
   return (
-    <Touchable aria-label={t('galleries.photoBy', { name: getDisplayName(photo.uploader) })} className={TILE_CLASS_NAME} onPress={onPress}>
+    <Touchable
+      aria-label={t('galleries.photoBy', { name: getDisplayName(photo.uploader) })}
+      className={TILE_CLASS_NAME}
+      onPress={onPress}
+    >
       <Icon name="image-outline" size={24} color="border-strong" />
       <MediaImage mediaKey={photo.key} style={StyleSheet.absoluteFill} />
     </Touchable>
@@ -80,9 +89,22 @@ function UploadTile({ upload, onRetry }: { upload: PhotoUpload; onRetry: () => v
 
   return (
     <View className={TILE_CLASS_NAME}>
-      <Image source={upload.image.uri} recyclingKey={upload.image.name} cachePolicy="memory" style={StyleSheet.absoluteFill} />
+      <Image
+        source={upload.image.uri}
+        recyclingKey={upload.image.name}
+        cachePolicy="memory"
+        style={StyleSheet.absoluteFill}
+      />
       {upload.error === null ? (
-        <View accessible role="progressbar" aria-label={t('media.uploading')} aria-valuemin={0} aria-valuemax={100} aria-valuenow={percent} className="absolute inset-0 justify-center gap-2 bg-overlay/60 px-4">
+        <View
+          accessible
+          role="progressbar"
+          aria-label={t('media.uploading')}
+          aria-valuemin={0}
+          aria-valuemax={100}
+          aria-valuenow={percent}
+          className="absolute inset-0 justify-center gap-2 bg-overlay/60 px-4"
+        >
           <Text weight="bold" color="on-dark" isTabular className="text-center">
             {t('media.percent', { percent })}
           </Text>
@@ -91,7 +113,11 @@ function UploadTile({ upload, onRetry }: { upload: PhotoUpload; onRetry: () => v
           </View>
         </View>
       ) : (
-        <Touchable aria-label={t('galleries.retryPhoto')} className="absolute inset-0 items-center justify-center gap-1 bg-overlay/60" onPress={onRetry}>
+        <Touchable
+          aria-label={t('galleries.retryPhoto')}
+          className="absolute inset-0 items-center justify-center gap-1 bg-overlay/60"
+          onPress={onRetry}
+        >
           <Icon name="refresh" size={24} color="on-dark" />
           <Text variant="caption" weight="semibold" color="on-dark">
             {t('galleries.notSent')}

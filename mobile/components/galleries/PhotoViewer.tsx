@@ -27,7 +27,14 @@ interface PhotoViewerProps {
 }
 
 /** The full-screen viewer with the uploader's name, Report and Delete. */
-export function PhotoViewer({ ownerId, photos, photo, isOrganizer, onPageChange, onClose }: PhotoViewerProps): ReactNode {
+export function PhotoViewer({
+  ownerId,
+  photos,
+  photo,
+  isOrganizer,
+  onPageChange,
+  onClose,
+}: PhotoViewerProps): ReactNode {
   const { t } = useTranslation();
   const now = useNow();
   const isUploader = useSession().userId === photo.uploader.id;
@@ -48,11 +55,29 @@ export function PhotoViewer({ ownerId, photos, photo, isOrganizer, onPageChange,
               {formatDateTime(photo.createdAt, getPhoneTimeZone(), now)}
             </Text>
           </View>
-          {!isUploader && <IconButton icon="flag-outline" color="on-dark" label={t('galleries.report')} onPress={reportSheet.open} />}
-          {(isUploader || isOrganizer) && <IconButton icon="trash-outline" color="on-dark" label={t('galleries.delete')} onPress={deleteDialog.open} />}
+          {!isUploader && (
+            <IconButton
+              icon="flag-outline"
+              color="on-dark"
+              label={t('galleries.report')}
+              onPress={reportSheet.open}
+            />
+          )}
+          {(isUploader || isOrganizer) && (
+            <IconButton
+              icon="trash-outline"
+              color="on-dark"
+              label={t('galleries.delete')}
+              onPress={deleteDialog.open}
+            />
+          )}
         </View>
       </ImageViewer>
-      <ReportSheet {...reportSheet.props} target={{ targetType: 'photo', targetId: photo.key }} user={photo.uploader} />
+      <ReportSheet
+        {...reportSheet.props}
+        target={{ targetType: 'photo', targetId: photo.key }}
+        user={photo.uploader}
+      />
       <ConfirmDialog
         {...deleteDialog.props}
         isDestructive

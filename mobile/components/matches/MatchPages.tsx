@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { useThreadStatus } from '../../hooks/chat/useThreads';
 import { useMatchViewer } from '../../hooks/matches/useMatchViewer';
 import { ChatPage } from '../chat/ChatPage';
+import { MatchGallery } from '../galleries/EventGalleries';
 import { type PageTab, PageTabs } from '../ui/PageTabs';
 import { MatchOverview } from './MatchOverview';
 import type { MatchProps } from './matchProps';
@@ -47,6 +48,7 @@ function useMatchPages({ match, tab }: MatchPageProps): { pages: Page[]; selecte
         />
       ),
     },
+    { value: 'gallery', label: t('galleries.title'), content: <MatchGallery match={match} /> },
   ];
   return { pages, selectedPage: pages.find((page) => page.value === tab) ?? pages[0] };
 }

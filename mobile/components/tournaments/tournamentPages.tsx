@@ -3,6 +3,7 @@ import type { ComponentType } from 'react';
 
 import type { english } from '../../locales/en';
 import { TournamentChatPage } from '../chat/TournamentChatPage';
+import { TournamentGallery } from '../galleries/EventGalleries';
 import { MvpPage } from '../mvp/MvpPage';
 import { OverviewPage } from './OverviewPage';
 import { TeamsPage } from './TeamsPage';
@@ -19,6 +20,7 @@ const TOURNAMENT_PAGES: TournamentPage[] = [
   { value: 'overview', Page: OverviewPage },
   { value: 'teams', Page: TeamsPage },
   { value: 'chat', Page: TournamentChatPage },
+  { value: 'gallery', Page: TournamentGallery },
   { value: 'mvp', Page: MvpPage },
 ];
 

@@ -37,7 +37,9 @@ export function usePhotoUploads(owner: GalleryOwner): PhotoUploads {
   }
 
   function discard({ image }: PhotoUpload): void {
-    queryClient.setQueryData<PhotoUpload[]>(queryKey, (entries) => entries?.filter((entry) => entry.image.name !== image.name));
+    queryClient.setQueryData<PhotoUpload[]>(queryKey, (entries) =>
+      entries?.filter((entry) => entry.image.name !== image.name),
+    );
     adapters.localFiles.deleteFile(image);
   }
 
@@ -47,7 +49,11 @@ export function usePhotoUploads(owner: GalleryOwner): PhotoUploads {
     async mutationFn(upload: PhotoUpload) {
       const key =
         upload.key ??
-        (await uploadMedia(services, { file: upload.image, purpose: 'gallery_photo', onProgress: (progress) => updateUpload(upload, { progress }) }));
+        (await uploadMedia(services, {
+          file: upload.image,
+          purpose: 'gallery_photo',
+          onProgress: (progress) => updateUpload(upload, { progress }),
+        }));
       updateUpload(upload, { key, progress: 1 });
       await api.post(getPhotosPath(owner), { key });
       await queryClient.invalidateQueries({ queryKey: getPhotosQueryKey(owner.ownerId) });

@@ -7,6 +7,7 @@ import { discover, filters } from './discover';
 import { documents } from './documents';
 import { fixtureErrors } from './fixtures';
 import { formatPlan, formatPlanErrors } from './formatPlan';
+import { galleries, galleryErrors } from './galleries';
 import { home } from './home';
 import { invitations, invitationErrors } from './invitations';
 import { invites, inviteErrors } from './invites';
@@ -42,6 +43,7 @@ const errors = {
   ...commonErrors,
   ...fixtureErrors,
   ...formatPlanErrors,
+  ...galleryErrors,
   ...invitationErrors,
   ...inviteErrors,
   ...matchErrors,
@@ -70,6 +72,7 @@ export const italian = {
   filters,
   documents,
   formatPlan,
+  galleries,
   home,
   invitations,
   invites,

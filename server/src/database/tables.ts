@@ -5,6 +5,7 @@ import type { ChatTables } from '../modules/chat/chatTables';
 import type { CityTables } from '../modules/cities/cityTables';
 import type { CompetitionTables } from '../modules/competition/competitionTables';
 import type { DocumentTables } from '../modules/documents/documentTables';
+import type { GalleryTables } from '../modules/galleries/galleryTables';
 import type { IdempotencyTables } from '../modules/idempotency/idempotencyTables';
 import type { InvitationTables } from '../modules/invitations/invitationTables';
 import type { InviteTables } from '../modules/invites/inviteTables';
@@ -30,6 +31,7 @@ export interface DatabaseTables
     CityTables,
     CompetitionTables,
     DocumentTables,
+    GalleryTables,
     IdempotencyTables,
     InvitationTables,
     InviteTables,

@@ -13,6 +13,7 @@ import {
 } from '../modules/competition/competitionRoutes';
 import { createDiscoverRouter } from '../modules/discover/discoverRoutes';
 import { createDocumentRouter } from '../modules/documents/documentRoutes';
+import { createGalleryRouter } from '../modules/galleries/galleryRoutes';
 import { createHealthPublicRouter } from '../modules/health/healthRoutes';
 import { createHomeRouter } from '../modules/home/homeRoutes';
 import { createInvitationRouter } from '../modules/invitations/invitationRoutes';
@@ -63,6 +64,7 @@ export const profileRouterFactories: RouterFactory[] = [
   createStandingRouter,
   createDiscoverRouter,
   createDocumentRouter,
+  createGalleryRouter,
   createHomeRouter,
   createInvitationRouter,
   createInviteRouter,

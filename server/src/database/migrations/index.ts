@@ -17,6 +17,7 @@ import * as timetables from './0125_timetables';
 import * as mvp from './0130_mvp';
 import * as calendar from './0136_calendar';
 import * as chat from './0140_chat';
+import * as galleries from './0150_galleries';
 import * as safety from './0160_safety';
 import * as notifications from './0170_notifications';
 import * as invitations from './0180_invitations';
@@ -41,6 +42,7 @@ export const migrations: Record<string, Migration> = {
   '0130_mvp': mvp,
   '0136_calendar': calendar,
   '0140_chat': chat,
+  '0150_galleries': galleries,
   '0160_safety': safety,
   '0170_notifications': notifications,
   '0180_invitations': invitations,

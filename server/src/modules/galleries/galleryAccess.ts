@@ -15,13 +15,19 @@ export interface PhotoAction {
 }
 
 /** Whoever can view a match or tournament can view its gallery. */
-export function assertCanViewGallery(database: Database, { userId, ownerType, ownerId }: GalleryAction): Promise<void> {
+export function assertCanViewGallery(
+  database: Database,
+  { userId, ownerType, ownerId }: GalleryAction,
+): Promise<void> {
   return ownerType === 'match'
     ? assertCanViewMatch(database, { userId, matchId: ownerId })
     : assertCanViewTournament(database, { userId, tournamentId: ownerId });
 }
 
-export async function getViewablePhoto(database: Database, { userId, key }: PhotoAction): Promise<GalleryOwner & { uploaderId: string }> {
+export async function getViewablePhoto(
+  database: Database,
+  { userId, key }: PhotoAction,
+): Promise<GalleryOwner & { uploaderId: string }> {
   const photo = await database
     .selectFrom('photos')
     .innerJoin('mediaFiles', 'mediaFiles.key', 'photos.key')
@@ -33,7 +39,10 @@ export async function getViewablePhoto(database: Database, { userId, key }: Phot
 }
 
 /** An event's participants and organizers are the members and moderators of its chat. A host is an organizer. */
-export async function getGalleryRole(database: Database, { userId, ownerId }: GalleryAction): Promise<'organizer' | 'participant' | 'viewer'> {
+export async function getGalleryRole(
+  database: Database,
+  { userId, ownerId }: GalleryAction,
+): Promise<'organizer' | 'participant' | 'viewer'> {
   const memberships = await database
     .selectFrom('threadMembers')
     .select('isModerator')

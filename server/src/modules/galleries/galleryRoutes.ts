@@ -16,7 +16,9 @@ export function createGalleryRouter(context: ServiceContext): Router {
     router.get(path, async (request, response) => {
       const { id: ownerId } = idParamsSchema.parse(request.params);
       const query = pageQuerySchema.parse(request.query);
-      response.json(await listPhotos(context, { ...query, ownerType, ownerId, userId: response.locals.userId }));
+      response.json(
+        await listPhotos(context, { ...query, ownerType, ownerId, userId: response.locals.userId }),
+      );
     });
 
     router.post(path, async (request, response) => {

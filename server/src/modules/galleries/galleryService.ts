@@ -9,10 +9,19 @@ import { runInTransaction, type TransactionContext } from '../../database/transa
 import { hasNotBlocked } from '../blocks/blockQueries';
 import { attachMedia, deleteMedia } from '../media/mediaAttachment';
 import { toUserSummary, USER_SUMMARY_COLUMNS } from '../users/userSummary';
-import { assertCanViewGallery, type GalleryAction, getGalleryRole, getViewablePhoto, type PhotoAction } from './galleryAccess';
+import {
+  assertCanViewGallery,
+  type GalleryAction,
+  getGalleryRole,
+  getViewablePhoto,
+  type PhotoAction,
+} from './galleryAccess';
 
 /** Lists the photos, latest first, without those of users that the caller blocked. */
-export async function listPhotos({ database }: ServiceContext, { cursor, limit, ...action }: GalleryAction & PageQuery): Promise<Page<Photo>> {
+export async function listPhotos(
+  { database }: ServiceContext,
+  { cursor, limit, ...action }: GalleryAction & PageQuery,
+): Promise<Page<Photo>> {
   await assertCanViewGallery(database, action);
   const rows = await database
     .selectFrom('photos')
@@ -28,22 +37,40 @@ export async function listPhotos({ database }: ServiceContext, { cursor, limit, 
 
   const { items, nextCursor } = buildPage(rows, limit, (row) => row.sequence);
   return {
-    items: items.map((row) => ({ key: row.key, width: row.width, height: row.height, uploader: toUserSummary(row), createdAt: row.createdAt.toISOString() })),
+    items: items.map((row) => ({
+      key: row.key,
+      width: row.width,
+      height: row.height,
+      uploader: toUserSummary(row),
+      createdAt: row.createdAt.toISOString(),
+    })),
     nextCursor,
   };
 }
 
-export function addPhoto(context: ServiceContext, { key, ...action }: GalleryAction & PhotoAction): Promise<void> {
+export function addPhoto(
+  context: ServiceContext,
+  { key, ...action }: GalleryAction & PhotoAction,
+): Promise<void> {
   const { userId, ownerType, ownerId } = action;
 
   return runInTransaction(context, async (transaction) => {
     const { database } = transaction;
     await assertCanViewGallery(database, action);
     if ((await getGalleryRole(database, action)) === 'viewer') {
-      throw new ApiError(403, 'GALLERY_PARTICIPANTS_ONLY', `user ${userId} is not a participant of ${ownerType} ${ownerId}`);
+      throw new ApiError(
+        403,
+        'GALLERY_PARTICIPANTS_ONLY',
+        `user ${userId} is not a participant of ${ownerType} ${ownerId}`,
+      );
     }
 
-    const existingPhoto = await database.selectFrom('photos').select('key').where('key', '=', key).where('ownerId', '=', ownerId).executeTakeFirst();
+    const existingPhoto = await database
+      .selectFrom('photos')
+      .select('key')
+      .where('key', '=', key)
+      .where('ownerId', '=', ownerId)
+      .executeTakeFirst();
     // A retried request finds key already in this gallery and succeeds without a write.
     if (existingPhoto === undefined) {
       await attachMedia(transaction, { key, userId, purpose: 'gallery_photo', ownerId });
@@ -58,7 +85,11 @@ export function deletePhoto(context: ServiceContext, { userId, key }: PhotoActio
     const photo = await getViewablePhoto(transaction.database, { userId, key });
     const role = await getGalleryRole(transaction.database, { ...photo, userId });
     if (photo.uploaderId !== userId && role !== 'organizer') {
-      throw new ApiError(403, 'PHOTO_NOT_DELETABLE', `user ${userId} is neither the uploader of photo ${key} nor an organizer`);
+      throw new ApiError(
+        403,
+        'PHOTO_NOT_DELETABLE',
+        `user ${userId} is neither the uploader of photo ${key} nor an organizer`,
+      );
     }
 
     // The foreign key cascades to the row in `photos`.
@@ -69,6 +100,8 @@ export function deletePhoto(context: ServiceContext, { userId, key }: PhotoActio
 
 function publishGalleryChange(transaction: TransactionContext, { ownerType, ownerId }: GalleryOwner): void {
   transaction.runAfterCommit(() =>
-    transaction.realtime.toRoom({ topic: ownerType, id: ownerId }).emit('gallery.changed', { ownerType, ownerId }),
+    transaction.realtime
+      .toRoom({ topic: ownerType, id: ownerId })
+      .emit('gallery.changed', { ownerType, ownerId }),
   );
 }

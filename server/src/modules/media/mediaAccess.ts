@@ -4,6 +4,7 @@ import { ApiError } from '../../apiError';
 import type { ServiceContext } from '../../context';
 import { requireMembership } from '../chat/threadAccess';
 import { authorizeDocumentRead } from '../documents/documentAccess';
+import { getViewablePhoto } from '../galleries/galleryAccess';
 import { assertCanViewTournament } from '../tournaments/tournamentAccess';
 import type { MediaRow } from './mediaTables';
 
@@ -19,6 +20,7 @@ const allowAnyUser: ReadAccessCheck = () => Promise.resolve();
 const READ_ACCESS_CHECKS: Partial<Record<MediaPurpose, ReadAccessCheck>> = {
   profile_photo: allowAnyUser,
   crest: allowAnyUser,
+  gallery_photo: ({ database }, { userId, key }) => getViewablePhoto(database, { userId, key }),
   chat_image: ({ database }, { userId, ownerId }) =>
     requireMembership(database, { userId, threadId: ownerId }),
   rulebook: (context, { userId, ownerId }) =>

@@ -65,7 +65,10 @@ export async function publishTeamUpdate(
 }
 
 /** Ends a write that tournaments reflect: one to the team's settings, captain or set of active members. */
-export async function syncAndPublishTeam(transaction: TransactionContext, teamId: string): Promise<TeamDetail> {
+export async function syncAndPublishTeam(
+  transaction: TransactionContext,
+  teamId: string,
+): Promise<TeamDetail> {
   await syncTeamRegistrations(transaction, teamId);
   return publishTeamUpdate(transaction, teamId);
 }
