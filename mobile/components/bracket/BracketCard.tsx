@@ -1,0 +1,54 @@
+import { type FixtureSide, isTeamFixture } from '@cinque/core';
+import clsx from 'clsx';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { formatDate, toLocalDateTime } from '../../utils/dates';
+import { getKnockoutText, getPitchName, getResultNote } from '../../utils/fixtureTexts';
+import { joinFacts } from '../../utils/text';
+import { type FixtureProps, FixtureTeam, FixtureTeams } from '../competition/FixtureTeams';
+import { openFixture } from '../competition/openFixture';
+import { Text } from '../ui/Text';
+import { Touchable } from '../ui/Touchable';
+
+export function BracketCard({ view, fixture }: FixtureProps): ReactNode {
+  const { t } = useTranslation();
+  const { tournament, ownTeamId } = view;
+  const isPending = fixture.status === 'pending';
+  const kickOff = isPending && fixture.startsAt !== null && toLocalDateTime(fixture.startsAt, tournament.venue.timeZone);
+  const caption = joinFacts(
+    fixture.roundTeamCount !== 2 && getKnockoutText('code', fixture),
+    kickOff && `${formatDate(kickOff.date, 'd MMM')} ${kickOff.time}`,
+    isPending && getPitchName(fixture),
+    getResultNote(fixture),
+  );
+
+  return (
+    <Touchable
+      className={clsx(
+        'gap-1.5 rounded-card border bg-surface px-3 pb-3 pt-2.5',
+        ownTeamId !== undefined && isTeamFixture(fixture, ownTeamId) ? 'border-accent-text/40' : 'border-border',
+      )}
+      onPress={() => openFixture(fixture.id, tournament.id)}
+    >
+      <Text variant="caption" numberOfLines={1}>
+        {caption || t(`fixtures.statuses.${fixture.status}`)}
+      </Text>
+      <FixtureTeams view={view} fixture={fixture} />
+    </Touchable>
+  );
+}
+
+/** The first round of the seed that enters `fixture` on `side` without playing. */
+export function ByeCard(props: FixtureProps & { side: FixtureSide }): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <View accessible className="gap-1.5 rounded-card border border-dashed border-border-strong px-3 pb-3 pt-2.5">
+      <Text variant="caption" numberOfLines={1}>
+        {t('bracket.seededBye', { seed: props.fixture[`seed${props.side}`] })}
+      </Text>
+      <FixtureTeam {...props} />
+    </View>
+  );
+}

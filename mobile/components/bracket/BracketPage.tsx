@@ -1,0 +1,124 @@
+import { type Fixture, isFinal, type TournamentDetail } from '@cinque/core';
+import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
+
+import { getKnockoutText, getRoundName } from '../../utils/fixtureTexts';
+import { type LoadedSchedule, ScheduleQueryState } from '../competition/ScheduleQueryState';
+import { Scoreboard } from '../competition/Scoreboard';
+import { openFixture } from '../competition/openFixture';
+import { QualifiersPrompt } from '../standings/QualifiersPrompt';
+import { Field } from '../ui/Field';
+import { ScrollBody } from '../ui/ScrollBody';
+import { SegmentedControl } from '../ui/SegmentedControl';
+import { Text } from '../ui/Text';
+import { Touchable } from '../ui/Touchable';
+import { VirtualList } from '../ui/VirtualList';
+import { BracketBranch, BracketColumns } from './BracketBranch';
+import { BracketCard } from './BracketCard';
+
+/** Two cards, their connector and the page margins, at the default text size. */
+const TWO_COLUMN_WIDTH = 484;
+const MAX_ROUNDS_WITH_FULL_NAMES = 2;
+const FINAL_TEAM_COUNT = 2;
+
+export function BracketPage({ tournament }: { tournament: TournamentDetail }): ReactNode {
+  return (
+    <ScheduleQueryState tournament={tournament}>
+      {({ fixtures, ...props }) => <Bracket {...props} fixtures={fixtures.filter(({ stage }) => stage !== 'group')} />}
+    </ScheduleQueryState>
+  );
+}
+
+/** Shows one round beside the next, so that 64 teams stay readable on a phone. */
+function Bracket(props: LoadedSchedule): ReactNode {
+  const { view, fixtures } = props;
+  const { t } = useTranslation();
+  const roundTeamCounts = [...new Set(fixtures.flatMap((fixture) => fixture.roundTeamCount ?? []))];
+  const [roundTeamCount, setRoundTeamCount] = useState(
+    fixtures.find((fixture) => fixture.status === 'pending')?.roundTeamCount ?? FINAL_TEAM_COUNT,
+  );
+  const labelKind = roundTeamCounts.length > MAX_ROUNDS_WITH_FULL_NAMES ? 'shortRound' : 'round';
+
+  return (
+    <View className="flex-1">
+      <QualifiersPrompt view={view} className="px-4 pt-4" />
+      {roundTeamCounts.length > 1 && (
+        <View className="px-4 pt-4">
+          <SegmentedControl
+            label={t('bracket.round')}
+            options={roundTeamCounts.map((value) => ({ value, label: getKnockoutText(labelKind, { roundTeamCount: value }) }))}
+            value={roundTeamCount}
+            onChange={setRoundTeamCount}
+          />
+        </View>
+      )}
+      {roundTeamCount === FINAL_TEAM_COUNT ? (
+        <FinalRound {...props} />
+      ) : (
+        <EarlierRound key={roundTeamCount} {...props} roundTeamCount={roundTeamCount} />
+      )}
+    </View>
+  );
+}
+
+function EarlierRound({ view, fixtures, onRefresh, roundTeamCount }: LoadedSchedule & { roundTeamCount: number }): ReactNode {
+  const { width, fontScale } = useWindowDimensions();
+  const nextFixtures = fixtures.filter((fixture) => fixture.roundTeamCount === roundTeamCount / 2);
+  const thirdPlace = nextFixtures.find((fixture) => fixture.stage === 'third_place');
+
+  function findFixture(fixtureId: string | null): Fixture | undefined {
+    return fixtures.find(({ id }) => id === fixtureId);
+  }
+
+  return (
+    <ScrollView horizontal showsHorizontalScrollIndicator={false} bounces={false}>
+      <View className="pt-5" style={{ width: Math.max(width, TWO_COLUMN_WIDTH * fontScale) }}>
+        <View className="px-4">
+          <BracketColumns
+            left={<Text variant="label">{getKnockoutText('round', { roundTeamCount })}</Text>}
+            right={<Text variant="label">{getKnockoutText('round', { roundTeamCount: roundTeamCount / 2 })}</Text>}
+          />
+        </View>
+        <VirtualList
+          data={nextFixtures.filter((fixture) => fixture !== thirdPlace)}
+          keyExtractor={(fixture) => fixture.id}
+          renderItem={({ item }) => (
+            <BracketBranch view={view} fixture={item} feederA={findFixture(item.feederAId)} feederB={findFixture(item.feederBId)} />
+          )}
+          ListFooterComponent={
+            thirdPlace && (
+              <BracketColumns
+                right={
+                  <Field label={getRoundName(thirdPlace)}>
+                    <BracketCard view={view} fixture={thirdPlace} />
+                  </Field>
+                }
+              />
+            )
+          }
+          onRefresh={onRefresh}
+        />
+      </View>
+    </ScrollView>
+  );
+}
+
+function FinalRound({ view, fixtures, onRefresh }: LoadedSchedule): ReactNode {
+  const final = fixtures.find(isFinal);
+  const thirdPlace = fixtures.find((fixture) => fixture.stage === 'third_place');
+  return (
+    <ScrollBody layout="form" onRefresh={onRefresh}>
+      {final && (
+        <Touchable onPress={() => openFixture(final.id, view.tournament.id)}>
+          <Scoreboard view={view} fixture={final} />
+        </Touchable>
+      )}
+      {thirdPlace && (
+        <Field label={getRoundName(thirdPlace)}>
+          <BracketCard view={view} fixture={thirdPlace} />
+        </Field>
+      )}
+    </ScrollBody>
+  );
+}

@@ -1,0 +1,83 @@
+import { type Fixture, isReadyToPlay, toFixtureResult } from '@cinque/core';
+import { memo, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import type { UnsentResult } from '../../hooks/competition/useUnsentResults';
+import { formatDate, toLocalDateTime } from '../../utils/dates';
+import { getGroupName, getKnockoutText, getPairingName, getPitchName } from '../../utils/fixtureTexts';
+import { IconButton } from '../ui/IconButton';
+import { Text } from '../ui/Text';
+import { Touchable } from '../ui/Touchable';
+import { type FixtureProps, FixtureTeams } from './FixtureTeams';
+import { openFixture } from './openFixture';
+
+interface FixtureRowProps extends FixtureProps {
+  /** Shown instead of the stored result. */
+  unsentResult: UnsentResult | undefined;
+  /** The date that a heading above the row shows; the row shows its own only if that differs. */
+  headingDate?: string;
+  onEnterResult: (fixture: Fixture) => void;
+}
+
+export const FixtureRow = memo(function FixtureRow({ onEnterResult, ...props }: FixtureRowProps): ReactNode {
+  const { view, fixture, unsentResult } = props;
+  const { t } = useTranslation();
+  const shownFixture = unsentResult ? { ...fixture, ...toFixtureResult(unsentResult.payload.request.result) } : fixture;
+
+  return (
+    <View className="flex-row items-center">
+      <Touchable className="flex-1 flex-row items-center py-3 pl-3 pr-4" onPress={() => openFixture(fixture.id, view.tournament.id)}>
+        <View className="mr-3 w-[70px] gap-0.5 border-r border-border py-0.5 pl-1">
+          <FixtureState {...props} />
+        </View>
+        <View className="flex-1">
+          <FixtureTeams view={view} fixture={shownFixture} />
+        </View>
+      </Touchable>
+      {view.canManage && isReadyToPlay(fixture) && (
+        <View className="-ml-3 pr-1.5">
+          <IconButton
+            icon="create-outline"
+            color="primary-text"
+            label={t('results.enterFor', { pairing: getPairingName(view, fixture) })}
+            onPress={() => onEnterResult(fixture)}
+          />
+        </View>
+      )}
+    </View>
+  );
+});
+
+function FixtureState({ view, fixture, unsentResult, headingDate }: Omit<FixtureRowProps, 'onEnterResult'>): ReactNode {
+  const { t } = useTranslation();
+  const stageName = fixture.stage === 'knockout' ? getKnockoutText('code', fixture) : getGroupName(view.plan, fixture.groupLabel);
+
+  if (unsentResult) {
+    return (
+      <Text variant="caption" weight="semibold" color={unsentResult.refusal ? 'danger-text' : 'warning-text'}>
+        {t(unsentResult.refusal ? 'results.notSaved' : 'results.waiting')}
+      </Text>
+    );
+  }
+  if (fixture.status !== 'pending' || fixture.startsAt === null) {
+    return <StateLines title={t(`fixtures.shortStatuses.${fixture.status}`)} details={[stageName]} />;
+  }
+  const { date, time } = toLocalDateTime(fixture.startsAt, view.tournament.venue.timeZone);
+  return <StateLines title={time} details={[date === headingDate ? null : formatDate(date, 'd MMM'), getPitchName(fixture)]} />;
+}
+
+function StateLines({ title, details }: { title: string; details: (string | null)[] }): ReactNode {
+  return (
+    <>
+      <Text variant="compact" weight="semibold" isTabular numberOfLines={1} adjustsFontSizeToFit>
+        {title}
+      </Text>
+      {details.filter(Boolean).map((detail) => (
+        <Text key={detail} variant="caption" numberOfLines={1} adjustsFontSizeToFit>
+          {detail}
+        </Text>
+      ))}
+    </>
+  );
+}

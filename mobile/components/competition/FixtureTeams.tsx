@@ -1,0 +1,45 @@
+import { type Fixture, type FixtureSide, getWinningSide } from '@cinque/core';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import type { CompetitionView } from '../../hooks/competition/useCompetitionView';
+import { getSlotName } from '../../utils/fixtureTexts';
+import { Text } from '../ui/Text';
+import { SlotCrest } from './SlotCrest';
+
+export interface FixtureProps {
+  view: CompetitionView;
+  fixture: Fixture;
+}
+
+/** The two teams of a fixture, one above the other, each with its score. */
+export function FixtureTeams(props: FixtureProps): ReactNode {
+  return (
+    <View className="gap-1.5">
+      <FixtureTeam {...props} side="A" />
+      <FixtureTeam {...props} side="B" />
+    </View>
+  );
+}
+
+export function FixtureTeam({ view, fixture, side }: FixtureProps & { side: FixtureSide }): ReactNode {
+  const team = view.teams.get(fixture[`team${side}Id`]);
+  const score = fixture[`score${side}`];
+  const penalties = fixture[`penalties${side}`];
+  const hasLost = (getWinningSide(fixture) ?? side) !== side || fixture.status === 'double_forfeit';
+  const color = !team || hasLost || fixture.status === 'void' ? 'foreground-muted' : 'foreground';
+
+  return (
+    <View className="flex-row items-center gap-2">
+      <SlotCrest team={team} />
+      <Text variant="compact" weight={team ? 'semibold' : 'regular'} color={color} numberOfLines={1} className="flex-1">
+        {getSlotName(view, fixture, side)}
+      </Text>
+      {score !== null && (
+        <Text weight="bold" color={color} isTabular>
+          {penalties === null ? score : `${score} (${penalties})`}
+        </Text>
+      )}
+    </View>
+  );
+}

@@ -1,0 +1,172 @@
+import {
+  type Fixture,
+  type FixtureSide,
+  getWinnerId,
+  isFinal,
+  MAX_FIXTURE_SCORE,
+  MAX_PENALTY_SCORE,
+  needsPenalties,
+  type ResultEntry,
+  toFixtureResult,
+} from '@cinque/core';
+import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { useSaveResult } from '../../hooks/competition/useSaveResult';
+import { useUnsentResults } from '../../hooks/competition/useUnsentResults';
+import { getFixtureName, getKnockoutText, getPitchName, getSlotName, getTeamName } from '../../utils/fixtureTexts';
+import { joinFacts } from '../../utils/text';
+import { Button } from '../ui/Button';
+import { Field } from '../ui/Field';
+import { Icon } from '../ui/Icon';
+import { ScoreStepper } from '../ui/ScoreStepper';
+import { Sheet, SheetBody, SheetFooter } from '../ui/Sheet';
+import { Stepper } from '../ui/Stepper';
+import { Text } from '../ui/Text';
+import { TextButton } from '../ui/TextButton';
+import type { FixtureProps } from './FixtureTeams';
+import { SlotCrest } from './SlotCrest';
+import { UnplayedOutcomes } from './UnplayedOutcomes';
+
+const SIDES = ['A', 'B'] as const;
+
+type Score = Record<FixtureSide, number>;
+
+interface ResultSheetProps extends FixtureProps {
+  onClose: () => void;
+}
+
+/** Mount it to open it. `fixture` is the record as it was when the organizer chose it. */
+export function ResultSheet(props: ResultSheetProps): ReactNode {
+  const { view, fixture, onClose } = props;
+  const { t } = useTranslation();
+  return (
+    <Sheet
+      isOpen
+      title={t(fixture.status === 'pending' ? 'results.enter' : 'results.correct')}
+      subtitle={joinFacts(getFixtureName(view.plan, fixture), getPitchName(fixture))}
+      onClose={onClose}
+    >
+      <ResultForm {...props} />
+    </Sheet>
+  );
+}
+
+function ResultForm({ onClose, ...props }: ResultSheetProps): ReactNode {
+  const { view, fixture } = props;
+  const { t } = useTranslation();
+  const saveResult = useSaveResult(view.tournament.id, fixture);
+  const unsentEntry = useUnsentResults().get(fixture.id)?.payload.request.result;
+  const initial = unsentEntry ? toFixtureResult(unsentEntry) : fixture;
+  const [score, setScore] = useState({ A: initial.scoreA ?? 0, B: initial.scoreB ?? 0 });
+  const [penalties, setPenalties] = useState({ A: initial.penaltiesA ?? 0, B: initial.penaltiesB ?? 0 });
+  const [isUnplayed, setIsUnplayed] = useState(false);
+  const entry = buildPlayedEntry(fixture, score, penalties);
+  const editedFixture = { ...fixture, ...toFixtureResult(entry) };
+
+  function saveAndClose(result: ResultEntry): void {
+    saveResult(result);
+    onClose();
+  }
+
+  if (isUnplayed) {
+    const hasResult = initial.status !== 'pending';
+    return <UnplayedOutcomes {...props} hasResult={hasResult} onSave={saveAndClose} onBack={() => setIsUnplayed(false)} />;
+  }
+  return (
+    <>
+      <SheetBody>
+        <ScoreFields {...props} value={score} onChange={setScore} />
+        {needsPenalties(editedFixture) && <PenaltyFields {...props} value={penalties} onChange={setPenalties} />}
+      </SheetBody>
+      <SheetFooter>
+        {fixture.stage !== 'group' && <KnockoutOutcome view={view} fixture={editedFixture} />}
+        <Button
+          label={t('results.save')}
+          isDisabled={needsPenalties(editedFixture) && getWinnerId(editedFixture) === null}
+          onPress={() => saveAndClose(entry)}
+        />
+        <TextButton label={t('results.notPlayed')} color="foreground-secondary" onPress={() => setIsUnplayed(true)} />
+      </SheetFooter>
+    </>
+  );
+}
+
+/** Drops `penalties` unless the score calls for them. */
+function buildPlayedEntry({ stage }: Fixture, score: Score, penalties: Score): ResultEntry {
+  const entry = { status: 'played', scoreA: score.A, scoreB: score.B, penaltiesA: null, penaltiesB: null } as const;
+  return needsPenalties({ ...entry, stage }) ? { ...entry, penaltiesA: penalties.A, penaltiesB: penalties.B } : entry;
+}
+
+interface ScoreFieldsProps extends FixtureProps {
+  value: Score;
+  onChange: (score: Score) => void;
+}
+
+function ScoreFields({ view, fixture, value, onChange }: ScoreFieldsProps): ReactNode {
+  return (
+    <View className="flex-row gap-3">
+      {SIDES.map((side) => (
+        <View key={side} className="flex-1">
+          <ScoreStepper
+            label={getSlotName(view, fixture, side)}
+            emblem={<SlotCrest team={view.teams.get(fixture[`team${side}Id`])} size={52} />}
+            maximum={MAX_FIXTURE_SCORE}
+            value={value[side]}
+            onChange={(sideScore) => onChange({ ...value, [side]: sideScore })}
+          />
+        </View>
+      ))}
+    </View>
+  );
+}
+
+function PenaltyFields({ view, fixture, value, onChange }: ScoreFieldsProps): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <Field label={t('results.penalties')}>
+      <View className="flex-row gap-3">
+        {SIDES.map((side) => (
+          <View key={side} className="flex-1">
+            <Stepper
+              label={t('results.penaltiesOf', { team: getSlotName(view, fixture, side) })}
+              minimum={0}
+              maximum={MAX_PENALTY_SCORE}
+              value={value[side]}
+              onChange={(sideScore) => onChange({ ...value, [side]: sideScore })}
+            />
+          </View>
+        ))}
+      </View>
+    </Field>
+  );
+}
+
+/** Says what saving the result will decide, or why it cannot be saved yet. */
+function KnockoutOutcome({ view, fixture }: FixtureProps): ReactNode {
+  const { t } = useTranslation();
+  const winnerId = getWinnerId(fixture);
+  const color = winnerId === null ? 'foreground-secondary' : 'success-text';
+
+  function describeOutcome(): string {
+    const team = getTeamName(view, winnerId);
+    if (winnerId === null) {
+      return t('errors.PENALTY_WINNER_REQUIRED');
+    }
+    if (fixture.stage === 'third_place' || isFinal(fixture)) {
+      return t(isFinal(fixture) ? 'results.winsTournament' : 'results.winsThirdPlace', { team });
+    }
+    const round = getKnockoutText('destination', { roundTeamCount: (fixture.roundTeamCount ?? 0) / 2 });
+    return t('results.goesThrough', { team, round });
+  }
+
+  return (
+    <View aria-live="polite" className="flex-row items-center gap-2 pb-1.5">
+      <Icon name={winnerId === null ? 'information-circle-outline' : 'checkmark-circle'} size={18} color={color} />
+      <Text variant="compact" color={color} className="flex-1">
+        {describeOutcome()}
+      </Text>
+    </View>
+  );
+}

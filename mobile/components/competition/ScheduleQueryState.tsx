@@ -1,0 +1,52 @@
+import { type Fixture, isOrganizer, PRE_DRAW_STATUSES, type TournamentDetail } from '@cinque/core';
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { type CompetitionView, useCompetitionView } from '../../hooks/competition/useCompetitionView';
+import { useSchedule } from '../../hooks/competition/useSchedule';
+import { useSession } from '../../hooks/session/useSession';
+import { Button } from '../ui/Button';
+import { EmptyState } from '../ui/EmptyState';
+import { QueryState } from '../ui/QueryState';
+import { ScrollBody } from '../ui/ScrollBody';
+import { Skeleton } from '../ui/Skeleton';
+
+export interface LoadedSchedule {
+  view: CompetitionView;
+  fixtures: Fixture[];
+  onRefresh: () => Promise<unknown>;
+}
+
+interface ScheduleQueryStateProps {
+  tournament: TournamentDetail;
+  children: (schedule: LoadedSchedule) => ReactNode;
+}
+
+/** Renders `children` once the tournament is drawn and its fixtures have loaded. */
+export function ScheduleQueryState({ tournament, children }: ScheduleQueryStateProps): ReactNode {
+  const view = useCompetitionView(tournament);
+  const query = useSchedule(tournament.id);
+  return (
+    <QueryState query={query} skeleton={<Skeleton cardHeights={[48]} rowCount={5} />}>
+      {({ fixtures }) =>
+        fixtures.length === 0 ? <NotDrawnState tournament={tournament} /> : children({ view, fixtures, onRefresh: query.refetch })
+      }
+    </QueryState>
+  );
+}
+
+export function NotDrawnState({ tournament }: { tournament: TournamentDetail }): ReactNode {
+  const { t } = useTranslation();
+  const { userId } = useSession();
+  const isDrawAhead = PRE_DRAW_STATUSES.includes(tournament.status);
+  return (
+    <ScrollBody>
+      <EmptyState icon="shuffle" title={t('draw.notDrawn')} message={isDrawAhead ? t('draw.notDrawnHint') : undefined}>
+        {isDrawAhead && isOrganizer(tournament, userId) && (
+          <Button label={t('draw.open')} onPress={() => router.push(`/tournaments/${tournament.id}/draw`)} />
+        )}
+      </EmptyState>
+    </ScrollBody>
+  );
+}

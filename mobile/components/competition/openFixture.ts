@@ -1,0 +1,6 @@
+import { router } from 'expo-router';
+
+/** Passing `tournamentId` lets the screen open from the cache, also offline. */
+export function openFixture(fixtureId: string, tournamentId: string): void {
+  router.push(`/fixtures/${fixtureId}?tournamentId=${tournamentId}`);
+}

@@ -1,0 +1,40 @@
+import type { GroupStanding } from '@cinque/core';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import Animated, { LinearTransition } from 'react-native-reanimated';
+
+import type { CompetitionView } from '../../hooks/competition/useCompetitionView';
+import { getGroupName } from '../../utils/fixtureTexts';
+import { Text } from '../ui/Text';
+import { useStandingColumns } from './standingColumns';
+import { StandingRowView } from './StandingRowView';
+
+// Reanimated skips a layout transition when the system asks for reduced motion.
+const ROW_TRANSITION = LinearTransition.duration(260);
+
+export function GroupTable({ view, group }: { view: CompetitionView; group: GroupStanding }): ReactNode {
+  const { t } = useTranslation();
+  const columns = useStandingColumns();
+  const title = getGroupName(view.plan, group.label) ?? t('standings.table');
+
+  return (
+    <View role="group" aria-label={title} className="overflow-hidden rounded-card border border-border bg-surface">
+      <View className="min-h-10 flex-row items-center bg-surface-inset pl-4 pr-2.5">
+        <Text role="heading" variant="label" color="foreground" className="flex-1">
+          {title}
+        </Text>
+        {columns.map(({ name, width }) => (
+          <Text key={name} aria-hidden variant="caption" color="foreground-secondary" className="text-center" style={{ width }}>
+            {t(`standings.shortColumns.${name}`)}
+          </Text>
+        ))}
+      </View>
+      {group.rows.map((row, index) => (
+        <Animated.View key={row.teamId} layout={ROW_TRANSITION}>
+          <StandingRowView view={view} row={row} rank={index + 1} />
+        </Animated.View>
+      ))}
+    </View>
+  );
+}

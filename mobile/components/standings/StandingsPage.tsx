@@ -1,0 +1,98 @@
+import type { Standings, TournamentDetail } from '@cinque/core';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { type CompetitionView, useCompetitionView } from '../../hooks/competition/useCompetitionView';
+import { useStandings } from '../../hooks/competition/useStandings';
+import { useNow } from '../../hooks/useNow';
+import { formatRelativeTime } from '../../utils/dates';
+import { getKnockoutText } from '../../utils/fixtureTexts';
+import { joinFacts } from '../../utils/text';
+import { NotDrawnState } from '../competition/ScheduleQueryState';
+import { Badge } from '../ui/Badge';
+import { EmptyState } from '../ui/EmptyState';
+import { QueryState } from '../ui/QueryState';
+import { ScrollBody } from '../ui/ScrollBody';
+import { Skeleton } from '../ui/Skeleton';
+import { Text } from '../ui/Text';
+import { GroupTable } from './GroupTable';
+import { OrganizerPrompts } from './OrganizerPrompts';
+import { QUALIFICATION_CLASS_NAMES } from './StandingRowView';
+import { TieNotes } from './TieNotes';
+
+export function StandingsPage({ tournament }: { tournament: TournamentDetail }): ReactNode {
+  const { t } = useTranslation();
+  const view = useCompetitionView(tournament);
+  const query = useStandings(tournament);
+
+  if (query === null) {
+    return (
+      <ScrollBody>
+        <EmptyState icon="podium-outline" title={t('standings.notPublished')} message={t('standings.notPublishedHint')} />
+      </ScrollBody>
+    );
+  }
+  return (
+    <QueryState query={query} skeleton={<Skeleton cardHeights={[24, 224, 224]} />}>
+      {(standings) =>
+        standings.groups.length === 0 ? (
+          <NotDrawnState tournament={tournament} />
+        ) : (
+          <ScrollBody onRefresh={query.refetch}>
+            <OrganizerPrompts view={view} />
+            <StandingsStatus tournament={tournament} standings={standings} />
+            {standings.groups.map((group) => (
+              <View key={group.label} className="gap-2">
+                <GroupTable view={view} group={group} />
+                <TieNotes view={view} group={group} />
+              </View>
+            ))}
+            <QualificationLegend view={view} />
+          </ScrollBody>
+        )
+      }
+    </QueryState>
+  );
+}
+
+function StandingsStatus({ tournament, standings }: { tournament: TournamentDetail; standings: Standings }): ReactNode {
+  const { t } = useTranslation();
+  const now = useNow();
+  const { groups, updatedAt } = standings;
+  const settledCount = groups.reduce((sum, group) => sum + group.settledCount, 0);
+  const fixtureCount = groups.reduce((sum, group) => sum + group.fixtureCount, 0);
+  const isLive = tournament.status === 'running' && settledCount < fixtureCount;
+
+  return (
+    <View className="flex-row items-center gap-3">
+      {isLive && tournament.areStandingsPublished && <Badge tone="danger" icon="ellipse" label={t('standings.live')} />}
+      {!isLive && <Badge label={t('standings.final')} />}
+      <Text variant="meta" className="flex-1 text-right">
+        {joinFacts(
+          t('standings.progress', { settledCount, fixtureCount }),
+          isLive && updatedAt && t('standings.updated', { time: formatRelativeTime(updatedAt, now) }),
+        )}
+      </Text>
+    </View>
+  );
+}
+
+function QualificationLegend({ view: { plan } }: { view: CompetitionView }): ReactNode {
+  const { t } = useTranslation();
+  if (plan.knockoutTeamCount === 0) {
+    return null;
+  }
+  const round =
+    plan.byeCount > 0 ? t('standings.knockoutStage') : getKnockoutText('destination', { roundTeamCount: plan.knockoutTeamCount });
+  const qualifications = plan.bestNextPlacedCount > 0 ? (['direct', 'next_placed'] as const) : (['direct'] as const);
+
+  return qualifications.map((qualification) => (
+    <View key={qualification} className="flex-row items-center gap-3.5 pl-1.5">
+      <View className={`h-4 w-[3px] ${QUALIFICATION_CLASS_NAMES[qualification]}`} />
+      <Text variant="meta" className="flex-1">
+        {t(`standings.legend.${qualification}`, { round })}
+      </Text>
+    </View>
+  ));
+}
