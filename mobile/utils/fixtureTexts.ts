@@ -3,6 +3,7 @@ import type { Fixture, FixtureResult, FixtureSide, FormatPlan } from '@cinque/co
 import type { CompetitionView } from '../hooks/competition/useCompetitionView';
 import { i18n } from '../locales/i18n';
 import { joinFacts } from './text';
+import { joinNames } from './tournamentTexts';
 
 const ROUND_KEYS: Record<number, 'final' | 'semiFinal' | 'quarterFinal'> = {
   2: 'final',
@@ -99,10 +100,8 @@ export function describeResult(result: FixtureResult): string {
   return joinFacts(formatScore(result), getResultNote(result)) || i18n.t('fixtures.statuses.pending');
 }
 
-/** Returns "A, B and C" for two or more teams. */
 export function listTeamNames(view: CompetitionView, teamIds: string[]): string {
-  const names = teamIds.map((teamId) => getTeamName(view, teamId));
-  return i18n.t('fixtures.nameList', { leading: names.slice(0, -1).join(', '), last: names.at(-1) });
+  return joinNames(teamIds.map((teamId) => getTeamName(view, teamId)));
 }
 
 /** Returns "1st in Group A", or "1st in the table" without `groupLabel`. */

@@ -4,6 +4,7 @@ import { idempotencyShape, idSchema, type VersionedRecord } from './common';
 import { renameNamedTeamSchema } from './registrations';
 import type { Standings } from './standings';
 import { MAX_TOURNAMENT_TEAMS } from './tournaments';
+import type { Venue } from './venues';
 
 export const MAX_FIXTURE_SCORE = 199;
 export const MAX_PENALTY_SCORE = 99;
@@ -76,6 +77,15 @@ export interface CompetitionUpdate {
 export interface FixtureReference {
   id: string;
   tournamentId: string;
+}
+
+/** An unplayed fixture of one of the caller's teams. */
+export interface UpcomingFixture
+  extends FixtureReference, Pick<Fixture, 'stage' | 'round' | 'roundTeamCount' | 'startsAt' | 'pitchNumber'> {
+  tournamentName: string;
+  teamAName: string | null;
+  teamBName: string | null;
+  venue: Venue;
 }
 
 /** What an organizer enters. `pending` removes a result. */

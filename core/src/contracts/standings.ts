@@ -1,3 +1,4 @@
+import type { Qualifier } from '../rules/qualifiers';
 import type { StandingRow } from '../rules/standings';
 import type { VersionedRecord } from './common';
 
@@ -16,7 +17,17 @@ export interface GroupStanding {
 /** The tables of the tournament `id`. Empty before the draw and in the knockout format. */
 export interface Standings extends VersionedRecord {
   groups: GroupStanding[];
+  /** In seed order, from the last group result until the organizer confirms them. Otherwise empty. */
+  unconfirmedQualifiers: Qualifier[];
   updatedAt: string | null;
+}
+
+/** Where the caller's team stands in a published table. */
+export interface OwnStanding {
+  rank: number;
+  points: number;
+  /** Null where all teams share one table. */
+  groupLabel: string | null;
 }
 
 export interface StandingTopics {

@@ -32,6 +32,7 @@ export interface Competition {
 
 export interface ResolvedCompetition extends Competition {
   groups: GroupStanding[];
+  unconfirmedQualifiers: Qualifier[];
 }
 
 /** Recomputes what follows from the entered results: automatic results, tables, qualifiers and bracket slots. */
@@ -63,7 +64,8 @@ export function resolveCompetition(competition: Competition): ResolvedCompetitio
     })),
   }));
 
-  const qualifierSeeds = groups.every(isGroupFinished) ? updateQualifierSeeds(competition, qualifiers) : null;
+  const areGroupsFinished = groups.every(isGroupFinished);
+  const qualifierSeeds = areGroupsFinished ? updateQualifierSeeds(competition, qualifiers) : null;
   const qualifierIds = qualifierSeeds?.map((qualifier) => qualifier?.teamId ?? null) ?? null;
   const knockoutFixtures = resolveBracket(
     fixtures.filter((fixture) => fixture.stage !== 'group'),
@@ -72,7 +74,7 @@ export function resolveCompetition(competition: Competition): ResolvedCompetitio
       withdrawnTeamIds: withdrawals.map(({ teamId }) => teamId),
     },
   );
-  return { ...competition, fixtures: [...groupFixtures, ...knockoutFixtures], qualifierSeeds, groups };
+  return { ...competition, fixtures: [...groupFixtures, ...knockoutFixtures], qualifierSeeds, groups, unconfirmedQualifiers: areGroupsFinished && qualifierSeeds === null ? qualifiers : [] };
 }
 
 export function isGroupFinished(group: Pick<GroupStanding, 'fixtureCount' | 'settledCount'>): boolean {

@@ -1,6 +1,7 @@
 import type { FormatPlan } from './formatPlan';
 import { pairKnockoutSeeds } from './knockoutSeeds';
 import { getGoalDifference, type StandingRow } from './standings';
+import { swapItems } from './swapItems';
 
 export interface Qualifier {
   teamId: string;
@@ -97,10 +98,5 @@ function listSwaps(qualifiers: Qualifier[], moved: Qualifier): Qualifier[][] {
     .sort(
       ([first], [second]) => Math.abs(first - movedIndex) - Math.abs(second - movedIndex) || second - first,
     )
-    .map(([otherIndex, other]) => {
-      const order = [...qualifiers];
-      order[movedIndex] = other;
-      order[otherIndex] = moved;
-      return order;
-    });
+    .map(([, other]) => swapItems(qualifiers, moved, other));
 }

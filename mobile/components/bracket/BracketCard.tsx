@@ -8,7 +8,7 @@ import { formatDate, toLocalDateTime } from '../../utils/dates';
 import { getKnockoutText, getPitchName, getResultNote } from '../../utils/fixtureTexts';
 import { joinFacts } from '../../utils/text';
 import { type FixtureProps, FixtureTeam, FixtureTeams } from '../competition/FixtureTeams';
-import { openFixture } from '../competition/openFixture';
+import { openFixture } from '../competition/fixtureNavigation';
 import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
 

@@ -6,7 +6,7 @@ import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { getKnockoutText, getRoundName } from '../../utils/fixtureTexts';
 import { type LoadedSchedule, ScheduleQueryState } from '../competition/ScheduleQueryState';
 import { Scoreboard } from '../competition/Scoreboard';
-import { openFixture } from '../competition/openFixture';
+import { openFixture } from '../competition/fixtureNavigation';
 import { QualifiersPrompt } from '../standings/QualifiersPrompt';
 import { Field } from '../ui/Field';
 import { ScrollBody } from '../ui/ScrollBody';

@@ -1,20 +1,20 @@
-import { type Fixture, isReadyToPlay, toFixtureResult } from '@cinque/core';
+import { type Fixture, isReadyToPlay } from '@cinque/core';
 import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import type { UnsentResult } from '../../hooks/competition/useUnsentResults';
+import { applyUnsentResult, type UnsentResult } from '../../hooks/competition/useUnsentResults';
 import { formatDate, toLocalDateTime } from '../../utils/dates';
 import { getGroupName, getKnockoutText, getPairingName, getPitchName } from '../../utils/fixtureTexts';
 import { IconButton } from '../ui/IconButton';
 import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
 import { type FixtureProps, FixtureTeams } from './FixtureTeams';
-import { openFixture } from './openFixture';
+import { openFixture } from './fixtureNavigation';
 
 interface FixtureRowProps extends FixtureProps {
   /** Shown instead of the stored result. */
-  unsentResult: UnsentResult | undefined;
+  unsentResult?: UnsentResult;
   /** The date that a heading above the row shows; the row shows its own only if that differs. */
   headingDate?: string;
   onEnterResult: (fixture: Fixture) => void;
@@ -23,7 +23,6 @@ interface FixtureRowProps extends FixtureProps {
 export const FixtureRow = memo(function FixtureRow({ onEnterResult, ...props }: FixtureRowProps): ReactNode {
   const { view, fixture, unsentResult } = props;
   const { t } = useTranslation();
-  const shownFixture = unsentResult ? { ...fixture, ...toFixtureResult(unsentResult.payload.request.result) } : fixture;
 
   return (
     <View className="flex-row items-center">
@@ -32,7 +31,7 @@ export const FixtureRow = memo(function FixtureRow({ onEnterResult, ...props }: 
           <FixtureState {...props} />
         </View>
         <View className="flex-1">
-          <FixtureTeams view={view} fixture={shownFixture} />
+          <FixtureTeams view={view} fixture={applyUnsentResult(fixture, unsentResult)} />
         </View>
       </Touchable>
       {view.canManage && isReadyToPlay(fixture) && (

@@ -20,15 +20,16 @@ export interface LoadedSchedule {
 
 interface ScheduleQueryStateProps {
   tournament: TournamentDetail;
+  skeleton?: ReactNode;
   children: (schedule: LoadedSchedule) => ReactNode;
 }
 
 /** Renders `children` once the tournament is drawn and its fixtures have loaded. */
-export function ScheduleQueryState({ tournament, children }: ScheduleQueryStateProps): ReactNode {
+export function ScheduleQueryState({ tournament, skeleton, children }: ScheduleQueryStateProps): ReactNode {
   const view = useCompetitionView(tournament);
   const query = useSchedule(tournament.id);
   return (
-    <QueryState query={query} skeleton={<Skeleton cardHeights={[48]} rowCount={5} />}>
+    <QueryState query={query} skeleton={skeleton ?? <Skeleton cardHeights={[48]} rowCount={5} />}>
       {({ fixtures }) =>
         fixtures.length === 0 ? <NotDrawnState tournament={tournament} /> : children({ view, fixtures, onRefresh: query.refetch })
       }

@@ -2,13 +2,14 @@ import { type Kysely, sql } from 'kysely';
 
 export async function up(database: Kysely<unknown>): Promise<void> {
   await sql`
-    -- group_standings is recomputed from the fixtures on every write, so that a read needs one row.
+    -- Every write recomputes group_standings and unconfirmed_qualifiers, so that a read needs one row.
     CREATE TABLE competitions (
       tournament_id uuid PRIMARY KEY REFERENCES tournaments ON DELETE CASCADE,
       withdrawals jsonb NOT NULL,
       tie_decisions jsonb NOT NULL,
       qualifier_seeds jsonb NOT NULL,
       group_standings jsonb NOT NULL,
+      unconfirmed_qualifiers jsonb NOT NULL,
       version integer NOT NULL DEFAULT 1,
       updated_at timestamptz NOT NULL
     );

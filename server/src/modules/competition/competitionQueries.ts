@@ -41,6 +41,7 @@ export async function upsertCompetition(
     tieDecisions: JSON.stringify(state.tieDecisions),
     qualifierSeeds: JSON.stringify(state.qualifierSeeds),
     groupStandings: JSON.stringify(state.groups),
+    unconfirmedQualifiers: JSON.stringify(state.unconfirmedQualifiers),
     updatedAt: now,
   };
   const { version } = await database

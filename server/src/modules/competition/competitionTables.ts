@@ -1,4 +1,4 @@
-import type { Fixture, GroupStanding, QualifierSeeds, Withdrawal } from '@cinque/core';
+import type { Fixture, GroupStanding, Qualifier, QualifierSeeds, Withdrawal } from '@cinque/core';
 import type { Generated, JSONColumnType } from 'kysely';
 
 export interface CompetitionTables {
@@ -9,6 +9,7 @@ export interface CompetitionTables {
     tieDecisions: JSONColumnType<string[][]>;
     qualifierSeeds: JSONColumnType<QualifierSeeds | null>;
     groupStandings: JSONColumnType<GroupStanding[]>;
+    unconfirmedQualifiers: JSONColumnType<Qualifier[]>;
     version: Generated<number>;
     updatedAt: Date;
   };

@@ -111,7 +111,8 @@ async function storeState(
   await upsertFixtures(database, { tournamentId, fixtures: state.fixtures, now });
   const version = await upsertCompetition(database, { tournamentId, state, now });
 
-  const standings = { id: tournamentId, version, groups: state.groups, updatedAt: now.toISOString() };
+  const { groups, unconfirmedQualifiers } = state;
+  const standings = { id: tournamentId, version, groups, unconfirmedQualifiers, updatedAt: now.toISOString() };
   transaction.runAfterCommit(() =>
     realtime.toRoom({ topic: 'standing', id: tournamentId }).emit('standing.updated', standings),
   );

@@ -1,6 +1,5 @@
 import {
   type CompetitionUpdate,
-  isGroupFinished,
   isSameTeamSet,
   listDecidableTies,
   resolveCompetition,
@@ -45,23 +44,21 @@ export function confirmQualifiers(
 
   return runInTransaction(context, async (transaction) => {
     const locked = await lockCompetition(transaction.database, input);
-    // Any non-null qualifierSeeds counts as confirmed, and is recomputed from the tables.
-    const resolved = resolveCompetition({
-      ...locked.competition,
-      qualifierSeeds: locked.competition.qualifierSeeds ?? [],
-    });
-    if (locked.tournament.format !== 'mixed' || !resolved.groups.every(isGroupFinished)) {
-      throw new ApiError(
-        409,
-        'GROUP_STAGE_UNFINISHED',
-        `tournament ${tournamentId} has no finished qualifying stage`,
-      );
+    const current = resolveCompetition(locked.competition);
+    // A retried request, or that of a second organizer, changes no fixture.
+    if (current.qualifierSeeds !== null) {
+      return saveCompetition(transaction, locked, current);
     }
-    const qualifierIds = resolved.qualifierSeeds?.flatMap((qualifier) => qualifier?.teamId ?? []) ?? [];
+
+    const qualifierIds = current.unconfirmedQualifiers.map((qualifier) => qualifier.teamId);
+    if (qualifierIds.length === 0) {
+      throw new ApiError(409, 'GROUP_STAGE_UNFINISHED', `tournament ${tournamentId} has no qualifiers yet`);
+    }
     if (!isSameTeamSet(qualifierIds, teamIds)) {
       throw new ApiError(409, 'TEAM_LIST_OUTDATED', 'teamIds differs from the current qualifiers');
     }
 
+    const resolved = resolveCompetition({ ...current, qualifierSeeds: current.unconfirmedQualifiers });
     const update = await saveCompetition(transaction, locked, resolved);
     await notifySquads(transaction, { ...locked, changedFixtures: update.changes.fixtures, actorId: userId });
     return update;

@@ -26,13 +26,14 @@ export async function getStandings(context: ServiceContext, action: TournamentAc
 export async function loadStandings(context: ServiceContext, tournamentId: string): Promise<Standings> {
   const row = await context.database
     .selectFrom('competitions')
-    .select(['version', 'groupStandings', 'updatedAt'])
+    .select(['version', 'groupStandings', 'unconfirmedQualifiers', 'updatedAt'])
     .where('tournamentId', '=', tournamentId)
     .executeTakeFirst();
   return {
     id: tournamentId,
     version: row?.version ?? 0,
     groups: row?.groupStandings ?? [],
+    unconfirmedQualifiers: row?.unconfirmedQualifiers ?? [],
     updatedAt: row?.updatedAt.toISOString() ?? null,
   };
 }

@@ -4,3 +4,7 @@ import { router } from 'expo-router';
 export function openFixture(fixtureId: string, tournamentId: string): void {
   router.push(`/fixtures/${fixtureId}?tournamentId=${tournamentId}`);
 }
+
+export function returnToSchedule(tournamentId: string): void {
+  router.dismissTo(`/tournaments/${tournamentId}?tab=schedule`);
+}

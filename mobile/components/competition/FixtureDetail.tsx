@@ -1,0 +1,129 @@
+import { findResultBlocker, type Fixture, type TournamentTeam } from '@cinque/core';
+import { router } from 'expo-router';
+import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { CompetitionView } from '../../hooks/competition/useCompetitionView';
+import { useStandings } from '../../hooks/competition/useStandings';
+import { applyUnsentResult, useUnsentResults } from '../../hooks/competition/useUnsentResults';
+import { getRegistrationHref } from '../../hooks/tournaments/useRegistrations';
+import { useNow } from '../../hooks/useNow';
+import { describeError } from '../../locales/errorTexts';
+import { formatDateTime, formatDuration, formatTimeZoneNote } from '../../utils/dates';
+import { describeGroupPosition, getPitchName } from '../../utils/fixtureTexts';
+import { joinFacts } from '../../utils/text';
+import { VenueCard } from '../places/VenueCard';
+import { FormGuide } from '../standings/FormGuide';
+import { Button } from '../ui/Button';
+import { ListCard } from '../ui/Card';
+import { Crest } from '../ui/Crest';
+import { Footer } from '../ui/Footer';
+import { IconTile } from '../ui/IconTile';
+import { ListRow } from '../ui/ListRow';
+import { Notice } from '../ui/Notice';
+import { ScrollBody } from '../ui/ScrollBody';
+import { returnToSchedule } from './fixtureNavigation';
+import type { FixtureProps } from './FixtureTeams';
+import { ResultSheet } from './ResultSheet';
+import { Scoreboard } from './Scoreboard';
+
+export function FixtureDetail({ onRefresh, ...props }: FixtureProps & { onRefresh: () => Promise<unknown> }): ReactNode {
+  const { view, fixture } = props;
+  const { t } = useTranslation();
+  const unsentResult = useUnsentResults().get(fixture.id);
+  const teams = [fixture.teamAId, fixture.teamBId].flatMap((teamId) => view.teams.get(teamId) ?? []);
+
+  return (
+    <>
+      <ScrollBody onRefresh={onRefresh}>
+        <Scoreboard view={view} fixture={applyUnsentResult(fixture, unsentResult)} />
+        {unsentResult && (
+          <Notice
+            tone={unsentResult.refusal ? 'danger' : 'warning'}
+            icon="cloud-offline-outline"
+            message={unsentResult.refusal ? describeError(unsentResult.refusal) : t('results.waitingHint')}
+          />
+        )}
+        <FixtureFacts {...props} />
+        {teams.length > 0 && (
+          <ListCard>
+            {teams.map((team) => (
+              <TeamRecordRow key={team.id} view={view} team={team} />
+            ))}
+          </ListCard>
+        )}
+        <VenueCard venue={view.tournament.venue} />
+      </ScrollBody>
+      {view.canManage && <ResultFooter {...props} />}
+    </>
+  );
+}
+
+function FixtureFacts({ view: { tournament }, fixture }: FixtureProps): ReactNode {
+  const { t } = useTranslation();
+  const now = useNow();
+  const { startsAt, durationMinutes } = fixture;
+  const { venue } = tournament;
+
+  return (
+    <ListCard>
+      {(startsAt !== null || fixture.status === 'pending') && (
+        <ListRow
+          title={startsAt === null ? t('fixtures.noKickOff') : formatDateTime(startsAt, venue.timeZone, now)}
+          subtitle={joinFacts(
+            startsAt && formatTimeZoneNote(startsAt, venue),
+            getPitchName(fixture),
+            durationMinutes !== null && formatDuration(durationMinutes),
+          )}
+          leading={<IconTile icon="time-outline" tone="neutral" />}
+        />
+      )}
+      <ListRow
+        title={tournament.name}
+        subtitle={t('fixtures.fullSchedule')}
+        leading={<IconTile icon="trophy" />}
+        onPress={() => returnToSchedule(tournament.id)}
+      />
+    </ListCard>
+  );
+}
+
+function TeamRecordRow({ view, team }: { view: CompetitionView; team: TournamentTeam }): ReactNode {
+  const { t } = useTranslation();
+  const groups = useStandings(view.tournament)?.data?.groups ?? [];
+  const rows = groups.find((group) => group.label === team.groupLabel)?.rows ?? [];
+  const row = rows.find(({ teamId, played }) => teamId === team.id && played > 0);
+
+  return (
+    <ListRow
+      title={team.name}
+      subtitle={joinFacts(
+        team.status === 'withdrawn' && t('standings.withdrawn'),
+        row && describeGroupPosition(rows.indexOf(row) + 1, groups.length > 1 ? team.groupLabel : null),
+        row && t('standings.points', { count: row.points }),
+      )}
+      leading={<Crest team={team} />}
+      trailing={row && <FormGuide form={row.form} />}
+      onPress={() => router.push(getRegistrationHref({ tournamentId: view.tournament.id, registrationId: team.id }))}
+    />
+  );
+}
+
+function ResultFooter({ view, fixture }: FixtureProps): ReactNode {
+  const { t } = useTranslation();
+  const [editedFixture, setEditedFixture] = useState<Fixture | null>(null);
+  const blocker = findResultBlocker(fixture);
+  const isPending = fixture.status === 'pending';
+
+  return (
+    <Footer note={blocker ? t(`errors.${blocker}`) : undefined}>
+      <Button
+        variant={isPending ? 'primary' : 'secondary'}
+        label={t(isPending ? 'results.enter' : 'results.correct')}
+        isDisabled={blocker !== null}
+        onPress={() => setEditedFixture(fixture)}
+      />
+      {editedFixture && <ResultSheet view={view} fixture={editedFixture} onClose={() => setEditedFixture(null)} />}
+    </Footer>
+  );
+}

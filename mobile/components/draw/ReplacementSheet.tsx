@@ -1,0 +1,104 @@
+import { MAX_NAME_LENGTH, renameNamedTeamSchema, type TeamReplacementRequest, type TournamentDetail } from '@cinque/core';
+import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useClearingConsent } from '../../hooks/competition/useClearingConsent';
+import { useReplaceDrawnTeam } from '../../hooks/competition/useCompetitionMutations';
+import { useRegistrations } from '../../hooks/tournaments/useRegistrations';
+import { useSchemaForm } from '../../hooks/useSchemaForm';
+import { describeError } from '../../locales/errorTexts';
+import { ClearedResultsDialog } from '../competition/ClearedResults';
+import { Button } from '../ui/Button';
+import { ListCard } from '../ui/Card';
+import { Crest } from '../ui/Crest';
+import { Field, FormField } from '../ui/Field';
+import { Notice } from '../ui/Notice';
+import { QueryState } from '../ui/QueryState';
+import { SelectableRow } from '../ui/SelectableRow';
+import { Sheet, SheetBody, SheetFooter } from '../ui/Sheet';
+import { SkeletonBlock } from '../ui/Skeleton';
+import { Text } from '../ui/Text';
+import { TextField } from '../ui/TextField';
+import type { DrawnTeamProps } from './drawnTeamProps';
+
+export function ReplacementSheet(props: DrawnTeamProps): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <Sheet isOpen title={t('draw.replacement.title', { team: props.team.name })} onClose={props.onClose}>
+      <ReplacementForm {...props} />
+    </Sheet>
+  );
+}
+
+function ReplacementForm({ view, team, onClose }: DrawnTeamProps): ReactNode {
+  const { t } = useTranslation();
+  const { tournament } = view;
+  const [registrationId, setRegistrationId] = useState<string | null>(null);
+  const form = useSchemaForm({ schema: renameNamedTeamSchema, defaultValues: { name: '' } });
+  const replaceTeam = useReplaceDrawnTeam(tournament.id);
+  const { submit, consent, refusal } = useClearingConsent(replaceTeam, onClose);
+
+  function submitReplacement(replacement: TeamReplacementRequest['replacement']): void {
+    submit({ teamId: team.id, replacement, clearedFixtureIds: [] });
+  }
+
+  return (
+    <>
+      <SheetBody>
+        <Text color="foreground-secondary">{t('draw.replacement.hint', { team: team.name })}</Text>
+        <Field label={t('draw.replacement.registered')}>
+          <PendingTeams tournament={tournament} selectedId={registrationId} onSelect={setRegistrationId} />
+        </Field>
+        {!tournament.isOfficial && registrationId === null && (
+          <FormField control={form.control} name="name" label={t('draw.replacement.name')}>
+            {(controlProps) => <TextField {...controlProps} maxLength={MAX_NAME_LENGTH} autoCapitalize="words" returnKeyType="done" />}
+          </FormField>
+        )}
+      </SheetBody>
+      <SheetFooter>
+        {refusal && <Notice tone="danger" message={describeError(refusal)} />}
+        <Button
+          label={t('draw.replacement.action')}
+          isDisabled={tournament.isOfficial && registrationId === null}
+          isLoading={replaceTeam.isPending}
+          onPress={() => (registrationId === null ? form.submitForm(submitReplacement) : submitReplacement({ registrationId }))}
+        />
+      </SheetFooter>
+      {consent && <ClearedResultsDialog view={view} consent={consent} />}
+    </>
+  );
+}
+
+interface PendingTeamsProps {
+  tournament: TournamentDetail;
+  selectedId: string | null;
+  onSelect: (registrationId: string | null) => void;
+}
+
+function PendingTeams({ tournament, selectedId, onSelect }: PendingTeamsProps): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <QueryState query={useRegistrations(tournament)} skeleton={<SkeletonBlock className="h-14" />}>
+      {(registrations) => {
+        const pendingTeams = registrations.filter((registration) => registration.status === 'pending');
+        if (pendingTeams.length === 0) {
+          return <Text variant="meta">{t('draw.replacement.noneRegistered', { code: tournament.invite.code })}</Text>;
+        }
+        return (
+          <ListCard>
+            {pendingTeams.map((team) => (
+              <SelectableRow
+                key={team.id}
+                role="radio"
+                title={team.name}
+                leading={<Crest team={team} size={32} />}
+                isSelected={team.id === selectedId}
+                onPress={() => onSelect(team.id === selectedId ? null : team.id)}
+              />
+            ))}
+          </ListCard>
+        );
+      }}
+    </QueryState>
+  );
+}
