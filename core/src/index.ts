@@ -53,6 +53,7 @@ export * from './rules/roundRobin';
 export * from './rules/searchText';
 export * from './rules/sports';
 export * from './rules/standings';
+export * from './rules/swapItems';
 export * from './rules/taxCode';
 export * from './rules/teamColors';
 export * from './rules/teamNameList';

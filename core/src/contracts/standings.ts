@@ -22,14 +22,6 @@ export interface Standings extends VersionedRecord {
   updatedAt: string | null;
 }
 
-/** Where the caller's team stands in a published table. */
-export interface OwnStanding {
-  rank: number;
-  points: number;
-  /** Null where all teams share one table. */
-  groupLabel: string | null;
-}
-
 export interface StandingTopics {
   standing: Standings;
 }

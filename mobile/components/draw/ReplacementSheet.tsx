@@ -1,6 +1,7 @@
 import { MAX_NAME_LENGTH, renameNamedTeamSchema, type TeamReplacementRequest, type TournamentDetail } from '@cinque/core';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
 import { useClearingConsent } from '../../hooks/competition/useClearingConsent';
 import { useReplaceDrawnTeam } from '../../hooks/competition/useCompetitionMutations';
@@ -9,12 +10,10 @@ import { useSchemaForm } from '../../hooks/useSchemaForm';
 import { describeError } from '../../locales/errorTexts';
 import { ClearedResultsDialog } from '../competition/ClearedResults';
 import { Button } from '../ui/Button';
-import { ListCard } from '../ui/Card';
-import { Crest } from '../ui/Crest';
+import { Chip } from '../ui/Chip';
 import { Field, FormField } from '../ui/Field';
 import { Notice } from '../ui/Notice';
 import { QueryState } from '../ui/QueryState';
-import { SelectableRow } from '../ui/SelectableRow';
 import { Sheet, SheetBody, SheetFooter } from '../ui/Sheet';
 import { SkeletonBlock } from '../ui/Skeleton';
 import { Text } from '../ui/Text';
@@ -85,18 +84,18 @@ function PendingTeams({ tournament, selectedId, onSelect }: PendingTeamsProps): 
           return <Text variant="meta">{t('draw.replacement.noneRegistered', { code: tournament.invite.code })}</Text>;
         }
         return (
-          <ListCard>
+          <View role="radiogroup" className="flex-row flex-wrap gap-x-2">
             {pendingTeams.map((team) => (
-              <SelectableRow
+              <Chip
                 key={team.id}
                 role="radio"
-                title={team.name}
-                leading={<Crest team={team} size={32} />}
+                label={team.name}
+ icon={team.id === selectedId ? 'checkmark-circle' : 'ellipse-outline'}
                 isSelected={team.id === selectedId}
                 onPress={() => onSelect(team.id === selectedId ? null : team.id)}
               />
             ))}
-          </ListCard>
+          </View>
         );
       }}
     </QueryState>

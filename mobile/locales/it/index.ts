@@ -5,7 +5,8 @@ import { chat, chatErrors } from './chat';
 import { common, offline, tabs, dates, validation, commonErrors } from './common';
 import { discover, filters } from './discover';
 import { documents } from './documents';
-import { fixtureErrors } from './fixtures';
+import { draw } from './draw';
+import { fixtureErrors, fixtures, knockoutRounds, bracket, results } from './fixtures';
 import { formatPlan, formatPlanErrors } from './formatPlan';
 import { galleries, galleryErrors } from './galleries';
 import { home } from './home';
@@ -23,6 +24,7 @@ import { safety, safetyErrors } from './safety';
 import { settings } from './settings';
 import { signIn, signInErrors } from './signIn';
 import { sports, levels } from './sports';
+import { standings } from './standings';
 import { teams, teamRoles, teamColors, teamErrors } from './teams';
 import { timetable, fixtureMoves, fixtureDelays, timetableErrors } from './timetable';
 import { tournamentErrors, registrationErrors, documentErrors } from './tournamentErrors';
@@ -71,6 +73,11 @@ export const italian = {
   discover,
   filters,
   documents,
+  draw,
+  fixtures,
+  knockoutRounds,
+  bracket,
+  results,
   formatPlan,
   galleries,
   home,
@@ -99,6 +106,7 @@ export const italian = {
   signIn,
   sports,
   levels,
+  standings,
   teams,
   teamRoles,
   teamColors,
