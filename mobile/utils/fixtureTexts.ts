@@ -16,9 +16,15 @@ type KnockoutLocation = Pick<Fixture, 'roundTeamCount'> & Partial<Pick<Fixture, 
 type FixtureLocation = Pick<Fixture, 'stage' | 'round' | 'roundTeamCount'>;
 
 /** Returns, by `kind`: "Semi-finals", "SF", "Semi-final 2", "SF2" or "the semi-finals". */
-export function getKnockoutText(kind: RoundTextKind, { roundTeamCount, bracketPosition }: KnockoutLocation): string {
+export function getKnockoutText(
+  kind: RoundTextKind,
+  { roundTeamCount, bracketPosition }: KnockoutLocation,
+): string {
   const roundKey = ROUND_KEYS[roundTeamCount ?? 0] ?? 'early';
-  return i18n.t(`knockoutRounds.${roundKey}.${kind}`, { teamCount: roundTeamCount, position: bracketPosition });
+  return i18n.t(`knockoutRounds.${roundKey}.${kind}`, {
+    teamCount: roundTeamCount,
+    position: bracketPosition,
+  });
 }
 
 /** Returns "Round 2", "Semi-finals" or "Third place". */
@@ -73,11 +79,16 @@ export function getSlotName(view: CompetitionView, fixture: Fixture, side: Fixtu
 /** Names the qualifier that will take `seed`. The seeds go to the group winners first, then the runners-up. */
 function getSeedName({ groupSizes }: FormatPlan, seed: number): string {
   const position = formatOrdinal(Math.ceil(seed / groupSizes.length));
-  return i18n.t(groupSizes.length === 1 ? 'fixtures.slots.tablePosition' : 'fixtures.slots.groupPosition', { position });
+  return i18n.t(groupSizes.length === 1 ? 'fixtures.slots.tablePosition' : 'fixtures.slots.groupPosition', {
+    position,
+  });
 }
 
 export function getPairingName(view: CompetitionView, fixture: Fixture): string {
-  return i18n.t('fixtures.pairing', { teamA: getSlotName(view, fixture, 'A'), teamB: getSlotName(view, fixture, 'B') });
+  return i18n.t('fixtures.pairing', {
+    teamA: getSlotName(view, fixture, 'A'),
+    teamB: getSlotName(view, fixture, 'B'),
+  });
 }
 
 export function formatOrdinal(count: number): string {
@@ -107,7 +118,10 @@ export function listTeamNames(view: CompetitionView, teamIds: string[]): string 
 /** Returns "1st in Group A", or "1st in the table" without `groupLabel`. */
 export function describeGroupPosition(rank: number, groupLabel: string | null): string {
   const position = formatOrdinal(rank);
-  return i18n.t(groupLabel === null ? 'fixtures.slots.tablePosition' : 'fixtures.positionInGroup', { position, groupLabel });
+  return i18n.t(groupLabel === null ? 'fixtures.slots.tablePosition' : 'fixtures.positionInGroup', {
+    position,
+    groupLabel,
+  });
 }
 
 /** Names a pair of `pairKnockoutSeeds`: "Quarter-final 2", or "Bye to the semi-finals" if it has one team. */
@@ -115,5 +129,7 @@ export function getFirstRoundName(plan: FormatPlan, pairIndex: number, pairTeamC
   const roundTeamCount = plan.knockoutTeamCount + plan.byeCount;
   return pairTeamCount === 2
     ? getKnockoutText('fixture', { roundTeamCount, bracketPosition: pairIndex + 1 })
-    : i18n.t('bracket.byeTo', { round: getKnockoutText('destination', { roundTeamCount: roundTeamCount / 2 }) });
+    : i18n.t('bracket.byeTo', {
+        round: getKnockoutText('destination', { roundTeamCount: roundTeamCount / 2 }),
+      });
 }

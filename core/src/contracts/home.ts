@@ -1,4 +1,5 @@
 import type { DocumentRequest } from './documents';
+import type { UpcomingFixture } from './fixtures';
 import type { InvitedMatch } from './invitations';
 import type { MatchSummary } from './matches';
 import type { OpenMvpPoll } from './mvp';
@@ -9,6 +10,8 @@ import type { TournamentSummary } from './tournaments';
 export interface Home {
   /** The first page, soonest first. */
   upcomingMatches: MatchSummary[];
+  /** The next few of each of the caller's teams, soonest first. */
+  upcomingFixtures: UpcomingFixture[];
   /** The latest few, latest first. */
   pastMatches: MatchSummary[];
   /** Recently ended matches whose score the caller, as host, has not entered. */

@@ -74,7 +74,13 @@ export function resolveCompetition(competition: Competition): ResolvedCompetitio
       withdrawnTeamIds: withdrawals.map(({ teamId }) => teamId),
     },
   );
-  return { ...competition, fixtures: [...groupFixtures, ...knockoutFixtures], qualifierSeeds, groups, unconfirmedQualifiers: areGroupsFinished && qualifierSeeds === null ? qualifiers : [] };
+  return {
+    ...competition,
+    fixtures: [...groupFixtures, ...knockoutFixtures],
+    qualifierSeeds,
+    groups,
+    unconfirmedQualifiers: areGroupsFinished && qualifierSeeds === null ? qualifiers : [],
+  };
 }
 
 export function isGroupFinished(group: Pick<GroupStanding, 'fixtureCount' | 'settledCount'>): boolean {

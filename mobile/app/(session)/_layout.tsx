@@ -1,6 +1,7 @@
 import { Stack } from 'expo-router';
 import type { ReactNode } from 'react';
 
+import { RefusedResultPrompt } from '../../components/competition/RefusedResultPrompt';
 import { SessionEffects } from '../../components/session/SessionEffects';
 import { SessionProvider } from '../../components/session/SessionProvider';
 import { useSessionStore } from '../../store/sessionStore';
@@ -22,6 +23,7 @@ export default function SessionLayout(): ReactNode {
         </Stack.Protected>
       </Stack>
       {session.hasProfile && <SessionEffects />}
+      {session.hasProfile && <RefusedResultPrompt />}
     </SessionProvider>
   );
 }

@@ -16,7 +16,11 @@ interface BracketBranchProps extends FixtureProps {
 }
 
 /** A fixture, the two that feed it, and the connectors between them. */
-export const BracketBranch = memo(function BracketBranch({ feederA, feederB, ...props }: BracketBranchProps): ReactNode {
+export const BracketBranch = memo(function BracketBranch({
+  feederA,
+  feederB,
+  ...props
+}: BracketBranchProps): ReactNode {
   const { fontScale } = useWindowDimensions();
   return (
     <BracketColumns
@@ -48,7 +52,10 @@ export function BracketColumns({ left, connector, right }: BracketColumnsProps):
   );
 }
 
-function Feeder({ feeder, ...props }: FixtureProps & { side: FixtureSide; feeder: Fixture | undefined }): ReactNode {
+function Feeder({
+  feeder,
+  ...props
+}: FixtureProps & { side: FixtureSide; feeder: Fixture | undefined }): ReactNode {
   return (
     <View className="flex-1 justify-center">
       {feeder ? <BracketCard view={props.view} fixture={feeder} /> : <ByeCard {...props} />}
@@ -60,9 +67,24 @@ function Feeder({ feeder, ...props }: FixtureProps & { side: FixtureSide; feeder
 function Connector({ fixture: { teamAId, teamBId } }: { fixture: Fixture }): ReactNode {
   return (
     <>
-      <View className={clsx('absolute left-0 top-1/4 h-1/4 w-4 rounded-tr-lg border-r-2 border-t-2', getLineClassName(teamAId))} />
-      <View className={clsx('absolute left-0 top-1/2 h-1/4 w-4 rounded-br-lg border-b-2 border-r-2', getLineClassName(teamBId))} />
-      <View className={clsx('absolute left-3.5 right-0 top-1/2 -mt-px border-t-2', getLineClassName(teamAId ?? teamBId))} />
+      <View
+        className={clsx(
+          'absolute left-0 top-1/4 h-1/4 w-4 rounded-tr-lg border-r-2 border-t-2',
+          getLineClassName(teamAId),
+        )}
+      />
+      <View
+        className={clsx(
+          'absolute left-0 top-1/2 h-1/4 w-4 rounded-br-lg border-b-2 border-r-2',
+          getLineClassName(teamBId),
+        )}
+      />
+      <View
+        className={clsx(
+          'absolute left-3.5 right-0 top-1/2 -mt-px border-t-2',
+          getLineClassName(teamAId ?? teamBId),
+        )}
+      />
     </>
   );
 }

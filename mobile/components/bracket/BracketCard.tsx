@@ -16,7 +16,8 @@ export function BracketCard({ view, fixture }: FixtureProps): ReactNode {
   const { t } = useTranslation();
   const { tournament, ownTeamId } = view;
   const isPending = fixture.status === 'pending';
-  const kickOff = isPending && fixture.startsAt !== null && toLocalDateTime(fixture.startsAt, tournament.venue.timeZone);
+  const kickOff =
+    isPending && fixture.startsAt !== null && toLocalDateTime(fixture.startsAt, tournament.venue.timeZone);
   const caption = joinFacts(
     fixture.roundTeamCount !== 2 && getKnockoutText('code', fixture),
     kickOff && `${formatDate(kickOff.date, 'd MMM')} ${kickOff.time}`,
@@ -28,7 +29,9 @@ export function BracketCard({ view, fixture }: FixtureProps): ReactNode {
     <Touchable
       className={clsx(
         'gap-1.5 rounded-card border bg-surface px-3 pb-3 pt-2.5',
-        ownTeamId !== undefined && isTeamFixture(fixture, ownTeamId) ? 'border-accent-text/40' : 'border-border',
+        ownTeamId !== undefined && isTeamFixture(fixture, ownTeamId)
+          ? 'border-accent-text/40'
+          : 'border-border',
       )}
       onPress={() => openFixture(fixture.id, tournament.id)}
     >
@@ -44,7 +47,10 @@ export function BracketCard({ view, fixture }: FixtureProps): ReactNode {
 export function ByeCard(props: FixtureProps & { side: FixtureSide }): ReactNode {
   const { t } = useTranslation();
   return (
-    <View accessible className="gap-1.5 rounded-card border border-dashed border-border-strong px-3 pb-3 pt-2.5">
+    <View
+      accessible
+      className="gap-1.5 rounded-card border border-dashed border-border-strong px-3 pb-3 pt-2.5"
+    >
       <Text variant="caption" numberOfLines={1}>
         {t('bracket.seededBye', { seed: props.fixture[`seed${props.side}`] })}
       </Text>

@@ -25,7 +25,9 @@ const FINAL_TEAM_COUNT = 2;
 export function BracketPage({ tournament }: { tournament: TournamentDetail }): ReactNode {
   return (
     <ScheduleQueryState tournament={tournament}>
-      {({ fixtures, ...props }) => <Bracket {...props} fixtures={fixtures.filter(({ stage }) => stage !== 'group')} />}
+      {({ fixtures, ...props }) => (
+        <Bracket {...props} fixtures={fixtures.filter(({ stage }) => stage !== 'group')} />
+      )}
     </ScheduleQueryState>
   );
 }
@@ -47,7 +49,10 @@ function Bracket(props: LoadedSchedule): ReactNode {
         <View className="px-4 pt-4">
           <SegmentedControl
             label={t('bracket.round')}
-            options={roundTeamCounts.map((value) => ({ value, label: getKnockoutText(labelKind, { roundTeamCount: value }) }))}
+            options={roundTeamCounts.map((value) => ({
+              value,
+              label: getKnockoutText(labelKind, { roundTeamCount: value }),
+            }))}
             value={roundTeamCount}
             onChange={setRoundTeamCount}
           />
@@ -62,7 +67,12 @@ function Bracket(props: LoadedSchedule): ReactNode {
   );
 }
 
-function EarlierRound({ view, fixtures, onRefresh, roundTeamCount }: LoadedSchedule & { roundTeamCount: number }): ReactNode {
+function EarlierRound({
+  view,
+  fixtures,
+  onRefresh,
+  roundTeamCount,
+}: LoadedSchedule & { roundTeamCount: number }): ReactNode {
   const { width, fontScale } = useWindowDimensions();
   const nextFixtures = fixtures.filter((fixture) => fixture.roundTeamCount === roundTeamCount / 2);
   const thirdPlace = nextFixtures.find((fixture) => fixture.stage === 'third_place');
@@ -77,14 +87,21 @@ function EarlierRound({ view, fixtures, onRefresh, roundTeamCount }: LoadedSched
         <View className="px-4">
           <BracketColumns
             left={<Text variant="label">{getKnockoutText('round', { roundTeamCount })}</Text>}
-            right={<Text variant="label">{getKnockoutText('round', { roundTeamCount: roundTeamCount / 2 })}</Text>}
+            right={
+              <Text variant="label">{getKnockoutText('round', { roundTeamCount: roundTeamCount / 2 })}</Text>
+            }
           />
         </View>
         <VirtualList
           data={nextFixtures.filter((fixture) => fixture !== thirdPlace)}
           keyExtractor={(fixture) => fixture.id}
           renderItem={({ item }) => (
-            <BracketBranch view={view} fixture={item} feederA={findFixture(item.feederAId)} feederB={findFixture(item.feederBId)} />
+            <BracketBranch
+              view={view}
+              fixture={item}
+              feederA={findFixture(item.feederAId)}
+              feederB={findFixture(item.feederBId)}
+            />
           )}
           ListFooterComponent={
             thirdPlace && (

@@ -20,13 +20,24 @@ export function ClearedResultList({ view, fixtures, fixtureIds }: ClearedResultL
       {fixtures
         .filter((fixture) => fixtureIds.includes(fixture.id))
         .map((fixture) => (
-          <ResultCard key={fixture.id} view={view} fixture={fixture} caption={getFixtureName(view.plan, fixture)} />
+          <ResultCard
+            key={fixture.id}
+            view={view}
+            fixture={fixture}
+            caption={getFixtureName(view.plan, fixture)}
+          />
         ))}
     </View>
   );
 }
 
-export function ClearedResultsDialog({ view, consent }: { view: CompetitionView; consent: ClearingConsent }): ReactNode {
+export function ClearedResultsDialog({
+  view,
+  consent,
+}: {
+  view: CompetitionView;
+  consent: ClearingConsent;
+}): ReactNode {
   const { t } = useTranslation();
   const fixtures = useSchedule(view.tournament.id).data?.fixtures ?? [];
   const { fixtureIds, ...dialogProps } = consent;

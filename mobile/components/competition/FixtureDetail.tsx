@@ -27,7 +27,10 @@ import type { FixtureProps } from './FixtureTeams';
 import { ResultSheet } from './ResultSheet';
 import { Scoreboard } from './Scoreboard';
 
-export function FixtureDetail({ onRefresh, ...props }: FixtureProps & { onRefresh: () => Promise<unknown> }): ReactNode {
+export function FixtureDetail({
+  onRefresh,
+  ...props
+}: FixtureProps & { onRefresh: () => Promise<unknown> }): ReactNode {
   const { view, fixture } = props;
   const { t } = useTranslation();
   const unsentResult = useUnsentResults().get(fixture.id);
@@ -104,7 +107,9 @@ function TeamRecordRow({ view, team }: { view: CompetitionView; team: Tournament
       )}
       leading={<Crest team={team} />}
       trailing={row && <FormGuide form={row.form} />}
-      onPress={() => router.push(getRegistrationHref({ tournamentId: view.tournament.id, registrationId: team.id }))}
+      onPress={() =>
+        router.push(getRegistrationHref({ tournamentId: view.tournament.id, registrationId: team.id }))
+      }
     />
   );
 }
@@ -123,7 +128,9 @@ function ResultFooter({ view, fixture }: FixtureProps): ReactNode {
         isDisabled={blocker !== null}
         onPress={() => setEditedFixture(fixture)}
       />
-      {editedFixture && <ResultSheet view={view} fixture={editedFixture} onClose={() => setEditedFixture(null)} />}
+      {editedFixture && (
+        <ResultSheet view={view} fixture={editedFixture} onClose={() => setEditedFixture(null)} />
+      )}
     </Footer>
   );
 }

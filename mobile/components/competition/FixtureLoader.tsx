@@ -12,14 +12,22 @@ import { FixtureDetail } from './FixtureDetail';
 import { ScheduleQueryState } from './ScheduleQueryState';
 
 /** Shows a fixture from the live schedule of its tournament. */
-export function FixtureLoader({ id, tournamentId, skeleton }: FixtureReference & { skeleton: ReactNode }): ReactNode {
+export function FixtureLoader({
+  id,
+  tournamentId,
+  skeleton,
+}: FixtureReference & { skeleton: ReactNode }): ReactNode {
   return (
     <QueryState query={useTournament(tournamentId)} skeleton={skeleton}>
       {(tournament) => (
         <ScheduleQueryState tournament={tournament} skeleton={skeleton}>
           {({ fixtures, ...props }) => {
             const fixture = fixtures.find((candidate) => candidate.id === id);
-            return fixture ? <FixtureDetail {...props} fixture={fixture} /> : <MissingFixture tournamentId={tournamentId} />;
+            return fixture ? (
+              <FixtureDetail {...props} fixture={fixture} />
+            ) : (
+              <MissingFixture tournamentId={tournamentId} />
+            );
           }}
         </ScheduleQueryState>
       )}

@@ -26,7 +26,10 @@ export const FixtureRow = memo(function FixtureRow({ onEnterResult, ...props }: 
 
   return (
     <View className="flex-row items-center">
-      <Touchable className="flex-1 flex-row items-center py-3 pl-3 pr-4" onPress={() => openFixture(fixture.id, view.tournament.id)}>
+      <Touchable
+        className="flex-1 flex-row items-center py-3 pl-3 pr-4"
+        onPress={() => openFixture(fixture.id, view.tournament.id)}
+      >
         <View className="mr-3 w-[70px] gap-0.5 border-r border-border py-0.5 pl-1">
           <FixtureState {...props} />
         </View>
@@ -48,9 +51,17 @@ export const FixtureRow = memo(function FixtureRow({ onEnterResult, ...props }: 
   );
 });
 
-function FixtureState({ view, fixture, unsentResult, headingDate }: Omit<FixtureRowProps, 'onEnterResult'>): ReactNode {
+function FixtureState({
+  view,
+  fixture,
+  unsentResult,
+  headingDate,
+}: Omit<FixtureRowProps, 'onEnterResult'>): ReactNode {
   const { t } = useTranslation();
-  const stageName = fixture.stage === 'knockout' ? getKnockoutText('code', fixture) : getGroupName(view.plan, fixture.groupLabel);
+  const stageName =
+    fixture.stage === 'knockout'
+      ? getKnockoutText('code', fixture)
+      : getGroupName(view.plan, fixture.groupLabel);
 
   if (unsentResult) {
     return (
@@ -63,7 +74,12 @@ function FixtureState({ view, fixture, unsentResult, headingDate }: Omit<Fixture
     return <StateLines title={t(`fixtures.shortStatuses.${fixture.status}`)} details={[stageName]} />;
   }
   const { date, time } = toLocalDateTime(fixture.startsAt, view.tournament.venue.timeZone);
-  return <StateLines title={time} details={[date === headingDate ? null : formatDate(date, 'd MMM'), getPitchName(fixture)]} />;
+  return (
+    <StateLines
+      title={time}
+      details={[date === headingDate ? null : formatDate(date, 'd MMM'), getPitchName(fixture)]}
+    />
+  );
 }
 
 function StateLines({ title, details }: { title: string; details: (string | null)[] }): ReactNode {

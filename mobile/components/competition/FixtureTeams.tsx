@@ -32,7 +32,13 @@ export function FixtureTeam({ view, fixture, side }: FixtureProps & { side: Fixt
   return (
     <View className="flex-row items-center gap-2">
       <SlotCrest team={team} />
-      <Text variant="compact" weight={team ? 'semibold' : 'regular'} color={color} numberOfLines={1} className="flex-1">
+      <Text
+        variant="compact"
+        weight={team ? 'semibold' : 'regular'}
+        color={color}
+        numberOfLines={1}
+        className="flex-1"
+      >
         {getSlotName(view, fixture, side)}
       </Text>
       {score !== null && (

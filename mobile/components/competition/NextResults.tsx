@@ -48,7 +48,9 @@ export function NextResultsSection({ tournament }: { tournament: TournamentDetai
           )}
         </Section>
       )}
-      {editedFixture && <ResultSheet view={view} fixture={editedFixture} onClose={() => setEditedFixture(null)} />}
+      {editedFixture && (
+        <ResultSheet view={view} fixture={editedFixture} onClose={() => setEditedFixture(null)} />
+      )}
     </>
   );
 }
@@ -67,7 +69,9 @@ export function NextResultFooter({ tournament }: { tournament: TournamentDetail 
           <Button label={t('results.enterNext')} onPress={() => setEditedFixture(nextFixture)} />
         </Footer>
       )}
-      {editedFixture && <ResultSheet view={view} fixture={editedFixture} onClose={() => setEditedFixture(null)} />}
+      {editedFixture && (
+        <ResultSheet view={view} fixture={editedFixture} onClose={() => setEditedFixture(null)} />
+      )}
     </>
   );
 }
@@ -76,5 +80,7 @@ export function NextResultFooter({ tournament }: { tournament: TournamentDetail 
 function useNextFixtures(tournamentId: string): Fixture[] {
   const fixtures = useSchedule(tournamentId).data?.fixtures ?? [];
   const unsentResults = useUnsentResults();
-  return fixtures.filter((fixture) => isReadyToPlay(fixture) && !unsentResults.has(fixture.id)).sort(compareKickOffs);
+  return fixtures
+    .filter((fixture) => isReadyToPlay(fixture) && !unsentResults.has(fixture.id))
+    .sort(compareKickOffs);
 }

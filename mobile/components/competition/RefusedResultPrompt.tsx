@@ -1,4 +1,10 @@
-import { type Fixture, findResultBlocker, hasSameTeams, toFixtureResult, type TournamentDetail } from '@cinque/core';
+import {
+  type Fixture,
+  findResultBlocker,
+  hasSameTeams,
+  toFixtureResult,
+  type TournamentDetail,
+} from '@cinque/core';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -56,14 +62,23 @@ function RefusedResultSheet({ onClose, ...refused }: RefusedResult & { onClose: 
   const isScheduleCurrent = schedule.isFetchedAfterMount && (schedule.isSuccess || isRefusal(schedule.error));
 
   return (
-    <Sheet isOpen={isScheduleCurrent} title={t('results.refused.title')} subtitle={tournament?.name} onClose={onClose}>
+    <Sheet
+      isOpen={isScheduleCurrent}
+      title={t('results.refused.title')}
+      subtitle={tournament?.name}
+      onClose={onClose}
+    >
       {tournament && fixture ? (
         <RefusalChoice {...refused} tournament={tournament} fixtures={fixtures} fixture={fixture} />
       ) : (
         <>
           <SheetBody>
             <Notice tone="warning" message={describeError(refused.refusal)} />
-            <Text>{t('results.refused.entered', { result: describeResult(toFixtureResult(refused.payload.request.result)) })}</Text>
+            <Text>
+              {t('results.refused.entered', {
+                result: describeResult(toFixtureResult(refused.payload.request.result)),
+              })}
+            </Text>
           </SheetBody>
           <RefusalFooter payload={refused.payload} />
         </>
@@ -77,13 +92,19 @@ interface RefusalDetails extends RefusedResult {
   fixture: Fixture;
 }
 
-function RefusalChoice({ tournament, ...details }: RefusalDetails & { tournament: TournamentDetail }): ReactNode {
+function RefusalChoice({
+  tournament,
+  ...details
+}: RefusalDetails & { tournament: TournamentDetail }): ReactNode {
   const { payload, refusal, fixture } = details;
   const { t } = useTranslation();
   const { outbox } = useSession();
   const view = useCompetitionView(tournament);
   const clearedFixtureIds = getClearedFixtureIds(refusal);
-  const canOverwrite = refusal.code === 'RESULT_CONFLICT' && hasSameTeams(fixture, payload) && findResultBlocker(fixture) === null;
+  const canOverwrite =
+    refusal.code === 'RESULT_CONFLICT' &&
+    hasSameTeams(fixture, payload) &&
+    findResultBlocker(fixture) === null;
 
   function resendResult(changes: Partial<ResultPayload['request']>): void {
     enqueueResult(outbox, { ...payload, request: { ...payload.request, ...changes } });
@@ -94,7 +115,10 @@ function RefusalChoice({ tournament, ...details }: RefusalDetails & { tournament
       <RefusalBody {...details} view={view} />
       <RefusalFooter payload={payload}>
         {canOverwrite && (
-          <Button label={t('results.refused.overwrite')} onPress={() => resendResult({ baseVersion: fixture.version })} />
+          <Button
+            label={t('results.refused.overwrite')}
+            onPress={() => resendResult({ baseVersion: fixture.version })}
+          />
         )}
         {clearedFixtureIds.length > 0 && (
           <Button
@@ -108,7 +132,13 @@ function RefusalChoice({ tournament, ...details }: RefusalDetails & { tournament
   );
 }
 
-function RefusalBody({ view, payload, refusal, fixtures, fixture }: RefusalDetails & { view: CompetitionView }): ReactNode {
+function RefusalBody({
+  view,
+  payload,
+  refusal,
+  fixtures,
+  fixture,
+}: RefusalDetails & { view: CompetitionView }): ReactNode {
   const { t } = useTranslation();
   const { teamAId, teamBId, request } = payload;
   const enteredFixture = { ...fixture, teamAId, teamBId, ...toFixtureResult(request.result) };
@@ -118,8 +148,13 @@ function RefusalBody({ view, payload, refusal, fixtures, fixture }: RefusalDetai
   return (
     <SheetBody>
       <ResultCard view={view} fixture={enteredFixture} caption={t('results.refused.yours')} />
-      <Notice tone="warning" message={count > 0 ? t('results.clearing.message', { count }) : describeError(refusal)} />
-      {refusal.code === 'RESULT_CONFLICT' && <ResultCard view={view} fixture={fixture} caption={t('results.refused.saved')} />}
+      <Notice
+        tone="warning"
+        message={count > 0 ? t('results.clearing.message', { count }) : describeError(refusal)}
+      />
+      {refusal.code === 'RESULT_CONFLICT' && (
+        <ResultCard view={view} fixture={fixture} caption={t('results.refused.saved')} />
+      )}
       {count > 0 && <ClearedResultList view={view} fixtures={fixtures} fixtureIds={fixtureIds} />}
     </SheetBody>
   );
@@ -131,7 +166,11 @@ function RefusalFooter({ payload, children }: { payload: ResultPayload; children
   return (
     <SheetFooter>
       {children}
-      <Button variant="secondary" label={t('results.refused.discard')} onPress={() => outbox.removeEntry(payload.fixtureId)} />
+      <Button
+        variant="secondary"
+        label={t('results.refused.discard')}
+        onPress={() => outbox.removeEntry(payload.fixtureId)}
+      />
     </SheetFooter>
   );
 }

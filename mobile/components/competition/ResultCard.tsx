@@ -9,7 +9,11 @@ import { type FixtureProps, FixtureTeams } from './FixtureTeams';
 /** A result that a sheet or dialog asks about. */
 export function ResultCard({ caption, ...props }: FixtureProps & { caption: string }): ReactNode {
   return (
-    <View role="group" aria-label={caption} className="gap-2 rounded-card border border-border bg-surface p-3">
+    <View
+      role="group"
+      aria-label={caption}
+      className="gap-2 rounded-card border border-border bg-surface p-3"
+    >
       <Text variant="caption">{joinFacts(caption, getResultNote(props.fixture))}</Text>
       <FixtureTeams {...props} />
     </View>

@@ -15,7 +15,13 @@ import { View } from 'react-native';
 
 import { useSaveResult } from '../../hooks/competition/useSaveResult';
 import { useUnsentResults } from '../../hooks/competition/useUnsentResults';
-import { getFixtureName, getKnockoutText, getPitchName, getSlotName, getTeamName } from '../../utils/fixtureTexts';
+import {
+  getFixtureName,
+  getKnockoutText,
+  getPitchName,
+  getSlotName,
+  getTeamName,
+} from '../../utils/fixtureTexts';
 import { joinFacts } from '../../utils/text';
 import { Button } from '../ui/Button';
 import { Field } from '../ui/Field';
@@ -72,13 +78,22 @@ function ResultForm({ onClose, ...props }: ResultSheetProps): ReactNode {
 
   if (isUnplayed) {
     const hasResult = initial.status !== 'pending';
-    return <UnplayedOutcomes {...props} hasResult={hasResult} onSave={saveAndClose} onBack={() => setIsUnplayed(false)} />;
+    return (
+      <UnplayedOutcomes
+        {...props}
+        hasResult={hasResult}
+        onSave={saveAndClose}
+        onBack={() => setIsUnplayed(false)}
+      />
+    );
   }
   return (
     <>
       <SheetBody>
         <ScoreFields {...props} value={score} onChange={setScore} />
-        {needsPenalties(editedFixture) && <PenaltyFields {...props} value={penalties} onChange={setPenalties} />}
+        {needsPenalties(editedFixture) && (
+          <PenaltyFields {...props} value={penalties} onChange={setPenalties} />
+        )}
       </SheetBody>
       <SheetFooter>
         {fixture.stage !== 'group' && <KnockoutOutcome view={view} fixture={editedFixture} />}
@@ -87,7 +102,11 @@ function ResultForm({ onClose, ...props }: ResultSheetProps): ReactNode {
           isDisabled={needsPenalties(editedFixture) && getWinnerId(editedFixture) === null}
           onPress={() => saveAndClose(entry)}
         />
-        <TextButton label={t('results.notPlayed')} color="foreground-secondary" onPress={() => setIsUnplayed(true)} />
+        <TextButton
+          label={t('results.notPlayed')}
+          color="foreground-secondary"
+          onPress={() => setIsUnplayed(true)}
+        />
       </SheetFooter>
     </>
   );
@@ -95,8 +114,16 @@ function ResultForm({ onClose, ...props }: ResultSheetProps): ReactNode {
 
 /** Drops `penalties` unless the score calls for them. */
 function buildPlayedEntry({ stage }: Fixture, score: Score, penalties: Score): ResultEntry {
-  const entry = { status: 'played', scoreA: score.A, scoreB: score.B, penaltiesA: null, penaltiesB: null } as const;
-  return needsPenalties({ ...entry, stage }) ? { ...entry, penaltiesA: penalties.A, penaltiesB: penalties.B } : entry;
+  const entry = {
+    status: 'played',
+    scoreA: score.A,
+    scoreB: score.B,
+    penaltiesA: null,
+    penaltiesB: null,
+  } as const;
+  return needsPenalties({ ...entry, stage })
+    ? { ...entry, penaltiesA: penalties.A, penaltiesB: penalties.B }
+    : entry;
 }
 
 interface ScoreFieldsProps extends FixtureProps {
@@ -163,7 +190,11 @@ function KnockoutOutcome({ view, fixture }: FixtureProps): ReactNode {
 
   return (
     <View aria-live="polite" className="flex-row items-center gap-2 pb-1.5">
-      <Icon name={winnerId === null ? 'information-circle-outline' : 'checkmark-circle'} size={18} color={color} />
+      <Icon
+        name={winnerId === null ? 'information-circle-outline' : 'checkmark-circle'}
+        size={18}
+        color={color}
+      />
       <Text variant="compact" color={color} className="flex-1">
         {describeOutcome()}
       </Text>

@@ -17,7 +17,11 @@ import { findCurrentRoundIndex, listScheduleItems, type ScheduleItem } from './s
 import { type LoadedSchedule, ScheduleQueryState } from './ScheduleQueryState';
 
 export function SchedulePage({ tournament }: { tournament: TournamentDetail }): ReactNode {
-  return <ScheduleQueryState tournament={tournament}>{(schedule) => <FilteredSchedule {...schedule} />}</ScheduleQueryState>;
+  return (
+    <ScheduleQueryState tournament={tournament}>
+      {(schedule) => <FilteredSchedule {...schedule} />}
+    </ScheduleQueryState>
+  );
 }
 
 function FilteredSchedule({ fixtures, ...props }: LoadedSchedule): ReactNode {
@@ -44,7 +48,9 @@ function FilteredSchedule({ fixtures, ...props }: LoadedSchedule): ReactNode {
       <ScheduleList
         key={filterTeamId}
         {...props}
-        fixtures={filterTeamId ? fixtures.filter((fixture) => isTeamFixture(fixture, filterTeamId)) : fixtures}
+        fixtures={
+          filterTeamId ? fixtures.filter((fixture) => isTeamFixture(fixture, filterTeamId)) : fixtures
+        }
       />
     </View>
   );
@@ -91,7 +97,9 @@ function ScheduleList({ view, fixtures, onRefresh }: LoadedSchedule): ReactNode 
         renderItem={renderItem}
         onRefresh={onRefresh}
       />
-      {editedFixture && <ResultSheet view={view} fixture={editedFixture} onClose={() => setEditedFixture(null)} />}
+      {editedFixture && (
+        <ResultSheet view={view} fixture={editedFixture} onClose={() => setEditedFixture(null)} />
+      )}
     </>
   );
 }

@@ -31,7 +31,11 @@ export function ScheduleQueryState({ tournament, skeleton, children }: ScheduleQ
   return (
     <QueryState query={query} skeleton={skeleton ?? <Skeleton cardHeights={[48]} rowCount={5} />}>
       {({ fixtures }) =>
-        fixtures.length === 0 ? <NotDrawnState tournament={tournament} /> : children({ view, fixtures, onRefresh: query.refetch })
+        fixtures.length === 0 ? (
+          <NotDrawnState tournament={tournament} />
+        ) : (
+          children({ view, fixtures, onRefresh: query.refetch })
+        )
       }
     </QueryState>
   );
@@ -43,7 +47,11 @@ export function NotDrawnState({ tournament }: { tournament: TournamentDetail }):
   const isDrawAhead = PRE_DRAW_STATUSES.includes(tournament.status);
   return (
     <ScrollBody>
-      <EmptyState icon="shuffle" title={t('draw.notDrawn')} message={isDrawAhead ? t('draw.notDrawnHint') : undefined}>
+      <EmptyState
+        icon="shuffle"
+        title={t('draw.notDrawn')}
+        message={isDrawAhead ? t('draw.notDrawnHint') : undefined}
+      >
         {isDrawAhead && isOrganizer(tournament, userId) && (
           <Button label={t('draw.open')} onPress={() => router.push(`/tournaments/${tournament.id}/draw`)} />
         )}

@@ -21,7 +21,10 @@ export function Scoreboard(props: FixtureProps): ReactNode {
   const { t } = useTranslation();
   const now = useNow();
   const score = formatScore(fixture);
-  const kickOff = fixture.status === 'pending' && fixture.startsAt && formatDateTime(fixture.startsAt, view.tournament.venue.timeZone, now);
+  const kickOff =
+    fixture.status === 'pending' &&
+    fixture.startsAt &&
+    formatDateTime(fixture.startsAt, view.tournament.venue.timeZone, now);
 
   return (
     <PitchCard className="items-center gap-4 px-2 py-4">
@@ -45,7 +48,10 @@ export function Scoreboard(props: FixtureProps): ReactNode {
         </Text>
         <ScoreboardTeam {...props} side="B" />
       </View>
-      <Badge tone="onDark" label={kickOff || (getResultNote(fixture) ?? t(`fixtures.statuses.${fixture.status}`))} />
+      <Badge
+        tone="onDark"
+        label={kickOff || (getResultNote(fixture) ?? t(`fixtures.statuses.${fixture.status}`))}
+      />
     </PitchCard>
   );
 }

@@ -18,7 +18,13 @@ interface UnplayedOutcomesProps extends FixtureProps {
 }
 
 /** The second page of the result sheet: every outcome other than a score. */
-export function UnplayedOutcomes({ view, fixture, hasResult, onSave, onBack }: UnplayedOutcomesProps): ReactNode {
+export function UnplayedOutcomes({
+  view,
+  fixture,
+  hasResult,
+  onSave,
+  onBack,
+}: UnplayedOutcomesProps): ReactNode {
   const { t } = useTranslation();
   const isGroupFixture = fixture.stage === 'group';
 
@@ -30,7 +36,9 @@ export function UnplayedOutcomes({ view, fixture, hasResult, onSave, onBack }: U
             <ListRow
               key={side}
               title={t('results.forfeit', { team: getSlotName(view, fixture, side) })}
-              subtitle={t('results.forfeitHint', { team: getSlotName(view, fixture, side === 'A' ? 'B' : 'A') })}
+              subtitle={t('results.forfeitHint', {
+                team: getSlotName(view, fixture, side === 'A' ? 'B' : 'A'),
+              })}
               leading={<SlotCrest team={view.teams.get(fixture[`team${side}Id`])} />}
               trailing={null}
               onPress={() => onSave({ status: 'forfeit', forfeitedBy: side })}

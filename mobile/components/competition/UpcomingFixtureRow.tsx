@@ -18,14 +18,19 @@ export function UpcomingFixtureRow({ fixture }: { fixture: UpcomingFixture }): R
 
   return (
     <ListRow
-      title={t('fixtures.pairing', { teamA: fixture.teamAName ?? unknownName, teamB: fixture.teamBName ?? unknownName })}
+      title={t('fixtures.pairing', {
+        teamA: fixture.teamAName ?? unknownName,
+        teamB: fixture.teamBName ?? unknownName,
+      })}
       subtitle={joinFacts(
         kickOff?.time ?? getRoundName(fixture),
         startsAt && formatTimeZoneNote(startsAt, venue),
         fixture.tournamentName,
         getPitchName(fixture),
       )}
-      leading={kickOff ? <DateTile date={kickOff.date} /> : <IconTile icon="calendar-outline" tone="neutral" />}
+      leading={
+        kickOff ? <DateTile date={kickOff.date} /> : <IconTile icon="calendar-outline" tone="neutral" />
+      }
       onPress={() => openFixture(fixture.id, fixture.tournamentId)}
     />
   );

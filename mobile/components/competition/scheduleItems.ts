@@ -4,8 +4,7 @@ import { toLocalDateTime } from '../../utils/dates';
 
 /** A heading shows the round of its `fixture`. */
 export type ScheduleItem = { key: string; fixture: Fixture; headingDate: string | undefined } & (
-  | { type: 'heading'; hasResult: boolean }
-  | { type: 'fixture'; isFirst: boolean; isLast: boolean }
+  { type: 'heading'; hasResult: boolean } | { type: 'fixture'; isFirst: boolean; isLast: boolean }
 );
 
 /** Flattens `fixtures`, given in `sequence` order, into a heading per round and its fixtures by kick-off. */
@@ -18,7 +17,9 @@ export function listScheduleItems(fixtures: Fixture[], timeZone: string): Schedu
 
   return [...rounds].flatMap(([roundKey, roundFixtures]): ScheduleItem[] => {
     const [firstFixture] = roundFixtures.sort(compareKickOffs);
-    const headingDate = firstFixture.startsAt ? toLocalDateTime(firstFixture.startsAt, timeZone).date : undefined;
+    const headingDate = firstFixture.startsAt
+      ? toLocalDateTime(firstFixture.startsAt, timeZone).date
+      : undefined;
     const hasResult = roundFixtures.some(hasEnteredResult);
     return [
       { type: 'heading', key: roundKey, fixture: firstFixture, headingDate, hasResult },
@@ -32,7 +33,10 @@ export function listScheduleItems(fixtures: Fixture[], timeZone: string): Schedu
 
 /** Returns the index of the heading of the latest round that has a result, or 0. */
 export function findCurrentRoundIndex(items: ScheduleItem[]): number {
-  return Math.max(items.findLastIndex((item) => item.type === 'heading' && item.hasResult), 0);
+  return Math.max(
+    items.findLastIndex((item) => item.type === 'heading' && item.hasResult),
+    0,
+  );
 }
 
 /** Orders by kick-off, then `sequence`. Fixtures without a kick-off come last. */

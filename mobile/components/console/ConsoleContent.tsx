@@ -1,7 +1,9 @@
-import { PRE_DRAW_STATUSES, type TournamentDetail } from '@cinque/core';
+import { ACTIVE_TOURNAMENT_STATUSES, PRE_DRAW_STATUSES, type TournamentDetail } from '@cinque/core';
 import type { ReactNode } from 'react';
 
 import { useSession } from '../../hooks/session/useSession';
+import { NextResultsSection } from '../competition/NextResults';
+import { DrawRow } from '../draw/DrawRow';
 import { CloseTournamentRow } from '../mvp/CloseTournament';
 import { DelayRow, TimetableRow } from '../timetable/TimetableRows';
 import { ListCard } from '../ui/Card';
@@ -21,7 +23,9 @@ export function ConsoleContent({ tournament }: { tournament: TournamentDetail })
       <ScrollBody onRefresh={() => queryClient.refetchQueries({ type: 'active' })}>
         <ProgressCard tournament={tournament} />
         {PRE_DRAW_STATUSES.includes(status) && <RegistrationsSection tournament={tournament} />}
+        {status === 'running' && <NextResultsSection tournament={tournament} />}
         <ListCard>
+          {ACTIVE_TOURNAMENT_STATUSES.includes(status) && <DrawRow tournament={tournament} />}
           {status === 'running' && <TimetableRow tournament={tournament} />}
           {status === 'running' && <DelayRow tournament={tournament} />}
           {hasDocuments && <DocumentsRow tournament={tournament} />}

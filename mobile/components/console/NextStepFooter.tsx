@@ -7,6 +7,7 @@ import { useSchedule } from '../../hooks/competition/useSchedule';
 import { useShareInvite } from '../../hooks/invites/useInvites';
 import { useOpenRegistration, useTournamentProgress } from '../../hooks/tournaments/useTournaments';
 import { getTournamentSummary } from '../../utils/tournamentTexts';
+import { NextResultFooter } from '../competition/NextResults';
 import { CloseTournamentButton } from '../mvp/CloseTournament';
 import { Button } from '../ui/Button';
 import { Footer } from '../ui/Footer';
@@ -61,19 +62,13 @@ export function NextStepFooter({ tournament }: { tournament: TournamentDetail })
 }
 
 function PlayStepFooter({ tournament }: { tournament: TournamentDetail }): ReactNode {
-  const { t } = useTranslation();
   const isSettled = useSchedule(tournament.id).data?.fixtures.every(({ status }) => status !== 'pending');
 
-  return (
+  return isSettled ? (
     <Footer>
-      {isSettled ? (
-        <CloseTournamentButton tournament={tournament} />
-      ) : (
-        <Button
-          label={t('organizerConsole.enterResults')}
-          onPress={() => router.dismissTo(`/tournaments/${tournament.id}?tab=schedule`)}
-        />
-      )}
+      <CloseTournamentButton tournament={tournament} />
     </Footer>
+  ) : (
+    <NextResultFooter tournament={tournament} />
   );
 }

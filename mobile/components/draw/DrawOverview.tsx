@@ -37,14 +37,20 @@ export function DrawOverview({ view, fixtures, onRefresh }: LoadedSchedule): Rea
         {view.canManage && !isLocked && <UndoDrawButton tournamentId={id} />}
       </ScrollBody>
       <Footer>
-        {needsTimetable && <Button label={t('draw.setTimes')} onPress={() => router.push(`/tournaments/${id}/timetable`)} />}
-        <Button
-          variant="secondary"
-          label={t('draw.viewSchedule')}
-          onPress={() => returnToSchedule(id)}
-        />
+        {needsTimetable && (
+          <Button label={t('draw.setTimes')} onPress={() => router.push(`/tournaments/${id}/timetable`)} />
+        )}
+        <Button variant="secondary" label={t('draw.viewSchedule')} onPress={() => returnToSchedule(id)} />
       </Footer>
-      {selectedTeam && <DrawnTeamMenu {...menu.props} view={view} team={selectedTeam} isLocked={isLocked} fixtures={fixtures} />}
+      {selectedTeam && (
+        <DrawnTeamMenu
+          {...menu.props}
+          view={view}
+          team={selectedTeam}
+          isLocked={isLocked}
+          fixtures={fixtures}
+        />
+      )}
     </>
   );
 }
@@ -55,7 +61,12 @@ function UndoDrawButton({ tournamentId }: { tournamentId: string }): ReactNode {
   const undoDraw = useUndoDraw(tournamentId);
   return (
     <>
-      <TextButton icon="arrow-undo-outline" color="danger-text" label={t('draw.undo.action')} onPress={dialog.open} />
+      <TextButton
+        icon="arrow-undo-outline"
+        color="danger-text"
+        label={t('draw.undo.action')}
+        onPress={dialog.open}
+      />
       <ConfirmDialog
         {...dialog.props}
         isDestructive

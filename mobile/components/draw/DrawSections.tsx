@@ -37,7 +37,11 @@ export function DrawSections({ view, ...rowProps }: DrawSectionsProps): ReactNod
   ));
 }
 
-function SeedRow({ team, selectedTeamId, onSelect }: Omit<DrawSectionsProps, 'view'> & { team: TournamentTeam }): ReactNode {
+function SeedRow({
+  team,
+  selectedTeamId,
+  onSelect,
+}: Omit<DrawSectionsProps, 'view'> & { team: TournamentTeam }): ReactNode {
   const { t } = useTranslation();
   const isSelected = team.id === selectedTeamId;
   return (

@@ -17,7 +17,13 @@ interface DrawnTeamMenuProps extends DrawnTeamProps {
   isLocked: boolean;
 }
 
-export function DrawnTeamMenu({ view, team, fixtures, isLocked, ...menuProps }: DrawnTeamMenuProps): ReactNode {
+export function DrawnTeamMenu({
+  view,
+  team,
+  fixtures,
+  isLocked,
+  ...menuProps
+}: DrawnTeamMenuProps): ReactNode {
   const { t } = useTranslation();
   const [action, setAction] = useState<'swap' | 'replace' | 'withdraw' | null>(null);
   const sheetProps = { view, team, onClose: () => setAction(null) };
@@ -56,12 +62,19 @@ function SwapSheet({ view, team, onClose }: DrawnTeamProps): ReactNode {
   const reorderDraw = useReorderDraw(view.tournament.id);
   const teamIds = view.tournament.teams.map(({ id }) => id);
   return (
-    <Sheet isOpen title={t('draw.swap.title', { team: team.name })} subtitle={t('draw.swap.hint')} onClose={onClose}>
+    <Sheet
+      isOpen
+      title={t('draw.swap.title', { team: team.name })}
+      subtitle={t('draw.swap.hint')}
+      onClose={onClose}
+    >
       <SheetBody>
         <DrawSections
           view={view}
           selectedTeamId={team.id}
-          onSelect={(other) => reorderDraw.mutate({ teamIds: swapItems(teamIds, team.id, other.id) }, { onSuccess: onClose })}
+          onSelect={(other) =>
+            reorderDraw.mutate({ teamIds: swapItems(teamIds, team.id, other.id) }, { onSuccess: onClose })
+          }
         />
       </SheetBody>
       {reorderDraw.isPending && (

@@ -1,4 +1,9 @@
-import { MAX_NAME_LENGTH, renameNamedTeamSchema, type TeamReplacementRequest, type TournamentDetail } from '@cinque/core';
+import {
+  MAX_NAME_LENGTH,
+  renameNamedTeamSchema,
+  type TeamReplacementRequest,
+  type TournamentDetail,
+} from '@cinque/core';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -50,7 +55,14 @@ function ReplacementForm({ view, team, onClose }: DrawnTeamProps): ReactNode {
         </Field>
         {!tournament.isOfficial && registrationId === null && (
           <FormField control={form.control} name="name" label={t('draw.replacement.name')}>
-            {(controlProps) => <TextField {...controlProps} maxLength={MAX_NAME_LENGTH} autoCapitalize="words" returnKeyType="done" />}
+            {(controlProps) => (
+              <TextField
+                {...controlProps}
+                maxLength={MAX_NAME_LENGTH}
+                autoCapitalize="words"
+                returnKeyType="done"
+              />
+            )}
           </FormField>
         )}
       </SheetBody>
@@ -60,7 +72,11 @@ function ReplacementForm({ view, team, onClose }: DrawnTeamProps): ReactNode {
           label={t('draw.replacement.action')}
           isDisabled={tournament.isOfficial && registrationId === null}
           isLoading={replaceTeam.isPending}
-          onPress={() => (registrationId === null ? form.submitForm(submitReplacement) : submitReplacement({ registrationId }))}
+          onPress={() =>
+            registrationId === null
+              ? form.submitForm(submitReplacement)
+              : submitReplacement({ registrationId })
+          }
         />
       </SheetFooter>
       {consent && <ClearedResultsDialog view={view} consent={consent} />}
@@ -81,7 +97,11 @@ function PendingTeams({ tournament, selectedId, onSelect }: PendingTeamsProps): 
       {(registrations) => {
         const pendingTeams = registrations.filter((registration) => registration.status === 'pending');
         if (pendingTeams.length === 0) {
-          return <Text variant="meta">{t('draw.replacement.noneRegistered', { code: tournament.invite.code })}</Text>;
+          return (
+            <Text variant="meta">
+              {t('draw.replacement.noneRegistered', { code: tournament.invite.code })}
+            </Text>
+          );
         }
         return (
           <View role="radiogroup" className="flex-row flex-wrap gap-x-2">
@@ -90,7 +110,7 @@ function PendingTeams({ tournament, selectedId, onSelect }: PendingTeamsProps): 
                 key={team.id}
                 role="radio"
                 label={team.name}
- icon={team.id === selectedId ? 'checkmark-circle' : 'ellipse-outline'}
+                icon={team.id === selectedId ? 'checkmark-circle' : 'ellipse-outline'}
                 isSelected={team.id === selectedId}
                 onPress={() => onSelect(team.id === selectedId ? null : team.id)}
               />

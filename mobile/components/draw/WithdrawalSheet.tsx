@@ -14,12 +14,20 @@ import { Sheet, SheetBody, SheetFooter } from '../ui/Sheet';
 import { Text } from '../ui/Text';
 import type { DrawnTeamProps } from './drawnTeamProps';
 
-export function WithdrawalSheet({ view, team, canVoid, onClose }: DrawnTeamProps & { canVoid: boolean }): ReactNode {
+export function WithdrawalSheet({
+  view,
+  team,
+  canVoid,
+  onClose,
+}: DrawnTeamProps & { canVoid: boolean }): ReactNode {
   const { t } = useTranslation();
   const [mode, setMode] = useState<TeamWithdrawalRequest['mode']>('forfeit');
   const withdrawTeam = useWithdrawDrawnTeam(view.tournament.id);
   const { submit, consent, refusal } = useClearingConsent(withdrawTeam, onClose);
-  const modeOptions = teamWithdrawalSchema.shape.mode.options.map((value) => ({ value, label: t(`draw.withdrawal.modes.${value}`) }));
+  const modeOptions = teamWithdrawalSchema.shape.mode.options.map((value) => ({
+    value,
+    label: t(`draw.withdrawal.modes.${value}`),
+  }));
 
   return (
     <>
@@ -27,7 +35,12 @@ export function WithdrawalSheet({ view, team, canVoid, onClose }: DrawnTeamProps
         <SheetBody>
           {canVoid && (
             <Field label={t('draw.withdrawal.mode')}>
-              <SegmentedControl label={t('draw.withdrawal.mode')} options={modeOptions} value={mode} onChange={setMode} />
+              <SegmentedControl
+                label={t('draw.withdrawal.mode')}
+                options={modeOptions}
+                value={mode}
+                onChange={setMode}
+              />
             </Field>
           )}
           <Text color="foreground-secondary">{t(`draw.withdrawal.hints.${mode}`)}</Text>

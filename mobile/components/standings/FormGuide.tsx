@@ -16,7 +16,13 @@ export function FormGuide({ form }: { form: MatchOutcome[] }): ReactNode {
   return (
     <View accessible role="img" aria-label={label} className="flex-row gap-[3px]">
       {form.map((outcome, index) => (
-        <View key={index} className={clsx('min-h-5 min-w-5 items-center justify-center rounded-md', OUTCOME_TONES[outcome].className)}>
+        <View
+          key={index}
+          className={clsx(
+            'min-h-5 min-w-5 items-center justify-center rounded-md',
+            OUTCOME_TONES[outcome].className,
+          )}
+        >
           <Text variant="caption" weight="bold" color={OUTCOME_TONES[outcome].color}>
             {t(`standings.shortColumns.${outcome}`)}
           </Text>

@@ -19,13 +19,24 @@ export function GroupTable({ view, group }: { view: CompetitionView; group: Grou
   const title = getGroupName(view.plan, group.label) ?? t('standings.table');
 
   return (
-    <View role="group" aria-label={title} className="overflow-hidden rounded-card border border-border bg-surface">
+    <View
+      role="group"
+      aria-label={title}
+      className="overflow-hidden rounded-card border border-border bg-surface"
+    >
       <View className="min-h-10 flex-row items-center bg-surface-inset pl-4 pr-2.5">
         <Text role="heading" variant="label" color="foreground" className="flex-1">
           {title}
         </Text>
         {columns.map(({ name, width }) => (
-          <Text key={name} aria-hidden variant="caption" color="foreground-secondary" className="text-center" style={{ width }}>
+          <Text
+            key={name}
+            aria-hidden
+            variant="caption"
+            color="foreground-secondary"
+            className="text-center"
+            style={{ width }}
+          >
             {t(`standings.shortColumns.${name}`)}
           </Text>
         ))}

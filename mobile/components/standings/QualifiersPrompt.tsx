@@ -17,7 +17,13 @@ import { Notice } from '../ui/Notice';
 import { Sheet, SheetBody, SheetFooter } from '../ui/Sheet';
 
 /** Shown to an organizer from the last group result until the qualifiers are confirmed. */
-export function QualifiersPrompt({ view, className }: { view: CompetitionView; className?: string }): ReactNode {
+export function QualifiersPrompt({
+  view,
+  className,
+}: {
+  view: CompetitionView;
+  className?: string;
+}): ReactNode {
   const { t } = useTranslation();
   const sheet = useDisclosure();
   const qualifiers = useStandings(view.tournament)?.data?.unconfirmedQualifiers ?? [];
@@ -34,7 +40,11 @@ export function QualifiersPrompt({ view, className }: { view: CompetitionView; c
         message={t('standings.qualifiers.prompt')}
         action={{ label: t('standings.qualifiers.review'), onPress: sheet.open }}
       />
-      <Sheet {...sheet.props} title={t('standings.qualifiers.title')} subtitle={t('standings.qualifiers.hint')}>
+      <Sheet
+        {...sheet.props}
+        title={t('standings.qualifiers.title')}
+        subtitle={t('standings.qualifiers.hint')}
+      >
         <SheetBody>
           <FirstRoundPairs view={view} qualifiers={qualifiers} />
         </SheetBody>
@@ -50,7 +60,13 @@ export function QualifiersPrompt({ view, className }: { view: CompetitionView; c
   );
 }
 
-function FirstRoundPairs({ view, qualifiers }: { view: CompetitionView; qualifiers: Qualifier[] }): ReactNode {
+function FirstRoundPairs({
+  view,
+  qualifiers,
+}: {
+  view: CompetitionView;
+  qualifiers: Qualifier[];
+}): ReactNode {
   const { plan } = view;
   return pairKnockoutSeeds(plan.knockoutTeamCount).map((seeds, pairIndex) => {
     const pair = qualifiers.filter((_qualifier, index) => seeds.includes(index + 1));

@@ -19,7 +19,11 @@ interface StandingRowProps {
   row: GroupStandingRow;
 }
 
-export const StandingRowView = memo(function StandingRowView({ view, row, rank }: StandingRowProps & { rank: number }): ReactNode {
+export const StandingRowView = memo(function StandingRowView({
+  view,
+  row,
+  rank,
+}: StandingRowProps & { rank: number }): ReactNode {
   const { t } = useTranslation();
   const [isExpanded, setIsExpanded] = useState(false);
   const team = view.teams.get(row.teamId);
@@ -28,26 +32,44 @@ export const StandingRowView = memo(function StandingRowView({ view, row, rank }
     formatOrdinal(rank),
     team?.name,
     t('standings.points', { count: row.points }),
-    t('standings.spokenRecord', { played: row.played, difference: formatStandingValue(row, 'goalDifference') }),
+    t('standings.spokenRecord', {
+      played: row.played,
+      difference: formatStandingValue(row, 'goalDifference'),
+    }),
     row.qualification && t('standings.qualifying'),
     isWithdrawn && t('standings.withdrawn'),
     row.teamId === view.ownTeamId && t('fixtures.myTeam'),
   ];
 
   return (
-    <View className={clsx('border-t border-border', row.teamId === view.ownTeamId ? 'bg-accent/10' : 'bg-surface')}>
+    <View
+      className={clsx(
+        'border-t border-border',
+        row.teamId === view.ownTeamId ? 'bg-accent/10' : 'bg-surface',
+      )}
+    >
       <Touchable
         aria-label={spokenFacts.filter(Boolean).join(', ')}
         aria-expanded={isExpanded}
         className="min-h-[45px] flex-row items-center pl-1.5 pr-2.5"
         onPress={() => setIsExpanded(!isExpanded)}
       >
-        <Text variant="meta" color="foreground-secondary" isTabular className="mr-0.5 min-w-[22px] text-center">
+        <Text
+          variant="meta"
+          color="foreground-secondary"
+          isTabular
+          className="mr-0.5 min-w-[22px] text-center"
+        >
           {rank}
         </Text>
         <SlotCrest team={team} size={26} />
         <View className="flex-1 py-1 pl-2">
-          <Text variant="compact" weight="semibold" color={isWithdrawn ? 'foreground-muted' : 'foreground'} numberOfLines={2}>
+          <Text
+            variant="compact"
+            weight="semibold"
+            color={isWithdrawn ? 'foreground-muted' : 'foreground'}
+            numberOfLines={2}
+          >
             {getTeamName(view, row.teamId)}
           </Text>
           {isWithdrawn && <Text variant="caption">{t('standings.withdrawn')}</Text>}
@@ -56,7 +78,9 @@ export const StandingRowView = memo(function StandingRowView({ view, row, rank }
       </Touchable>
       {isExpanded && <StandingDetails view={view} row={row} />}
       {row.qualification && (
-        <View className={clsx('absolute inset-y-0 left-0 w-[3px]', QUALIFICATION_CLASS_NAMES[row.qualification])} />
+        <View
+          className={clsx('absolute inset-y-0 left-0 w-[3px]', QUALIFICATION_CLASS_NAMES[row.qualification])}
+        />
       )}
     </View>
   );

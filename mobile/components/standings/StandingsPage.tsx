@@ -29,7 +29,11 @@ export function StandingsPage({ tournament }: { tournament: TournamentDetail }):
   if (query === null) {
     return (
       <ScrollBody>
-        <EmptyState icon="podium-outline" title={t('standings.notPublished')} message={t('standings.notPublishedHint')} />
+        <EmptyState
+          icon="podium-outline"
+          title={t('standings.notPublished')}
+          message={t('standings.notPublishedHint')}
+        />
       </ScrollBody>
     );
   }
@@ -56,7 +60,13 @@ export function StandingsPage({ tournament }: { tournament: TournamentDetail }):
   );
 }
 
-function StandingsStatus({ tournament, standings }: { tournament: TournamentDetail; standings: Standings }): ReactNode {
+function StandingsStatus({
+  tournament,
+  standings,
+}: {
+  tournament: TournamentDetail;
+  standings: Standings;
+}): ReactNode {
   const { t } = useTranslation();
   const now = useNow();
   const { groups, updatedAt } = standings;
@@ -66,7 +76,9 @@ function StandingsStatus({ tournament, standings }: { tournament: TournamentDeta
 
   return (
     <View className="flex-row items-center gap-3">
-      {isLive && tournament.areStandingsPublished && <Badge tone="danger" icon="ellipse" label={t('standings.live')} />}
+      {isLive && tournament.areStandingsPublished && (
+        <Badge tone="danger" icon="ellipse" label={t('standings.live')} />
+      )}
       {!isLive && <Badge label={t('standings.final')} />}
       <Text variant="meta" className="flex-1 text-right">
         {joinFacts(
@@ -84,8 +96,11 @@ function QualificationLegend({ view: { plan } }: { view: CompetitionView }): Rea
     return null;
   }
   const round =
-    plan.byeCount > 0 ? t('standings.knockoutStage') : getKnockoutText('destination', { roundTeamCount: plan.knockoutTeamCount });
-  const qualifications = plan.bestNextPlacedCount > 0 ? (['direct', 'next_placed'] as const) : (['direct'] as const);
+    plan.byeCount > 0
+      ? t('standings.knockoutStage')
+      : getKnockoutText('destination', { roundTeamCount: plan.knockoutTeamCount });
+  const qualifications =
+    plan.bestNextPlacedCount > 0 ? (['direct', 'next_placed'] as const) : (['direct'] as const);
 
   return qualifications.map((qualification) => (
     <View key={qualification} className="flex-row items-center gap-3.5 pl-1.5">

@@ -16,7 +16,9 @@ export function TieNotes({ view, group }: { view: CompetitionView; group: GroupS
   const { t } = useTranslation();
   const [editedTie, setEditedTie] = useState<Tie | null>(null);
   // Teams that have not played are level by default, which needs no explanation.
-  const ties = listTies(group.rows).filter((tie) => group.rows.some((row) => row.played > 0 && tie.teamIds.includes(row.teamId)));
+  const ties = listTies(group.rows).filter((tie) =>
+    group.rows.some((row) => row.played > 0 && tie.teamIds.includes(row.teamId)),
+  );
 
   return (
     <>

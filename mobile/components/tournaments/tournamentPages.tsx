@@ -2,9 +2,12 @@ import type { TournamentDetail } from '@cinque/core';
 import type { ComponentType } from 'react';
 
 import type { english } from '../../locales/en';
+import { BracketPage } from '../bracket/BracketPage';
 import { TournamentChatPage } from '../chat/TournamentChatPage';
+import { SchedulePage } from '../competition/SchedulePage';
 import { TournamentGallery } from '../galleries/EventGalleries';
 import { MvpPage } from '../mvp/MvpPage';
+import { StandingsPage } from '../standings/StandingsPage';
 import { OverviewPage } from './OverviewPage';
 import { TeamsPage } from './TeamsPage';
 
@@ -19,6 +22,9 @@ interface TournamentPage {
 const TOURNAMENT_PAGES: TournamentPage[] = [
   { value: 'overview', Page: OverviewPage },
   { value: 'teams', Page: TeamsPage },
+  { value: 'schedule', Page: SchedulePage },
+  { value: 'standings', Page: StandingsPage, isAvailable: ({ format }) => format !== 'knockout' },
+  { value: 'bracket', Page: BracketPage, isAvailable: ({ format }) => format !== 'groups' },
   { value: 'chat', Page: TournamentChatPage },
   { value: 'gallery', Page: TournamentGallery },
   { value: 'mvp', Page: MvpPage },

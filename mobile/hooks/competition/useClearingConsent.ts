@@ -21,7 +21,9 @@ interface ConsentingMutation<Request> {
 
 /** Returns the fixtures whose results the refused write would clear; none for any other refusal. */
 export function getClearedFixtureIds(refusal: RequestError): string[] {
-  return refusal.code === 'RESULTS_WOULD_BE_CLEARED' ? z.array(z.string()).parse(refusal.details.fixtureIds) : [];
+  return refusal.code === 'RESULTS_WOULD_BE_CLEARED'
+    ? z.array(z.string()).parse(refusal.details.fixtureIds)
+    : [];
 }
 
 /** Wraps a `mutation` that the server refuses until the organizer accepts the results that it clears. */

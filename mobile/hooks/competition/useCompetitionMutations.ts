@@ -25,11 +25,15 @@ export function useUndoDraw(tournamentId: string): ApiMutation<TournamentDetail>
   return useDrawMutation((api) => api.delete(`/tournaments/${tournamentId}/draw`));
 }
 
-export function useWithdrawDrawnTeam(tournamentId: string): ApiMutation<TournamentDetail, TeamWithdrawalRequest> {
+export function useWithdrawDrawnTeam(
+  tournamentId: string,
+): ApiMutation<TournamentDetail, TeamWithdrawalRequest> {
   return useDrawMutation((api, request) => api.post(`/tournaments/${tournamentId}/withdrawals`, request));
 }
 
-export function useReplaceDrawnTeam(tournamentId: string): ApiMutation<TournamentDetail, TeamReplacementRequest> {
+export function useReplaceDrawnTeam(
+  tournamentId: string,
+): ApiMutation<TournamentDetail, TeamReplacementRequest> {
   return useDrawMutation((api, request) => api.post(`/tournaments/${tournamentId}/replacements`, request));
 }
 

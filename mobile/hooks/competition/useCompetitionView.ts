@@ -1,4 +1,11 @@
-import { buildFormatPlan, findUserTeam, type FormatPlan, isOrganizer, type TournamentDetail, type TournamentTeam } from '@cinque/core';
+import {
+  buildFormatPlan,
+  findUserTeam,
+  type FormatPlan,
+  isOrganizer,
+  type TournamentDetail,
+  type TournamentTeam,
+} from '@cinque/core';
 import { useMemo } from 'react';
 
 import { useSession } from '../session/useSession';

@@ -19,7 +19,8 @@ export const draw = {
   undo: {
     action: 'Undo the draw',
     title: 'Undo the draw?',
-    message: 'All fixtures and kick-off times are deleted and the tournament returns to registration. The teams stay.',
+    message:
+      'All fixtures and kick-off times are deleted and the tournament returns to registration. The teams stay.',
   },
   swap: {
     action: 'Swap with another team',
@@ -42,7 +43,8 @@ export const draw = {
     title: 'Replace {{team}}',
     hint: 'The new team takes over the matches and results. {{team}} leaves the tournament.',
     registered: 'A team that registered',
-    noneRegistered: 'No team is waiting. A captain can register with the code {{code}} to take over a withdrawn team or one added by name.',
+    noneRegistered:
+      'No team is waiting. A captain can register with the code {{code}} to take over a withdrawn team or one added by name.',
     name: 'Or a new team name',
   },
 };

@@ -50,13 +50,38 @@ export const fixtures = {
     void: 'Void',
     bye: 'Bye',
   },
-  shortStatuses: { pending: 'To play', played: 'FT', forfeit: 'Forfeit', double_forfeit: 'Forfeits', void: 'Void', bye: 'Bye' },
+  shortStatuses: {
+    pending: 'To play',
+    played: 'FT',
+    forfeit: 'Forfeit',
+    double_forfeit: 'Forfeits',
+    void: 'Void',
+    bye: 'Bye',
+  },
 };
 
 export const knockoutRounds = {
-  final: { round: 'Final', shortRound: 'Final', fixture: 'Final', code: 'Final', destination: 'to the final' },
-  semiFinal: { round: 'Semi-finals', shortRound: 'SF', fixture: 'Semi-final {{position}}', code: 'SF{{position}}', destination: 'to the semi-finals' },
-  quarterFinal: { round: 'Quarter-finals', shortRound: 'QF', fixture: 'Quarter-final {{position}}', code: 'QF{{position}}', destination: 'to the quarter-finals' },
+  final: {
+    round: 'Final',
+    shortRound: 'Final',
+    fixture: 'Final',
+    code: 'Final',
+    destination: 'to the final',
+  },
+  semiFinal: {
+    round: 'Semi-finals',
+    shortRound: 'SF',
+    fixture: 'Semi-final {{position}}',
+    code: 'SF{{position}}',
+    destination: 'to the semi-finals',
+  },
+  quarterFinal: {
+    round: 'Quarter-finals',
+    shortRound: 'QF',
+    fixture: 'Quarter-final {{position}}',
+    code: 'QF{{position}}',
+    destination: 'to the quarter-finals',
+  },
   early: {
     round: 'Round of {{teamCount}}',
     shortRound: 'R{{teamCount}}',

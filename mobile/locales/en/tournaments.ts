@@ -98,7 +98,6 @@ export const organizerConsole = {
   openRegistration: 'Open registration',
   inviteCaptains: 'Invite captains',
   makeDraw: 'Make the draw',
-  enterResults: 'Enter results',
   registrations: 'Registrations',
   approvedCount: '{{approvedTeamCount}} of {{maxTeams}} approved',
   teamsIn_one: '1 team is in',

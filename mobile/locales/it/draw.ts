@@ -6,13 +6,15 @@ export const draw = {
   notDrawnHint: 'Partite, classifica e tabellone appaiono dopo il sorteggio.',
   open: 'Vai al sorteggio',
   plan: 'La formula',
-  planHint: 'Il sorteggio è casuale e chiude le iscrizioni. Puoi scambiare le squadre fino al primo risultato.',
+  planHint:
+    'Il sorteggio è casuale e chiude le iscrizioni. Puoi scambiare le squadre fino al primo risultato.',
   pendingTeams_one: '1 squadra è ancora da approvare e resterebbe fuori.',
   pendingTeams_other: '{{count}} squadre sono ancora da approvare e resterebbero fuori.',
   teams: 'Squadre',
   invalidHint: 'Prima aggiungi squadre o modifica la formula.',
   make: 'Sorteggia e crea le partite',
-  unlockedHint: 'Tocca una squadra per scambiarla, sostituirla o ritirarla. Gli scambi finiscono al primo risultato.',
+  unlockedHint:
+    'Tocca una squadra per scambiarla, sostituirla o ritirarla. Gli scambi finiscono al primo risultato.',
   lockedHint: 'Tocca una squadra per sostituirla o ritirarla. Il resto del sorteggio non cambia.',
   setTimes: 'Imposta gli orari',
   viewSchedule: 'Vedi il calendario',
@@ -42,7 +44,8 @@ export const draw = {
     title: 'Sostituisci {{team}}',
     hint: 'La nuova squadra eredita partite e risultati. {{team}} lascia il torneo.',
     registered: 'Una squadra iscritta',
-    noneRegistered: 'Nessuna squadra in attesa. Un capitano può iscriversi con il codice {{code}} per subentrare a una squadra ritirata o aggiunta per nome.',
+    noneRegistered:
+      'Nessuna squadra in attesa. Un capitano può iscriversi con il codice {{code}} per subentrare a una squadra ritirata o aggiunta per nome.',
     name: 'Oppure un nuovo nome',
   },
 };

@@ -50,13 +50,38 @@ export const fixtures = {
     void: 'Annullata',
     bye: 'Passaggio diretto',
   },
-  shortStatuses: { pending: 'In attesa', played: 'Finita', forfeit: 'Forfait', double_forfeit: '2 forfait', void: 'Nulla', bye: 'Bye' },
+  shortStatuses: {
+    pending: 'In attesa',
+    played: 'Finita',
+    forfeit: 'Forfait',
+    double_forfeit: '2 forfait',
+    void: 'Nulla',
+    bye: 'Bye',
+  },
 };
 
 export const knockoutRounds = {
-  final: { round: 'Finale', shortRound: 'Finale', fixture: 'Finale', code: 'Finale', destination: 'in finale' },
-  semiFinal: { round: 'Semifinali', shortRound: 'SF', fixture: 'Semifinale {{position}}', code: 'SF{{position}}', destination: 'in semifinale' },
-  quarterFinal: { round: 'Quarti di finale', shortRound: 'QF', fixture: 'Quarto di finale {{position}}', code: 'QF{{position}}', destination: 'ai quarti' },
+  final: {
+    round: 'Finale',
+    shortRound: 'Finale',
+    fixture: 'Finale',
+    code: 'Finale',
+    destination: 'in finale',
+  },
+  semiFinal: {
+    round: 'Semifinali',
+    shortRound: 'SF',
+    fixture: 'Semifinale {{position}}',
+    code: 'SF{{position}}',
+    destination: 'in semifinale',
+  },
+  quarterFinal: {
+    round: 'Quarti di finale',
+    shortRound: 'QF',
+    fixture: 'Quarto di finale {{position}}',
+    code: 'QF{{position}}',
+    destination: 'ai quarti',
+  },
   early: {
     round: 'Turno a {{teamCount}}',
     shortRound: 'T{{teamCount}}',

@@ -101,7 +101,6 @@ export const organizerConsole = {
   openRegistration: 'Apri le iscrizioni',
   inviteCaptains: 'Invita i capitani',
   makeDraw: 'Fai il sorteggio',
-  enterResults: 'Inserisci i risultati',
   registrations: 'Iscrizioni',
   approvedCount: '{{approvedTeamCount}} su {{maxTeams}} approvate',
   teamsIn_one: '1 squadra iscritta',

@@ -112,7 +112,13 @@ async function storeState(
   const version = await upsertCompetition(database, { tournamentId, state, now });
 
   const { groups, unconfirmedQualifiers } = state;
-  const standings = { id: tournamentId, version, groups, unconfirmedQualifiers, updatedAt: now.toISOString() };
+  const standings = {
+    id: tournamentId,
+    version,
+    groups,
+    unconfirmedQualifiers,
+    updatedAt: now.toISOString(),
+  };
   transaction.runAfterCommit(() =>
     realtime.toRoom({ topic: 'standing', id: tournamentId }).emit('standing.updated', standings),
   );

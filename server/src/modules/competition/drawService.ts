@@ -29,7 +29,14 @@ import { updateTournament } from '../tournaments/tournamentQueries';
 import { saveSeeds } from './competitionQueries';
 import { lockCompetition, replaceCompetition, saveCompetition } from './competitionWrites';
 
-const EMPTY_STATE = { fixtures: [], groups: [], withdrawals: [], tieDecisions: [], qualifierSeeds: null, unconfirmedQualifiers: [] };
+const EMPTY_STATE = {
+  fixtures: [],
+  groups: [],
+  withdrawals: [],
+  tieDecisions: [],
+  qualifierSeeds: null,
+  unconfirmedQualifiers: [],
+};
 
 /** Seeds the approved teams at random, generates every fixture and starts the tournament. */
 export function drawTournament(context: ServiceContext, action: TournamentAction): Promise<TournamentDetail> {

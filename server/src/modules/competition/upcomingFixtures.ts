@@ -10,7 +10,10 @@ const MAX_FIXTURES_PER_TEAM = 3;
 const KICK_OFF_GRACE_HOURS = 2;
 
 /** Returns the next fixtures of each running tournament in which `userId` plays. */
-export async function listUpcomingFixtures(context: ServiceContext, userId: string): Promise<UpcomingFixture[]> {
+export async function listUpcomingFixtures(
+  context: ServiceContext,
+  userId: string,
+): Promise<UpcomingFixture[]> {
   const earliestKickOff = subHours(context.clock.now(), KICK_OFF_GRACE_HOURS);
   const rows = await context.database
     .selectFrom('squadMembers')

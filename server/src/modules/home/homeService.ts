@@ -1,6 +1,7 @@
 import type { Home } from '@cinque/core';
 
 import type { ServiceContext } from '../../context';
+import { listUpcomingFixtures } from '../competition/upcomingFixtures';
 import { listDocumentRequests } from '../documents/documentQueries';
 import { listInvitedMatches } from '../invitations/answerQueries';
 import { findLastHostedMatch, listMatchesAwaitingScore, listOwnMatches } from '../matches/matchLists';
@@ -25,6 +26,7 @@ export async function getHome(context: ServiceContext, userId: string): Promise<
 
   return {
     upcomingMatches: upcomingPage.items,
+    upcomingFixtures: await listUpcomingFixtures(context, userId),
     pastMatches: pastPage.items,
     matchesAwaitingScore: await listMatchesAwaitingScore(context, userId),
     invitedMatches: await listInvitedMatches(context, userId),

@@ -15,7 +15,9 @@ export default function DrawScreen(): ReactNode {
         PRE_DRAW_STATUSES.includes(tournament.status) ? (
           <DrawPreparation tournament={tournament} />
         ) : (
-          <ScheduleQueryState tournament={tournament}>{(schedule) => <DrawOverview {...schedule} />}</ScheduleQueryState>
+          <ScheduleQueryState tournament={tournament}>
+            {(schedule) => <DrawOverview {...schedule} />}
+          </ScheduleQueryState>
         )
       }
     </TournamentScreenFrame>
