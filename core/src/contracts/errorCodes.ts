@@ -12,6 +12,7 @@ import type { MediaErrorCode } from './media';
 import type { MvpErrorCode } from './mvp';
 import type { RegistrationErrorCode } from './registrations';
 import type { SafetyErrorCode } from './safety';
+import type { ScorerErrorCode } from './scorers';
 import type { StandingErrorCode } from './standings';
 import type { TeamErrorCode } from './teams';
 import type { TimetableErrorCode } from './timetables';
@@ -35,6 +36,7 @@ export type ErrorCode =
   | MvpErrorCode
   | RegistrationErrorCode
   | SafetyErrorCode
+  | ScorerErrorCode
   | StandingErrorCode
   | TeamErrorCode
   | TimetableErrorCode

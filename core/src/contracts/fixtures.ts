@@ -2,6 +2,7 @@ import * as z from 'zod';
 
 import { idempotencyShape, idSchema, type VersionedRecord } from './common';
 import { renameNamedTeamSchema } from './registrations';
+import { scorersSchema } from './scorers';
 import type { Standings } from './standings';
 import { MAX_TOURNAMENT_TEAMS } from './tournaments';
 import type { Venue } from './venues';
@@ -109,6 +110,8 @@ export const recordResultSchema = z.object({
   ...idempotencyShape,
   ...clearingShape,
   result: resultEntrySchema,
+  /** Without it, the stored scorers stay as long as the score covers them. */
+  scorers: scorersSchema.optional(),
   /** The fixture version that the organizer saw. */
   baseVersion: z.int32().min(1),
   /** The keys of unacknowledged requests that this one replaces; a write by one of them is no conflict. */

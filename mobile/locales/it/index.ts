@@ -21,6 +21,7 @@ import { profile, profileErrors } from './profile';
 import { publicPage } from './publicPage';
 import { registrations, namedTeams } from './registrations';
 import { safety, safetyErrors } from './safety';
+import { scorers, scorerErrors } from './scorers';
 import { settings } from './settings';
 import { signIn, signInErrors } from './signIn';
 import { sports, levels } from './sports';
@@ -53,6 +54,7 @@ const errors = {
   ...mvpErrors,
   ...profileErrors,
   ...safetyErrors,
+  ...scorerErrors,
   ...signInErrors,
   ...teamErrors,
   ...timetableErrors,
@@ -102,6 +104,7 @@ export const italian = {
   registrations,
   namedTeams,
   safety,
+  scorers,
   settings,
   signIn,
   sports,

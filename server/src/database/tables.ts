@@ -16,6 +16,7 @@ import type { NotificationTables } from '../modules/notifications/notificationTa
 import type { PushTables } from '../modules/push/pushTables';
 import type { ReminderTables } from '../modules/reminders/reminderTables';
 import type { SafetyTables } from '../modules/safety/safetyTables';
+import type { ScorerTables } from '../modules/scorers/scorerTables';
 import type { TeamTables } from '../modules/teams/teamTables';
 import type { TimetableTables } from '../modules/timetables/timetableTables';
 import type { TournamentTables } from '../modules/tournaments/tournamentTables';
@@ -42,6 +43,7 @@ export interface DatabaseTables
     PushTables,
     ReminderTables,
     SafetyTables,
+    ScorerTables,
     TeamTables,
     TimetableTables,
     TournamentTables,

@@ -25,6 +25,7 @@ import { createMvpRouter } from '../modules/mvp/mvpRoutes';
 import { createNotificationRouter } from '../modules/notifications/notificationRoutes';
 import { createPushRouter } from '../modules/push/pushRoutes';
 import { createReportRouter } from '../modules/safety/reportRoutes';
+import { createScorerRouter } from '../modules/scorers/scorerRoutes';
 import { createTeamRouter, createJoinRequestRouter, createRosterRouter } from '../modules/teams/teamRoutes';
 import { createTimetableRouter } from '../modules/timetables/timetableRoutes';
 import { createRegistrationRouter } from '../modules/tournaments/registrationRoutes';
@@ -74,6 +75,7 @@ export const profileRouterFactories: RouterFactory[] = [
   createNotificationRouter,
   createPushRouter,
   createReportRouter,
+  createScorerRouter,
   createTeamRouter,
   createJoinRequestRouter,
   createRosterRouter,

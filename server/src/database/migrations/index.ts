@@ -15,6 +15,7 @@ import * as documents from './0110_documents';
 import * as fixtures from './0120_fixtures';
 import * as timetables from './0125_timetables';
 import * as mvp from './0130_mvp';
+import * as scorers from './0133_scorers';
 import * as calendar from './0136_calendar';
 import * as chat from './0140_chat';
 import * as galleries from './0150_galleries';
@@ -40,6 +41,7 @@ export const migrations: Record<string, Migration> = {
   '0120_fixtures': fixtures,
   '0125_timetables': timetables,
   '0130_mvp': mvp,
+  '0133_scorers': scorers,
   '0136_calendar': calendar,
   '0140_chat': chat,
   '0150_galleries': galleries,

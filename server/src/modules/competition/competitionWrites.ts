@@ -14,6 +14,7 @@ import {
 import { ApiError } from '../../apiError';
 import type { Database } from '../../database/database';
 import type { TransactionContext } from '../../database/transaction';
+import { deleteOutdatedScorers } from '../scorers/scorerWrites';
 import {
   assertTournamentStatus,
   lockTournamentAsOrganizer,
@@ -109,6 +110,10 @@ async function storeState(
   const { database, clock, realtime } = transaction;
   const now = clock.now();
   await upsertFixtures(database, { tournamentId, fixtures: state.fixtures, now });
+  await deleteOutdatedScorers(
+    database,
+    state.fixtures.map(({ id }) => id),
+  );
   const version = await upsertCompetition(database, { tournamentId, state, now });
 
   const { groups, unconfirmedQualifiers } = state;

@@ -14,6 +14,7 @@ import type { ServiceContext } from '../../context';
 import type { Database } from '../../database/database';
 import { runInTransaction } from '../../database/transaction';
 import { claimIdempotencyKey } from '../idempotency/idempotencyService';
+import { replaceScorers } from '../scorers/scorerWrites';
 import { lockCompetition, resolveWithConsent, saveCompetition } from './competitionWrites';
 import { notifySquads } from './fixtureNotifications';
 import { getResultKey, setResultKey } from './fixtureQueries';
@@ -25,7 +26,7 @@ export function recordResult(
   context: ServiceContext,
   input: FixtureAction & RecordResultRequest,
 ): Promise<CompetitionUpdate> {
-  const { userId, fixtureId, idempotencyKey } = input;
+  const { userId, fixtureId, idempotencyKey, scorers } = input;
 
   return runInTransaction(context, async (transaction) => {
     const { database } = transaction;
@@ -57,6 +58,9 @@ export function recordResult(
     const fixtures = competition.fixtures.map((other) => (other === fixture ? editedFixture : other));
     const resolved = resolveWithConsent({ ...competition, fixtures }, input.clearedFixtureIds);
     const update = await saveCompetition(transaction, locked, resolved);
+    if (scorers) {
+      await replaceScorers(database, { sport: locked.tournament.sport, fixture: editedFixture, scorers });
+    }
     await setResultKey(database, fixtureId, idempotencyKey);
     await notifySquads(transaction, { ...locked, changedFixtures: update.changes.fixtures, actorId: userId });
     return update;

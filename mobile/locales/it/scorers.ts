@@ -1,0 +1,16 @@
+export const scorers = {
+  title: 'Marcatori',
+  top: 'Migliori marcatori',
+  add: 'Aggiungi i marcatori',
+  goalsOf: 'gol di {{name}}',
+  assigned: '{{assignedCount}} su {{score}}',
+  unavailable: 'Le rose ora non si caricano. Salva il risultato e aggiungi i marcatori più tardi.',
+  emptyTitle: 'Ancora nessun marcatore',
+  emptyMessage: 'Chi organizza li aggiunge insieme al risultato.',
+};
+
+export const scorerErrors = {
+  SCORERS_EXCEED_SCORE: 'I marcatori hanno più gol del risultato.',
+  SCORER_NOT_IN_SQUAD: 'Uno dei marcatori non è più in rosa.',
+  SCORERS_NOT_SUPPORTED: 'Questo sport non ha marcatori.',
+};
