@@ -12,7 +12,10 @@ async function enterInviteCode(page: Page, code: string) {
 }
 
 test('acceptance 1: create a match', async ({ server, openPhone }) => {
-  const { page } = await openPhone({ user: await createTestUser(server), permissions: { location: 'granted' } });
+  const { page } = await openPhone({
+    user: await createTestUser(server),
+    permissions: { location: 'granted' },
+  });
   await expect(getText(page, 'No matches yet')).toBeVisible();
 
   await pressButton(page, 'Create a match');

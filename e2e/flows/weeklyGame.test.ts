@@ -36,7 +36,11 @@ test('journey: weekly game', async ({ server, openPhone }) => {
   const matchPath = `/matches/${match.id}`;
   const invitePath = `/join/${match.invite.code}`;
   const { page: hostPage } = await openPhone({ user: host, path: matchPath, time: server.clock.now() });
-  const { page: friendPage } = await openPhone({ user: lastFriend, path: invitePath, time: server.clock.now() });
+  const { page: friendPage } = await openPhone({
+    user: lastFriend,
+    path: invitePath,
+    time: server.clock.now(),
+  });
   const lineUp = hostPage.getByRole('group', { name: 'Line-up' });
 
   await test.step('the 14th friend queues behind three others', async () => {
@@ -68,7 +72,9 @@ test('journey: weekly game', async ({ server, openPhone }) => {
   await test.step('balancing separates the two strongest players', async () => {
     const { displayName, sports, api } = players[1];
     await api.put('/me/profile', { displayName, sports, level: 5 });
-    const strongWhites = lineUp.getByRole('button', { name: new RegExp(`^(${host.displayName}|${displayName}), Whites$`) });
+    const strongWhites = lineUp.getByRole('button', {
+      name: new RegExp(`^(${host.displayName}|${displayName}), Whites$`),
+    });
     await expect(strongWhites).toHaveCount(2);
     await pressButton(hostPage, 'Balance sides');
     await expect(strongWhites).toHaveCount(1);

@@ -34,13 +34,26 @@ test('Home and my matches', async ({ server, openPhone }) => {
   const host = await createTestUser(server);
   const players = await createTestUsers(server, 9);
   server.clock.setTime(getDemoTime(-9, '12:00'));
-  const { match } = await createTestMatch(server, { host, players, title: 'Derby night', startsAt: getDemoTime(-6, '21:00').toISOString() });
+  const { match } = await createTestMatch(server, {
+    host,
+    players,
+    title: 'Derby night',
+    startsAt: getDemoTime(-6, '21:00').toISOString(),
+  });
   await createTestMatch(server, { host, players, startsAt: getDemoTime(-1, '19:00').toISOString() });
   await finishTestMatch(server, match);
   server.clock.setTime(getDemoTime(1, '18:42'));
   await createWeeklyMatch(server, { host });
-  await createTestMatch(server, { title: 'After-work game', startsAt: getDemoTime(4, '19:30').toISOString(), players: [...players, host] });
-  await createTestMatch(server, { sport: 'basketball', startsAt: getDemoTime(6, '10:00').toISOString(), players: [host] });
+  await createTestMatch(server, {
+    title: 'After-work game',
+    startsAt: getDemoTime(4, '19:30').toISOString(),
+    players: [...players, host],
+  });
+  await createTestMatch(server, {
+    sport: 'basketball',
+    startsAt: getDemoTime(6, '10:00').toISOString(),
+    players: [host],
+  });
 
   const { page, setOnline } = await openPhone({ user: host, time: server.clock.now() });
   await expect(getText(page, 'Tonight, 21:00')).toBeVisible();
@@ -64,7 +77,11 @@ test('Home and my matches', async ({ server, openPhone }) => {
 });
 
 test('Create match', async ({ server, openPhone }) => {
-  const { page } = await openPhone({ user: await createTestUser(server), path: '/matches', permissions: { location: 'granted' } });
+  const { page } = await openPhone({
+    user: await createTestUser(server),
+    path: '/matches',
+    permissions: { location: 'granted' },
+  });
   await expect(getText(page, 'Nothing planned yet')).toBeVisible();
   await captureScreen(page, 'home/upcoming-matches-empty');
 
@@ -175,7 +192,10 @@ test('handing over and leaving', async ({ server, openPhone }) => {
 
 test('waiting list', async ({ server, openPhone }) => {
   const { match } = await createWeeklyMatch(server, { participantCount: 11 });
-  const { page, setOnline } = await openPhone({ user: await createTestUser(server), path: `/matches/${match.id}` });
+  const { page, setOnline } = await openPhone({
+    user: await createTestUser(server),
+    path: `/matches/${match.id}`,
+  });
   await expect(getText(page, /^This match is private/)).toBeVisible();
   await captureScreen(page, 'matches/detail-private');
 
@@ -196,7 +216,10 @@ test('waiting list', async ({ server, openPhone }) => {
 });
 
 test('final score', async ({ server, openPhone }) => {
-  const { match, host, players } = await createWeeklyMatch(server, { repeatsWeekly: false, participantCount: 10 });
+  const { match, host, players } = await createWeeklyMatch(server, {
+    repeatsWeekly: false,
+    participantCount: 10,
+  });
   server.clock.setTime(getMatchEnd(match));
   const { page } = await openPhone({ user: host, path: `/matches/${match.id}`, time: server.clock.now() });
   await expect(getText(page, 'No score yet')).toBeVisible();
@@ -229,7 +252,12 @@ test('line-up of each sport', async ({ server, openPhone }) => {
 
   for (const sport of SPORTS) {
     const capacity = SPORT_DEFINITIONS[sport].defaultCapacity;
-    const { match } = await createTestMatch(server, { host, sport, capacity, players: users.slice(0, capacity - 2) });
+    const { match } = await createTestMatch(server, {
+      host,
+      sport,
+      capacity,
+      players: users.slice(0, capacity - 2),
+    });
     await page.goto(`/matches/${match.id}`);
     await expect(getText(page, 'Open')).toBeVisible();
     await captureScreen(page, `matches/line-up-${sport}`);
@@ -237,11 +265,24 @@ test('line-up of each sport', async ({ server, openPhone }) => {
 });
 
 test('matches on a small phone', async ({ server, openPhone }) => {
-  const host = await createTestUser(server, { displayName: 'Massimiliano Alessandro Della Valle Neri', language: 'it' });
-  const venue = await createTestVenue(server, { name: 'Centro Sportivo Comunale Cesare Biavati', cityName: 'Lisbona', timeZone: 'Europe/Lisbon' });
+  const host = await createTestUser(server, {
+    displayName: 'Massimiliano Alessandro Della Valle Neri',
+    language: 'it',
+  });
+  const venue = await createTestVenue(server, {
+    name: 'Centro Sportivo Comunale Cesare Biavati',
+    cityName: 'Lisbona',
+    timeZone: 'Europe/Lisbon',
+  });
   const title = 'Il grande calcetto del giovedì a Bologna';
   await createWeeklyMatch(server, { host, title, venueId: venue.id });
-  const { match } = await createWeeklyMatch(server, { host, title, startsAt: getDemoTime(3, '21:00').toISOString(), capacity: 30, participantCount: 29 });
+  const { match } = await createWeeklyMatch(server, {
+    host,
+    title,
+    startsAt: getDemoTime(3, '21:00').toISOString(),
+    capacity: 30,
+    participantCount: 29,
+  });
   const { page } = await openPhone({ user: host, isSmallItalian: true });
   await expect(getText(page, 'Prossima partita')).toBeVisible();
   await captureScreen(page, 'home/main-small');
@@ -249,7 +290,7 @@ test('matches on a small phone', async ({ server, openPhone }) => {
   await pressButton(page, /^Prossima partita/);
   await expect(getText(page, 'Ci sei')).toBeVisible();
   await captureScreen(page, 'matches/detail-small');
-  await getText(page, 'Organizza').scrollIntoViewIfNeeded();
+  await getText(page, 'Host').scrollIntoViewIfNeeded();
   await captureScreen(page, 'matches/players-small');
 
   await page.goto(`/matches/${match.id}`);

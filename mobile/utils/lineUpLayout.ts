@@ -10,14 +10,16 @@ import {
 export const SPOT_HEIGHT = 56;
 
 const PITCH_PADDING = 8;
+const HALFWAY_CLEARANCE = 6;
 const LANDSCAPE_HEIGHT = 216;
-const PORTRAIT_LINE_DEPTH = 62;
+const PORTRAIT_LINE_DEPTH = 60;
 const MAX_LANDSCAPE_SIDE_SIZE = 7;
 const MAX_LINE_SIZE = 5;
 const MAX_SPOT_WIDTH = 76;
 // Alternate lines spread wider, which staggers the names of adjacent lines.
 const NARROW_SPOT_GAP = 76;
 const WIDE_SPOT_GAP = 114;
+const STAGGERED_NAME_OVERHANG = 8;
 
 /** The spots in each line from the own goal outward, indexed by the size of the side. */
 const FORMATIONS = [
@@ -62,7 +64,9 @@ export function layOutLineUp(match: LineUpMatch, width: number): Pitch & { spots
   });
   const isPortrait = sides.some(({ spotCount }) => spotCount > MAX_LANDSCAPE_SIDE_SIZE);
   const lineCount = Math.max(...sides.map(({ formation }) => formation.length));
-  const height = isPortrait ? 2 * (PITCH_PADDING + lineCount * PORTRAIT_LINE_DEPTH) : LANDSCAPE_HEIGHT;
+  const height = isPortrait
+    ? 2 * (PITCH_PADDING + lineCount * PORTRAIT_LINE_DEPTH + HALFWAY_CLEARANCE)
+    : LANDSCAPE_HEIGHT;
   const pitch = { width, height, isPortrait };
 
   const spots = sides.flatMap(({ side, formation }) => {
@@ -104,7 +108,7 @@ function listSpotFrames(
   { width, height, isPortrait }: Pitch,
 ): Pick<LineUpSpot, 'left' | 'top' | 'width'>[] {
   const [length, breadth] = isPortrait ? [height, width] : [width, height];
-  const lineDepth = (length / 2 - PITCH_PADDING) / formation.length;
+  const lineDepth = (length / 2 - PITCH_PADDING - HALFWAY_CLEARANCE) / formation.length;
 
   return formation.flatMap((lineSize, lineIndex) => {
     const goalDistance = PITCH_PADDING + (lineIndex + 0.5) * lineDepth;
@@ -113,7 +117,8 @@ function listSpotFrames(
       lineIndex % 2 === 0 ? NARROW_SPOT_GAP : WIDE_SPOT_GAP,
       getMaxGap(lineSize, breadth, isPortrait),
     );
-    const spotWidth = Math.min(MAX_SPOT_WIDTH, isPortrait ? gap : lineDepth);
+    const landscapeWidth = lineSize === 2 ? lineDepth + STAGGERED_NAME_OVERHANG : lineDepth;
+    const spotWidth = Math.min(MAX_SPOT_WIDTH, isPortrait ? gap : landscapeWidth);
 
     return Array.from({ length: lineSize }, (_, index) => {
       const breadthOffset = breadth / 2 + (index - (lineSize - 1) / 2) * gap;

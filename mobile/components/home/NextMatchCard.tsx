@@ -49,7 +49,7 @@ export function NextMatchCard({ match }: { match: MatchSummary }): ReactNode {
         </View>
         <View className="flex-row items-center">
           {firstParticipants.map((participant) => (
-            <View key={participant.id} className="-mr-1.5">
+            <View key={participant.id} className="-mr-1">
               <Avatar user={participant} size={32} ringColor="pitch-end" />
             </View>
           ))}

@@ -98,17 +98,19 @@ function Court({
   const rotation = isPortrait ? `translate(${width} 0) rotate(90) ` : '';
 
   return (
-    <Svg width={width} height={height}>
-      <G transform={`${rotation}translate(${COURT_MARGIN} ${COURT_MARGIN})`}>
-        <CourtLines
-          sport={sport}
-          width={length - 2 * COURT_MARGIN}
-          height={breadth - 2 * COURT_MARGIN}
-          color={colors['on-dark']}
-          opacity={0.25}
-        />
-      </G>
-    </Svg>
+    <View aria-hidden>
+      <Svg width={width} height={height}>
+        <G transform={`${rotation}translate(${COURT_MARGIN} ${COURT_MARGIN})`}>
+          <CourtLines
+            sport={sport}
+            width={length - 2 * COURT_MARGIN}
+            height={breadth - 2 * COURT_MARGIN}
+            color={colors['on-dark']}
+            opacity={0.25}
+          />
+        </G>
+      </Svg>
+    </View>
   );
 }
 

@@ -1,4 +1,4 @@
-import { getCostShare, getPayerCount } from '@cinque/core';
+import { DEFAULT_SPORT, getCostShare, getPayerCount } from '@cinque/core';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -14,7 +14,9 @@ import { MatchStatusBadge } from './MatchStatusBadge';
 export function MatchHeading({ match }: MatchProps): ReactNode {
   const { t } = useTranslation();
   const { now, phase, isHost, isPlaying, waitlistPosition } = useMatchViewer(match);
-  const { costCents, level } = match;
+  const { title, sport, costCents, level } = match;
+  // An untitled match is already named after its sport.
+  const sportFact = title !== '' && sport !== DEFAULT_SPORT && t(`sports.${sport}`);
   const costFact =
     costCents !== null &&
     phase !== 'cancelled' &&
@@ -35,7 +37,7 @@ export function MatchHeading({ match }: MatchProps): ReactNode {
           />
         </View>
         <Text color="foreground-secondary">
-          {joinFacts(formatMatchTime(match, now), t('levels.number', { level }), costFact)}
+          {joinFacts(formatMatchTime(match, now), sportFact, t('levels.number', { level }), costFact)}
         </Text>
       </View>
       {phase === 'cancelled' && (

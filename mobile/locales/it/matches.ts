@@ -51,7 +51,7 @@ export const matchList = {
 
 export const matchPlayers = {
   count: '{{playerCount}} su {{capacity}}',
-  host: 'Organizza',
+  host: 'Host',
   hostNotPlaying: 'Organizza · non gioca',
   guest: 'Ospite',
   noShow: 'Assente',
