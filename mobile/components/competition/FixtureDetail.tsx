@@ -13,7 +13,9 @@ import { formatDateTime, formatDuration, formatTimeZoneNote } from '../../utils/
 import { describeGroupPosition, getPitchName } from '../../utils/fixtureTexts';
 import { joinFacts } from '../../utils/text';
 import { VenueCard } from '../places/VenueCard';
+import { FixtureScorersCard } from '../scorers/FixtureScorersCard';
 import { FormGuide } from '../standings/FormGuide';
+import { MoveFixtureButton } from '../timetable/MoveFixtureButton';
 import { Button } from '../ui/Button';
 import { ListCard } from '../ui/Card';
 import { Crest } from '../ui/Crest';
@@ -47,6 +49,7 @@ export function FixtureDetail({
             message={unsentResult.refusal ? describeError(unsentResult.refusal) : t('results.waitingHint')}
           />
         )}
+        <FixtureScorersCard {...props} />
         <FixtureFacts {...props} />
         {teams.length > 0 && (
           <ListCard>
@@ -62,7 +65,8 @@ export function FixtureDetail({
   );
 }
 
-function FixtureFacts({ view: { tournament }, fixture }: FixtureProps): ReactNode {
+function FixtureFacts({ view, fixture }: FixtureProps): ReactNode {
+  const { tournament, canManage } = view;
   const { t } = useTranslation();
   const now = useNow();
   const { startsAt, durationMinutes } = fixture;
@@ -79,6 +83,9 @@ function FixtureFacts({ view: { tournament }, fixture }: FixtureProps): ReactNod
             durationMinutes !== null && formatDuration(durationMinutes),
           )}
           leading={<IconTile icon="time-outline" tone="neutral" />}
+          action={
+            canManage && fixture.status === 'pending' && <MoveFixtureButton view={view} fixture={fixture} />
+          }
         />
       )}
       <ListRow

@@ -1,5 +1,7 @@
 import {
+  doScorersExceedScore,
   type Fixture,
+  type FixtureScorer,
   type FixtureSide,
   getWinnerId,
   isFinal,
@@ -15,6 +17,8 @@ import { View } from 'react-native';
 
 import { useSaveResult } from '../../hooks/competition/useSaveResult';
 import { useUnsentResults } from '../../hooks/competition/useUnsentResults';
+import { useScorerCandidates } from '../../hooks/scorers/useScorerCandidates';
+import { useScorerDraft } from '../../hooks/scorers/useScorerDraft';
 import {
   getFixtureName,
   getKnockoutText,
@@ -23,9 +27,11 @@ import {
   getTeamName,
 } from '../../utils/fixtureTexts';
 import { joinFacts } from '../../utils/text';
+import { ScorersField } from '../scorers/ScorersField';
 import { Button } from '../ui/Button';
 import { Field } from '../ui/Field';
 import { Icon } from '../ui/Icon';
+import { Notice } from '../ui/Notice';
 import { ScoreStepper } from '../ui/ScoreStepper';
 import { Sheet, SheetBody, SheetFooter } from '../ui/Sheet';
 import { Stepper } from '../ui/Stepper';
@@ -47,6 +53,7 @@ interface ResultSheetProps extends FixtureProps {
 export function ResultSheet(props: ResultSheetProps): ReactNode {
   const { view, fixture, onClose } = props;
   const { t } = useTranslation();
+  const scorerCandidates = useScorerCandidates(view.tournament, fixture);
   return (
     <Sheet
       isOpen
@@ -54,25 +61,29 @@ export function ResultSheet(props: ResultSheetProps): ReactNode {
       subtitle={joinFacts(getFixtureName(view.plan, fixture), getPitchName(fixture))}
       onClose={onClose}
     >
-      <ResultForm {...props} />
+      <ResultForm {...props} scorerCandidates={scorerCandidates} />
     </Sheet>
   );
 }
 
-function ResultForm({ onClose, ...props }: ResultSheetProps): ReactNode {
+type ResultFormProps = ResultSheetProps & { scorerCandidates: FixtureScorer[] | undefined };
+
+function ResultForm({ onClose, scorerCandidates, ...props }: ResultFormProps): ReactNode {
   const { view, fixture } = props;
   const { t } = useTranslation();
   const saveResult = useSaveResult(view.tournament.id, fixture);
-  const unsentEntry = useUnsentResults().get(fixture.id)?.payload.request.result;
-  const initial = unsentEntry ? toFixtureResult(unsentEntry) : fixture;
+  const unsentRequest = useUnsentResults().get(fixture.id)?.payload.request;
+  const initial = unsentRequest ? toFixtureResult(unsentRequest.result) : fixture;
   const [score, setScore] = useState({ A: initial.scoreA ?? 0, B: initial.scoreB ?? 0 });
   const [penalties, setPenalties] = useState({ A: initial.penaltiesA ?? 0, B: initial.penaltiesB ?? 0 });
   const [isUnplayed, setIsUnplayed] = useState(false);
   const entry = buildPlayedEntry(fixture, score, penalties);
   const editedFixture = { ...fixture, ...toFixtureResult(entry) };
+  const scorerDraft = useScorerDraft(scorerCandidates, unsentRequest?.scorers);
+  const hasExcessGoals = doScorersExceedScore(editedFixture, scorerDraft.entries);
 
   function saveAndClose(result: ResultEntry): void {
-    saveResult(result);
+    saveResult(result, result.status === 'played' ? scorerDraft.editedEntries : undefined);
     onClose();
   }
 
@@ -94,12 +105,16 @@ function ResultForm({ onClose, ...props }: ResultSheetProps): ReactNode {
         {needsPenalties(editedFixture) && (
           <PenaltyFields {...props} value={penalties} onChange={setPenalties} />
         )}
+        <ScorersField view={view} fixture={editedFixture} draft={scorerDraft} />
       </SheetBody>
       <SheetFooter>
+        {hasExcessGoals && <Notice tone="danger" message={t('errors.SCORERS_EXCEED_SCORE')} />}
         {fixture.stage !== 'group' && <KnockoutOutcome view={view} fixture={editedFixture} />}
         <Button
           label={t('results.save')}
-          isDisabled={needsPenalties(editedFixture) && getWinnerId(editedFixture) === null}
+          isDisabled={
+            hasExcessGoals || (needsPenalties(editedFixture) && getWinnerId(editedFixture) === null)
+          }
           onPress={() => saveAndClose(entry)}
         />
         <TextButton

@@ -76,7 +76,7 @@ function DelayForm({ tournament, fixtures, onClose }: DelayFormProps): ReactNode
         <Field label={t('fixtureDelays.minutes')}>
           <MinutesStepper
             label={t('fixtureDelays.minutes')}
-            minimum={1}
+            minimum={0}
             maximum={MAX_DELAY_MINUTES}
             value={minutes}
             onChange={setMinutes}
@@ -98,7 +98,7 @@ function DelayForm({ tournament, fixtures, onClose }: DelayFormProps): ReactNode
       <SheetFooter>
         <Button
           label={t('fixtureDelays.confirm', { duration })}
-          isDisabled={allBookings.length === 0}
+          isDisabled={minutes === 0 || allBookings.length === 0}
           isLoading={delayFixtures.isPending}
           onPress={submitDelay}
         />

@@ -1,4 +1,5 @@
 import {
+  type Booking,
   type LeagueSettings,
   listBookedIntervals,
   type Fixture,
@@ -10,7 +11,7 @@ import {
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { parseISO } from 'date-fns/parseISO';
 
-import { toLocalDateTime } from '../../utils/dates';
+import { toInstant, toLocalDateTime } from '../../utils/dates';
 
 export const DEFAULT_LAST_KICK_OFF_TIME = '18:00';
 const MIN_LEAGUE_SPAN_DAYS = 7;
@@ -56,5 +57,23 @@ export function getInitialSettings(
     skippedDates: [],
     ...savedSettings,
     startDate: plannedDate < today ? today : plannedDate,
+  };
+}
+
+/** Returns the booking of `fixture`, or a suggestion on the next match day if it has none. */
+export function getInitialBooking(
+  source: Omit<TimetableSource, 'savedSettings'>,
+  fixture: Fixture,
+  now: Date,
+): Booking {
+  const { timeZone } = source.tournament.venue;
+  const defaults = getInitialSettings({ ...source, savedSettings: null }, now);
+  const booked = [fixture, ...source.fixtures].find(({ startsAt }) => startsAt !== null);
+  const time = booked?.startsAt ? toLocalDateTime(booked.startsAt, timeZone).time : defaults.firstKickOffTime;
+
+  return {
+    startsAt: fixture.startsAt ?? toInstant({ date: defaults.startDate, time }, timeZone),
+    pitchNumber: fixture.pitchNumber ?? 1,
+    durationMinutes: booked?.durationMinutes ?? defaults.matchMinutes,
   };
 }

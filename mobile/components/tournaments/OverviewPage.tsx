@@ -19,6 +19,7 @@ import { InvitePlayersCard } from '../invitations/InvitePlayersCard';
 import { InviteCodeCard } from '../invites/InviteCodeCard';
 import { TournamentHonours } from '../mvp/TournamentHonours';
 import { OwnRegistrations, RegisterFooter } from '../registrations/RegistrationEntry';
+import { TopScorersSection } from '../scorers/TopScorers';
 import { Avatar } from '../ui/Avatar';
 import { Card, ListCard } from '../ui/Card';
 import { CountBadge } from '../ui/CountBadge';
@@ -47,6 +48,7 @@ export function OverviewPage({ tournament }: { tournament: TournamentDetail }): 
         {isOrganizer(tournament, userId) && <ConsoleLink tournament={tournament} />}
         <StatusCard tournament={tournament} />
         {isRegistering && <OwnRegistrations tournament={tournament} />}
+        {!PRE_DRAW_STATUSES.includes(tournament.status) && <TopScorersSection tournament={tournament} />}
         <TournamentFacts tournament={tournament} />
         {ACTIVE_TOURNAMENT_STATUSES.includes(tournament.status) && (
           <InviteCodeCard invite={tournament.invite} summary={getTournamentSummary(tournament)} />

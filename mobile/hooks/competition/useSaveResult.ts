@@ -1,4 +1,4 @@
-import type { Fixture, ResultEntry } from '@cinque/core';
+import type { Fixture, ResultEntry, ScorerEntry } from '@cinque/core';
 import { randomUUID } from 'expo-crypto';
 import { useState } from 'react';
 
@@ -11,7 +11,10 @@ import { useUnsentResults } from './useUnsentResults';
  * Returns the function that puts a result for `fixture` in the outbox. The base of the write is fixed
  * when the caller mounts, so a change by another organizer after that moment is reported as a conflict.
  */
-export function useSaveResult(tournamentId: string, fixture: Fixture): (result: ResultEntry) => void {
+export function useSaveResult(
+  tournamentId: string,
+  fixture: Fixture,
+): (result: ResultEntry, scorers?: ScorerEntry[]) => void {
   const { outbox } = useSession();
   const unsentRequest = useUnsentResults().get(fixture.id)?.payload.request;
   const [base] = useState({
@@ -19,13 +22,13 @@ export function useSaveResult(tournamentId: string, fixture: Fixture): (result: 
     replacedKeys: unsentRequest ? [...unsentRequest.replacedKeys, unsentRequest.idempotencyKey] : [],
   });
 
-  return (result) => {
+  return (result, scorers) => {
     enqueueResult(outbox, {
       tournamentId,
       fixtureId: fixture.id,
       teamAId: fixture.teamAId,
       teamBId: fixture.teamBId,
-      request: { ...base, result, idempotencyKey: randomUUID(), clearedFixtureIds: [] },
+      request: { ...base, result, scorers, idempotencyKey: randomUUID(), clearedFixtureIds: [] },
     });
     playSuccessHaptic();
   };

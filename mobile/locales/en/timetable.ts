@@ -46,8 +46,9 @@ export const timetable = {
 };
 
 export const fixtureMoves = {
-  title: 'Move match',
-  rowHint: 'Change its time or pitch, or postpone it',
+  title: 'Time and pitch',
+  move: 'Move',
+  set: 'Set time',
   kickOff: 'Kick-off',
   pitch: 'Pitch',
   clashes: {
@@ -59,7 +60,7 @@ export const fixtureMoves = {
   moreClashes_one: 'And 1 more clash.',
   moreClashes_other: 'And {{count}} more clashes.',
   noClash: 'The pitch and both teams are free.',
-  confirm: 'Move match',
+  confirm: 'Save and notify squads',
   confirmClash: 'Move anyway',
   postpone: 'Postpone without a date',
   moved: 'Match moved',

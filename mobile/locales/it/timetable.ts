@@ -46,8 +46,9 @@ export const timetable = {
 };
 
 export const fixtureMoves = {
-  title: 'Sposta la partita',
-  rowHint: 'Cambia ora o campo, oppure rinviala',
+  title: 'Ora e campo',
+  move: 'Sposta',
+  set: 'Fissa',
   kickOff: 'Inizio',
   pitch: 'Campo',
   clashes: {
@@ -59,7 +60,7 @@ export const fixtureMoves = {
   moreClashes_one: 'E 1 altro conflitto.',
   moreClashes_other: 'E altri {{count}} conflitti.',
   noClash: 'Il campo e le due squadre sono liberi.',
-  confirm: 'Sposta la partita',
+  confirm: 'Salva e avvisa le squadre',
   confirmClash: 'Sposta comunque',
   postpone: 'Rinvia a data da destinarsi',
   moved: 'Partita spostata',

@@ -1,0 +1,118 @@
+import { countUnassignedGoals, type FixtureScorer, type FixtureSide, supportsScorers } from '@cinque/core';
+import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import type { ScorerDraft } from '../../hooks/scorers/useScorerDraft';
+import { getSlotName } from '../../utils/fixtureTexts';
+import { getDisplayName } from '../../utils/text';
+import type { FixtureProps } from '../competition/FixtureTeams';
+import { Avatar } from '../ui/Avatar';
+import { Badge } from '../ui/Badge';
+import { ListCard } from '../ui/Card';
+import { IconButton } from '../ui/IconButton';
+import { Notice } from '../ui/Notice';
+import { Text } from '../ui/Text';
+import { TextButton } from '../ui/TextButton';
+
+/** `fixture` holds the score that is being edited. */
+type ScorersFieldProps = FixtureProps & { draft: ScorerDraft };
+
+export function ScorersField(props: ScorersFieldProps): ReactNode {
+  const { view, fixture, draft } = props;
+  const { t } = useTranslation();
+  const [isExpanded, setIsExpanded] = useState(false);
+  const sides = (['A', 'B'] as const).filter((side) => {
+    const squadSize = view.teams.get(fixture[`team${side}Id`])?.playerIds.length ?? 0;
+    return (
+      (squadSize > 0 && fixture[`score${side}`] !== 0) || draft.entries.some((entry) => entry.side === side)
+    );
+  });
+
+  if (sides.length === 0 || !supportsScorers(view.tournament.sport)) {
+    return null;
+  }
+  if (!isExpanded && draft.entries.length === 0 && draft.editedEntries === undefined) {
+    return <TextButton icon="football" label={t('scorers.add')} onPress={() => setIsExpanded(true)} />;
+  }
+  if (draft.players === undefined) {
+    return <Notice icon="cloud-offline-outline" message={t('scorers.unavailable')} />;
+  }
+  return sides.map((side) => <SideScorers key={side} {...props} side={side} />);
+}
+
+function SideScorers({ view, fixture, draft, side }: ScorersFieldProps & { side: FixtureSide }): ReactNode {
+  const { t } = useTranslation();
+  const score = fixture[`score${side}`] ?? 0;
+  const unassignedCount = countUnassignedGoals(fixture, draft.entries, side);
+
+  return (
+    <View className="gap-2">
+      <View className="flex-row items-center gap-3">
+        <Text variant="label" numberOfLines={1} className="flex-1">
+          {getSlotName(view, fixture, side)}
+        </Text>
+        <Badge
+          icon="football"
+          tone={unassignedCount < 0 ? 'danger' : 'neutral'}
+          label={t('scorers.assigned', { assignedCount: score - unassignedCount, score })}
+        />
+      </View>
+      <ListCard>
+        {draft.players
+          ?.filter((player) => player.side === side)
+          .map((player) => (
+            <ScorerRow
+              key={player.user.id}
+              player={player}
+              canAddGoal={unassignedCount > 0}
+              onChange={(goalCount) => draft.setGoalCount(player, goalCount)}
+            />
+          ))}
+      </ListCard>
+    </View>
+  );
+}
+
+interface ScorerRowProps {
+  player: FixtureScorer;
+  canAddGoal: boolean;
+  onChange: (goalCount: number) => void;
+}
+
+function ScorerRow({ player: { user, goalCount }, canAddGoal, onChange }: ScorerRowProps): ReactNode {
+  const { t } = useTranslation();
+  const name = getDisplayName(user);
+  const label = t('scorers.goalsOf', { name });
+
+  return (
+    <View className="flex-row items-center py-0.5 pl-3">
+      <Avatar user={user} size={28} />
+      <Text variant="compact" weight="semibold" numberOfLines={2} className="ml-2.5 flex-1">
+        {name}
+      </Text>
+      <IconButton
+        icon="remove-outline"
+        label={t('common.decrease', { label })}
+        isDisabled={goalCount === 0}
+        onPress={() => onChange(goalCount - 1)}
+      />
+      <Text
+        aria-live="polite"
+        variant="input"
+        weight="bold"
+        isTabular
+        color={goalCount > 0 ? 'primary-text' : 'foreground-muted'}
+        className="min-w-6 text-center"
+      >
+        {goalCount}
+      </Text>
+      <IconButton
+        icon="add-outline"
+        label={t('common.increase', { label })}
+        isDisabled={!canAddGoal}
+        onPress={() => onChange(goalCount + 1)}
+      />
+    </View>
+  );
+}

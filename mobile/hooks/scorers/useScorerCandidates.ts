@@ -1,0 +1,24 @@
+import type { Fixture, FixtureScorer, TournamentDetail } from '@cinque/core';
+
+import { useRegistrations } from '../tournaments/useRegistrations';
+import { useFixtureScorers } from './useScorers';
+
+/** Returns the players of both sides with their recorded goals, or undefined until both are loaded. */
+export function useScorerCandidates(
+  tournament: TournamentDetail,
+  fixture: Fixture,
+): FixtureScorer[] | undefined {
+  const registrations = useRegistrations(tournament).data;
+  const recordedScorers = useFixtureScorers(tournament.id, fixture);
+  if (registrations === undefined || recordedScorers === undefined) {
+    return undefined;
+  }
+
+  const otherPlayers = (['A', 'B'] as const).flatMap((side) => {
+    const squad = registrations.find(({ id }) => id === fixture[`team${side}Id`])?.squad ?? [];
+    return squad
+      .filter(({ user }) => !recordedScorers.some((scorer) => scorer.user.id === user.id))
+      .map(({ user }) => ({ user, side, goalCount: 0 }));
+  });
+  return [...recordedScorers, ...otherPlayers];
+}
