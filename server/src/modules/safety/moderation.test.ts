@@ -114,7 +114,7 @@ describe('suspend', () => {
     const sockets = await Promise.all(
       Array.from({ length: 5 }, async () => connectSocket(server, { token: await createSession(server.context, user.id) })),
     );
-    const commandServer = await createServer(createFakeDependencies(server.config));
+    const commandServer = await createServer(createFakeDependencies(server.config, tmpdir()));
 
     await runModerationCommand(commandServer.context, ['suspend', user.id]);
     await commandServer.close();
