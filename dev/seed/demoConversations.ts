@@ -1,7 +1,12 @@
 import type { DEMO_PICTURES } from '../pictures/demoPictures';
 
 /** `time` is a time yesterday (HH:mm), or a number of minutes ago, so that no message lies in the future. */
-export type DemoMessage = [time: string | number, senderIndex: number, text: string, picture?: keyof typeof DEMO_PICTURES];
+export type DemoMessage = [
+  time: string | number,
+  senderIndex: number,
+  text: string,
+  picture?: keyof typeof DEMO_PICTURES,
+];
 
 export interface DemoConversation {
   /** The name of a team or tournament, or the title of an upcoming match. */
@@ -33,7 +38,11 @@ export const DEMO_CONVERSATIONS: DemoConversation[] = [
     title: 'After-work game',
     unreadCount: 0,
     messages: [
-      ['12:45', 2, "We're full! If you can't make it, drop out here and the waiting list moves up by itself."],
+      [
+        '12:45',
+        2,
+        "We're full! If you can't make it, drop out here and the waiting list moves up by itself.",
+      ],
       ['13:02', 6, 'Do the showers work again?'],
       ['13:05', 2, 'Yes. Hot water is a separate question.'],
     ],
@@ -62,7 +71,11 @@ export const DEMO_CONVERSATIONS: DemoConversation[] = [
       ['21:20', 11, 'Lovely. We have already cleared a shelf for it.'],
       ['21:22', 18, 'Keep the shelf for your participation medals 😄'],
       ['21:40', 25, 'Do back-passes follow futsal rules?'],
-      ['21:44', 1, 'Yes, the same as in the laws on fifa.com. The rest is in the rulebook on the Overview tab.'],
+      [
+        '21:44',
+        1,
+        'Yes, the same as in the laws on fifa.com. The rest is in the rulebook on the Overview tab.',
+      ],
       [140, 30, 'Someone left a pair of keeper gloves in changing room 2. They are at the bar.'],
       [133, 4, 'Mine! Thank you, coffee is on me ☕'],
     ],

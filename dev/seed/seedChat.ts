@@ -18,7 +18,11 @@ import { getDemoTime, type SeedContext } from './seedContext';
 
 export async function seedChat(context: SeedContext): Promise<void> {
   // The conversations are seeded concurrently, so each needs its own clock.
-  await Promise.all(DEMO_CONVERSATIONS.map((conversation) => seedConversation({ ...context, clock: createFakeClock() }, conversation)));
+  await Promise.all(
+    DEMO_CONVERSATIONS.map((conversation) =>
+      seedConversation({ ...context, clock: createFakeClock() }, conversation),
+    ),
+  );
 }
 
 async function seedConversation(context: SeedContext, conversation: DemoConversation): Promise<void> {
@@ -31,7 +35,9 @@ async function seedConversation(context: SeedContext, conversation: DemoConversa
     context.clock.setTime(max([sentAt, lastSequence === 0 ? lastActivityAt : context.clock.now()]));
 
     const userId = context.getUserId(senderIndex);
-    const imageKey = picture ? await uploadPicture(context, userId, 'chat_image', DEMO_PICTURES[picture].drawSvg()) : null;
+    const imageKey = picture
+      ? await uploadPicture(context, userId, 'chat_image', DEMO_PICTURES[picture].drawSvg())
+      : null;
     const message = await sendMessage(context, { userId, threadId, clientId: randomUUID(), text, imageKey });
     lastSequence = message.sequence;
   }
@@ -43,9 +49,15 @@ async function seedConversation(context: SeedContext, conversation: DemoConversa
   }
 }
 
-async function getDemoThread(context: SeedContext, { title, messages }: DemoConversation): Promise<ThreadSummary> {
+async function getDemoThread(
+  context: SeedContext,
+  { title, messages }: DemoConversation,
+): Promise<ThreadSummary> {
   const [, senderIndex] = messages[0];
-  const { items } = await listThreads(context, { userId: context.getUserId(senderIndex), limit: MAX_PAGE_SIZE });
+  const { items } = await listThreads(context, {
+    userId: context.getUserId(senderIndex),
+    limit: MAX_PAGE_SIZE,
+  });
   const thread = items.find(({ owner }) =>
     owner.type === 'match' ? owner.title === title && isFuture(owner.startsAt) : owner.name === title,
   );

@@ -4,7 +4,10 @@ import { getText } from '../support/actions';
 import { attachPicture, listStoredMessages, sendText } from '../support/chat';
 import { expect, test } from '../support/fixtures';
 
-test('acceptance 12: a message sent offline shows as pending, then sends on reconnect', async ({ server, openPhone }) => {
+test('acceptance 12: a message sent offline shows as pending, then sends on reconnect', async ({
+  server,
+  openPhone,
+}) => {
   const { threadId, host, player } = await createTestThread(server);
   const path = `/matches/${threadId}?tab=chat`;
   const recipient = await openPhone({ user: host, path });
@@ -25,7 +28,10 @@ test('acceptance 12: a message sent offline shows as pending, then sends on reco
   await expect(getText(page, 'I can pick you up at 20:30')).toHaveCount(1);
 });
 
-test('acceptance 12: pending text and images survive a restart while offline', async ({ server, openPhone }) => {
+test('acceptance 12: pending text and images survive a restart while offline', async ({
+  server,
+  openPhone,
+}) => {
   const { threadId, host, player } = await createTestThread(server);
   const { page, setOnline } = await openPhone({ user: player, path: `/matches/${threadId}?tab=chat` });
   await page.waitForFunction(() => localStorage.getItem('cache:query-cache.json')?.includes('"joined"'));

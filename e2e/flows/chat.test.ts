@@ -20,10 +20,16 @@ test('a new message raises the unread badges, and reading it clears them', async
   await expect(page.getByRole('tab', { name: 'Chats', exact: true })).toBeVisible();
 });
 
-test('without the socket, sending uses REST, and missed messages and deletions arrive later', async ({ server, openPhone }) => {
+test('without the socket, sending uses REST, and missed messages and deletions arrive later', async ({
+  server,
+  openPhone,
+}) => {
   const { threadId, host, player } = await createTestThread(server);
   const deletedMessage = await sendTestMessage(server, { threadId, sender: host, text: 'Wrong chat' });
-  const { page, setSocketReachable, setOnline } = await openPhone({ user: player, path: `/matches/${threadId}?tab=chat` });
+  const { page, setSocketReachable, setOnline } = await openPhone({
+    user: player,
+    path: `/matches/${threadId}?tab=chat`,
+  });
   await expect(getText(page, 'Wrong chat')).toBeVisible();
 
   await setSocketReachable(false);
@@ -68,7 +74,10 @@ test('typed text survives leaving the Chat tab', async ({ server, openPhone }) =
   await expect(getField(page, 'Message')).toHaveValue('Which pitch was it');
 });
 
-test('reporting with a block hides the sender until they are unblocked in Settings', async ({ server, openPhone }) => {
+test('reporting with a block hides the sender until they are unblocked in Settings', async ({
+  server,
+  openPhone,
+}) => {
   const { threadId, host, player } = await createTestThread(server);
   await sendTestMessage(server, { threadId, sender: player, text: 'Buy followers' });
   const { page } = await openPhone({ user: host, path: `/matches/${threadId}?tab=chat` });
@@ -89,7 +98,10 @@ test('reporting with a block hides the sender until they are unblocked in Settin
   await expect(getText(page, 'Buy followers')).toBeVisible();
 });
 
-test('a 10,000-message thread pages upward with a bounded number of mounted rows', async ({ server, openPhone }) => {
+test('a 10,000-message thread pages upward with a bounded number of mounted rows', async ({
+  server,
+  openPhone,
+}) => {
   const { threadId, host, player } = await createTestThread(server);
   await insertTestMessages(server, { threadId, sender: host, messageCount: 10_000 });
   const { page } = await openPhone({ user: player, path: `/matches/${threadId}?tab=chat` });

@@ -55,7 +55,14 @@ export async function insertTestMessages(
     createdAt: clock.now(),
   }));
   for (let start = 0; start < rows.length; start += INSERT_BATCH_SIZE) {
-    await database.insertInto('messages').values(rows.slice(start, start + INSERT_BATCH_SIZE)).execute();
+    await database
+      .insertInto('messages')
+      .values(rows.slice(start, start + INSERT_BATCH_SIZE))
+      .execute();
   }
-  await database.updateTable('chatThreads').set({ version: version + messageCount }).where('id', '=', threadId).execute();
+  await database
+    .updateTable('chatThreads')
+    .set({ version: version + messageCount })
+    .where('id', '=', threadId)
+    .execute();
 }

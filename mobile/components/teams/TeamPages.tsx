@@ -1,9 +1,12 @@
-import type { TeamDetail } from '@cinque/core';
+import { isTeamMember, type TeamDetail } from '@cinque/core';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { useThreadStatus } from '../../hooks/chat/useThreads';
+import { useSession } from '../../hooks/session/useSession';
+import { ChatPage } from '../chat/ChatPage';
 import { type PageTab, PageTabs } from '../ui/PageTabs';
 import { RosterPage } from './RosterPage';
 import { TeamBanner } from './TeamBanner';
@@ -41,8 +44,23 @@ export function TeamPage(props: TeamPageProps): ReactNode {
 
 function useTeamPages({ team, tab }: TeamPageProps): { pages: Page[]; selectedPage: Page } {
   const { t } = useTranslation();
+  const { userId } = useSession();
+  const { unreadCount } = useThreadStatus(team.id);
   const pages: [Page, ...Page[]] = [
     { value: 'roster', label: t('teams.roster'), content: <RosterPage team={team} /> },
+    {
+      value: 'chat',
+      label: t('chat.tab'),
+      badgeCount: tab === 'chat' ? 0 : unreadCount,
+      content: (
+        <ChatPage
+          threadId={team.id}
+          ownerType="team"
+          isMember={isTeamMember(team, userId)}
+          onShowJoin={() => router.setParams({ tab: 'roster' })}
+        />
+      ),
+    },
   ];
   return { pages, selectedPage: pages.find((page) => page.value === tab) ?? pages[0] };
 }

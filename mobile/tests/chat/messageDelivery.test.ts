@@ -53,7 +53,10 @@ it('delivers 200 messages once each and in order, across disconnects and lost ac
   await new Promise((resolve) => observer.once('connect', resolve).connect());
 
   const proxy = await startLossyProxy();
-  const { outbox, socket } = createSessionServices({ ...session, adapters: nativeAdapters, apiUrl: proxy.url }, jest.fn());
+  const { outbox, socket } = createSessionServices(
+    { ...session, adapters: nativeAdapters, apiUrl: proxy.url },
+    jest.fn(),
+  );
   socket.connect().io.reconnectionDelay(20);
   await outbox.start();
   const sentTexts = Array.from({ length: MESSAGE_COUNT }, (_, index) => `Message ${index + 1}`);

@@ -2,7 +2,14 @@ import { buildMessageRows } from '../../components/chat/messageRows';
 import { findLinks } from '../../hooks/chat/useLinks';
 
 function buildMessage(sequence, senderId, localTime) {
-  return { id: `id-${sequence}`, clientId: `client-${sequence}`, sequence, sender: { id: senderId }, event: null, createdAt: `2030-03-${localTime}` };
+  return {
+    id: `id-${sequence}`,
+    clientId: `client-${sequence}`,
+    sequence,
+    sender: { id: senderId },
+    event: null,
+    createdAt: `2030-03-${localTime}`,
+  };
 }
 
 function buildRows(messages, unsentEntries = []) {
@@ -14,11 +21,14 @@ describe('buildMessageRows', () => {
     ['the same sender within 5 minutes', 'sara', '01T23:54', false],
     ['the same sender after 5 minutes', 'sara', '01T23:55', true],
     ['another sender', 'luca', '01T23:51', true],
-  ])('decides whether a message from %s starts a group', (_description, senderId, localTime, isFirstOfGroup) => {
-    const [row] = buildRows([buildMessage(2, senderId, localTime), buildMessage(1, 'sara', '01T23:50')]);
+  ])(
+    'decides whether a message from %s starts a group',
+    (_description, senderId, localTime, isFirstOfGroup) => {
+      const [row] = buildRows([buildMessage(2, senderId, localTime), buildMessage(1, 'sara', '01T23:50')]);
 
-    expect(row).toMatchObject({ isFirstOfGroup, isFirstOfDay: false });
-  });
+      expect(row).toMatchObject({ isFirstOfGroup, isFirstOfDay: false });
+    },
+  );
 
   it('starts a day and a group at midnight', () => {
     const [row] = buildRows([buildMessage(2, 'sara', '02T00:00'), buildMessage(1, 'sara', '01T23:59')]);
@@ -29,7 +39,10 @@ describe('buildMessageRows', () => {
   it('shows one row for a message that arrived before its acknowledgement', () => {
     const message = buildMessage(1, 'me', '01T20:00');
 
-    const rows = buildRows([message], [{ key: 'client-1', payload: { clientId: 'client-1' }, refusal: null }]);
+    const rows = buildRows(
+      [message],
+      [{ key: 'client-1', payload: { clientId: 'client-1' }, refusal: null }],
+    );
 
     expect(rows).toMatchObject([{ item: message }]);
   });

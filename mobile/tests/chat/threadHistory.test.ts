@@ -1,15 +1,34 @@
 import { QueryClient, QueryObserver } from '@tanstack/react-query';
 
-import { cacheMessage, countUnreadMessage, getHistoryQueryKey, THREAD_STATUSES_QUERY_KEY } from '../../services/chat/chatCache';
+import {
+  cacheMessage,
+  countUnreadMessage,
+  getHistoryQueryKey,
+  THREAD_STATUSES_QUERY_KEY,
+} from '../../services/chat/chatCache';
 import { mergeLatestPage, mergeMessage, mergeOlderPage } from '../../services/chat/threadHistory';
 
 function buildMessage(sequence, deletionVersion?) {
-  return { id: `id-${sequence}`, threadId: 'thread', sequence, version: deletionVersion ?? sequence, isDeleted: deletionVersion !== undefined };
+  return {
+    id: `id-${sequence}`,
+    threadId: 'thread',
+    sequence,
+    version: deletionVersion ?? sequence,
+    isDeleted: deletionVersion !== undefined,
+  };
 }
 
 function buildPage(firstSequence, lastSequence, overrides = {}) {
-  const messages = Array.from({ length: lastSequence - firstSequence + 1 }, (_, index) => buildMessage(lastSequence - index));
-  return { messages, version: lastSequence, hasOlderMessages: firstSequence > 1, deletedMessages: [], ...overrides };
+  const messages = Array.from({ length: lastSequence - firstSequence + 1 }, (_, index) =>
+    buildMessage(lastSequence - index),
+  );
+  return {
+    messages,
+    version: lastSequence,
+    hasOlderMessages: firstSequence > 1,
+    deletedMessages: [],
+    ...overrides,
+  };
 }
 
 function listSequences(history) {
@@ -58,7 +77,10 @@ describe('mergeLatestPage', () => {
   });
 
   it('applies a missed deletion to an older message', () => {
-    const history = mergeLatestPage(buildPage(1, 4), buildPage(3, 4, { version: 5, deletedMessages: [buildMessage(1, 5)] }));
+    const history = mergeLatestPage(
+      buildPage(1, 4),
+      buildPage(3, 4, { version: 5, deletedMessages: [buildMessage(1, 5)] }),
+    );
 
     expect(history.messages.at(-1).isDeleted).toBe(true);
   });

@@ -16,7 +16,11 @@ describe('GET /threads/:id/messages', () => {
   it('returns an empty page before the first message', async () => {
     const { match, host } = await createTestMatch(server);
 
-    expect(await getPage(host, match.id)).toMatchObject({ messages: [], version: 0, hasOlderMessages: false });
+    expect(await getPage(host, match.id)).toMatchObject({
+      messages: [],
+      version: 0,
+      hasOlderMessages: false,
+    });
   });
 
   it('pages backward through every message once', async () => {
@@ -68,7 +72,9 @@ describe('DELETE /messages/:id', () => {
 
     await player.api.delete(`/messages/${message.id}`);
 
-    await expect.poll(() => events).toEqual([{ ...message, text: '', isDeleted: true, version: message.version + 1 }]);
+    await expect
+      .poll(() => events)
+      .toEqual([{ ...message, text: '', isDeleted: true, version: message.version + 1 }]);
   });
 
   it('deletes the image', async () => {

@@ -45,21 +45,31 @@ describe('message.send', () => {
 });
 
 describe('POST /threads/:id/messages', () => {
-  it.each(['text', 'image'])('stores one of 10 concurrent copies of a message with %s', async (contentType) => {
-    const { threadId, host } = await createTestThread(server);
-    const content = contentType === 'text' ? { text: 'Booked' } : { imageKey: await createTestMedia(server, host, 'chat_image') };
-    const body = { clientId: randomUUID(), ...content };
+  it.each(['text', 'image'])(
+    'stores one of 10 concurrent copies of a message with %s',
+    async (contentType) => {
+      const { threadId, host } = await createTestThread(server);
+      const content =
+        contentType === 'text'
+          ? { text: 'Booked' }
+          : { imageKey: await createTestMedia(server, host, 'chat_image') };
+      const body = { clientId: randomUUID(), ...content };
 
-    const responses = await Promise.all(Array.from({ length: 10 }, () => postMessage(host, threadId, body)));
+      const responses = await Promise.all(
+        Array.from({ length: 10 }, () => postMessage(host, threadId, body)),
+      );
 
-    expect(responses.map(({ data }) => data.sequence)).toEqual(Array(10).fill(2));
-  });
+      expect(responses.map(({ data }) => data.sequence)).toEqual(Array(10).fill(2));
+    },
+  );
 
   it('numbers 30 concurrent messages without a gap', async () => {
     const { threadId, host, player } = await createTestThread(server);
 
     const responses = await Promise.all(
-      Array.from({ length: 30 }, (_, index) => postMessage(index % 2 ? host : player, threadId, { text: 'In' })),
+      Array.from({ length: 30 }, (_, index) =>
+        postMessage(index % 2 ? host : player, threadId, { text: 'In' }),
+      ),
     );
 
     const sequences = responses.map(({ data }) => data.sequence).sort((first, second) => first - second);
@@ -78,7 +88,9 @@ describe('POST /threads/:id/messages', () => {
   it('normalizes pasted text and keeps markup as text', async () => {
     const { threadId, host } = await createTestThread(server);
 
-    const response = await postMessage(host, threadId, { text: " \u200E<b>O'Neil</b>\u0000\r\n{{name}} 👨‍👩‍👧 \n" });
+    const response = await postMessage(host, threadId, {
+      text: " \u200E<b>O'Neil</b>\u0000\r\n{{name}} 👨‍👩‍👧 \n",
+    });
 
     expect(response.data.text).toBe("<b>O'Neil</b>\n{{name}} 👨‍👩‍👧");
   });
@@ -102,7 +114,10 @@ describe('POST /threads/:id/messages', () => {
 
     const response = await postMessage(host, threadId, { imageKey });
 
-    expect(response.data).toMatchObject({ isDeleted: false, image: { key: imageKey, width: 64, height: 48 } });
+    expect(response.data).toMatchObject({
+      isDeleted: false,
+      image: { key: imageKey, width: 64, height: 48 },
+    });
   });
 
   it("rejects another user's upload", async () => {
@@ -117,7 +132,9 @@ describe('POST /threads/:id/messages', () => {
   it('rejects the first message past the rate limit', async () => {
     const { threadId, host } = await createTestThread(server);
     await Promise.all(
-      Array.from({ length: MESSAGES_PER_USER.maxCount - 1 }, () => server.context.rateLimiter.countAction(MESSAGES_PER_USER, host.id)),
+      Array.from({ length: MESSAGES_PER_USER.maxCount - 1 }, () =>
+        server.context.rateLimiter.countAction(MESSAGES_PER_USER, host.id),
+      ),
     );
 
     const lastAllowed = await postMessage(host, threadId, { text: 'In' });
@@ -141,7 +158,12 @@ describe('message pushes', () => {
     const thread = await createTestThread(server);
 
     expect(await sendAndListPushes(thread, thread.player)).toMatchObject([
-      { kind: 'message', title: 'Thursday five', body: `${thread.host.displayName}: Booked`, route: `/matches/${thread.threadId}?tab=chat` },
+      {
+        kind: 'message',
+        title: 'Thursday five',
+        body: `${thread.host.displayName}: Booked`,
+        route: `/matches/${thread.threadId}?tab=chat`,
+      },
     ]);
   });
 

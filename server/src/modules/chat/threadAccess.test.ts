@@ -25,7 +25,9 @@ async function createTeamThread() {
 }
 
 async function createTournamentThread() {
-  const { tournament, organizer, registeredTeams } = await createTestTournament(server, { registeredTeamCount: 1 });
+  const { tournament, organizer, registeredTeams } = await createTestTournament(server, {
+    registeredTeamCount: 1,
+  });
   const [{ team, captain, members }] = registeredTeams;
   const removeMember = () => captain.api.delete(`/teams/${team.id}/members/${members[0].id}`);
   return { threadId: tournament.id, moderator: organizer, member: members[0], removeMember };

@@ -69,7 +69,8 @@ describe('PUT /threads/:id/read-position', () => {
   async function createThreadWithThreeUnread() {
     const thread = await createTestThread(server);
     await insertTestMessages(server, { threadId: thread.threadId, sender: thread.player, messageCount: 3 });
-    const markRead = (sequence) => thread.host.api.put(`/threads/${thread.threadId}/read-position`, { sequence });
+    const markRead = (sequence) =>
+      thread.host.api.put(`/threads/${thread.threadId}/read-position`, { sequence });
     return { ...thread, markRead };
   }
 

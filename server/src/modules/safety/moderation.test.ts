@@ -26,7 +26,11 @@ async function createReportedMessage() {
   const imageKey = await createTestMedia(server, player, 'chat_image');
   const message = await sendTestMessage(server, { threadId, sender: player, imageKey });
   await host.api.post('/reports', { targetType: 'message', targetId: message.id, reason: 'spam', note: '' });
-  const report = await server.database.selectFrom('contentReports').select('id').where('targetId', '=', message.id).executeTakeFirstOrThrow();
+  const report = await server.database
+    .selectFrom('contentReports')
+    .select('id')
+    .where('targetId', '=', message.id)
+    .executeTakeFirstOrThrow();
   return { threadId, host, message, imageKey, reportId: report.id };
 }
 
@@ -112,7 +116,9 @@ describe('suspend', () => {
   it('disconnects every socket on the running server before the command server closes', async () => {
     const user = await createTestUser(server);
     const sockets = await Promise.all(
-      Array.from({ length: 5 }, async () => connectSocket(server, { token: await createSession(server.context, user.id) })),
+      Array.from({ length: 5 }, async () =>
+        connectSocket(server, { token: await createSession(server.context, user.id) }),
+      ),
     );
     const commandServer = await createServer(createFakeDependencies(server.config, tmpdir()));
 

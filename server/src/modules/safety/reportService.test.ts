@@ -30,7 +30,11 @@ describe('POST /reports', () => {
     await player.api.delete(`/messages/${message.id}`);
 
     expect(await deliverMailsAbout(message.id)).toEqual([
-      { to: server.config.SUPPORT_EMAIL, subject: 'Cinque report: message, spam', text: expect.stringContaining('"Buy followers"') },
+      {
+        to: server.config.SUPPORT_EMAIL,
+        subject: 'Cinque report: message, spam',
+        text: expect.stringContaining('"Buy followers"'),
+      },
     ]);
   });
 
