@@ -15,6 +15,11 @@ export function countApprovedTeams({ teams }: Pick<TournamentDetail, 'teams'>): 
   return teams.filter((team) => team.status === 'approved').length;
 }
 
+/** Returns the number of teams in the draw, or `maxTeams` before it. */
+export function countPlannedTeams({ teams, maxTeams }: Pick<TournamentDetail, 'teams' | 'maxTeams'>): number {
+  return teams.filter((team) => team.seed !== null).length || maxTeams;
+}
+
 export function getTournamentPhase(tournament: TournamentState, now: Date): TournamentPhase {
   if (tournament.status !== 'registration') {
     return tournament.status;

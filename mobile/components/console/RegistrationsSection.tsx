@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { useRegistrations } from '../../hooks/tournaments/useRegistrations';
+import { useOpenRegistration, useTournamentProgress } from '../../hooks/tournaments/useTournaments';
 import { useDisclosure } from '../../hooks/useDisclosure';
 import { NamedTeamsSheet } from '../registrations/NamedTeamsSheet';
 import { RegistrationDecision } from '../registrations/RegistrationDecision';
@@ -16,16 +17,18 @@ import { Notice } from '../ui/Notice';
 import { QueryState } from '../ui/QueryState';
 import { Section } from '../ui/Section';
 import { SkeletonBlock } from '../ui/Skeleton';
+import { Spinner } from '../ui/Spinner';
 
 export function RegistrationsSection({ tournament }: { tournament: TournamentDetail }): ReactNode {
   const { t } = useTranslation();
   const namedTeamsSheet = useDisclosure();
+  const { step, approvedTeamCount } = useTournamentProgress(tournament);
   const { id, teams, maxTeams, status, pendingRegistrationCount } = tournament;
 
   return (
     <Section
       title={t('organizerConsole.registrations')}
-      detail={t('organizerConsole.approvedCount', { approvedTeamCount: teams.length, maxTeams })}
+      detail={t('organizerConsole.approvedCount', { approvedTeamCount, maxTeams })}
     >
       {pendingRegistrationCount > 0 && <PendingRegistrations tournament={tournament} />}
       {pendingRegistrationCount === 0 && teams.length === 0 && (
@@ -33,7 +36,7 @@ export function RegistrationsSection({ tournament }: { tournament: TournamentDet
           message={t(status === 'draft' ? 'organizerConsole.draftHint' : 'organizerConsole.noRequests')}
         />
       )}
-      {(teams.length > 0 || !tournament.isOfficial) && (
+      {status !== 'running' && (teams.length > 0 || !tournament.isOfficial) && (
         <ListCard>
           {teams.length > 0 && (
             <ListRow
@@ -51,10 +54,25 @@ export function RegistrationsSection({ tournament }: { tournament: TournamentDet
               onPress={namedTeamsSheet.open}
             />
           )}
+          {step === 'draw' && status === 'draft' && <OpenRegistrationRow tournamentId={id} />}
         </ListCard>
       )}
       <NamedTeamsSheet {...namedTeamsSheet.props} tournament={tournament} />
     </Section>
+  );
+}
+
+function OpenRegistrationRow({ tournamentId }: { tournamentId: string }): ReactNode {
+  const { t } = useTranslation();
+  const openRegistration = useOpenRegistration(tournamentId);
+  return (
+    <ListRow
+      title={t('organizerConsole.openRegistration')}
+      subtitle={t('organizerConsole.openRegistrationHint')}
+      leading={<IconTile icon="megaphone" tone="accent" />}
+      trailing={openRegistration.isPending ? <Spinner /> : null}
+      onPress={openRegistration.mutate}
+    />
   );
 }
 

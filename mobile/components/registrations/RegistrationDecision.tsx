@@ -1,4 +1,5 @@
 import { refuseRegistrationSchema } from '@cinque/core';
+import { router } from 'expo-router';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -41,7 +42,8 @@ export function RegistrationDecision(props: RegistrationProps): ReactNode {
           accessibilityLabel={t('registrations.refuseTeam', { name })}
           onPress={refusalSheet.open}
         />
-        <Button
+{/* After the draw, a team enters only in place of another. */}
+{props.tournament.status === 'running' ? (<Button className="flex-1" label={t('registrations.replaceTeam')} onPress={() => router.push(`/tournaments/${props.tournament.id}/draw`)} />) : (        <Button
           className="flex-1"
           label={t('registrations.approve')}
           accessibilityLabel={t('registrations.approveTeam', { name })}
@@ -49,7 +51,7 @@ export function RegistrationDecision(props: RegistrationProps): ReactNode {
           onPress={() =>
             approve.mutate(undefined, { onSuccess: playSuccessHaptic, onRefusal: setApprovalError })
           }
-        />
+        />)}
       </View>
       <RefusalSheet {...props} {...refusalSheet.props} />
     </View>

@@ -1,4 +1,4 @@
-import { isOrganizer, type Registration, type TournamentDetail } from '@cinque/core';
+import { acceptsReplacementTeams, isOrganizer, type Registration, type TournamentDetail } from '@cinque/core';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -44,17 +44,20 @@ export function RegisterFooter({ tournament }: { tournament: TournamentDetail })
   const { t } = useTranslation();
   const { userId } = useSession();
   const { phase } = useTournamentProgress(tournament);
-  const canRegister = useOwnRegistrations(tournament)?.every(({ status }) => status === 'refused');
-  if (!canRegister || (phase !== 'open' && isOrganizer(tournament, userId))) {
+  const hasNoTeamEntered = useOwnRegistrations(tournament)?.every(({ status }) => status === 'refused');
+  const isForOrganizer = isOrganizer(tournament, userId);
+  if (!hasNoTeamEntered || (phase !== 'open' && isForOrganizer)) {
     return null;
   }
 
+  const isReplacement = acceptsReplacementTeams(tournament);
+  const note = isReplacement ? t('registrations.replacementHint') : t(`tournamentPhases.${phase}.description`);
   return (
-    <Footer note={phase === 'open' ? undefined : t(`tournamentPhases.${phase}.description`)}>
+    <Footer note={phase === 'open' ? undefined : note}>
       <Button
-        variant={isOrganizer(tournament, userId) ? 'secondary' : 'primary'}
+        variant={isForOrganizer || isReplacement ? 'secondary' : 'primary'}
         label={t('registrations.register')}
-        isDisabled={phase !== 'open'}
+        isDisabled={phase !== 'open' && !isReplacement}
         onPress={() => router.push(`/tournaments/${tournament.id}/register`)}
       />
     </Footer>

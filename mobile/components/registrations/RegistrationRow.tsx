@@ -10,12 +10,12 @@ import { Crest } from '../ui/Crest';
 import { ListRow } from '../ui/ListRow';
 import type { Tone } from '../ui/tones';
 
-const STATUS_TONES: Record<RegistrationStatus, Tone> = {
+export const REGISTRATION_TONES = {
   pending: 'warning',
   approved: 'success',
   refused: 'danger',
   withdrawn: 'neutral',
-};
+} as const satisfies Record<RegistrationStatus, Tone>;
 
 export interface RegistrationProps {
   tournament: TournamentDetail;
@@ -41,7 +41,7 @@ export function RegistrationRow({
       leading={<Crest team={registration} />}
       trailing={
         hasStatus ? (
-          <Badge tone={STATUS_TONES[status]} label={t(`registrations.status.${status}`)} />
+          <Badge tone={REGISTRATION_TONES[status]} label={t(`registrations.status.${status}`)} />
         ) : undefined
       }
       onPress={() => router.push(getRegistrationHref(getRegistrationKey(props)))}

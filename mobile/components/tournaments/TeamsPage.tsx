@@ -1,4 +1,5 @@
 import {
+  acceptsReplacementTeams,
   findUserTeam,
   isOrganizer,
   PRE_DRAW_STATUSES,
@@ -31,6 +32,7 @@ export function TeamsPage({ tournament }: { tournament: TournamentDetail }): Rea
   const namedTeamsSheet = useDisclosure();
   const { teams, maxTeams, status } = tournament;
   const isBeforeDraw = PRE_DRAW_STATUSES.includes(status);
+  const hasRegistration = status === 'registration' || acceptsReplacementTeams(tournament);
   const canAddNamedTeams = isBeforeDraw && !tournament.isOfficial && isOrganizer(tournament, userId);
   const emptyMessage = canAddNamedTeams ? t('registrations.emptyForOrganizer') : t('registrations.empty');
 
@@ -42,7 +44,7 @@ export function TeamsPage({ tournament }: { tournament: TournamentDetail }): Rea
         onRefresh={refetch}
         ListHeaderComponent={
           <>
-            {status === 'registration' && <OwnRegistrations tournament={tournament} />}
+            {hasRegistration && <OwnRegistrations tournament={tournament} />}
             <Section
               title={t('tournamentTabs.teams')}
               detail={
@@ -69,7 +71,7 @@ export function TeamsPage({ tournament }: { tournament: TournamentDetail }): Rea
           </CardSegment>
         )}
       />
-      {status === 'registration' && <RegisterFooter tournament={tournament} />}
+      {hasRegistration && <RegisterFooter tournament={tournament} />}
       <NamedTeamsSheet {...namedTeamsSheet.props} tournament={tournament} />
     </>
   );

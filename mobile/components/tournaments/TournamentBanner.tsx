@@ -1,4 +1,4 @@
-import { PRE_DRAW_STATUSES, type TournamentDetail } from '@cinque/core';
+import { countPlannedTeams, type TournamentDetail } from '@cinque/core';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -13,20 +13,19 @@ import { Icon } from '../ui/Icon';
 export function TournamentBanner({ tournament }: { tournament: TournamentDetail }): ReactNode {
   const { t } = useTranslation();
   const { colors } = useTheme();
-  const { name, status, startDate, endDate, maxTeams, teams, venue } = tournament;
+  const { name, startDate, endDate, venue } = tournament;
   // With the keyboard open, the chat needs the height on a small phone.
   if (useKeyboardState((keyboard) => keyboard.isVisible)) {
     return null;
   }
 
-  const teamCount = PRE_DRAW_STATUSES.includes(status) || teams.length === 0 ? maxTeams : teams.length;
   return (
     <View className="px-4 pb-1">
       <Banner
         title={name}
         subtitle={joinFacts(
           formatDateRange(startDate, endDate),
-          t('tournaments.teamCount', { count: teamCount }),
+          t('tournaments.teamCount', { count: countPlannedTeams(tournament) }),
           venue.cityName,
         )}
         backgroundColor={colors['tournament-banner']}

@@ -1,10 +1,11 @@
-import { PRE_DRAW_STATUSES, SPORT_DEFINITIONS, type TournamentDetail } from '@cinque/core';
+import { buildFormatPlan, countPlannedTeams, PRE_DRAW_STATUSES, SPORT_DEFINITIONS, type TournamentDetail } from '@cinque/core';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useNow } from '../../hooks/useNow';
 import { formatDateTime, formatRelativeDate, formatTimeZoneNote } from '../../utils/dates';
+import { describeFormatPlan } from '../../utils/formatPlanText';
 import { joinFacts } from '../../utils/text';
 import { ListCard } from '../ui/Card';
 import { Icon } from '../ui/Icon';
@@ -32,6 +33,7 @@ export function TournamentFacts({ tournament }: { tournament: TournamentDetail }
       />
       <ListRow
         title={t(`tournamentFormats.${tournament.format}.label`)}
+        subtitle={describeFormatPlan(buildFormatPlan(tournament, countPlannedTeams(tournament)))}
         leading={<Icon name="git-network-outline" color="foreground-muted" />}
       />
       <ListRow
@@ -45,7 +47,7 @@ export function TournamentFacts({ tournament }: { tournament: TournamentDetail }
       />
       {tournament.isOfficial && (
         <ListRow
-          title={t('tournamentForm.official')}
+          title={t('tournamentForm.isOfficial')}
           subtitle={t('tournaments.officialHint')}
           leading={<Icon name="shield-checkmark-outline" color="accent-text" />}
         />

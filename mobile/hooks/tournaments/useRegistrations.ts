@@ -3,6 +3,7 @@ import type { QueryKey, UseQueryResult } from '@tanstack/react-query';
 import { useEffect } from 'react';
 
 import { cacheRecord } from '../../services/recordCache';
+import { navigateBack } from '../../utils/navigation';
 import { useSession } from '../session/useSession';
 import { type ApiMutation, useApiMutation } from '../useApiMutation';
 import { useApiQuery } from '../useApiQuery';
@@ -36,11 +37,7 @@ export function useRegisterTeam(
   const { queryClient } = useSession();
   return useApiMutation({
     sendRequest: (api, request) => api.post(`/tournaments/${tournamentId}/registrations`, request),
-    async onSuccess({ tournament }) {
-      // The screen that opens next looks the new registration up in this list.
-      await queryClient.refetchQueries({ queryKey: getRegistrationsQueryKey(tournamentId) });
-      cacheRecord(queryClient, 'tournament', tournament);
-    },
+    onSuccess: ({ tournament }) => cacheRecord(queryClient, 'tournament', tournament),
   });
 }
 
@@ -68,8 +65,9 @@ export function useRenameNamedTeam(key: RegistrationKey): ApiMutation<Tournament
   return useTournamentMutation((api, request) => api.put(`${getRegistrationPath(key)}/name`, request));
 }
 
+/** Leaves the squad's screen on success, although the socket event may have unmounted its content first. */
 export function useWithdrawRegistration(key: RegistrationKey): ApiMutation<void> {
-  return useApiMutation({ sendRequest: (api) => api.delete(getRegistrationPath(key)) });
+  return useApiMutation({ sendRequest: (api) => api.delete(getRegistrationPath(key)), onSuccess: navigateBack });
 }
 
 export function useRemindSquad(key: RegistrationKey): ApiMutation<{ remindedCount: number }> {

@@ -1,17 +1,22 @@
 import {
   countApprovedTeams,
+  type CreateTournamentRequest,
   getOrganizerStep,
   getTournamentPhase,
   type OrganizerStep,
+  type Rulebook,
   type TournamentDetail,
   type TournamentPhase,
+  type TournamentSettings,
+  type TournamentSummary,
 } from '@cinque/core';
-import type { UseQueryResult } from '@tanstack/react-query';
+import type { UseInfiniteQueryResult, UseQueryResult } from '@tanstack/react-query';
 
 import type { ApiClient } from '../../services/apiClient';
 import { cacheRecord } from '../../services/recordCache';
 import { useSession } from '../session/useSession';
 import { type ApiMutation, useApiMutation } from '../useApiMutation';
+import { usePagedQuery } from '../useApiQuery';
 import { useLiveRecord } from '../useLiveRecord';
 import { useNow } from '../useNow';
 
@@ -46,4 +51,30 @@ export function useTournamentMutation<Variables = void>(
 
 export function useOpenRegistration(tournamentId: string): ApiMutation<TournamentDetail> {
   return useTournamentMutation((api) => api.post(`/tournaments/${tournamentId}/registration-opening`));
+}
+
+export function useCreateTournament(): ApiMutation<TournamentDetail, CreateTournamentRequest> {
+  return useTournamentMutation((api, request) => api.post('/tournaments', request));
+}
+
+export function useEditTournament(tournamentId: string): ApiMutation<TournamentDetail, TournamentSettings> {
+  return useTournamentMutation((api, settings) => api.put(`/tournaments/${tournamentId}`, settings));
+}
+
+export function useCancelTournament(tournamentId: string): ApiMutation<TournamentDetail> {
+  return useTournamentMutation((api) => api.post(`/tournaments/${tournamentId}/cancellation`));
+}
+
+export function useReplaceTournamentCode(tournamentId: string): ApiMutation<TournamentDetail> {
+  return useTournamentMutation((api) => api.post(`/tournaments/${tournamentId}/invite-code`));
+}
+
+/** Passing null removes the rulebook. */
+export function useSetRulebook(tournamentId: string): ApiMutation<TournamentDetail, Rulebook | null> {
+  const path = `/tournaments/${tournamentId}/rulebook`;
+  return useTournamentMutation((api, rulebook) => (rulebook ? api.put(path, rulebook) : api.delete(path)));
+}
+
+export function useOwnTournaments(): UseInfiniteQueryResult<TournamentSummary[]> {
+  return usePagedQuery({ queryKey: ['tournaments', 'own'], path: '/me/tournaments', meta: { isPersisted: true } });
 }

@@ -1,9 +1,9 @@
 export const registrations = {
   register: 'Register a team',
   registerTitle: 'Register',
-  submit: 'Register {{name}}',
+  submit: 'Register team',
   registerAgain: 'Register again',
-  team: 'Team',
+  players: 'Players',
   ownTeam: 'My team',
   group: 'Group {{label}}',
   emptyTitle: 'No teams yet',
@@ -15,7 +15,6 @@ export const registrations = {
   createTeam: 'Create a team',
   sendToCaptain: 'Send to my captain',
   squad: 'Squad',
-  captain: 'Captain',
   selectedCount: '{{selectedCount}} of {{rosterCount}}',
   editSquad: 'Edit squad',
   officialSquadHint:
@@ -47,6 +46,9 @@ export const registrations = {
   reminded_one: 'Reminder sent',
   reminded_other: 'Reminder sent to {{count}} players',
   viewTeam: 'View team',
+  withdrawAfterDraw: 'After the draw, ask an organizer.',
+  replacementHint: 'Your team can take over a spot entered by name or left free.',
+  replaceTeam: 'Give a spot',
   withdraw: 'Withdraw team',
   withdrawTitle: 'Withdraw {{name}}?',
   withdrawMessage:

@@ -1,9 +1,9 @@
 export const registrations = {
   register: 'Iscrivi una squadra',
   registerTitle: 'Iscrizione',
-  submit: 'Iscrivi {{name}}',
+  submit: 'Iscrivi la squadra',
   registerAgain: 'Iscrivi di nuovo',
-  team: 'Squadra',
+  players: 'Giocatori',
   ownTeam: 'La mia',
   group: 'Girone {{label}}',
   emptyTitle: 'Ancora nessuna squadra',
@@ -15,7 +15,6 @@ export const registrations = {
   createTeam: 'Crea una squadra',
   sendToCaptain: 'Manda al capitano',
   squad: 'Lista',
-  captain: 'Capitano',
   selectedCount: '{{selectedCount}} su {{rosterCount}}',
   editSquad: 'Modifica la lista',
   officialSquadHint:
@@ -47,6 +46,9 @@ export const registrations = {
   reminded_one: 'Sollecito inviato',
   reminded_other: 'Sollecito inviato a {{count}} giocatori',
   viewTeam: 'Vai alla squadra',
+  withdrawAfterDraw: 'Dopo il sorteggio, chiedi a un organizzatore.',
+  replacementHint: 'La tua squadra può subentrare a una inserita per nome o ritirata.',
+  replaceTeam: 'Fai subentrare',
   withdraw: 'Ritira la squadra',
   withdrawTitle: 'Ritirare {{name}}?',
   withdrawMessage:

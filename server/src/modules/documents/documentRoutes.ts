@@ -30,9 +30,8 @@ export function createDocumentRouter(context: ServiceContext): Router {
 
   router.put('/me/documents', async (request, response) => {
     const body = saveDocumentsSchema.parse(request.body);
-    response
-      .set(NO_STORE_HEADERS)
-      .json(await saveDocuments(context, { ...body, userId: response.locals.userId }));
+    await saveDocuments(context, { ...body, userId: response.locals.userId });
+    response.status(204).end();
   });
 
   router.delete('/me/documents', async (_request, response) => {

@@ -48,9 +48,8 @@ export async function readPlayerDocuments(
 export function saveDocuments(
   context: ServiceContext,
   input: SaveDocumentsRequest & { userId: string },
-): Promise<IdentityDocuments> {
+): Promise<void> {
   const { userId, documentType, documentNumber, taxCode, imageKey } = input;
-  const updatedAt = context.clock.now();
   const encryptField = (name: string, value: string): Buffer =>
     encryptBytes(context.config.ENCRYPTION_KEY, Buffer.from(value), `${userId}:${name}`);
   const columns = {
@@ -58,7 +57,7 @@ export function saveDocuments(
     encryptedDocumentNumber: encryptField('documentNumber', documentNumber),
     encryptedTaxCode: encryptField('taxCode', taxCode),
     imageKey,
-    updatedAt,
+    updatedAt: context.clock.now(),
   };
 
   return runInTransaction(context, async (transaction) => {
@@ -84,7 +83,6 @@ export function saveDocuments(
       }
       await publishTournamentUpdate(transaction, tournamentId);
     }
-    return { documentType, documentNumber, taxCode, imageKey, updatedAt: updatedAt.toISOString() };
   });
 }
 

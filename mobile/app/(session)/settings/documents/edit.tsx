@@ -1,0 +1,25 @@
+import { useLocalSearchParams } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { DocumentForm } from '../../../../components/documents/DocumentForm';
+import { QueryState } from '../../../../components/ui/QueryState';
+import { Screen } from '../../../../components/ui/Screen';
+import { Skeleton } from '../../../../components/ui/Skeleton';
+import { useOwnDocuments } from '../../../../hooks/documents/useDocuments';
+
+export default function EditDocumentsScreen(): ReactNode {
+  const { t } = useTranslation();
+  const { tournamentId } = useLocalSearchParams<{ tournamentId?: string }>();
+  const query = useOwnDocuments();
+
+  return (
+    <Screen title={t('documents.title')}>
+      <QueryState query={query} skeleton={<Skeleton cardHeights={[84, 72, 72, 72, 140]} />}>
+        {({ documents, requests }) => (
+          <DocumentForm documents={documents} request={requests.find((request) => request.tournamentId === tournamentId)} />
+        )}
+      </QueryState>
+    </Screen>
+  );
+}

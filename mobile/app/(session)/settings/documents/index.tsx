@@ -1,0 +1,26 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { OwnDocumentsContent, OwnDocumentsMenu } from '../../../../components/documents/OwnDocumentsContent';
+import { QueryState } from '../../../../components/ui/QueryState';
+import { Screen } from '../../../../components/ui/Screen';
+import { ScrollBody } from '../../../../components/ui/ScrollBody';
+import { Skeleton } from '../../../../components/ui/Skeleton';
+import { useOwnDocuments } from '../../../../hooks/documents/useDocuments';
+
+export default function OwnDocumentsScreen(): ReactNode {
+  const { t } = useTranslation();
+  const query = useOwnDocuments();
+
+  return (
+    <Screen title={t('documents.title')} action={query.data?.documents && <OwnDocumentsMenu />}>
+      <QueryState query={query} skeleton={<Skeleton cardHeights={[260]} rowCount={2} />}>
+        {(ownDocuments) => (
+          <ScrollBody onRefresh={query.refetch}>
+            <OwnDocumentsContent {...ownDocuments} />
+          </ScrollBody>
+        )}
+      </QueryState>
+    </Screen>
+  );
+}

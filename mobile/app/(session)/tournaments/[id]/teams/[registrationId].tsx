@@ -1,0 +1,21 @@
+import { useLocalSearchParams } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { SquadContent } from '../../../../../components/registrations/SquadContent';
+import { SquadMenu } from '../../../../../components/registrations/SquadMenu';
+import { TournamentScreenFrame } from '../../../../../components/tournaments/TournamentScreenFrame';
+
+export default function SquadScreen(): ReactNode {
+  const { t } = useTranslation();
+  const { registrationId } = useLocalSearchParams<{ registrationId: string }>();
+
+  return (
+    <TournamentScreenFrame
+      title={t('registrations.squad')}
+      renderAction={(tournament) => <SquadMenu tournament={tournament} registrationId={registrationId} />}
+    >
+      {(tournament) => <SquadContent tournament={tournament} registrationId={registrationId} />}
+    </TournamentScreenFrame>
+  );
+}

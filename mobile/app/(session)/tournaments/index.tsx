@@ -1,0 +1,43 @@
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { TournamentRow } from '../../../components/tournaments/OwnTournaments';
+import { Button } from '../../../components/ui/Button';
+import { CardSegment } from '../../../components/ui/Card';
+import { EmptyState } from '../../../components/ui/EmptyState';
+import { QueryState } from '../../../components/ui/QueryState';
+import { Screen } from '../../../components/ui/Screen';
+import { Skeleton } from '../../../components/ui/Skeleton';
+import { VirtualList } from '../../../components/ui/VirtualList';
+import { useOwnTournaments } from '../../../hooks/tournaments/useTournaments';
+
+export default function OwnTournamentsScreen(): ReactNode {
+  const { t } = useTranslation();
+  const query = useOwnTournaments();
+
+  return (
+    <Screen title={t('tournaments.mine')}>
+      <QueryState query={query} skeleton={<Skeleton rowCount={6} />}>
+        {(tournaments) => (
+          <VirtualList
+            data={tournaments}
+            keyExtractor={(tournament) => tournament.id}
+            paging={query}
+            onRefresh={query.refetch}
+            renderItem={({ item, index }) => (
+              <CardSegment isFirst={index === 0} isLast={index === tournaments.length - 1}>
+                <TournamentRow tournament={item} />
+              </CardSegment>
+            )}
+            ListEmptyComponent={
+              <EmptyState icon="trophy-outline" title={t('tournaments.emptyTitle')} message={t('tournaments.emptyMessage')}>
+                <Button icon="add" label={t('tournamentForm.create')} onPress={() => router.push('/tournaments/new')} />
+              </EmptyState>
+            }
+          />
+        )}
+      </QueryState>
+    </Screen>
+  );
+}

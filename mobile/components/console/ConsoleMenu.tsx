@@ -1,0 +1,64 @@
+import { ACTIVE_TOURNAMENT_STATUSES, type TournamentDetail } from '@cinque/core';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useCancelTournament, useReplaceTournamentCode } from '../../hooks/tournaments/useTournaments';
+import { useAdapters } from '../../hooks/useAdapters';
+import { useDisclosure } from '../../hooks/useDisclosure';
+import { EditTournamentSheet } from '../tournamentForm/EditTournamentSheet';
+import { ActionSheet } from '../ui/ActionSheet';
+import { ConfirmDialog } from '../ui/ConfirmDialog';
+import { IconButton } from '../ui/IconButton';
+
+export function ConsoleMenu({ tournament }: { tournament: TournamentDetail }): ReactNode {
+  const { t } = useTranslation();
+  const { toast } = useAdapters();
+  const menu = useDisclosure();
+  const editSheet = useDisclosure();
+  const codeDialog = useDisclosure();
+  const cancelDialog = useDisclosure();
+  const replaceCode = useReplaceTournamentCode(tournament.id);
+  const cancelTournament = useCancelTournament(tournament.id);
+  if (!ACTIVE_TOURNAMENT_STATUSES.includes(tournament.status)) {
+    return null;
+  }
+
+  function announceNewCode({ invite }: TournamentDetail): void {
+    codeDialog.close();
+    toast.showToast({ text: t('organizerConsole.codeReplaced', { code: invite.code }) });
+  }
+
+  return (
+    <>
+      <IconButton icon="ellipsis-horizontal" label={t('common.moreActions')} onPress={menu.open} />
+      <ActionSheet
+        {...menu.props}
+        title={tournament.name}
+        actions={[
+          { icon: 'create-outline', label: t('tournamentForm.edit'), onPress: editSheet.open },
+          { icon: 'sync-outline', label: t('organizerConsole.replaceCode'), onPress: codeDialog.open },
+          { icon: 'close-circle-outline', label: t('organizerConsole.cancel'), isDestructive: true, onPress: cancelDialog.open },
+        ]}
+      />
+      <EditTournamentSheet {...editSheet.props} tournament={tournament} />
+      <ConfirmDialog
+        {...codeDialog.props}
+        title={t('organizerConsole.replaceCodeTitle')}
+        message={t('organizerConsole.replaceCodeMessage')}
+        confirmLabel={t('organizerConsole.replaceCodeConfirm')}
+        isLoading={replaceCode.isPending}
+        onConfirm={() => replaceCode.mutate(undefined, { onSuccess: announceNewCode })}
+      />
+      <ConfirmDialog
+        {...cancelDialog.props}
+        isDestructive
+        title={t('organizerConsole.cancelTitle', { name: tournament.name })}
+        message={t('organizerConsole.cancelMessage')}
+        confirmLabel={t('organizerConsole.cancel')}
+        cancelLabel={t('organizerConsole.keep')}
+        isLoading={cancelTournament.isPending}
+        onConfirm={cancelTournament.mutate}
+      />
+    </>
+  );
+}

@@ -1,0 +1,106 @@
+import type { DocumentRequest, OwnDocuments } from '@cinque/core';
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useDeleteDocuments, useSetDocumentSharing } from '../../hooks/documents/useDocuments';
+import { useDisclosure } from '../../hooks/useDisclosure';
+import { joinFacts } from '../../utils/text';
+import { ActionSheet } from '../ui/ActionSheet';
+import { Button } from '../ui/Button';
+import { ListCard } from '../ui/Card';
+import { ConfirmDialog } from '../ui/ConfirmDialog';
+import { EmptyState } from '../ui/EmptyState';
+import { Icon } from '../ui/Icon';
+import { IconButton } from '../ui/IconButton';
+import { ListRow } from '../ui/ListRow';
+import { Notice } from '../ui/Notice';
+import { Section } from '../ui/Section';
+import { SwitchRow } from '../ui/SwitchRow';
+import { DocumentCard } from './DocumentCard';
+
+function openDocumentForm(): void {
+  router.push('/settings/documents/edit');
+}
+
+export function OwnDocumentsContent({ documents, requests }: OwnDocuments): ReactNode {
+  const { t } = useTranslation();
+
+  return (
+    <>
+      {documents ? (
+        <>
+          <DocumentCard documents={documents} />
+          <Section title={t('documents.sharing')}>
+            {requests.length === 0 ? (
+              <Notice icon="lock-closed-outline" message={t('documents.notRequested')} />
+            ) : (
+              <ListCard>
+                {requests.map((request) => (
+                  <SharingRow key={request.tournamentId} request={request} />
+                ))}
+              </ListCard>
+            )}
+          </Section>
+        </>
+      ) : (
+        <EmptyState icon="id-card-outline" title={t('documents.emptyTitle')} message={t('documents.privacy')}>
+          <Button icon="add" label={t('documents.add')} onPress={openDocumentForm} />
+        </EmptyState>
+      )}
+      <ListCard>
+        <ListRow
+          title={t('documents.views')}
+          subtitle={t('documents.viewsHint')}
+          leading={<Icon name="eye-outline" color="foreground-muted" />}
+          onPress={() => router.push('/settings/documents/views')}
+        />
+      </ListCard>
+    </>
+  );
+}
+
+function SharingRow({ request }: { request: DocumentRequest }): ReactNode {
+  const { t } = useTranslation();
+  const setSharing = useSetDocumentSharing(request.tournamentId);
+  return (
+    <SwitchRow
+      className="px-4 py-3"
+      label={request.tournamentName}
+      description={joinFacts(t(`documents.status.${request.status}`), request.teamName)}
+      value={request.status === 'shared'}
+      isDisabled={setSharing.isPending}
+      onChange={setSharing.mutate}
+    />
+  );
+}
+
+export function OwnDocumentsMenu(): ReactNode {
+  const { t } = useTranslation();
+  const menu = useDisclosure();
+  const deletionDialog = useDisclosure();
+  const deleteDocuments = useDeleteDocuments();
+
+  return (
+    <>
+      <IconButton icon="ellipsis-horizontal" label={t('common.moreActions')} onPress={menu.open} />
+      <ActionSheet
+        {...menu.props}
+        title={t('documents.title')}
+        actions={[
+          { icon: 'create-outline', label: t('documents.edit'), onPress: openDocumentForm },
+          { icon: 'trash-outline', label: t('documents.delete'), isDestructive: true, onPress: deletionDialog.open },
+        ]}
+      />
+      <ConfirmDialog
+        {...deletionDialog.props}
+        isDestructive
+        title={t('documents.deleteTitle')}
+        message={t('documents.deleteMessage')}
+        confirmLabel={t('documents.delete')}
+        isLoading={deleteDocuments.isPending}
+        onConfirm={() => deleteDocuments.mutate(undefined, { onSuccess: deletionDialog.close })}
+      />
+    </>
+  );
+}

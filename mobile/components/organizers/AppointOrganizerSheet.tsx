@@ -1,0 +1,84 @@
+import { findUserTeam, foldSearchText, type TournamentDetail, type UserSummary } from '@cinque/core';
+import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { useShareInvite } from '../../hooks/invites/useInvites';
+import { useAppointOrganizer, useOrganizerCandidates } from '../../hooks/tournaments/useOrganizers';
+import type { DisclosureProps } from '../../hooks/useDisclosure';
+import { getTournamentSummary } from '../../utils/tournamentTexts';
+import { Avatar } from '../ui/Avatar';
+import { Button } from '../ui/Button';
+import { CardSegment } from '../ui/Card';
+import { ConfirmDialog } from '../ui/ConfirmDialog';
+import { EmptyState } from '../ui/EmptyState';
+import { ListRow } from '../ui/ListRow';
+import { QueryState } from '../ui/QueryState';
+import { Sheet } from '../ui/Sheet';
+import { Skeleton } from '../ui/Skeleton';
+import { TextField } from '../ui/TextField';
+import { VirtualList } from '../ui/VirtualList';
+
+export function AppointOrganizerSheet({ tournament, ...sheetProps }: DisclosureProps & { tournament: TournamentDetail }): ReactNode {
+  const { t } = useTranslation();
+  const appointOrganizer = useAppointOrganizer(tournament.id);
+  const [candidate, setCandidate] = useState<UserSummary | null>(null);
+
+  function closeAll(): void {
+    setCandidate(null);
+    sheetProps.onClose();
+  }
+
+  return (
+    <>
+      <Sheet {...sheetProps} isFullHeight title={t('organizers.appoint')} subtitle={t('organizers.candidatesHint')}>
+        <CandidateSearch tournament={tournament} onSelect={setCandidate} />
+      </Sheet>
+      {candidate && (
+        <ConfirmDialog
+          isOpen
+          title={t('organizers.appointTitle', { name: candidate.displayName })}
+          message={t(tournament.isOfficial ? 'organizers.officialRights' : 'organizers.rights')}
+          confirmLabel={t('organizers.appointConfirm')}
+          isLoading={appointOrganizer.isPending}
+          onClose={() => setCandidate(null)}
+          onConfirm={() => appointOrganizer.mutate(candidate.id, { onSuccess: closeAll })}
+        />
+      )}
+    </>
+  );
+}
+
+function CandidateSearch({ tournament, onSelect }: { tournament: TournamentDetail; onSelect: (user: UserSummary) => void }): ReactNode {
+  const { t } = useTranslation();
+  const shareInvite = useShareInvite();
+  const query = useOrganizerCandidates(tournament.id);
+  const [searchText, setSearchText] = useState('');
+  const users = query.data?.filter((user) => foldSearchText(user.displayName).includes(foldSearchText(searchText))) ?? [];
+
+  return (
+    <>
+      <View className="px-4 pt-2">
+        <TextField icon="search" label={t('organizers.search')} placeholder={t('organizers.search')} autoCorrect={false} returnKeyType="search" value={searchText} onChange={setSearchText} />
+      </View>
+      <QueryState query={query} skeleton={<Skeleton rowCount={5} />}>
+        {() => (
+          <VirtualList
+            data={users}
+            keyExtractor={(user) => user.id}
+            renderItem={({ item, index }) => (
+              <CardSegment isFirst={index === 0} isLast={index === users.length - 1}>
+                <ListRow title={item.displayName} subtitle={findUserTeam(tournament, item.id)?.name} leading={<Avatar user={item} />} onPress={() => onSelect(item)} />
+              </CardSegment>
+            )}
+            ListEmptyComponent={
+              <EmptyState icon="people-outline" title={t('organizers.noCandidates')} message={t('organizers.noCandidatesHint')}>
+                <Button variant="secondary" icon="share-outline" label={t('invites.share')} onPress={() => shareInvite(tournament.invite, getTournamentSummary(tournament))} />
+              </EmptyState>
+            }
+          />
+        )}
+      </QueryState>
+    </>
+  );
+}

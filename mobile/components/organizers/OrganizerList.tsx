@@ -1,0 +1,76 @@
+import { ACTIVE_TOURNAMENT_STATUSES, type TournamentDetail, type UserSummary } from '@cinque/core';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useSession } from '../../hooks/session/useSession';
+import { useRemoveOrganizer } from '../../hooks/tournaments/useOrganizers';
+import { useDisclosure } from '../../hooks/useDisclosure';
+import { getDisplayName } from '../../utils/text';
+import { Avatar } from '../ui/Avatar';
+import { Button } from '../ui/Button';
+import { ListCard } from '../ui/Card';
+import { ConfirmDialog } from '../ui/ConfirmDialog';
+import { Footer } from '../ui/Footer';
+import { ListRow } from '../ui/ListRow';
+import { Notice } from '../ui/Notice';
+import { ScrollBody } from '../ui/ScrollBody';
+import { TextButton } from '../ui/TextButton';
+import { AppointOrganizerSheet } from './AppointOrganizerSheet';
+
+export function OrganizerList({ tournament }: { tournament: TournamentDetail }): ReactNode {
+  const { t } = useTranslation();
+  const appointSheet = useDisclosure();
+
+  return (
+    <>
+      <ScrollBody>
+        <ListCard>
+          {tournament.organizers.map((organizer) => (
+            <OrganizerRow key={organizer.id} tournament={tournament} organizer={organizer} />
+          ))}
+        </ListCard>
+        <Notice message={t(tournament.isOfficial ? 'organizers.officialRights' : 'organizers.rights')} />
+      </ScrollBody>
+      {ACTIVE_TOURNAMENT_STATUSES.includes(tournament.status) && (
+        <Footer>
+          <Button icon="person-add-outline" label={t('organizers.appoint')} onPress={appointSheet.open} />
+        </Footer>
+      )}
+      <AppointOrganizerSheet {...appointSheet.props} tournament={tournament} />
+    </>
+  );
+}
+
+function OrganizerRow({ tournament, organizer }: { tournament: TournamentDetail; organizer: UserSummary }): ReactNode {
+  const { t } = useTranslation();
+  const { userId } = useSession();
+  const dialog = useDisclosure();
+  const removeOrganizer = useRemoveOrganizer(tournament.id);
+  const name = getDisplayName(organizer);
+  const avatar = <Avatar user={organizer} />;
+  if (tournament.organizers.length === 1) {
+    return <ListRow title={name} subtitle={t('organizers.lastOrganizer')} leading={avatar} />;
+  }
+
+  const actionName = organizer.id === userId ? 'leave' : 'remove';
+  const label = t(`organizers.${actionName}`);
+  return (
+    <>
+      <ListRow
+        title={name}
+        subtitle={organizer.id === userId ? t('organizers.you') : undefined}
+        leading={avatar}
+        action={<TextButton color="danger-text" label={label} accessibilityLabel={`${label}, ${name}`} onPress={dialog.open} />}
+      />
+      <ConfirmDialog
+        {...dialog.props}
+        isDestructive
+        title={t(`organizers.${actionName}Title`, { name })}
+        message={t(`organizers.${actionName}Message`)}
+        confirmLabel={label}
+        isLoading={removeOrganizer.isPending}
+        onConfirm={() => removeOrganizer.mutate(organizer.id)}
+      />
+    </>
+  );
+}

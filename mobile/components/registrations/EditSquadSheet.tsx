@@ -1,0 +1,75 @@
+import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useTeam } from '../../hooks/teams/useTeams';
+import { useUpdateSquad } from '../../hooks/tournaments/useRegistrations';
+import type { DisclosureProps } from '../../hooks/useDisclosure';
+import { describeError } from '../../locales/errorTexts';
+import type { RequestError } from '../../services/requestError';
+import { describeShortSquad } from '../../utils/tournamentTexts';
+import { Button } from '../ui/Button';
+import { Notice } from '../ui/Notice';
+import { QueryState } from '../ui/QueryState';
+import { Sheet, SheetBody, SheetFooter } from '../ui/Sheet';
+import { Skeleton } from '../ui/Skeleton';
+import { getRegistrationKey, type RegistrationProps } from './RegistrationRow';
+import { SquadPicker } from './SquadPicker';
+
+type EditSquadProps = RegistrationProps & DisclosureProps & { teamId: string };
+
+export function EditSquadSheet(props: EditSquadProps): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <Sheet
+      isOpen={props.isOpen}
+      onClose={props.onClose}
+      title={t('registrations.editSquad')}
+      subtitle={props.tournament.isOfficial ? t('errors.SQUAD_TRIM_NOT_ALLOWED') : props.registration.name}
+    >
+      <EditSquadForm {...props} />
+    </Sheet>
+  );
+}
+
+function EditSquadForm(props: EditSquadProps): ReactNode {
+  const { tournament, registration, teamId, onClose } = props;
+  const { t } = useTranslation();
+  const teamQuery = useTeam(teamId);
+  const updateSquad = useUpdateSquad(getRegistrationKey(props));
+  const currentIds = registration.squad.map((member) => member.user.id);
+  const [chosenIds, setChosenIds] = useState(currentIds);
+  const [refusal, setRefusal] = useState<RequestError | null>(null);
+
+  const playerIds = chosenIds.filter((id) => teamQuery.data?.members.some((member) => member.user.id === id));
+  const shortSquadNote = describeShortSquad(tournament, playerIds.length);
+  const warning = shortSquadNote ?? (refusal && describeError(refusal));
+
+  return (
+    <QueryState query={teamQuery} skeleton={<Skeleton rowCount={5} />}>
+      {(team) => (
+        <>
+          <SheetBody>
+            <SquadPicker
+              members={team.members}
+              value={playerIds}
+              lockedIds={tournament.isOfficial ? currentIds : []}
+              onChange={(ids) => {
+                setChosenIds(ids);
+                setRefusal(null);
+              }}
+            />
+          </SheetBody>
+          <SheetFooter>
+            {warning ? <Notice tone="warning" message={warning} /> : null}
+            <Button
+              label={t('common.save')}
+              isDisabled={shortSquadNote !== undefined}
+              isLoading={updateSquad.isPending}
+              onPress={() => updateSquad.mutate({ playerIds }, { onSuccess: onClose, onRefusal: setRefusal })}
+            />
+          </SheetFooter>
+        </>
+      )}
+    </QueryState>
+  );
+}

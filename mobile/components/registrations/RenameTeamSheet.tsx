@@ -1,0 +1,44 @@
+import { renameNamedTeamSchema } from '@cinque/core';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useRenameNamedTeam } from '../../hooks/tournaments/useRegistrations';
+import type { DisclosureProps } from '../../hooks/useDisclosure';
+import { useSchemaForm } from '../../hooks/useSchemaForm';
+import { Button } from '../ui/Button';
+import { FormField } from '../ui/Field';
+import { Sheet, SheetBody, SheetFooter } from '../ui/Sheet';
+import { TextField } from '../ui/TextField';
+import { getRegistrationKey, type RegistrationProps } from './RegistrationRow';
+
+export function RenameTeamSheet({ isOpen, onClose, ...props }: RegistrationProps & DisclosureProps): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <Sheet isOpen={isOpen} onClose={onClose} title={t('namedTeams.rename')}>
+      <RenameTeamForm {...props} onSaved={onClose} />
+    </Sheet>
+  );
+}
+
+function RenameTeamForm({ onSaved, ...props }: RegistrationProps & { onSaved: () => void }): ReactNode {
+  const { t } = useTranslation();
+  const renameTeam = useRenameNamedTeam(getRegistrationKey(props));
+  const form = useSchemaForm({ schema: renameNamedTeamSchema, defaultValues: { name: props.registration.name } });
+
+  function submitName(): void {
+    form.submitForm((request) => renameTeam.mutate(request, { onSuccess: onSaved, onRefusal: form.showRefusal }));
+  }
+
+  return (
+    <>
+      <SheetBody>
+        <FormField control={form.control} name="name" label={t('namedTeams.name')}>
+          {(field) => <TextField {...field} autoCapitalize="words" returnKeyType="done" onSubmitEditing={submitName} />}
+        </FormField>
+      </SheetBody>
+      <SheetFooter>
+        <Button label={t('common.save')} isLoading={renameTeam.isPending} onPress={submitName} />
+      </SheetFooter>
+    </>
+  );
+}

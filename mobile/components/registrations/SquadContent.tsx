@@ -1,0 +1,85 @@
+import { ACTIVE_TOURNAMENT_STATUSES, isOrganizer, type TournamentDetail } from '@cinque/core';
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useSession } from '../../hooks/session/useSession';
+import { useRegistrations } from '../../hooks/tournaments/useRegistrations';
+import { useDisclosure } from '../../hooks/useDisclosure';
+import { TeamBanner } from '../teams/TeamBanner';
+import { Button } from '../ui/Button';
+import { EmptyState } from '../ui/EmptyState';
+import { Footer } from '../ui/Footer';
+import { Notice } from '../ui/Notice';
+import { QueryState } from '../ui/QueryState';
+import { ScrollBody } from '../ui/ScrollBody';
+import { Skeleton } from '../ui/Skeleton';
+import { EditSquadSheet } from './EditSquadSheet';
+import { RegistrationDecision } from './RegistrationDecision';
+import { REGISTRATION_TONES, type RegistrationProps } from './RegistrationRow';
+import { SquadSection } from './SquadSection';
+
+export function SquadContent({ tournament, registrationId }: { tournament: TournamentDetail; registrationId: string }): ReactNode {
+  const { t } = useTranslation();
+  const query = useRegistrations(tournament);
+  const registration = query.data?.find(({ id }) => id === registrationId);
+
+  if (registration === undefined) {
+    return (
+      // The cached list may predate this registration, so it counts only after the refetch.
+      <QueryState query={{ ...query, data: query.isFetching || query.isError ? undefined : query.data }} skeleton={<Skeleton cardHeights={[104]} rowCount={6} />}>
+        {() => (
+          <ScrollBody>
+            <EmptyState icon="shirt-outline" title={t('errors.REGISTRATION_NOT_FOUND')}>
+              <Button variant="secondary" label={t('tournaments.view')} onPress={() => router.dismissTo(`/tournaments/${tournament.id}?tab=teams`)} />
+            </EmptyState>
+          </ScrollBody>
+        )}
+      </QueryState>
+    );
+  }
+
+  const { status, refusalReason, squad } = registration;
+  return (
+    <>
+      <ScrollBody onRefresh={query.refetch}>
+        <TeamBanner team={registration} subtitle={tournament.name} />
+        {status !== 'approved' && <Notice tone={REGISTRATION_TONES[status]} message={t(`registrations.statusNotice.${status}`, { reason: refusalReason })} />}
+        {squad.length > 0 && <SquadSection tournament={tournament} registration={registration} />}
+        {squad.length === 0 && status === 'approved' && (
+          <EmptyState icon="people-outline" title={t('namedTeams.noSquadTitle')} message={t('namedTeams.noSquadMessage')} />
+        )}
+      </ScrollBody>
+      {ACTIVE_TOURNAMENT_STATUSES.includes(tournament.status) && <SquadFooter tournament={tournament} registration={registration} />}
+    </>
+  );
+}
+
+function SquadFooter(props: RegistrationProps): ReactNode {
+  const { t } = useTranslation();
+  const { userId } = useSession();
+  const editSheet = useDisclosure();
+  const { tournament, registration } = props;
+  const { status, teamId, captainId } = registration;
+
+  if (status === 'pending' && isOrganizer(tournament, userId)) {
+    return (
+      <Footer>
+        <RegistrationDecision {...props} />
+      </Footer>
+    );
+  }
+  if (captainId !== userId || teamId === null || status === 'withdrawn') {
+    return null;
+  }
+  return (
+    <Footer>
+      {status === 'refused' ? (
+        <Button label={t('registrations.registerAgain')} onPress={() => router.push(`/tournaments/${tournament.id}/register`)} />
+      ) : (
+        <Button variant="secondary" icon="create-outline" label={t('registrations.editSquad')} onPress={editSheet.open} />
+      )}
+      <EditSquadSheet {...props} {...editSheet.props} teamId={teamId} />
+    </Footer>
+  );
+}

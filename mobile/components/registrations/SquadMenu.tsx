@@ -1,0 +1,84 @@
+import { ACTIVE_TOURNAMENT_STATUSES, isOrganizer, PRE_DRAW_STATUSES, type TournamentDetail } from '@cinque/core';
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useSession } from '../../hooks/session/useSession';
+import { useRegistrations, useWithdrawRegistration } from '../../hooks/tournaments/useRegistrations';
+import { type DisclosureProps, useDisclosure } from '../../hooks/useDisclosure';
+import { ActionSheet, type SheetAction } from '../ui/ActionSheet';
+import { ConfirmDialog } from '../ui/ConfirmDialog';
+import { IconButton } from '../ui/IconButton';
+import { RefusalSheet } from './RegistrationDecision';
+import { getRegistrationKey, type RegistrationProps } from './RegistrationRow';
+import { RenameTeamSheet } from './RenameTeamSheet';
+
+export function SquadMenu({ tournament, registrationId }: { tournament: TournamentDetail; registrationId: string }): ReactNode {
+  const { t } = useTranslation();
+  const { userId } = useSession();
+  const menu = useDisclosure();
+  const renameSheet = useDisclosure();
+  const refusalSheet = useDisclosure();
+  const withdrawalDialog = useDisclosure();
+  const registration = useRegistrations(tournament).data?.find(({ id }) => id === registrationId);
+  if (registration === undefined) {
+    return null;
+  }
+
+  const { teamId, status } = registration;
+  const isActive = ACTIVE_TOURNAMENT_STATUSES.includes(tournament.status);
+  const isBeforeDraw = PRE_DRAW_STATUSES.includes(tournament.status);
+  const canOrganize = isActive && isOrganizer(tournament, userId);
+  const canWithdraw = isActive && registration.captainId === userId && status !== 'withdrawn';
+
+  const actions: (SheetAction | false)[] = [
+    teamId !== null && { icon: 'shirt-outline', label: t('registrations.viewTeam'), onPress: () => router.push(`/teams/${teamId}`) },
+    canOrganize && teamId === null && { icon: 'create-outline', label: t('namedTeams.rename'), onPress: renameSheet.open },
+    canOrganize && isBeforeDraw && status === 'approved' && {
+      icon: 'trash-outline',
+      label: t('namedTeams.remove'),
+      isDestructive: true,
+      // A registered team is owed a reason.
+      onPress: teamId === null ? withdrawalDialog.open : refusalSheet.open,
+    },
+    canWithdraw && {
+      icon: 'exit-outline',
+      label: t('registrations.withdraw'),
+      isDestructive: true,
+      disabledReason: !isBeforeDraw && status === 'approved' ? t('registrations.withdrawAfterDraw') : undefined,
+      onPress: withdrawalDialog.open,
+    },
+  ];
+
+  return (
+    actions.some(Boolean) && (
+      <>
+        <IconButton icon="ellipsis-horizontal" label={t('common.moreActions')} onPress={menu.open} />
+        <ActionSheet {...menu.props} title={registration.name} actions={actions} />
+        <RenameTeamSheet {...renameSheet.props} tournament={tournament} registration={registration} />
+        <RefusalSheet {...refusalSheet.props} tournament={tournament} registration={registration} />
+        <WithdrawalDialog {...withdrawalDialog.props} tournament={tournament} registration={registration} />
+      </>
+    )
+  );
+}
+
+function WithdrawalDialog({ isOpen, onClose, ...props }: RegistrationProps & DisclosureProps): ReactNode {
+  const { t } = useTranslation();
+  const withdraw = useWithdrawRegistration(getRegistrationKey(props));
+  const { name, teamId } = props.registration;
+  const textKey = teamId === null ? 'namedTeams.remove' : 'registrations.withdraw';
+
+  return (
+    <ConfirmDialog
+      isOpen={isOpen}
+      onClose={onClose}
+      isDestructive
+      title={t(`${textKey}Title`, { name })}
+      message={t(`${textKey}Message`)}
+      confirmLabel={t(textKey)}
+      isLoading={withdraw.isPending}
+      onConfirm={withdraw.mutate}
+    />
+  );
+}

@@ -1,0 +1,67 @@
+import { getTournamentPhase, type TournamentSummary } from '@cinque/core';
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useNow } from '../../hooks/useNow';
+import { i18n } from '../../locales/i18n';
+import { formatDateRange } from '../../utils/dates';
+import { joinFacts } from '../../utils/text';
+import { Badge } from '../ui/Badge';
+import { ListCard } from '../ui/Card';
+import { IconTile } from '../ui/IconTile';
+import { ListRow } from '../ui/ListRow';
+import { Section } from '../ui/Section';
+import { TournamentPhaseBadge } from './TournamentPhaseBadge';
+
+const MAX_HOME_ROWS = 4;
+
+export function OwnTournamentsSection({ tournaments }: { tournaments: TournamentSummary[] }): ReactNode {
+  const { t } = useTranslation();
+  if (tournaments.length === 0) {
+    return null;
+  }
+
+  const hasMore = tournaments.length > MAX_HOME_ROWS;
+  const seeAllAction = { label: t('common.seeAll'), accessibilityLabel: t('tournaments.seeAll'), onPress: () => router.push('/tournaments') };
+  return (
+    <Section title={t('tournaments.mine')} detail={hasMore ? undefined : tournaments.length} action={hasMore ? seeAllAction : undefined}>
+      <ListCard>
+        {tournaments.slice(0, MAX_HOME_ROWS).map((tournament) => (
+          <TournamentRow key={tournament.id} tournament={tournament} />
+        ))}
+      </ListCard>
+    </Section>
+  );
+}
+
+export function TournamentRow({ tournament }: { tournament: TournamentSummary }): ReactNode {
+  const { t } = useTranslation();
+  const phase = getTournamentPhase(tournament, useNow());
+  const { approvedTeamCount, maxTeams } = tournament;
+  const isClosed = phase === 'finished' || phase === 'cancelled';
+
+  return (
+    <ListRow
+      title={tournament.name}
+      subtitle={describeTournament(tournament)}
+      leading={<IconTile icon="trophy" tone={isClosed ? 'neutral' : 'primary'} />}
+      trailing={phase === 'open' ? <Badge tone="accent" label={t('tournaments.countOfMaximum', { approvedTeamCount, maxTeams })} /> : <TournamentPhaseBadge phase={phase} />}
+      onPress={() => router.push(`/tournaments/${tournament.id}`)}
+    />
+  );
+}
+
+function describeTournament({ status, ownStanding, pendingRegistrationCount, startDate, endDate, cityName }: TournamentSummary): string {
+  if (ownStanding !== null) {
+    const { points, groupLabel } = ownStanding;
+    const rank = i18n.t('matchWaitlist.position', { count: ownStanding.rank, ordinal: true });
+    return joinFacts(
+      groupLabel === null ? rank : i18n.t('tournaments.rankInGroup', { rank, groupLabel }),
+      i18n.t('tournaments.points', { count: points }),
+    );
+  }
+  return status === 'registration' && pendingRegistrationCount > 0
+    ? i18n.t('tournaments.pendingCount', { count: pendingRegistrationCount })
+    : joinFacts(formatDateRange(startDate, endDate), cityName);
+}

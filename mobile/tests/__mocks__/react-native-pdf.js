@@ -1,0 +1,5 @@
+const { View } = require('react-native');
+
+module.exports = function Pdf(props) {
+  return <View testID="pdf" {...props} />;
+};
