@@ -7,6 +7,8 @@ import { fakeGeolocation } from './fakes/fakeGeolocation';
 import { fakeImagePicker } from './fakes/fakeImagePicker';
 import { fakeLocalFiles } from './fakes/fakeLocalFiles';
 import { fakeNetwork } from './fakes/fakeNetwork';
+import { fakePdfPicker } from './fakes/fakePdfPicker';
+import { fakePdfViewer } from './fakes/fakePdfViewer';
 import { fakePush } from './fakes/fakePush';
 import { fakeSecureStorage, fakeCacheStorage } from './fakes/fakeStorage';
 import { fakeSystemSettings } from './fakes/fakeSystemSettings';
@@ -21,6 +23,8 @@ export const previewAdapters: DeviceAdapters = {
   imagePicker: fakeImagePicker,
   localFiles: fakeLocalFiles,
   network: fakeNetwork,
+  pdfPicker: fakePdfPicker,
+  pdfViewer: fakePdfViewer,
   push: fakePush,
   secureStorage: fakeSecureStorage,
   cacheStorage: fakeCacheStorage,

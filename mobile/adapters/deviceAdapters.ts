@@ -6,6 +6,8 @@ import type { ImagePickerAdapter } from './imagePicker';
 import type { LocalFilesAdapter } from './localFiles';
 import type { MapAdapter } from './map';
 import type { NetworkAdapter } from './network';
+import type { PdfPickerAdapter } from './pdfPicker';
+import type { PdfViewerAdapter } from './pdfViewer';
 import type { PushAdapter } from './push';
 import type { SecureStorageAdapter } from './secureStorage';
 import type { SystemSettingsAdapter } from './systemSettings';
@@ -22,6 +24,8 @@ export interface DeviceAdapters {
   localFiles: LocalFilesAdapter;
   map: MapAdapter;
   network: NetworkAdapter;
+  pdfPicker: PdfPickerAdapter;
+  pdfViewer: PdfViewerAdapter;
   push: PushAdapter;
   secureStorage: SecureStorageAdapter;
   systemSettings: SystemSettingsAdapter;

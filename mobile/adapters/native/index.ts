@@ -7,6 +7,8 @@ import { nativeImagePicker } from './nativeImagePicker';
 import { nativeLocalFiles } from './nativeLocalFiles';
 import { nativeMap } from './nativeMap';
 import { nativeNetwork } from './nativeNetwork';
+import { nativePdfPicker } from './nativePdfPicker';
+import { nativePdfViewer } from './nativePdfViewer';
 import { nativePush } from './nativePush';
 import { nativeSecureStorage } from './nativeSecureStorage';
 import { nativeSystemSettings } from './nativeSystemSettings';
@@ -22,6 +24,8 @@ export const nativeAdapters: DeviceAdapters = {
   localFiles: nativeLocalFiles,
   map: nativeMap,
   network: nativeNetwork,
+  pdfPicker: nativePdfPicker,
+  pdfViewer: nativePdfViewer,
   push: nativePush,
   secureStorage: nativeSecureStorage,
   systemSettings: nativeSystemSettings,
