@@ -1,6 +1,8 @@
 import { once } from 'node:events';
 import type { Server } from 'node:http';
+import { createRequire } from 'node:module';
 import type { Socket } from 'node:net';
+import { dirname } from 'node:path';
 
 import express, { type RequestHandler } from 'express';
 import { createProxyMiddleware } from 'http-proxy-middleware';
@@ -10,7 +12,9 @@ import type { FakeMailer } from '../fakes/server/fakeMailer';
 import type { FakePushTransport } from '../fakes/server/fakePushTransport';
 import { LOOPBACK_ADDRESS } from '../network';
 import { DEMO_ACCOUNTS } from '../seed/demoAccounts';
+import { createDemoRulebook } from '../seed/demoRulebook';
 
+const PDFJS_DIRECTORY = dirname(createRequire(import.meta.url).resolve('pdfjs-dist/package.json'));
 const INBOX_SIZE = 6;
 
 interface PreviewServerOptions {
@@ -48,6 +52,10 @@ export async function startPreviewServer({
       pushes: pushes.slice(-INBOX_SIZE).reverse(),
     });
   });
+  app.get('/preview/rulebook.pdf', async (_request, response) => {
+    response.type('pdf').send(await createDemoRulebook());
+  });
+  app.use('/preview/pdfjs', express.static(PDFJS_DIRECTORY));
   app.use('/preview', express.static(`${ROOT_DIRECTORY}dev/server/frame`));
   app.use(apiProxy, appHandler);
 

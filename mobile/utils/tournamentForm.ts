@@ -26,7 +26,16 @@ const DEFAULT_DEADLINE_TIME = '20:00';
 const LAST_MINUTE_OF_DAY = '23:59';
 
 export const tournamentFormSchema = tournamentSettingsSchema
-  .pick({ name: true, sport: true, format: true, maxTeams: true, teamSize: true, visibility: true, startDate: true, endDate: true })
+  .pick({
+    name: true,
+    sport: true,
+    format: true,
+    maxTeams: true,
+    teamSize: true,
+    visibility: true,
+    startDate: true,
+    endDate: true,
+  })
   .extend({
     hasSeveralGroups: z.boolean(),
     groupSize: z.int(),
@@ -95,7 +104,8 @@ export function toFormatSettings(values: TournamentFormValues): FormatSettings {
 
 /** The deadline is read in the venue's time zone. */
 export function toTournamentSettings(values: ParsedTournamentForm): TournamentSettings {
-  const { name, sport, maxTeams, teamSize, isOfficial, level, visibility, startDate, endDate, venue } = values;
+  const { name, sport, maxTeams, teamSize, isOfficial, level, visibility, startDate, endDate, venue } =
+    values;
   return {
     ...toFormatSettings(values),
     name,
@@ -119,21 +129,30 @@ export function shiftTournamentDates(
   now: Date,
 ): Pick<TournamentFormValues, 'endDate' | 'registrationDeadline'> {
   const timeZone = values.venue?.timeZone ?? getPhoneTimeZone();
-  const extraDayCount = Math.max(0, differenceInCalendarDays(parseISO(values.endDate), parseISO(values.startDate)));
+  const extraDayCount = Math.max(
+    0,
+    differenceInCalendarDays(parseISO(values.endDate), parseISO(values.startDate)),
+  );
   const deadline = values.registrationDeadline;
   const previousDefault = getDefaultDeadline(values.startDate, timeZone, now);
   const isDefault = deadline.date === previousDefault.date && deadline.time === previousDefault.time;
 
   return {
     endDate: toCalendarDate(addDays(parseISO(startDate), extraDayCount)),
-    registrationDeadline: isDefault || deadline.date > startDate ? getDefaultDeadline(startDate, timeZone, now) : deadline,
+    registrationDeadline:
+      isDefault || deadline.date > startDate ? getDefaultDeadline(startDate, timeZone, now) : deadline,
   };
 }
 
 /** Returns the evening before `startDate`, or the end of `startDate` if that evening has passed. */
 function getDefaultDeadline(startDate: string, timeZone: string, now: Date): LocalDateTime {
-  const previousEvening = { date: toCalendarDate(addDays(parseISO(startDate), -1)), time: DEFAULT_DEADLINE_TIME };
-  return new Date(toInstant(previousEvening, timeZone)) > now ? previousEvening : { date: startDate, time: LAST_MINUTE_OF_DAY };
+  const previousEvening = {
+    date: toCalendarDate(addDays(parseISO(startDate), -1)),
+    time: DEFAULT_DEADLINE_TIME,
+  };
+  return new Date(toInstant(previousEvening, timeZone)) > now
+    ? previousEvening
+    : { date: startDate, time: LAST_MINUTE_OF_DAY };
 }
 
 function toCalendarDate(date: Date): string {

@@ -8,7 +8,11 @@ import { showSystemSheet } from '../systemLayers';
 
 const FILES = [
   { name: 'regolamento.pdf', description: '4 pages', uri: '/preview/rulebook.pdf' },
-  { name: 'notes.pdf', description: 'A text file with the wrong extension', uri: 'data:text/plain,Bring the bibs' },
+  {
+    name: 'notes.pdf',
+    description: 'A text file with the wrong extension',
+    uri: 'data:text/plain,Bring the bibs',
+  },
 ];
 
 export const fakePdfPicker: PdfPickerAdapter = {

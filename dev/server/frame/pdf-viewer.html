@@ -4,9 +4,17 @@
     <meta charset="utf-8" />
     <title>PDF viewer</title>
     <style>
-      html { scrollbar-width: none; }
-      body { display: grid; gap: 10px; margin: 0; }
-      canvas { width: 100%; }
+      html {
+        scrollbar-width: none;
+      }
+      body {
+        display: grid;
+        gap: 10px;
+        margin: 0;
+      }
+      canvas {
+        width: 100%;
+      }
     </style>
   </head>
   <body>
@@ -16,11 +24,18 @@
       GlobalWorkerOptions.workerSrc = './pdfjs/build/pdf.worker.min.mjs';
 
       async function renderPages({ uri, headers }) {
-        const pdf = await getDocument({ url: uri, httpHeaders: headers, standardFontDataUrl: './pdfjs/standard_fonts/' }).promise;
+        const pdf = await getDocument({
+          url: uri,
+          httpHeaders: headers,
+          standardFontDataUrl: './pdfjs/standard_fonts/',
+        }).promise;
         for (let pageNumber = 1; pageNumber <= pdf.numPages; pageNumber++) {
           const page = await pdf.getPage(pageNumber);
           const viewport = page.getViewport({ scale: 2 });
-          const canvas = Object.assign(document.createElement('canvas'), { width: viewport.width, height: viewport.height });
+          const canvas = Object.assign(document.createElement('canvas'), {
+            width: viewport.width,
+            height: viewport.height,
+          });
           await page.render({ canvasContext: canvas.getContext('2d'), viewport }).promise;
           document.body.append(canvas);
         }

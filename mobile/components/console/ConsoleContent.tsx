@@ -16,13 +16,15 @@ import { DocumentsRow, OrganizersRow, RulebookRow } from './SetupRows';
 export function ConsoleContent({ tournament }: { tournament: TournamentDetail }): ReactNode {
   const { queryClient } = useSession();
   const { status } = tournament;
+  const hasRegistrations =
+    PRE_DRAW_STATUSES.includes(status) || (status === 'running' && tournament.pendingRegistrationCount > 0);
   const hasDocuments = tournament.isOfficial && (status === 'registration' || status === 'running');
 
   return (
     <>
       <ScrollBody onRefresh={() => queryClient.refetchQueries({ type: 'active' })}>
         <ProgressCard tournament={tournament} />
-        {PRE_DRAW_STATUSES.includes(status) && <RegistrationsSection tournament={tournament} />}
+        {hasRegistrations && <RegistrationsSection tournament={tournament} />}
         {status === 'running' && <NextResultsSection tournament={tournament} />}
         <ListCard>
           {ACTIVE_TOURNAMENT_STATUSES.includes(status) && <DrawRow tournament={tournament} />}

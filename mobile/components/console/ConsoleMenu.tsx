@@ -37,7 +37,12 @@ export function ConsoleMenu({ tournament }: { tournament: TournamentDetail }): R
         actions={[
           { icon: 'create-outline', label: t('tournamentForm.edit'), onPress: editSheet.open },
           { icon: 'sync-outline', label: t('organizerConsole.replaceCode'), onPress: codeDialog.open },
-          { icon: 'close-circle-outline', label: t('organizerConsole.cancel'), isDestructive: true, onPress: cancelDialog.open },
+          {
+            icon: 'close-circle-outline',
+            label: t('organizerConsole.cancel'),
+            isDestructive: true,
+            onPress: cancelDialog.open,
+          },
         ]}
       />
       <EditTournamentSheet {...editSheet.props} tournament={tournament} />

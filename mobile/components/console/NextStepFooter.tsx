@@ -6,9 +6,11 @@ import { useTranslation } from 'react-i18next';
 import { useSchedule } from '../../hooks/competition/useSchedule';
 import { useShareInvite } from '../../hooks/invites/useInvites';
 import { useOpenRegistration, useTournamentProgress } from '../../hooks/tournaments/useTournaments';
+import { useDisclosure } from '../../hooks/useDisclosure';
 import { getTournamentSummary } from '../../utils/tournamentTexts';
 import { NextResultFooter } from '../competition/NextResults';
 import { CloseTournamentButton } from '../mvp/CloseTournament';
+import { EditTournamentSheet } from '../tournamentForm/EditTournamentSheet';
 import { Button } from '../ui/Button';
 import { Footer } from '../ui/Footer';
 
@@ -16,9 +18,8 @@ import { Footer } from '../ui/Footer';
 export function NextStepFooter({ tournament }: { tournament: TournamentDetail }): ReactNode {
   const { t } = useTranslation();
   const { id } = tournament;
-  const { phase, step } = useTournamentProgress(tournament);
+  const { step } = useTournamentProgress(tournament);
   const openRegistration = useOpenRegistration(id);
-  const shareInvite = useShareInvite();
 
   switch (step) {
     case 'enter_teams':
@@ -32,18 +33,7 @@ export function NextStepFooter({ tournament }: { tournament: TournamentDetail })
         </Footer>
       );
     case 'approve_teams':
-      return (
-        phase === 'open' &&
-        tournament.pendingRegistrationCount === 0 && (
-          <Footer>
-            <Button
-              icon="share-outline"
-              label={t('organizerConsole.inviteCaptains')}
-              onPress={() => shareInvite(tournament.invite, getTournamentSummary(tournament))}
-            />
-          </Footer>
-        )
-      );
+      return tournament.pendingRegistrationCount === 0 && <NoRequestsFooter tournament={tournament} />;
     case 'draw':
       return (
         <Footer>
@@ -59,6 +49,32 @@ export function NextStepFooter({ tournament }: { tournament: TournamentDetail })
     case null:
       return null;
   }
+}
+
+function NoRequestsFooter({ tournament }: { tournament: TournamentDetail }): ReactNode {
+  const { t } = useTranslation();
+  const { phase } = useTournamentProgress(tournament);
+  const shareInvite = useShareInvite();
+  const editSheet = useDisclosure();
+
+  return (
+    <Footer>
+      {phase === 'open' ? (
+        <Button
+          icon="share-outline"
+          label={t('organizerConsole.inviteCaptains')}
+          onPress={() => shareInvite(tournament.invite, getTournamentSummary(tournament))}
+        />
+      ) : (
+        <Button
+          icon="calendar-outline"
+          label={t('organizerConsole.extendDeadline')}
+          onPress={editSheet.open}
+        />
+      )}
+      <EditTournamentSheet {...editSheet.props} tournament={tournament} />
+    </Footer>
+  );
 }
 
 function PlayStepFooter({ tournament }: { tournament: TournamentDetail }): ReactNode {

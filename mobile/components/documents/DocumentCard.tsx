@@ -33,7 +33,11 @@ export function DocumentCard({ documents }: { documents: IdentityDocuments }): R
           <DocumentValue label={t('documents.number')} value={documents.documentNumber} />
           <DocumentValue label={t('documents.taxCode')} value={documents.taxCode} />
         </View>
-        <ListRow title={t('documents.showPhoto')} leading={<Icon name="image-outline" color="foreground-muted" />} onPress={photoViewer.open} />
+        <ListRow
+          title={t('documents.showPhoto')}
+          leading={<Icon name="image-outline" color="foreground-muted" />}
+          onPress={photoViewer.open}
+        />
       </ListCard>
       <DocumentPhotoViewer {...photoViewer.props} imageKey={documents.imageKey} />
     </>

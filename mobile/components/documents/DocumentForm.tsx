@@ -1,4 +1,10 @@
-import { DOCUMENT_TYPES, documentFieldsSchema, type DocumentRequest, idSchema, type IdentityDocuments } from '@cinque/core';
+import {
+  DOCUMENT_TYPES,
+  documentFieldsSchema,
+  type DocumentRequest,
+  idSchema,
+  type IdentityDocuments,
+} from '@cinque/core';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -55,25 +61,39 @@ export function DocumentForm({ documents, request }: DocumentFormProps): ReactNo
 
   function submitDocuments(): void {
     form.submitForm((fields) =>
-      saveDocuments.mutate({ ...fields, shareWithTournamentId: request?.tournamentId }, { onSuccess: closeForm, onRefusal: form.showRefusal }),
+      saveDocuments.mutate(
+        { ...fields, shareWithTournamentId: request?.tournamentId },
+        { onSuccess: closeForm, onRefusal: form.showRefusal },
+      ),
     );
   }
 
   return (
     <>
       <ScrollBody layout="form">
-        <Notice tone="accent" icon="lock-closed" message={request ? t('documents.sharingOnSave', { ...request }) : t('documents.privacy')} />
+        <Notice
+          tone="accent"
+          icon="lock-closed"
+          message={request ? t('documents.sharingOnSave', { ...request }) : t('documents.privacy')}
+        />
         <FormField control={control} name="documentType" label={t('documents.type')}>
           {(field) => <SegmentedControl {...field} options={typeOptions} />}
         </FormField>
         <FormField control={control} name="documentNumber" label={t('documents.number')}>
           {(field) => <TextField {...field} {...SENSITIVE_INPUT_PROPS} />}
         </FormField>
-        <FormField control={control} name="taxCode" label={t('documents.taxCode')} hint={t('documents.taxCodeHint')}>
+        <FormField
+          control={control}
+          name="taxCode"
+          label={t('documents.taxCode')}
+          hint={t('documents.taxCodeHint')}
+        >
           {(field) => <TextField {...field} {...SENSITIVE_INPUT_PROPS} />}
         </FormField>
         <FormField control={control} name="imageKey" label={t('documents.photo')}>
-          {({ value, hasError }) => <DocumentPhotoField upload={upload} hasPhoto={value !== null} hasError={hasError} />}
+          {({ value, hasError }) => (
+            <DocumentPhotoField upload={upload} hasPhoto={value !== null} hasError={hasError} />
+          )}
         </FormField>
       </ScrollBody>
       <Footer>

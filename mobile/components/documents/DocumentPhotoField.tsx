@@ -28,7 +28,10 @@ export function DocumentPhotoField({ upload, hasPhoto, hasError }: DocumentPhoto
     <>
       <Touchable
         aria-label={label}
-        className={clsx('items-center gap-1 rounded-card border border-dashed bg-surface p-4', hasError ? 'border-danger' : 'border-border-strong')}
+        className={clsx(
+          'items-center gap-1 rounded-card border border-dashed bg-surface p-4',
+          hasError ? 'border-danger' : 'border-border-strong',
+        )}
         onPress={sourceSheet.open}
       >
         {upload.file ? (
@@ -44,7 +47,12 @@ export function DocumentPhotoField({ upload, hasPhoto, hasError }: DocumentPhoto
         </Text>
       </Touchable>
       <UploadStatus upload={upload} />
-      <ImageSourceSheet {...sourceSheet.props} title={t('documents.photo')} purpose="document" onPicked={upload.start} />
+      <ImageSourceSheet
+        {...sourceSheet.props}
+        title={t('documents.photo')}
+        purpose="document"
+        onPicked={upload.start}
+      />
     </>
   );
 }

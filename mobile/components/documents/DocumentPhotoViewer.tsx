@@ -16,7 +16,11 @@ import { Spinner } from '../ui/Spinner';
 import { Text } from '../ui/Text';
 
 /** Shows a document photo through a 60-second link. Unlike `ImageViewer`, it neither caches nor shares. */
-export function DocumentPhotoViewer({ imageKey, isOpen, onClose }: DisclosureProps & { imageKey: string }): ReactNode {
+export function DocumentPhotoViewer({
+  imageKey,
+  isOpen,
+  onClose,
+}: DisclosureProps & { imageKey: string }): ReactNode {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
 
@@ -25,7 +29,10 @@ export function DocumentPhotoViewer({ imageKey, isOpen, onClose }: DisclosurePro
       <View className="flex-1 justify-center bg-overlay">
         <StatusBar style="light" />
         <DocumentPhoto imageKey={imageKey} />
-        <View className="absolute inset-x-0 top-0 flex-row items-center gap-1 bg-overlay/60 pl-1.5 pr-4" style={{ paddingTop: insets.top }}>
+        <View
+          className="absolute inset-x-0 top-0 flex-row items-center gap-1 bg-overlay/60 pl-1.5 pr-4"
+          style={{ paddingTop: insets.top }}
+        >
           <IconButton icon="close" color="on-dark" label={t('common.close')} onPress={onClose} />
           <Text variant="meta" color="on-dark" className="flex-1 text-right">
             {t('documents.photoNotStored')}

@@ -20,7 +20,9 @@ function DocumentPrompt({ request }: { request: DocumentRequest }): ReactNode {
   const setSharing = useSetDocumentSharing(tournamentId);
 
   function shareDocuments(): void {
-    setSharing.mutate(true, { onSuccess: () => toast.showToast({ text: t('documents.shared', { tournamentName }) }) });
+    setSharing.mutate(true, {
+      onSuccess: () => toast.showToast({ text: t('documents.shared', { tournamentName }) }),
+    });
   }
 
   return (
@@ -31,9 +33,18 @@ function DocumentPrompt({ request }: { request: DocumentRequest }): ReactNode {
       onPress={() => router.push(`/tournaments/${tournamentId}`)}
     >
       {status === 'missing' ? (
-        <Button className="flex-1" label={t('documents.add')} onPress={() => router.push(`/settings/documents/edit?tournamentId=${tournamentId}`)} />
+        <Button
+          className="flex-1"
+          label={t('documents.add')}
+          onPress={() => router.push(`/settings/documents/edit?tournamentId=${tournamentId}`)}
+        />
       ) : (
-        <Button className="flex-1" label={t('documents.share')} isLoading={setSharing.isPending} onPress={shareDocuments} />
+        <Button
+          className="flex-1"
+          label={t('documents.share')}
+          isLoading={setSharing.isPending}
+          onPress={shareDocuments}
+        />
       )}
     </PromptCard>
   );

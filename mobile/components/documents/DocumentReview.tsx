@@ -34,11 +34,23 @@ export function DocumentReview({ tournament }: { tournament: TournamentDetail })
           data={registrations}
           keyExtractor={(registration) => registration.id}
           onRefresh={query.refetch}
-          ListHeaderComponent={registrations.length > 0 ? <ReviewHeader registrations={registrations} /> : null}
-          ListEmptyComponent={<EmptyState icon="id-card-outline" title={t('registrations.emptyTitle')} message={t('documents.reviewEmpty')} />}
+          ListHeaderComponent={
+            registrations.length > 0 ? <ReviewHeader registrations={registrations} /> : null
+          }
+          ListEmptyComponent={
+            <EmptyState
+              icon="id-card-outline"
+              title={t('registrations.emptyTitle')}
+              message={t('documents.reviewEmpty')}
+            />
+          }
           renderItem={({ item, index }) => (
             <CardSegment isFirst={index === 0} isLast={index === registrations.length - 1}>
-              <RegistrationRow tournament={tournament} registration={item} hasStatus={item.status === 'pending'} />
+              <RegistrationRow
+                tournament={tournament}
+                registration={item}
+                hasStatus={item.status === 'pending'}
+              />
             </CardSegment>
           )}
         />

@@ -89,7 +89,12 @@ export function OwnDocumentsMenu(): ReactNode {
         title={t('documents.title')}
         actions={[
           { icon: 'create-outline', label: t('documents.edit'), onPress: openDocumentForm },
-          { icon: 'trash-outline', label: t('documents.delete'), isDestructive: true, onPress: deletionDialog.open },
+          {
+            icon: 'trash-outline',
+            label: t('documents.delete'),
+            isDestructive: true,
+            onPress: deletionDialog.open,
+          },
         ]}
       />
       <ConfirmDialog

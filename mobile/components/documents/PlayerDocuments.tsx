@@ -20,7 +20,13 @@ import { DocumentCard } from './DocumentCard';
 const SKELETON = <Skeleton cardHeights={[64, 260]} />;
 
 /** An organizer's view of one player's documents. They leave the screen as soon as the player stops sharing. */
-export function PlayerDocuments({ tournament, playerId }: { tournament: TournamentDetail; playerId: string }): ReactNode {
+export function PlayerDocuments({
+  tournament,
+  playerId,
+}: {
+  tournament: TournamentDetail;
+  playerId: string;
+}): ReactNode {
   const { t } = useTranslation();
   const query = useRegistrations(tournament);
   const player = query.data
@@ -44,7 +50,15 @@ export function PlayerDocuments({ tournament, playerId }: { tournament: Tourname
   );
 }
 
-function SharedDocuments({ tournamentId, user, teamName }: { tournamentId: string; user: UserSummary; teamName: string }): ReactNode {
+function SharedDocuments({
+  tournamentId,
+  user,
+  teamName,
+}: {
+  tournamentId: string;
+  user: UserSummary;
+  teamName: string;
+}): ReactNode {
   const { t } = useTranslation();
   const query = usePlayerDocuments(tournamentId, user.id);
 

@@ -4,12 +4,14 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { DocumentPrompts } from '../documents/DocumentPrompts';
 import { InvitationPrompts } from '../invitations/InvitationPrompts';
 import { JoinByCodeField } from '../invites/JoinByCodeField';
 import { ScorePrompts } from '../matches/ScorePrompts';
 import { MvpPrompts } from '../mvp/MvpPrompts';
 import { PushOffer } from '../notifications/PushOffer';
 import { JoinRequestPrompts, MyTeamsSection } from '../teams/TeamHomeSections';
+import { OwnTournamentsSection } from '../tournaments/OwnTournaments';
 import { Button } from '../ui/Button';
 import { EmptyState } from '../ui/EmptyState';
 import { TextButton } from '../ui/TextButton';
@@ -34,6 +36,7 @@ export function HomeContent({ home }: { home: Home }): ReactNode {
       <PushOffer />
       <JoinByCodeField />
       <ComingUpSection rows={laterRows} />
+      <OwnTournamentsSection tournaments={home.tournaments} />
       <MyTeamsSection teams={home.teams} />
       <PastMatchesSection matches={home.pastMatches} />
     </>
@@ -47,6 +50,7 @@ function HomePrompts({ home }: { home: Home }): ReactNode {
       <MvpPrompts polls={home.openMvpPolls} />
       <InvitationPrompts matches={home.invitedMatches} />
       <ScorePrompts matches={home.matchesAwaitingScore} />
+      <DocumentPrompts requests={home.documentRequests} />
       <JoinRequestPrompts teams={home.teams} />
     </>
   );

@@ -19,7 +19,10 @@ import { Skeleton } from '../ui/Skeleton';
 import { TextField } from '../ui/TextField';
 import { VirtualList } from '../ui/VirtualList';
 
-export function AppointOrganizerSheet({ tournament, ...sheetProps }: DisclosureProps & { tournament: TournamentDetail }): ReactNode {
+export function AppointOrganizerSheet({
+  tournament,
+  ...sheetProps
+}: DisclosureProps & { tournament: TournamentDetail }): ReactNode {
   const { t } = useTranslation();
   const appointOrganizer = useAppointOrganizer(tournament.id);
   const [candidate, setCandidate] = useState<UserSummary | null>(null);
@@ -31,7 +34,12 @@ export function AppointOrganizerSheet({ tournament, ...sheetProps }: DisclosureP
 
   return (
     <>
-      <Sheet {...sheetProps} isFullHeight title={t('organizers.appoint')} subtitle={t('organizers.candidatesHint')}>
+      <Sheet
+        {...sheetProps}
+        isFullHeight
+        title={t('organizers.appoint')}
+        subtitle={t('organizers.candidatesHint')}
+      >
         <CandidateSearch tournament={tournament} onSelect={setCandidate} />
       </Sheet>
       {candidate && (
@@ -49,17 +57,32 @@ export function AppointOrganizerSheet({ tournament, ...sheetProps }: DisclosureP
   );
 }
 
-function CandidateSearch({ tournament, onSelect }: { tournament: TournamentDetail; onSelect: (user: UserSummary) => void }): ReactNode {
+function CandidateSearch({
+  tournament,
+  onSelect,
+}: {
+  tournament: TournamentDetail;
+  onSelect: (user: UserSummary) => void;
+}): ReactNode {
   const { t } = useTranslation();
   const shareInvite = useShareInvite();
   const query = useOrganizerCandidates(tournament.id);
   const [searchText, setSearchText] = useState('');
-  const users = query.data?.filter((user) => foldSearchText(user.displayName).includes(foldSearchText(searchText))) ?? [];
+  const users =
+    query.data?.filter((user) => foldSearchText(user.displayName).includes(foldSearchText(searchText))) ?? [];
 
   return (
     <>
       <View className="px-4 pt-2">
-        <TextField icon="search" label={t('organizers.search')} placeholder={t('organizers.search')} autoCorrect={false} returnKeyType="search" value={searchText} onChange={setSearchText} />
+        <TextField
+          icon="search"
+          label={t('organizers.search')}
+          placeholder={t('organizers.search')}
+          autoCorrect={false}
+          returnKeyType="search"
+          value={searchText}
+          onChange={setSearchText}
+        />
       </View>
       <QueryState query={query} skeleton={<Skeleton rowCount={5} />}>
         {() => (
@@ -68,12 +91,26 @@ function CandidateSearch({ tournament, onSelect }: { tournament: TournamentDetai
             keyExtractor={(user) => user.id}
             renderItem={({ item, index }) => (
               <CardSegment isFirst={index === 0} isLast={index === users.length - 1}>
-                <ListRow title={item.displayName} subtitle={findUserTeam(tournament, item.id)?.name} leading={<Avatar user={item} />} onPress={() => onSelect(item)} />
+                <ListRow
+                  title={item.displayName}
+                  subtitle={findUserTeam(tournament, item.id)?.name}
+                  leading={<Avatar user={item} />}
+                  onPress={() => onSelect(item)}
+                />
               </CardSegment>
             )}
             ListEmptyComponent={
-              <EmptyState icon="people-outline" title={t('organizers.noCandidates')} message={t('organizers.noCandidatesHint')}>
-                <Button variant="secondary" icon="share-outline" label={t('invites.share')} onPress={() => shareInvite(tournament.invite, getTournamentSummary(tournament))} />
+              <EmptyState
+                icon="people-outline"
+                title={t('organizers.noCandidates')}
+                message={t('organizers.noCandidatesHint')}
+              >
+                <Button
+                  variant="secondary"
+                  icon="share-outline"
+                  label={t('invites.share')}
+                  onPress={() => shareInvite(tournament.invite, getTournamentSummary(tournament))}
+                />
               </EmptyState>
             }
           />

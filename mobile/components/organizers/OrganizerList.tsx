@@ -41,7 +41,13 @@ export function OrganizerList({ tournament }: { tournament: TournamentDetail }):
   );
 }
 
-function OrganizerRow({ tournament, organizer }: { tournament: TournamentDetail; organizer: UserSummary }): ReactNode {
+function OrganizerRow({
+  tournament,
+  organizer,
+}: {
+  tournament: TournamentDetail;
+  organizer: UserSummary;
+}): ReactNode {
   const { t } = useTranslation();
   const { userId } = useSession();
   const dialog = useDisclosure();
@@ -60,7 +66,14 @@ function OrganizerRow({ tournament, organizer }: { tournament: TournamentDetail;
         title={name}
         subtitle={organizer.id === userId ? t('organizers.you') : undefined}
         leading={avatar}
-        action={<TextButton color="danger-text" label={label} accessibilityLabel={`${label}, ${name}`} onPress={dialog.open} />}
+        action={
+          <TextButton
+            color="danger-text"
+            label={label}
+            accessibilityLabel={`${label}, ${name}`}
+            onPress={dialog.open}
+          />
+        }
       />
       <ConfirmDialog
         {...dialog.props}

@@ -30,7 +30,9 @@ export function RegisterTeamForm({ tournament }: { tournament: TournamentDetail 
   const { userId } = useSession();
   const teamsQuery = useMyTeams();
   const [selectedTeamId, setSelectedTeamId] = useState<string>();
-  const teams = teamsQuery.data?.filter(({ captainId, sport }) => captainId === userId && sport === tournament.sport) ?? [];
+  const teams =
+    teamsQuery.data?.filter(({ captainId, sport }) => captainId === userId && sport === tournament.sport) ??
+    [];
   const teamId = selectedTeamId ?? teams[0]?.id;
 
   return (
@@ -48,7 +50,15 @@ export function RegisterTeamForm({ tournament }: { tournament: TournamentDetail 
   );
 }
 
-function SquadForm({ tournament, teamId, children }: { tournament: TournamentDetail; teamId: string; children: ReactNode }): ReactNode {
+function SquadForm({
+  tournament,
+  teamId,
+  children,
+}: {
+  tournament: TournamentDetail;
+  teamId: string;
+  children: ReactNode;
+}): ReactNode {
   const { t } = useTranslation();
   const teamQuery = useTeam(teamId);
   const registerTeam = useRegisterTeam(tournament.id);
@@ -78,8 +88,16 @@ function SquadForm({ tournament, teamId, children }: { tournament: TournamentDet
         <>
           <ScrollBody>
             {children}
-            {tournament.isOfficial && <Notice tone="accent" icon="shield-checkmark" message={t('registrations.officialSquadHint')} />}
-            <Section title={t('registrations.squad')} detail={t('registrations.selectedCount', { selectedCount: playerIds.length, rosterCount: rosterIds.length })}>
+            {tournament.isOfficial && (
+              <Notice tone="accent" icon="shield-checkmark" message={t('registrations.officialSquadHint')} />
+            )}
+            <Section
+              title={t('registrations.squad')}
+              detail={t('registrations.selectedCount', {
+                selectedCount: playerIds.length,
+                rosterCount: rosterIds.length,
+              })}
+            >
               <SquadPicker
                 members={team.members}
                 value={playerIds}
@@ -93,7 +111,12 @@ function SquadForm({ tournament, teamId, children }: { tournament: TournamentDet
           </ScrollBody>
           <Footer note={shortSquadNote}>
             {refusal && <Notice tone="warning" message={describeError(refusal)} />}
-            <Button label={t('registrations.submit')} isDisabled={shortSquadNote !== undefined} isLoading={registerTeam.isPending} onPress={submitRegistration} />
+            <Button
+              label={t('registrations.submit')}
+              isDisabled={shortSquadNote !== undefined}
+              isLoading={registerTeam.isPending}
+              onPress={submitRegistration}
+            />
           </Footer>
         </>
       )}
@@ -101,7 +124,15 @@ function SquadForm({ tournament, teamId, children }: { tournament: TournamentDet
   );
 }
 
-function TeamPicker({ teams, value, onChange }: { teams: MyTeam[]; value: string; onChange: (teamId: string) => void }): ReactNode {
+function TeamPicker({
+  teams,
+  value,
+  onChange,
+}: {
+  teams: MyTeam[];
+  value: string;
+  onChange: (teamId: string) => void;
+}): ReactNode {
   const { t } = useTranslation();
   return (
     <ListCard>
@@ -125,9 +156,18 @@ function NoEligibleTeam({ tournament }: { tournament: TournamentDetail }): React
   const shareInvite = useShareInvite();
   return (
     <ScrollBody>
-      <EmptyState icon="shirt-outline" title={t('registrations.noTeamTitle')} message={t('registrations.noTeamMessage', { sport: t(`sports.${tournament.sport}`).toLowerCase() })}>
+      <EmptyState
+        icon="shirt-outline"
+        title={t('registrations.noTeamTitle')}
+        message={t('registrations.noTeamMessage', { sport: t(`sports.${tournament.sport}`).toLowerCase() })}
+      >
         <Button icon="add" label={t('registrations.createTeam')} onPress={() => router.push('/teams/new')} />
-        <Button variant="secondary" icon="share-outline" label={t('registrations.sendToCaptain')} onPress={() => shareInvite(tournament.invite, getTournamentSummary(tournament))} />
+        <Button
+          variant="secondary"
+          icon="share-outline"
+          label={t('registrations.sendToCaptain')}
+          onPress={() => shareInvite(tournament.invite, getTournamentSummary(tournament))}
+        />
       </EmptyState>
     </ScrollBody>
   );

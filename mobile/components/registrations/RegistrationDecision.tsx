@@ -42,16 +42,24 @@ export function RegistrationDecision(props: RegistrationProps): ReactNode {
           accessibilityLabel={t('registrations.refuseTeam', { name })}
           onPress={refusalSheet.open}
         />
-{/* After the draw, a team enters only in place of another. */}
-{props.tournament.status === 'running' ? (<Button className="flex-1" label={t('registrations.replaceTeam')} onPress={() => router.push(`/tournaments/${props.tournament.id}/draw`)} />) : (        <Button
-          className="flex-1"
-          label={t('registrations.approve')}
-          accessibilityLabel={t('registrations.approveTeam', { name })}
-          isLoading={approve.isPending}
-          onPress={() =>
-            approve.mutate(undefined, { onSuccess: playSuccessHaptic, onRefusal: setApprovalError })
-          }
-        />)}
+        {/* After the draw, a team enters only in place of another. */}
+        {props.tournament.status === 'running' ? (
+          <Button
+            className="flex-1"
+            label={t('registrations.replaceTeam')}
+            onPress={() => router.push(`/tournaments/${props.tournament.id}/draw`)}
+          />
+        ) : (
+          <Button
+            className="flex-1"
+            label={t('registrations.approve')}
+            accessibilityLabel={t('registrations.approveTeam', { name })}
+            isLoading={approve.isPending}
+            onPress={() =>
+              approve.mutate(undefined, { onSuccess: playSuccessHaptic, onRefusal: setApprovalError })
+            }
+          />
+        )}
       </View>
       <RefusalSheet {...props} {...refusalSheet.props} />
     </View>

@@ -51,7 +51,9 @@ export function RegisterFooter({ tournament }: { tournament: TournamentDetail })
   }
 
   const isReplacement = acceptsReplacementTeams(tournament);
-  const note = isReplacement ? t('registrations.replacementHint') : t(`tournamentPhases.${phase}.description`);
+  const note = isReplacement
+    ? t('registrations.replacementHint')
+    : t(`tournamentPhases.${phase}.description`);
   return (
     <Footer note={phase === 'open' ? undefined : note}>
       <Button

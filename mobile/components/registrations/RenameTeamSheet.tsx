@@ -11,7 +11,11 @@ import { Sheet, SheetBody, SheetFooter } from '../ui/Sheet';
 import { TextField } from '../ui/TextField';
 import { getRegistrationKey, type RegistrationProps } from './RegistrationRow';
 
-export function RenameTeamSheet({ isOpen, onClose, ...props }: RegistrationProps & DisclosureProps): ReactNode {
+export function RenameTeamSheet({
+  isOpen,
+  onClose,
+  ...props
+}: RegistrationProps & DisclosureProps): ReactNode {
   const { t } = useTranslation();
   return (
     <Sheet isOpen={isOpen} onClose={onClose} title={t('namedTeams.rename')}>
@@ -23,17 +27,24 @@ export function RenameTeamSheet({ isOpen, onClose, ...props }: RegistrationProps
 function RenameTeamForm({ onSaved, ...props }: RegistrationProps & { onSaved: () => void }): ReactNode {
   const { t } = useTranslation();
   const renameTeam = useRenameNamedTeam(getRegistrationKey(props));
-  const form = useSchemaForm({ schema: renameNamedTeamSchema, defaultValues: { name: props.registration.name } });
+  const form = useSchemaForm({
+    schema: renameNamedTeamSchema,
+    defaultValues: { name: props.registration.name },
+  });
 
   function submitName(): void {
-    form.submitForm((request) => renameTeam.mutate(request, { onSuccess: onSaved, onRefusal: form.showRefusal }));
+    form.submitForm((request) =>
+      renameTeam.mutate(request, { onSuccess: onSaved, onRefusal: form.showRefusal }),
+    );
   }
 
   return (
     <>
       <SheetBody>
         <FormField control={form.control} name="name" label={t('namedTeams.name')}>
-          {(field) => <TextField {...field} autoCapitalize="words" returnKeyType="done" onSubmitEditing={submitName} />}
+          {(field) => (
+            <TextField {...field} autoCapitalize="words" returnKeyType="done" onSubmitEditing={submitName} />
+          )}
         </FormField>
       </SheetBody>
       <SheetFooter>

@@ -19,7 +19,13 @@ import { RegistrationDecision } from './RegistrationDecision';
 import { REGISTRATION_TONES, type RegistrationProps } from './RegistrationRow';
 import { SquadSection } from './SquadSection';
 
-export function SquadContent({ tournament, registrationId }: { tournament: TournamentDetail; registrationId: string }): ReactNode {
+export function SquadContent({
+  tournament,
+  registrationId,
+}: {
+  tournament: TournamentDetail;
+  registrationId: string;
+}): ReactNode {
   const { t } = useTranslation();
   const query = useRegistrations(tournament);
   const registration = query.data?.find(({ id }) => id === registrationId);
@@ -27,11 +33,18 @@ export function SquadContent({ tournament, registrationId }: { tournament: Tourn
   if (registration === undefined) {
     return (
       // The cached list may predate this registration, so it counts only after the refetch.
-      <QueryState query={{ ...query, data: query.isFetching || query.isError ? undefined : query.data }} skeleton={<Skeleton cardHeights={[104]} rowCount={6} />}>
+      <QueryState
+        query={{ ...query, data: query.isFetching || query.isError ? undefined : query.data }}
+        skeleton={<Skeleton cardHeights={[104]} rowCount={6} />}
+      >
         {() => (
           <ScrollBody>
             <EmptyState icon="shirt-outline" title={t('errors.REGISTRATION_NOT_FOUND')}>
-              <Button variant="secondary" label={t('tournaments.view')} onPress={() => router.dismissTo(`/tournaments/${tournament.id}?tab=teams`)} />
+              <Button
+                variant="secondary"
+                label={t('tournaments.view')}
+                onPress={() => router.dismissTo(`/tournaments/${tournament.id}?tab=teams`)}
+              />
             </EmptyState>
           </ScrollBody>
         )}
@@ -44,13 +57,24 @@ export function SquadContent({ tournament, registrationId }: { tournament: Tourn
     <>
       <ScrollBody onRefresh={query.refetch}>
         <TeamBanner team={registration} subtitle={tournament.name} />
-        {status !== 'approved' && <Notice tone={REGISTRATION_TONES[status]} message={t(`registrations.statusNotice.${status}`, { reason: refusalReason })} />}
+        {status !== 'approved' && (
+          <Notice
+            tone={REGISTRATION_TONES[status]}
+            message={t(`registrations.statusNotice.${status}`, { reason: refusalReason })}
+          />
+        )}
         {squad.length > 0 && <SquadSection tournament={tournament} registration={registration} />}
         {squad.length === 0 && status === 'approved' && (
-          <EmptyState icon="people-outline" title={t('namedTeams.noSquadTitle')} message={t('namedTeams.noSquadMessage')} />
+          <EmptyState
+            icon="people-outline"
+            title={t('namedTeams.noSquadTitle')}
+            message={t('namedTeams.noSquadMessage')}
+          />
         )}
       </ScrollBody>
-      {ACTIVE_TOURNAMENT_STATUSES.includes(tournament.status) && <SquadFooter tournament={tournament} registration={registration} />}
+      {ACTIVE_TOURNAMENT_STATUSES.includes(tournament.status) && (
+        <SquadFooter tournament={tournament} registration={registration} />
+      )}
     </>
   );
 }
@@ -75,9 +99,17 @@ function SquadFooter(props: RegistrationProps): ReactNode {
   return (
     <Footer>
       {status === 'refused' ? (
-        <Button label={t('registrations.registerAgain')} onPress={() => router.push(`/tournaments/${tournament.id}/register`)} />
+        <Button
+          label={t('registrations.registerAgain')}
+          onPress={() => router.push(`/tournaments/${tournament.id}/register`)}
+        />
       ) : (
-        <Button variant="secondary" icon="create-outline" label={t('registrations.editSquad')} onPress={editSheet.open} />
+        <Button
+          variant="secondary"
+          icon="create-outline"
+          label={t('registrations.editSquad')}
+          onPress={editSheet.open}
+        />
       )}
       <EditSquadSheet {...props} {...editSheet.props} teamId={teamId} />
     </Footer>

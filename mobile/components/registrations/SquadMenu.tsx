@@ -1,4 +1,9 @@
-import { ACTIVE_TOURNAMENT_STATUSES, isOrganizer, PRE_DRAW_STATUSES, type TournamentDetail } from '@cinque/core';
+import {
+  ACTIVE_TOURNAMENT_STATUSES,
+  isOrganizer,
+  PRE_DRAW_STATUSES,
+  type TournamentDetail,
+} from '@cinque/core';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -13,7 +18,13 @@ import { RefusalSheet } from './RegistrationDecision';
 import { getRegistrationKey, type RegistrationProps } from './RegistrationRow';
 import { RenameTeamSheet } from './RenameTeamSheet';
 
-export function SquadMenu({ tournament, registrationId }: { tournament: TournamentDetail; registrationId: string }): ReactNode {
+export function SquadMenu({
+  tournament,
+  registrationId,
+}: {
+  tournament: TournamentDetail;
+  registrationId: string;
+}): ReactNode {
   const { t } = useTranslation();
   const { userId } = useSession();
   const menu = useDisclosure();
@@ -32,20 +43,28 @@ export function SquadMenu({ tournament, registrationId }: { tournament: Tourname
   const canWithdraw = isActive && registration.captainId === userId && status !== 'withdrawn';
 
   const actions: (SheetAction | false)[] = [
-    teamId !== null && { icon: 'shirt-outline', label: t('registrations.viewTeam'), onPress: () => router.push(`/teams/${teamId}`) },
-    canOrganize && teamId === null && { icon: 'create-outline', label: t('namedTeams.rename'), onPress: renameSheet.open },
-    canOrganize && isBeforeDraw && status === 'approved' && {
-      icon: 'trash-outline',
-      label: t('namedTeams.remove'),
-      isDestructive: true,
-      // A registered team is owed a reason.
-      onPress: teamId === null ? withdrawalDialog.open : refusalSheet.open,
+    teamId !== null && {
+      icon: 'shirt-outline',
+      label: t('registrations.viewTeam'),
+      onPress: () => router.push(`/teams/${teamId}`),
     },
+    canOrganize &&
+      teamId === null && { icon: 'create-outline', label: t('namedTeams.rename'), onPress: renameSheet.open },
+    canOrganize &&
+      isBeforeDraw &&
+      status === 'approved' && {
+        icon: 'trash-outline',
+        label: t('namedTeams.remove'),
+        isDestructive: true,
+        // A registered team is owed a reason.
+        onPress: teamId === null ? withdrawalDialog.open : refusalSheet.open,
+      },
     canWithdraw && {
       icon: 'exit-outline',
       label: t('registrations.withdraw'),
       isDestructive: true,
-      disabledReason: !isBeforeDraw && status === 'approved' ? t('registrations.withdrawAfterDraw') : undefined,
+      disabledReason:
+        !isBeforeDraw && status === 'approved' ? t('registrations.withdrawAfterDraw') : undefined,
       onPress: withdrawalDialog.open,
     },
   ];

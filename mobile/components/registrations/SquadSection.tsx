@@ -21,7 +21,9 @@ export function SquadSection({ tournament, registration }: RegistrationProps): R
   const { userId } = useSession();
   const remindAction = useRemindAction(getRegistrationKey({ tournament, registration }));
   const { squad, captainId } = registration;
-  const canRemind = squad.some(({ user, documentStatus }) => user.id !== userId && documentStatus && documentStatus !== 'shared');
+  const canRemind = squad.some(
+    ({ user, documentStatus }) => user.id !== userId && documentStatus && documentStatus !== 'shared',
+  );
 
   function canReadDocuments(member: SquadMember): boolean {
     return member.documentStatus === 'shared' && isOrganizer(tournament, userId);
@@ -29,19 +31,36 @@ export function SquadSection({ tournament, registration }: RegistrationProps): R
 
   function openPlayer(member: SquadMember): void {
     const playerId = member.user.id;
-    router.push(canReadDocuments(member) ? `/tournaments/${tournament.id}/documents/${playerId}` : `/players/${playerId}`);
+    router.push(
+      canReadDocuments(member)
+        ? `/tournaments/${tournament.id}/documents/${playerId}`
+        : `/players/${playerId}`,
+    );
   }
 
   return (
-    <Section title={t('registrations.players')} detail={squad.length} action={canRemind ? remindAction : undefined}>
+    <Section
+      title={t('registrations.players')}
+      detail={squad.length}
+      action={canRemind ? remindAction : undefined}
+    >
       <ListCard>
         {squad.map((member) => (
           <ListRow
             key={member.user.id}
             title={getDisplayName(member.user)}
-            subtitle={joinFacts(member.user.id === captainId && t('teams.captain'), member.role && t(`teamRoles.${member.role}`))}
+            subtitle={joinFacts(
+              member.user.id === captainId && t('teams.captain'),
+              member.role && t(`teamRoles.${member.role}`),
+            )}
             leading={<Avatar user={member.user} />}
-            trailing={member.documentStatus ? <DocumentStatusBadge status={member.documentStatus} /> : <Shirt kit={registration} shirtNumber={member.shirtNumber} />}
+            trailing={
+              member.documentStatus ? (
+                <DocumentStatusBadge status={member.documentStatus} />
+              ) : (
+                <Shirt kit={registration} shirtNumber={member.shirtNumber} />
+              )
+            }
             onPress={() => openPlayer(member)}
           />
         ))}

@@ -19,7 +19,10 @@ export function RulebookUploadFooter({ tournament }: { tournament: TournamentDet
   const { pdfPicker } = useAdapters();
   const setRulebook = useSetRulebook(tournament.id);
   const upload = useUpload('rulebook', (key, file) => setRulebook.mutate({ key, fileName: file.name }));
-  const picking = useMutation({ mutationFn: pdfPicker.pickPdf, onSuccess: (file) => file && upload.start(file) });
+  const picking = useMutation({
+    mutationFn: pdfPicker.pickPdf,
+    onSuccess: (file) => file && upload.start(file),
+  });
 
   return (
     <Footer>

@@ -20,7 +20,11 @@ export function RulebookViewer({ mediaKey }: { mediaKey: string }): ReactNode {
   if (hasFailed) {
     return (
       <ScrollBody>
-        <EmptyState icon="cloud-offline-outline" title={t('rulebook.openFailed')} message={t('rulebook.openFailedHint')}>
+        <EmptyState
+          icon="cloud-offline-outline"
+          title={t('rulebook.openFailed')}
+          message={t('rulebook.openFailedHint')}
+        >
           <Button icon="refresh" label={t('common.tryAgain')} onPress={() => setHasFailed(false)} />
         </EmptyState>
       </ScrollBody>

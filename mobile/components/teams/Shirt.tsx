@@ -1,4 +1,3 @@
-import type { TeamSettings } from '@cinque/core';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
@@ -11,7 +10,10 @@ const OUTLINE_PATH = 'M14 3Q20 8 26 3L34 5.5L39.5 15L33.5 18.5L31 15V37H9V15L6.5
 const TRIM_PATH = 'M14 3.5Q20 9.5 26 3.5M1 14.2L7 17.7M39 14.2L33 17.7';
 const FONT_SIZE_RATIO = 0.33;
 
-export type Kit = Pick<TeamSettings, 'primaryColor' | 'secondaryColor'>;
+export interface Kit {
+  primaryColor: string;
+  secondaryColor: string;
+}
 
 interface ShirtProps {
   kit: Kit;

@@ -1,19 +1,17 @@
-import type { TeamSettings } from '@cinque/core';
-import type { ReactNode } from 'react';
+import type { ComponentProps, ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { useTheme } from '../../hooks/useTheme';
 import { selectTextToken } from '../../utils/contrast';
 import { Banner } from '../ui/Banner';
 import { Crest } from '../ui/Crest';
-import { describeTeam } from './teamTexts';
 
 interface TeamBannerProps {
-  team: TeamSettings;
-  memberCount: number;
+  team: ComponentProps<typeof Crest>['team'];
+  subtitle: string;
 }
 
-export function TeamBanner({ team, memberCount }: TeamBannerProps): ReactNode {
+export function TeamBanner({ team, subtitle }: TeamBannerProps): ReactNode {
   const { colors } = useTheme();
   const contrastColor = colors[selectTextToken(team.primaryColor)];
 
@@ -23,7 +21,7 @@ export function TeamBanner({ team, memberCount }: TeamBannerProps): ReactNode {
       <Banner
         isLarge
         title={team.name}
-        subtitle={describeTeam({ sport: team.sport, memberCount })}
+        subtitle={subtitle}
         backgroundColor={team.primaryColor}
         wideBandColor={team.secondaryColor}
         narrowBandColor={contrastColor}

@@ -16,6 +16,7 @@ import { Text } from '../ui/Text';
 import { TextField } from '../ui/TextField';
 import { ColorPicker } from './ColorPicker';
 import { TeamBanner } from './TeamBanner';
+import { describeTeam } from './teamTexts';
 
 interface TeamForm extends DraftForm<z.input<typeof teamSettingsSchema>, TeamSettings> {
   /** The current values, which may be invalid. */
@@ -39,7 +40,7 @@ export function TeamFields({ form, memberCount }: { form: TeamForm; memberCount:
     <>
       <TeamBanner
         team={{ ...settings, name: settings.name.trim() || t('teams.unnamed') }}
-        memberCount={memberCount}
+        subtitle={describeTeam({ sport: settings.sport, memberCount })}
       />
       <FormField control={control} name="name" label={t('teams.name')}>
         {(field) => (

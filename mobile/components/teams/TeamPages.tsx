@@ -10,6 +10,7 @@ import { ChatPage } from '../chat/ChatPage';
 import { type PageTab, PageTabs } from '../ui/PageTabs';
 import { RosterPage } from './RosterPage';
 import { TeamBanner } from './TeamBanner';
+import { describeTeam } from './teamTexts';
 
 interface TeamPageProps {
   team: TeamDetail;
@@ -27,7 +28,10 @@ export function TeamHeader({ team, tab }: TeamPageProps): ReactNode {
   return (
     <>
       <View className="px-4 pb-1">
-        <TeamBanner team={team} memberCount={team.members.length} />
+        <TeamBanner
+          team={team}
+          subtitle={describeTeam({ sport: team.sport, memberCount: team.members.length })}
+        />
       </View>
       <PageTabs
         tabs={pages}

@@ -5,14 +5,21 @@ import { useTranslation } from 'react-i18next';
 import { useEditTournament } from '../../hooks/tournaments/useTournaments';
 import type { DisclosureProps } from '../../hooks/useDisclosure';
 import { useDraftForm } from '../../hooks/useDraftForm';
-import { tournamentFormSchema, toTournamentFormValues, toTournamentSettings } from '../../utils/tournamentForm';
+import {
+  tournamentFormSchema,
+  toTournamentFormValues,
+  toTournamentSettings,
+} from '../../utils/tournamentForm';
 import { Button } from '../ui/Button';
 import { Sheet, SheetBody, SheetFooter } from '../ui/Sheet';
 import { PlanSummary } from './FormatFields';
 import { TournamentFields } from './TournamentFields';
 import { useFormatPlan } from './useFormatPlan';
 
-export function EditTournamentSheet({ tournament, ...sheetProps }: DisclosureProps & { tournament: TournamentDetail }): ReactNode {
+export function EditTournamentSheet({
+  tournament,
+  ...sheetProps
+}: DisclosureProps & { tournament: TournamentDetail }): ReactNode {
   const { t } = useTranslation();
   return (
     <Sheet {...sheetProps} title={t('tournamentForm.edit')} subtitle={t('tournamentForm.editHint')}>
@@ -21,11 +28,21 @@ export function EditTournamentSheet({ tournament, ...sheetProps }: DisclosurePro
   );
 }
 
-function EditTournamentForm({ tournament, onSaved }: { tournament: TournamentDetail; onSaved: () => void }): ReactNode {
+function EditTournamentForm({
+  tournament,
+  onSaved,
+}: {
+  tournament: TournamentDetail;
+  onSaved: () => void;
+}): ReactNode {
   const { t } = useTranslation();
   const editTournament = useEditTournament(tournament.id);
   const [defaultValues] = useState(() => toTournamentFormValues(tournament));
-  const form = useDraftForm({ draftKey: `edit-tournament:${tournament.id}`, schema: tournamentFormSchema, defaultValues });
+  const form = useDraftForm({
+    draftKey: `edit-tournament:${tournament.id}`,
+    schema: tournamentFormSchema,
+    defaultValues,
+  });
   const planResult = useFormatPlan(form.control);
   const isDrawn = tournament.status === 'running';
 
@@ -48,7 +65,12 @@ function EditTournamentForm({ tournament, onSaved }: { tournament: TournamentDet
       </SheetBody>
       <SheetFooter>
         {!isDrawn && <PlanSummary control={form.control} />}
-        <Button label={t('common.save')} isDisabled={!isDrawn && !planResult.isValid} isLoading={editTournament.isPending} onPress={submitChanges} />
+        <Button
+          label={t('common.save')}
+          isDisabled={!isDrawn && !planResult.isValid}
+          isLoading={editTournament.isPending}
+          onPress={submitChanges}
+        />
       </SheetFooter>
     </>
   );

@@ -13,7 +13,13 @@ const DIAGRAM_PATHS = {
   mixed: 'M2 3h8M2 7h8M2 11h8M2 17h8M2 21h8M2 25h8M14 7h5v14h-5M19 14h7',
 };
 
-export function FormatDiagram({ format, isSelected }: { format: TournamentSettings['format']; isSelected: boolean }): ReactNode {
+export function FormatDiagram({
+  format,
+  isSelected,
+}: {
+  format: TournamentSettings['format'];
+  isSelected: boolean;
+}): ReactNode {
   const { colors } = useTheme();
   return (
     <View aria-hidden className="size-11 items-center justify-center rounded-control bg-foreground-muted/15">

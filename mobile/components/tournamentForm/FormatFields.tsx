@@ -1,4 +1,10 @@
-import { MAX_TEAM_SIZE, MAX_TOURNAMENT_TEAMS, MIN_TOURNAMENT_TEAMS, SPORT_DEFINITIONS, type TournamentSettings } from '@cinque/core';
+import {
+  MAX_TEAM_SIZE,
+  MAX_TOURNAMENT_TEAMS,
+  MIN_TOURNAMENT_TEAMS,
+  SPORT_DEFINITIONS,
+  type TournamentSettings,
+} from '@cinque/core';
 import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -53,7 +59,13 @@ export function FormatFields({ form: { control, setValue } }: { form: Tournament
         <CountField control={control} name="maxTeams" />
         <CountField control={control} name="teamSize" />
       </View>
-      {format === 'groups' && <FlagField control={control} name="hasSeveralGroups" description={t('tournamentForm.hasSeveralGroupsHint')} />}
+      {format === 'groups' && (
+        <FlagField
+          control={control}
+          name="hasSeveralGroups"
+          description={t('tournamentForm.hasSeveralGroupsHint')}
+        />
+      )}
       {(format === 'mixed' || (format === 'groups' && hasSeveralGroups)) && (
         <View className="flex-row gap-3">
           <CountField control={control} name="groupSize" />
@@ -72,10 +84,16 @@ export function OptionalFormatFields({ control }: FieldsProps): ReactNode {
     <>
       {format === 'mixed' && (
         <View className="flex-row">
-          <CountField control={control} name="bestNextPlacedCount" hint={t('tournamentForm.bestNextPlacedHint')} />
+          <CountField
+            control={control}
+            name="bestNextPlacedCount"
+            hint={t('tournamentForm.bestNextPlacedHint')}
+          />
         </View>
       )}
-      {format !== 'knockout' && <FlagField control={control} name="hasReturnLeg" description={t('tournamentForm.hasReturnLegHint')} />}
+      {format !== 'knockout' && (
+        <FlagField control={control} name="hasReturnLeg" description={t('tournamentForm.hasReturnLegHint')} />
+      )}
       {format !== 'groups' && <FlagField control={control} name="hasThirdPlaceMatch" />}
     </>
   );
@@ -113,13 +131,23 @@ function FormatPicker({ value, onChange, label }: ControlProps<TournamentSetting
   );
 }
 
-function CountField({ control, name, hint }: FieldsProps & { name: keyof typeof COUNT_RANGES; hint?: string }): ReactNode {
+function CountField({
+  control,
+  name,
+  hint,
+}: FieldsProps & { name: keyof typeof COUNT_RANGES; hint?: string }): ReactNode {
   const { t } = useTranslation();
   const result = useFormatPlan(control);
   const breaksPlan = !result.isValid && result.field === name;
 
   return (
-    <FormField control={control} name={name} label={t(`tournamentForm.${name}`)} hint={hint} className="flex-1">
+    <FormField
+      control={control}
+      name={name}
+      label={t(`tournamentForm.${name}`)}
+      hint={hint}
+      className="flex-1"
+    >
       {(field) => <Stepper {...field} {...COUNT_RANGES[name]} hasError={breaksPlan || field.hasError} />}
     </FormField>
   );
@@ -129,7 +157,10 @@ export function FlagField({
   control,
   name,
   description,
-}: FieldsProps & { name: 'hasSeveralGroups' | 'hasReturnLeg' | 'hasThirdPlaceMatch' | 'isOfficial'; description?: string }): ReactNode {
+}: FieldsProps & {
+  name: 'hasSeveralGroups' | 'hasReturnLeg' | 'hasThirdPlaceMatch' | 'isOfficial';
+  description?: string;
+}): ReactNode {
   const { t } = useTranslation();
   return (
     <FormField control={control} name={name} label={t(`tournamentForm.${name}`)} isLabelHidden>

@@ -27,23 +27,47 @@ export function TournamentFields({ form, isDrawn }: TournamentFieldsProps): Reac
   const { t } = useTranslation();
   const { control } = form;
   const [sport, visibility] = useWatch({ control, name: ['sport', 'visibility'] });
-  const visibilityOptions = visibilitySchema.options.map((value) => ({ value, label: t(`tournaments.visibility.${value}`) }));
-  const levelOptions = [null, ...LEVELS].map((value) => ({ value, label: String(value ?? t('tournamentForm.anyLevel')) }));
+  const visibilityOptions = visibilitySchema.options.map((value) => ({
+    value,
+    label: t(`tournaments.visibility.${value}`),
+  }));
+  const levelOptions = [null, ...LEVELS].map((value) => ({
+    value,
+    label: String(value ?? t('tournamentForm.anyLevel')),
+  }));
 
   return (
     <>
       <FormField control={control} name="name" label={t('tournamentForm.name')}>
-        {(field) => <TextField {...field} placeholder={t('tournamentForm.namePlaceholder')} autoCapitalize="words" returnKeyType="done" />}
+        {(field) => (
+          <TextField
+            {...field}
+            placeholder={t('tournamentForm.namePlaceholder')}
+            autoCapitalize="words"
+            returnKeyType="done"
+          />
+        )}
       </FormField>
-      {isDrawn ? <Notice icon="lock-closed-outline" message={t('tournamentForm.lockedAfterDraw')} /> : <FormatFields form={form} />}
+      {isDrawn ? (
+        <Notice icon="lock-closed-outline" message={t('tournamentForm.lockedAfterDraw')} />
+      ) : (
+        <FormatFields form={form} />
+      )}
       <FormField control={control} name="venue" label={t('tournamentForm.venue')}>
         {(field) => <VenueField {...field} sport={sport} />}
       </FormField>
       <DateFields form={form} isDrawn={isDrawn} />
-      <FormField control={control} name="visibility" label={t('tournamentForm.visibility')} hint={t(`tournamentForm.visibilityHint.${visibility}`)}>
+      <FormField
+        control={control}
+        name="visibility"
+        label={t('tournamentForm.visibility')}
+        hint={t(`tournamentForm.visibilityHint.${visibility}`)}
+      >
         {(field) => <SegmentedControl {...field} options={visibilityOptions} />}
       </FormField>
-      {!isDrawn && <FlagField control={control} name="isOfficial" description={t('tournamentForm.officialHint')} />}
+      {!isDrawn && (
+        <FlagField control={control} name="isOfficial" description={t('tournamentForm.officialHint')} />
+      )}
       <MoreOptions>
         {!isDrawn && <OptionalFormatFields control={control} />}
         <FormField control={control} name="level" label={t('levels.label')}>
@@ -73,7 +97,12 @@ function DateFields({ form, isDrawn }: TournamentFieldsProps): ReactNode {
   return (
     <>
       <View className="flex-row gap-3">
-        <FormField control={control} name="startDate" label={t('tournamentForm.startDate')} className="flex-1">
+        <FormField
+          control={control}
+          name="startDate"
+          label={t('tournamentForm.startDate')}
+          className="flex-1"
+        >
           {(field) => <DateField {...field} minimumDate={today} onChange={changeStartDate} />}
         </FormField>
         <FormField control={control} name="endDate" label={t('tournamentForm.endDate')} className="flex-1">
@@ -81,14 +110,30 @@ function DateFields({ form, isDrawn }: TournamentFieldsProps): ReactNode {
         </FormField>
       </View>
       {!isDrawn && (
-        <FormField control={control} name="registrationDeadline" label={t('tournamentForm.deadline')} hint={timeZoneNote ?? undefined}>
+        <FormField
+          control={control}
+          name="registrationDeadline"
+          label={t('tournamentForm.deadline')}
+          hint={timeZoneNote ?? undefined}
+        >
           {({ value, onChange, hasError }) => (
             <View className="flex-row gap-3">
               <View className="flex-1">
-                <DateField label={t('tournamentForm.deadlineDate')} value={value.date} minimumDate={today} hasError={hasError} onChange={(date) => onChange({ ...value, date })} />
+                <DateField
+                  label={t('tournamentForm.deadlineDate')}
+                  value={value.date}
+                  minimumDate={today}
+                  hasError={hasError}
+                  onChange={(date) => onChange({ ...value, date })}
+                />
               </View>
               <View className="flex-1">
-                <TimeField label={t('tournamentForm.deadlineTime')} value={value.time} hasError={hasError} onChange={(time) => onChange({ ...value, time })} />
+                <TimeField
+                  label={t('tournamentForm.deadlineTime')}
+                  value={value.time}
+                  hasError={hasError}
+                  onChange={(time) => onChange({ ...value, time })}
+                />
               </View>
             </View>
           )}

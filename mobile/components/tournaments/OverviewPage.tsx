@@ -18,6 +18,7 @@ import { describeTournamentPhase, getTournamentSummary } from '../../utils/tourn
 import { InvitePlayersCard } from '../invitations/InvitePlayersCard';
 import { InviteCodeCard } from '../invites/InviteCodeCard';
 import { TournamentHonours } from '../mvp/TournamentHonours';
+import { VenueCard } from '../places/VenueCard';
 import { OwnRegistrations, RegisterFooter } from '../registrations/RegistrationEntry';
 import { TopScorersSection } from '../scorers/TopScorers';
 import { Avatar } from '../ui/Avatar';
@@ -50,6 +51,7 @@ export function OverviewPage({ tournament }: { tournament: TournamentDetail }): 
         {isRegistering && <OwnRegistrations tournament={tournament} />}
         {!PRE_DRAW_STATUSES.includes(tournament.status) && <TopScorersSection tournament={tournament} />}
         <TournamentFacts tournament={tournament} />
+        <VenueCard venue={tournament.venue} />
         {ACTIVE_TOURNAMENT_STATUSES.includes(tournament.status) && (
           <InviteCodeCard invite={tournament.invite} summary={getTournamentSummary(tournament)} />
         )}

@@ -23,9 +23,17 @@ export function OwnTournamentsSection({ tournaments }: { tournaments: Tournament
   }
 
   const hasMore = tournaments.length > MAX_HOME_ROWS;
-  const seeAllAction = { label: t('common.seeAll'), accessibilityLabel: t('tournaments.seeAll'), onPress: () => router.push('/tournaments') };
+  const seeAllAction = {
+    label: t('common.seeAll'),
+    accessibilityLabel: t('tournaments.seeAll'),
+    onPress: () => router.push('/tournaments'),
+  };
   return (
-    <Section title={t('tournaments.mine')} detail={hasMore ? undefined : tournaments.length} action={hasMore ? seeAllAction : undefined}>
+    <Section
+      title={t('tournaments.mine')}
+      detail={hasMore ? undefined : tournaments.length}
+      action={hasMore ? seeAllAction : undefined}
+    >
       <ListCard>
         {tournaments.slice(0, MAX_HOME_ROWS).map((tournament) => (
           <TournamentRow key={tournament.id} tournament={tournament} />
@@ -46,13 +54,26 @@ export function TournamentRow({ tournament }: { tournament: TournamentSummary })
       title={tournament.name}
       subtitle={describeTournament(tournament)}
       leading={<IconTile icon="trophy" tone={isClosed ? 'neutral' : 'primary'} />}
-      trailing={phase === 'open' ? <Badge tone="accent" label={t('tournaments.countOfMaximum', { approvedTeamCount, maxTeams })} /> : <TournamentPhaseBadge phase={phase} />}
+      trailing={
+        phase === 'open' ? (
+          <Badge tone="accent" label={t('tournaments.countOfMaximum', { approvedTeamCount, maxTeams })} />
+        ) : (
+          <TournamentPhaseBadge phase={phase} />
+        )
+      }
       onPress={() => router.push(`/tournaments/${tournament.id}`)}
     />
   );
 }
 
-function describeTournament({ status, ownStanding, pendingRegistrationCount, startDate, endDate, cityName }: TournamentSummary): string {
+function describeTournament({
+  status,
+  ownStanding,
+  pendingRegistrationCount,
+  startDate,
+  endDate,
+  cityName,
+}: TournamentSummary): string {
   if (ownStanding !== null) {
     const { points, groupLabel } = ownStanding;
     const rank = i18n.t('matchWaitlist.position', { count: ownStanding.rank, ordinal: true });

@@ -1,4 +1,10 @@
-import { buildFormatPlan, countPlannedTeams, PRE_DRAW_STATUSES, SPORT_DEFINITIONS, type TournamentDetail } from '@cinque/core';
+import {
+  buildFormatPlan,
+  countPlannedTeams,
+  PRE_DRAW_STATUSES,
+  SPORT_DEFINITIONS,
+  type TournamentDetail,
+} from '@cinque/core';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';

@@ -24,7 +24,15 @@ interface CheckRowProps {
 }
 
 /** A list row that is a checkbox or a radio button. */
-export function CheckRow({ role = 'checkbox', detail, isChecked, isLoading, isDisabled, onPress, ...rowProps }: CheckRowProps): ReactNode {
+export function CheckRow({
+  role = 'checkbox',
+  detail,
+  isChecked,
+  isLoading,
+  isDisabled,
+  onPress,
+  ...rowProps
+}: CheckRowProps): ReactNode {
   const mark = (
     <Icon
       name={isChecked ? CHECKED_ICONS[role] : 'ellipse-outline'}
@@ -34,7 +42,13 @@ export function CheckRow({ role = 'checkbox', detail, isChecked, isLoading, isDi
   );
 
   return (
-    <Touchable role={role} aria-checked={isChecked} aria-busy={isLoading} disabled={isDisabled} onPress={onPress}>
+    <Touchable
+      role={role}
+      aria-checked={isChecked}
+      aria-busy={isLoading}
+      disabled={isDisabled}
+      onPress={onPress}
+    >
       <ListRow
         {...rowProps}
         trailing={

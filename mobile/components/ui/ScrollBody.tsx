@@ -14,19 +14,26 @@ const LAYOUT_CLASS_NAMES = { cards: 'gap-3 p-4', form: 'gap-4 p-4', edgeToEdge: 
 
 interface ScrollBodyProps {
   layout?: keyof typeof LAYOUT_CLASS_NAMES;
+  /** The height by which the screen's footer exceeds one button. */
+  extraKeyboardClearance?: number;
   onRefresh?: () => Promise<unknown>;
   children: ReactNode;
 }
 
 /** The body of a screen whose content is bounded. An unbounded list uses `VirtualList`. */
-export function ScrollBody({ layout = 'cards', onRefresh, children }: ScrollBodyProps): ReactNode {
+export function ScrollBody({
+  layout = 'cards',
+  extraKeyboardClearance = 0,
+  onRefresh,
+  children,
+}: ScrollBodyProps): ReactNode {
   const insets = useSafeAreaInsets();
   const { scrollViewRef, contentRef, scrollToView } = useScrollTarget<KeyboardAwareScrollViewRef>();
 
   return (
     <KeyboardAwareScrollView
       ref={scrollViewRef}
-      bottomOffset={KEYBOARD_CLEARANCE}
+      bottomOffset={KEYBOARD_CLEARANCE + extraKeyboardClearance}
       keyboardShouldPersistTaps="handled"
       refreshControl={useRefreshControl(onRefresh)}
       style={{ flex: 1 }}

@@ -23,7 +23,10 @@ export function useOwnDocuments(): UseQueryResult<OwnDocuments> {
   });
 }
 
-export function usePlayerDocuments(tournamentId: string, playerId: string): UseQueryResult<IdentityDocuments> {
+export function usePlayerDocuments(
+  tournamentId: string,
+  playerId: string,
+): UseQueryResult<IdentityDocuments> {
   const { api } = useSession();
   return useQuery({
     ...LOGGED_QUERY_OPTIONS,
@@ -46,11 +49,17 @@ export function useDocumentViews(): UseInfiniteQueryResult<DocumentView[]> {
 }
 
 export function useSaveDocuments(): ApiMutation<void, SaveDocumentsRequest> {
-  return useApiMutation({ sendRequest: (api, request) => api.put('/me/documents', request), onSuccess: useRefetchDocuments() });
+  return useApiMutation({
+    sendRequest: (api, request) => api.put('/me/documents', request),
+    onSuccess: useRefetchDocuments(),
+  });
 }
 
 export function useDeleteDocuments(): ApiMutation<void> {
-  return useApiMutation({ sendRequest: (api) => api.delete('/me/documents'), onSuccess: useRefetchDocuments() });
+  return useApiMutation({
+    sendRequest: (api) => api.delete('/me/documents'),
+    onSuccess: useRefetchDocuments(),
+  });
 }
 
 export function useSetDocumentSharing(tournamentId: string): ApiMutation<void, boolean> {

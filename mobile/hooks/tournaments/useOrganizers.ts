@@ -20,5 +20,7 @@ export function useAppointOrganizer(tournamentId: string): ApiMutation<Tournamen
 }
 
 export function useRemoveOrganizer(tournamentId: string): ApiMutation<TournamentDetail, string> {
-  return useTournamentMutation((api, userId) => api.delete(`/tournaments/${tournamentId}/organizers/${userId}`));
+  return useTournamentMutation((api, userId) =>
+    api.delete(`/tournaments/${tournamentId}/organizers/${userId}`),
+  );
 }

@@ -67,7 +67,10 @@ export function useRenameNamedTeam(key: RegistrationKey): ApiMutation<Tournament
 
 /** Leaves the squad's screen on success, although the socket event may have unmounted its content first. */
 export function useWithdrawRegistration(key: RegistrationKey): ApiMutation<void> {
-  return useApiMutation({ sendRequest: (api) => api.delete(getRegistrationPath(key)), onSuccess: navigateBack });
+  return useApiMutation({
+    sendRequest: (api) => api.delete(getRegistrationPath(key)),
+    onSuccess: navigateBack,
+  });
 }
 
 export function useRemindSquad(key: RegistrationKey): ApiMutation<{ remindedCount: number }> {

@@ -76,5 +76,9 @@ export function useSetRulebook(tournamentId: string): ApiMutation<TournamentDeta
 }
 
 export function useOwnTournaments(): UseInfiniteQueryResult<TournamentSummary[]> {
-  return usePagedQuery({ queryKey: ['tournaments', 'own'], path: '/me/tournaments', meta: { isPersisted: true } });
+  return usePagedQuery({
+    queryKey: ['tournaments', 'own'],
+    path: '/me/tournaments',
+    meta: { isPersisted: true },
+  });
 }

@@ -24,7 +24,8 @@ export const documents = {
   save: 'Save documents',
   saveAndShare: 'Save and share',
   saved: 'Documents saved',
-  sharingOnSave: 'Stored encrypted. Saving shares them with the organizers of {{tournamentName}} and nobody else.',
+  sharingOnSave:
+    'Stored encrypted. Saving shares them with the organizers of {{tournamentName}} and nobody else.',
   edit: 'Edit documents',
   delete: 'Delete documents',
   deleteTitle: 'Delete your documents?',

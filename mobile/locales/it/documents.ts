@@ -24,7 +24,8 @@ export const documents = {
   save: 'Salva i documenti',
   saveAndShare: 'Salva e condividi',
   saved: 'Documenti salvati',
-  sharingOnSave: 'Conservati cifrati. Salvando li condividi solo con gli organizzatori di {{tournamentName}}.',
+  sharingOnSave:
+    'Conservati cifrati. Salvando li condividi solo con gli organizzatori di {{tournamentName}}.',
   edit: 'Modifica i documenti',
   delete: 'Elimina i documenti',
   deleteTitle: 'Eliminare i tuoi documenti?',

@@ -26,6 +26,12 @@ export default function SettingsScreen(): ReactNode {
             onPress={() => router.push('/settings/profile')}
           />
           <ListRow
+            title={t('documents.title')}
+            subtitle={t('documents.settingsHint')}
+            leading={<Icon name="id-card-outline" color="foreground-muted" />}
+            onPress={() => router.push('/settings/documents')}
+          />
+          <ListRow
             title={t('notifications.title')}
             leading={<Icon name="notifications-outline" color="foreground-muted" />}
             onPress={() => router.push('/settings/notifications')}

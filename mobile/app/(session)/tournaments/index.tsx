@@ -31,8 +31,16 @@ export default function OwnTournamentsScreen(): ReactNode {
               </CardSegment>
             )}
             ListEmptyComponent={
-              <EmptyState icon="trophy-outline" title={t('tournaments.emptyTitle')} message={t('tournaments.emptyMessage')}>
-                <Button icon="add" label={t('tournamentForm.create')} onPress={() => router.push('/tournaments/new')} />
+              <EmptyState
+                icon="trophy-outline"
+                title={t('tournaments.emptyTitle')}
+                message={t('tournaments.emptyMessage')}
+              >
+                <Button
+                  icon="add"
+                  label={t('tournamentForm.create')}
+                  onPress={() => router.push('/tournaments/new')}
+                />
               </EmptyState>
             }
           />

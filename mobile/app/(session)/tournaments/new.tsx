@@ -11,7 +11,11 @@ import { Screen } from '../../../components/ui/Screen';
 import { ScrollBody } from '../../../components/ui/ScrollBody';
 import { useCreateTournament } from '../../../hooks/tournaments/useTournaments';
 import { useDraftForm } from '../../../hooks/useDraftForm';
-import { getNewTournamentValues, tournamentFormSchema, toTournamentSettings } from '../../../utils/tournamentForm';
+import {
+  getNewTournamentValues,
+  tournamentFormSchema,
+  toTournamentSettings,
+} from '../../../utils/tournamentForm';
 
 // The plan makes this footer taller than the usual one, which the focused field must clear.
 const PLAN_SUMMARY_HEIGHT = 72;
@@ -47,7 +51,12 @@ export default function NewTournamentScreen(): ReactNode {
       </ScrollBody>
       <Footer>
         <PlanSummary control={form.control} />
-        <Button label={t('tournamentForm.create')} isDisabled={!planResult.isValid} isLoading={createTournament.isPending} onPress={submitTournament} />
+        <Button
+          label={t('tournamentForm.create')}
+          isDisabled={!planResult.isValid}
+          isLoading={createTournament.isPending}
+          onPress={submitTournament}
+        />
       </Footer>
     </Screen>
   );

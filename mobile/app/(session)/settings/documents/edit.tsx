@@ -17,7 +17,10 @@ export default function EditDocumentsScreen(): ReactNode {
     <Screen title={t('documents.title')}>
       <QueryState query={query} skeleton={<Skeleton cardHeights={[84, 72, 72, 72, 140]} />}>
         {({ documents, requests }) => (
-          <DocumentForm documents={documents} request={requests.find((request) => request.tournamentId === tournamentId)} />
+          <DocumentForm
+            documents={documents}
+            request={requests.find((request) => request.tournamentId === tournamentId)}
+          />
         )}
       </QueryState>
     </Screen>

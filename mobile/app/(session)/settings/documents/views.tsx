@@ -29,12 +29,21 @@ export default function DocumentViewsScreen(): ReactNode {
             keyExtractor={(view) => String(view.id)}
             paging={query}
             onRefresh={query.refetch}
-            ListEmptyComponent={<EmptyState icon="eye-off-outline" title={t('documents.noViews')} message={t('documents.noViewsHint')} />}
+            ListEmptyComponent={
+              <EmptyState
+                icon="eye-off-outline"
+                title={t('documents.noViews')}
+                message={t('documents.noViewsHint')}
+              />
+            }
             renderItem={({ item, index }) => (
               <CardSegment isFirst={index === 0} isLast={index === views.length - 1}>
                 <ListRow
                   title={getDisplayName(item.viewer)}
-                  subtitle={joinFacts(formatDateTime(item.viewedAt, getPhoneTimeZone(), now), item.tournamentName)}
+                  subtitle={joinFacts(
+                    formatDateTime(item.viewedAt, getPhoneTimeZone(), now),
+                    item.tournamentName,
+                  )}
                   leading={<Avatar user={item.viewer} />}
                   trailing={<Badge label={t(`documents.viewedPart.${item.part}`)} />}
                 />

@@ -8,7 +8,11 @@ import { TournamentScreenFrame } from '../../../../components/tournaments/Tourna
 export default function OrganizerConsoleScreen(): ReactNode {
   const { t } = useTranslation();
   return (
-    <TournamentScreenFrame isForOrganizers title={t('organizerConsole.title')} renderAction={(tournament) => <ConsoleMenu tournament={tournament} />}>
+    <TournamentScreenFrame
+      isForOrganizers
+      title={t('organizerConsole.title')}
+      renderAction={(tournament) => <ConsoleMenu tournament={tournament} />}
+    >
       {(tournament) => <ConsoleContent tournament={tournament} />}
     </TournamentScreenFrame>
   );

@@ -20,7 +20,9 @@ export default function RulebookScreen(): ReactNode {
   return (
     <TournamentScreenFrame
       title={t('rulebook.title')}
-      renderAction={(tournament) => tournament.rulebook && canEdit(tournament) && <RemoveRulebookButton tournament={tournament} />}
+      renderAction={(tournament) =>
+        tournament.rulebook && canEdit(tournament) && <RemoveRulebookButton tournament={tournament} />
+      }
     >
       {(tournament) => (
         <>
@@ -28,7 +30,11 @@ export default function RulebookScreen(): ReactNode {
             <RulebookViewer key={tournament.rulebook.key} mediaKey={tournament.rulebook.key} />
           ) : (
             <ScrollBody>
-              <EmptyState icon="document-text-outline" title={t('rulebook.emptyTitle')} message={t(canEdit(tournament) ? 'rulebook.emptyForOrganizer' : 'rulebook.empty')} />
+              <EmptyState
+                icon="document-text-outline"
+                title={t('rulebook.emptyTitle')}
+                message={t(canEdit(tournament) ? 'rulebook.emptyForOrganizer' : 'rulebook.empty')}
+              />
             </ScrollBody>
           )}
           {canEdit(tournament) && <RulebookUploadFooter tournament={tournament} />}
