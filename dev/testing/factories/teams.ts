@@ -9,6 +9,7 @@ import {
   type TeamDetail,
   type TeamRole,
 } from '@cinque/core';
+import { requestToJoin } from '@cinque/server/modules/teams/joinRequests';
 import { upsertMember } from '@cinque/server/modules/teams/memberQueries';
 import { createTeam, getTeam } from '@cinque/server/modules/teams/teamService';
 
@@ -73,4 +74,11 @@ export async function createTestTeam(server: TestServer, options: TestTeamOption
 function getPlayingRole(sport: Sport, memberIndex: number): TeamRole {
   const roles = SPORT_DEFINITIONS[sport].roles.filter((role) => role !== 'coach');
   return roles[memberIndex % roles.length] ?? 'coach';
+}
+
+/** Creates a user whose request to join `team` is pending. */
+export async function createTestRequester(server: TestServer, team: TeamDetail, displayName?: string): Promise<TestUser> {
+  const requester = await createTestUser(server, { displayName });
+  await requestToJoin(server.context, { userId: requester.id, teamId: team.id });
+  return requester;
 }
