@@ -1,6 +1,7 @@
 import * as z from 'zod';
 
 import { type Sport, TEAM_ROLES, type TeamRole } from '../rules/sports';
+import type { MatchOutcome } from '../rules/standings';
 import { TEAM_COLORS } from '../rules/teamColors';
 import { MAX_SHIRT_NUMBER, MIN_SHIRT_NUMBER } from '../rules/teamRoster';
 import {
@@ -81,6 +82,13 @@ export interface MyTeam extends TeamSummary {
   status: 'active' | 'requested';
   /** Zero for anyone but the captain. */
   joinRequestCount: number;
+}
+
+export interface TeamHistory {
+  /** The drawn tournaments that the team entered, latest first. */
+  tournaments: { id: string; name: string; registrationId: string }[];
+  /** The outcomes of its fixtures in them, latest first. */
+  outcomes: MatchOutcome[];
 }
 
 export interface TeamTopics {

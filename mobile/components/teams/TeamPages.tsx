@@ -10,6 +10,7 @@ import { ChatPage } from '../chat/ChatPage';
 import { type PageTab, PageTabs } from '../ui/PageTabs';
 import { RosterPage } from './RosterPage';
 import { TeamBanner } from './TeamBanner';
+import { TeamMatchesPage } from './TeamMatchesPage';
 import { describeTeam } from './teamTexts';
 
 interface TeamPageProps {
@@ -52,6 +53,7 @@ function useTeamPages({ team, tab }: TeamPageProps): { pages: Page[]; selectedPa
   const { unreadCount } = useThreadStatus(team.id);
   const pages: [Page, ...Page[]] = [
     { value: 'roster', label: t('teams.roster'), content: <RosterPage team={team} /> },
+    { value: 'matches', label: t('teams.matches'), content: <TeamMatchesPage team={team} /> },
     {
       value: 'chat',
       label: t('chat.tab'),

@@ -1,10 +1,10 @@
 import type { GalleryOwner, Photo } from '@cinque/core';
 import type { UseInfiniteQueryResult } from '@tanstack/react-query';
-import { useEffect } from 'react';
 
 import { useSession } from '../session/useSession';
 import { type ApiMutation, useApiMutation } from '../useApiMutation';
 import { usePagedQuery } from '../useApiQuery';
+import { useRefetchOnEvent } from '../useRefetchOnEvent';
 
 const PAGE_SIZE = 48;
 
@@ -18,22 +18,14 @@ export function getPhotosPath({ ownerType, ownerId }: GalleryOwner): string {
 
 /** Reads a gallery, latest first. Its events arrive through the room of the owner's screen. */
 export function usePhotos(owner: GalleryOwner): UseInfiniteQueryResult<Photo[]> {
-  const { queryClient, socket } = useSession();
-
-  useEffect(() => {
-    function refetchPhotos({ ownerId }: GalleryOwner): void {
-      void queryClient.invalidateQueries({ queryKey: getPhotosQueryKey(ownerId) });
-    }
-    socket.on('gallery.changed', refetchPhotos);
-    return () => void socket.off('gallery.changed', refetchPhotos);
-  }, [queryClient, socket]);
-
-  return usePagedQuery({
+  const query = usePagedQuery<Photo>({
     queryKey: getPhotosQueryKey(owner.ownerId),
     path: getPhotosPath(owner),
     params: { limit: PAGE_SIZE },
     meta: { isPersisted: true },
   });
+  useRefetchOnEvent('gallery.changed', query.refetch);
+  return query;
 }
 
 export function useDeletePhoto(ownerId: string): ApiMutation<void, string> {

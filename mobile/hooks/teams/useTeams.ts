@@ -1,10 +1,10 @@
-import type { JoinRequest, MyTeam, TeamDetail, TeamSearchResult } from '@cinque/core';
+import type { JoinRequest, MyTeam, TeamDetail, TeamHistory, TeamSearchResult } from '@cinque/core';
 import type { UseInfiniteQueryResult, UseQueryResult } from '@tanstack/react-query';
-import { useEffect } from 'react';
 
 import { useSession } from '../session/useSession';
 import { useApiQuery, usePagedQuery } from '../useApiQuery';
 import { useLiveRecord } from '../useLiveRecord';
+import { useRefetchOnEvent } from '../useRefetchOnEvent';
 
 export function getJoinRequestsQueryKey(teamId: string): string[] {
   return ['teams', teamId, 'join-requests'];
@@ -23,6 +23,14 @@ export function useMyTeams(): UseQueryResult<MyTeam[]> {
   });
 }
 
+/** Follows the results of whichever schedule the screen shows. */
+export function useTeamHistory(teamId: string): UseQueryResult<TeamHistory> {
+  const { api } = useSession();
+  const query = useApiQuery({ queryKey: ['teams', teamId, 'history'], queryFn: () => api.get<TeamHistory>(`/teams/${teamId}/history`), meta: { isPersisted: true } });
+  useRefetchOnEvent('fixtures.changed', query.refetch);
+  return query;
+}
+
 export function useTeamSearch(name: string): UseInfiniteQueryResult<TeamSearchResult[]> {
   return usePagedQuery({
     queryKey: ['teams', 'search', name],
@@ -33,19 +41,12 @@ export function useTeamSearch(name: string): UseInfiniteQueryResult<TeamSearchRe
 
 /** Reads all pending requests for the captain, and the user's own for anyone else. Each change to them is a `team.updated` event. */
 export function useJoinRequests(teamId: string): UseQueryResult<JoinRequest[]> {
-  const { api, queryClient, socket } = useSession();
-
-  useEffect(() => {
-    function refetchRequests(team: TeamDetail): void {
-      void queryClient.invalidateQueries({ queryKey: getJoinRequestsQueryKey(team.id) });
-    }
-    socket.on('team.updated', refetchRequests);
-    return () => void socket.off('team.updated', refetchRequests);
-  }, [queryClient, socket]);
-
-  return useApiQuery({
+  const { api } = useSession();
+  const query = useApiQuery({
     queryKey: getJoinRequestsQueryKey(teamId),
     queryFn: () => api.get<JoinRequest[]>(`/teams/${teamId}/join-requests`),
     meta: { isPersisted: true },
   });
+  useRefetchOnEvent('team.updated', query.refetch);
+  return query;
 }

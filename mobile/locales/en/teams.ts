@@ -60,6 +60,9 @@ export const teams = {
     title: 'Delete {{name}}?',
     message: "You're the last member, so leaving deletes the team for good. Its name stays in past results.",
   },
+  noFixtures: 'No fixtures yet',
+  noFixturesHint: 'Matches and results appear here once the team is drawn in a tournament.',
+  findTournament: 'Find a tournament',
   myTeams: 'My teams',
   start: 'Start a team',
   startHint: 'Pick your colours and enter tournaments',
@@ -72,6 +75,8 @@ export const teams = {
   noResults: 'No team by that name',
   noResultsHint: 'Check the spelling, or ask the captain for the invite code.',
 };
+
+export const teamRecord = { played: 'Played', won: 'Won', drawn: 'Drawn', lost: 'Lost', form: 'Form', letters: { won: 'W', drawn: 'D', lost: 'L' } };
 
 export const teamRoles = {
   goalkeeper: 'Goalkeeper',

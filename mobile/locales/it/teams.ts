@@ -61,6 +61,9 @@ export const teams = {
     title: 'Eliminare {{name}}?',
     message: 'Resti solo tu: uscendo elimini la squadra per sempre. Il nome rimane nei risultati passati.',
   },
+  noFixtures: 'Ancora nessuna partita',
+  noFixturesHint: 'Partite e risultati compaiono qui dopo il sorteggio di un torneo.',
+  findTournament: 'Trova un torneo',
   myTeams: 'Le mie squadre',
   start: 'Fonda una squadra',
   startHint: 'Scegli i colori e iscriviti ai tornei',
@@ -73,6 +76,8 @@ export const teams = {
   noResults: 'Nessuna squadra con questo nome',
   noResultsHint: 'Controlla come si scrive, o chiedi il codice al capitano.',
 };
+
+export const teamRecord = { played: 'Giocate', won: 'Vinte', drawn: 'Pareggi', lost: 'Perse', form: 'Forma', letters: { won: 'V', drawn: 'N', lost: 'P' } };
 
 export const teamRoles = {
   goalkeeper: 'Portiere',

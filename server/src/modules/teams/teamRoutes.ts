@@ -19,6 +19,7 @@ import {
 } from './joinRequests';
 import { leaveTeam, removeMember, transferCaptaincy, updateMember } from './rosterService';
 import type { MemberAction, TeamAction } from './teamAccess';
+import { getTeamHistory } from './teamHistory';
 import { listMyTeams, searchTeams } from './teamLists';
 import { createTeam, getTeam, replaceTeamInviteCode, updateTeam } from './teamService';
 
@@ -40,6 +41,10 @@ export function createTeamRouter(context: ServiceContext): Router {
 
   router.get('/teams/:id', async (request, response) => {
     response.json(await getTeam(context, idParamsSchema.parse(request.params).id));
+  });
+
+  router.get('/teams/:id/history', async (request, response) => {
+    response.json(await getTeamHistory(context, parseTeamAction(request, response)));
   });
 
   router.put('/teams/:id', async (request, response) => {

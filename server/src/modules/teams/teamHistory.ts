@@ -1,0 +1,38 @@
+import { getWinningSide, type MatchOutcome, type TeamHistory } from '@cinque/core';
+import { sql } from 'kysely';
+
+import type { ServiceContext } from '../../context';
+import { canViewTournament } from '../tournaments/tournamentAccess';
+import { getTeamRow, type TeamAction } from './teamAccess';
+
+/** Covers only the tournaments that `userId` may view. */
+export async function getTeamHistory({ database }: ServiceContext, { userId, teamId }: TeamAction): Promise<TeamHistory> {
+  await getTeamRow(database, teamId);
+  const registrations = database
+    .selectFrom('registrations')
+    .innerJoin('tournaments', 'tournaments.id', 'registrations.tournamentId')
+    .where('registrations.teamId', '=', teamId)
+    .where('registrations.status', 'in', ['approved', 'withdrawn'])
+    .where('tournaments.status', 'in', ['running', 'finished'])
+    .where(canViewTournament(userId))
+    .orderBy('tournaments.startDate', 'desc')
+    .orderBy('tournaments.id');
+
+  const tournaments = await registrations.select(['tournaments.id', 'tournaments.name', 'registrations.id as registrationId']).execute();
+  const results = await registrations
+    .innerJoin('fixtures', 'fixtures.tournamentId', 'tournaments.id')
+    .select(['registrations.id as registrationId', 'teamAId', 'scoreA', 'scoreB', 'penaltiesA', 'penaltiesB', 'fixtures.status'])
+    .where('registrations.id', 'in', sql<string>`(team_a_id, team_b_id)`)
+    .where('fixtures.status', 'in', ['played', 'forfeit', 'double_forfeit'])
+    .orderBy('fixtures.sequence', 'desc')
+    .execute();
+
+  const outcomes = results.map((result): MatchOutcome => {
+    const winningSide = getWinningSide(result);
+    if (winningSide === null && result.status === 'played') {
+      return 'drawn';
+    }
+    return winningSide === (result.teamAId === result.registrationId ? 'A' : 'B') ? 'won' : 'lost';
+  });
+  return { tournaments, outcomes };
+}
