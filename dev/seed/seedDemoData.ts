@@ -2,13 +2,19 @@ import type { ServiceContext } from '@cinque/server/context';
 
 import { createFakeClock } from '../fakes/server/fakeClock';
 import type { SeedContext } from './seedContext';
+import { seedGalleries } from './seedGalleries';
 import { seedMatches } from './seedMatches';
 import { seedNotifications } from './seedNotifications';
 import { seedTeams } from './seedTeams';
 import { seedTournaments } from './seedTournaments';
 import { seedUsers } from './seedUsers';
 
-const SEED_STEPS: ((context: SeedContext) => Promise<void>)[] = [seedMatches, seedTeams, seedTournaments];
+const SEED_STEPS: ((context: SeedContext) => Promise<void>)[] = [
+  seedMatches,
+  seedTeams,
+  seedTournaments,
+  seedGalleries,
+];
 
 /** Fills an empty database with a busy week in Bologna. A database that has users is left unchanged. */
 export async function seedDemoData(context: ServiceContext): Promise<void> {

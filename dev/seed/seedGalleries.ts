@@ -11,7 +11,11 @@ const { captain, host, organizer, player } = DEMO_USER_INDEXES;
 
 /** Fills the galleries of the running tournament and of the demo host's latest finished match. */
 export async function seedGalleries(context: SeedContext): Promise<void> {
-  const tournament = await context.database.selectFrom('tournaments').select('id').where('name', '=', 'Coppa dei Portici').executeTakeFirstOrThrow();
+  const tournament = await context.database
+    .selectFrom('tournaments')
+    .select('id')
+    .where('name', '=', 'Coppa dei Portici')
+    .executeTakeFirstOrThrow();
   await seedGallery(context, { ownerType: 'tournament', ownerId: tournament.id }, [
     [organizer, trophy],
     [organizer, aerialView],
@@ -39,7 +43,11 @@ export async function seedGalleries(context: SeedContext): Promise<void> {
   ]);
 }
 
-async function seedGallery(context: SeedContext, owner: GalleryOwner, photos: [userIndex: number, picture: DemoPicture][]): Promise<void> {
+async function seedGallery(
+  context: SeedContext,
+  owner: GalleryOwner,
+  photos: [userIndex: number, picture: DemoPicture][],
+): Promise<void> {
   const uploads = await Promise.all(
     photos.map(async ([userIndex, picture]) => {
       const userId = context.getUserId(userIndex);

@@ -4,7 +4,10 @@ import { useEffect } from 'react';
 import { useSession } from './session/useSession';
 
 /** Keeps current a query whose data depends on the viewer, so that no event can carry it. */
-export function useRefetchOnEvent(eventName: keyof ServerToClientEvents, refetch: () => Promise<unknown>): void {
+export function useRefetchOnEvent(
+  eventName: keyof ServerToClientEvents,
+  refetch: () => Promise<unknown>,
+): void {
   const { socket } = useSession();
 
   useEffect(() => {

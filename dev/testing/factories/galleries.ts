@@ -7,7 +7,12 @@ import type { TestServer } from '../testServer';
 import { createTestMedia } from './media';
 
 /** Adds `picture`, by default a small plain image, to the gallery of `owner`. Returns its key. */
-export async function createTestPhoto(server: TestServer, uploader: { id: string }, owner: GalleryOwner, picture?: DemoPicture): Promise<string> {
+export async function createTestPhoto(
+  server: TestServer,
+  uploader: { id: string },
+  owner: GalleryOwner,
+  picture?: DemoPicture,
+): Promise<string> {
   const key = await (picture
     ? uploadPicture(server.context, uploader.id, 'gallery_photo', picture.drawSvg())
     : createTestMedia(server, uploader, 'gallery_photo'));

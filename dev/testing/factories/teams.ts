@@ -77,7 +77,11 @@ function getPlayingRole(sport: Sport, memberIndex: number): TeamRole {
 }
 
 /** Creates a user whose request to join `team` is pending. */
-export async function createTestRequester(server: TestServer, team: TeamDetail, displayName?: string): Promise<TestUser> {
+export async function createTestRequester(
+  server: TestServer,
+  team: TeamDetail,
+  displayName?: string,
+): Promise<TestUser> {
   const requester = await createTestUser(server, { displayName });
   await requestToJoin(server.context, { userId: requester.id, teamId: team.id });
   return requester;

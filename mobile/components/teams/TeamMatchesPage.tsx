@@ -45,7 +45,13 @@ function TeamMatches({ tournaments, outcomes, isCaptain }: TeamHistory & { isCap
   if (selected === undefined) {
     return (
       <EmptyState icon="trophy-outline" title={t('teams.noFixtures')} message={t('teams.noFixturesHint')}>
-        {isCaptain && <Button variant="secondary" label={t('teams.findTournament')} onPress={() => router.dismissTo('/discover')} />}
+        {isCaptain && (
+          <Button
+            variant="secondary"
+            label={t('teams.findTournament')}
+            onPress={() => router.dismissTo('/discover')}
+          />
+        )}
       </EmptyState>
     );
   }
@@ -53,9 +59,21 @@ function TeamMatches({ tournaments, outcomes, isCaptain }: TeamHistory & { isCap
     <>
       {outcomes.length > 0 && <TeamRecordCard outcomes={outcomes} />}
       {tournaments.length > 1 && (
-        <ScrollView horizontal role="radiogroup" showsHorizontalScrollIndicator={false} className="-mx-4 -mb-2 grow-0" contentContainerClassName="gap-2 px-4">
+        <ScrollView
+          horizontal
+          role="radiogroup"
+          showsHorizontalScrollIndicator={false}
+          className="-mx-4 -mb-2 grow-0"
+          contentContainerClassName="gap-2 px-4"
+        >
           {tournaments.map(({ id, name }) => (
-            <Chip key={id} role="radio" label={name} isSelected={id === selected.id} onPress={() => setSelectedId(id)} />
+            <Chip
+              key={id}
+              role="radio"
+              label={name}
+              isSelected={id === selected.id}
+              onPress={() => setSelectedId(id)}
+            />
           ))}
         </ScrollView>
       )}
@@ -67,7 +85,10 @@ function TeamMatches({ tournaments, outcomes, isCaptain }: TeamHistory & { isCap
 function TournamentSection({ id, name, registrationId }: TeamHistory['tournaments'][number]): ReactNode {
   const { t } = useTranslation();
   return (
-    <Section title={name} action={{ label: t('common.seeAll'), onPress: () => router.push(`/tournaments/${id}?tab=schedule`) }}>
+    <Section
+      title={name}
+      action={{ label: t('common.seeAll'), onPress: () => router.push(`/tournaments/${id}?tab=schedule`) }}
+    >
       <QueryState query={useTournament(id)} skeleton={FIXTURES_SKELETON}>
         {(tournament) => <TeamFixtures tournament={tournament} registrationId={registrationId} />}
       </QueryState>
@@ -75,7 +96,13 @@ function TournamentSection({ id, name, registrationId }: TeamHistory['tournament
   );
 }
 
-function TeamFixtures({ tournament, registrationId }: { tournament: TournamentDetail; registrationId: string }): ReactNode {
+function TeamFixtures({
+  tournament,
+  registrationId,
+}: {
+  tournament: TournamentDetail;
+  registrationId: string;
+}): ReactNode {
   const view = useCompetitionView(tournament);
   return (
     <QueryState query={useSchedule(tournament.id)} skeleton={FIXTURES_SKELETON}>
@@ -84,7 +111,12 @@ function TeamFixtures({ tournament, registrationId }: { tournament: TournamentDe
           {fixtures
             .filter((fixture) => isTeamFixture(fixture, registrationId))
             .map((fixture) => (
-              <FixtureRow key={fixture.id} view={view} fixture={fixture} onEnterResult={() => openFixture(fixture.id, tournament.id)} />
+              <FixtureRow
+                key={fixture.id}
+                view={view}
+                fixture={fixture}
+                onEnterResult={() => openFixture(fixture.id, tournament.id)}
+              />
             ))}
         </ListCard>
       )}

@@ -22,7 +22,11 @@ export function TeamRecordCard({ outcomes }: { outcomes: MatchOutcome[] }): Reac
       <View className="flex-row">
         <Total label={t('teamRecord.played')} count={outcomes.length} />
         {OUTCOMES.map((outcome) => (
-          <Total key={outcome} label={t(`teamRecord.${outcome}`)} count={outcomes.filter((other) => other === outcome).length} />
+          <Total
+            key={outcome}
+            label={t(`teamRecord.${outcome}`)}
+            count={outcomes.filter((other) => other === outcome).length}
+          />
         ))}
       </View>
       <View className="flex-row items-center gap-1.5 border-t border-border pt-3">
@@ -30,7 +34,15 @@ export function TeamRecordCard({ outcomes }: { outcomes: MatchOutcome[] }): Reac
           {t('teamRecord.form')}
         </Text>
         {recentOutcomes.map((outcome, index) => (
-          <View key={index} accessible aria-label={t(`teamRecord.${outcome}`)} className={clsx('size-7 items-center justify-center rounded-full', OUTCOME_TONES[outcome].className)}>
+          <View
+            key={index}
+            accessible
+            aria-label={t(`teamRecord.${outcome}`)}
+            className={clsx(
+              'size-7 items-center justify-center rounded-full',
+              OUTCOME_TONES[outcome].className,
+            )}
+          >
             <Text variant="caption" weight="bold" color={OUTCOME_TONES[outcome].color}>
               {t(`teamRecord.letters.${outcome}`)}
             </Text>

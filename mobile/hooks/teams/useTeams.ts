@@ -26,7 +26,11 @@ export function useMyTeams(): UseQueryResult<MyTeam[]> {
 /** Follows the results of whichever schedule the screen shows. */
 export function useTeamHistory(teamId: string): UseQueryResult<TeamHistory> {
   const { api } = useSession();
-  const query = useApiQuery({ queryKey: ['teams', teamId, 'history'], queryFn: () => api.get<TeamHistory>(`/teams/${teamId}/history`), meta: { isPersisted: true } });
+  const query = useApiQuery({
+    queryKey: ['teams', teamId, 'history'],
+    queryFn: () => api.get<TeamHistory>(`/teams/${teamId}/history`),
+    meta: { isPersisted: true },
+  });
   useRefetchOnEvent('fixtures.changed', query.refetch);
   return query;
 }

@@ -26,7 +26,7 @@ import { settings } from './settings';
 import { signIn, signInErrors } from './signIn';
 import { sports, levels } from './sports';
 import { standings } from './standings';
-import { teams, teamRoles, teamColors, teamErrors } from './teams';
+import { teams, teamRecord, teamRoles, teamColors, teamErrors } from './teams';
 import { timetable, fixtureMoves, fixtureDelays, timetableErrors } from './timetable';
 import { tournamentErrors, registrationErrors, documentErrors } from './tournamentErrors';
 import {
@@ -111,6 +111,7 @@ export const english = {
   levels,
   standings,
   teams,
+  teamRecord,
   teamRoles,
   teamColors,
   timetable,

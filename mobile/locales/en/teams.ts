@@ -76,7 +76,14 @@ export const teams = {
   noResultsHint: 'Check the spelling, or ask the captain for the invite code.',
 };
 
-export const teamRecord = { played: 'Played', won: 'Won', drawn: 'Drawn', lost: 'Lost', form: 'Form', letters: { won: 'W', drawn: 'D', lost: 'L' } };
+export const teamRecord = {
+  played: 'Played',
+  won: 'Won',
+  drawn: 'Drawn',
+  lost: 'Lost',
+  form: 'Form',
+  letters: { won: 'W', drawn: 'D', lost: 'L' },
+};
 
 export const teamRoles = {
   goalkeeper: 'Goalkeeper',

@@ -77,7 +77,14 @@ export const teams = {
   noResultsHint: 'Controlla come si scrive, o chiedi il codice al capitano.',
 };
 
-export const teamRecord = { played: 'Giocate', won: 'Vinte', drawn: 'Pareggi', lost: 'Perse', form: 'Forma', letters: { won: 'V', drawn: 'N', lost: 'P' } };
+export const teamRecord = {
+  played: 'Giocate',
+  won: 'Vinte',
+  drawn: 'Pareggi',
+  lost: 'Perse',
+  form: 'Forma',
+  letters: { won: 'V', drawn: 'N', lost: 'P' },
+};
 
 export const teamRoles = {
   goalkeeper: 'Portiere',

@@ -1,5 +1,7 @@
+import { TEAM_COLORS } from '@cinque/core';
+
 import { AVATAR_COLORS, THEME_COLORS } from '../../constants/colors';
-import { computeContrastRatio } from '../../utils/contrast';
+import { computeContrastRatio, selectTextToken } from '../../utils/contrast';
 
 const MIN_CONTRAST_RATIO = 4.5;
 const SURFACE_TOKENS = ['background', 'surface', 'surface-inset', 'surface-selected', 'surface-modal'];
@@ -31,4 +33,10 @@ describe.each(Object.entries(THEME_COLORS))('%s theme', (_name, colors) => {
 
 it.each(AVATAR_COLORS)('white initials reach 4.5:1 on %s', (color) => {
   expect(computeContrastRatio('#FFFFFF', color)).toBeGreaterThanOrEqual(MIN_CONTRAST_RATIO);
+});
+
+it.each(Object.entries(TEAM_COLORS))('text reaches 4.5:1 on the team colour %s', (_name, color) => {
+  expect(computeContrastRatio(THEME_COLORS.dark[selectTextToken(color)], color)).toBeGreaterThanOrEqual(
+    MIN_CONTRAST_RATIO,
+  );
 });

@@ -12,7 +12,11 @@ const stranger = await createTestUser(server);
 
 /** Creates a match of three players with one photo. */
 async function createGallery(visibility = 'public') {
-  const { match, host, players: [uploader, player] } = await createTestMatch(server, { participantCount: 3, visibility });
+  const {
+    match,
+    host,
+    players: [uploader, player],
+  } = await createTestMatch(server, { participantCount: 3, visibility });
   const owner = { ownerType: 'match', ownerId: match.id };
   const key = await createTestPhoto(server, uploader, owner);
   return { owner, key, path: `/matches/${match.id}/photos`, users: { host, uploader, player, stranger } };
@@ -23,13 +27,16 @@ describe('reading a gallery', () => {
     ['public', 'stranger', 200],
     ['private', 'player', 200],
     ['private', 'stranger', 404],
-  ])('of a %s match as a %s answers %i for the list and the file', async (visibility, role, expectedStatus) => {
-    const { key, path, users } = await createGallery(visibility);
+  ])(
+    'of a %s match as a %s answers %i for the list and the file',
+    async (visibility, role, expectedStatus) => {
+      const { key, path, users } = await createGallery(visibility);
 
-    const responses = await Promise.all([users[role].api.get(path), users[role].api.get(`/media/${key}`)]);
+      const responses = await Promise.all([users[role].api.get(path), users[role].api.get(`/media/${key}`)]);
 
-    expect(responses.map((response) => response.status)).toEqual([expectedStatus, expectedStatus]);
-  });
+      expect(responses.map((response) => response.status)).toEqual([expectedStatus, expectedStatus]);
+    },
+  );
 
   it('continues after the cursor although a photo was added', async () => {
     const { owner, key, path, users } = await createGallery();
@@ -55,13 +62,18 @@ describe('adding a photo to a match', () => {
   it('rejects a user who does not play', async () => {
     const { path } = await createGallery();
 
-    const response = await stranger.api.post(path, { key: await createTestMedia(server, stranger, 'gallery_photo') });
+    const response = await stranger.api.post(path, {
+      key: await createTestMedia(server, stranger, 'gallery_photo'),
+    });
 
     expect(response).toMatchObject({ status: 403, data: { code: 'GALLERY_PARTICIPANTS_ONLY' } });
   });
 
   it("rejects a document's key", async () => {
-    const { path, users: { host } } = await createGallery();
+    const {
+      path,
+      users: { host },
+    } = await createGallery();
 
     const response = await host.api.post(path, { key: await createTestMedia(server, host, 'document') });
 
@@ -107,9 +119,15 @@ describe('deleting a photo of a match', () => {
 });
 
 describe('the gallery of a tournament', async () => {
-  const { tournament, organizer, registeredTeams } = await createTestTournament(server, { registeredTeamCount: 1, visibility: 'private' });
+  const { tournament, organizer, registeredTeams } = await createTestTournament(server, {
+    registeredTeamCount: 1,
+    visibility: 'private',
+  });
   const { captain: pendingCaptain } = await createTestRegistration(server, tournament);
-  const { captain, members: [squadPlayer] } = registeredTeams[0];
+  const {
+    captain,
+    members: [squadPlayer],
+  } = registeredTeams[0];
   const users = { organizer, captain, squadPlayer, pendingCaptain, stranger };
 
   it.each([
@@ -120,14 +138,19 @@ describe('the gallery of a tournament', async () => {
   ])('answers an upload by the %s with %i', async (role, expectedStatus) => {
     const key = await createTestMedia(server, users[role], 'gallery_photo');
 
-    expect((await users[role].api.post(`/tournaments/${tournament.id}/photos`, { key })).status).toBe(expectedStatus);
+    expect((await users[role].api.post(`/tournaments/${tournament.id}/photos`, { key })).status).toBe(
+      expectedStatus,
+    );
   });
 
   it.each([
     ['organizer', 204],
     ['captain', 403],
   ])("answers the %s's deletion of a player's photo with %i", async (role, expectedStatus) => {
-    const key = await createTestPhoto(server, squadPlayer, { ownerType: 'tournament', ownerId: tournament.id });
+    const key = await createTestPhoto(server, squadPlayer, {
+      ownerType: 'tournament',
+      ownerId: tournament.id,
+    });
 
     expect((await users[role].api.delete(`/photos/${key}`)).status).toBe(expectedStatus);
   });

@@ -15,7 +15,12 @@ import { mediaFileDeletionJob } from './mediaFiles';
 const server = await setUpTestServer();
 
 function savePhoto(user: TestUser, photoKey: string | null | undefined) {
-  return user.api.put('/me/profile', { displayName: 'Anna Verdi', sports: user.sports, level: user.level, photoKey });
+  return user.api.put('/me/profile', {
+    displayName: 'Anna Verdi',
+    sports: user.sports,
+    level: user.level,
+    photoKey,
+  });
 }
 
 async function createUserWithPhoto() {
@@ -45,7 +50,10 @@ describe('attaching a key', () => {
   it("rejects another user's upload", async () => {
     const key = await createTestMedia(server, await createTestUser(server), 'profile_photo');
 
-    expect(await savePhoto(await createTestUser(server), key)).toMatchObject({ status: 409, data: { code: 'MEDIA_NOT_ATTACHABLE' } });
+    expect(await savePhoto(await createTestUser(server), key)).toMatchObject({
+      status: 409,
+      data: { code: 'MEDIA_NOT_ATTACHABLE' },
+    });
   });
 
   it('rejects a document as a photo', async () => {
@@ -58,7 +66,9 @@ describe('attaching a key', () => {
     const user = await createTestUser(server);
     const crestKey = await createTestMedia(server, user, 'crest');
 
-    const responses = await Promise.all([1, 2].map(() => user.api.post('/teams', buildTeamRequest({ crestKey }))));
+    const responses = await Promise.all(
+      [1, 2].map(() => user.api.post('/teams', buildTeamRequest({ crestKey }))),
+    );
 
     expect(responses.map((response) => response.status).sort()).toEqual([201, 409]);
   });
@@ -119,14 +129,17 @@ describe('unattachedMediaCleanupJob', () => {
   it.each([
     { hours: 23, fileCount: 2 },
     { hours: 25, fileCount: 0 },
-  ])('leaves $fileCount files of an upload that is unattached for $hours hours', async ({ hours, fileCount }) => {
-    const key = await createTestMedia(server, await createTestUser(server), 'crest');
-    server.clock.advanceBy({ hours });
+  ])(
+    'leaves $fileCount files of an upload that is unattached for $hours hours',
+    async ({ hours, fileCount }) => {
+      const key = await createTestMedia(server, await createTestUser(server), 'crest');
+      server.clock.advanceBy({ hours });
 
-    await unattachedMediaCleanupJob.run(server.context);
+      await unattachedMediaCleanupJob.run(server.context);
 
-    expect(await listRemainingFiles(key)).toHaveLength(fileCount);
-  });
+      expect(await listRemainingFiles(key)).toHaveLength(fileCount);
+    },
+  );
 
   it('keeps an attached upload', async () => {
     const { key } = await createUserWithPhoto();

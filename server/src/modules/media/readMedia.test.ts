@@ -21,7 +21,10 @@ describe('GET /media/:key', () => {
   it('hides an unattached upload from other users', async () => {
     const key = await createTestMedia(server, uploader, 'crest');
 
-    expect(await stranger.api.get(`/media/${key}`)).toMatchObject({ status: 404, data: { code: 'MEDIA_NOT_FOUND' } });
+    expect(await stranger.api.get(`/media/${key}`)).toMatchObject({
+      status: 404,
+      data: { code: 'MEDIA_NOT_FOUND' },
+    });
   });
 
   it('serves an attached crest to any user, for their private cache', async () => {
@@ -30,7 +33,10 @@ describe('GET /media/:key', () => {
 
     const { headers } = await stranger.api.get(`/media/${crestKey}`);
 
-    expect(headers).toMatchObject({ 'content-type': 'image/png', 'cache-control': expect.stringMatching(/^private/) });
+    expect(headers).toMatchObject({
+      'content-type': 'image/png',
+      'cache-control': expect.stringMatching(/^private/),
+    });
   });
 
   it('does not serve a document, even to its uploader', async () => {
@@ -83,7 +89,10 @@ describe('a media link', () => {
   ])('is refused with %s', async (_description, pattern, replacement) => {
     const { path } = await createDocumentLink();
 
-    expect(await server.api.get(path.replace(pattern, replacement))).toMatchObject({ status: 403, data: { code: 'MEDIA_LINK_INVALID' } });
+    expect(await server.api.get(path.replace(pattern, replacement))).toMatchObject({
+      status: 403,
+      data: { code: 'MEDIA_LINK_INVALID' },
+    });
   });
 
   it('is refused for another file', async () => {

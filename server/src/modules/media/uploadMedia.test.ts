@@ -44,7 +44,10 @@ describe('POST /media', () => {
   it('rejects a file one byte over the size limit', async () => {
     const response = await postMedia('chat_image', Buffer.concat([jpeg], MAX_UPLOAD_BYTES + 1));
 
-    expect(response).toMatchObject({ status: 413, data: { code: 'FILE_TOO_LARGE', details: { maxMegabytes: 10 } } });
+    expect(response).toMatchObject({
+      status: 413,
+      data: { code: 'FILE_TOO_LARGE', details: { maxMegabytes: 10 } },
+    });
   });
 
   it('rejects a small file whose header declares too many pixels', async () => {
@@ -53,12 +56,20 @@ describe('POST /media', () => {
     oversizedJpeg.writeUInt16BE(30_000, heightOffset);
     oversizedJpeg.writeUInt16BE(30_000, heightOffset + 2);
 
-    expect(await postMedia('chat_image', oversizedJpeg)).toMatchObject({ status: 413, data: { code: 'IMAGE_TOO_LARGE' } });
+    expect(await postMedia('chat_image', oversizedJpeg)).toMatchObject({
+      status: 413,
+      data: { code: 'IMAGE_TOO_LARGE' },
+    });
   });
 
   it.each([
     ['an empty file', 'gallery_photo', 'FILE_NOT_IMAGE', Buffer.alloc(0)],
-    ['an SVG', 'crest', 'FILE_NOT_IMAGE', Buffer.from('<svg xmlns="http://www.w3.org/2000/svg" width="9" height="9"/>')],
+    [
+      'an SVG',
+      'crest',
+      'FILE_NOT_IMAGE',
+      Buffer.from('<svg xmlns="http://www.w3.org/2000/svg" width="9" height="9"/>'),
+    ],
     ['a WebP', 'gallery_photo', 'FILE_NOT_IMAGE', webp],
     ['a PDF', 'document', 'FILE_NOT_IMAGE', pdf],
     ['a JPEG', 'rulebook', 'FILE_NOT_PDF', jpeg],
@@ -71,11 +82,17 @@ describe('POST /media', () => {
   });
 
   it('rejects an unknown purpose', async () => {
-    expect(await postMedia('wallpaper', jpeg)).toMatchObject({ status: 400, data: { details: { field: 'purpose' } } });
+    expect(await postMedia('wallpaper', jpeg)).toMatchObject({
+      status: 400,
+      data: { details: { field: 'purpose' } },
+    });
   });
 
   it('rejects a body without a file', async () => {
-    expect(await user.api.post('/media', { purpose: 'crest' })).toMatchObject({ status: 400, data: { details: { field: 'file' } } });
+    expect(await user.api.post('/media', { purpose: 'crest' })).toMatchObject({
+      status: 400,
+      data: { details: { field: 'file' } },
+    });
   });
 
   it('rejects an unterminated multipart body', async () => {
@@ -87,13 +104,22 @@ describe('POST /media', () => {
 
 describe('a stored image', () => {
   it('has its EXIF orientation applied', async () => {
-    const { data } = await postMedia('gallery_photo', await createTestImage(60, 40).withMetadata({ orientation: 6 }).jpeg().toBuffer());
+    const { data } = await postMedia(
+      'gallery_photo',
+      await createTestImage(60, 40).withMetadata({ orientation: 6 }).jpeg().toBuffer(),
+    );
 
     expect(await readMetadata(data.key)).toMatchObject({ width: 40, height: 60 });
   });
 
   it('has no EXIF data', async () => {
-    const { data } = await postMedia('gallery_photo', await createTestImage().withExif({ IFD3: { GPSLatitude: '44/1 29/1 0/1' } }).jpeg().toBuffer());
+    const { data } = await postMedia(
+      'gallery_photo',
+      await createTestImage()
+        .withExif({ IFD3: { GPSLatitude: '44/1 29/1 0/1' } })
+        .jpeg()
+        .toBuffer(),
+    );
 
     expect(await readMetadata(data.key)).not.toHaveProperty('exif');
   });

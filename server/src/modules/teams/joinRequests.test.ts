@@ -35,7 +35,10 @@ describe('requesting to join', () => {
     const { team, captain, requester, path } = await createPendingRequest();
     const laterRequester = await createTestRequester(server, team);
 
-    expect((await captain.api.get(path)).data.map(({ user }) => user.id)).toEqual([requester.id, laterRequester.id]);
+    expect((await captain.api.get(path)).data.map(({ user }) => user.id)).toEqual([
+      requester.id,
+      laterRequester.id,
+    ]);
   });
 
   it('shows a requester only their own request', async () => {
@@ -68,7 +71,10 @@ describe('accepting a request', () => {
 
     expect(await acceptRequest({ shirtNumber: 1 })).toMatchObject({
       status: 409,
-      data: { code: 'SHIRT_NUMBER_TAKEN', details: { field: 'shirtNumber', displayName: captain.displayName } },
+      data: {
+        code: 'SHIRT_NUMBER_TAKEN',
+        details: { field: 'shirtNumber', displayName: captain.displayName },
+      },
     });
   });
 
@@ -93,20 +99,28 @@ describe('accepting a request', () => {
     const { team, acceptRequest } = await createPendingRequest();
     await acceptRequest({ shirtNumber: null });
 
-    expect((await acceptRequest({ shirtNumber: null }, await createTestRequester(server, team))).status).toBe(200);
+    expect((await acceptRequest({ shirtNumber: null }, await createTestRequester(server, team))).status).toBe(
+      200,
+    );
   });
 
-  it.each([{ shirtNumber: 0 }, { shirtNumber: 100 }, { shirtNumber: 7.5 }, { role: 'player' }])('rejects %j', async (settings) => {
-    const { acceptRequest } = await createPendingRequest();
+  it.each([{ shirtNumber: 0 }, { shirtNumber: 100 }, { shirtNumber: 7.5 }, { role: 'player' }])(
+    'rejects %j',
+    async (settings) => {
+      const { acceptRequest } = await createPendingRequest();
 
-    expect((await acceptRequest(settings)).status).toBe(400);
-  });
+      expect((await acceptRequest(settings)).status).toBe(400);
+    },
+  );
 
   it('succeeds without a write when repeated', async () => {
     const { acceptRequest } = await createPendingRequest();
     const { data: team } = await acceptRequest({ shirtNumber: 11 });
 
-    expect(await acceptRequest({ shirtNumber: 11 })).toMatchObject({ status: 200, data: { version: team.version } });
+    expect(await acceptRequest({ shirtNumber: 11 })).toMatchObject({
+      status: 200,
+      data: { version: team.version },
+    });
   });
 
   it('notifies the new member', async () => {

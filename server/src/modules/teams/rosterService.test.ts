@@ -28,7 +28,11 @@ describe('a member who is not the captain', async () => {
   ])('cannot %s /teams/:id%s', async (method, route) => {
     const data = { ...team, memberId: member.id, role: 'coach' };
 
-    const response = await member.api.request({ method, url: path + route.replace(':memberId', captain.id), data });
+    const response = await member.api.request({
+      method,
+      url: path + route.replace(':memberId', captain.id),
+      data,
+    });
 
     expect(response).toMatchObject({ status: 403, data: { code: 'NOT_TEAM_CAPTAIN' } });
   });
@@ -58,7 +62,9 @@ describe('removing a member', () => {
 
     await captain.api.delete(`${path}/members/${member.id}`);
 
-    expect((await captain.api.put(`${path}/members/${captain.id}`, { role: 'coach', shirtNumber: 2 })).status).toBe(200);
+    expect(
+      (await captain.api.put(`${path}/members/${captain.id}`, { role: 'coach', shirtNumber: 2 })).status,
+    ).toBe(200);
   });
 
   it('notifies them', async () => {
@@ -72,7 +78,9 @@ describe('removing a member', () => {
   it('rejects the captain', async () => {
     const { captain, path } = await createTeamOfTwo();
 
-    expect((await captain.api.delete(`${path}/members/${captain.id}`)).data.code).toBe('CAPTAIN_MUST_TRANSFER');
+    expect((await captain.api.delete(`${path}/members/${captain.id}`)).data.code).toBe(
+      'CAPTAIN_MUST_TRANSFER',
+    );
   });
 
   it('ends their squad membership in an active tournament', async () => {
@@ -81,7 +89,9 @@ describe('removing a member', () => {
 
     await captain.api.delete(`/teams/${team.id}/members/${members[0].id}`);
 
-    expect((await captain.api.get(`/tournaments/${tournament.id}`)).data.teams[0].playerIds).toEqual([captain.id]);
+    expect((await captain.api.get(`/tournaments/${tournament.id}`)).data.teams[0].playerIds).toEqual([
+      captain.id,
+    ]);
   });
 });
 
@@ -99,13 +109,18 @@ describe('transferring the captaincy', () => {
     const { team, captain, path } = await createTeamOfTwo();
     const requester = await createTestRequester(server, team);
 
-    expect((await captain.api.put(`${path}/captain`, { memberId: requester.id })).data.code).toBe('TEAM_MEMBER_NOT_FOUND');
+    expect((await captain.api.put(`${path}/captain`, { memberId: requester.id })).data.code).toBe(
+      'TEAM_MEMBER_NOT_FOUND',
+    );
   });
 
   it('keeps the captain on the roster when the successor leaves concurrently', async () => {
     const { captain, member, path } = await createTeamOfTwo();
 
-    await Promise.all([captain.api.put(`${path}/captain`, { memberId: member.id }), member.api.delete(`${path}/members/me`)]);
+    await Promise.all([
+      captain.api.put(`${path}/captain`, { memberId: member.id }),
+      member.api.delete(`${path}/members/me`),
+    ]);
 
     const { data } = await captain.api.get(path);
     expect(data.members.map(({ user }) => user.id)).toContain(data.captainId);
@@ -116,14 +131,19 @@ describe('leaving', () => {
   it('rejects a captain who has teammates', async () => {
     const { captain, path } = await createTeamOfTwo();
 
-    expect(await captain.api.delete(`${path}/members/me`)).toMatchObject({ status: 409, data: { code: 'CAPTAIN_MUST_TRANSFER' } });
+    expect(await captain.api.delete(`${path}/members/me`)).toMatchObject({
+      status: 409,
+      data: { code: 'CAPTAIN_MUST_TRANSFER' },
+    });
   });
 
   it('rejects a stranger to a team of one', async () => {
     const { team } = await createTestTeam(server);
     const stranger = await createTestUser(server);
 
-    expect((await stranger.api.delete(`/teams/${team.id}/members/me`)).data.code).toBe('TEAM_MEMBER_NOT_FOUND');
+    expect((await stranger.api.delete(`/teams/${team.id}/members/me`)).data.code).toBe(
+      'TEAM_MEMBER_NOT_FOUND',
+    );
   });
 
   it('ends squad membership in an active tournament', async () => {
@@ -132,7 +152,9 @@ describe('leaving', () => {
 
     await members[0].api.delete(`/teams/${team.id}/members/me`);
 
-    expect((await captain.api.get(`/tournaments/${tournament.id}`)).data.teams[0].playerIds).toEqual([captain.id]);
+    expect((await captain.api.get(`/tournaments/${tournament.id}`)).data.teams[0].playerIds).toEqual([
+      captain.id,
+    ]);
   });
 });
 

@@ -32,7 +32,10 @@ it('hides a private tournament from a stranger', async () => {
   const { team } = await createPlayedTournament();
   const stranger = await createTestUser(server);
 
-  expect((await stranger.api.get(`/teams/${team.id}/history`)).data).toEqual({ tournaments: [], outcomes: [] });
+  expect((await stranger.api.get(`/teams/${team.id}/history`)).data).toEqual({
+    tournaments: [],
+    outcomes: [],
+  });
 });
 
 it("keeps a deleted team's name in its tournament", async () => {

@@ -6,7 +6,10 @@ import { canViewTournament } from '../tournaments/tournamentAccess';
 import { getTeamRow, type TeamAction } from './teamAccess';
 
 /** Covers only the tournaments that `userId` may view. */
-export async function getTeamHistory({ database }: ServiceContext, { userId, teamId }: TeamAction): Promise<TeamHistory> {
+export async function getTeamHistory(
+  { database }: ServiceContext,
+  { userId, teamId }: TeamAction,
+): Promise<TeamHistory> {
   await getTeamRow(database, teamId);
   const registrations = database
     .selectFrom('registrations')
@@ -18,10 +21,20 @@ export async function getTeamHistory({ database }: ServiceContext, { userId, tea
     .orderBy('tournaments.startDate', 'desc')
     .orderBy('tournaments.id');
 
-  const tournaments = await registrations.select(['tournaments.id', 'tournaments.name', 'registrations.id as registrationId']).execute();
+  const tournaments = await registrations
+    .select(['tournaments.id', 'tournaments.name', 'registrations.id as registrationId'])
+    .execute();
   const results = await registrations
     .innerJoin('fixtures', 'fixtures.tournamentId', 'tournaments.id')
-    .select(['registrations.id as registrationId', 'teamAId', 'scoreA', 'scoreB', 'penaltiesA', 'penaltiesB', 'fixtures.status'])
+    .select([
+      'registrations.id as registrationId',
+      'teamAId',
+      'scoreA',
+      'scoreB',
+      'penaltiesA',
+      'penaltiesB',
+      'fixtures.status',
+    ])
     .where('registrations.id', 'in', sql<string>`(team_a_id, team_b_id)`)
     .where('fixtures.status', 'in', ['played', 'forfeit', 'double_forfeit'])
     .orderBy('fixtures.sequence', 'desc')

@@ -15,7 +15,10 @@ describe('POST /teams', () => {
   it('makes the creator the captain and only member', async () => {
     const response = await user.api.post('/teams', buildTeamRequest({ role: 'forward', shirtNumber: 9 }));
 
-    expect(response).toMatchObject({ status: 201, data: { captainId: user.id, members: [{ user: { id: user.id }, role: 'forward', shirtNumber: 9 }] } });
+    expect(response).toMatchObject({
+      status: 201,
+      data: { captainId: user.id, members: [{ user: { id: user.id }, role: 'forward', shirtNumber: 9 }] },
+    });
   });
 
   it('returns the same team for a repeated idempotency key', async () => {
@@ -30,13 +33,19 @@ describe('POST /teams', () => {
     ['primaryColor', { primaryColor: 'red' }],
     ['role', { sport: 'volleyball', role: 'goalkeeper' }],
   ])('names the invalid field %s', async (field, overrides) => {
-    expect(await user.api.post('/teams', buildTeamRequest(overrides))).toMatchObject({ status: 400, data: { details: { field } } });
+    expect(await user.api.post('/teams', buildTeamRequest(overrides))).toMatchObject({
+      status: 400,
+      data: { details: { field } },
+    });
   });
 });
 
 describe('GET /teams/:id', () => {
   it('reports an unknown team as missing', async () => {
-    expect(await user.api.get(`/teams/${randomUUID()}`)).toMatchObject({ status: 404, data: { code: 'TEAM_NOT_FOUND' } });
+    expect(await user.api.get(`/teams/${randomUUID()}`)).toMatchObject({
+      status: 404,
+      data: { code: 'TEAM_NOT_FOUND' },
+    });
   });
 
   it('orders the roster by role, then by shirt number', async () => {
@@ -68,7 +77,9 @@ describe('PUT /teams/:id', () => {
   });
 
   it('rejects a change of sport during a tournament', async () => {
-    const { registeredTeams: [{ team, captain }] } = await createTestTournament(server, { registeredTeamCount: 1 });
+    const {
+      registeredTeams: [{ team, captain }],
+    } = await createTestTournament(server, { registeredTeamCount: 1 });
 
     const response = await captain.api.put(`/teams/${team.id}`, { ...team, sport: 'basketball' });
 
@@ -77,10 +88,16 @@ describe('PUT /teams/:id', () => {
 
   it('keeps the crest that a former captain uploaded', async () => {
     const crestKey = await createTestMedia(server, user, 'crest');
-    const { team, members: [successor] } = await createTestTeam(server, { captain: user, crestKey, memberCount: 2 });
+    const {
+      team,
+      members: [successor],
+    } = await createTestTeam(server, { captain: user, crestKey, memberCount: 2 });
     await user.api.put(`/teams/${team.id}/captain`, { memberId: successor.id });
 
-    expect(await successor.api.put(`/teams/${team.id}`, team)).toMatchObject({ status: 200, data: { crestKey } });
+    expect(await successor.api.put(`/teams/${team.id}`, team)).toMatchObject({
+      status: 200,
+      data: { crestKey },
+    });
   });
 });
 
@@ -90,7 +107,10 @@ describe('POST /teams/:id/invite-code', () => {
 
     const { data } = await captain.api.post(`/teams/${team.id}/invite-code`);
 
-    expect((await user.api.post('/invite-redemptions', data.invite)).data).toEqual({ targetType: 'team', targetId: team.id });
+    expect((await user.api.post('/invite-redemptions', data.invite)).data).toEqual({
+      targetType: 'team',
+      targetId: team.id,
+    });
   });
 
   it('invalidates the previous code', async () => {
@@ -130,14 +150,23 @@ describe('GET /teams', async () => {
 });
 
 describe('GET /me/teams', async () => {
-  const { team, captain, members: [member] } = await createTestTeam(server, { memberCount: 2 });
+  const {
+    team,
+    captain,
+    members: [member],
+  } = await createTestTeam(server, { memberCount: 2 });
   const requester = await createTestRequester(server, team);
 
   it.each([
     { role: 'captain', viewer: captain, status: 'active', joinRequestCount: 1 },
     { role: 'member', viewer: member, status: 'active', joinRequestCount: 0 },
     { role: 'requester', viewer: requester, status: 'requested', joinRequestCount: 0 },
-  ])('gives the $role status $status and $joinRequestCount requests', async ({ viewer, status, joinRequestCount }) => {
-    expect((await viewer.api.get('/me/teams')).data).toMatchObject([{ id: team.id, memberCount: 2, status, joinRequestCount }]);
-  });
+  ])(
+    'gives the $role status $status and $joinRequestCount requests',
+    async ({ viewer, status, joinRequestCount }) => {
+      expect((await viewer.api.get('/me/teams')).data).toMatchObject([
+        { id: team.id, memberCount: 2, status, joinRequestCount },
+      ]);
+    },
+  );
 });
