@@ -1,10 +1,18 @@
 import { randomUUID } from 'node:crypto';
 
-import type { CreateVenueRequest, Venue } from '@cinque/core';
+import {
+  addPlanarOffset,
+  type Coordinates,
+  type CreateVenueRequest,
+  type PlanarOffset,
+  type Venue,
+} from '@cinque/core';
 import { insertVenue } from '@cinque/server/modules/venues/venueQueries';
 
 import { CITY_IDS } from '../../seed/demoCities';
 import type { TestServer } from '../testServer';
+
+export const BOLOGNA_CENTER: Coordinates = { latitude: 44.4938, longitude: 11.3387 };
 
 /** Creates a fictional listed venue, by default in the centre of Bologna. */
 export function createTestVenue(server: TestServer, overrides: Partial<Venue> = {}): Promise<Venue> {
@@ -12,12 +20,20 @@ export function createTestVenue(server: TestServer, overrides: Partial<Venue> = 
     name: 'Campo dei Portici',
     address: 'Via del Pallone 5',
     cityName: 'Bologna',
-    latitude: 44.4938,
-    longitude: 11.3387,
+    ...BOLOGNA_CENTER,
     timeZone: 'Europe/Rome',
     source: 'list',
     ...overrides,
   });
+}
+
+/** Creates a fictional listed venue at `offset` from `origin`, and returns its id. */
+export async function createTestVenueAt(
+  server: TestServer,
+  offset: Partial<PlanarOffset>,
+  origin = BOLOGNA_CENTER,
+): Promise<string> {
+  return (await createTestVenue(server, addPlanarOffset(origin, { eastKm: 0, northKm: 0, ...offset }))).id;
 }
 
 /** Builds a valid body for `POST /venues`: a venue in Bologna without a pin. */

@@ -68,7 +68,7 @@ export function DiscoverContent({ center, area, discover }: DiscoverContentProps
         <DiscoverList
           // A new search starts at the top.
           key={JSON.stringify([center, filters])}
-          ref={listRef}
+          listRef={listRef}
           title={describeSearchArea(area)}
           discover={discover}
           events={events}

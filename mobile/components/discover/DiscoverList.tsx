@@ -1,7 +1,7 @@
 import type { DiscoverEvent } from '@cinque/core';
 import type { FlashListRef } from '@shopify/flash-list';
 import { router } from 'expo-router';
-import { type ReactNode, type Ref } from 'react';
+import type { ReactNode, RefObject } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -15,10 +15,10 @@ import { DiscoverRow } from './DiscoverRow';
 import { NoEventsState } from './NoEventsState';
 
 // `minimumViewTime` outlasts the scroll that a press on a pin starts, so the rows that it passes are not selected.
-const VIEWABILITY_CONFIG = { itemVisiblePercentThreshold: 60, minimumViewTime: 500 };
+const VIEWABILITY_CONFIG = { minimumViewTime: 500 };
 
 interface DiscoverListProps {
-  ref: Ref<FlashListRef<DiscoverEvent>>;
+  listRef: RefObject<FlashListRef<DiscoverEvent> | null>;
   title: string;
   discover: Discover;
   events: DiscoverEvent[];
@@ -27,17 +27,20 @@ interface DiscoverListProps {
 }
 
 export function DiscoverList({
-  ref,
+  listRef,
   title,
   discover,
   events,
   selectedEventId,
   onSelect,
 }: DiscoverListProps): ReactNode {
-  function keepSelectionVisible(visibleIds: string[]): void {
-    const [firstVisibleId] = visibleIds;
-    if (firstVisibleId !== undefined && !visibleIds.some((id) => id === selectedEventId)) {
-      onSelect(firstVisibleId);
+  /** Moves the selection to the middle row once the selected row has scrolled out of view. */
+  function keepSelectionVisible(): void {
+    const range = listRef.current?.computeVisibleIndices();
+    const visibleEvents = range ? events.slice(range.startIndex, range.endIndex + 1) : [];
+    const middleEvent = visibleEvents[Math.floor(visibleEvents.length / 2)];
+    if (middleEvent && !visibleEvents.some((event) => event.id === selectedEventId)) {
+      onSelect(middleEvent.id);
     }
   }
 
@@ -48,7 +51,7 @@ export function DiscoverList({
 
   return (
     <VirtualList
-      ref={ref}
+      ref={listRef}
       data={events}
       keyExtractor={(event) => event.id}
       paging={discover.query}
@@ -65,9 +68,7 @@ export function DiscoverList({
         </CardSegment>
       )}
       onRefresh={discover.query.refetch}
-      onViewableItemsChanged={({ viewableItems }) =>
-        keepSelectionVisible(viewableItems.map(({ item }) => item.id))
-      }
+      onViewableItemsChanged={keepSelectionVisible}
     />
   );
 }
