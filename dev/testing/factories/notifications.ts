@@ -6,6 +6,7 @@ import { runInTransaction } from '@cinque/server/database/transaction';
 import { inviteToMatch } from '@cinque/server/modules/invitations/matchInvitations';
 import { listNotifications } from '@cinque/server/modules/notifications/notificationService';
 import { notifyUsers } from '@cinque/server/modules/notifications/notifyUsers';
+import { type PushDelivery, pushDeliveryJob } from '@cinque/server/modules/push/pushDelivery';
 
 import type { TestServer } from '../testServer';
 import type { TestUser } from './users';
@@ -44,6 +45,14 @@ export async function registerTestDevice(
 ): Promise<string> {
   await user.api.put('/me/push-device', { gateway: 'fcm', token });
   return token;
+}
+
+/** Delivers the queued pushes to the fake gateway, without starting the job workers. */
+export async function runPushDeliveryJobs({ context }: TestServer): Promise<void> {
+  const jobs = await context.jobQueue.fetch<PushDelivery>(pushDeliveryJob.name, { batchSize: 1000 });
+  for (const job of jobs) {
+    await pushDeliveryJob.run(context, job.data);
+  }
 }
 
 export async function listNotificationsOfType(

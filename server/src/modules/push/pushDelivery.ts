@@ -3,7 +3,7 @@ import type { ServiceContext } from '../../context';
 import type { QueuedJob } from '../../jobs/jobTypes';
 import { deleteDeviceByToken, findDevice } from './pushDeviceQueries';
 
-interface PushDelivery {
+export interface PushDelivery {
   sessionId: string;
   message: PushMessage;
 }

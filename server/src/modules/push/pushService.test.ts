@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
 import { PUSH_KINDS } from '@cinque/core';
-import { registerTestDevice } from '@cinque/dev/testing/factories/notifications';
+import { registerTestDevice, runPushDeliveryJobs } from '@cinque/dev/testing/factories/notifications';
 import { createTestUser, createTestUsers } from '@cinque/dev/testing/factories/users';
 import { setUpTestServer } from '@cinque/dev/testing/setUpTestServer';
 import { createApiClient } from '@cinque/dev/testing/testServer';
@@ -33,15 +33,9 @@ function enqueuePush(user, kind = 'invite', context = server.context) {
   );
 }
 
-async function runDeliveryJobs() {
-  for (const job of await jobQueue.fetch(pushDeliveryJob.name, { batchSize: 100 })) {
-    await pushDeliveryJob.run(server.context, job.data);
-  }
-}
-
 async function sendPush(user, kind?) {
   await enqueuePush(user, kind);
-  await runDeliveryJobs();
+  await runPushDeliveryJobs(server);
 }
 
 async function createUserWithDevice(options?) {
@@ -151,7 +145,7 @@ describe('push delivery', () => {
     await enqueuePush(user);
 
     await user.api.delete('/auth/session');
-    await runDeliveryJobs();
+    await runPushDeliveryJobs(server);
 
     expect(getSentMessages(token)).toEqual([]);
   });
@@ -229,7 +223,7 @@ describe('pushChatMessage', () => {
     await runInTransaction(server.context, (transaction) =>
       pushChatMessage(transaction, { ...chatPush, userIds: users.map((user) => user.id) }),
     );
-    await runDeliveryJobs();
+    await runPushDeliveryJobs(server);
   }
 
   it('reaches each recipient once', async () => {
