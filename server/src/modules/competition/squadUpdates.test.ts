@@ -1,0 +1,44 @@
+import { createDrawnTournament } from '@cinque/dev/testing/factories/competition';
+import { setUpTestServer } from '@cinque/dev/testing/setUpTestServer';
+import { describe, expect, it } from 'vitest';
+
+const server = await setUpTestServer();
+
+async function countNotifications(user, type: string) {
+  return (await user.api.get('/notifications')).data.items.filter((item) => item.type === type).length;
+}
+
+describe('notifications in a knockout where seed 2 beats seed 3 to meet seed 1', async () => {
+  const { registeredTeams, playFixtures } = await createDrawnTournament(server, { format: 'knockout', registeredTeamCount: 3 });
+  await playFixtures(1);
+
+  it.each([
+    { type: 'result_entered', expectedCounts: [0, 1, 1] },
+    { type: 'fixture_paired', expectedCounts: [1, 1, 0] },
+  ])('sends $type to the two squads only', async ({ type, expectedCounts }) => {
+    const counts = await Promise.all(registeredTeams.map(({ captain }) => countNotifications(captain, type)));
+
+    expect(counts).toEqual(expectedCounts);
+  });
+});
+
+describe('GET /home', () => {
+  it("lists the unplayed fixtures of the caller's team", async () => {
+    const { registeredTeams, getFixture, playFixture } = await createDrawnTournament(server, { registeredTeamCount: 1, teamNames: [...'BC'] });
+    const [{ captain, team }] = registeredTeams;
+    await playFixture(team.name, 'B', [1, 0]);
+
+    const { upcomingFixtures } = (await captain.api.get('/home')).data;
+
+    expect(upcomingFixtures).toMatchObject([{ id: (await getFixture(team.name, 'C')).id, tournamentName: 'Coppa dei Portici' }]);
+  });
+
+  it('lists a knockout fixture whose opponent is not known', async () => {
+    const { registeredTeams } = await createDrawnTournament(server, { format: 'knockout', registeredTeamCount: 1, namedTeamCount: 2 });
+    const [{ captain, team }] = registeredTeams;
+
+    const { upcomingFixtures } = (await captain.api.get('/home')).data;
+
+    expect(upcomingFixtures).toMatchObject([{ teamAName: team.name, teamBName: null }]);
+  });
+});
