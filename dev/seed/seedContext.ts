@@ -12,8 +12,12 @@ export interface SeedContext extends ServiceContext {
 
 const DEMO_TIME_ZONE = 'Europe/Rome';
 
+/** Returns the calendar date in Bologna, `dayOffset` days from today. */
+export function getDemoDate(dayOffset: number): string {
+  return formatInTimeZone(addDays(new Date(), dayOffset), DEMO_TIME_ZONE, 'yyyy-MM-dd');
+}
+
 /** Returns the instant at `time` (HH:mm) in Bologna, `dayOffset` days from today. */
 export function getDemoTime(dayOffset: number, time: string): Date {
-  const date = formatInTimeZone(addDays(new Date(), dayOffset), DEMO_TIME_ZONE, 'yyyy-MM-dd');
-  return fromZonedTime(`${date}T${time}`, DEMO_TIME_ZONE);
+  return fromZonedTime(`${getDemoDate(dayOffset)}T${time}`, DEMO_TIME_ZONE);
 }

@@ -1,6 +1,7 @@
 import type { ServiceContext } from '@cinque/server/context';
 
 import { createFakeClock } from '../fakes/server/fakeClock';
+import { seedCompetitions } from './seedCompetitions';
 import type { SeedContext } from './seedContext';
 import { seedGalleries } from './seedGalleries';
 import { seedMatches } from './seedMatches';
@@ -13,6 +14,7 @@ const SEED_STEPS: ((context: SeedContext) => Promise<void>)[] = [
   seedMatches,
   seedTeams,
   seedTournaments,
+  seedCompetitions,
   seedGalleries,
 ];
 

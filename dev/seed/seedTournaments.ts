@@ -19,7 +19,7 @@ import { drawIdentityCard } from '../pictures/emblems';
 import { DEMO_USER_INDEXES } from './demoAccounts';
 import { createDemoRulebook, DEMO_RULEBOOK_FILE_NAME } from './demoRulebook';
 import { type DemoVenueName, getDemoVenueId } from './demoVenues';
-import { getDemoTime, type SeedContext } from './seedContext';
+import { getDemoDate, getDemoTime, type SeedContext } from './seedContext';
 import { DEMO_TEAMS } from './seedTeams';
 
 /** Days are offsets from today. */
@@ -126,7 +126,7 @@ async function seedOfficialTournament(context: SeedContext): Promise<void> {
 }
 
 /** Opens a public tournament with a rulebook and enters demo teams. Returns their registration ids by team name. */
-async function seedTournament(
+export async function seedTournament(
   context: SeedContext,
   demo: DemoTournament,
 ): Promise<TournamentAction & { registrationIds: Map<string, string> }> {
@@ -171,8 +171,6 @@ async function seedTournament(
 }
 
 async function buildSettings(context: SeedContext, demo: DemoTournament): Promise<TournamentSettings> {
-  // Noon in Bologna falls on the same date in UTC.
-  const getDate = (dayOffset: number): string => getDemoTime(dayOffset, '12:00').toISOString().slice(0, 10);
   return tournamentSettingsSchema.parse({
     sport: DEFAULT_SPORT,
     format: 'mixed',
@@ -182,8 +180,8 @@ async function buildSettings(context: SeedContext, demo: DemoTournament): Promis
     teamSize: 5,
     visibility: 'public',
     registrationDeadline: getDemoTime(demo.deadlineDay, '20:00').toISOString(),
-    startDate: getDate(demo.startDay),
-    endDate: getDate(demo.endDay),
+    startDate: getDemoDate(demo.startDay),
+    endDate: getDemoDate(demo.endDay),
     venueId: await getDemoVenueId(context, demo.venueName),
     ...demo,
   });

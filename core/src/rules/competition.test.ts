@@ -10,7 +10,14 @@ import { pairKnockoutSeeds } from './knockoutSeeds';
 import type { Qualifier } from './qualifiers';
 
 const PROPERTY_OPTIONS = { seed: 5, numRuns: 150 };
-const DEFAULT_SETTINGS: FormatSettings = { format: 'mixed', legCount: 1, groupSize: 4, advancePerGroup: 2, bestNextPlacedCount: 0, hasThirdPlaceMatch: false };
+const DEFAULT_SETTINGS: FormatSettings = {
+  format: 'mixed',
+  legCount: 1,
+  groupSize: 4,
+  advancePerGroup: 2,
+  bestNextPlacedCount: 0,
+  hasThirdPlaceMatch: false,
+};
 
 /** A team's id is its seed. */
 function drawCompetition(teamCount: number, settings: Partial<FormatSettings>) {
@@ -18,7 +25,14 @@ function drawCompetition(teamCount: number, settings: Partial<FormatSettings>) {
   const teamIds = Array.from({ length: teamCount }, (_, index) => String(index + 1));
   let idCount = 0;
   const fixtures = generateFixtures(plan, teamIds, () => `fixture${idCount++}`);
-  return resolveCompetition({ plan, teamIds, fixtures, withdrawals: [], tieDecisions: [], qualifierSeeds: null });
+  return resolveCompetition({
+    plan,
+    teamIds,
+    fixtures,
+    withdrawals: [],
+    tieDecisions: [],
+    qualifierSeeds: null,
+  });
 }
 
 /** Enters a result for each fixture that `getEntry` returns one for. */
@@ -63,7 +77,10 @@ function generateDraws(...formats: FormatSettings['format'][]) {
       teamCount: fc.integer({ min: 2, max: 64 }),
       format: fc.constantFrom(...formats),
       legCount: fc.constantFrom(1, 2),
-      groupSize: fc.oneof({ arbitrary: fc.integer({ min: 2, max: 8 }), weight: 5 }, fc.integer({ min: 2, max: 64 })),
+      groupSize: fc.oneof(
+        { arbitrary: fc.integer({ min: 2, max: 8 }), weight: 5 },
+        fc.integer({ min: 2, max: 64 }),
+      ),
       advancePerGroup: fc.integer({ min: 1, max: 6 }),
       bestNextPlacedCount: fc.nat({ max: 6 }),
       hasThirdPlaceMatch: fc.boolean(),
@@ -73,7 +90,10 @@ function generateDraws(...formats: FormatSettings['format'][]) {
 }
 
 describe('any valid format', () => {
-  const scoreLists = fc.array(fc.tuple(fc.nat({ max: 4 }), fc.nat({ max: 4 })), { minLength: 7, maxLength: 41 });
+  const scoreLists = fc.array(fc.tuple(fc.nat({ max: 4 }), fc.nat({ max: 4 })), {
+    minLength: 7,
+    maxLength: 41,
+  });
 
   it('has as many fixtures as its plan counts', () => {
     fc.assert(
@@ -87,9 +107,15 @@ describe('any valid format', () => {
   it('pairs each two teams of a group once per leg', () => {
     fc.assert(
       fc.property(generateDraws('groups', 'mixed'), ({ fixtures, groups, plan }) => {
-        const pairs = fixtures.filter(({ stage }) => stage === 'group').map(({ teamAId, teamBId }) => [teamAId, teamBId].sort().join());
+        const pairs = fixtures
+          .filter(({ stage }) => stage === 'group')
+          .map(({ teamAId, teamBId }) => [teamAId, teamBId].sort().join());
         const expectedPairs = groups.flatMap(({ rows }) =>
-          rows.flatMap((first) => rows.filter((second) => first.teamId < second.teamId).map((second) => `${first.teamId},${second.teamId}`)),
+          rows.flatMap((first) =>
+            rows
+              .filter((second) => first.teamId < second.teamId)
+              .map((second) => `${first.teamId},${second.teamId}`),
+          ),
         );
 
         expect(pairs.sort()).toEqual(Array(plan.legCount).fill(expectedPairs).flat().sort());
@@ -103,7 +129,9 @@ describe('any valid format', () => {
       fc.property(generateDraws('knockout'), fc.func(fc.boolean()), (drawn, isWonByA) => {
         let competition = drawn;
         while (competition.fixtures.some(isReadyToPlay)) {
-          competition = playReadyFixtures(competition, ({ id }) => (isWonByA(id) ? buildScore(1, 0) : buildScore(0, 1)));
+          competition = playReadyFixtures(competition, ({ id }) =>
+            isWonByA(id) ? buildScore(1, 0) : buildScore(0, 1),
+          );
         }
         const loserIds = listKnockoutFixtures(competition).map(getLoserId);
         const championId = getWinnerId(competition.fixtures.find(isFinal));
@@ -118,7 +146,9 @@ describe('any valid format', () => {
     fc.assert(
       fc.property(generateDraws('mixed'), scoreLists, (drawn, scores) => {
         fc.pre(drawn.groups.length > 1);
-        const played = playReadyFixtures(drawn, ({ sequence }) => buildScore(...scores[sequence % scores.length]));
+        const played = playReadyFixtures(drawn, ({ sequence }) =>
+          buildScore(...scores[sequence % scores.length]),
+        );
 
         const pairs = listFirstRoundPairs(played.unconfirmedQualifiers);
 
@@ -131,10 +161,15 @@ describe('any valid format', () => {
   it('seeds the planned number of qualifiers by group position', () => {
     fc.assert(
       fc.property(generateDraws('mixed'), scoreLists, (drawn, scores) => {
-        const played = playReadyFixtures(drawn, ({ sequence }) => buildScore(...scores[sequence % scores.length]));
+        const played = playReadyFixtures(drawn, ({ sequence }) =>
+          buildScore(...scores[sequence % scores.length]),
+        );
 
         expect(played.unconfirmedQualifiers.map(({ position }) => position)).toEqual(
-          Array.from({ length: drawn.plan.knockoutTeamCount }, (_, index) => Math.floor(index / drawn.groups.length) + 1),
+          Array.from(
+            { length: drawn.plan.knockoutTeamCount },
+            (_, index) => Math.floor(index / drawn.groups.length) + 1,
+          ),
         );
       }),
       PROPERTY_OPTIONS,
@@ -146,14 +181,18 @@ describe('qualifiers', () => {
   it('keeps C1 from C2 when three groups of four send their top two', () => {
     const { unconfirmedQualifiers } = playReadyFixtures(drawCompetition(12, {}));
 
-    const pairs = listFirstRoundPairs(unconfirmedQualifiers).map((pair) => pair.map(({ groupLabel, position }) => groupLabel + position).join('v'));
+    const pairs = listFirstRoundPairs(unconfirmedQualifiers).map((pair) =>
+      pair.map(({ groupLabel, position }) => groupLabel + position).join('v'),
+    );
 
     expect(pairs).toEqual(['A2vC2', 'C1vB2']);
   });
 
   it('compares teams from groups of unequal size per match', () => {
     // The winner of B has fewer points in total, and a better goal difference per match.
-    const competition = playReadyFixtures(drawCompetition(7, {}), (fixture) => buildHigherSeedWin(fixture, fixture.groupLabel === 'A' ? 3 : 4));
+    const competition = playReadyFixtures(drawCompetition(7, {}), (fixture) =>
+      buildHigherSeedWin(fixture, fixture.groupLabel === 'A' ? 3 : 4),
+    );
 
     expect(competition.unconfirmedQualifiers[0]).toMatchObject({ groupLabel: 'B', position: 1 });
   });
@@ -163,13 +202,21 @@ describe('qualifiers', () => {
       buildHigherSeedWin(fixture, fixture.groupLabel === 'A' ? 5 : 1),
     );
 
-    expect(competition.groups.map(({ rows }) => rows[2].qualification)).toEqual([null, 'next_placed', 'next_placed']);
+    expect(competition.groups.map(({ rows }) => rows[2].qualification)).toEqual([
+      null,
+      'next_placed',
+      'next_placed',
+    ]);
   });
 
   it('leaves the bracket open until they are confirmed', () => {
     const competition = playReadyFixtures(drawCompetition(8, {}));
 
-    expect(listKnockoutFixtures(competition)[0]).toMatchObject({ teamAId: null, teamBId: null, status: 'pending' });
+    expect(listKnockoutFixtures(competition)[0]).toMatchObject({
+      teamAId: null,
+      teamBId: null,
+      status: 'pending',
+    });
   });
 
   it('clears only the results of a qualifier that a correction removes', () => {
@@ -194,7 +241,11 @@ describe('qualifiers', () => {
 
     const competition = confirmQualifiers(playReadyFixtures(withdrawn));
 
-    expect(listKnockoutFixtures(competition).map(({ status }) => status)).toEqual(['bye', 'pending', 'pending']);
+    expect(listKnockoutFixtures(competition).map(({ status }) => status)).toEqual([
+      'bye',
+      'pending',
+      'pending',
+    ]);
   });
 });
 
@@ -202,11 +253,17 @@ describe('the bracket', () => {
   const knockout = drawCompetition(4, { format: 'knockout', hasThirdPlaceMatch: true });
 
   it('sends the losing semi-finalists to the third-place match', () => {
-    expect(playReadyFixtures(knockout).fixtures[2]).toMatchObject({ stage: 'third_place', teamAId: '4', teamBId: '3' });
+    expect(playReadyFixtures(knockout).fixtures[2]).toMatchObject({
+      stage: 'third_place',
+      teamAId: '4',
+      teamBId: '3',
+    });
   });
 
   it('gives the next opponent a bye after a double forfeit', () => {
-    const competition = playReadyFixtures(knockout, (fixture) => (fixture.bracketPosition === 1 ? { status: 'double_forfeit' } : buildScore(1, 0)));
+    const competition = playReadyFixtures(knockout, (fixture) =>
+      fixture.bracketPosition === 1 ? { status: 'double_forfeit' } : buildScore(1, 0),
+    );
 
     expect(competition.fixtures.find(isFinal)).toMatchObject({ status: 'bye', teamAId: null, teamBId: '2' });
   });
@@ -217,6 +274,11 @@ describe('the bracket', () => {
 
     const competition = playReadyFixtures(withdrawn);
 
-    expect(competition.fixtures.find(isFinal)).toMatchObject({ status: 'forfeit', teamAId: '1', scoreA: 0, scoreB: 3 });
+    expect(competition.fixtures.find(isFinal)).toMatchObject({
+      status: 'forfeit',
+      teamAId: '1',
+      scoreA: 0,
+      scoreB: 3,
+    });
   });
 });

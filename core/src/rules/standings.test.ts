@@ -16,14 +16,26 @@ function computeTable(seedOrder: string, results: string, options?: StandingOpti
 }
 
 function getRanking(...parameters: Parameters<typeof computeTable>) {
-  return computeTable(...parameters).map((row) => row.teamId).join('');
+  return computeTable(...parameters)
+    .map((row) => row.teamId)
+    .join('');
 }
 
 describe('computeStandings', () => {
   it('awards 3 points for a win, 1 for a draw and 0 for a loss', () => {
     const [firstRow] = computeTable('ABCD', 'A-B 4-1, C-A 2-2, A-D 0-1');
 
-    expect(firstRow).toEqual({ teamId: 'A', played: 3, won: 1, drawn: 1, lost: 1, goalsFor: 6, goalsAgainst: 4, points: 4, form: ['won', 'drawn', 'lost'] });
+    expect(firstRow).toEqual({
+      teamId: 'A',
+      played: 3,
+      won: 1,
+      drawn: 1,
+      lost: 1,
+      goalsFor: 6,
+      goalsAgainst: 4,
+      points: 4,
+      form: ['won', 'drawn', 'lost'],
+    });
   });
 
   it('gives nothing to a team that has not played', () => {
@@ -54,7 +66,9 @@ describe('computeStandings', () => {
   });
 
   it('reports an unbroken tie in seed order', () => {
-    expect(listTies(computeTable('CABD', UNBROKEN_TIE))).toEqual([{ rule: 'seed', teamIds: ['C', 'A', 'B'] }]);
+    expect(listTies(computeTable('CABD', UNBROKEN_TIE))).toEqual([
+      { rule: 'seed', teamIds: ['C', 'A', 'B'] },
+    ]);
   });
 
   it('orders an unbroken tie by the recorded decision', () => {
@@ -68,9 +82,15 @@ describe('computeStandings', () => {
   });
 
   it('counts a double forfeit as two losses', () => {
-    const rows = computeStandings(['A', 'B'], [{ teamAId: 'A', teamBId: 'B', scoreA: 0, scoreB: 0, isDoubleForfeit: true }]);
+    const rows = computeStandings(
+      ['A', 'B'],
+      [{ teamAId: 'A', teamBId: 'B', scoreA: 0, scoreB: 0, isDoubleForfeit: true }],
+    );
 
-    expect(rows).toMatchObject([{ lost: 1, points: 0 }, { lost: 1, points: 0 }]);
+    expect(rows).toMatchObject([
+      { lost: 1, points: 0 },
+      { lost: 1, points: 0 },
+    ]);
   });
 
   it('ranks a withdrawn team last', () => {
@@ -83,15 +103,22 @@ describe('computeStandings', () => {
       const score = fc.nat({ max: 1 });
       return fc
         .shuffledSubarray(generateRoundRobin(teamIds, 1))
-        .chain((pairings) => fc.tuple(...pairings.map((pairing) => fc.record({ scoreA: score, scoreB: score }).map((scores) => ({ ...pairing, ...scores })))))
+        .chain((pairings) =>
+          fc.tuple(
+            ...pairings.map((pairing) =>
+              fc.record({ scoreA: score, scoreB: score }).map((scores) => ({ ...pairing, ...scores })),
+            ),
+          ),
+        )
         .map((results) => ({ teamIds, results }));
     });
 
     fc.assert(
       fc.property(tournaments, ({ teamIds, results }) => {
-        const [shuffledTable, orderedTable] = [results, [...results].sort((first, second) => first.round - second.round)].map(
-          (order) => computeStandings(teamIds, order).map(({ form, ...row }) => row),
-        );
+        const [shuffledTable, orderedTable] = [
+          results,
+          [...results].sort((first, second) => first.round - second.round),
+        ].map((order) => computeStandings(teamIds, order).map(({ form, ...row }) => row));
 
         expect(shuffledTable).toEqual(orderedTable);
       }),

@@ -8,7 +8,11 @@ const server = await setUpTestServer();
 
 describe('POST /tournaments/:id/draw', () => {
   it('seeds the teams into groups and starts the tournament', async () => {
-    const { tournament, organizer } = await createTestTournament(server, { namedTeamCount: 4, groupSize: 2, isDraft: true });
+    const { tournament, organizer } = await createTestTournament(server, {
+      namedTeamCount: 4,
+      groupSize: 2,
+      isDraft: true,
+    });
 
     const response = await organizer.api.post(`/tournaments/${tournament.id}/draw`);
 
@@ -23,7 +27,9 @@ describe('POST /tournaments/:id/draw', () => {
 
     await organizer.api.post(`/tournaments/${tournament.id}/draw`);
 
-    expect((await organizer.api.get(`/tournaments/${tournament.id}/schedule`)).data.fixtures).toHaveLength(4032);
+    expect((await organizer.api.get(`/tournaments/${tournament.id}/schedule`)).data.fixtures).toHaveLength(
+      4032,
+    );
   });
 
   it('leaves out a pending registration', async () => {
@@ -36,7 +42,11 @@ describe('POST /tournaments/:id/draw', () => {
   });
 
   it('refuses a format that the entered teams cannot fill', async () => {
-    const { tournament, organizer } = await createTestTournament(server, { format: 'knockout', hasThirdPlaceMatch: true, namedTeamCount: 3 });
+    const { tournament, organizer } = await createTestTournament(server, {
+      format: 'knockout',
+      hasThirdPlaceMatch: true,
+      namedTeamCount: 3,
+    });
 
     const response = await organizer.api.post(`/tournaments/${tournament.id}/draw`);
 
@@ -65,20 +75,32 @@ describe('POST /tournaments/:id/draw', () => {
 
 describe('PUT /tournaments/:id/draw', () => {
   it('gives the same fixtures to other teams', async () => {
-    const { tournament, organizer, fixtures, getTeamId, listFixtures } = await createDrawnTournament(server, { format: 'knockout', teamNames: [...'ABC'] });
+    const { tournament, organizer, fixtures, getTeamId, listFixtures } = await createDrawnTournament(server, {
+      format: 'knockout',
+      teamNames: [...'ABC'],
+    });
 
     await organizer.api.put(`/tournaments/${tournament.id}/draw`, { teamIds: [...'CBA'].map(getTeamId) });
 
     expect(await listFixtures()).toMatchObject([
-      { id: fixtures[0].id, teamAId: getTeamId('B'), teamBId: getTeamId('A'), version: fixtures[0].version + 1 },
+      {
+        id: fixtures[0].id,
+        teamAId: getTeamId('B'),
+        teamBId: getTeamId('A'),
+        version: fixtures[0].version + 1,
+      },
       { id: fixtures[1].id, teamAId: getTeamId('C'), teamBId: null },
     ]);
   });
 
   it.each(['AB', 'ABB', 'ABCA'])('refuses the order %s of teams A, B and C', async (order) => {
-    const { tournament, organizer, getTeamId } = await createDrawnTournament(server, { teamNames: [...'ABC'] });
+    const { tournament, organizer, getTeamId } = await createDrawnTournament(server, {
+      teamNames: [...'ABC'],
+    });
 
-    const response = await organizer.api.put(`/tournaments/${tournament.id}/draw`, { teamIds: [...order].map(getTeamId) });
+    const response = await organizer.api.put(`/tournaments/${tournament.id}/draw`, {
+      teamIds: [...order].map(getTeamId),
+    });
 
     expect(response).toMatchObject({ status: 409, data: { code: 'TEAM_LIST_OUTDATED' } });
   });
@@ -90,11 +112,17 @@ describe('DELETE /tournaments/:id/draw', () => {
 
     const response = await organizer.api.delete(`/tournaments/${tournament.id}/draw`);
 
-    expect(response.data).toMatchObject({ status: 'registration', teams: Array(2).fill({ seed: null, groupLabel: null }) });
+    expect(response.data).toMatchObject({
+      status: 'registration',
+      teams: Array(2).fill({ seed: null, groupLabel: null }),
+    });
   });
 
   it('leaves an empty schedule with a later version', async () => {
-    const { tournament, organizer } = await createDrawnTournament(server, { format: 'knockout', namedTeamCount: 4 });
+    const { tournament, organizer } = await createDrawnTournament(server, {
+      format: 'knockout',
+      namedTeamCount: 4,
+    });
     const path = `/tournaments/${tournament.id}/schedule`;
     const { version } = (await organizer.api.get(path)).data;
 
@@ -105,10 +133,16 @@ describe('DELETE /tournaments/:id/draw', () => {
 });
 
 it.each(['put', 'delete'])('refuses to %s the draw after the first result', async (method) => {
-  const { tournament, organizer, getTeamId, playFixtures } = await createDrawnTournament(server, { teamNames: [...'ABC'] });
+  const { tournament, organizer, getTeamId, playFixtures } = await createDrawnTournament(server, {
+    teamNames: [...'ABC'],
+  });
   await playFixtures(1);
 
-  const response = await organizer.api.request({ method, url: `/tournaments/${tournament.id}/draw`, data: { teamIds: [...'CBA'].map(getTeamId) } });
+  const response = await organizer.api.request({
+    method,
+    url: `/tournaments/${tournament.id}/draw`,
+    data: { teamIds: [...'CBA'].map(getTeamId) },
+  });
 
   expect(response).toMatchObject({ status: 409, data: { code: 'DRAW_LOCKED' } });
 });

@@ -13,8 +13,10 @@ async function createStartedGroup(options = {}) {
   await drawn.playFixture('A', 'B', [2, 1]);
   return {
     ...drawn,
-    withdrawTeam: (name: string, body: object) => organizer.api.post(`${path}/withdrawals`, { teamId: getTeamId(name), ...body }),
-    replaceTeam: (name: string, replacement: object) => organizer.api.post(`${path}/replacements`, { teamId: getTeamId(name), replacement }),
+    withdrawTeam: (name: string, body: object) =>
+      organizer.api.post(`${path}/withdrawals`, { teamId: getTeamId(name), ...body }),
+    replaceTeam: (name: string, replacement: object) =>
+      organizer.api.post(`${path}/replacements`, { teamId: getTeamId(name), replacement }),
     getTableRows: async () => (await organizer.api.get(`${path}/standings`)).data.groups[0].rows,
   };
 }
@@ -23,7 +25,9 @@ async function createStartedGroup(options = {}) {
 async function createConfirmedFinal() {
   const group = await createStartedGroup({ format: 'mixed' });
   await group.playFixtures();
-  await group.organizer.api.put(`/tournaments/${group.tournament.id}/qualifiers`, { teamIds: [...'AB'].map(group.getTeamId) });
+  await group.organizer.api.put(`/tournaments/${group.tournament.id}/qualifiers`, {
+    teamIds: [...'AB'].map(group.getTeamId),
+  });
   return group;
 }
 
@@ -68,7 +72,10 @@ describe('POST /tournaments/:id/withdrawals', () => {
     await withdrawTeam('A', { mode: 'forfeit' });
     const fixture = await getFixture('A', 'C');
 
-    const response = await organizer.api.put(`/fixtures/${fixture.id}/result`, buildResultRequest(fixture, [1, 1]));
+    const response = await organizer.api.put(
+      `/fixtures/${fixture.id}/result`,
+      buildResultRequest(fixture, [1, 1]),
+    );
 
     expect(response.data.code).toBe('FIXTURE_SETTLED_AUTOMATICALLY');
   });
@@ -78,7 +85,12 @@ describe('POST /tournaments/:id/withdrawals', () => {
 
     await withdrawTeam('A', { mode: 'void' });
 
-    expect(await getFixture('A', 'B')).toMatchObject({ stage: 'knockout', status: 'forfeit', scoreA: 0, scoreB: 3 });
+    expect(await getFixture('A', 'B')).toMatchObject({
+      stage: 'knockout',
+      status: 'forfeit',
+      scoreA: 0,
+      scoreB: 3,
+    });
   });
 
   it('refuses a team that did not qualify', async () => {
@@ -95,7 +107,11 @@ describe('POST /tournaments/:id/replacements', () => {
 
     const response = await replaceTeam('A', { registrationId });
 
-    expect(response.data.teams).toMatchObject([{ id: registrationId, seed: 1, status: 'approved' }, { name: 'B' }, { name: 'C' }]);
+    expect(response.data.teams).toMatchObject([
+      { id: registrationId, seed: 1, status: 'approved' },
+      { name: 'B' },
+      { name: 'C' },
+    ]);
     expect((await getTableRows())[0]).toMatchObject({ teamId: registrationId, points: 3 });
   });
 
@@ -105,7 +121,11 @@ describe('POST /tournaments/:id/replacements', () => {
 
     await replaceTeam('A', { name: 'Reserves' });
 
-    expect((await listFixtures()).map(({ status }) => status).sort()).toEqual(['pending', 'pending', 'played']);
+    expect((await listFixtures()).map(({ status }) => status).sort()).toEqual([
+      'pending',
+      'pending',
+      'played',
+    ]);
   });
 
   it('keeps the knockout results of the replaced team', async () => {
@@ -131,7 +151,10 @@ describe('POST /tournaments/:id/replacements', () => {
 
   it('refuses a registration of another tournament', async () => {
     const { replaceTeam } = await createStartedGroup();
-    const { registrationId } = await createTestRegistration(server, (await createTestTournament(server)).tournament);
+    const { registrationId } = await createTestRegistration(
+      server,
+      (await createTestTournament(server)).tournament,
+    );
 
     expect((await replaceTeam('A', { registrationId })).data.code).toBe('REGISTRATION_NOT_FOUND');
   });

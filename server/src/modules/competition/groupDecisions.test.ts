@@ -14,8 +14,12 @@ async function createTiedGroup() {
   }
   return {
     ...drawn,
-    decideTie: (order: string) => organizer.api.post(`/tournaments/${tournament.id}/tie-decisions`, { teamIds: [...order].map(getTeamId) }),
-    confirmQualifiers: (names: string) => organizer.api.put(`/tournaments/${tournament.id}/qualifiers`, { teamIds: [...names].map(getTeamId) }),
+    decideTie: (order: string) =>
+      organizer.api.post(`/tournaments/${tournament.id}/tie-decisions`, {
+        teamIds: [...order].map(getTeamId),
+      }),
+    confirmQualifiers: (names: string) =>
+      organizer.api.put(`/tournaments/${tournament.id}/qualifiers`, { teamIds: [...names].map(getTeamId) }),
   };
 }
 
@@ -34,7 +38,9 @@ describe('an unbroken tie', () => {
 
     const response = await decideTie('CAB');
 
-    expect(response.data.standings.groups[0].rows.map((row) => row.teamId)).toEqual([...'CABD'].map(getTeamId));
+    expect(response.data.standings.groups[0].rows.map((row) => row.teamId)).toEqual(
+      [...'CABD'].map(getTeamId),
+    );
   });
 
   it.each(['AB', 'DAB', 'AAB'])('refuses a decision about %s', async (order) => {
@@ -58,7 +64,9 @@ describe('PUT /tournaments/:id/qualifiers', () => {
 
     const response = await confirmQualifiers('AB');
 
-    expect(response.data.changes.fixtures).toMatchObject([{ stage: 'knockout', teamAId: getTeamId('A'), teamBId: getTeamId('B') }]);
+    expect(response.data.changes.fixtures).toMatchObject([
+      { stage: 'knockout', teamAId: getTeamId('A'), teamBId: getTeamId('B') },
+    ]);
   });
 
   it('refuses qualifiers that the tables no longer give', async () => {
@@ -69,7 +77,10 @@ describe('PUT /tournaments/:id/qualifiers', () => {
   });
 
   it('is refused while a group fixture is pending', async () => {
-    const { tournament, organizer } = await createDrawnTournament(server, { format: 'mixed', namedTeamCount: 4 });
+    const { tournament, organizer } = await createDrawnTournament(server, {
+      format: 'mixed',
+      namedTeamCount: 4,
+    });
 
     const response = await organizer.api.put(`/tournaments/${tournament.id}/qualifiers`, { teamIds: [] });
 
@@ -81,7 +92,10 @@ describe('PUT /tournaments/:id/qualifiers', () => {
     await confirmQualifiers('AB');
     const fixture = await getFixture('C', 'D');
 
-    await organizer.api.put(`/fixtures/${fixture.id}/result`, buildResultRequest(fixture, { status: 'pending' }));
+    await organizer.api.put(
+      `/fixtures/${fixture.id}/result`,
+      buildResultRequest(fixture, { status: 'pending' }),
+    );
 
     expect((await listFixtures()).at(-1)).toMatchObject({ teamAId: null, teamBId: null });
   });

@@ -8,7 +8,10 @@ import { describe, expect, it } from 'vitest';
 const server = await setUpTestServer();
 
 function putResult(user, fixture, result, overrides = {}) {
-  return user.api.put(`/fixtures/${fixture.id}/result`, { ...buildResultRequest(fixture, result), ...overrides });
+  return user.api.put(`/fixtures/${fixture.id}/result`, {
+    ...buildResultRequest(fixture, result),
+    ...overrides,
+  });
 }
 
 async function getTableRows(user, tournament) {
@@ -18,7 +21,10 @@ async function getTableRows(user, tournament) {
 describe('a group result', () => {
   it.each([
     { result: [2, 1], expectedRow: { played: 1, goalsFor: 2, points: 3 } },
-    { result: { status: 'forfeit', forfeitedBy: 'B' }, expectedRow: { goalsFor: 3, goalsAgainst: 0, points: 3 } },
+    {
+      result: { status: 'forfeit', forfeitedBy: 'B' },
+      expectedRow: { goalsFor: 3, goalsAgainst: 0, points: 3 },
+    },
     { result: { status: 'double_forfeit' }, expectedRow: { lost: 1, goalsFor: 0, points: 0 } },
     { result: { status: 'void' }, expectedRow: { played: 0, points: 0 } },
   ])('$result gives the leader $expectedRow', async ({ result, expectedRow }) => {
@@ -31,7 +37,9 @@ describe('a group result', () => {
   });
 
   it('leaves the table when it is removed', async () => {
-    const { tournament, organizer, getFixture, playFixture } = await createDrawnTournament(server, { teamNames: [...'AB'] });
+    const { tournament, organizer, getFixture, playFixture } = await createDrawnTournament(server, {
+      teamNames: [...'AB'],
+    });
     await playFixture('A', 'B', [2, 1]);
 
     await putResult(organizer, await getFixture('A', 'B'), { status: 'pending' });
@@ -50,24 +58,34 @@ describe('a group result', () => {
   it.each([-1, 1.5, 200, '2', null])('is refused with the score %j', async (scoreA) => {
     const { organizer, fixtures } = await createDrawnTournament(server, { namedTeamCount: 2 });
 
-    const response = await putResult(organizer, fixtures[0], [0, 0], { result: { status: 'played', scoreA, scoreB: 0 } });
+    const response = await putResult(organizer, fixtures[0], [0, 0], {
+      result: { status: 'played', scoreA, scoreB: 0 },
+    });
 
     expect(response).toMatchObject({ status: 400, data: { details: { field: 'result.scoreA' } } });
   });
 
   it('emits only the fixture that changed', async () => {
     const { tournament, organizer, fixtures } = await createDrawnTournament(server, { namedTeamCount: 8 });
-    const { socket, reply } = await subscribeToRoom(server, await createTestUser(server), { topic: 'schedule', id: tournament.id });
+    const { socket, reply } = await subscribeToRoom(server, await createTestUser(server), {
+      topic: 'schedule',
+      id: tournament.id,
+    });
     const events = collectEvents(socket, 'fixtures.changed');
 
     await putResult(organizer, fixtures[5], [1, 0]);
 
-    await expect.poll(() => events.at(-1)).toMatchObject({ version: reply.data.version + 1, fixtures: [{ id: fixtures[5].id }] });
+    await expect
+      .poll(() => events.at(-1))
+      .toMatchObject({ version: reply.data.version + 1, fixtures: [{ id: fixtures[5].id }] });
   });
 
   it('keeps firstResultAt through a correction', async () => {
     const { fixtures, playFixture } = await createDrawnTournament(server, { teamNames: [...'AB'] });
-    const query = server.database.selectFrom('fixtures').select('firstResultAt').where('id', '=', fixtures[0].id);
+    const query = server.database
+      .selectFrom('fixtures')
+      .select('firstResultAt')
+      .where('id', '=', fixtures[0].id);
     await playFixture('A', 'B', [2, 1]);
     const { firstResultAt } = await query.executeTakeFirstOrThrow();
     server.clock.setTime(addDays(firstResultAt, 3));
@@ -81,9 +99,15 @@ describe('a group result', () => {
 describe('concurrent and repeated writes', () => {
   it('puts two simultaneous results in the table', async () => {
     const coOrganizer = await createTestUser(server);
-    const { tournament, organizer, fixtures } = await createDrawnTournament(server, { namedTeamCount: 4, coOrganizers: [coOrganizer] });
+    const { tournament, organizer, fixtures } = await createDrawnTournament(server, {
+      namedTeamCount: 4,
+      coOrganizers: [coOrganizer],
+    });
 
-    await Promise.all([putResult(organizer, fixtures[0], [2, 0]), putResult(coOrganizer, fixtures[1], [1, 1])]);
+    await Promise.all([
+      putResult(organizer, fixtures[0], [2, 0]),
+      putResult(coOrganizer, fixtures[1], [1, 1]),
+    ]);
 
     expect((await getTableRows(organizer, tournament)).map((row) => row.points)).toEqual([3, 1, 1, 0]);
   });
@@ -91,7 +115,10 @@ describe('concurrent and repeated writes', () => {
   it('accepts one of two simultaneous results for one fixture', async () => {
     const { organizer, fixtures } = await createDrawnTournament(server, { namedTeamCount: 2 });
 
-    const responses = await Promise.all([putResult(organizer, fixtures[0], [2, 0]), putResult(organizer, fixtures[0], [1, 1])]);
+    const responses = await Promise.all([
+      putResult(organizer, fixtures[0], [2, 0]),
+      putResult(organizer, fixtures[0], [1, 1]),
+    ]);
 
     expect(responses.map((response) => response.status).sort()).toEqual([200, 409]);
   });
@@ -102,7 +129,10 @@ describe('concurrent and repeated writes', () => {
 
     const response = await putResult(organizer, fixtures[0], [1, 1]);
 
-    expect(response.data).toMatchObject({ code: 'RESULT_CONFLICT', details: { fixture: { scoreA: 2, scoreB: 0 } } });
+    expect(response.data).toMatchObject({
+      code: 'RESULT_CONFLICT',
+      details: { fixture: { scoreA: 2, scoreB: 0 } },
+    });
   });
 
   it('accepts a stale write of the same result', async () => {
@@ -115,7 +145,9 @@ describe('concurrent and repeated writes', () => {
   });
 
   it('does not apply a retried request over a later correction', async () => {
-    const { organizer, fixtures, listFixtures, playFixture } = await createDrawnTournament(server, { teamNames: [...'AB'] });
+    const { organizer, fixtures, listFixtures, playFixture } = await createDrawnTournament(server, {
+      teamNames: [...'AB'],
+    });
     const request = buildResultRequest(fixtures[0], [2, 0]);
     await putResult(organizer, fixtures[0], [2, 0], request);
     await playFixture('A', 'B', [5, 5]);
@@ -137,7 +169,10 @@ describe('concurrent and repeated writes', () => {
   });
 
   it('reports a conflict when a correction changed the teams of the fixture', async () => {
-    const { organizer, getFixture, playFixture } = await createDrawnTournament(server, { format: 'knockout', teamNames: [...'ABC'] });
+    const { organizer, getFixture, playFixture } = await createDrawnTournament(server, {
+      format: 'knockout',
+      teamNames: [...'ABC'],
+    });
     await playFixture('B', 'C', [1, 0]);
     const final = await getFixture('A', 'B');
     await playFixture('B', 'C', [0, 1]);
@@ -169,7 +204,10 @@ describe('a knockout result', () => {
   });
 
   it('advances the winner of the shoot-out', async () => {
-    const { getTeamId, listFixtures, playFixture } = await createDrawnTournament(server, { format: 'knockout', teamNames: [...'ABC'] });
+    const { getTeamId, listFixtures, playFixture } = await createDrawnTournament(server, {
+      format: 'knockout',
+      teamNames: [...'ABC'],
+    });
 
     await playFixture('B', 'C', [2, 2, 3, 4]);
 
@@ -177,7 +215,10 @@ describe('a knockout result', () => {
   });
 
   it('is refused before both teams are known', async () => {
-    const { organizer, fixtures } = await createDrawnTournament(server, { format: 'knockout', namedTeamCount: 3 });
+    const { organizer, fixtures } = await createDrawnTournament(server, {
+      format: 'knockout',
+      namedTeamCount: 3,
+    });
 
     expect((await putResult(organizer, fixtures.at(-1), [1, 0])).data.code).toBe('FIXTURE_TEAMS_UNKNOWN');
   });
@@ -188,7 +229,10 @@ describe('a knockout result', () => {
 
     const response = await putResult(organizer, quarterFinal, [0, 1]);
 
-    expect(response.data).toMatchObject({ code: 'RESULTS_WOULD_BE_CLEARED', details: { fixtureIds: dependentIds } });
+    expect(response.data).toMatchObject({
+      code: 'RESULTS_WOULD_BE_CLEARED',
+      details: { fixtureIds: dependentIds },
+    });
     expect(await listFixtures()).toEqual(fixturesBefore);
   });
 
@@ -204,7 +248,9 @@ describe('a knockout result', () => {
   it('asks again when the consent omits a dependent result', async () => {
     const { organizer, quarterFinal, dependentIds } = await createFinishedKnockout();
 
-    const response = await putResult(organizer, quarterFinal, [0, 1], { clearedFixtureIds: dependentIds.slice(0, 1) });
+    const response = await putResult(organizer, quarterFinal, [0, 1], {
+      clearedFixtureIds: dependentIds.slice(0, 1),
+    });
 
     expect(response.data.code).toBe('RESULTS_WOULD_BE_CLEARED');
   });

@@ -9,7 +9,10 @@ async function countNotifications(user, type: string) {
 }
 
 describe('notifications in a knockout where seed 2 beats seed 3 to meet seed 1', async () => {
-  const { registeredTeams, playFixtures } = await createDrawnTournament(server, { format: 'knockout', registeredTeamCount: 3 });
+  const { registeredTeams, playFixtures } = await createDrawnTournament(server, {
+    format: 'knockout',
+    registeredTeamCount: 3,
+  });
   await playFixtures(1);
 
   it.each([
@@ -24,17 +27,26 @@ describe('notifications in a knockout where seed 2 beats seed 3 to meet seed 1',
 
 describe('GET /home', () => {
   it("lists the unplayed fixtures of the caller's team", async () => {
-    const { registeredTeams, getFixture, playFixture } = await createDrawnTournament(server, { registeredTeamCount: 1, teamNames: [...'BC'] });
+    const { registeredTeams, getFixture, playFixture } = await createDrawnTournament(server, {
+      registeredTeamCount: 1,
+      teamNames: [...'BC'],
+    });
     const [{ captain, team }] = registeredTeams;
     await playFixture(team.name, 'B', [1, 0]);
 
     const { upcomingFixtures } = (await captain.api.get('/home')).data;
 
-    expect(upcomingFixtures).toMatchObject([{ id: (await getFixture(team.name, 'C')).id, tournamentName: 'Coppa dei Portici' }]);
+    expect(upcomingFixtures).toMatchObject([
+      { id: (await getFixture(team.name, 'C')).id, tournamentName: 'Coppa dei Portici' },
+    ]);
   });
 
   it('lists a knockout fixture whose opponent is not known', async () => {
-    const { registeredTeams } = await createDrawnTournament(server, { format: 'knockout', registeredTeamCount: 1, namedTeamCount: 2 });
+    const { registeredTeams } = await createDrawnTournament(server, {
+      format: 'knockout',
+      registeredTeamCount: 1,
+      namedTeamCount: 2,
+    });
     const [{ captain, team }] = registeredTeams;
 
     const { upcomingFixtures } = (await captain.api.get('/home')).data;
