@@ -2,8 +2,10 @@ import { type GeoNamesCity, readGeoNamesCities } from '@cinque/server/modules/ci
 
 import { CITY_IDS } from '../seed/demoCities';
 
-/** Returns the few cities of a test database, which must stay small because each test file clones it. */
-export async function readTestCities(): Promise<GeoNamesCity[]> {
+/** Reads the few cities of a test database, which must stay small because each test file clones it. */
+export async function* readTestCities(): AsyncGenerator<GeoNamesCity[]> {
   const cityIds = new Set(Object.values(CITY_IDS));
-  return (await readGeoNamesCities()).filter((city) => cityIds.has(city.id));
+  for await (const cities of readGeoNamesCities()) {
+    yield cities.filter((city) => cityIds.has(city.id));
+  }
 }

@@ -52,7 +52,7 @@ export function DiscoverContent({ center, area, discover }: DiscoverContentProps
   return (
     <View className="flex-1">
       <PlaceMap
-        className="h-[43%]"
+        className="h-[43%] border-b border-border"
         center={center}
         visibleRadiusKm={filters.radiusKm * MAP_MARGIN_FACTOR}
         topInset={FILTER_BAR_HEIGHT}

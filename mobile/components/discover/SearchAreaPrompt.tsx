@@ -20,13 +20,9 @@ export function SearchAreaPrompt({ area }: { area: SearchArea }): ReactNode {
   return (
     <ScrollBody>
       <CitySearch onSelect={area.chooseCity}>
+        <SearchAreaChoices area={area} />
         <View className="pt-6">
-          <EmptyState
-            icon="location-outline"
-            title={t('searchArea.title')}
-            message={t(`discover.prompts.${positionStatus}`)}
-          />
-          <SearchAreaChoices area={area} />
+          <EmptyState icon="location-outline" title={t('searchArea.title')} message={t(`discover.prompts.${positionStatus}`)} />
         </View>
       </CitySearch>
     </ScrollBody>

@@ -44,8 +44,8 @@ export function PinMarker({ pin }: { pin: ArrangedPin }): ReactNode {
 
 export function UserPositionMarker(): ReactNode {
   return (
-    <View className="size-7 items-center justify-center rounded-full bg-accent-text/20">
-      <View className="size-4 rounded-full border-[3px] border-on-dark bg-own-message" />
+    <View className="size-7 items-center justify-center rounded-full bg-map-position/25">
+      <View className="size-4 rounded-full border-[3px] border-on-dark bg-map-position" />
     </View>
   );
 }

@@ -9,7 +9,7 @@ import { Text } from './Text';
 import { Touchable } from './Touchable';
 
 const MENU_WIDTH = 232;
-const MENU_MAX_HEIGHT = 380;
+const MENU_MAX_HEIGHT = 400;
 const MENU_RADIUS = 16;
 const PAGE_MARGIN = 16;
 

@@ -1,7 +1,7 @@
 export const discover = {
   searchArea: 'Search area',
   prompts: {
-    undetermined: 'Use your location or type a city to see the public matches and tournaments around it.',
+    undetermined: 'Use your location or type a city to see the matches and tournaments nearby.',
     denied: 'Cinque has no access to your location. Type a city to see the games around it.',
     unavailable: "Your phone can't tell where you are. Type a city to see the games around it.",
   },
@@ -12,7 +12,7 @@ export const discover = {
   updated: 'updated {{age}}',
   refreshFailed: "Couldn't refresh. These results may be out of date.",
   noEvents: 'No games within {{distance}}',
-  noEventsHint: 'Start a public match and players nearby will find it here.',
+  noEventsHint: 'Start a public match of your own, and players nearby will find it here.',
   widen: 'Search within {{distance}}',
   clearFilters: 'Show all sports and levels',
 };

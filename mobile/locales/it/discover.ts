@@ -1,7 +1,7 @@
 export const discover = {
   searchArea: 'Zona di ricerca',
   prompts: {
-    undetermined: 'Usa la tua posizione o scrivi una città per vedere partite e tornei pubblici in zona.',
+    undetermined: 'Usa la tua posizione o scrivi una città per vedere partite e tornei in zona.',
     denied: 'Cinque non ha accesso alla tua posizione. Scrivi una città per vedere le partite in zona.',
     unavailable: 'Il telefono non trova la tua posizione. Scrivi una città per vedere le partite in zona.',
   },

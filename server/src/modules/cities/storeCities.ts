@@ -11,8 +11,16 @@ const PRIMARY_NAME_FACTOR = 20;
 // Airport codes, and machine transliterations such as "parma" for Perm, which GeoNames writes in lower case.
 const IGNORED_ALTERNATE_NAME = /^([A-Z]{3}$|[a-z]|$)/;
 
-/** Inserts `cities` and their search names. Each column travels as one array, so the row count is not limited. */
-export async function storeCities(database: Database, cities: GeoNamesCity[]): Promise<void> {
+/** Inserts the cities of `batches` and their search names. */
+export async function storeCities(database: Database, batches: AsyncIterable<GeoNamesCity[]>): Promise<void> {
+  for await (const cities of batches) {
+    await insertCities(database, cities);
+  }
+  await sql`ANALYZE cities (id, latitude, longitude), city_names (search_name)`.execute(database);
+}
+
+/** Sends each column as one array, because a VALUES list would exceed the parameter limit. */
+async function insertCities(database: Database, cities: GeoNamesCity[]): Promise<void> {
   await sql`
     INSERT INTO cities (id, name, region_name, country_code, latitude, longitude, population, time_zone)
     SELECT * FROM unnest(
@@ -34,10 +42,7 @@ export async function storeCities(database: Database, cities: GeoNamesCity[]): P
       ${names.map((name) => name.cityId)}::integer[],
       ${names.map((name) => name.countryCode)}::text[],
       ${names.map((name) => name.weight)}::real[]
-    ) AS names (search_name)
-    -- Index order makes the insert an append, and keeps the rows of a prefix on few pages.
-    ORDER BY search_name COLLATE "C"`.execute(database);
-  await sql`ANALYZE cities (id, latitude, longitude), city_names (search_name)`.execute(database);
+    )`.execute(database);
 }
 
 function buildSearchNames(city: GeoNamesCity): CityTables['cityNames'][] {

@@ -15,7 +15,7 @@ export async function loadBundledPlaces(database: Database, readCities = readGeo
   await database.transaction().execute(async (transaction) => {
     await lockPlaceData(transaction);
     if (!(await hasCities(transaction))) {
-      await storeCities(transaction, await readCities());
+      await storeCities(transaction, readCities());
       await importPitches(transaction, STARTER_PITCHES);
     }
   });

@@ -21,32 +21,42 @@ export function mergePitches(pitches: Pitch[], storedSites: Site[]): Site[] {
   const sites = structuredClone(storedSites);
   const siteIndex = createSpatialIndex(sites);
   const sitesByOsmId = new Map(sites.map((site) => [site.osmId, site]));
-  const mergedSites = new Set<Site>();
+  const findOwnSite = (pitch: Pitch): Site | undefined => (pitch.osmId === null ? undefined : sitesByOsmId.get(pitch.osmId));
 
   // Named records come first, so that unnamed pitches gather around them whatever the order of the file.
   for (const pitch of pitches.toSorted((a, b) => Number(a.name === null) - Number(b.name === null))) {
-    const ownSite = pitch.osmId === null ? undefined : sitesByOsmId.get(pitch.osmId);
-    let site = ownSite ?? findSite(siteIndex, pitch);
-    if (site === undefined) {
-      site = { ...pitch, id: randomUUID() };
-      siteIndex.addItem(site);
-      sitesByOsmId.set(site.osmId, site);
+    const site = findOwnSite(pitch) ?? findSite(siteIndex, pitch);
+    if (site) {
+      site.name ??= pitch.name;
+    } else {
+      const newSite = { ...pitch, id: randomUUID() };
+      siteIndex.addItem(newSite);
+      sitesByOsmId.set(newSite.osmId, newSite);
     }
+  }
 
-    if (ownSite) {
-      site.latitude = pitch.latitude;
-      site.longitude = pitch.longitude;
+  // Pitches are assigned only once every site exists, so a repeated import assigns them in the same way.
+  const mergedSites = new Set<Site>();
+  for (const pitch of pitches) {
+    const site = findOwnSite(pitch) ?? findSite(siteIndex, pitch);
+    if (site) {
+      addPitchToSite(site, pitch);
+      mergedSites.add(site);
     }
-    // Only the record that created a site can change its texts; others fill the gaps.
-    const [preferred, fallback] = ownSite ? [pitch, site] : [site, pitch];
-    site.name = preferred.name ?? fallback.name;
-    site.address = preferred.address ?? fallback.address;
-    site.sports = SPORTS.filter(
-      (sport) => preferred.sports.includes(sport) || fallback.sports.includes(sport),
-    );
-    mergedSites.add(site);
   }
   return [...mergedSites].filter((site) => site.sports.length > 0);
+}
+
+/** Only the OpenStreetMap element that created `site` can rename or move it; other pitches fill its gaps. */
+function addPitchToSite(site: Site, pitch: Pitch): void {
+  if (pitch.osmId !== null && pitch.osmId === site.osmId) {
+    site.name = pitch.name ?? site.name;
+    site.address = pitch.address ?? site.address;
+    site.latitude = pitch.latitude;
+    site.longitude = pitch.longitude;
+  }
+  site.address ??= pitch.address;
+  site.sports = SPORTS.filter((sport) => site.sports.includes(sport) || pitch.sports.includes(sport));
 }
 
 function findSite(siteIndex: SpatialIndex<Site>, pitch: Pitch): Site | undefined {

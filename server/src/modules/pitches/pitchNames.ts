@@ -2,9 +2,11 @@ import { foldSearchText, normalizeSingleLineText } from '@cinque/core';
 
 const GENERIC_WORDS = new Set(
   `campo campi campetto centro complesso impianto sportivo sportivi calcio calcetto calciotto basket pallacanestro
-  pallavolo da di a pitch pitches court courts field centre center sport sports football soccer futsal basketball
-  volleyball side muga 3g 4g`.split(/\s+/),
+  pallavolo stadio comunale sintetico naturale erba allenamento da di in pitch pitches court courts field centre
+  center sport sports football soccer futsal basketball volleyball side muga astroturf grass main training or`.split(/\s+/),
 );
+// As in "2", "B", "P2", "U11", "3G" and "7v7".
+const PITCH_CODE = /^([a-z]{0,2}\d{1,2}|\d?[a-z]|\d+v\d+)$/;
 const LOWER_CASE_WORD = /^(a|al|and|d|da|de|degli|dei|del|dell|della|delle|dello|di|e|of|the)$/;
 const UPPER_CASE_WORD = /^(ac|afc|as|asd|cus|fc|ssd|us|ymca|x{0,3}(ix|iv|v?i{0,3}))$/;
 
@@ -28,6 +30,6 @@ export function normalizePlaceText(text: string): string {
 export function getDistinctiveName(name: string): string {
   return foldSearchText(name)
     .split(' ')
-    .filter((word) => !GENERIC_WORDS.has(word) && !/^(\d{1,2}|[a-z]|\d+v\d+|u\d+)$/.test(word))
+    .filter((word) => !GENERIC_WORDS.has(word) && !PITCH_CODE.test(word))
     .join(' ');
 }
