@@ -13,6 +13,7 @@ const FIXED_COLORS = {
   'pitch-text': '#D1FAE5',
   'pitch-highlight': '#00E676',
   'own-message': '#0E7490',
+  'map-position': '#06B6D4',
   'tournament-banner': '#172554',
   gold: '#FFC400',
   silver: '#CBD5E1',

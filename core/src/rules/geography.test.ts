@@ -18,7 +18,9 @@ describe('computeDistanceKm', () => {
   });
 
   it('takes the short way across the antimeridian', () => {
-    expect(computeDistanceKm({ latitude: 0, longitude: 179.5 }, { latitude: 0, longitude: -179.5 })).toBeCloseTo(111.2, 1);
+    expect(
+      computeDistanceKm({ latitude: 0, longitude: 179.5 }, { latitude: 0, longitude: -179.5 }),
+    ).toBeCloseTo(111.2, 1);
   });
 });
 
@@ -41,12 +43,18 @@ describe('computeBoundingBox', () => {
 
 describe('addPlanarOffset', () => {
   it('moves a point by the length of the offset', () => {
-    expect(computeDistanceKm(BOLOGNA, addPlanarOffset(BOLOGNA, { eastKm: 3, northKm: -4 }))).toBeCloseTo(5, 2);
+    expect(computeDistanceKm(BOLOGNA, addPlanarOffset(BOLOGNA, { eastKm: 3, northKm: -4 }))).toBeCloseTo(
+      5,
+      2,
+    );
   });
 
   it('is inverted by computePlanarOffset', () => {
     const point = addPlanarOffset(BOLOGNA, { eastKm: 3, northKm: -4 });
 
-    expect(computePlanarOffset(BOLOGNA, point)).toEqual({ eastKm: expect.closeTo(3), northKm: expect.closeTo(-4) });
+    expect(computePlanarOffset(BOLOGNA, point)).toEqual({
+      eastKm: expect.closeTo(3),
+      northKm: expect.closeTo(-4),
+    });
   });
 });

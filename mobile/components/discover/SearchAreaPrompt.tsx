@@ -22,7 +22,11 @@ export function SearchAreaPrompt({ area }: { area: SearchArea }): ReactNode {
       <CitySearch onSelect={area.chooseCity}>
         <SearchAreaChoices area={area} />
         <View className="pt-6">
-          <EmptyState icon="location-outline" title={t('searchArea.title')} message={t(`discover.prompts.${positionStatus}`)} />
+          <EmptyState
+            icon="location-outline"
+            title={t('searchArea.title')}
+            message={t(`discover.prompts.${positionStatus}`)}
+          />
         </View>
       </CitySearch>
     </ScrollBody>

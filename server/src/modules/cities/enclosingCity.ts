@@ -12,7 +12,10 @@ const CITY_RADIUS_EXPONENT = 0.4;
  * is scaled by size: a large city reaches further than its own districts and the villages around it.
  */
 export function chooseEnclosingCity(point: Coordinates, cities: CityRow[]): CityRow | undefined {
-  return findMinimum(cities, (city) => (computeDistanceKm(point, city) + 1) / (city.population + 1) ** CITY_RADIUS_EXPONENT);
+  return findMinimum(
+    cities,
+    (city) => (computeDistanceKm(point, city) + 1) / (city.population + 1) ** CITY_RADIUS_EXPONENT,
+  );
 }
 
 /** Returns the one of `cities` with the nearest centre, which in a large city is a district. */

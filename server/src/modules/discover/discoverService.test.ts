@@ -17,11 +17,17 @@ beforeEach(() => {
 });
 
 async function createMatch({ eastKm = 0, northKm = 0, ...options } = {}) {
-  return createTestMatch(server, { ...options, venueId: await createTestVenueAt(server, { eastKm, northKm }, center) });
+  return createTestMatch(server, {
+    ...options,
+    venueId: await createTestVenueAt(server, { eastKm, northKm }, center),
+  });
 }
 
 async function createTournament({ northKm = 0, ...options } = {}) {
-  return createTestTournament(server, { ...options, venueId: await createTestVenueAt(server, { northKm }, center) });
+  return createTestTournament(server, {
+    ...options,
+    venueId: await createTestVenueAt(server, { northKm }, center),
+  });
 }
 
 function requestPage(params) {
@@ -73,7 +79,17 @@ describe('a match', () => {
     const { id, title, sport, level, startsAt, venue } = match;
 
     expect(await listEvents()).toEqual([
-      { type: 'match', id, title, sport, level, startsAt, venue, distanceKm: expect.closeTo(2.4), openSpotCount: 7 },
+      {
+        type: 'match',
+        id,
+        title,
+        sport,
+        level,
+        startsAt,
+        venue,
+        distanceKm: expect.closeTo(2.4),
+        openSpotCount: 7,
+      },
     ]);
   });
 
@@ -139,14 +155,17 @@ describe('a tournament', () => {
   it.each([
     [0, 1],
     [2, 0],
-  ])('at %d minutes after 23:59 on its last day, at the venue, gives %d events', async (minutes, eventCount) => {
-    const { tournament } = await createTournament();
+  ])(
+    'at %d minutes after 23:59 on its last day, at the venue, gives %d events',
+    async (minutes, eventCount) => {
+      const { tournament } = await createTournament();
 
-    server.clock.setTime(fromZonedTime(`${tournament.endDate}T23:59`, tournament.venue.timeZone));
-    server.clock.advanceBy({ minutes });
+      server.clock.setTime(fromZonedTime(`${tournament.endDate}T23:59`, tournament.venue.timeZone));
+      server.clock.advanceBy({ minutes });
 
-    expect(await listEvents()).toHaveLength(eventCount);
-  });
+      expect(await listEvents()).toHaveLength(eventCount);
+    },
+  );
 });
 
 describe('filters', () => {
@@ -199,7 +218,9 @@ describe('order', () => {
 
   it.each(['soonest', 'nearest'])('%s pages through tied events without a gap or repeat', async (order) => {
     const startsAt = getInstantInDays(1);
-    await Promise.all([1, 2, 3].flatMap(() => [createMatch({ startsAt, northKm: 3 }), createTournament({ northKm: 3 })]));
+    await Promise.all(
+      [1, 2, 3].flatMap(() => [createMatch({ startsAt, northKm: 3 }), createTournament({ northKm: 3 })]),
+    );
 
     const pagedEvents = [];
     let cursor;

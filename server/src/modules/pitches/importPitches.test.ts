@@ -21,7 +21,9 @@ function buildRecord({ origin = MODENA, northKm = 0, ...facts } = {}) {
 }
 
 function importRecords(...records) {
-  return database.transaction().execute((transaction) => importPitches(transaction, records.map(buildRecord)));
+  return database
+    .transaction()
+    .execute((transaction) => importPitches(transaction, records.map(buildRecord)));
 }
 
 function listVenues() {
@@ -33,7 +35,13 @@ describe('a record', () => {
     await importRecords({ osmId: 'way/1', name: 'RIVERSIDE ARENA', origin: LONDON, sports: ['futsal'] });
 
     expect(await listVenues()).toMatchObject([
-      { name: 'Riverside Arena', cityName: 'London', timeZone: 'Europe/London', source: 'osm', sports: ['five_a_side'] },
+      {
+        name: 'Riverside Arena',
+        cityName: 'London',
+        timeZone: 'Europe/London',
+        source: 'osm',
+        sports: ['five_a_side'],
+      },
     ]);
   });
 
@@ -48,11 +56,14 @@ describe('a record', () => {
     expect(await listVenues()).toMatchObject([{ name }]);
   });
 
-  it.each([{ sports: ['tennis'] }, { name: 'Muscle Gym', sports: [] }])('%j is not listed', async (record) => {
-    await importRecords(record);
+  it.each([{ sports: ['tennis'] }, { name: 'Muscle Gym', sports: [] }])(
+    '%j is not listed',
+    async (record) => {
+      await importRecords(record);
 
-    expect(await listVenues()).toEqual([]);
-  });
+      expect(await listVenues()).toEqual([]);
+    },
+  );
 
   it('with swapped coordinates is reported as remote', async () => {
     const summary = await importRecords({ latitude: MODENA.longitude, longitude: MODENA.latitude });

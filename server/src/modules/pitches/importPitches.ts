@@ -63,7 +63,10 @@ function computeCitySearchBox(sites: Site[]): BoundingBox {
 
 function buildListedVenue(site: Site, nearbyCities: CityRow[]): ListedVenue | undefined {
   const city = chooseEnclosingCity(site, nearbyCities);
-  const locality = chooseNearestLocality(site, nearbyCities.filter(({ countryCode }) => countryCode === city?.countryCode));
+  const locality = chooseNearestLocality(
+    site,
+    nearbyCities.filter(({ countryCode }) => countryCode === city?.countryCode),
+  );
   if (city === undefined || locality === undefined) {
     return undefined;
   }

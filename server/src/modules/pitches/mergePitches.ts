@@ -21,7 +21,8 @@ export function mergePitches(pitches: Pitch[], storedSites: Site[]): Site[] {
   const sites = structuredClone(storedSites);
   const siteIndex = createSpatialIndex(sites);
   const sitesByOsmId = new Map(sites.map((site) => [site.osmId, site]));
-  const findOwnSite = (pitch: Pitch): Site | undefined => (pitch.osmId === null ? undefined : sitesByOsmId.get(pitch.osmId));
+  const findOwnSite = (pitch: Pitch): Site | undefined =>
+    pitch.osmId === null ? undefined : sitesByOsmId.get(pitch.osmId);
 
   // Named records come first, so that unnamed pitches gather around them whatever the order of the file.
   for (const pitch of pitches.toSorted((a, b) => Number(a.name === null) - Number(b.name === null))) {

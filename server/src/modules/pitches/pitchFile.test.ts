@@ -12,7 +12,9 @@ function parseElements(...elements) {
 
 describe('NDJSON', () => {
   it('reads one record per line', () => {
-    expect(parsePitchFile(LINE)).toEqual([{ name: 'Arena Nord', latitude: 44.6, longitude: 10.9, sports: ['futsal'] }]);
+    expect(parsePitchFile(LINE)).toEqual([
+      { name: 'Arena Nord', latitude: 44.6, longitude: 10.9, sports: ['futsal'] },
+    ]);
   });
 
   it('accepts CRLF and blank lines', () => {
@@ -30,10 +32,21 @@ describe('NDJSON', () => {
 
 describe('Overpass reply', () => {
   it('reads the centre, address and sports of a way', () => {
-    const tags = { leisure: 'pitch', sport: 'soccer;basketball', 'addr:street': 'Via Emilia', 'addr:housenumber': '5' };
+    const tags = {
+      leisure: 'pitch',
+      sport: 'soccer;basketball',
+      'addr:street': 'Via Emilia',
+      'addr:housenumber': '5',
+    };
 
     expect(parseElements({ type: 'way', id: 7, center: { lat: 44.6, lon: 10.9 }, tags })).toEqual([
-      { osmId: 'way/7', address: 'Via Emilia 5', latitude: 44.6, longitude: 10.9, sports: ['soccer', 'basketball'] },
+      {
+        osmId: 'way/7',
+        address: 'Via Emilia 5',
+        latitude: 44.6,
+        longitude: 10.9,
+        sports: ['soccer', 'basketball'],
+      },
     ]);
   });
 

@@ -55,7 +55,9 @@ function describePosition(pitch: Pitch, locality: CityRow, language: Language): 
     return locality.name;
   }
   const { directions, formatOffset } = LABEL_TEXTS[language];
-  const direction = directions.at(Math.round((Math.atan2(eastKm, northKm) / (2 * Math.PI)) * directions.length));
+  const direction = directions.at(
+    Math.round((Math.atan2(eastKm, northKm) / (2 * Math.PI)) * directions.length),
+  );
   const distance = distanceKm.toLocaleString(language, { maximumFractionDigits: 1 });
   return `${formatOffset(distance, direction)} ${locality.name}`;
 }

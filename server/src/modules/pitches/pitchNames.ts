@@ -3,7 +3,9 @@ import { foldSearchText, normalizeSingleLineText } from '@cinque/core';
 const GENERIC_WORDS = new Set(
   `campo campi campetto centro complesso impianto sportivo sportivi calcio calcetto calciotto basket pallacanestro
   pallavolo stadio comunale sintetico naturale erba allenamento da di in pitch pitches court courts field centre
-  center sport sports football soccer futsal basketball volleyball side muga astroturf grass main training or`.split(/\s+/),
+  center sport sports football soccer futsal basketball volleyball side muga astroturf grass main training or`.split(
+    /\s+/,
+  ),
 );
 // As in "2", "B", "P2", "U11", "3G" and "7v7".
 const PITCH_CODE = /^([a-z]{0,2}\d{1,2}|\d?[a-z]|\d+v\d+)$/;
