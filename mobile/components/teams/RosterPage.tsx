@@ -6,9 +6,10 @@ import { useShareInvite } from '../../hooks/invites/useInvites';
 import { useSession } from '../../hooks/session/useSession';
 import { useRequestToJoin, useWithdrawJoinRequest } from '../../hooks/teams/useTeamMutations';
 import { useJoinRequests } from '../../hooks/teams/useTeams';
+import { useDisclosure } from '../../hooks/useDisclosure';
 import { playSuccessHaptic } from '../../utils/haptics';
 import { joinFacts } from '../../utils/text';
-import { InvitePlayersCard } from '../invitations/InvitePlayersCard';
+import { InviteSheet } from '../invitations/InviteSheet';
 import { InviteCodeCard } from '../invites/InviteCodeCard';
 import { Button } from '../ui/Button';
 import { ListCard } from '../ui/Card';
@@ -23,12 +24,13 @@ export function RosterPage({ team }: { team: TeamDetail }): ReactNode {
   const { t } = useTranslation();
   const { userId, queryClient } = useSession();
   const shareInvite = useShareInvite();
+  const inviteSheet = useDisclosure();
   const requestsQuery = useJoinRequests(team.id);
   const requests = requestsQuery.data ?? [];
   const isCaptain = userId === team.captainId;
   const isMember = isTeamMember(team, userId);
   const inviteSummary = joinFacts(team.name, t(`sports.${team.sport}`));
-  const inviteAction = { label: t('teams.invite'), onPress: () => shareInvite(team.invite, inviteSummary) };
+  const inviteAction = { label: t('teams.invite'), onPress: inviteSheet.open };
 
   return (
     <>
@@ -59,15 +61,14 @@ export function RosterPage({ team }: { team: TeamDetail }): ReactNode {
           </ListCard>
         </Section>
         {isMember && <InviteCodeCard invite={team.invite} summary={inviteSummary} />}
-        {isMember && (
-          <InvitePlayersCard
-            targetType="team"
-            targetId={team.id}
-            invite={team.invite}
-            summary={inviteSummary}
-          />
-        )}
       </ScrollBody>
+      <InviteSheet
+        {...inviteSheet.props}
+        targetType="team"
+        targetId={team.id}
+        invite={team.invite}
+        summary={inviteSummary}
+      />
       {!isMember && !requestsQuery.isPending && (
         <JoinFooter teamId={team.id} hasRequested={requests.length > 0} />
       )}

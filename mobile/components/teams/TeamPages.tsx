@@ -3,6 +3,7 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 
 import { useThreadStatus } from '../../hooks/chat/useThreads';
 import { useSession } from '../../hooks/session/useSession';
@@ -26,14 +27,20 @@ interface Page extends PageTab<string> {
 
 export function TeamHeader({ team, tab }: TeamPageProps): ReactNode {
   const { pages, selectedPage } = useTeamPages({ team, tab });
+  // On a small phone, the banner and the keyboard together would leave no room for the chat.
+  const isKeyboardVisible = useKeyboardState((keyboard) => keyboard.isVisible);
+  const isTypingMessage = isKeyboardVisible && selectedPage.value === 'chat';
+
   return (
     <>
-      <View className="px-4 pb-1">
-        <TeamBanner
-          team={team}
-          subtitle={describeTeam({ sport: team.sport, memberCount: team.members.length })}
-        />
-      </View>
+      {!isTypingMessage && (
+        <View className="px-4 pb-1">
+          <TeamBanner
+            team={team}
+            subtitle={describeTeam({ sport: team.sport, memberCount: team.members.length })}
+          />
+        </View>
+      )}
       <PageTabs
         tabs={pages}
         value={selectedPage.value}

@@ -1,16 +1,14 @@
 import type { MatchOutcome } from '@cinque/core';
-import clsx from 'clsx';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { FormGuide } from '../standings/FormGuide';
 import { Card } from '../ui/Card';
 import { Text } from '../ui/Text';
-import { TONES } from '../ui/tones';
 
 const FORM_LENGTH = 5;
 const OUTCOMES = ['won', 'drawn', 'lost'] as const;
-const OUTCOME_TONES = { won: TONES.success, drawn: TONES.neutral, lost: TONES.danger };
 
 /** The totals of all tournaments, and the latest results from left to right. `outcomes` starts with the latest. */
 export function TeamRecordCard({ outcomes }: { outcomes: MatchOutcome[] }): ReactNode {
@@ -33,21 +31,7 @@ export function TeamRecordCard({ outcomes }: { outcomes: MatchOutcome[] }): Reac
         <Text variant="label" className="flex-1">
           {t('teamRecord.form')}
         </Text>
-        {recentOutcomes.map((outcome, index) => (
-          <View
-            key={index}
-            accessible
-            aria-label={t(`teamRecord.${outcome}`)}
-            className={clsx(
-              'size-7 items-center justify-center rounded-full',
-              OUTCOME_TONES[outcome].className,
-            )}
-          >
-            <Text variant="caption" weight="bold" color={OUTCOME_TONES[outcome].color}>
-              {t(`teamRecord.letters.${outcome}`)}
-            </Text>
-          </View>
-        ))}
+        <FormGuide form={recentOutcomes} />
       </View>
     </Card>
   );

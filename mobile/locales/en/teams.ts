@@ -82,7 +82,6 @@ export const teamRecord = {
   drawn: 'Drawn',
   lost: 'Lost',
   form: 'Form',
-  letters: { won: 'W', drawn: 'D', lost: 'L' },
 };
 
 export const teamRoles = {

@@ -83,7 +83,6 @@ export const teamRecord = {
   drawn: 'Pareggi',
   lost: 'Perse',
   form: 'Forma',
-  letters: { won: 'V', drawn: 'N', lost: 'P' },
 };
 
 export const teamRoles = {

@@ -1,0 +1,54 @@
+import { createTestPhoto } from '@cinque/dev/testing/factories/galleries';
+import { createTestMatch } from '@cinque/dev/testing/factories/matches';
+
+import { getText, pressButton } from '../support/actions';
+import { expect, test } from '../support/fixtures';
+import { addGalleryPhotos, getPhotoTiles } from '../support/pictures';
+
+async function createGallery(server) {
+  const { match, host, players } = await createTestMatch(server, { participantCount: 2 });
+  return {
+    host,
+    player: players[0],
+    owner: { ownerType: 'match', ownerId: match.id },
+    path: `/matches/${match.id}?tab=gallery`,
+  };
+}
+
+test('photos that failed offline are sent by Retry, without picking again', async ({ server, openPhone }) => {
+  const { player, path } = await createGallery(server);
+  const { page, setOnline } = await openPhone({ user: player, path, permissions: { photos: 'granted' } });
+  await expect(getText(page, 'No photos yet')).toBeVisible();
+  await setOnline(false);
+  await addGalleryPhotos(page, ['Sunset', 'Trophy']);
+  await expect(getText(page, /^2 photos weren't sent/)).toBeVisible();
+
+  await setOnline(true);
+  await pressButton(page, 'Retry');
+
+  await expect(getPhotoTiles(page)).toHaveCount(2);
+});
+
+test('the viewer stays on its photo when another one is added', async ({ server, openPhone }) => {
+  const { host, player, owner, path } = await createGallery(server);
+  await createTestPhoto(server, player, owner);
+  const { page } = await openPhone({ user: host, path });
+  await getPhotoTiles(page).click();
+
+  await createTestPhoto(server, host, owner);
+
+  await expect(getText(page, '2 of 2')).toBeVisible();
+  await expect(page.getByRole('dialog', { name: 'Photo viewer' })).toContainText(player.displayName);
+});
+
+test('a gallery of 500 photos opens with less than one page of thumbnails', async ({ server, openPhone }) => {
+  const { host, owner, path } = await createGallery(server);
+  for (let batchIndex = 0; batchIndex < 25; batchIndex++) {
+    await Promise.all(Array.from({ length: 20 }, () => createTestPhoto(server, host, owner)));
+  }
+
+  const { page } = await openPhone({ user: host, path });
+
+  await expect(getPhotoTiles(page).nth(11).locator('img')).toBeVisible();
+  expect(await getPhotoTiles(page).count()).toBeLessThan(48);
+});
