@@ -1,21 +1,27 @@
-import { normalizeMultilineText, normalizeSingleLineText } from './text';
+import { normalizeSingleLineText } from './text';
 
-// "1.", "2)", "(3)", "4 -", "5:", "#6" and keycap digits. "1860 Monaco" and "4-4-2" are names.
-const NUMBERING = /^(?:\(?\d{1,2}\s?(?:[.)°]+|[:–—-])(?!\d)|#\d{1,2}\s|(?:\d\uFE0F?\u20E3)+)/u;
-const BULLET = /^(?:(?:[-–—*•◦▪‣·●○■>+✅✔☑⚽]|\[[ xX]?\])\uFE0F?\s*)+/u;
+const LINE_BREAK = /[\n\r\v\f\u0085\u2028\u2029]/;
 // A comma, semicolon or tab ends a cell, except inside double quotes.
-const CELL = /[^,;\t"]*"(?:[^"]|"")*"[^,;\t]*|[^,;\t]+/g;
+const CELL = /[,;\t]( *"(?:[^"]|"")*"[^,;\t]*|[^,;\t]*)/g;
 const QUOTED_CELL = /^"(.*)"$/;
-const ROW_NUMBER_CELL = /^\s*\d{1,2}[,;\t]/;
+const BULLET = /^(?:(?:[-–—*•◦▪‣·●○■>+✅✔☑⚽\uF0B7]|\[[ xX]?\])\uFE0F?\s*)+/u;
+// Matches "1.", "2)", "(3)", "4 -", "5:", "#6" and keycap digits, but not "1860 Monaco" or "4-4-2".
+const NUMBERING = /^(?:\(?\d{1,2}\s?(?:[.)°]+|[:–—-])(?!\d)|#\d{1,2}\s|(?:\d\uFE0F?\u20E3)+)/u;
+const BOLD_MARKUP = /^[\s*]+|[\s*]+$/g;
 const LETTER_OR_DIGIT = /[\p{L}\p{N}]/u;
+const ROW_NUMBER = /^\d{1,2}(?:\.0)?$/;
+// A heading that ends in a colon, a code fence, or the separator line of a spreadsheet export.
+const NON_NAME_LINE = /:$|^```|^sep=$/;
+const NAME_COLUMN_HEADER = /^(?:teams?|(?:team[ _])?names?|squadr[ae]|nome(?: squadra)?)$/i;
 
-/** Returns the names in typed or pasted `text`, in order, without list markers and blank entries. */
+/** Returns the names in typed or pasted `text`, in order, without list markers, headings and blank entries. */
 export function parseTeamNameList(text: string): string[] {
-  return normalizeMultilineText(text.replace(/[\v\f\u0085\u2028\u2029]/g, '\n'))
-    .split('\n')
-    .flatMap((line) => line.replace(ROW_NUMBER_CELL, '').match(CELL) ?? [])
-    .map(parseCell)
-    .filter((name) => LETTER_OR_DIGIT.test(name));
+  const rows = text.split(LINE_BREAK).map(parseRow);
+  const names = selectNameCells(rows).filter((name) => LETTER_OR_DIGIT.test(name) && !ROW_NUMBER.test(name) && !NON_NAME_LINE.test(name));
+
+  // A number without punctuation is part of a name, as in "11 Leoni", unless the whole list counts up from 1.
+  const hasBareNumbering = names.length > 1 && names.every((name, index) => name.startsWith(`${index + 1} `));
+  return hasBareNumbering ? names.map((name) => name.replace(/^\d+ /, '')) : names;
 }
 
 /** Splits `names` by whether they repeat an earlier name or one of `existingNames`, ignoring case. */
@@ -34,9 +40,26 @@ export function partitionTeamNames(
   return { newNames, duplicateNames };
 }
 
+/** Returns the column under a header such as "Team", or every cell if there is no such header. */
+function selectNameCells(rows: string[][]): string[] {
+  for (const [rowIndex, cells] of rows.slice(0, -1).entries()) {
+    const columnIndex = cells.findIndex((cell) => NAME_COLUMN_HEADER.test(cell));
+    if (columnIndex !== -1) {
+      return rows.slice(rowIndex + 1).map((row) => row[columnIndex] ?? '');
+    }
+  }
+  return rows.flat();
+}
+
+function parseRow(line: string): string[] {
+  // The leading comma gives the first cell a separator like the others.
+  return [...`,${line}`.matchAll(CELL)].map(([, cell = '']) => parseCell(cell));
+}
+
 function parseCell(cell: string): string {
-  const name = normalizeSingleLineText(cell).replace(BULLET, '').replace(NUMBERING, '').trim();
-  return QUOTED_CELL.exec(name)?.[1]?.replaceAll('""', '"').trim() ?? name;
+  const text = normalizeSingleLineText(cell);
+  const unquotedText = QUOTED_CELL.exec(text)?.[1]?.replaceAll('""', '"').trim() ?? text;
+  return unquotedText.replace(BULLET, '').replace(NUMBERING, '').replace(BOLD_MARKUP, '');
 }
 
 function toComparisonKey(name: string): string {

@@ -19,6 +19,7 @@ import { startOfHour } from 'date-fns/startOfHour';
 import { formatInTimeZone } from 'date-fns-tz';
 
 import type { TestServer } from '../testServer';
+import { createTestDocuments } from './documents';
 import { createTestTeam, type TestTeam } from './teams';
 import { createTestUser, type TestUser } from './users';
 import { createTestVenue } from './venues';
@@ -31,7 +32,7 @@ export interface TestTournamentOptions extends Partial<CreateTournamentRequest> 
   coOrganizers?: TestUser[];
   /** Leaves registration unopened. */
   isDraft?: boolean;
-  /** Approved teams with `teamSize` signed-in players each. They enter before the named teams. */
+  /** Approved teams of `teamSize` players, with shared documents if official. They enter before the named teams. */
   registeredTeamCount?: number;
   teamNames?: string[];
   /** Generates `teamNames`. */
@@ -118,6 +119,9 @@ export async function createTestTournament(
       ...selectNamedTeamColors(index),
       name: getTestTeamName(index),
     });
+    for (const player of tournament.isOfficial ? [registration.captain, ...registration.members] : []) {
+      await createTestDocuments(server, player, { shareWithTournamentId: tournament.id });
+    }
     await approveRegistration(context, { ...action, registrationId: registration.registrationId });
     registeredTeams.push(registration);
   }

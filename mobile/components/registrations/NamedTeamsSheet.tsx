@@ -3,10 +3,9 @@ import {
   MAX_TOURNAMENT_TEAMS,
   parseTeamNameList,
   partitionTeamNames,
-  selectNamedTeamColors,
   type TournamentDetail,
 } from '@cinque/core';
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -17,12 +16,14 @@ import type { DisclosureProps } from '../../hooks/useDisclosure';
 import { useDraftForm } from '../../hooks/useDraftForm';
 import { i18n } from '../../locales/i18n';
 import { Button } from '../ui/Button';
-import { Crest } from '../ui/Crest';
+import { Chip } from '../ui/Chip';
 import { FormField } from '../ui/Field';
 import { Notice } from '../ui/Notice';
 import { Sheet, SheetBody, SheetFooter } from '../ui/Sheet';
 import { Text } from '../ui/Text';
 import { TextField } from '../ui/TextField';
+
+const MAX_PREVIEW_COUNT = 100;
 
 const formSchema = z.object({ text: z.string() });
 
@@ -54,11 +55,13 @@ function NamedTeamsForm({
     defaultValues: { text: '' },
   });
   const text = useWatch({ control: form.control, name: 'text' });
+  const [excludedNames, setExcludedNames] = useState<string[]>([]);
 
-  const { newNames, duplicateNames } = partitionTeamNames(
+  const { newNames: listedNames, duplicateNames } = partitionTeamNames(
     parseTeamNameList(text),
     teams.map((team) => team.name),
   );
+  const newNames = listedNames.filter((name) => !excludedNames.includes(name));
   const teamCount = teams.length + newNames.length;
   const canRaiseMaxTeams = teamCount > maxTeams && teamCount <= MAX_TOURNAMENT_TEAMS;
 
@@ -104,7 +107,7 @@ function NamedTeamsForm({
         {canRaiseMaxTeams && (
           <Notice tone="accent" message={t('namedTeams.raisesMaximum', { maxTeams, teamCount })} />
         )}
-        {newNames.length > 0 && <NamePreview names={newNames} firstEntryIndex={teams.length} />}
+        {listedNames.length > 0 && <NamePreview names={listedNames} excludedNames={excludedNames} onChange={setExcludedNames} />}
       </SheetBody>
       <SheetFooter>
         <Button
@@ -131,22 +134,29 @@ function describeListError(names: string[], teamCount: number): string | null {
   return names.length === 0 ? i18n.t('namedTeams.noNewName') : null;
 }
 
-/** Shows how the text was split, before anything is saved. */
-function NamePreview({ names, firstEntryIndex }: { names: string[]; firstEntryIndex: number }): ReactNode {
+interface NamePreviewProps {
+  names: string[];
+  excludedNames: string[];
+  onChange: (excludedNames: string[]) => void;
+}
+
+/** Shows how the text was split, and lets the user untick an entry that is not a team. */
+function NamePreview({ names, excludedNames, onChange }: NamePreviewProps): ReactNode {
+  function toggleName(name: string): void {
+    onChange(excludedNames.includes(name) ? excludedNames.filter((excludedName) => excludedName !== name) : [...excludedNames, name]);
+  }
+
   return (
-    <View className="flex-row flex-wrap gap-2">
-      {names.slice(0, MAX_TOURNAMENT_TEAMS).map((name, index) => (
-        <View
-          key={name}
-          className="max-w-full flex-row items-center gap-2 rounded-control border border-border bg-surface py-1.5 pl-1.5 pr-3"
-        >
-          <Crest
-            team={{ ...selectNamedTeamColors(firstEntryIndex + index), name, crestKey: null }}
-            size={26}
+    <View className="flex-row flex-wrap gap-x-2">
+      {names.slice(0, MAX_PREVIEW_COUNT).map((name) => (
+        <View key={name} className="max-w-full">
+          <Chip
+            role="checkbox"
+            label={name}
+            icon={excludedNames.includes(name) ? 'ellipse-outline' : 'checkmark-circle'}
+            isSelected={!excludedNames.includes(name)}
+            onPress={() => toggleName(name)}
           />
-          <Text variant="meta" weight="semibold" color="foreground" numberOfLines={1} className="shrink">
-            {name}
-          </Text>
         </View>
       ))}
     </View>
