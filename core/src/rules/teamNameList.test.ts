@@ -25,7 +25,10 @@ describe('parseTeamNameList', () => {
     ['bold markup from a chat', '1. *Real Pratello*\n**Borgo City**'],
     ['a heading with a colon', 'Teams for Saturday:\nReal Pratello\nBorgo City'],
     ['a column header', 'Squadra\nReal Pratello\nBorgo City'],
-    ['a table with a title and other columns', 'Summer Cup\nCaptain\tTeam\tPaid\nLuca\tReal Pratello\tyes\n\tBorgo City'],
+    [
+      'a table with a title and other columns',
+      'Summer Cup\nCaptain\tTeam\tPaid\nLuca\tReal Pratello\tyes\n\tBorgo City',
+    ],
     ['a code fence', '```csv\nReal Pratello\nBorgo City\n```'],
     ['quoted cells', '"Real Pratello","Borgo City"'],
     ['invisible characters', '\uFEFFReal\u00A0Pratello\n1. \u2060Borgo  City'],
@@ -33,7 +36,16 @@ describe('parseTeamNameList', () => {
     expect(parseTeamNameList(text)).toEqual(['Real Pratello', 'Borgo City']);
   });
 
-  it.each(['1860 Monaco', '4-4-2', '11 Leoni', '2.0 United', 'A.C. Picchia', 'Bar "Da Gino"', 'Forlì', '1909'])('keeps the name %s whole', (name) => {
+  it.each([
+    '1860 Monaco',
+    '4-4-2',
+    '11 Leoni',
+    '2.0 United',
+    'A.C. Picchia',
+    'Bar "Da Gino"',
+    'Forlì',
+    '1909',
+  ])('keeps the name %s whole', (name) => {
     expect(parseTeamNameList(name)).toEqual([name]);
   });
 
@@ -47,7 +59,9 @@ describe('parseTeamNameList', () => {
       fc.constantFrom('', '- ', '• ', 'N. ', 'N) '),
       fc.constantFrom('\n', '\r\n', '\n\n', ', ', ';', '\t'),
       (names, marker, separator) => {
-        const text = names.map((name, index) => marker.replace('N', String(index + 1)) + name).join(separator);
+        const text = names
+          .map((name, index) => marker.replace('N', String(index + 1)) + name)
+          .join(separator);
 
         expect(parseTeamNameList(text)).toEqual(names);
       },
@@ -59,7 +73,10 @@ describe('parseTeamNameList', () => {
 
 describe('partitionTeamNames', () => {
   it('keeps the first spelling of a repeated name', () => {
-    expect(partitionTeamNames(['Borgo City', 'BORGO CITY'], [])).toEqual({ newNames: ['Borgo City'], duplicateNames: ['BORGO CITY'] });
+    expect(partitionTeamNames(['Borgo City', 'BORGO CITY'], [])).toEqual({
+      newNames: ['Borgo City'],
+      duplicateNames: ['BORGO CITY'],
+    });
   });
 
   it('matches an existing name that has the other apostrophe', () => {

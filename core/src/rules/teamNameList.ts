@@ -17,7 +17,9 @@ const NAME_COLUMN_HEADER = /^(?:teams?|(?:team[ _])?names?|squadr[ae]|nome(?: sq
 /** Returns the names in typed or pasted `text`, in order, without list markers, headings and blank entries. */
 export function parseTeamNameList(text: string): string[] {
   const rows = text.split(LINE_BREAK).map(parseRow);
-  const names = selectNameCells(rows).filter((name) => LETTER_OR_DIGIT.test(name) && !ROW_NUMBER.test(name) && !NON_NAME_LINE.test(name));
+  const names = selectNameCells(rows).filter(
+    (name) => LETTER_OR_DIGIT.test(name) && !ROW_NUMBER.test(name) && !NON_NAME_LINE.test(name),
+  );
 
   // A number without punctuation is part of a name, as in "11 Leoni", unless the whole list counts up from 1.
   const hasBareNumbering = names.length > 1 && names.every((name, index) => name.startsWith(`${index + 1} `));

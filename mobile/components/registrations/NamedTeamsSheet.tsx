@@ -107,7 +107,9 @@ function NamedTeamsForm({
         {canRaiseMaxTeams && (
           <Notice tone="accent" message={t('namedTeams.raisesMaximum', { maxTeams, teamCount })} />
         )}
-        {listedNames.length > 0 && <NamePreview names={listedNames} excludedNames={excludedNames} onChange={setExcludedNames} />}
+        {listedNames.length > 0 && (
+          <NamePreview names={listedNames} excludedNames={excludedNames} onChange={setExcludedNames} />
+        )}
       </SheetBody>
       <SheetFooter>
         <Button
@@ -143,7 +145,11 @@ interface NamePreviewProps {
 /** Shows how the text was split, and lets the user untick an entry that is not a team. */
 function NamePreview({ names, excludedNames, onChange }: NamePreviewProps): ReactNode {
   function toggleName(name: string): void {
-    onChange(excludedNames.includes(name) ? excludedNames.filter((excludedName) => excludedName !== name) : [...excludedNames, name]);
+    onChange(
+      excludedNames.includes(name)
+        ? excludedNames.filter((excludedName) => excludedName !== name)
+        : [...excludedNames, name],
+    );
   }
 
   return (

@@ -15,8 +15,12 @@ async function createScenario() {
     registeredTeamCount: 2,
     coOrganizers: [coOrganizer, removedCoOrganizer],
   });
-  const { team, captain, members, registrationId } = await createTestRegistration(server, tournament, { memberCount: 3 });
+  const { team, captain, members, registrationId } = await createTestRegistration(server, tournament, {
+    memberCount: 3,
+  });
   const [owner, teammate] = members;
+  await createTestDocuments(server, captain);
+  await createTestDocuments(server, teammate);
   const { imageKey } = await createTestDocuments(server, owner, { shareWithTournamentId: tournament.id });
 
   const path = `/tournaments/${tournament.id}`;
@@ -37,15 +41,38 @@ async function createScenario() {
     unofficialOrganizer: unofficial.organizer,
     stranger: await createTestUser(server),
   };
-  const ownTournamentIds = { otherOfficialOrganizer: otherOfficial.tournament.id, unofficialOrganizer: unofficial.tournament.id };
-  return { ...readers, ownTournamentIds, tournament, team, imageKey, path, registrationId, registrationPath: `${path}/registrations/${registrationId}` };
+  const ownTournamentIds = {
+    otherOfficialOrganizer: otherOfficial.tournament.id,
+    unofficialOrganizer: unofficial.tournament.id,
+  };
+  return {
+    ...readers,
+    ownTournamentIds,
+    tournament,
+    team,
+    imageKey,
+    path,
+    registrationId,
+    registrationPath: `${path}/registrations/${registrationId}`,
+  };
 }
 type Scenario = Awaited<ReturnType<typeof createScenario>>;
 
-async function approveAndDraw({ organizer, path, registrationPath }: Scenario) {
-  await organizer.api.post(`${registrationPath}/approval`);
-  return organizer.api.post(`${path}/draw`);
-}
+type Step = (scenario: Scenario) => Promise<{ status: number }>;
+
+const approveTeam: Step = ({ organizer, registrationPath }) =>
+  organizer.api.post(`${registrationPath}/approval`);
+const refuseTeam: Step = ({ organizer, registrationPath }) =>
+  organizer.api.post(`${registrationPath}/refusal`, { reason: 'Late' });
+const withdrawTeam: Step = ({ captain, registrationPath }) => captain.api.delete(registrationPath);
+const makeDraw: Step = ({ organizer, path }) => organizer.api.post(`${path}/draw`);
+const withdrawDrawnTeam: Step = ({ organizer, path, registrationId }) =>
+  organizer.api.post(`${path}/withdrawals`, { teamId: registrationId, mode: 'void' });
+const cancelTournament: Step = ({ organizer, path }) => organizer.api.post(`${path}/cancellation`);
+const closeTournament: Step = ({ organizer, path }) =>
+  organizer.api.post(`${path}/closure`, { shouldVoidUnplayed: true });
+const leaveTeam: Step = ({ owner, team }) => owner.api.delete(`/teams/${team.id}/members/me`);
+const stopSharing: Step = ({ owner, path }) => owner.api.delete(`${path}/document-consent`);
 
 const READER_NAMES = [
   'owner',
@@ -59,57 +86,44 @@ const READER_NAMES = [
   'stranger',
 ] as const;
 
-const STATES: { name: string; isActive: boolean; enter?: (scenario: Scenario) => Promise<{ status: number }> }[] = [
-  { name: 'pending', isActive: true },
-  { name: 'approved', isActive: true, enter: ({ organizer, registrationPath }) => organizer.api.post(`${registrationPath}/approval`) },
-  { name: 'drawn', isActive: true, enter: approveAndDraw },
-  { name: 'refused', isActive: false, enter: ({ organizer, registrationPath }) => organizer.api.post(`${registrationPath}/refusal`, { reason: 'Late' }) },
-  { name: 'withdrawn', isActive: false, enter: ({ captain, registrationPath }) => captain.api.delete(registrationPath) },
-  {
-    name: 'withdrawn after the draw',
-    isActive: false,
-    async enter(scenario) {
-      await approveAndDraw(scenario);
-      return scenario.organizer.api.post(`${scenario.path}/withdrawals`, { teamId: scenario.registrationId, mode: 'void' });
-    },
-  },
-  { name: 'cancelled', isActive: false, enter: ({ organizer, path }) => organizer.api.post(`${path}/cancellation`) },
-  {
-    name: 'finished',
-    isActive: false,
-    async enter(scenario) {
-      await approveAndDraw(scenario);
-      return scenario.organizer.api.post(`${scenario.path}/closure`, { shouldVoidUnplayed: true });
-    },
-  },
-  { name: 'left by the owner', isActive: false, enter: ({ owner, team }) => owner.api.delete(`/teams/${team.id}/members/me`) },
-  { name: 'no longer shared', isActive: false, enter: ({ owner, path }) => owner.api.delete(`${path}/document-consent`) },
+const STATES = [
+  { name: 'pending', isActive: true, steps: [] },
+  { name: 'approved', isActive: true, steps: [approveTeam] },
+  { name: 'drawn', isActive: true, steps: [approveTeam, makeDraw] },
+  { name: 'refused', isActive: false, steps: [refuseTeam] },
+  { name: 'withdrawn', isActive: false, steps: [withdrawTeam] },
+  { name: 'withdrawn after the draw', isActive: false, steps: [approveTeam, makeDraw, withdrawDrawnTeam] },
+  { name: 'cancelled', isActive: false, steps: [approveTeam, cancelTournament] },
+  { name: 'finished', isActive: false, steps: [approveTeam, makeDraw, closeTournament] },
+  { name: 'left by the owner', isActive: false, steps: [approveTeam, leaveTeam] },
+  { name: 'no longer shared', isActive: false, steps: [approveTeam, stopSharing] },
 ];
 
-describe.each(STATES)('documents of a registration that is $name', ({ name, isActive, enter }) => {
+describe.each(STATES)('documents of a registration that is $name', ({ isActive, steps }) => {
   const allowedReaders = isActive ? ['owner', 'organizer', 'coOrganizer'] : ['owner'];
   let scenario: Scenario;
 
   beforeAll(async () => {
     scenario = await createScenario();
-    const response = await enter?.(scenario);
-    if (response !== undefined && response.status >= 300) {
-      throw new Error(`entering state "${name}" failed with status ${response.status}`);
+    for (const runStep of steps) {
+      expect((await runStep(scenario)).status).toBeLessThan(300);
     }
   });
 
-  it.each(READER_NAMES.map((readerName) => [readerName, allowedReaders.includes(readerName) ? 200 : 403] as const))(
-    'answer %s with %i',
-    async (readerName, expectedStatus) => {
-      const { api } = scenario[readerName];
-      const tournamentId = scenario.ownTournamentIds[readerName] ?? scenario.tournament.id;
+  it.each(
+    READER_NAMES.map((readerName) => [readerName, allowedReaders.includes(readerName) ? 200 : 403] as const),
+  )('answer %s with %i', async (readerName, expectedStatus) => {
+    const { api } = scenario[readerName];
+    const tournamentId = scenario.ownTournamentIds[readerName] ?? scenario.tournament.id;
 
-      const details = await api.get(`/tournaments/${tournamentId}/players/${scenario.owner.id}/documents`);
-      const imageLink = await api.get(`/media/${scenario.imageKey}/link`);
+    const details = await api.get(`/tournaments/${tournamentId}/players/${scenario.owner.id}/documents`);
+    const imageLink = await api.get(`/media/${scenario.imageKey}/link`);
 
-      expect({ details: details.status, imageLink: imageLink.status }).toEqual({ details: expectedStatus, imageLink: expectedStatus });
-    },
-  );
+    expect({ details: details.status, imageLink: imageLink.status }).toEqual({
+      details: expectedStatus,
+      imageLink: expectedStatus,
+    });
+  });
 });
 
 describe('GET /me/document-views', () => {

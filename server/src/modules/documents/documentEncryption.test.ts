@@ -15,7 +15,9 @@ const server = await setUpTestServer();
 async function dumpDatabase() {
   const rowTexts: string[] = [];
   for (const { schema, name } of await server.database.introspection.getTables()) {
-    const { rows } = await sql<{ text: string }>`SELECT dumped::text AS text FROM ${sql.id(schema, name)} AS dumped`.execute(server.database);
+    const { rows } = await sql<{
+      text: string;
+    }>`SELECT dumped::text AS text FROM ${sql.id(schema, name)} AS dumped`.execute(server.database);
     rowTexts.push(...rows.map((row) => row.text));
   }
   return rowTexts.join('\n');
@@ -28,15 +30,24 @@ describe('after a rejected save, a save and a read by an organizer', () => {
   let image: Buffer;
 
   beforeAll(async () => {
-    const { tournament, organizer, registeredTeams } = await createTestTournament(server, { isOfficial: true, registeredTeamCount: 1 });
+    const { tournament, organizer, registeredTeams } = await createTestTournament(server, {
+      isOfficial: true,
+      registeredTeamCount: 1,
+    });
     const [{ captain }] = registeredTeams;
-    const request = await buildDocumentsRequest(server, captain, { documentNumber, taxCode: `${taxCodePayload}H` });
+    const request = await buildDocumentsRequest(server, captain, {
+      documentNumber,
+      taxCode: `${taxCodePayload}H`,
+    });
     server.logger.clear().add(new winston.transports.Stream({ stream: logStream, level: 'silly' }));
 
     await captain.api.put('/me/documents', { ...request, taxCode: `${taxCodePayload}X` });
     await captain.api.put('/me/documents', request);
-    const { imageKey } = (await organizer.api.get(`/tournaments/${tournament.id}/players/${captain.id}/documents`)).data;
-    image = (await server.api.get(await fetchImagePath(organizer, imageKey), { responseType: 'arraybuffer' })).data;
+    const { imageKey } = (
+      await organizer.api.get(`/tournaments/${tournament.id}/players/${captain.id}/documents`)
+    ).data;
+    image = (await server.api.get(await fetchImagePath(organizer, imageKey), { responseType: 'arraybuffer' }))
+      .data;
   });
 
   /** Returns the secrets that occur in `content` as plain text, hexadecimal or Base64. */
@@ -56,7 +67,9 @@ describe('after a rejected save, a save and a read by an organizer', () => {
 
   it('the media directory holds no document data', async () => {
     const entries = await readdir(server.mediaDirectory, { recursive: true, withFileTypes: true });
-    const files = await Promise.all(entries.filter((entry) => entry.isFile()).map((entry) => readFile(join(entry.parentPath, entry.name))));
+    const files = await Promise.all(
+      entries.filter((entry) => entry.isFile()).map((entry) => readFile(join(entry.parentPath, entry.name))),
+    );
 
     expect(files).not.toEqual([]);
     expect(findLeaks(Buffer.concat(files))).toEqual([]);

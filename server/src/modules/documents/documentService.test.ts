@@ -1,4 +1,8 @@
-import { buildDocumentsRequest, createTestDocuments, fetchImagePath } from '@cinque/dev/testing/factories/documents';
+import {
+  buildDocumentsRequest,
+  createTestDocuments,
+  fetchImagePath,
+} from '@cinque/dev/testing/factories/documents';
 import { createTestMedia } from '@cinque/dev/testing/factories/media';
 import { createTestTournament } from '@cinque/dev/testing/factories/tournaments';
 import { createTestUser, type TestUser } from '@cinque/dev/testing/factories/users';
@@ -14,7 +18,10 @@ describe('/me/documents', () => {
 
     await user.api.put('/me/documents', request);
 
-    expect((await user.api.get('/me/documents')).data.documents).toMatchObject({ ...request, taxCode: 'RSSMRA85T10A562S' });
+    expect((await user.api.get('/me/documents')).data.documents).toMatchObject({
+      ...request,
+      taxCode: 'RSSMRA85T10A562S',
+    });
   });
 
   it('forbids caching the reply', async () => {
@@ -26,7 +33,10 @@ describe('/me/documents', () => {
   it('rejects an Italian tax code with a wrong check letter', async () => {
     const user = await createTestUser(server);
 
-    const response = await user.api.put('/me/documents', await buildDocumentsRequest(server, user, { taxCode: 'RSSMRA85T10A562X' }));
+    const response = await user.api.put(
+      '/me/documents',
+      await buildDocumentsRequest(server, user, { taxCode: 'RSSMRA85T10A562X' }),
+    );
 
     expect(response).toMatchObject({ status: 400, data: { details: { field: 'taxCode' } } });
   });
@@ -35,7 +45,10 @@ describe('/me/documents', () => {
     const user = await createTestUser(server);
     const imageKey = await createTestMedia(server, user, 'gallery_photo');
 
-    const response = await user.api.put('/me/documents', await buildDocumentsRequest(server, user, { imageKey }));
+    const response = await user.api.put(
+      '/me/documents',
+      await buildDocumentsRequest(server, user, { imageKey }),
+    );
 
     expect(response.data.code).toBe('MEDIA_NOT_ATTACHABLE');
   });
@@ -44,7 +57,10 @@ describe('/me/documents', () => {
     const user = await createTestUser(server);
     const request = await buildDocumentsRequest(server, user);
 
-    const responses = await Promise.all([user.api.put('/me/documents', request), user.api.put('/me/documents', request)]);
+    const responses = await Promise.all([
+      user.api.put('/me/documents', request),
+      user.api.put('/me/documents', request),
+    ]);
 
     expect(responses.map((response) => response.status)).toEqual([204, 204]);
   });
@@ -78,17 +94,22 @@ describe('a document image', async () => {
   it.each([
     { seconds: 50, expectedStatus: 200 },
     { seconds: 60, expectedStatus: 403 },
-  ])('answers $expectedStatus through a link that is $seconds seconds old', async ({ seconds, expectedStatus }) => {
-    const path = await fetchImagePath(owner, imageKey);
-    server.clock.advanceBy({ seconds });
+  ])(
+    'answers $expectedStatus through a link that is $seconds seconds old',
+    async ({ seconds, expectedStatus }) => {
+      const path = await fetchImagePath(owner, imageKey);
+      server.clock.advanceBy({ seconds });
 
-    expect((await server.api.get(path)).status).toBe(expectedStatus);
-  });
+      expect((await server.api.get(path)).status).toBe(expectedStatus);
+    },
+  );
 
   it('is refused through a link whose expiry was extended', async () => {
     const path = await fetchImagePath(owner, imageKey);
 
-    expect((await server.api.get(path.replace('expires=', 'expires=1'))).data.code).toBe('MEDIA_LINK_INVALID');
+    expect((await server.api.get(path.replace('expires=', 'expires=1'))).data.code).toBe(
+      'MEDIA_LINK_INVALID',
+    );
   });
 
   it("is refused through another file's link", async () => {
@@ -101,13 +122,19 @@ describe('a document image', async () => {
 
   it.each([
     ['gallery', (key: string) => owner.api.post(`/tournaments/${tournament.id}/photos`, { key })],
-    ['profile', (key: string) => owner.api.put('/me/profile', { displayName: 'Anna', sports: owner.sports, level: 3, photoKey: key })],
+    [
+      'profile',
+      (key: string) =>
+        owner.api.put('/me/profile', { displayName: 'Anna', sports: owner.sports, level: 3, photoKey: key }),
+    ],
   ])('cannot be attached as a %s photo', async (_description, attachPhoto) => {
     const unattachedKey = await createTestMedia(server, owner, 'document');
 
     const responses = [await attachPhoto(imageKey), await attachPhoto(unattachedKey)];
 
-    expect(responses.map((response) => response.data.code)).toEqual(['MEDIA_NOT_ATTACHABLE', 'MEDIA_NOT_ATTACHABLE']);
+    expect(responses.map((response) => response.data.code)).toEqual([
+      'MEDIA_NOT_ATTACHABLE',
+      'MEDIA_NOT_ATTACHABLE',
+    ]);
   });
 });
-

@@ -11,7 +11,9 @@ const server = await setUpTestServer();
 /** Registers a captain and a player with documents on file, and a newcomer without. */
 async function createOfficialSquad() {
   const { tournament, organizer } = await createTestTournament(server, { isOfficial: true });
-  const { team, captain, members, registrationId } = await createTestRegistration(server, tournament, { memberCount: 3 });
+  const { team, captain, members, registrationId } = await createTestRegistration(server, tournament, {
+    memberCount: 3,
+  });
   const [player, newcomer] = members;
   await createTestDocuments(server, captain);
   await createTestDocuments(server, player);
@@ -21,7 +23,17 @@ async function createOfficialSquad() {
     const [{ squad }] = (await viewer.api.get(`${path}/registrations`)).data;
     return squad.map((member) => member.documentStatus);
   }
-  return { tournament, organizer, team, captain, player, newcomer, path, registrationPath: `${path}/registrations/${registrationId}`, listStatuses };
+  return {
+    tournament,
+    organizer,
+    team,
+    captain,
+    player,
+    newcomer,
+    path,
+    registrationPath: `${path}/registrations/${registrationId}`,
+    listStatuses,
+  };
 }
 
 describe('document statuses', () => {
@@ -53,7 +65,8 @@ describe('document statuses', () => {
   });
 
   it('need new consent when a refused team registers again', async () => {
-    const { organizer, team, captain, player, path, registrationPath, listStatuses } = await createOfficialSquad();
+    const { organizer, team, captain, player, path, registrationPath, listStatuses } =
+      await createOfficialSquad();
     await player.api.put(`${path}/document-consent`);
     await organizer.api.post(`${registrationPath}/refusal`, { reason: 'Late' });
 
@@ -95,7 +108,9 @@ describe('PUT /tournaments/:id/document-consent', () => {
     const [{ captain }] = registeredTeams;
     await createTestDocuments(server, captain);
 
-    expect((await captain.api.put(`/tournaments/${tournament.id}/document-consent`)).data.code).toBe('DOCUMENTS_NOT_REQUESTED');
+    expect((await captain.api.put(`/tournaments/${tournament.id}/document-consent`)).data.code).toBe(
+      'DOCUMENTS_NOT_REQUESTED',
+    );
   });
 });
 
@@ -111,13 +126,18 @@ describe('POST /tournaments/:id/registrations/:registrationId/document-reminders
   it.each([
     { minutes: 59, remindedCount: 0 },
     { minutes: 60, remindedCount: 2 },
-  ])('reminds $remindedCount players $minutes minutes after the last reminder', async ({ minutes, remindedCount }) => {
-    const { organizer, registrationPath } = await createOfficialSquad();
-    await organizer.api.post(`${registrationPath}/document-reminders`);
-    server.clock.advanceBy({ minutes });
+  ])(
+    'reminds $remindedCount players $minutes minutes after the last reminder',
+    async ({ minutes, remindedCount }) => {
+      const { organizer, registrationPath } = await createOfficialSquad();
+      await organizer.api.post(`${registrationPath}/document-reminders`);
+      server.clock.advanceBy({ minutes });
 
-    expect((await organizer.api.post(`${registrationPath}/document-reminders`)).data).toEqual({ remindedCount });
-  });
+      expect((await organizer.api.post(`${registrationPath}/document-reminders`)).data).toEqual({
+        remindedCount,
+      });
+    },
+  );
 
   it('rejects a player who is not the captain', async () => {
     const { player, registrationPath } = await createOfficialSquad();

@@ -16,7 +16,11 @@ describe('POST /tournaments', () => {
 
     expect(response).toMatchObject({
       status: 201,
-      data: { status: 'draft', organizers: [{ id: user.id }], invite: { code: expect.stringMatching(/^[A-Z2-9]{6}$/) } },
+      data: {
+        status: 'draft',
+        organizers: [{ id: user.id }],
+        invite: { code: expect.stringMatching(/^[A-Z2-9]{6}$/) },
+      },
     });
   });
 
@@ -43,7 +47,10 @@ describe('POST /tournaments', () => {
   ])('rejects %o with %s', async (overrides, code, field) => {
     const user = await createTestUser(server);
 
-    const response = await user.api.post('/tournaments', { ...(await buildTournamentRequest(server)), ...overrides });
+    const response = await user.api.post('/tournaments', {
+      ...(await buildTournamentRequest(server)),
+      ...overrides,
+    });
 
     expect(response.data).toMatchObject({ code, details: { field } });
   });
@@ -52,7 +59,11 @@ describe('POST /tournaments', () => {
     server.clock.setTime('2030-06-02T03:00:00Z');
     const user = await createTestUser(server);
     const venue = await createTestVenue(server, { timeZone: 'America/Los_Angeles' });
-    const overrides = { venueId: venue.id, startDate: '2030-06-01', registrationDeadline: '2030-06-02T04:00:00Z' };
+    const overrides = {
+      venueId: venue.id,
+      startDate: '2030-06-01',
+      registrationDeadline: '2030-06-02T04:00:00Z',
+    };
 
     const response = await user.api.post('/tournaments', await buildTournamentRequest(server, overrides));
 

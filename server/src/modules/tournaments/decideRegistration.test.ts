@@ -1,6 +1,10 @@
 import { createTestDocuments } from '@cinque/dev/testing/factories/documents';
 import { listNotificationsOfType } from '@cinque/dev/testing/factories/notifications';
-import { createTestRegistration, createTestTournament, type TestTournamentOptions } from '@cinque/dev/testing/factories/tournaments';
+import {
+  createTestRegistration,
+  createTestTournament,
+  type TestTournamentOptions,
+} from '@cinque/dev/testing/factories/tournaments';
 import { setUpTestServer } from '@cinque/dev/testing/setUpTestServer';
 import { describe, expect, it } from 'vitest';
 
@@ -33,13 +37,22 @@ describe('POST /tournaments/:id/registrations/:registrationId/approval', () => {
 
   it('approves exactly maxTeams of 12 concurrent approvals', async () => {
     const { tournament, organizer } = await createTestTournament(server, { maxTeams: 3, teamSize: 1 });
-    const registrations = await Promise.all(Array.from({ length: 12 }, () => createTestRegistration(server, tournament)));
-
-    const responses = await Promise.all(
-      registrations.map(({ registrationId }) => organizer.api.post(`/tournaments/${tournament.id}/registrations/${registrationId}/approval`)),
+    const registrations = await Promise.all(
+      Array.from({ length: 12 }, () => createTestRegistration(server, tournament)),
     );
 
-    expect(responses.map((response) => response.data.code ?? response.status).sort()).toEqual([200, 200, 200, ...Array(9).fill('TOURNAMENT_FULL')]);
+    const responses = await Promise.all(
+      registrations.map(({ registrationId }) =>
+        organizer.api.post(`/tournaments/${tournament.id}/registrations/${registrationId}/approval`),
+      ),
+    );
+
+    expect(responses.map((response) => response.data.code ?? response.status).sort()).toEqual([
+      200,
+      200,
+      200,
+      ...Array(9).fill('TOURNAMENT_FULL'),
+    ]);
   });
 
   it('rejects an approval after the draw', async () => {
@@ -67,7 +80,9 @@ describe('POST /tournaments/:id/registrations/:registrationId/approval', () => {
     const { registrationId } = await createPendingRegistration();
     const { tournament, organizer } = await createTestTournament(server);
 
-    const response = await organizer.api.post(`/tournaments/${tournament.id}/registrations/${registrationId}/approval`);
+    const response = await organizer.api.post(
+      `/tournaments/${tournament.id}/registrations/${registrationId}/approval`,
+    );
 
     expect(response).toMatchObject({ status: 404, data: { code: 'REGISTRATION_NOT_FOUND' } });
   });
@@ -78,7 +93,10 @@ describe('POST /tournaments/:id/registrations/:registrationId/approval', () => {
 
     const response = await organizer.api.post(`${path}/approval`);
 
-    expect(response.data).toMatchObject({ code: 'SQUAD_DOCUMENTS_MISSING', details: { playerNames: members[0].displayName } });
+    expect(response.data).toMatchObject({
+      code: 'SQUAD_DOCUMENTS_MISSING',
+      details: { playerNames: members[0].displayName },
+    });
   });
 
   it('approves an official squad whose documents are on file but not shared', async () => {
@@ -104,7 +122,9 @@ describe('POST /tournaments/:id/registrations/:registrationId/refusal', () => {
 
     await organizer.api.post(`${path}/refusal`, { reason: 'No spots left' });
 
-    expect((await captain.api.get(`/tournaments/${tournament.id}/registrations`)).data).toMatchObject([{ status: 'refused', refusalReason: 'No spots left' }]);
+    expect((await captain.api.get(`/tournaments/${tournament.id}/registrations`)).data).toMatchObject([
+      { status: 'refused', refusalReason: 'No spots left' },
+    ]);
   });
 
   it('notifies the captain', async () => {

@@ -12,7 +12,11 @@ import { describe, expect, it } from 'vitest';
 const server = await setUpTestServer();
 
 function sendChanges({ tournament, organizer }: TestTournament, changes: Partial<TournamentSettings>) {
-  return organizer.api.put(`/tournaments/${tournament.id}`, { ...tournament, venueId: tournament.venue.id, ...changes });
+  return organizer.api.put(`/tournaments/${tournament.id}`, {
+    ...tournament,
+    venueId: tournament.venue.id,
+    ...changes,
+  });
 }
 
 async function uploadRulebook({ tournament, organizer }: TestTournament) {
@@ -29,7 +33,9 @@ describe('PUT /tournaments/:id', () => {
   });
 
   it('rejects a change of format after the draw', async () => {
-    const response = await sendChanges(await createDrawnTournament(server, { namedTeamCount: 4 }), { legCount: 2 });
+    const response = await sendChanges(await createDrawnTournament(server, { namedTeamCount: 4 }), {
+      legCount: 2,
+    });
 
     expect(response.data).toMatchObject({ code: 'SETTING_LOCKED_BY_DRAW', details: { field: 'legCount' } });
   });
@@ -44,7 +50,9 @@ describe('PUT /tournaments/:id', () => {
   });
 
   it('rejects maxTeams below the approved count', async () => {
-    const response = await sendChanges(await createTestTournament(server, { namedTeamCount: 4 }), { maxTeams: 3 });
+    const response = await sendChanges(await createTestTournament(server, { namedTeamCount: 4 }), {
+      maxTeams: 3,
+    });
 
     expect(response.data).toMatchObject({ code: 'MAX_TEAMS_BELOW_APPROVED', details: { approvedCount: 4 } });
   });
@@ -54,7 +62,9 @@ describe('PUT /tournaments/:id', () => {
     ['isOfficial', true],
     ['teamSize', 3],
   ])('rejects changing %s to %s once a team is approved', async (field, value) => {
-    const response = await sendChanges(await createTestTournament(server, { registeredTeamCount: 1 }), { [field]: value });
+    const response = await sendChanges(await createTestTournament(server, { registeredTeamCount: 1 }), {
+      [field]: value,
+    });
 
     expect(response.data).toMatchObject({ code: 'SETTING_LOCKED_BY_TEAMS', details: { field } });
   });
@@ -64,13 +74,18 @@ describe('PUT /tournaments/:id', () => {
 
     await sendChanges(created, { venueId: (await createTestVenue(server)).id });
 
-    expect(await listNotificationsOfType(server, created.registeredTeams[0].members[0], 'tournament_changed')).toHaveLength(1);
+    expect(
+      await listNotificationsOfType(server, created.registeredTeams[0].members[0], 'tournament_changed'),
+    ).toHaveLength(1);
   });
 
   it('sends no further update to a stranger once the tournament is private', async () => {
     const created = await createTestTournament(server);
     const stranger = await createTestUser(server);
-    const { socket } = await subscribeToRoom(server, stranger, { topic: 'tournament', id: created.tournament.id });
+    const { socket } = await subscribeToRoom(server, stranger, {
+      topic: 'tournament',
+      id: created.tournament.id,
+    });
     const events = collectEvents(socket, 'tournament.updated');
 
     await sendChanges(created, { visibility: 'private' });
@@ -84,12 +99,15 @@ describe('/tournaments/:id/rulebook', () => {
   it.each([
     ['public', 200],
     ['private', 404],
-  ] as const)('answers a stranger who reads the rulebook of a %s tournament with %i', async (visibility, expectedStatus) => {
-    const key = await uploadRulebook(await createTestTournament(server, { visibility }));
-    const stranger = await createTestUser(server);
+  ] as const)(
+    'answers a stranger who reads the rulebook of a %s tournament with %i',
+    async (visibility, expectedStatus) => {
+      const key = await uploadRulebook(await createTestTournament(server, { visibility }));
+      const stranger = await createTestUser(server);
 
-    expect((await stranger.api.get(`/media/${key}`)).status).toBe(expectedStatus);
-  });
+      expect((await stranger.api.get(`/media/${key}`)).status).toBe(expectedStatus);
+    },
+  );
 
   it('deletes the file that a new rulebook replaces', async () => {
     const created = await createTestTournament(server);

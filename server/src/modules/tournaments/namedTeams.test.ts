@@ -10,12 +10,17 @@ function sendNames({ tournament, organizer }: TestTournament, names: string[], c
 }
 
 function renameFirstTeam({ tournament, organizer }: TestTournament, name: string) {
-  return organizer.api.put(`/tournaments/${tournament.id}/registrations/${tournament.teams[0].id}/name`, { name });
+  return organizer.api.put(`/tournaments/${tournament.id}/registrations/${tournament.teams[0].id}/name`, {
+    name,
+  });
 }
 
 describe('POST /tournaments/:id/named-teams', () => {
   it('enters approved teams in a draft, in the given order', async () => {
-    const response = await sendNames(await createTestTournament(server, { isDraft: true }), ['Virtus Reno', 'Borgo City']);
+    const response = await sendNames(await createTestTournament(server, { isDraft: true }), [
+      'Virtus Reno',
+      'Borgo City',
+    ]);
 
     expect(response.data.teams).toMatchObject([
       { name: 'Virtus Reno', status: 'approved', teamId: null },
@@ -24,7 +29,9 @@ describe('POST /tournaments/:id/named-teams', () => {
   });
 
   it('skips a name that is already entered', async () => {
-    const response = await sendNames(await createTestTournament(server, { teamNames: ['Borgo City'] }), [' borgo  city']);
+    const response = await sendNames(await createTestTournament(server, { teamNames: ['Borgo City'] }), [
+      ' borgo  city',
+    ]);
 
     expect(response.data.teams).toMatchObject([{ name: 'Borgo City' }]);
   });
@@ -36,7 +43,11 @@ describe('POST /tournaments/:id/named-teams', () => {
   });
 
   it('raises maxTeams on request', async () => {
-    const response = await sendNames(await createTestTournament(server, { maxTeams: 2 }), ['A', 'B', 'C'], true);
+    const response = await sendNames(
+      await createTestTournament(server, { maxTeams: 2 }),
+      ['A', 'B', 'C'],
+      true,
+    );
 
     expect(response.data.maxTeams).toBe(3);
   });
@@ -62,19 +73,28 @@ describe('POST /tournaments/:id/named-teams', () => {
 
 describe('PUT /tournaments/:id/registrations/:registrationId/name', () => {
   it('corrects a name after the draw', async () => {
-    const response = await renameFirstTeam(await createDrawnTournament(server, { teamNames: ['Bogro', 'Reno'] }), 'Borgo');
+    const response = await renameFirstTeam(
+      await createDrawnTournament(server, { teamNames: ['Bogro', 'Reno'] }),
+      'Borgo',
+    );
 
     expect(response.data.teams).toMatchObject([{ name: 'Borgo' }, { name: 'Reno' }]);
   });
 
   it("rejects another team's name", async () => {
-    const response = await renameFirstTeam(await createTestTournament(server, { teamNames: ['Borgo', 'Reno'] }), 'RENO');
+    const response = await renameFirstTeam(
+      await createTestTournament(server, { teamNames: ['Borgo', 'Reno'] }),
+      'RENO',
+    );
 
     expect(response.data.code).toBe('NAMED_TEAM_DUPLICATE');
   });
 
   it('rejects a registered team', async () => {
-    const response = await renameFirstTeam(await createTestTournament(server, { registeredTeamCount: 1 }), 'Borgo');
+    const response = await renameFirstTeam(
+      await createTestTournament(server, { registeredTeamCount: 1 }),
+      'Borgo',
+    );
 
     expect(response.data.code).toBe('REGISTERED_TEAM_NOT_RENAMABLE');
   });

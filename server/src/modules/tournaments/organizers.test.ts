@@ -40,9 +40,14 @@ describe('PUT /tournaments/:id/organizers/:organizerId', () => {
 
   it('rejects an appointment beyond MAX_ORGANIZER_COUNT', async () => {
     const coOrganizers = await createTestUsers(server, MAX_ORGANIZER_COUNT - 1);
-    const { tournament, organizer, registeredTeams } = await createTestTournament(server, { coOrganizers, registeredTeamCount: 1 });
+    const { tournament, organizer, registeredTeams } = await createTestTournament(server, {
+      coOrganizers,
+      registeredTeamCount: 1,
+    });
 
-    const response = await organizer.api.put(`/tournaments/${tournament.id}/organizers/${registeredTeams[0].captain.id}`);
+    const response = await organizer.api.put(
+      `/tournaments/${tournament.id}/organizers/${registeredTeams[0].captain.id}`,
+    );
 
     expect(response.data.code).toBe('TOO_MANY_ORGANIZERS');
   });

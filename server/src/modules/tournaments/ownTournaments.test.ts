@@ -20,20 +20,29 @@ describe('tournaments on Home', () => {
     const { tournament, organizer } = await createTestTournament(server, { namedTeamCount: 2 });
     await createTestRegistration(server, tournament);
 
-    expect((await organizer.api.get('/home')).data.tournaments).toMatchObject([{ approvedTeamCount: 2, pendingRegistrationCount: 1 }]);
+    expect((await organizer.api.get('/home')).data.tournaments).toMatchObject([
+      { approvedTeamCount: 2, pendingRegistrationCount: 1 },
+    ]);
   });
 
   it.each([
     { isPublished: true, ownStanding: { rank: 1, points: 3, groupLabel: null } },
     { isPublished: false, ownStanding: null },
-  ])('give ownStanding $ownStanding when isPublished is $isPublished', async ({ isPublished, ownStanding }) => {
-    const drawn = await createDrawnTournament(server, { registeredTeamCount: 1, namedTeamCount: 1, isPublished });
-    await drawn.playFixtures();
+  ])(
+    'give ownStanding $ownStanding when isPublished is $isPublished',
+    async ({ isPublished, ownStanding }) => {
+      const drawn = await createDrawnTournament(server, {
+        registeredTeamCount: 1,
+        namedTeamCount: 1,
+        isPublished,
+      });
+      await drawn.playFixtures();
 
-    const response = await drawn.registeredTeams[0].captain.api.get('/home');
+      const response = await drawn.registeredTeams[0].captain.api.get('/home');
 
-    expect(response.data.tournaments).toMatchObject([{ ownStanding }]);
-  });
+      expect(response.data.tournaments).toMatchObject([{ ownStanding }]);
+    },
+  );
 });
 
 describe('GET /me/tournaments', () => {
@@ -47,6 +56,10 @@ describe('GET /me/tournaments', () => {
     const firstPage = (await organizer.api.get('/me/tournaments?limit=1')).data;
     const secondPage = (await organizer.api.get(`/me/tournaments?cursor=${firstPage.nextCursor}`)).data;
 
-    expect([...firstPage.items, ...secondPage.items].map((item) => item.name)).toEqual(['Sooner', 'Later', 'Cancelled']);
+    expect([...firstPage.items, ...secondPage.items].map((item) => item.name)).toEqual([
+      'Sooner',
+      'Later',
+      'Cancelled',
+    ]);
   });
 });

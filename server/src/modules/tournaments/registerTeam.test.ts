@@ -71,7 +71,10 @@ describe('POST /tournaments/:id/registrations', () => {
 
     const response = await sendRegistration(tournament, await createTestTeam(server, { members }));
 
-    expect(response.data).toMatchObject({ code: 'PLAYER_IN_OTHER_SQUAD', details: { playerName: members[0].displayName, teamName: 'Borgo City' } });
+    expect(response.data).toMatchObject({
+      code: 'PLAYER_IN_OTHER_SQUAD',
+      details: { playerName: members[0].displayName, teamName: 'Borgo City' },
+    });
   });
 
   it('admits one of two concurrent squads that share a player', async () => {
@@ -87,14 +90,21 @@ describe('POST /tournaments/:id/registrations', () => {
   it.each([
     { isOfficial: false, expectedReply: { status: 201 } },
     { isOfficial: true, expectedReply: { status: 409, data: { code: 'SQUAD_TRIM_NOT_ALLOWED' } } },
-  ])('answers a trimmed squad with $expectedReply.status when isOfficial is $isOfficial', async ({ isOfficial, expectedReply }) => {
-    const { tournament } = await createTestTournament(server, { isOfficial });
-    const testTeam = await createTestTeam(server, { memberCount: 3 });
+  ])(
+    'answers a trimmed squad with $expectedReply.status when isOfficial is $isOfficial',
+    async ({ isOfficial, expectedReply }) => {
+      const { tournament } = await createTestTournament(server, { isOfficial });
+      const testTeam = await createTestTeam(server, { memberCount: 3 });
 
-    const response = await sendRegistration(tournament, testTeam, testTeam.members.map((member) => member.id));
+      const response = await sendRegistration(
+        tournament,
+        testTeam,
+        testTeam.members.map((member) => member.id),
+      );
 
-    expect(response).toMatchObject(expectedReply);
-  });
+      expect(response).toMatchObject(expectedReply);
+    },
+  );
 
   it('rejects a player who is not on the roster', async () => {
     const { tournament, organizer } = await createTestTournament(server);
@@ -118,7 +128,9 @@ describe('POST /tournaments/:id/registrations', () => {
     const { tournament, organizer } = await createTestTournament(server);
     const registration = await createTestRegistration(server, tournament);
     const path = `/tournaments/${tournament.id}/registrations`;
-    await organizer.api.post(`${path}/${registration.registrationId}/refusal`, { reason: 'Entry fee not paid' });
+    await organizer.api.post(`${path}/${registration.registrationId}/refusal`, {
+      reason: 'Entry fee not paid',
+    });
 
     await sendRegistration(tournament, registration);
 
@@ -143,13 +155,17 @@ describe('GET /tournaments/:id/registrations', () => {
     await createTestRegistration(server, tournament);
     const stranger = await createTestUser(server);
 
-    expect((await stranger.api.get(`/tournaments/${tournament.id}/registrations`)).data).toMatchObject([{ name: 'Borgo City' }]);
+    expect((await stranger.api.get(`/tournaments/${tournament.id}/registrations`)).data).toMatchObject([
+      { name: 'Borgo City' },
+    ]);
   });
 });
 
 describe('DELETE /tournaments/:id/registrations/:registrationId', () => {
   it('lets the captain withdraw before the draw', async () => {
-    const { tournament, organizer, registeredTeams } = await createTestTournament(server, { registeredTeamCount: 1 });
+    const { tournament, organizer, registeredTeams } = await createTestTournament(server, {
+      registeredTeamCount: 1,
+    });
     const [{ captain, registrationId }] = registeredTeams;
 
     await captain.api.delete(`/tournaments/${tournament.id}/registrations/${registrationId}`);
@@ -161,7 +177,9 @@ describe('DELETE /tournaments/:id/registrations/:registrationId', () => {
     const { tournament } = await createTestTournament(server);
     const { members, registrationId } = await createTestRegistration(server, tournament);
 
-    const response = await members[0].api.delete(`/tournaments/${tournament.id}/registrations/${registrationId}`);
+    const response = await members[0].api.delete(
+      `/tournaments/${tournament.id}/registrations/${registrationId}`,
+    );
 
     expect(response.data.code).toBe('NOT_TEAM_CAPTAIN');
   });
@@ -170,7 +188,9 @@ describe('DELETE /tournaments/:id/registrations/:registrationId', () => {
     const { tournament, registeredTeams } = await createDrawnTournament(server, { registeredTeamCount: 2 });
     const [{ captain, registrationId }] = registeredTeams;
 
-    const response = await captain.api.delete(`/tournaments/${tournament.id}/registrations/${registrationId}`);
+    const response = await captain.api.delete(
+      `/tournaments/${tournament.id}/registrations/${registrationId}`,
+    );
 
     expect(response.data.code).toBe('TOURNAMENT_STARTED');
   });

@@ -2,7 +2,11 @@ import type { TournamentDetail } from '@cinque/core';
 import { createDrawnTournament } from '@cinque/dev/testing/factories/competition';
 import { createTestDocuments } from '@cinque/dev/testing/factories/documents';
 import type { TestTeam } from '@cinque/dev/testing/factories/teams';
-import { createTestRegistration, createTestTournament, type TestRegistration } from '@cinque/dev/testing/factories/tournaments';
+import {
+  createTestRegistration,
+  createTestTournament,
+  type TestRegistration,
+} from '@cinque/dev/testing/factories/tournaments';
 import { createTestUser, type TestUser } from '@cinque/dev/testing/factories/users';
 import { setUpTestServer } from '@cinque/dev/testing/setUpTestServer';
 import { describe, expect, it } from 'vitest';
@@ -20,9 +24,15 @@ async function addToRoster({ team, captain }: TestTeam, user: TestUser) {
   await captain.api.post(`/teams/${team.id}/join-requests/${user.id}/acceptance`, { role: 'forward' });
 }
 
-function sendSquad(tournament: TournamentDetail, { captain, registrationId }: TestRegistration, players: TestUser[]) {
+function sendSquad(
+  tournament: TournamentDetail,
+  { captain, registrationId }: TestRegistration,
+  players: TestUser[],
+) {
   const playerIds = players.map((player) => player.id);
-  return captain.api.put(`/tournaments/${tournament.id}/registrations/${registrationId}/squad`, { playerIds });
+  return captain.api.put(`/tournaments/${tournament.id}/registrations/${registrationId}/squad`, {
+    playerIds,
+  });
 }
 
 describe('a change to a registered team', () => {
@@ -36,7 +46,10 @@ describe('a change to a registered team', () => {
   });
 
   it('keeps the squad of a finished tournament', async () => {
-    const { tournament, organizer, registeredTeams } = await createDrawnTournament(server, { registeredTeamCount: 1, namedTeamCount: 1 });
+    const { tournament, organizer, registeredTeams } = await createDrawnTournament(server, {
+      registeredTeamCount: 1,
+      namedTeamCount: 1,
+    });
     const [{ team, members }] = registeredTeams;
     await organizer.api.post(`/tournaments/${tournament.id}/closure`, { shouldVoidUnplayed: true });
 
@@ -55,7 +68,10 @@ describe('a change to a registered team', () => {
   });
 
   it('frees the spot of a team that is deleted before the draw', async () => {
-    const { tournament, registeredTeams } = await createTestTournament(server, { registeredTeamCount: 1, teamSize: 1 });
+    const { tournament, registeredTeams } = await createTestTournament(server, {
+      registeredTeamCount: 1,
+      teamSize: 1,
+    });
     const [{ team, captain }] = registeredTeams;
 
     await captain.api.delete(`/teams/${team.id}/members/me`);
@@ -64,12 +80,19 @@ describe('a change to a registered team', () => {
   });
 
   it('keeps the name and colours of a team that is deleted after the draw', async () => {
-    const { tournament, registeredTeams } = await createDrawnTournament(server, { registeredTeamCount: 2, teamSize: 1 });
+    const { tournament, registeredTeams } = await createDrawnTournament(server, {
+      registeredTeamCount: 2,
+      teamSize: 1,
+    });
     const [{ team, captain }] = registeredTeams;
 
     await captain.api.delete(`/teams/${team.id}/members/me`);
 
-    expect((await listTeams(tournament))[0]).toMatchObject({ teamId: null, name: team.name, primaryColor: team.primaryColor });
+    expect((await listTeams(tournament))[0]).toMatchObject({
+      teamId: null,
+      name: team.name,
+      primaryColor: team.primaryColor,
+    });
   });
 
   it('makes an official approval check a player who joined after the registration', async () => {
@@ -78,7 +101,9 @@ describe('a change to a registered team', () => {
     await createTestDocuments(server, registration.captain);
     await addToRoster(registration, await createTestUser(server, { displayName: 'Paolo Greco' }));
 
-    const response = await organizer.api.post(`/tournaments/${tournament.id}/registrations/${registration.registrationId}/approval`);
+    const response = await organizer.api.post(
+      `/tournaments/${tournament.id}/registrations/${registration.registrationId}/approval`,
+    );
 
     expect(response.data.details).toEqual({ playerNames: 'Paolo Greco' });
   });
@@ -86,7 +111,10 @@ describe('a change to a registered team', () => {
 
 describe('PUT /tournaments/:id/registrations/:registrationId/squad', () => {
   it('swaps a player after the draw', async () => {
-    const { tournament, registeredTeams } = await createDrawnTournament(server, { registeredTeamCount: 1, namedTeamCount: 1 });
+    const { tournament, registeredTeams } = await createDrawnTournament(server, {
+      registeredTeamCount: 1,
+      namedTeamCount: 1,
+    });
     const [registration] = registeredTeams;
     const newPlayer = await createTestUser(server);
     await addToRoster(registration, newPlayer);
@@ -107,14 +135,21 @@ describe('PUT /tournaments/:id/registrations/:registrationId/squad', () => {
   });
 
   it('rejects a player without documents in an approved official squad', async () => {
-    const { tournament, registeredTeams } = await createTestTournament(server, { isOfficial: true, teamSize: 1, registeredTeamCount: 1 });
+    const { tournament, registeredTeams } = await createTestTournament(server, {
+      isOfficial: true,
+      teamSize: 1,
+      registeredTeamCount: 1,
+    });
     const [registration] = registeredTeams;
     const newPlayer = await createTestUser(server);
     await addToRoster(registration, newPlayer);
 
     const response = await sendSquad(tournament, registration, [registration.captain, newPlayer]);
 
-    expect(response.data).toMatchObject({ code: 'ADDED_PLAYER_DOCUMENTS_MISSING', details: { playerNames: newPlayer.displayName } });
+    expect(response.data).toMatchObject({
+      code: 'ADDED_PLAYER_DOCUMENTS_MISSING',
+      details: { playerNames: newPlayer.displayName },
+    });
   });
 
   it('rejects an empty squad', async () => {
@@ -124,10 +159,16 @@ describe('PUT /tournaments/:id/registrations/:registrationId/squad', () => {
   });
 
   it('rejects an organizer who is not the captain', async () => {
-    const { tournament, organizer, registeredTeams } = await createTestTournament(server, { registeredTeamCount: 1 });
+    const { tournament, organizer, registeredTeams } = await createTestTournament(server, {
+      registeredTeamCount: 1,
+    });
     const [registration] = registeredTeams;
 
-    const response = await sendSquad(tournament, { ...registration, captain: organizer }, registration.members);
+    const response = await sendSquad(
+      tournament,
+      { ...registration, captain: organizer },
+      registration.members,
+    );
 
     expect(response.data.code).toBe('NOT_TEAM_CAPTAIN');
   });

@@ -30,7 +30,10 @@ describe('view access', () => {
   it("refuses a stranger's subscription to a private tournament", async () => {
     const { tournament } = await createTestTournament(server, { visibility: 'private' });
 
-    const { reply } = await subscribeToRoom(server, await createTestUser(server), { topic: 'tournament', id: tournament.id });
+    const { reply } = await subscribeToRoom(server, await createTestUser(server), {
+      topic: 'tournament',
+      id: tournament.id,
+    });
 
     expect(reply).toMatchObject({ ok: false, error: { code: 'TOURNAMENT_NOT_FOUND' } });
   });
@@ -67,7 +70,14 @@ describe('organizer routes', async () => {
   const { tournament } = await createTestTournament(server, { namedTeamCount: 1 });
   const { captain, registrationId } = await createTestRegistration(server, tournament);
   const namedTeamId = tournament.teams[0].id;
-  const body = { ...tournament, venueId: tournament.venue.id, names: ['Borgo'], reason: 'Late', key: randomUUID(), fileName: 'a.pdf' };
+  const body = {
+    ...tournament,
+    venueId: tournament.venue.id,
+    names: ['Borgo'],
+    reason: 'Late',
+    key: randomUUID(),
+    fileName: 'a.pdf',
+  };
 
   it.each([
     ['edit', 'put', ''],
@@ -85,7 +95,11 @@ describe('organizer routes', async () => {
     ['approve', 'post', `/registrations/${registrationId}/approval`],
     ['refuse', 'post', `/registrations/${registrationId}/refusal`],
   ])('do not let a captain %s', async (_action, method, path) => {
-    const response = await captain.api.request({ method, url: `/tournaments/${tournament.id}${path}`, data: body });
+    const response = await captain.api.request({
+      method,
+      url: `/tournaments/${tournament.id}${path}`,
+      data: body,
+    });
 
     expect(response).toMatchObject({ status: 403, data: { code: 'NOT_ORGANIZER' } });
   });
@@ -108,7 +122,9 @@ describe('POST /tournaments/:id/cancellation', () => {
 
     await organizer.api.post(`/tournaments/${tournament.id}/cancellation`);
 
-    expect((await organizer.api.post('/invite-redemptions', tournament.invite)).data.code).toBe('EVENT_CLOSED');
+    expect((await organizer.api.post('/invite-redemptions', tournament.invite)).data.code).toBe(
+      'EVENT_CLOSED',
+    );
   });
 
   it('notifies a pending squad once, although the request is repeated', async () => {
