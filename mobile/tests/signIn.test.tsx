@@ -2,7 +2,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 
 import { generateEmail, readSignInCode, renderApp } from './support/renderApp';
 
-it('takes a new user from Sign-in through Profile setup to Home', async () => {
+it('takes a new user from Sign-in through Profile setup and Create match to Match detail', async () => {
   const email = generateEmail();
   await renderApp();
 
@@ -14,4 +14,14 @@ it('takes a new user from Sign-in through Profile setup to Home', async () => {
   fireEvent.press(screen.getByRole('button', { name: "Let's play" }));
 
   expect(await screen.findByText('No matches yet')).toBeOnTheScreen();
+
+  fireEvent.press(screen.getByRole('button', { name: 'Create a match' }));
+  fireEvent.press(await screen.findByLabelText('Pitch, Choose a pitch'));
+  fireEvent.changeText(await screen.findByLabelText('Search by name or street'), 'Pontelungo');
+  fireEvent.press(await screen.findByText('Centro Sportivo Pontelungo'));
+  fireEvent.press(await screen.findByLabelText('Create match'));
+
+  expect(await screen.findByText(/^[A-Z2-9]{6}$/)).toBeOnTheScreen();
+  expect(screen.getByLabelText('Anna Verdi, Whites')).toBeOnTheScreen();
+  expect(screen.getByLabelText('Share invite')).toBeOnTheScreen();
 });

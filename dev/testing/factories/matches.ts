@@ -5,10 +5,11 @@ import {
   DEFAULT_SPORT,
   getMatchEnd,
   type MatchDetail,
-  type MatchScoreRequest,
+  type MatchScoreRequest, type MessagePage, type SystemEvent,
 } from '@cinque/core';
 import { redeemInviteCode } from '@cinque/server/modules/invites/inviteService';
 import { joinWaitlist } from '@cinque/server/modules/matches/joinMatch';
+import { getMatchDetail } from '@cinque/server/modules/matches/matchDetail';
 import { createMatch } from '@cinque/server/modules/matches/matchService';
 import { saveMatchScore } from '@cinque/server/modules/matches/saveMatchScore';
 import { addDays } from 'date-fns/addDays';
@@ -89,4 +90,15 @@ export function finishTestMatch(
     noShowIds: [],
     ...overrides,
   });
+}
+
+/** Reads the current state of `match`, without an access check. */
+export function reloadMatch(server: TestServer, match: { id: string }): Promise<MatchDetail> {
+  return getMatchDetail(server.context, match.id);
+}
+
+/** Lists the system lines in the chat of `match`, oldest first. */
+export async function listSystemEvents(reader: TestUser, match: MatchDetail): Promise<SystemEvent[]> {
+  const response = await reader.api.get<MessagePage>(`/threads/${match.id}/messages`);
+  return response.data.messages.flatMap((message) => message.event ?? []).reverse();
 }

@@ -1,0 +1,159 @@
+import { getMatchEnd } from '@cinque/core';
+import { createTestMatch, finishTestMatch, reloadMatch } from '@cinque/dev/testing/factories/matches';
+import { createTestInvitations } from '@cinque/dev/testing/factories/notifications';
+import { createTestUser } from '@cinque/dev/testing/factories/users';
+import { setUpTestServer } from '@cinque/dev/testing/setUpTestServer';
+import { addDays } from 'date-fns/addDays';
+import { addMinutes } from 'date-fns/addMinutes';
+import { describe, expect, it } from 'vitest';
+
+import { continueDueSeries } from './weeklySeries';
+
+const server = await setUpTestServer();
+
+// Rome moved from UTC+2 to UTC+1 on 25 October 2026, between these two Thursdays at 21:00.
+const FIRST_START = '2026-10-22T19:00:00.000Z';
+const SECOND_START = '2026-10-29T20:00:00.000Z';
+
+function createSeries(options = {}) {
+  server.clock.setTime('2026-10-20T10:00:00Z');
+  return createTestMatch(server, { startsAt: FIRST_START, repeatsWeekly: true, visibility: 'private', ...options });
+}
+
+async function runJobAt(time: Date) {
+  server.clock.setTime(time);
+  await continueDueSeries(server.context);
+}
+
+async function getNextMatch(match) {
+  return reloadMatch(server, { id: (await reloadMatch(server, match)).nextMatchId });
+}
+
+async function listUpcomingStarts(user) {
+  return (await user.api.get('/home')).data.upcomingMatches.map(({ startsAt }) => startsAt);
+}
+
+describe('continueDueSeries', () => {
+  it('does nothing before the scheduled end', async () => {
+    const { host } = await createSeries();
+
+    await runJobAt(addMinutes(FIRST_START, 59));
+
+    expect(await listUpcomingStarts(host)).toEqual([FIRST_START]);
+  });
+
+  it('copies the settings to the same local time next week', async () => {
+    const settings = { title: 'Thursday five', capacity: 12, level: 4, costCents: 7000, visibility: 'private' };
+    const { match } = await createSeries(settings);
+
+    await runJobAt(getMatchEnd(match));
+
+    expect(await getNextMatch(match)).toMatchObject({ ...settings, venue: match.venue, startsAt: SECOND_START, repeatsWeekly: true });
+  });
+
+  it('creates one match in concurrent runs and a concurrent final score', async () => {
+    const { match, host } = await createSeries();
+
+    await Promise.all([runJobAt(getMatchEnd(match)), runJobAt(getMatchEnd(match)), finishTestMatch(server, match)]);
+
+    expect(await listUpcomingStarts(host)).toEqual([SECOND_START]);
+  });
+
+  it('skips the weeks that passed while no server ran', async () => {
+    const { host } = await createSeries();
+
+    await runJobAt(addDays(FIRST_START, 15));
+
+    expect(await listUpcomingStarts(host)).toEqual(['2026-11-12T20:00:00.000Z']);
+  });
+
+  it('invites everyone who played, waited or was invited', async () => {
+    const { match, players } = await createSeries({ capacity: 2, participantCount: 3 });
+    const invitee = await createTestUser(server);
+    await createTestInvitations(server, match, [invitee]);
+
+    await runJobAt(getMatchEnd(match));
+
+    for (const user of [...players, invitee]) {
+      expect((await user.api.get('/home')).data.invitedMatches).toMatchObject([{ startsAt: SECOND_START }]);
+    }
+  });
+
+  it('gives a spot only to the host', async () => {
+    const { match, host } = await createSeries({ participantCount: 2 });
+
+    await runJobAt(getMatchEnd(match));
+
+    expect((await getNextMatch(match)).participants).toMatchObject([{ user: { id: host.id } }]);
+  });
+
+  it('gives no spot to a host who stepped out', async () => {
+    const { match, host } = await createSeries();
+    await host.api.delete(`/matches/${match.id}/participants/me`);
+
+    await runJobAt(getMatchEnd(match));
+
+    expect((await getNextMatch(match)).participants).toEqual([]);
+  });
+});
+
+describe('the code of a series', () => {
+  it('opens the next match after a score that precedes the job', async () => {
+    const { match, host } = await createSeries();
+
+    const { nextMatchId } = await finishTestMatch(server, match);
+
+    expect((await host.api.post('/invite-redemptions', match.invite)).data.targetId).toBe(nextMatchId);
+  });
+
+  it('opens the next match after a score that follows the job', async () => {
+    const { match, host } = await createSeries();
+    await runJobAt(getMatchEnd(match));
+
+    const { nextMatchId } = await finishTestMatch(server, match);
+
+    expect((await host.api.post('/invite-redemptions', match.invite)).data.targetId).toBe(nextMatchId);
+  });
+
+  it('opens the next match after a skipped week', async () => {
+    const { match, host } = await createSeries();
+
+    const { nextMatchId } = (await host.api.post(`/matches/${match.id}/skip`)).data;
+
+    expect((await host.api.post('/invite-redemptions', match.invite)).data).toEqual({ targetType: 'match', targetId: nextMatchId });
+  });
+});
+
+describe('POST /matches/:id/skip', () => {
+  it('skips one week, despite a retry', async () => {
+    const { match, host } = await createSeries();
+
+    await host.api.post(`/matches/${match.id}/skip`);
+    const retryResponse = await host.api.post(`/matches/${match.id}/skip`);
+
+    expect(retryResponse.data.status).toBe('cancelled');
+    expect(await listUpcomingStarts(host)).toEqual([SECOND_START]);
+  });
+
+  it('rejects a one-off match', async () => {
+    const { match, host } = await createTestMatch(server);
+
+    const response = await host.api.post(`/matches/${match.id}/skip`);
+
+    expect(response).toMatchObject({ status: 409, data: { code: 'MATCH_NOT_WEEKLY' } });
+  });
+});
+
+describe('PUT /matches/:id/repeat', () => {
+  it.each([
+    { repeatsWeekly: true, expectedStarts: [SECOND_START] },
+    { repeatsWeekly: false, expectedStarts: [] },
+  ])('decides whether a match follows: $repeatsWeekly', async ({ repeatsWeekly, expectedStarts }) => {
+    const { match, host } = await createSeries({ repeatsWeekly: !repeatsWeekly });
+
+    await host.api.put(`/matches/${match.id}/repeat`, { repeatsWeekly });
+    await runJobAt(getMatchEnd(match));
+
+    expect(await listUpcomingStarts(host)).toEqual(expectedStarts);
+  });
+});
