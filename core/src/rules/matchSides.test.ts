@@ -6,7 +6,9 @@ import { computeReputation } from './reputation';
 
 const userArbitrary = fc.record({
   level: fc.integer({ min: 1, max: 5 }),
-  reputation: fc.array(fc.integer({ min: 1, max: 5 }), { maxLength: 40, size: 'max' }).map((stars) => computeReputation(sumValues(stars), stars.length)),
+  reputation: fc
+    .array(fc.integer({ min: 1, max: 5 }), { maxLength: 40, size: 'max' })
+    .map((stars) => computeReputation(sumValues(stars), stars.length)),
 });
 
 function sumValues(values: number[]) {
@@ -19,7 +21,10 @@ function getStrength({ level, reputation }) {
 }
 
 function listBalancedSides(users, guestLevel = 3) {
-  return balanceSides(users.map((user, index) => ({ id: String(index), user })), guestLevel).map(({ side }) => side);
+  return balanceSides(
+    users.map((user, index) => ({ id: String(index), user })),
+    guestLevel,
+  ).map(({ side }) => side);
 }
 
 function getStrengthDifference(users, sides: string[]) {
@@ -37,16 +42,19 @@ function listEvenSplits(playerCount: number) {
 }
 
 describe('balanceSides', () => {
-  it.each(Array.from({ length: 15 }, (_, playerCount) => playerCount))('equals the optimum of exhaustive search for %i players', (playerCount) => {
-    const splits = listEvenSplits(playerCount);
-    fc.assert(
-      fc.property(fc.array(userArbitrary, { minLength: playerCount, maxLength: playerCount }), (users) => {
-        const expectedDifference = Math.min(...splits.map((sides) => getStrengthDifference(users, sides)));
-        expect(getStrengthDifference(users, listBalancedSides(users))).toBe(expectedDifference);
-      }),
-      { seed: playerCount, numRuns: 25 },
-    );
-  });
+  it.each(Array.from({ length: 15 }, (_, playerCount) => playerCount))(
+    'equals the optimum of exhaustive search for %i players',
+    (playerCount) => {
+      const splits = listEvenSplits(playerCount);
+      fc.assert(
+        fc.property(fc.array(userArbitrary, { minLength: playerCount, maxLength: playerCount }), (users) => {
+          const expectedDifference = Math.min(...splits.map((sides) => getStrengthDifference(users, sides)));
+          expect(getStrengthDifference(users, listBalancedSides(users))).toBe(expectedDifference);
+        }),
+        { seed: playerCount, numRuns: 25 },
+      );
+    },
+  );
 
   it('gives sides that differ by one player at most, for up to 30', () => {
     fc.assert(
@@ -58,7 +66,10 @@ describe('balanceSides', () => {
   });
 
   it('finds a perfect split of 15 equal pairs', () => {
-    const users = Array.from({ length: 30 }, (_, index) => ({ level: 3, reputation: 1 + Math.floor(index / 2) ** 2 / 50 }));
+    const users = Array.from({ length: 30 }, (_, index) => ({
+      level: 3,
+      reputation: 1 + Math.floor(index / 2) ** 2 / 50,
+    }));
 
     expect(getStrengthDifference(users, listBalancedSides(users))).toBe(0);
   });

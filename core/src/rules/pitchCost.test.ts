@@ -5,7 +5,19 @@ import { costTextSchema } from '../contracts/matches';
 import { getCostShare, parseEuroAmount } from './pitchCost';
 
 describe('parseEuroAmount', () => {
-  it.each(['70', '70,00', '70.00', '€ 70', '€70', '70€', '70,00\u00A0€', ' 70 euro ', 'EUR 70', '70,', '\u200E70\n'])('reads %j as 7000 cents', (input) => {
+  it.each([
+    '70',
+    '70,00',
+    '70.00',
+    '€ 70',
+    '€70',
+    '70€',
+    '70,00\u00A0€',
+    ' 70 euro ',
+    'EUR 70',
+    '70,',
+    '\u200E70\n',
+  ])('reads %j as 7000 cents', (input) => {
     expect(parseEuroAmount(input)).toBe(7000);
   });
 
@@ -20,9 +32,12 @@ describe('parseEuroAmount', () => {
     expect(parseEuroAmount(input)).toBe(expectedCents);
   });
 
-  it.each(['', '€', '-70', '$70', '7 0', '1e3', '70,0,0', '0,705', '70.5555', 'seventy'])('rejects %j', (input) => {
-    expect(parseEuroAmount(input)).toBeNull();
-  });
+  it.each(['', '€', '-70', '$70', '7 0', '1e3', '70,0,0', '0,705', '70.5555', 'seventy'])(
+    'rejects %j',
+    (input) => {
+      expect(parseEuroAmount(input)).toBeNull();
+    },
+  );
 });
 
 describe('costTextSchema', () => {
@@ -40,7 +55,9 @@ describe('costTextSchema', () => {
 
 describe('getCostShare', () => {
   function listShares(totalCents: number, payerCount: number) {
-    return Array.from({ length: payerCount }, (_, payerIndex) => getCostShare(totalCents, payerCount, payerIndex));
+    return Array.from({ length: payerCount }, (_, payerIndex) =>
+      getCostShare(totalCents, payerCount, payerIndex),
+    );
   }
 
   it('gives the odd cents to the earliest payers', () => {
@@ -49,9 +66,13 @@ describe('getCostShare', () => {
 
   it('gives shares that sum to the total', () => {
     fc.assert(
-      fc.property(fc.integer({ min: 1, max: 500_000 }), fc.integer({ min: 1, max: 30 }), (totalCents, payerCount) => {
-        expect(listShares(totalCents, payerCount).reduce((sum, share) => sum + share)).toBe(totalCents);
-      }),
+      fc.property(
+        fc.integer({ min: 1, max: 500_000 }),
+        fc.integer({ min: 1, max: 30 }),
+        (totalCents, payerCount) => {
+          expect(listShares(totalCents, payerCount).reduce((sum, share) => sum + share)).toBe(totalCents);
+        },
+      ),
       { seed: 1 },
     );
   });

@@ -5,7 +5,9 @@ import {
   DEFAULT_SPORT,
   getMatchEnd,
   type MatchDetail,
-  type MatchScoreRequest, type MessagePage, type SystemEvent,
+  type MatchScoreRequest,
+  type MessagePage,
+  type SystemEvent,
 } from '@cinque/core';
 import { redeemInviteCode } from '@cinque/server/modules/invites/inviteService';
 import { joinWaitlist } from '@cinque/server/modules/matches/joinMatch';

@@ -1,24 +1,20 @@
 import type { MatchParticipant } from '@cinque/core';
-import type { ReactNode } from 'react';
+import type { ComponentProps, ReactNode } from 'react';
 
 import { getParticipantName } from '../../utils/matchTexts';
 import { CheckRow } from '../ui/CheckRow';
 import { ParticipantAvatar } from './ParticipantAvatar';
 
-interface ParticipantCheckRowProps {
+type ParticipantCheckRowProps = Omit<ComponentProps<typeof CheckRow>, 'title' | 'leading'> & {
   participant: MatchParticipant;
-  detail: string;
-  isChecked: boolean;
-  isLoading?: boolean;
-  onPress: () => void;
-}
+};
 
-export function ParticipantCheckRow({ participant, ...rowProps }: ParticipantCheckRowProps): ReactNode {
+export function ParticipantCheckRow({ participant, ...props }: ParticipantCheckRowProps): ReactNode {
   return (
     <CheckRow
-      {...rowProps}
+      {...props}
       title={getParticipantName(participant)}
-      leading={<ParticipantAvatar participant={participant} size={36} />}
+      leading={<ParticipantAvatar participant={participant} size={32} />}
     />
   );
 }

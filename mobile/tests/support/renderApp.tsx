@@ -1,11 +1,12 @@
 import { randomUUID } from 'node:crypto';
-import { join } from 'node:path';
 
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { render } from '@testing-library/react-native';
 import axios from 'axios';
 import { ExpoRoot } from 'expo-router';
-import { getMockContext } from 'expo-router/testing-library';
+
+// Must precede the app's modules, because it restores Reanimated for them.
+import { appRoutes } from './appRoutes';
 
 import { nativeAdapters } from '../../adapters/native';
 import { AppEnvironmentContext } from '../../hooks/useAdapters';
@@ -13,7 +14,6 @@ import { createApiClient } from '../../services/apiClient';
 import { clearSession, saveSession } from '../../store/sessionStore';
 
 const apiUrl = process.env.TEST_API_URL;
-const routes = getMockContext(join(__dirname, '../../app'));
 
 export function generateEmail() {
   return `${randomUUID()}@cinque.test`;
@@ -41,7 +41,7 @@ export async function renderApp({ path = '/', session = null, adapters = {} } = 
 
   render(
     <AppEnvironmentContext value={{ adapters: { ...nativeAdapters, ...adapters }, apiUrl }}>
-      <ExpoRoot context={routes} location={path} />
+      <ExpoRoot context={appRoutes} location={path} />
     </AppEnvironmentContext>,
   );
 }

@@ -33,7 +33,10 @@ describe.each(SPORTS)('the line-up of %s', (sport) => {
 
   it('keeps every spot on the pitch', () => {
     const clippedSpots = layouts.flatMap(({ width, height, spots }) =>
-      spots.filter((spot) => spot.left < 0 || spot.top < 0 || spot.left + spot.width > width || spot.top + SPOT_HEIGHT > height),
+      spots.filter(
+        (spot) =>
+          spot.left < 0 || spot.top < 0 || spot.left + spot.width > width || spot.top + SPOT_HEIGHT > height,
+      ),
     );
 
     expect(clippedSpots).toEqual([]);
@@ -41,7 +44,9 @@ describe.each(SPORTS)('the line-up of %s', (sport) => {
 
   it('has no overlapping spots', () => {
     const overlappingSpots = layouts.flatMap(({ spots }) =>
-      spots.filter((spot, index) => spots.slice(index + 1).some((otherSpot) => isOverlapping(spot, otherSpot))),
+      spots.filter((spot, index) =>
+        spots.slice(index + 1).some((otherSpot) => isOverlapping(spot, otherSpot)),
+      ),
     );
 
     expect(overlappingSpots).toEqual([]);

@@ -11,16 +11,24 @@ describe('PUT /matches/:id/sides', () => {
     const [first, second] = match.participants;
 
     const response = await host.api.put(`/matches/${match.id}/sides`, {
-      assignments: [{ participantId: first.id, side: 'B' }, { participantId: second.id, side: 'A' }],
+      assignments: [
+        { participantId: first.id, side: 'B' },
+        { participantId: second.id, side: 'A' },
+      ],
     });
 
-    expect(response.data).toMatchObject({ version: match.version + 1, participants: [{ side: 'B' }, { side: 'A' }, { side: 'A' }] });
+    expect(response.data).toMatchObject({
+      version: match.version + 1,
+      participants: [{ side: 'B' }, { side: 'A' }, { side: 'A' }],
+    });
   });
 });
 
 describe('POST /matches/:id/sides/balance', () => {
   it('pairs the strongest player with the weakest', async () => {
-    const [host, ...players] = await Promise.all([5, 1, 4, 2].map((level) => createTestUser(server, { level })));
+    const [host, ...players] = await Promise.all(
+      [5, 1, 4, 2].map((level) => createTestUser(server, { level })),
+    );
     const { match } = await createTestMatch(server, { host, players });
 
     const { participants } = (await host.api.post(`/matches/${match.id}/sides/balance`)).data;

@@ -91,7 +91,10 @@ describe('POST /matches/:id/guests', () => {
 
     const response = await host.api.post(`/matches/${match.id}/guests`, buildGuestRequest(' Zio  Franco '));
 
-    expect(response.data).toMatchObject({ status: 'full', participants: [{ user: { id: host.id } }, { user: null, guestName: 'Zio Franco' }] });
+    expect(response.data).toMatchObject({
+      status: 'full',
+      participants: [{ user: { id: host.id } }, { user: null, guestName: 'Zio Franco' }],
+    });
   });
 
   it('adds one guest for a retried request', async () => {

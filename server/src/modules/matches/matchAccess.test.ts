@@ -9,7 +9,10 @@ import { describe, expect, it } from 'vitest';
 const server = await setUpTestServer();
 
 describe('host-only routes', async () => {
-  const { match, host, players } = await createTestMatch(server, { visibility: 'private', participantCount: 2 });
+  const { match, host, players } = await createTestMatch(server, {
+    visibility: 'private',
+    participantCount: 2,
+  });
   const { match: otherMatch, host: stranger } = await createTestMatch(server);
   const participantId = otherMatch.participants[0].id;
 
@@ -17,13 +20,28 @@ describe('host-only routes', async () => {
     { name: 'remove a player', method: 'delete', url: `/matches/${match.id}/participants/${participantId}` },
     { name: 'remove a waiting user', method: 'delete', url: `/matches/${match.id}/waitlist/${stranger.id}` },
     { name: 'hand over', method: 'put', url: `/matches/${match.id}/host`, data: { userId: stranger.id } },
-    { name: 'set a side', method: 'put', url: `/matches/${match.id}/sides`, data: { assignments: [{ participantId, side: 'B' }] } },
-    { name: 'set a payment', method: 'put', url: `/matches/${match.id}/payments/${participantId}`, data: { hasPaid: true } },
+    {
+      name: 'set a side',
+      method: 'put',
+      url: `/matches/${match.id}/sides`,
+      data: { assignments: [{ participantId, side: 'B' }] },
+    },
+    {
+      name: 'set a payment',
+      method: 'put',
+      url: `/matches/${match.id}/payments/${participantId}`,
+      data: { hasPaid: true },
+    },
   ];
   const requests = [
     ...participantRequests,
     { name: 'edit', method: 'put', url: `/matches/${match.id}`, data: { ...match, venueId: match.venue.id } },
-    { name: 'add a guest', method: 'post', url: `/matches/${match.id}/guests`, data: { name: 'Zio', idempotencyKey: randomUUID() } },
+    {
+      name: 'add a guest',
+      method: 'post',
+      url: `/matches/${match.id}/guests`,
+      data: { name: 'Zio', idempotencyKey: randomUUID() },
+    },
     { name: 'balance', method: 'post', url: `/matches/${match.id}/sides/balance` },
     { name: 'replace the code', method: 'post', url: `/matches/${match.id}/invite-code` },
     { name: 'set the cost', method: 'put', url: `/matches/${match.id}/cost`, data: { costCents: 7000 } },
@@ -31,7 +49,12 @@ describe('host-only routes', async () => {
     { name: 'repeat', method: 'put', url: `/matches/${match.id}/repeat`, data: { repeatsWeekly: true } },
     { name: 'skip', method: 'post', url: `/matches/${match.id}/skip` },
     { name: 'cancel', method: 'post', url: `/matches/${match.id}/cancellation` },
-    { name: 'score', method: 'put', url: `/matches/${match.id}/score`, data: { scoreA: 1, scoreB: 0, noShowIds: [] } },
+    {
+      name: 'score',
+      method: 'put',
+      url: `/matches/${match.id}/score`,
+      data: { scoreA: 1, scoreB: 0, noShowIds: [] },
+    },
   ];
 
   it.each(requests)('refuses a participant: $name', async (request) => {
@@ -39,11 +62,17 @@ describe('host-only routes', async () => {
   });
 
   it.each(requests)('hides the private match from a stranger: $name', async (request) => {
-    expect(await stranger.api.request(request)).toMatchObject({ status: 404, data: { code: 'MATCH_NOT_FOUND' } });
+    expect(await stranger.api.request(request)).toMatchObject({
+      status: 404,
+      data: { code: 'MATCH_NOT_FOUND' },
+    });
   });
 
   it.each(participantRequests)('rejects a participant of another match: $name', async (request) => {
-    expect(await host.api.request(request)).toMatchObject({ status: 404, data: { code: 'PARTICIPANT_NOT_FOUND' } });
+    expect(await host.api.request(request)).toMatchObject({
+      status: 404,
+      data: { code: 'PARTICIPANT_NOT_FOUND' },
+    });
   });
 });
 
@@ -67,9 +96,14 @@ describe('the room of a match', () => {
   }
 
   it('drops a player who is removed from a private match', async () => {
-    const { match, host, players } = await createTestMatch(server, { visibility: 'private', participantCount: 2 });
+    const { match, host, players } = await createTestMatch(server, {
+      visibility: 'private',
+      participantCount: 2,
+    });
 
-    const effect = await observeSubscription(players[0], match, () => host.api.delete(`/matches/${match.id}/participants/${match.participants[1].id}`));
+    const effect = await observeSubscription(players[0], match, () =>
+      host.api.delete(`/matches/${match.id}/participants/${match.participants[1].id}`),
+    );
 
     expect(effect).toEqual(ACCESS_LOST);
   });
@@ -89,33 +123,51 @@ describe('the room of a match', () => {
     const visitor = await createTestUser(server);
     await visitor.api.post('/invite-redemptions', match.invite);
 
-    const effect = await observeSubscription(visitor, match, () => host.api.post(`/matches/${match.id}/invite-code`));
+    const effect = await observeSubscription(visitor, match, () =>
+      host.api.post(`/matches/${match.id}/invite-code`),
+    );
 
     expect(effect).toEqual(ACCESS_LOST);
   });
 
   it('readmits a waiting user after the code is replaced', async () => {
-    const { match, host, players } = await createTestMatch(server, { visibility: 'private', capacity: 2, participantCount: 3 });
+    const { match, host, players } = await createTestMatch(server, {
+      visibility: 'private',
+      capacity: 2,
+      participantCount: 3,
+    });
 
-    const effect = await observeSubscription(players[1], match, () => host.api.post(`/matches/${match.id}/invite-code`));
+    const effect = await observeSubscription(players[1], match, () =>
+      host.api.post(`/matches/${match.id}/invite-code`),
+    );
 
     expect(effect).toMatchObject({ resetCount: 1, canResubscribe: true });
   });
 
   it('drops a leaver whose code was replaced', async () => {
-    const { match, host, players } = await createTestMatch(server, { visibility: 'private', participantCount: 2 });
+    const { match, host, players } = await createTestMatch(server, {
+      visibility: 'private',
+      participantCount: 2,
+    });
     await host.api.post(`/matches/${match.id}/invite-code`);
 
-    const effect = await observeSubscription(players[0], match, () => players[0].api.delete(`/matches/${match.id}/participants/me`));
+    const effect = await observeSubscription(players[0], match, () =>
+      players[0].api.delete(`/matches/${match.id}/participants/me`),
+    );
 
     expect(effect).toEqual(ACCESS_LOST);
   });
 
   it('drops a former host who does not play', async () => {
-    const { match, host, players } = await createTestMatch(server, { visibility: 'private', participantCount: 2 });
+    const { match, host, players } = await createTestMatch(server, {
+      visibility: 'private',
+      participantCount: 2,
+    });
     await host.api.delete(`/matches/${match.id}/participants/me`);
 
-    const effect = await observeSubscription(host, match, () => host.api.put(`/matches/${match.id}/host`, { userId: players[0].id }));
+    const effect = await observeSubscription(host, match, () =>
+      host.api.put(`/matches/${match.id}/host`, { userId: players[0].id }),
+    );
 
     expect(effect).toEqual(ACCESS_LOST);
   });

@@ -32,7 +32,9 @@ describe('PUT /matches/:id/payments/:participantId', () => {
     await host.api.put(`/matches/${match.id}/payments/${second.id}`, { hasPaid: true });
     await host.api.put(`/matches/${match.id}/payments/${first.id}`, { hasPaid: false });
 
-    expect((await host.api.get(`/matches/${match.id}/payments`)).data).toEqual({ paidParticipantIds: [second.id] });
+    expect((await host.api.get(`/matches/${match.id}/payments`)).data).toEqual({
+      paidParticipantIds: [second.id],
+    });
   });
 
   it('changes nothing that players can read', async () => {

@@ -13,7 +13,9 @@ describe('the matches of GET /home', () => {
 
     const { upcomingMatches } = (await players[0].api.get('/home')).data;
 
-    expect(upcomingMatches).toMatchObject([{ id: match.id, participantCount: 6, ownSide: 'B', waitlistPosition: null }]);
+    expect(upcomingMatches).toMatchObject([
+      { id: match.id, participantCount: 6, ownSide: 'B', waitlistPosition: null },
+    ]);
   });
 
   it('gives the position of a waiting user', async () => {
@@ -39,7 +41,11 @@ describe('the matches of GET /home', () => {
 
     const home = (await host.api.get('/home')).data;
 
-    expect(home).toMatchObject({ upcomingMatches: [], matchesAwaitingScore: [], pastMatches: [{ scoreA: 3, scoreB: 2 }] });
+    expect(home).toMatchObject({
+      upcomingMatches: [],
+      matchesAwaitingScore: [],
+      pastMatches: [{ scoreA: 3, scoreB: 2 }],
+    });
   });
 
   it('omits a past match for which the user only waited', async () => {
@@ -64,21 +70,29 @@ describe('GET /me/matches', () => {
   it.each([
     { period: 'upcoming', elapsedDays: 0, expectedTitles: ['day 1', 'day 2', 'day 2', 'day 3'] },
     { period: 'past', elapsedDays: 5, expectedTitles: ['day 3', 'day 2', 'day 2', 'day 1'] },
-  ])('pages the $period matches across equal start times', async ({ period, elapsedDays, expectedTitles }) => {
-    const host = await createTestUser(server);
-    const now = server.clock.now();
-    for (const dayOffset of [2, 3, 1, 2]) {
-      await createTestMatch(server, { host, title: `day ${dayOffset}`, startsAt: addDays(now, dayOffset).toISOString() });
-    }
-    server.clock.advanceBy({ days: elapsedDays });
+  ])(
+    'pages the $period matches across equal start times',
+    async ({ period, elapsedDays, expectedTitles }) => {
+      const host = await createTestUser(server);
+      const now = server.clock.now();
+      for (const dayOffset of [2, 3, 1, 2]) {
+        await createTestMatch(server, {
+          host,
+          title: `day ${dayOffset}`,
+          startsAt: addDays(now, dayOffset).toISOString(),
+        });
+      }
+      server.clock.advanceBy({ days: elapsedDays });
 
-    const getPage = async (cursor?: string) => (await host.api.get('/me/matches', { params: { period, limit: 2, cursor } })).data;
-    const firstPage = await getPage();
-    const secondPage = await getPage(firstPage.nextCursor);
+      const getPage = async (cursor?: string) =>
+        (await host.api.get('/me/matches', { params: { period, limit: 2, cursor } })).data;
+      const firstPage = await getPage();
+      const secondPage = await getPage(firstPage.nextCursor);
 
-    expect([...firstPage.items, ...secondPage.items].map(({ title }) => title)).toEqual(expectedTitles);
-    expect(secondPage.nextCursor).toBeNull();
-  });
+      expect([...firstPage.items, ...secondPage.items].map(({ title }) => title)).toEqual(expectedTitles);
+      expect(secondPage.nextCursor).toBeNull();
+    },
+  );
 
   it('rejects a malformed cursor', async () => {
     const user = await createTestUser(server);

@@ -1,5 +1,10 @@
 import { getMatchEnd } from '@cinque/core';
-import { buildMatchRequest, createTestMatch, finishTestMatch, listSystemEvents } from '@cinque/dev/testing/factories/matches';
+import {
+  buildMatchRequest,
+  createTestMatch,
+  finishTestMatch,
+  listSystemEvents,
+} from '@cinque/dev/testing/factories/matches';
 import { listNotificationsOfType } from '@cinque/dev/testing/factories/notifications';
 import { createTestUser } from '@cinque/dev/testing/factories/users';
 import { createTestVenue } from '@cinque/dev/testing/factories/venues';
@@ -72,7 +77,10 @@ describe('Play again', () => {
     const { match } = await createTestMatch(server);
     const stranger = await createTestUser(server);
 
-    const response = await stranger.api.post('/matches', await buildMatchRequest(server, { previousMatchId: match.id }));
+    const response = await stranger.api.post(
+      '/matches',
+      await buildMatchRequest(server, { previousMatchId: match.id }),
+    );
 
     expect(response).toMatchObject({ status: 403, data: { code: 'FORBIDDEN' } });
   });
@@ -120,7 +128,10 @@ describe('PUT /matches/:id', () => {
 
     const response = await sendEdit(host, match, { capacity: 2 });
 
-    expect(response.data).toMatchObject({ code: 'CAPACITY_BELOW_PLAYER_COUNT', details: { field: 'capacity', playerCount: 3 } });
+    expect(response.data).toMatchObject({
+      code: 'CAPACITY_BELOW_PLAYER_COUNT',
+      details: { field: 'capacity', playerCount: 3 },
+    });
   });
 
   it('rejects a move into the past', async () => {

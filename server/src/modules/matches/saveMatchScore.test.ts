@@ -84,7 +84,10 @@ describe('PUT /matches/:id/score', () => {
     const { match, host } = await createTestMatch(server, { participantCount: 3 });
     await finishTestMatch(server, match, { noShowIds: [match.participants[1].id] });
 
-    const response = await host.api.put(`/matches/${match.id}/score`, { ...SCORE, noShowIds: [match.participants[2].id] });
+    const response = await host.api.put(`/matches/${match.id}/score`, {
+      ...SCORE,
+      noShowIds: [match.participants[2].id],
+    });
 
     expect(response.data.participants.map(({ isNoShow }) => isNoShow)).toEqual([false, false, true]);
   });

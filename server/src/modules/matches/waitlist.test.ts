@@ -35,7 +35,10 @@ describe('POST /matches/:id/waitlist', () => {
   });
 
   it('rejects an entry beyond the maximum length', async () => {
-    const { match } = await createTestMatch(server, { capacity: 2, participantCount: 2 + MAX_WAITLIST_LENGTH });
+    const { match } = await createTestMatch(server, {
+      capacity: 2,
+      participantCount: 2 + MAX_WAITLIST_LENGTH,
+    });
     const user = await createTestUser(server);
 
     const response = await user.api.post(`/matches/${match.id}/waitlist`);
@@ -67,7 +70,11 @@ describe('promotion', () => {
   it('fills the spots of a raised capacity', async () => {
     const { match, host, players } = await createTestMatch(server, { capacity: 2, participantCount: 5 });
 
-    const response = await host.api.put(`/matches/${match.id}`, { ...match, venueId: match.venue.id, capacity: 4 });
+    const response = await host.api.put(`/matches/${match.id}`, {
+      ...match,
+      venueId: match.venue.id,
+      capacity: 4,
+    });
 
     expect(response.data).toMatchObject({ status: 'full', waitlist: [{ id: players[3].id }] });
   });
@@ -87,7 +94,9 @@ describe('promotion', () => {
     );
 
     const { participants, waitlist } = await reloadMatch(server, match);
-    expect(participants.map(({ user }) => user.id)).toEqual([host, ...waitingUsers.slice(0, 5)].map(({ id }) => id));
+    expect(participants.map(({ user }) => user.id)).toEqual(
+      [host, ...waitingUsers.slice(0, 5)].map(({ id }) => id),
+    );
     expect(waitlist).toHaveLength(6);
     expect(waitlist[0].id).toBe(waitingUsers[5].id);
   });

@@ -17,7 +17,12 @@ const SECOND_START = '2026-10-29T20:00:00.000Z';
 
 function createSeries(options = {}) {
   server.clock.setTime('2026-10-20T10:00:00Z');
-  return createTestMatch(server, { startsAt: FIRST_START, repeatsWeekly: true, visibility: 'private', ...options });
+  return createTestMatch(server, {
+    startsAt: FIRST_START,
+    repeatsWeekly: true,
+    visibility: 'private',
+    ...options,
+  });
 }
 
 async function runJobAt(time: Date) {
@@ -43,18 +48,33 @@ describe('continueDueSeries', () => {
   });
 
   it('copies the settings to the same local time next week', async () => {
-    const settings = { title: 'Thursday five', capacity: 12, level: 4, costCents: 7000, visibility: 'private' };
+    const settings = {
+      title: 'Thursday five',
+      capacity: 12,
+      level: 4,
+      costCents: 7000,
+      visibility: 'private',
+    };
     const { match } = await createSeries(settings);
 
     await runJobAt(getMatchEnd(match));
 
-    expect(await getNextMatch(match)).toMatchObject({ ...settings, venue: match.venue, startsAt: SECOND_START, repeatsWeekly: true });
+    expect(await getNextMatch(match)).toMatchObject({
+      ...settings,
+      venue: match.venue,
+      startsAt: SECOND_START,
+      repeatsWeekly: true,
+    });
   });
 
   it('creates one match in concurrent runs and a concurrent final score', async () => {
     const { match, host } = await createSeries();
 
-    await Promise.all([runJobAt(getMatchEnd(match)), runJobAt(getMatchEnd(match)), finishTestMatch(server, match)]);
+    await Promise.all([
+      runJobAt(getMatchEnd(match)),
+      runJobAt(getMatchEnd(match)),
+      finishTestMatch(server, match),
+    ]);
 
     expect(await listUpcomingStarts(host)).toEqual([SECOND_START]);
   });
@@ -120,7 +140,10 @@ describe('the code of a series', () => {
 
     const { nextMatchId } = (await host.api.post(`/matches/${match.id}/skip`)).data;
 
-    expect((await host.api.post('/invite-redemptions', match.invite)).data).toEqual({ targetType: 'match', targetId: nextMatchId });
+    expect((await host.api.post('/invite-redemptions', match.invite)).data).toEqual({
+      targetType: 'match',
+      targetId: nextMatchId,
+    });
   });
 });
 
