@@ -107,8 +107,9 @@ async function listFixtureEntries(
       'startsAt',
       'durationMinutes',
       'pitchNumber',
-      'competitions.version',
     ])
+    // A change to either record, such as a move or another venue, revises the event.
+    .select((builder) => builder('competitions.version', '+', builder.ref('tournaments.version')).as('version'))
     .select(['tournaments.name', 'tournaments.status as tournamentStatus'])
     .select(['teamA.name as teamAName', 'teamB.name as teamBName'])
     .select((builder) => selectVenue(builder.ref('tournaments.venueId')).as('venue'))
