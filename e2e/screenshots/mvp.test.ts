@@ -50,7 +50,7 @@ test('voting for the MVP', async ({ server, openPhone }) => {
   await getField(page, 'Search players or teams').fill(players[6].displayName);
   await page.getByRole('radio', { name: players[6].displayName }).click();
   await pressButton(page, 'Vote');
-  await getText(page, 'Your vote').waitFor();
+  await getText(page, /^Your vote/).waitFor();
   await pressButton(page, 'Vote');
   await getText(page, 'Already voted').waitFor();
   await captureScreen(page, 'mvp/already-voted');

@@ -24,7 +24,10 @@ test('one-day timetable and delay', async ({ server, openPhone }) => {
   await setOnline(true);
   await pressButton(page, 'Retry');
 
+  await getText(page, 'Timetable saved').waitFor();
+  await page.reload();
   await pressButton(page, /^Running late/);
+  await getText(page, /^25 matches move/).waitFor();
   await captureScreen(page, 'timetable/delay');
   await page.goto(`/tournaments/${tournament.id}/timetable`);
   await captureLoadingAndError(page, 'timetable/form', '**/api/tournaments/*/timetable');

@@ -22,7 +22,7 @@ export interface MvpOutcome {
   /** Null, as is `decidedBy`, if nobody voted. */
   winnerId: string | null;
   decidedBy: MvpDecidingCriterion | null;
-  /** The candidates with a vote, most votes first. */
+  /** The candidates with a vote: the winner, then most votes first. */
   tally: (MvpCandidate & { voteCount: number })[];
 }
 

@@ -50,6 +50,7 @@ function CloseTournamentDialog({
 
   const unplayedCount = fixtures?.filter(({ status }) => status === 'pending').length ?? 0;
   const shouldVoidUnplayed = unplayedCount > 0;
+  const hasHiddenStandings = tournament.format !== 'knockout' && !tournament.areStandingsPublished;
   const championId = fixtures && groups && findChampionId(fixtures, groups);
   const champion = tournament.teams.find(({ id }) => id === championId);
 
@@ -73,6 +74,7 @@ function CloseTournamentDialog({
         <Notice tone="success" icon="trophy" message={t('closing.champion', { name: champion.name })} />
       )}
       {championId === null && <Notice icon="trophy-outline" message={t('closing.noChampion')} />}
+      {hasHiddenStandings && <Notice icon="eye-outline" message={t('closing.standingsPublished')} />}
       {tournament.isOfficial && <Notice icon="lock-closed" message={t('closing.documentsEnd')} />}
     </ConfirmDialog>
   );

@@ -1,14 +1,18 @@
 import { foldSearchText, type MvpPoll, type TournamentDetail, type UserSummary } from '@cinque/core';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { Keyboard, View } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 
 import { useSession } from '../../hooks/session/useSession';
+import { getDisplayName, joinFacts } from '../../utils/text';
+import { Avatar } from '../ui/Avatar';
 import { CardSegment } from '../ui/Card';
+import { CheckRow } from '../ui/CheckRow';
+import { ListRow } from '../ui/ListRow';
 import { Notice } from '../ui/Notice';
 import { TextField } from '../ui/TextField';
 import { VirtualList } from '../ui/VirtualList';
-import { CandidateRow } from './CandidateRow';
 import { VoteFooter } from './VoteFooter';
 import { VotingCountdown } from './VotingCountdown';
 
@@ -20,23 +24,28 @@ interface MvpBallotProps {
   onRefresh: () => Promise<unknown>;
 }
 
+interface CandidateRow {
+  user: UserSummary;
+  teamName: string;
+}
+
 export function MvpBallot({ tournament, poll, onRefresh }: MvpBallotProps): ReactNode {
   const { t } = useTranslation();
   const { userId } = useSession();
   const [searchText, setSearchText] = useState('');
   const [chosenUser, setChosenUser] = useState<UserSummary>();
+  // With the keyboard open, the countdown and the footer would leave no room for search results.
+  const isTyping = useKeyboardState((keyboard) => keyboard.isVisible);
 
   const isVoter = poll.candidates.some(({ user }) => user.id === userId);
   const votedUser = poll.candidates.find(({ user }) => user.id === poll.ownCandidateId)?.user;
   const selectedUser = chosenUser ?? votedUser;
-  const rows = tournament.teams
-    .flatMap((team) =>
-      poll.candidates.filter(({ teamId }) => teamId === team.id).map(({ user }) => ({ user, team })),
-    )
-    .filter(({ user }) => user.id !== userId)
-    .filter(({ user, team }) =>
-      foldSearchText(`${user.displayName} ${team.name}`).includes(foldSearchText(searchText)),
-    );
+  const rows = searchCandidates(tournament, poll, searchText).filter(({ user }) => user.id !== userId);
+
+  function chooseUser(user: UserSummary): void {
+    Keyboard.dismiss();
+    setChosenUser(user);
+  }
 
   return (
     <>
@@ -47,43 +56,58 @@ export function MvpBallot({ tournament, poll, onRefresh }: MvpBallotProps): Reac
         onRefresh={onRefresh}
         ListHeaderComponent={
           <View className="gap-3 pb-3">
-            <VotingCountdown poll={poll} />
+            {!isTyping && <VotingCountdown poll={poll} />}
             {!isVoter && <Notice message={t('errors.NOT_MVP_VOTER')} />}
-            {poll.candidates.length >= MIN_SEARCHABLE_CANDIDATE_COUNT && (
-              <TextField
-                icon="search"
-                label={t('mvp.search')}
-                placeholder={t('mvp.search')}
-                returnKeyType="search"
-                autoCorrect={false}
-                value={searchText}
-                onChange={setSearchText}
-              />
-            )}
+            {poll.candidates.length >= MIN_SEARCHABLE_CANDIDATE_COUNT && <CandidateSearch value={searchText} onChange={setSearchText} />}
           </View>
         }
         ListEmptyComponent={<Notice icon="search" message={t('mvp.noMatch')} />}
         renderItem={({ item, index }) => (
           <CardSegment isFirst={index === 0} isLast={index === rows.length - 1}>
-            <CandidateRow
+            <Candidate
               {...item}
               isSelected={item.user.id === selectedUser?.id}
               isOwnVote={item.user.id === poll.ownCandidateId}
-              isDisabled={!isVoter}
-              onSelect={() => setChosenUser(item.user)}
+              onSelect={isVoter ? chooseUser : undefined}
             />
           </CardSegment>
         )}
       />
-      {isVoter && (
+      {isVoter && !isTyping && (
         // The key discards a refusal when the selection changes.
-        <VoteFooter
-          key={chosenUser?.id}
-          tournamentId={tournament.id}
-          selectedUser={selectedUser}
-          votedUser={votedUser}
-        />
+        <VoteFooter key={chosenUser?.id} tournamentId={tournament.id} selectedUser={selectedUser} votedUser={votedUser} />
       )}
     </>
   );
+}
+
+/** Returns the candidates whose name or team contains `searchText`, grouped by team. */
+function searchCandidates({ teams }: TournamentDetail, { candidates }: MvpPoll, searchText: string): CandidateRow[] {
+  const searchKey = foldSearchText(searchText);
+  return teams
+    .flatMap((team) => candidates.filter(({ teamId }) => teamId === team.id).map(({ user }) => ({ user, teamName: team.name })))
+    .filter(({ user, teamName }) => foldSearchText(`${user.displayName} ${teamName}`).includes(searchKey));
+}
+
+function CandidateSearch(props: { value: string; onChange: (searchText: string) => void }): ReactNode {
+  const { t } = useTranslation();
+  return <TextField {...props} icon="search" label={t('mvp.search')} placeholder={t('mvp.search')} returnKeyType="search" autoCorrect={false} />;
+}
+
+interface CandidateProps extends CandidateRow {
+  isSelected: boolean;
+  isOwnVote: boolean;
+  /** Undefined for a viewer who cannot vote. */
+  onSelect: ((user: UserSummary) => void) | undefined;
+}
+
+function Candidate({ user, teamName, isSelected, isOwnVote, onSelect }: CandidateProps): ReactNode {
+  const { t } = useTranslation();
+  const rowProps = {
+    title: getDisplayName(user),
+    subtitle: joinFacts(isOwnVote && t('mvp.yourVote'), teamName),
+    leading: <Avatar user={user} ringColor={isOwnVote ? 'gold' : undefined} />,
+  };
+
+  return onSelect ? <CheckRow {...rowProps} role="radio" isChecked={isSelected} onPress={() => onSelect(user)} /> : <ListRow {...rowProps} />;
 }

@@ -32,7 +32,7 @@ export function VotingCountdown({ poll }: { poll: MvpPoll }): ReactNode {
 function CountdownPart({ value, unit }: { value: number; unit: string }): ReactNode {
   return (
     <View className="flex-row items-baseline gap-1">
-      <Text variant="display" color="on-dark">
+      <Text variant="headline" color="on-dark" isTabular>
         {String(value).padStart(2, '0')}
       </Text>
       <Text weight="semibold" color="pitch-text">

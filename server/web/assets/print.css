@@ -20,6 +20,7 @@
   .site-footer,
   .toolbar,
   .app-link,
+  .crest.vacant,
   nav {
     display: none;
   }

@@ -206,3 +206,8 @@ td:last-child {
   margin-top: 0.625rem;
   padding-left: 0.875rem;
 }
+
+@media (max-width: 22rem) {
+  table .crest { display: none; }
+  th, td { padding-inline: 0.3125rem; }
+}

@@ -50,7 +50,7 @@ describe('POST /tournaments/:id/mvp/votes', () => {
 
   it('accepts a player who left the team after closing', async () => {
     const { registeredTeams, players, castVote } = await createFinishedTournament(server);
-    const departure = await players[1].api.delete(`/teams/${registeredTeams[0].team.id}/members/${players[1].id}`);
+    const departure = await players[1].api.delete(`/teams/${registeredTeams[0].team.id}/members/me`);
     expect(departure.status).toBeLessThan(300);
 
     expect((await castVote(players[1], players[0])).status).toBe(201);
@@ -123,6 +123,8 @@ describe('closeDueVotes', () => {
     await closeDueVotes(server.context);
 
     expect((await getTournamentDetail(server.context, tournament.id)).mvp.id).toBe(players[3].id);
+    const { outcome } = (await players[0].api.get(`/tournaments/${tournament.id}/mvp`)).data;
+    expect(outcome).toMatchObject({ decidedBy: 'reputation', tally: [{ user: { id: players[3].id } }, {}] });
   });
 
   it('names no MVP without a vote', async () => {

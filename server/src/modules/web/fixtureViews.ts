@@ -76,9 +76,10 @@ export function buildScheduleRounds(source: PageSource): ScheduleRound[] {
       day: startsAt && dayFormat.format(new Date(startsAt)),
       status: isUpcoming ? formatInTimeZone(startsAt, timeZone, 'HH:mm') : texts.fixtureStatuses[status],
       facts: [
-        ...(isUpcoming ? [`${pitch} ${pitchNumber}`] : []),
-        ...(hasSeveralGroups && groupLabel !== null ? [`${texts.group} ${groupLabel}`] : []),
-      ],
+ isUpcoming ? `${pitch} ${pitchNumber}` : null,
+ hasSeveralGroups && groupLabel !== null ? `${texts.group} ${groupLabel}` : null,
+ getKnockoutCode(fixture, language),
+].filter((fact) => fact !== null),
       sides: SIDES.map((side) => toSideView(source, fixture, side)),
     });
   }
@@ -103,11 +104,9 @@ export function buildBracketRounds(source: PageSource): BracketRound[] {
       return { caption: fixtureStatuses.bye, sides: side ? [{ ...side, score: '–', isLoser: false }] : [] };
     }
     const { status, startsAt } = fixture;
+    const state = status === 'pending' && startsAt ? formatKickoff(startsAt, tournament.venue.timeZone, language) : fixtureStatuses[status];
     return {
-      caption:
-        status === 'pending' && startsAt
-          ? formatKickoff(startsAt, tournament.venue.timeZone, language)
-          : fixtureStatuses[status],
+      caption: [getKnockoutCode(fixture, language), state].filter(Boolean).join(' · '),
       sides: SIDES.map((side) => toSideView(source, fixture, side)),
     };
   }
@@ -144,7 +143,13 @@ function describeSlot({ fixtures, language }: PageSource, fixture: Fixture, side
     return `${texts.qualifier} ${fixture[`seed${side}`]}`;
   }
   const outcome = fixture.stage === 'third_place' ? texts.loser : texts.winner;
-  return `${outcome} ${texts.knockoutCodes[countRoundsToFinal(feeder)]}${feeder.bracketPosition}`;
+  return `${outcome} ${getKnockoutCode(feeder, language)}`;
+}
+
+/** Returns the name, such as "SF2", by which later slots refer to `fixture`. Null if none does. */
+function getKnockoutCode(fixture: Fixture, language: Language): string | null {
+  const prefix = TOURNAMENT_TEXTS[language].knockoutCodes[countRoundsToFinal(fixture)];
+  return prefix ? `${prefix}${fixture.bracketPosition}` : null;
 }
 
 function getRoundTitle(fixture: Fixture, language: Language): string {

@@ -78,6 +78,7 @@ export async function buildTournamentPage(
       texts,
       url: tournament.publicPageUrl,
       progress: fixtures.length > 0 ? texts.formatProgress(settledCount, fixtures.length) : '',
+      isGroupStage: fixtures.some((fixture) => fixture.stage === 'group' && fixture.status === 'pending'),
       champion: findTeamView(tournament, tournament.championId),
       teams: teams.map(toTeamView),
       groups: groups.map(({ label, rows }) => ({

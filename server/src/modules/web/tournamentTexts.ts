@@ -29,7 +29,7 @@ const ENGLISH_TEXTS = {
   },
   /** From the final backwards. */
   knockoutRounds: ['Final', 'Semi-finals', 'Quarter-finals', 'Round of 16', 'Round of 32', 'Round of 64'],
-  knockoutCodes: ['F', 'SF', 'QF', 'R16-', 'R32-', 'R64-'],
+  knockoutCodes: [null, 'SF', 'QF', 'R16-', 'R32-', 'R64-'],
   thirdPlace: 'Third place',
   winner: 'Winner',
   loser: 'Loser',
@@ -77,7 +77,7 @@ export const TOURNAMENT_TEXTS: Record<Language, TournamentTexts> = {
       seed: null,
     },
     knockoutRounds: ['Finale', 'Semifinali', 'Quarti', 'Ottavi', 'Sedicesimi', 'Trentaduesimi'],
-    knockoutCodes: ['F', 'SF', 'QF', 'R16-', 'R32-', 'R64-'],
+    knockoutCodes: [null, 'SF', 'QF', 'R16-', 'R32-', 'R64-'],
     thirdPlace: 'Terzo posto',
     winner: 'Vincente',
     loser: 'Perdente',
@@ -91,6 +91,6 @@ export const TOURNAMENT_TEXTS: Record<Language, TournamentTexts> = {
       bye: 'Bye',
     },
     formatTeamCount: (count) => (count === 1 ? '1 squadra' : `${count} squadre`),
-    formatProgress: (playedCount, totalCount) => `Giocate: ${playedCount} su ${totalCount}`,
+    formatProgress: (playedCount, totalCount) => `Giocate ${playedCount}/${totalCount}`,
   },
 };
