@@ -12,7 +12,11 @@ export function buildDemoScorers(fixture: Fixture, teams: TournamentTeam[]): Sco
       (_, goalIndex) => SCORER_INDEXES[(fixture.sequence + goalIndex) % SCORER_INDEXES.length],
     );
     return playerIds
-      .map((userId, playerIndex) => ({ userId, side, goalCount: scorerIndexes.filter((index) => index === playerIndex).length }))
+      .map((userId, playerIndex) => ({
+        userId,
+        side,
+        goalCount: scorerIndexes.filter((index) => index === playerIndex).length,
+      }))
       .filter(({ goalCount }) => goalCount > 0);
   });
 }

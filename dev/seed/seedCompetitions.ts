@@ -1,6 +1,12 @@
 import { randomUUID } from 'node:crypto';
 
-import { isReadyToPlay, type OneDaySettings, recordResultSchema, type TimetableSettings } from '@cinque/core';
+import {
+  isReadyToPlay,
+  type OneDaySettings,
+  recordResultSchema,
+  type TimetableSettings,
+  toFixtureResult,
+} from '@cinque/core';
 import { drawTournament, reorderDraw } from '@cinque/server/modules/competition/drawService';
 import { recordResult } from '@cinque/server/modules/competition/recordResult';
 import { loadSchedule } from '@cinque/server/modules/competition/scheduleService';
@@ -8,13 +14,15 @@ import { publishStandings } from '@cinque/server/modules/competition/standingSer
 import { saveTimetable } from '@cinque/server/modules/timetables/timetableService';
 import { addNamedTeams } from '@cinque/server/modules/tournaments/namedTeams';
 import type { TournamentAction } from '@cinque/server/modules/tournaments/tournamentAccess';
+import { getTournamentDetail } from '@cinque/server/modules/tournaments/tournamentDetail';
 import { addMinutes } from 'date-fns/addMinutes';
 
 import { DEMO_USER_INDEXES } from './demoAccounts';
+import { buildDemoScorers } from './demoScorers';
 import { getDemoDate, getDemoTime, type SeedContext } from './seedContext';
 import { seedTournament } from './seedTournaments';
 
-const EVENING_TIMETABLE: Omit<OneDaySettings, 'startDate'> = {
+export const EVENING_TIMETABLE: Omit<OneDaySettings, 'startDate'> = {
   mode: 'one_day',
   pitchCount: 2,
   matchMinutes: 25,
@@ -145,7 +153,7 @@ async function seedKnockout(context: SeedContext): Promise<void> {
 }
 
 /** Draws with `teamNames` as the seed order, and saves the timetable. */
-async function drawInOrder(
+export async function drawInOrder(
   context: SeedContext,
   action: TournamentAction,
   { teamNames, settings }: { teamNames: string[]; settings: TimetableSettings },
@@ -157,7 +165,12 @@ async function drawInOrder(
 }
 
 /** Enters `scores` in order of play, each at the end of its fixture. "2-2-4-5" includes the penalties. */
-async function enterScores(context: SeedContext, action: TournamentAction, scores: string): Promise<void> {
+export async function enterScores(
+  context: SeedContext,
+  action: TournamentAction,
+  scores: string,
+): Promise<void> {
+  const { teams } = await getTournamentDetail(context, action.tournamentId);
   for (const score of scores.split(' ')) {
     const fixture = (await loadSchedule(context, action.tournamentId)).fixtures.find(isReadyToPlay);
     if (!fixture?.startsAt) {
@@ -169,7 +182,8 @@ async function enterScores(context: SeedContext, action: TournamentAction, score
       baseVersion: fixture.version,
       result: { status: 'played', scoreA, scoreB, penaltiesA, penaltiesB },
     });
+    const scorers = buildDemoScorers({ ...fixture, ...toFixtureResult(request.result) }, teams);
     context.clock.setTime(addMinutes(fixture.startsAt, fixture.durationMinutes ?? 0));
-    await recordResult(context, { ...action, ...request, fixtureId: fixture.id });
+    await recordResult(context, { ...action, ...request, scorers, fixtureId: fixture.id });
   }
 }

@@ -5,6 +5,7 @@ import { seedCompetitions } from './seedCompetitions';
 import type { SeedContext } from './seedContext';
 import { seedGalleries } from './seedGalleries';
 import { seedMatches } from './seedMatches';
+import { seedMvp } from './seedMvp';
 import { seedNotifications } from './seedNotifications';
 import { seedTeams } from './seedTeams';
 import { seedTournaments } from './seedTournaments';
@@ -14,6 +15,7 @@ const SEED_STEPS: ((context: SeedContext) => Promise<void>)[] = [
   seedMatches,
   seedTeams,
   seedTournaments,
+  seedMvp,
   seedCompetitions,
   seedGalleries,
 ];

@@ -45,7 +45,10 @@ export async function seedMvp(context: SeedContext): Promise<void> {
   });
 }
 
-async function seedFinishedCup(context: SeedContext, { name, day, teamNames, scores, votes }: DemoCup): Promise<void> {
+async function seedFinishedCup(
+  context: SeedContext,
+  { name, day, teamNames, scores, votes }: DemoCup,
+): Promise<void> {
   context.clock.setTime(getDemoTime(day - 7, '18:00'));
   const action = await seedTournament(context, {
     name,
@@ -60,7 +63,10 @@ async function seedFinishedCup(context: SeedContext, { name, day, teamNames, sco
     endDay: day,
     approvedTeamNames: teamNames,
   });
-  await drawInOrder(context, action, { teamNames, settings: { ...EVENING_TIMETABLE, startDate: getDemoDate(day) } });
+  await drawInOrder(context, action, {
+    teamNames,
+    settings: { ...EVENING_TIMETABLE, startDate: getDemoDate(day) },
+  });
   await enterScores(context, action, scores);
   await closeTournament(context, { ...action, shouldVoidUnplayed: false });
 

@@ -3,7 +3,10 @@ import { createFinishedTournament } from '@cinque/dev/testing/factories/mvp';
 import { getText, pressButton } from '../support/actions';
 import { expect, test } from '../support/fixtures';
 
-test('acceptance 9: only the first MVP vote counts, and the second shows "Already voted"', async ({ server, openPhone }) => {
+test('acceptance 9: only the first MVP vote counts, and the second shows "Already voted"', async ({
+  server,
+  openPhone,
+}) => {
   const [voter, firstChoice, secondChoice] = (await createFinishedTournament(server)).players;
   const { page } = await openPhone({ user: voter });
   await pressButton(page, /^Vote for the MVP/);

@@ -5,7 +5,10 @@ import { getField, getText, pressButton } from '../support/actions';
 import { expect, test } from '../support/fixtures';
 
 test('an organizer previews a timetable, saves it, and delays the day', async ({ server, openPhone }) => {
-  const { tournament, organizer } = await createDrawnTournament(server, { format: 'knockout', namedTeamCount: 4 });
+  const { tournament, organizer } = await createDrawnTournament(server, {
+    format: 'knockout',
+    namedTeamCount: 4,
+  });
   const { page } = await openPhone({ user: organizer, path: `/tournaments/${tournament.id}/console` });
 
   await pressButton(page, /^Timetable/);
@@ -24,7 +27,10 @@ test('an organizer previews a timetable, saves it, and delays the day', async ({
 });
 
 test('scorers entered with no signal travel with the result', async ({ server, openPhone }) => {
-  const { organizer, fixtures, registeredTeams } = await createDrawnTournament(server, { format: 'knockout', registeredTeamCount: 2 });
+  const { organizer, fixtures, registeredTeams } = await createDrawnTournament(server, {
+    format: 'knockout',
+    registeredTeamCount: 2,
+  });
   const [{ team, captain }] = registeredTeams;
   const { page, setOnline } = await openPhone({ user: organizer, path: `/fixtures/${fixtures[0].id}` });
   await pressButton(page, 'Enter result');
@@ -43,9 +49,15 @@ test('scorers entered with no signal travel with the result', async ({ server, o
   await expect(page.getByRole('group', { name: 'Scorers' })).toContainText(`${captain.displayName} ×2`);
 });
 
-test('the public page follows a result live, and shows markup in a team name as text', async ({ server, page }) => {
+test('the public page follows a result live, and shows markup in a team name as text', async ({
+  server,
+  page,
+}) => {
   const name = '<script>alert(1)</script>; "FC"';
-  const { tournament, playFixture } = await createScheduledTournament(server, { teamNames: ['Borgo City', name], isPublished: true });
+  const { tournament, playFixture } = await createScheduledTournament(server, {
+    teamNames: ['Borgo City', name],
+    isPublished: true,
+  });
   await page.goto(`${server.url}/live/${tournament.id}`);
   await expect(getText(page, '0 of 1 played')).toBeVisible();
 

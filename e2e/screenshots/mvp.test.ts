@@ -6,7 +6,10 @@ import { test } from '../support/fixtures';
 import { captureLoadingAndError, captureScreen } from '../support/screenshots';
 
 test('closing a tournament', async ({ server, openPhone }) => {
-  const { tournament, organizer, playFixtures } = await createDrawnTournament(server, { format: 'knockout', registeredTeamCount: 4 });
+  const { tournament, organizer, playFixtures } = await createDrawnTournament(server, {
+    format: 'knockout',
+    registeredTeamCount: 4,
+  });
   const { page } = await openPhone({ user: organizer, path: `/tournaments/${tournament.id}?tab=mvp` });
   await getText(page, 'Voting isn’t open yet').waitFor();
   await captureScreen(page, 'mvp/not-open');
@@ -35,7 +38,10 @@ test('closing a tournament', async ({ server, openPhone }) => {
 });
 
 test('voting for the MVP', async ({ server, openPhone }) => {
-  const { players, castVote } = await createFinishedTournament(server, { registeredTeamCount: 4, teamSize: 5 });
+  const { players, castVote } = await createFinishedTournament(server, {
+    registeredTeamCount: 4,
+    teamSize: 5,
+  });
   for (const [index, voter] of players.slice(8, 19).entries()) {
     await castVote(voter, players[[1, 6, 6, 1, 3][index % 5]]);
   }
@@ -62,9 +68,18 @@ test('voting for the MVP', async ({ server, openPhone }) => {
 });
 
 test('the champion and the vote on a small phone in Italian', async ({ server, openPhone }) => {
-  const { tournament, players } = await createFinishedTournament(server, { name: 'Memorial Internazionale Città di Bologna' });
-  await players[1].api.put('/me/profile', { ...players[1], displayName: 'Massimiliano Bentivoglio Dalla Valle III' });
-  const { page } = await openPhone({ user: players[0], path: `/tournaments/${tournament.id}`, isSmallItalian: true });
+  const { tournament, players } = await createFinishedTournament(server, {
+    name: 'Memorial Internazionale Città di Bologna',
+  });
+  await players[1].api.put('/me/profile', {
+    ...players[1],
+    displayName: 'Massimiliano Bentivoglio Dalla Valle III',
+  });
+  const { page } = await openPhone({
+    user: players[0],
+    path: `/tournaments/${tournament.id}`,
+    isSmallItalian: true,
+  });
   await getText(page, 'Campioni').waitFor();
   await captureScreen(page, 'mvp/small-champion');
   await pressButton(page, /^Il voto MVP è aperto/);

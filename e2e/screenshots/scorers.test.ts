@@ -5,7 +5,11 @@ import { test } from '../support/fixtures';
 import { captureLoadingAndError, captureScreen } from '../support/screenshots';
 
 test('scorers', async ({ server, openPhone }) => {
-  const { tournament, organizer, fixtures, registeredTeams } = await createScheduledTournament(server, { format: 'knockout', registeredTeamCount: 2, teamSize: 5 });
+  const { tournament, organizer, fixtures, registeredTeams } = await createScheduledTournament(server, {
+    format: 'knockout',
+    registeredTeamCount: 2,
+    teamSize: 5,
+  });
   const [first, second] = registeredTeams;
   const { page } = await openPhone({ user: organizer, path: `/tournaments/${tournament.id}/scorers` });
   await getText(page, 'No scorers yet').waitFor();
@@ -17,7 +21,14 @@ test('scorers', async ({ server, openPhone }) => {
   await getField(page, second.team.name).fill('2');
   await captureScreen(page, 'scorers/sheet-collapsed');
   await pressButton(page, 'Add scorers');
-  for (const scorer of [second.captain, second.members[1], first.members[0], first.captain, first.captain, first.captain]) {
+  for (const scorer of [
+    second.captain,
+    second.members[1],
+    first.members[0],
+    first.captain,
+    first.captain,
+    first.captain,
+  ]) {
     await pressButton(page, `Increase goals by ${scorer.displayName}`);
   }
   await captureScreen(page, 'scorers/sheet');
@@ -35,7 +46,11 @@ test('scorers', async ({ server, openPhone }) => {
   await captureScreen(page, 'scorers/list');
   await captureLoadingAndError(page, 'scorers/list', '**/api/tournaments/*/scorers');
 
-  const small = await openPhone({ user: organizer, path: `/fixtures/${fixtures[0].id}`, isSmallItalian: true });
+  const small = await openPhone({
+    user: organizer,
+    path: `/fixtures/${fixtures[0].id}`,
+    isSmallItalian: true,
+  });
   await pressButton(small.page, /^Correggi/);
   await getText(small.page, '4 su 4').scrollIntoViewIfNeeded();
   await captureScreen(small.page, 'scorers/small-sheet');

@@ -7,8 +7,15 @@ import { test } from '../support/fixtures';
 import { captureLoadingAndError, captureScreen } from '../support/screenshots';
 
 test('one-day timetable and delay', async ({ server, openPhone }) => {
-  const { tournament, organizer } = await createDrawnTournament(server, { format: 'mixed', namedTeamCount: 12, bestNextPlacedCount: 2 });
-  const { page, setOnline } = await openPhone({ user: organizer, path: `/tournaments/${tournament.id}/console` });
+  const { tournament, organizer } = await createDrawnTournament(server, {
+    format: 'mixed',
+    namedTeamCount: 12,
+    bestNextPlacedCount: 2,
+  });
+  const { page, setOnline } = await openPhone({
+    user: organizer,
+    path: `/tournaments/${tournament.id}/console`,
+  });
   await pressButton(page, /^Running late/);
   await captureScreen(page, 'timetable/delay-empty');
   await pressButton(page.getByRole('dialog'), 'Close');
@@ -70,9 +77,16 @@ test('moving a fixture', async ({ server, openPhone }) => {
 });
 
 test('a timetable of 2,016 fixtures on a small phone in Italian', async ({ server, openPhone }) => {
-  const teamNames = Array.from({ length: 64 }, (_, index) => `Polisportiva Dilettantistica Bolognin ${index + 10}`);
+  const teamNames = Array.from(
+    { length: 64 },
+    (_, index) => `Polisportiva Dilettantistica Bolognin ${index + 10}`,
+  );
   const { tournament, organizer, fixtures } = await createScheduledTournament(server, { teamNames });
-  const { page } = await openPhone({ user: organizer, path: `/tournaments/${tournament.id}/timetable`, isSmallItalian: true });
+  const { page } = await openPhone({
+    user: organizer,
+    path: `/tournaments/${tournament.id}/timetable`,
+    isSmallItalian: true,
+  });
   await getText(page, 'Settimanale').waitFor();
   await captureScreen(page, 'timetable/small-one-day');
   await page.getByRole('switch', { name: 'Pause per il riposo' }).scrollIntoViewIfNeeded();

@@ -18,7 +18,10 @@ async function captureWebPage(page: Page, url: string, name: string, widths = [3
     expect(await page.evaluate(() => document.documentElement.scrollWidth)).toBe(width);
     for (const colorScheme of ['light', 'dark'] as const) {
       await page.emulateMedia({ colorScheme });
-      await page.screenshot({ path: `${OUTPUT_DIRECTORY}/${name}-${width}.${colorScheme}.png`, fullPage: true });
+      await page.screenshot({
+        path: `${OUTPUT_DIRECTORY}/${name}-${width}.${colorScheme}.png`,
+        fullPage: true,
+      });
     }
   }
 }
@@ -68,13 +71,22 @@ test.describe('in Italian', () => {
   test.use({ locale: 'it-IT' });
 
   test('public page of 64 teams with long names', async ({ server, page }) => {
-    const teamNames = Array.from({ length: 64 }, (_, index) => `Polisportiva Dilettantistica Bolognin ${index + 10}`);
-    const { tournament, playFixtures } = await createScheduledTournament(server, { format: 'knockout', teamNames });
+    const teamNames = Array.from(
+      { length: 64 },
+      (_, index) => `Polisportiva Dilettantistica Bolognin ${index + 10}`,
+    );
+    const { tournament, playFixtures } = await createScheduledTournament(server, {
+      format: 'knockout',
+      teamNames,
+    });
     await playFixtures(5);
     await captureWebPage(page, `${server.url}/live/${tournament.id}`, 'cup', [320]);
     await printPage(page, 'cup');
 
-    const league = await createScheduledTournament(server, { teamNames: teamNames.slice(0, 3), isPublished: true });
+    const league = await createScheduledTournament(server, {
+      teamNames: teamNames.slice(0, 3),
+      isPublished: true,
+    });
     await captureWebPage(page, `${server.url}/live/${league.tournament.id}`, 'league', [320]);
   });
 });

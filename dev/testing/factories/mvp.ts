@@ -13,8 +13,15 @@ interface FinishedTournament extends TestTournament {
 }
 
 /** Plays and closes a knockout, by default of two teams. The first team wins, and MVP voting is open. */
-export async function createFinishedTournament(server: TestServer, options: TestTournamentOptions = {}): Promise<FinishedTournament> {
-  const drawn = await createDrawnTournament(server, { format: 'knockout', registeredTeamCount: 2, ...options });
+export async function createFinishedTournament(
+  server: TestServer,
+  options: TestTournamentOptions = {},
+): Promise<FinishedTournament> {
+  const drawn = await createDrawnTournament(server, {
+    format: 'knockout',
+    registeredTeamCount: 2,
+    ...options,
+  });
   await drawn.playFixtures();
   const tournament = await closeTournament(server.context, {
     userId: drawn.organizer.id,
@@ -26,6 +33,7 @@ export async function createFinishedTournament(server: TestServer, options: Test
     ...drawn,
     tournament,
     players: drawn.registeredTeams.flatMap(({ captain, members }) => [captain, ...members]),
-    castVote: (voter, candidate) => voter.api.post(`/tournaments/${tournament.id}/mvp/votes`, { candidateId: candidate.id }),
+    castVote: (voter, candidate) =>
+      voter.api.post(`/tournaments/${tournament.id}/mvp/votes`, { candidateId: candidate.id }),
   };
 }

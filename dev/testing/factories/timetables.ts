@@ -21,7 +21,15 @@ export function buildOneDaySettings({ startDate }: TournamentDetail): OneDaySett
 
 /** Builds the settings of a league that plays on Thursdays at 21:00, on two pitches. */
 export function buildLeagueSettings({ startDate }: TournamentDetail): LeagueSettings {
-  return { mode: 'league', startDate, weekday: 4, kickOffTimes: ['21:00'], skippedDates: [], pitchCount: 2, matchMinutes: 50 };
+  return {
+    mode: 'league',
+    startDate,
+    weekday: 4,
+    kickOffTimes: ['21:00'],
+    skippedDates: [],
+    pitchCount: 2,
+    matchMinutes: 50,
+  };
 }
 
 /** Creates a running tournament whose fixtures have kick-off times. */
@@ -32,6 +40,10 @@ export async function createScheduledTournament(
 ): Promise<DrawnTournament> {
   const drawn = await createDrawnTournament(server, options);
   const { tournament, organizer } = drawn;
-  await saveTimetable(server.context, { userId: organizer.id, tournamentId: tournament.id, settings: buildSettings(tournament) });
+  await saveTimetable(server.context, {
+    userId: organizer.id,
+    tournamentId: tournament.id,
+    settings: buildSettings(tournament),
+  });
   return { ...drawn, fixtures: await drawn.listFixtures() };
 }

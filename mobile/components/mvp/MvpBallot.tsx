@@ -58,7 +58,9 @@ export function MvpBallot({ tournament, poll, onRefresh }: MvpBallotProps): Reac
           <View className="gap-3 pb-3">
             {!isTyping && <VotingCountdown poll={poll} />}
             {!isVoter && <Notice message={t('errors.NOT_MVP_VOTER')} />}
-            {poll.candidates.length >= MIN_SEARCHABLE_CANDIDATE_COUNT && <CandidateSearch value={searchText} onChange={setSearchText} />}
+            {poll.candidates.length >= MIN_SEARCHABLE_CANDIDATE_COUNT && (
+              <CandidateSearch value={searchText} onChange={setSearchText} />
+            )}
           </View>
         }
         ListEmptyComponent={<Notice icon="search" message={t('mvp.noMatch')} />}
@@ -75,23 +77,45 @@ export function MvpBallot({ tournament, poll, onRefresh }: MvpBallotProps): Reac
       />
       {isVoter && !isTyping && (
         // The key discards a refusal when the selection changes.
-        <VoteFooter key={chosenUser?.id} tournamentId={tournament.id} selectedUser={selectedUser} votedUser={votedUser} />
+        <VoteFooter
+          key={chosenUser?.id}
+          tournamentId={tournament.id}
+          selectedUser={selectedUser}
+          votedUser={votedUser}
+        />
       )}
     </>
   );
 }
 
 /** Returns the candidates whose name or team contains `searchText`, grouped by team. */
-function searchCandidates({ teams }: TournamentDetail, { candidates }: MvpPoll, searchText: string): CandidateRow[] {
+function searchCandidates(
+  { teams }: TournamentDetail,
+  { candidates }: MvpPoll,
+  searchText: string,
+): CandidateRow[] {
   const searchKey = foldSearchText(searchText);
   return teams
-    .flatMap((team) => candidates.filter(({ teamId }) => teamId === team.id).map(({ user }) => ({ user, teamName: team.name })))
+    .flatMap((team) =>
+      candidates
+        .filter(({ teamId }) => teamId === team.id)
+        .map(({ user }) => ({ user, teamName: team.name })),
+    )
     .filter(({ user, teamName }) => foldSearchText(`${user.displayName} ${teamName}`).includes(searchKey));
 }
 
 function CandidateSearch(props: { value: string; onChange: (searchText: string) => void }): ReactNode {
   const { t } = useTranslation();
-  return <TextField {...props} icon="search" label={t('mvp.search')} placeholder={t('mvp.search')} returnKeyType="search" autoCorrect={false} />;
+  return (
+    <TextField
+      {...props}
+      icon="search"
+      label={t('mvp.search')}
+      placeholder={t('mvp.search')}
+      returnKeyType="search"
+      autoCorrect={false}
+    />
+  );
 }
 
 interface CandidateProps extends CandidateRow {
@@ -109,5 +133,9 @@ function Candidate({ user, teamName, isSelected, isOwnVote, onSelect }: Candidat
     leading: <Avatar user={user} ringColor={isOwnVote ? 'gold' : undefined} />,
   };
 
-  return onSelect ? <CheckRow {...rowProps} role="radio" isChecked={isSelected} onPress={() => onSelect(user)} /> : <ListRow {...rowProps} />;
+  return onSelect ? (
+    <CheckRow {...rowProps} role="radio" isChecked={isSelected} onPress={() => onSelect(user)} />
+  ) : (
+    <ListRow {...rowProps} />
+  );
 }

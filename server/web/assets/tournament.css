@@ -208,6 +208,11 @@ td:last-child {
 }
 
 @media (max-width: 22rem) {
-  table .crest { display: none; }
-  th, td { padding-inline: 0.3125rem; }
+  table .crest {
+    display: none;
+  }
+  th,
+  td {
+    padding-inline: 0.3125rem;
+  }
 }

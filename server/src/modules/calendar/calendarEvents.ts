@@ -101,15 +101,11 @@ async function listFixtureEntries(
     .innerJoin('competitions', 'competitions.tournamentId', 'tournaments.id')
     .leftJoin('registrations as teamA', 'teamA.id', 'fixtures.teamAId')
     .leftJoin('registrations as teamB', 'teamB.id', 'fixtures.teamBId')
-    .select([
-      'fixtures.id',
-      'fixtures.status',
-      'startsAt',
-      'durationMinutes',
-      'pitchNumber',
-    ])
+    .select(['fixtures.id', 'fixtures.status', 'startsAt', 'durationMinutes', 'pitchNumber'])
     // A change to either record, such as a move or another venue, revises the event.
-    .select((builder) => builder('competitions.version', '+', builder.ref('tournaments.version')).as('version'))
+    .select((builder) =>
+      builder('competitions.version', '+', builder.ref('tournaments.version')).as('version'),
+    )
     .select(['tournaments.name', 'tournaments.status as tournamentStatus'])
     .select(['teamA.name as teamAName', 'teamB.name as teamBName'])
     .select((builder) => selectVenue(builder.ref('tournaments.venueId')).as('venue'))

@@ -35,32 +35,51 @@ describe('GET /calendar/:token.ics', () => {
     await createTestMatch(server);
 
     expect(await readEvents(players[0])).toMatchObject([
-      { summary: 'Giovedì ⚽', startsAt: match.startsAt, durationMinutes: 60, status: 'CONFIRMED', location: 'Campo dei Portici, Via del Pallone 5, Bologna' },
+      {
+        summary: 'Giovedì ⚽',
+        startsAt: match.startsAt,
+        durationMinutes: 60,
+        status: 'CONFIRMED',
+        location: 'Campo dei Portici, Via del Pallone 5, Bologna',
+      },
     ]);
   });
 
   it("lists only the fixtures of its owner's squad", async () => {
-    const { registeredTeams } = await createScheduledTournament(server, { registeredTeamCount: 1, namedTeamCount: 3 });
+    const { registeredTeams } = await createScheduledTournament(server, {
+      registeredTeamCount: 1,
+      namedTeamCount: 3,
+    });
 
     expect(await readEvents(registeredTeams[0].members[0])).toHaveLength(3);
   });
 
   it('keeps a team name with markup and separators as text', async () => {
     const name = '<script>alert(1)</script>; "FC"';
-    const { registeredTeams } = await createScheduledTournament(server, { format: 'knockout', registeredTeamCount: 1, teamNames: [name] });
+    const { registeredTeams } = await createScheduledTournament(server, {
+      format: 'knockout',
+      registeredTeamCount: 1,
+      teamNames: [name],
+    });
     const [{ captain, team }] = registeredTeams;
 
     expect(await readEvents(captain)).toMatchObject([{ summary: `${team.name} – ${name}` }]);
   });
 
   it('updates a moved fixture under the same id', async () => {
-    const { organizer, fixtures, registeredTeams } = await createScheduledTournament(server, { registeredTeamCount: 2 });
+    const { organizer, fixtures, registeredTeams } = await createScheduledTournament(server, {
+      registeredTeamCount: 2,
+    });
     const [before] = await readEvents(registeredTeams[0].captain);
     const startsAt = addHours(before.startsAt, 2).toISOString();
 
-    await organizer.api.put(`/fixtures/${fixtures[0].id}/booking`, { booking: { startsAt, pitchNumber: 1, durationMinutes: 25 } });
+    await organizer.api.put(`/fixtures/${fixtures[0].id}/booking`, {
+      booking: { startsAt, pitchNumber: 1, durationMinutes: 25 },
+    });
 
-    expect(await readEvents(registeredTeams[0].captain)).toEqual([{ ...before, startsAt, sequence: before.sequence + 1 }]);
+    expect(await readEvents(registeredTeams[0].captain)).toEqual([
+      { ...before, startsAt, sequence: before.sequence + 1 },
+    ]);
   });
 
   it('marks a cancelled match under the same id', async () => {
@@ -69,20 +88,28 @@ describe('GET /calendar/:token.ics', () => {
 
     await host.api.post(`/matches/${match.id}/cancellation`);
 
-    expect(await readEvents(host)).toMatchObject([{ uid, status: 'CANCELLED', summary: 'Cancelled: Five-a-side' }]);
+    expect(await readEvents(host)).toMatchObject([
+      { uid, status: 'CANCELLED', summary: 'Cancelled: Five-a-side' },
+    ]);
   });
 
   it('marks the fixtures of a cancelled tournament as a later revision', async () => {
-    const { tournament, organizer, registeredTeams } = await createScheduledTournament(server, { registeredTeamCount: 2 });
+    const { tournament, organizer, registeredTeams } = await createScheduledTournament(server, {
+      registeredTeamCount: 2,
+    });
     const [{ sequence }] = await readEvents(registeredTeams[0].captain);
 
     await organizer.api.post(`/tournaments/${tournament.id}/cancellation`);
 
-    expect(await readEvents(registeredTeams[0].captain)).toMatchObject([{ status: 'CANCELLED', sequence: sequence + 1 }]);
+    expect(await readEvents(registeredTeams[0].captain)).toMatchObject([
+      { status: 'CANCELLED', sequence: sequence + 1 },
+    ]);
   });
 
   it("uses its owner's language", async () => {
-    const { host } = await createTestMatch(server, { host: await createTestUser(server, { language: 'it' }) });
+    const { host } = await createTestMatch(server, {
+      host: await createTestUser(server, { language: 'it' }),
+    });
 
     expect(await readEvents(host)).toMatchObject([{ summary: 'Calcio a 5' }]);
   });

@@ -1,4 +1,8 @@
-import { buildResultRequest, createDrawnTournament, type DrawnTournament } from '@cinque/dev/testing/factories/competition';
+import {
+  buildResultRequest,
+  createDrawnTournament,
+  type DrawnTournament,
+} from '@cinque/dev/testing/factories/competition';
 import { createFinishedTournament } from '@cinque/dev/testing/factories/mvp';
 import { listNotificationsOfType } from '@cinque/dev/testing/factories/notifications';
 import { createTestTournament } from '@cinque/dev/testing/factories/tournaments';
@@ -7,7 +11,10 @@ import { describe, expect, it } from 'vitest';
 
 const server = await setUpTestServer();
 
-function postClosure({ organizer, tournament }: Pick<DrawnTournament, 'organizer' | 'tournament'>, shouldVoidUnplayed?: boolean) {
+function postClosure(
+  { organizer, tournament }: Pick<DrawnTournament, 'organizer' | 'tournament'>,
+  shouldVoidUnplayed?: boolean,
+) {
   return organizer.api.post(`/tournaments/${tournament.id}/closure`, { shouldVoidUnplayed });
 }
 
@@ -16,14 +23,20 @@ describe('POST /tournaments/:id/closure', () => {
     const drawn = await createDrawnTournament(server, { format: 'knockout', teamNames: ['A', 'B'] });
     await drawn.playFixture('B', 'A', [1, 1, 4, 3]);
 
-    expect((await postClosure(drawn)).data).toMatchObject({ status: 'finished', championId: drawn.getTeamId('B') });
+    expect((await postClosure(drawn)).data).toMatchObject({
+      status: 'finished',
+      championId: drawn.getTeamId('B'),
+    });
   });
 
   it('names the leader of a single table as champion, and publishes the table', async () => {
     const drawn = await createDrawnTournament(server, { teamNames: ['A', 'B'] });
     await drawn.playFixture('B', 'A', [2, 0]);
 
-    expect((await postClosure(drawn)).data).toMatchObject({ championId: drawn.getTeamId('B'), areStandingsPublished: true });
+    expect((await postClosure(drawn)).data).toMatchObject({
+      championId: drawn.getTeamId('B'),
+      areStandingsPublished: true,
+    });
   });
 
   it.each([
@@ -41,7 +54,10 @@ describe('POST /tournaments/:id/closure', () => {
     const drawn = await createDrawnTournament(server, { namedTeamCount: 3 });
     await drawn.playFixtures(1);
 
-    expect((await postClosure(drawn)).data).toMatchObject({ code: 'UNPLAYED_FIXTURES', details: { unplayedCount: 2 } });
+    expect((await postClosure(drawn)).data).toMatchObject({
+      code: 'UNPLAYED_FIXTURES',
+      details: { unplayedCount: 2 },
+    });
   });
 
   it('voids the unplayed fixtures on request', async () => {
@@ -78,7 +94,10 @@ describe('POST /tournaments/:id/closure', () => {
     await postClosure(drawn, true);
     const [fixture] = await drawn.listFixtures();
 
-    const response = await drawn.organizer.api.put(`/fixtures/${fixture.id}/result`, buildResultRequest(fixture, [1, 0]));
+    const response = await drawn.organizer.api.put(
+      `/fixtures/${fixture.id}/result`,
+      buildResultRequest(fixture, [1, 0]),
+    );
 
     expect(response.data.code).toBe('EVENT_CLOSED');
   });

@@ -60,7 +60,9 @@ describe('POST /tournaments/:id/mvp/votes', () => {
     const { tournament, registeredTeams } = await createDrawnTournament(server, { registeredTeamCount: 2 });
     const [voter, candidate] = registeredTeams.map(({ captain }) => captain);
 
-    const response = await voter.api.post(`/tournaments/${tournament.id}/mvp/votes`, { candidateId: candidate.id });
+    const response = await voter.api.post(`/tournaments/${tournament.id}/mvp/votes`, {
+      candidateId: candidate.id,
+    });
 
     expect(response.data.code).toBe('MVP_VOTING_NOT_OPEN');
   });
@@ -101,7 +103,11 @@ describe('GET /tournaments/:id/mvp', () => {
 
     const { outcome } = (await organizer.api.get(`/tournaments/${tournament.id}/mvp`)).data;
 
-    expect(outcome).toMatchObject({ winnerId: players[3].id, decidedBy: 'votes', tally: [{ voteCount: 2 }, { voteCount: 1 }] });
+    expect(outcome).toMatchObject({
+      winnerId: players[3].id,
+      decidedBy: 'votes',
+      tally: [{ voteCount: 2 }, { voteCount: 1 }],
+    });
   });
 
   it('reports a private tournament as missing', async () => {
@@ -115,7 +121,11 @@ describe('GET /tournaments/:id/mvp', () => {
 describe('closeDueVotes', () => {
   it('gives a tie to the higher reputation, long after the deadline', async () => {
     const { tournament, players, castVote } = await createFinishedTournament(server);
-    await server.database.updateTable('users').set({ starSum: 5, ratingCount: 1 }).where('id', '=', players[3].id).execute();
+    await server.database
+      .updateTable('users')
+      .set({ starSum: 5, ratingCount: 1 })
+      .where('id', '=', players[3].id)
+      .execute();
     await castVote(players[3], players[0]);
     await castVote(players[0], players[3]);
     server.clock.advanceBy({ days: 10 });
@@ -155,6 +165,8 @@ describe('openMvpPolls in GET /home', () => {
     await castVote(players[0], players[1]);
 
     expect((await players[0].api.get('/home')).data.openMvpPolls).toEqual([]);
-    expect((await players[1].api.get('/home')).data.openMvpPolls).toMatchObject([{ tournamentId: tournament.id }]);
+    expect((await players[1].api.get('/home')).data.openMvpPolls).toMatchObject([
+      { tournamentId: tournament.id },
+    ]);
   });
 });

@@ -131,6 +131,10 @@ function buildOutcome({ mvpUserId, decidedBy }: PollRow, ballots: Ballot[]): Mvp
   const tally = ballots
     .filter(({ voteCount }) => voteCount > 0)
     .map(({ user, teamId, voteCount }) => ({ user, teamId, voteCount }))
-    .sort((first, second) => second.voteCount - first.voteCount || Number(second.user.id === mvpUserId) - Number(first.user.id === mvpUserId));
+    .sort(
+      (first, second) =>
+        second.voteCount - first.voteCount ||
+        Number(second.user.id === mvpUserId) - Number(first.user.id === mvpUserId),
+    );
   return { winnerId: mvpUserId, decidedBy, tally };
 }

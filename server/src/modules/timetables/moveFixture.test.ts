@@ -15,8 +15,12 @@ async function setUpLeague(options: TestTournamentOptions = { namedTeamCount: 4 
   return {
     ...league,
     moveFixture: (fixture: Fixture, changes: Partial<Fixture> | null, isClashAccepted = false) =>
-      api.put(`/fixtures/${fixture.id}/booking`, { booking: changes && bookingSchema.parse({ ...fixture, ...changes }), isClashAccepted }),
-    enterResult: (fixture: Fixture) => api.put(`/fixtures/${fixture.id}/result`, buildResultRequest(fixture, [1, 0])),
+      api.put(`/fixtures/${fixture.id}/booking`, {
+        booking: changes && bookingSchema.parse({ ...fixture, ...changes }),
+        isClashAccepted,
+      }),
+    enterResult: (fixture: Fixture) =>
+      api.put(`/fixtures/${fixture.id}/result`, buildResultRequest(fixture, [1, 0])),
   };
 }
 
@@ -46,19 +50,26 @@ describe('PUT /fixtures/:id/booking', () => {
 
     const response = await moveFixture(fixtures[0], { pitchNumber: 2 });
 
-    expect(response.data).toMatchObject({ code: 'FIXTURE_CLASH', details: { clashes: [{ kind: 'pitch', fixtureId: fixtures[1].id }] } });
+    expect(response.data).toMatchObject({
+      code: 'FIXTURE_CLASH',
+      details: { clashes: [{ kind: 'pitch', fixtureId: fixtures[1].id }] },
+    });
   });
 
   it('stores a clash that the organizer accepts', async () => {
     const { fixtures, moveFixture } = await setUpLeague();
 
-    expect((await moveFixture(fixtures[0], { pitchNumber: 2 }, true)).data.fixtures).toMatchObject([{ pitchNumber: 2 }]);
+    expect((await moveFixture(fixtures[0], { pitchNumber: 2 }, true)).data.fixtures).toMatchObject([
+      { pitchNumber: 2 },
+    ]);
   });
 
   it('gives a free pitch to one of two simultaneous moves', async () => {
     const { fixtures, moveFixture } = await setUpLeague();
 
-    const responses = await Promise.all(fixtures.slice(0, 2).map((fixture) => moveFixture(fixture, { pitchNumber: 3 })));
+    const responses = await Promise.all(
+      fixtures.slice(0, 2).map((fixture) => moveFixture(fixture, { pitchNumber: 3 })),
+    );
 
     expect(responses.map(({ status }) => status).sort()).toEqual([200, 409]);
   });

@@ -3,7 +3,11 @@ import { randomUUID } from 'node:crypto';
 import type { Fixture } from '@cinque/core';
 import { buildResultRequest, createDrawnTournament } from '@cinque/dev/testing/factories/competition';
 import { listNotificationsOfType } from '@cinque/dev/testing/factories/notifications';
-import { buildLeagueSettings, buildOneDaySettings, createScheduledTournament } from '@cinque/dev/testing/factories/timetables';
+import {
+  buildLeagueSettings,
+  buildOneDaySettings,
+  createScheduledTournament,
+} from '@cinque/dev/testing/factories/timetables';
 import { createTestVenue } from '@cinque/dev/testing/factories/venues';
 import { setUpTestServer } from '@cinque/dev/testing/setUpTestServer';
 import { differenceInMinutes } from 'date-fns/differenceInMinutes';
@@ -19,18 +23,28 @@ function listDelays(before: Fixture[], after: Fixture[]) {
 describe('PUT /tournaments/:id/timetable', () => {
   it("reads times in the venue's time zone", async () => {
     const venue = await createTestVenue(server, { timeZone: 'America/New_York' });
-    const { tournament, organizer } = await createDrawnTournament(server, { namedTeamCount: 4, venueId: venue.id });
+    const { tournament, organizer } = await createDrawnTournament(server, {
+      namedTeamCount: 4,
+      venueId: venue.id,
+    });
 
-    const response = await organizer.api.put(`/tournaments/${tournament.id}/timetable`, buildLeagueSettings(tournament));
+    const response = await organizer.api.put(
+      `/tournaments/${tournament.id}/timetable`,
+      buildLeagueSettings(tournament),
+    );
 
-    const kickOffs = response.data.fixtures.map(({ startsAt }) => formatInTimeZone(startsAt, venue.timeZone, 'EEE HH:mm'));
+    const kickOffs = response.data.fixtures.map(({ startsAt }) =>
+      formatInTimeZone(startsAt, venue.timeZone, 'EEE HH:mm'),
+    );
     expect(kickOffs).toEqual(Array(6).fill('Thu 21:00'));
   });
 
   it('stores 2,016 fixtures in distinct slots', async () => {
     const { fixtures } = await createScheduledTournament(server, { namedTeamCount: 64 });
 
-    expect(new Set(fixtures.map(({ startsAt, pitchNumber }) => `${startsAt} ${pitchNumber}`)).size).toBe(2016);
+    expect(new Set(fixtures.map(({ startsAt, pitchNumber }) => `${startsAt} ${pitchNumber}`)).size).toBe(
+      2016,
+    );
   });
 
   it('keeps the settings for the next edit', async () => {
@@ -42,27 +56,44 @@ describe('PUT /tournaments/:id/timetable', () => {
   });
 
   it('leaves the time of a played fixture', async () => {
-    const { tournament, organizer, fixtures, playFixtures, listFixtures } = await createScheduledTournament(server, { namedTeamCount: 3 });
+    const { tournament, organizer, fixtures, playFixtures, listFixtures } = await createScheduledTournament(
+      server,
+      { namedTeamCount: 3 },
+    );
     await playFixtures(1);
 
-    await organizer.api.put(`/tournaments/${tournament.id}/timetable`, { ...buildOneDaySettings(tournament), firstKickOffTime: '11:30' });
+    await organizer.api.put(`/tournaments/${tournament.id}/timetable`, {
+      ...buildOneDaySettings(tournament),
+      firstKickOffTime: '11:30',
+    });
 
     expect(listDelays(fixtures, await listFixtures())).toEqual([0, 60, 60]);
   });
 
   it('gives the slot of a void fixture to the next one', async () => {
-    const { tournament, organizer, fixtures, listFixtures } = await createScheduledTournament(server, { namedTeamCount: 3 });
-    await organizer.api.put(`/fixtures/${fixtures[0].id}/result`, buildResultRequest(fixtures[0], { status: 'void' }));
+    const { tournament, organizer, fixtures, listFixtures } = await createScheduledTournament(server, {
+      namedTeamCount: 3,
+    });
+    await organizer.api.put(
+      `/fixtures/${fixtures[0].id}/result`,
+      buildResultRequest(fixtures[0], { status: 'void' }),
+    );
 
     await organizer.api.put(`/tournaments/${tournament.id}/timetable`, buildOneDaySettings(tournament));
 
-    expect((await listFixtures()).map(({ startsAt }) => startsAt)).toEqual([null, fixtures[0].startsAt, fixtures[1].startsAt]);
+    expect((await listFixtures()).map(({ startsAt }) => startsAt)).toEqual([
+      null,
+      fixtures[0].startsAt,
+      fixtures[1].startsAt,
+    ]);
   });
 
   it('notifies the squads', async () => {
     const { registeredTeams } = await createScheduledTournament(server, { registeredTeamCount: 2 });
 
-    expect(await listNotificationsOfType(server, registeredTeams[0].members[0], 'fixtures_scheduled')).toHaveLength(1);
+    expect(
+      await listNotificationsOfType(server, registeredTeams[0].members[0], 'fixtures_scheduled'),
+    ).toHaveLength(1);
   });
 
   it.each([
@@ -74,7 +105,10 @@ describe('PUT /tournaments/:id/timetable', () => {
   ])('names the field when %s is %s', async (field, value) => {
     const { tournament, organizer } = await createDrawnTournament(server, { namedTeamCount: 2 });
 
-    const response = await organizer.api.put(`/tournaments/${tournament.id}/timetable`, { ...buildOneDaySettings(tournament), [field]: value });
+    const response = await organizer.api.put(`/tournaments/${tournament.id}/timetable`, {
+      ...buildOneDaySettings(tournament),
+      [field]: value,
+    });
 
     expect(response).toMatchObject({ status: 400, data: { details: { field } } });
   });
@@ -82,37 +116,58 @@ describe('PUT /tournaments/:id/timetable', () => {
 
 describe('POST /tournaments/:id/delays', () => {
   it('delays only the unplayed fixtures', async () => {
-    const { tournament, organizer, fixtures, playFixtures, listFixtures } = await createScheduledTournament(server, { namedTeamCount: 3 });
+    const { tournament, organizer, fixtures, playFixtures, listFixtures } = await createScheduledTournament(
+      server,
+      { namedTeamCount: 3 },
+    );
     await playFixtures(1);
 
-    await organizer.api.post(`/tournaments/${tournament.id}/delays`, { idempotencyKey: randomUUID(), minutes: 12 });
+    await organizer.api.post(`/tournaments/${tournament.id}/delays`, {
+      idempotencyKey: randomUUID(),
+      minutes: 12,
+    });
 
     expect(listDelays(fixtures, await listFixtures())).toEqual([0, 12, 12]);
   });
 
   it('applies a repeated request once', async () => {
-    const { tournament, organizer, fixtures, listFixtures } = await createScheduledTournament(server, { namedTeamCount: 2 });
+    const { tournament, organizer, fixtures, listFixtures } = await createScheduledTournament(server, {
+      namedTeamCount: 2,
+    });
     const request = { idempotencyKey: randomUUID(), minutes: 10 };
 
-    await Promise.all([request, request].map((body) => organizer.api.post(`/tournaments/${tournament.id}/delays`, body)));
+    await Promise.all(
+      [request, request].map((body) => organizer.api.post(`/tournaments/${tournament.id}/delays`, body)),
+    );
 
     expect(listDelays(fixtures, await listFixtures())).toEqual([10]);
   });
 
   it('notifies only the squads that still play', async () => {
-    const { tournament, organizer, registeredTeams, playFixtures } = await createScheduledTournament(server, { format: 'knockout', registeredTeamCount: 3 });
+    const { tournament, organizer, registeredTeams, playFixtures } = await createScheduledTournament(server, {
+      format: 'knockout',
+      registeredTeamCount: 3,
+    });
     await playFixtures(1);
 
-    await organizer.api.post(`/tournaments/${tournament.id}/delays`, { idempotencyKey: randomUUID(), minutes: 10 });
+    await organizer.api.post(`/tournaments/${tournament.id}/delays`, {
+      idempotencyKey: randomUUID(),
+      minutes: 10,
+    });
 
-    expect(await listNotificationsOfType(server, registeredTeams[1].captain, 'fixtures_delayed')).toHaveLength(1);
+    expect(
+      await listNotificationsOfType(server, registeredTeams[1].captain, 'fixtures_delayed'),
+    ).toHaveLength(1);
     expect(await listNotificationsOfType(server, registeredTeams[2].captain, 'fixtures_delayed')).toEqual([]);
   });
 
   it('refuses without a timetable', async () => {
     const { tournament, organizer } = await createDrawnTournament(server, { namedTeamCount: 2 });
 
-    const response = await organizer.api.post(`/tournaments/${tournament.id}/delays`, { idempotencyKey: randomUUID(), minutes: 10 });
+    const response = await organizer.api.post(`/tournaments/${tournament.id}/delays`, {
+      idempotencyKey: randomUUID(),
+      minutes: 10,
+    });
 
     expect(response.data.code).toBe('NO_REMAINING_FIXTURES');
   });
@@ -120,7 +175,9 @@ describe('POST /tournaments/:id/delays', () => {
 
 describe('timetable routes', () => {
   it('refuse a player', async () => {
-    const { tournament, fixtures, registeredTeams } = await createScheduledTournament(server, { registeredTeamCount: 2 });
+    const { tournament, fixtures, registeredTeams } = await createScheduledTournament(server, {
+      registeredTeamCount: 2,
+    });
     const { api } = registeredTeams[0].captain;
 
     const responses = await Promise.all([

@@ -76,10 +76,10 @@ export function buildScheduleRounds(source: PageSource): ScheduleRound[] {
       day: startsAt && dayFormat.format(new Date(startsAt)),
       status: isUpcoming ? formatInTimeZone(startsAt, timeZone, 'HH:mm') : texts.fixtureStatuses[status],
       facts: [
- isUpcoming ? `${pitch} ${pitchNumber}` : null,
- hasSeveralGroups && groupLabel !== null ? `${texts.group} ${groupLabel}` : null,
- getKnockoutCode(fixture, language),
-].filter((fact) => fact !== null),
+        isUpcoming ? `${pitch} ${pitchNumber}` : null,
+        hasSeveralGroups && groupLabel !== null ? `${texts.group} ${groupLabel}` : null,
+        getKnockoutCode(fixture, language),
+      ].filter((fact) => fact !== null),
       sides: SIDES.map((side) => toSideView(source, fixture, side)),
     });
   }
@@ -104,7 +104,10 @@ export function buildBracketRounds(source: PageSource): BracketRound[] {
       return { caption: fixtureStatuses.bye, sides: side ? [{ ...side, score: '–', isLoser: false }] : [] };
     }
     const { status, startsAt } = fixture;
-    const state = status === 'pending' && startsAt ? formatKickoff(startsAt, tournament.venue.timeZone, language) : fixtureStatuses[status];
+    const state =
+      status === 'pending' && startsAt
+        ? formatKickoff(startsAt, tournament.venue.timeZone, language)
+        : fixtureStatuses[status];
     return {
       caption: [getKnockoutCode(fixture, language), state].filter(Boolean).join(' · '),
       sides: SIDES.map((side) => toSideView(source, fixture, side)),

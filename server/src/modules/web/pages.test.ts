@@ -54,11 +54,17 @@ describe('GET /join/:code', () => {
     const { match, host } = await createTestMatch(server);
     await host.api.post(`/matches/${match.id}/cancellation`);
 
-    expect(await server.api.get(`/join/${match.invite.code}`)).toMatchObject({ status: 410, data: expect.stringContaining('<h1>This event is closed</h1>') });
+    expect(await server.api.get(`/join/${match.invite.code}`)).toMatchObject({
+      status: 410,
+      data: expect.stringContaining('<h1>This event is closed</h1>'),
+    });
   });
 
   it.each(['AAAAAA', 'abc', '%00'])('reports the unknown code %s', async (code) => {
-    expect(await server.api.get(`/join/${code}`)).toMatchObject({ status: 404, data: expect.stringContaining('We don’t know this code') });
+    expect(await server.api.get(`/join/${code}`)).toMatchObject({
+      status: 404,
+      data: expect.stringContaining('We don’t know this code'),
+    });
   });
 
   it('limits the guesses of one client address', async () => {
@@ -72,7 +78,11 @@ describe('GET /join/:code', () => {
 
 describe('GET /live/:id', () => {
   it('escapes the names of teams and of the tournament', async () => {
-    const { tournament } = await createDrawnTournament(server, { name: MARKUP_NAME, teamNames: [MARKUP_NAME, 'B'], isPublished: true });
+    const { tournament } = await createDrawnTournament(server, {
+      name: MARKUP_NAME,
+      teamNames: [MARKUP_NAME, 'B'],
+      isPublished: true,
+    });
 
     const { data } = await server.api.get(`/live/${tournament.id}`);
 
@@ -105,12 +115,15 @@ describe('GET /live/:id', () => {
     expect(data).toContain('Winner SF2');
   });
 
-  it.each([{ visibility: 'private' }, { isDraft: true }] as const)('reports a tournament with %o as missing', async (options) => {
-    const { tournament } = await createTestTournament(server, options);
+  it.each([{ visibility: 'private' }, { isDraft: true }] as const)(
+    'reports a tournament with %o as missing',
+    async (options) => {
+      const { tournament } = await createTestTournament(server, options);
 
-    expect((await server.api.get(`/live/${tournament.id}`)).status).toBe(404);
-    expect((await server.api.get(`/live/${tournament.id}/version`)).status).toBe(404);
-  });
+      expect((await server.api.get(`/live/${tournament.id}`)).status).toBe(404);
+      expect((await server.api.get(`/live/${tournament.id}/version`)).status).toBe(404);
+    },
+  );
 
   it('answers a truncated link with a page', async () => {
     expect((await server.api.get('/live/1234')).data).toContain('The link may be incomplete');
