@@ -45,18 +45,19 @@ async function createConversations(server: TestServer) {
 
 test('Chats tab and conversations', async ({ server, openPhone }) => {
   const { host } = await createConversations(server);
-  const { page, setOnline } = await openPhone({ user: host, path: '/chats' });
+  const { page, setOnline } = await openPhone({ user: host, path: '/chats', permissions: { photos: 'granted' } });
   await openLongPressMenu(getText(page, 'Coppa dei Portici'));
   await captureScreen(page, 'chat/list-menu');
   await pressButton(page, 'Mute chat');
   await expect(page.getByRole('tab', { name: 'Chats, 4 new' })).toBeVisible();
   await captureScreen(page, 'chat/list');
 
+  await page.reload();
   await pressButton(page, /^Coppa dei Portici/);
   await expect(page.getByRole('link', { name: 'fifa.com' })).toBeVisible();
   await captureScreen(page, 'chat/tournament');
 
-  await page.goto('/chats');
+  await pressButton(page, 'Back');
   await pressButton(page, /^Real Pratello/);
   await expect(getText(page, 'They look great!')).toBeVisible();
   await captureScreen(page, 'chat/team');

@@ -2,6 +2,7 @@ import type { TestUser } from '@cinque/dev/testing/factories/users';
 import type { Locator, Page } from '@playwright/test';
 
 import { getField, pressButton } from './actions';
+import { pickPicture } from './pictures';
 
 export async function sendText(page: Page, text: string) {
   await getField(page, 'Message').fill(text);
@@ -10,9 +11,8 @@ export async function sendText(page: Page, text: string) {
 
 export async function attachPicture(page: Page, pictureTitle: string) {
   await pressButton(page, 'Send a photo');
-  await pressButton(page, 'Choose from library');
-  await page.getByLabel(pictureTitle, { exact: true }).click();
-  await pressButton(page, /^Add/);
+  await pickPicture(page, pictureTitle);
+  await pressButton(page, 'Add');
 }
 
 /** Holds `target` down until its menu opens. */

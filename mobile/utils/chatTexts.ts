@@ -5,6 +5,8 @@ import { formatDate, toLocalDateTime } from './dates';
 import { getMatchTitle } from './matchTexts';
 import { getDisplayName } from './text';
 
+const MAX_EXCERPT_CODE_POINTS = 60;
+
 export function getThreadTitle(owner: ThreadOwner): string {
   return owner.type === 'match' ? getMatchTitle(owner) : owner.name;
 }
@@ -31,7 +33,7 @@ export function formatMessagePreview(
   ownerType: ThreadOwnerType,
   userId: string,
 ): string {
-  const { event, sender, text, image } = message;
+  const { event, sender } = message;
   if (event !== null) {
     return describeSystemEvent(event, sender, ownerType);
   }
@@ -39,6 +41,13 @@ export function formatMessagePreview(
     return i18n.t('chat.deleted');
   }
   const firstName = getDisplayName({ displayName: sender.displayName.split(' ')[0] ?? '' });
-  const content = image === null ? text : `📷 ${text || i18n.t('chat.photo')}`;
-  return `${sender.id === userId ? i18n.t('chat.you') : firstName}: ${content.replace(/\s+/g, ' ')}`;
+  return `${sender.id === userId ? i18n.t('chat.you') : firstName}: ${formatMessageExcerpt(message)}`;
+}
+
+/** Formats the start of a message on one line. */
+export function formatMessageExcerpt({ text, image }: ChatMessage): string {
+  const codePoints = [...text.replace(/\s+/g, ' ')];
+  const ellipsis = codePoints.length > MAX_EXCERPT_CODE_POINTS ? '…' : '';
+  const excerpt = codePoints.slice(0, MAX_EXCERPT_CODE_POINTS).join('') + ellipsis;
+  return image === null ? excerpt : `📷 ${excerpt || i18n.t('chat.photo')}`;
 }

@@ -10,8 +10,9 @@ import { useSession } from '../../hooks/session/useSession';
 import { useAdapters } from '../../hooks/useAdapters';
 import { type DisclosureProps, useDisclosure } from '../../hooks/useDisclosure';
 import type { UnsentMessage } from '../../services/chat/messageChannel';
+import { formatMessageExcerpt } from '../../utils/chatTexts';
 import { formatDateTime, getPhoneTimeZone } from '../../utils/dates';
-import { getDisplayName } from '../../utils/text';
+import { getDisplayName, joinFacts } from '../../utils/text';
 import { BlockDialog } from '../safety/BlockDialog';
 import { ReportSheet } from '../safety/ReportSheet';
 import { ActionSheet, type SheetAction } from '../ui/ActionSheet';
@@ -81,7 +82,7 @@ function SentMessageActions({
       <ActionSheet
         {...sheetProps}
         title={isOwn ? t('chat.you') : name}
-        subtitle={formatDateTime(message.createdAt, getPhoneTimeZone(), new Date())}
+        subtitle={joinFacts(formatDateTime(message.createdAt, getPhoneTimeZone(), new Date()), formatMessageExcerpt(message))}
         actions={[
           ...textActions,
           !isOwn && {

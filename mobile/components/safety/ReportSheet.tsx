@@ -9,13 +9,11 @@ import { useDraftForm } from '../../hooks/useDraftForm';
 import { getDisplayName } from '../../utils/text';
 import { Button } from '../ui/Button';
 import { ListCard } from '../ui/Card';
+import { CheckRow } from '../ui/CheckRow';
 import { type ControlProps, FormField } from '../ui/Field';
-import { Icon } from '../ui/Icon';
 import { Sheet, SheetBody, SheetFooter } from '../ui/Sheet';
 import { SwitchRow } from '../ui/SwitchRow';
-import { Text } from '../ui/Text';
 import { TextField } from '../ui/TextField';
-import { Touchable } from '../ui/Touchable';
 
 const reportFormSchema = reportDetailsSchema.extend({ shouldBlock: z.boolean() });
 
@@ -95,19 +93,7 @@ function ReasonPicker({ value, onChange }: ControlProps<ReportReason>): ReactNod
   return (
     <ListCard>
       {REPORT_REASONS.map((reason) => (
-        <Touchable
-          key={reason}
-          role="radio"
-          aria-checked={reason === value}
-          className="min-h-12 flex-row items-center gap-3 px-4 py-2"
-          onPress={() => onChange(reason)}
-        >
-          <Icon
-            name={reason === value ? 'radio-button-on' : 'radio-button-off'}
-            color={reason === value ? 'primary' : 'foreground-muted'}
-          />
-          <Text className="flex-1">{t(`safety.reasons.${reason}`)}</Text>
-        </Touchable>
+        <CheckRow key={reason} role="radio" title={t(`safety.reasons.${reason}`)} leading={null} isChecked={reason === value} onPress={() => onChange(reason)} />
       ))}
     </ListCard>
   );

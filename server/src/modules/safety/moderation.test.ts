@@ -5,6 +5,7 @@ import { join } from 'node:path';
 
 import { createFakeDependencies } from '@cinque/dev/fakes/server/fakeDependencies';
 import { createTestThread, sendTestMessage } from '@cinque/dev/testing/factories/chat';
+import { createTestPhoto } from '@cinque/dev/testing/factories/galleries';
 import { createTestMedia } from '@cinque/dev/testing/factories/media';
 import { createTestUser } from '@cinque/dev/testing/factories/users';
 import { setUpTestServer } from '@cinque/dev/testing/setUpTestServer';
@@ -70,6 +71,15 @@ describe('remove', () => {
     const { data } = await host.api.get(`/threads/${threadId}/messages`);
     expect(data.messages[0]).toMatchObject({ id: message.id, isDeleted: true });
     expect(await runCommand('reports')).not.toContain(reportId);
+  });
+
+  it('deletes a gallery photo', async () => {
+    const { match, host } = await createTestThread(server);
+    const key = await createTestPhoto(server, host, { ownerType: 'match', ownerId: match.id });
+
+    await runCommand('remove', 'photo', key);
+
+    expect((await host.api.get(`/media/${key}`)).status).toBe(404);
   });
 
   it("replaces a user's name", async () => {

@@ -1,6 +1,8 @@
 import { randomUUID } from 'node:crypto';
 
 import { createTestThread, sendTestMessage } from '@cinque/dev/testing/factories/chat';
+import { createTestPhoto } from '@cinque/dev/testing/factories/galleries';
+import { createTestMatch } from '@cinque/dev/testing/factories/matches';
 import { createTestMedia } from '@cinque/dev/testing/factories/media';
 import { createTestUser, createTestUsers } from '@cinque/dev/testing/factories/users';
 import { setUpTestServer } from '@cinque/dev/testing/setUpTestServer';
@@ -64,6 +66,23 @@ describe('POST /reports', () => {
     const response = await postReport(await createTestUser(server), 'message', message.id);
 
     expect(response.data.code).toBe('MESSAGE_NOT_FOUND');
+  });
+
+  it('names the uploader of a reported photo', async () => {
+    const { match, host, player } = await createTestThread(server);
+    const key = await createTestPhoto(server, player, { ownerType: 'match', ownerId: match.id });
+
+    await postReport(host, 'photo', key);
+
+    const [mail] = await deliverMailsAbout(key);
+    expect(mail.text).toContain(`Author:   ${player.id}`);
+  });
+
+  it('refuses a photo that the reporter cannot see', async () => {
+    const { match, host } = await createTestMatch(server, { visibility: 'private' });
+    const key = await createTestPhoto(server, host, { ownerType: 'match', ownerId: match.id });
+
+    expect((await postReport(await createTestUser(server), 'photo', key)).status).toBe(404);
   });
 
   it('refuses a media key that is not a gallery photo', async () => {
