@@ -2,6 +2,7 @@ import type { ServiceContext } from '@cinque/server/context';
 
 import { createFakeClock } from '../fakes/server/fakeClock';
 import { seedCompetitions } from './seedCompetitions';
+import { seedChat } from './seedChat';
 import type { SeedContext } from './seedContext';
 import { seedGalleries } from './seedGalleries';
 import { seedMatches } from './seedMatches';
@@ -18,6 +19,7 @@ const SEED_STEPS: ((context: SeedContext) => Promise<void>)[] = [
   seedMvp,
   seedCompetitions,
   seedGalleries,
+  seedChat,
 ];
 
 /** Fills an empty database with a busy week in Bologna. A database that has users is left unchanged. */

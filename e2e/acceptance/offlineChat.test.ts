@@ -33,7 +33,11 @@ test('acceptance 12: pending text and images survive a restart while offline', a
   openPhone,
 }) => {
   const { threadId, host, player } = await createTestThread(server);
-  const { page, setOnline } = await openPhone({ user: player, path: `/matches/${threadId}?tab=chat`, permissions: { photos: 'granted' } });
+  const { page, setOnline } = await openPhone({
+    user: player,
+    path: `/matches/${threadId}?tab=chat`,
+    permissions: { photos: 'granted' },
+  });
   await page.waitForFunction(() => localStorage.getItem('cache:query-cache.json')?.includes('"joined"'));
   await setOnline(false);
   await sendText(page, 'Found the ball');

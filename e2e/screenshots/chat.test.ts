@@ -17,13 +17,20 @@ const LONG_NAME = 'Mariavittoria Della Rovere Buoncompagnii';
 
 async function createConversations(server: TestServer) {
   server.clock.advanceBy({ days: -1 });
-  const { match, host, players } = await createTestMatch(server, { title: 'Thursday five', participantCount: 4 });
+  const { match, host, players } = await createTestMatch(server, {
+    title: 'Thursday five',
+    participantCount: 4,
+  });
   const { team } = await createTestTeam(server, { captain: host, members: players });
-  const { tournament, registeredTeams } = await createTestTournament(server, { organizer: host, registeredTeamCount: 2 });
+  const { tournament, registeredTeams } = await createTestTournament(server, {
+    organizer: host,
+    registeredTeamCount: 2,
+  });
 
   async function postMessage({ id: threadId }, sender, text, picture?) {
     server.clock.advanceBy({ minutes: 2 });
-    const imageKey = picture && (await uploadPicture(server.context, sender.id, 'chat_image', picture.drawSvg()));
+    const imageKey =
+      picture && (await uploadPicture(server.context, sender.id, 'chat_image', picture.drawSvg()));
     await sendTestMessage(server, { threadId, sender, text, imageKey });
   }
   await postMessage(team, players[1], 'The new shirts are here', DEMO_PICTURES.changingRoom);
@@ -31,7 +38,11 @@ async function createConversations(server: TestServer) {
   await postMessage(team, host, 'Now we only have to learn to defend corners');
   await postMessage(match, players[0], 'Pitch is booked. Whites against bibs, as usual.');
   server.clock.advanceBy({ hours: 23 });
-  await postMessage(tournament, registeredTeams[0].captain, 'Do back-passes follow the futsal laws on fifa.com?');
+  await postMessage(
+    tournament,
+    registeredTeams[0].captain,
+    'Do back-passes follow the futsal laws on fifa.com?',
+  );
   await postMessage(match, players[1], 'Who has the ball from last week?');
   await postMessage(match, host, "It's in my car ⚽");
   await (await createTestUser(server)).api.post(`/matches/${match.id}/participants`);
@@ -45,7 +56,11 @@ async function createConversations(server: TestServer) {
 
 test('Chats tab and conversations', async ({ server, openPhone }) => {
   const { host } = await createConversations(server);
-  const { page, setOnline } = await openPhone({ user: host, path: '/chats', permissions: { photos: 'granted' } });
+  const { page, setOnline } = await openPhone({
+    user: host,
+    path: '/chats',
+    permissions: { photos: 'granted' },
+  });
   await openLongPressMenu(getText(page, 'Coppa dei Portici'));
   await captureScreen(page, 'chat/list-menu');
   await pressButton(page, 'Mute chat');
@@ -168,8 +183,15 @@ test('suspended account', async ({ server, openPhone }) => {
 
 test('chat on a small phone', async ({ server, openPhone }) => {
   const sender = await createTestUser(server, { displayName: LONG_NAME });
-  const { team, captain } = await createTestTeam(server, { name: 'Polisportiva San Giovanni in Persiceto B', members: [sender] });
-  await sendTestMessage(server, { threadId: team.id, sender, text: 'Prenotate su https://example.com/prenotazioni/centro-sportivo-pontelungo?campo=2' });
+  const { team, captain } = await createTestTeam(server, {
+    name: 'Polisportiva San Giovanni in Persiceto B',
+    members: [sender],
+  });
+  await sendTestMessage(server, {
+    threadId: team.id,
+    sender,
+    text: 'Prenotate su https://example.com/prenotazioni/centro-sportivo-pontelungo?campo=2',
+  });
   const { page } = await openPhone({ user: captain, path: '/chats', isSmallItalian: true });
   await expect(getText(page, team.name)).toBeVisible();
   await captureScreen(page, 'chat/list-small');

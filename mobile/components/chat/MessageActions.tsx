@@ -82,7 +82,10 @@ function SentMessageActions({
       <ActionSheet
         {...sheetProps}
         title={isOwn ? t('chat.you') : name}
-        subtitle={joinFacts(formatDateTime(message.createdAt, getPhoneTimeZone(), new Date()), formatMessageExcerpt(message))}
+        subtitle={joinFacts(
+          formatDateTime(message.createdAt, getPhoneTimeZone(), new Date()),
+          formatMessageExcerpt(message),
+        )}
         actions={[
           ...textActions,
           !isOwn && {

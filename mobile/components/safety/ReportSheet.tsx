@@ -93,7 +93,14 @@ function ReasonPicker({ value, onChange }: ControlProps<ReportReason>): ReactNod
   return (
     <ListCard>
       {REPORT_REASONS.map((reason) => (
-        <CheckRow key={reason} role="radio" title={t(`safety.reasons.${reason}`)} leading={null} isChecked={reason === value} onPress={() => onChange(reason)} />
+        <CheckRow
+          key={reason}
+          role="radio"
+          title={t(`safety.reasons.${reason}`)}
+          leading={null}
+          isChecked={reason === value}
+          onPress={() => onChange(reason)}
+        />
       ))}
     </ListCard>
   );
