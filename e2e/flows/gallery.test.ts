@@ -5,6 +5,8 @@ import { getText, pressButton } from '../support/actions';
 import { expect, test } from '../support/fixtures';
 import { addGalleryPhotos, getPhotoTiles } from '../support/pictures';
 
+const PAGE_SIZE = 48;
+
 async function createGallery(server) {
   const { match, host, players } = await createTestMatch(server, { participantCount: 2 });
   return {
@@ -41,6 +43,25 @@ test('the viewer stays on its photo when another one is added', async ({ server,
   await expect(page.getByRole('dialog', { name: 'Photo viewer' })).toContainText(player.displayName);
 });
 
+test('swiping in the viewer continues into the next page', async ({ server, openPhone }) => {
+  const { host, owner, path } = await createGallery(server);
+  await Promise.all(Array.from({ length: PAGE_SIZE + 1 }, () => createTestPhoto(server, host, owner)));
+  const { page } = await openPhone({ user: host, path });
+  await getPhotoTiles(page).first().click();
+  for (let position = 1; position < PAGE_SIZE; position++) {
+    await getText(page, new RegExp(`^${position} of `)).waitFor();
+    await pressButton(page, 'Next photo');
+  }
+  await expect(getText(page, '48 of 49')).toBeVisible();
+
+  await page.mouse.move(340, 420);
+  await page.mouse.down();
+  await page.mouse.move(40, 420, { steps: 10 });
+  await page.mouse.up();
+
+  await expect(getText(page, '49 of 49')).toBeVisible();
+});
+
 test('a gallery of 500 photos opens with less than one page of thumbnails', async ({ server, openPhone }) => {
   const { host, owner, path } = await createGallery(server);
   for (let batchIndex = 0; batchIndex < 25; batchIndex++) {
@@ -50,5 +71,5 @@ test('a gallery of 500 photos opens with less than one page of thumbnails', asyn
   const { page } = await openPhone({ user: host, path });
 
   await expect(getPhotoTiles(page).nth(11).locator('img')).toBeVisible();
-  expect(await getPhotoTiles(page).count()).toBeLessThan(48);
+  expect(await getPhotoTiles(page).count()).toBeLessThan(PAGE_SIZE);
 });

@@ -68,10 +68,23 @@ test('filling the gallery of a match', async ({ server, openPhone }) => {
   await expect(getPhotoTiles(page)).toHaveCount(7);
   await captureScreen(page, 'gallery/grid');
 
-  await getPhotoTiles(page).nth(2).click();
-  await pressButton(page, 'Next photo');
-  await expect(getText(page, '4 of 7')).toBeVisible();
+  await page
+    .getByRole('button', { name: `Photo by ${players[0].displayName}` })
+    .first()
+    .click();
+  await expect(page.getByRole('dialog').locator('img').first()).toBeAttached();
   await captureScreen(page, 'gallery/viewer');
+  await page.mouse.dblclick(195, 420);
+  await expect
+    .poll(async () =>
+      Math.max(
+        ...(await page
+          .locator('img')
+          .evaluateAll((images) => images.map((image) => image.getBoundingClientRect().width))),
+      ),
+    )
+    .toBeGreaterThan(1000);
+  await captureScreen(page, 'gallery/viewer-zoomed');
   await pressButton(page, 'Share');
   await expect(getText(page, /^cinque-.*\.jpg$/)).toBeVisible();
   await captureScreen(page, 'gallery/share');

@@ -164,7 +164,7 @@ test('a large team on a small phone', async ({ server, openPhone }) => {
   await pressButton(page, 'Accetta');
   await captureScreen(page, 'teams/accept-small');
   await pressButton(page, 'Chiudi');
-  await getText(page, captain.displayName).scrollIntoViewIfNeeded();
+  await getText(page, 'Rosa 30').evaluate((heading) => heading.scrollIntoView());
   await captureScreen(page, 'teams/roster-small');
   await page.goto('/teams/new');
   await expect(getText(page, 'Crea squadra')).toBeVisible();

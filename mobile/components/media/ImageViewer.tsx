@@ -1,6 +1,6 @@
 import { useMutation } from '@tanstack/react-query';
 import { StatusBar } from 'expo-status-bar';
-import { type ReactElement, type ReactNode, useEffect, useRef } from 'react';
+import { type ReactElement, type ReactNode, type RefObject, useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -15,6 +15,7 @@ import { Text } from '../ui/Text';
 import { MediaImage } from './MediaImage';
 
 const PAGE_GAP = 16;
+const MAX_ZOOM_SCALE = 4;
 const RENDERED_PAGE_COUNT = 3;
 
 interface ViewerImage {
@@ -43,24 +44,11 @@ export function ImageViewer(props: ImageViewerProps): ReactNode {
   );
 }
 
-function ViewerContent({ images, visibleKey, onPageChange, onClose, children }: ImageViewerProps): ReactNode {
+function ViewerContent(props: ImageViewerProps): ReactNode {
+  const { images, visibleKey, onClose, children } = props;
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
-  const index = images.findIndex((image) => image.key === visibleKey);
-  const galleryRef = useRef<GalleryRefType>(null);
-  const galleryIndex = useRef(index);
-
-  // Gallery tracks an index, which points at another image after a photo is added or deleted before it.
-  useEffect(() => {
-    if (galleryIndex.current !== index) {
-      galleryRef.current?.setIndex(index);
-    }
-  }, [index]);
-
-  function changeIndex(newIndex: number): void {
-    galleryIndex.current = newIndex;
-    onPageChange?.(images[newIndex]?.key ?? visibleKey);
-  }
+  const { galleryRef, index, changeIndex } = useGalleryIndex(props);
 
   return (
     <View className="flex-1 bg-overlay">
@@ -70,6 +58,7 @@ function ViewerContent({ images, visibleKey, onPageChange, onClose, children }: 
         data={images}
         initialIndex={index}
         gap={PAGE_GAP}
+        maxScale={MAX_ZOOM_SCALE}
         windowSize={RENDERED_PAGE_COUNT}
         keyExtractor={({ key }) => key}
         renderItem={renderPage}
@@ -99,6 +88,41 @@ function ViewerContent({ images, visibleKey, onPageChange, onClose, children }: 
       )}
     </View>
   );
+}
+
+interface GalleryIndex {
+  galleryRef: RefObject<GalleryRefType | null>;
+  index: number;
+  changeIndex: (index: number) => void;
+}
+
+/** Keeps the index that `Gallery` holds in step with `visibleKey`, while images are added and deleted. */
+function useGalleryIndex({ images, visibleKey, onPageChange }: ImageViewerProps): GalleryIndex {
+  const index = images.findIndex((image) => image.key === visibleKey);
+  const galleryRef = useRef<GalleryRefType>(null);
+  const reportedIndex = useRef(index);
+  // `Gallery` keeps calling the `onIndexChange` of its first render.
+  const latestProps = useRef({ images, onPageChange });
+
+  useEffect(() => {
+    latestProps.current = { images, onPageChange };
+  }, [images, onPageChange]);
+
+  useEffect(() => {
+    if (reportedIndex.current !== index) {
+      galleryRef.current?.setIndex(index);
+    }
+  }, [index]);
+
+  function changeIndex(newIndex: number): void {
+    reportedIndex.current = newIndex;
+    const image = latestProps.current.images[newIndex];
+    if (image !== undefined) {
+      latestProps.current.onPageChange?.(image.key);
+    }
+  }
+
+  return { galleryRef, index, changeIndex };
 }
 
 function renderPage(image: ViewerImage): ReactElement {

@@ -33,7 +33,7 @@ export function Shirt({ kit, shirtNumber, size = 42 }: ShirtProps): ReactNode {
           d={OUTLINE_PATH}
           fill={kit.primaryColor}
           stroke={colors.foreground}
-          strokeOpacity={0.25}
+          strokeOpacity={0.35}
           strokeWidth={0.6}
           strokeLinejoin="round"
         />

@@ -1,10 +1,14 @@
 import type { ComponentProps, ReactNode } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { useTheme } from '../../hooks/useTheme';
-import { selectTextToken } from '../../utils/contrast';
+import { computeContrastRatio } from '../../utils/contrast';
 import { Banner } from '../ui/Banner';
 import { Crest } from '../ui/Crest';
+
+const MAX_LARGE_NAME_LENGTH = 22;
+const MIN_LARGE_WINDOW_HEIGHT = 640;
+const MIN_TRIM_CONTRAST_RATIO = 1.2;
 
 interface TeamBannerProps {
   team: ComponentProps<typeof Crest>['team'];
@@ -13,21 +17,25 @@ interface TeamBannerProps {
 
 export function TeamBanner({ team, subtitle }: TeamBannerProps): ReactNode {
   const { colors } = useTheme();
-  const contrastColor = colors[selectTextToken(team.primaryColor)];
+  const { height } = useWindowDimensions();
+  const isLarge = height >= MIN_LARGE_WINDOW_HEIGHT && team.name.length <= MAX_LARGE_NAME_LENGTH;
+  // A white trim would merge with a white band.
+  const isBandWhite = computeContrastRatio(team.secondaryColor, colors['on-dark']) < MIN_TRIM_CONTRAST_RATIO;
+  const trimColor = colors[isBandWhite ? 'on-bright' : 'on-dark'];
 
   return (
     // The border keeps the shape of a banner whose colour equals the surface.
     <View className="rounded-[17px] border border-border">
       <Banner
-        isLarge
+        isLarge={isLarge}
         title={team.name}
         subtitle={subtitle}
         backgroundColor={team.primaryColor}
         wideBandColor={team.secondaryColor}
-        narrowBandColor={contrastColor}
+        narrowBandColor={trimColor}
         emblem={
-          <View className="rounded-[18px] p-[3px]" style={{ backgroundColor: contrastColor }}>
-            <Crest team={team} size={58} />
+          <View className="rounded-[18px] p-[3px]" style={{ backgroundColor: trimColor }}>
+            <Crest team={team} size={isLarge ? 58 : 52} />
           </View>
         }
       />

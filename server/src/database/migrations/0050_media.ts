@@ -17,7 +17,7 @@ export async function up(database: Kysely<unknown>): Promise<void> {
       created_at timestamptz NOT NULL
     );
     CREATE INDEX ON media_files (uploader_id);
-    CREATE INDEX ON media_files (created_at) WHERE owner_id IS NULL;
+    CREATE INDEX ON media_files (owner_id, created_at);
 
     ALTER TABLE users ADD FOREIGN KEY (photo_key) REFERENCES media_files ON DELETE SET NULL;
     CREATE INDEX ON users (photo_key) WHERE photo_key IS NOT NULL;

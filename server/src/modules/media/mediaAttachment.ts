@@ -67,6 +67,19 @@ export async function deleteMedia(transaction: TransactionContext, keys: string[
   await enqueueJobs(transaction, mediaFileDeletionJob, deletedRows);
 }
 
+/** Deletes every file attached to the record `ownerId`, whatever its purpose. */
+export async function deleteMediaOfOwner(transaction: TransactionContext, ownerId: string): Promise<void> {
+  const rows = await transaction.database
+    .selectFrom('mediaFiles')
+    .select('key')
+    .where('ownerId', '=', ownerId)
+    .execute();
+  await deleteMedia(
+    transaction,
+    rows.map((row) => row.key),
+  );
+}
+
 export const unattachedMediaCleanupJob: RecurringJob = {
   name: 'delete-unattached-media',
   cron: '17 * * * *',

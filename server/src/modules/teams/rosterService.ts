@@ -4,7 +4,7 @@ import { ApiError } from '../../apiError';
 import type { TransactionContext } from '../../database/transaction';
 import { postSystemMessage } from '../chat/postSystemMessage';
 import { closeInviteCode } from '../invites/inviteService';
-import { deleteMedia } from '../media/mediaAttachment';
+import { deleteMediaOfOwner } from '../media/mediaAttachment';
 import { notifyUsers } from '../notifications/notifyUsers';
 import { assertRoleInSport, assertShirtNumberFree, getMember } from './memberChecks';
 import { listTeamMembers, updateMemberRow } from './memberQueries';
@@ -91,9 +91,7 @@ export async function leaveTeam(
 async function deleteTeam(transaction: TransactionContext, team: TeamRow): Promise<void> {
   await updateTeamRow(transaction.database, team.id, { deletedAt: transaction.clock.now() });
   await closeInviteCode(transaction, team.id);
-  if (team.crestKey !== null) {
-    await deleteMedia(transaction, [team.crestKey]);
-  }
+  await deleteMediaOfOwner(transaction, team.id);
   transaction.runAfterCommit(() => transaction.realtime.resetRoom({ topic: 'team', id: team.id }));
 }
 
