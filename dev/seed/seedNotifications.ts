@@ -9,21 +9,21 @@ import type { SeedContext } from './seedContext';
 
 const UNREAD_COUNT = 2;
 
-const { host, captain, player } = DEMO_USER_INDEXES;
+const { host, organizer, captain, player } = DEMO_USER_INDEXES;
 
 const DEMO_INVITATIONS = [
   { title: 'The weekly five', hostIndex: host, inviteeIndexes: [12], declinerIndexes: [9], ageMinutes: 300 },
   {
     title: 'Morning seven',
     hostIndex: 5,
-    inviteeIndexes: [player, 4, 9],
+    inviteeIndexes: [organizer, player, 4, 9],
     declinerIndexes: [4],
     ageMinutes: 140,
   },
   {
     title: 'Late-night futsal',
     hostIndex: 4,
-    inviteeIndexes: [captain, 5, 7],
+    inviteeIndexes: [host, captain, 5, 7],
     declinerIndexes: [],
     ageMinutes: 25,
   },

@@ -48,7 +48,7 @@ test('the Invite sheet while loading, offline and without contacts', async ({ se
   const failure = new Promise((resolve) => (failRequests = resolve));
   await page.route(/invitation-candidates/, (route) => failure.then(() => route.abort()));
 
-  await pressButton(page, /^Invite players/);
+  await pressButton(page, 'Invite');
   await expect(page.getByRole('progressbar', { name: 'Loading' })).toBeVisible();
   await captureScreen(page, 'invitations/sheet-loading');
 
@@ -92,7 +92,7 @@ test('an invitee answers Out and leaves a weekly series', async ({ server, openP
   await expect(getText(page, 'I’m in')).toBeVisible();
   await captureScreen(page, 'invitations/home-prompt');
 
-  await pressButton(page, /invited you to Thursday five/);
+  await pressButton(page, /Invitation: Thursday five/);
   await expect(getText(page, /In or out\?/)).toBeVisible();
   await captureScreen(page, 'invitations/match-prompt');
 
@@ -121,7 +121,7 @@ test('invitations on a small phone', async ({ server, openPhone }) => {
   await getText(page, 'Lista d’attesa').scrollIntoViewIfNeeded();
   await captureScreen(page, 'invitations/home-prompt-small');
 
-  await pressButton(page, /ti invita/);
+  await pressButton(page, /Invito:/);
   await expect(getText(page, /Ci sei\?/)).toBeVisible();
   await captureScreen(page, 'invitations/match-prompt-small');
 

@@ -7,28 +7,25 @@ import * as Notifications from 'expo-notifications';
 import { DEMO_USER_INDEXES, getDemoEmail } from '../../dev/seed/demoAccounts';
 import { createSession, renderApp } from './support/renderApp';
 
-async function renderAsHost(path = '/') {
-  const { session } = await createSession(getDemoEmail(DEMO_USER_INDEXES.host));
-  await renderApp({ session, path });
-}
-
 function buildNotification(route) {
   return { request: { content: { data: { route } } } };
 }
 
-it('opens the screen of the push that launched the app', async () => {
-  Notifications.getLastNotificationResponse.mockReturnValueOnce({
-    notification: buildNotification('/settings/notifications'),
-  });
+async function launchFromPush(route: string) {
+  const { session } = await createSession(getDemoEmail(DEMO_USER_INDEXES.host));
+  Notifications.getLastNotificationResponse.mockReturnValueOnce({ notification: buildNotification(route) });
+  await renderApp({ session });
+}
 
-  await renderAsHost();
+it('opens the screen of the push that launched the app', async () => {
+  await launchFromPush('/settings/notifications');
 
   expect(await screen.findByRole('switch', { name: 'Chat messages' })).toBeOnTheScreen();
 });
 
 it('shows a banner only for a push about another screen', async () => {
-  await renderAsHost('/notifications');
-  await screen.findAllByText(/rate your teammates/);
+  await launchFromPush('/notifications');
+  await screen.findByLabelText('Notification settings');
 
   const [{ handleNotification }] = Notifications.setNotificationHandler.mock.lastCall;
   const behaviors = await Promise.all(
@@ -45,7 +42,7 @@ it('uploads the token once the permission is granted, and again when it rotates'
     requestSpy.mock.calls.filter(([{ url }]) => url === '/me/push-device').map(([{ data }]) => data.token);
   Notifications.requestPermissionsAsync.mockResolvedValueOnce({ granted: true });
   Notifications.getDevicePushTokenAsync.mockResolvedValueOnce({ type: 'android', data: token });
-  await renderAsHost();
+  await launchFromPush('/settings/notifications');
 
   fireEvent.press(await screen.findByRole('button', { name: 'Notify me' }));
   await waitFor(() => expect(listUploadedTokens()).toEqual([token]));

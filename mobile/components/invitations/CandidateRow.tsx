@@ -5,9 +5,8 @@ import { useTranslation } from 'react-i18next';
 import { getDisplayName, joinFacts } from '../../utils/text';
 import { Avatar } from '../ui/Avatar';
 import { Badge } from '../ui/Badge';
-import { Icon } from '../ui/Icon';
+import { CheckRow } from '../ui/CheckRow';
 import { ListRow } from '../ui/ListRow';
-import { Touchable } from '../ui/Touchable';
 
 interface CandidateRowProps {
   candidate: InvitationCandidate;
@@ -30,18 +29,5 @@ export function CandidateRow({ candidate, isSelected, onPress }: CandidateRowPro
       <ListRow {...rowProps} trailing={<Badge tone={tone} label={t(`invitations.statuses.${status}`)} />} />
     );
   }
-  return (
-    <Touchable role="checkbox" aria-checked={isSelected} onPress={onPress}>
-      <ListRow
-        {...rowProps}
-        trailing={
-          <Icon
-            name={isSelected ? 'checkmark-circle' : 'ellipse-outline'}
-            size={26}
-            color={isSelected ? 'primary' : 'foreground-muted'}
-          />
-        }
-      />
-    </Touchable>
-  );
+  return <CheckRow {...rowProps} isChecked={isSelected} onPress={onPress} />;
 }

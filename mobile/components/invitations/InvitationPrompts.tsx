@@ -18,14 +18,12 @@ export function InvitationPrompts({ matches }: { matches: InvitedMatch[] }): Rea
   return matches.map((match) => (
     <PromptCard
       key={match.id}
-      title={t('invitations.promptTitle', {
-        name: getDisplayName(match.inviter),
-        title: getMatchTitle(match),
-      })}
+      title={t('invitations.promptTitle', { title: getMatchTitle(match) })}
       subtitle={joinFacts(
         formatDateTime(match.startsAt, match.venue.timeZone, now),
         formatTimeZoneNote(match.startsAt, match.venue),
         match.venue.name,
+        t('invitations.from', { name: getDisplayName(match.inviter) }),
       )}
       leading={<Avatar user={match.inviter} size={44} />}
       onPress={() => router.push(`/matches/${match.id}`)}

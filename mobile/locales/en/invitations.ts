@@ -1,6 +1,6 @@
 export const invitations = {
   title: 'Invite players',
-  entryHint: 'Teammates and people you’ve played with',
+  entryHint: 'Teammates and recent players',
   search: 'Search by name or team',
   shareLink: 'Share link',
   everyone: 'Everyone',
@@ -17,7 +17,8 @@ export const invitations = {
   noResults: 'Nobody by that name',
   noResultsMessage: 'You can still send them the link.',
   question: '{{name}} invited you. In or out?',
-  promptTitle: '{{name}} invited you to {{title}}',
+  promptTitle: 'Invitation: {{title}}',
+  from: 'from {{name}}',
   in: 'I’m in',
   joinWaitlist: 'Join waiting list',
   out: 'I’m out',

@@ -1,6 +1,6 @@
 export const invitations = {
   title: 'Invita giocatori',
-  entryHint: 'Compagni e persone con cui hai giocato',
+  entryHint: 'Compagni e giocatori recenti',
   search: 'Cerca nome o squadra',
   shareLink: 'Invia link',
   everyone: 'Tutti',
@@ -17,7 +17,8 @@ export const invitations = {
   noResults: 'Nessuno con questo nome',
   noResultsMessage: 'Puoi comunque inviare il link.',
   question: '{{name}} ti invita. Ci sei?',
-  promptTitle: '{{name}} ti invita: {{title}}',
+  promptTitle: 'Invito: {{title}}',
+  from: 'da {{name}}',
   in: 'Ci sono',
   joinWaitlist: 'Lista d’attesa',
   out: 'Non ci sono',

@@ -7,23 +7,23 @@ const UNKNOWN_TEAM_NAME = 'To be decided';
 export function buildEnglishBody(event: NotificationEvent, actorName: string): string {
   switch (event.type) {
     case 'match_invited':
-      return `${actorName} invited you. In or out? ${formatKickoffAndVenue(event.match, 'en')}`;
+      return `${actorName} invited you. In or out?\n${formatKickoffAndVenue(event.match, 'en')}`;
     case 'match_changed':
-      return `The match has moved: ${formatKickoffAndVenue(event.match, 'en')}`;
+      return `The match has moved.\n${formatKickoffAndVenue(event.match, 'en')}`;
     case 'match_cancelled':
-      return `The match is cancelled: ${formatKickoffAndVenue(event.match, 'en')}`;
+      return `The match is cancelled.\n${formatKickoffAndVenue(event.match, 'en')}`;
     case 'match_removed':
       return `${actorName} took you off the player list.`;
     case 'match_player_left':
-      return `${actorName} can no longer play: ${formatKickoffAndVenue(event.match, 'en')}`;
+      return `${actorName} can no longer play.\n${formatKickoffAndVenue(event.match, 'en')}`;
     case 'match_host_assigned':
-      return `You are now the host: ${formatKickoffAndVenue(event.match, 'en')}`;
+      return `You are now the host.\n${formatKickoffAndVenue(event.match, 'en')}`;
     case 'match_promoted':
-      return `A spot opened up and you’re in! ${formatKickoffAndVenue(event.match, 'en')}`;
+      return `A spot opened up and you’re in!\n${formatKickoffAndVenue(event.match, 'en')}`;
     case 'match_answer_reminder':
-      return `${actorName} is waiting for your answer. In or out? ${formatKickoffAndVenue(event.match, 'en')}`;
+      return `${actorName} is waiting for your answer. In or out?\n${formatKickoffAndVenue(event.match, 'en')}`;
     case 'match_kickoff_reminder':
-      return `You’re playing soon: ${formatKickoffAndVenue(event.match, 'en')}`;
+      return `You’re playing soon.\n${formatKickoffAndVenue(event.match, 'en')}`;
     case 'match_score_reminder':
       return 'How did it end? Enter the score so everyone can rate their teammates.';
     case 'match_finished':
@@ -65,7 +65,7 @@ export function buildEnglishBody(event: NotificationEvent, actorName: string): s
     case 'fixtures_delayed':
       return `The remaining matches start ${event.delayMinutes} min later.`;
     case 'fixture_moved':
-      return `${event.fixture.teamAName ?? UNKNOWN_TEAM_NAME} v ${event.fixture.teamBName ?? UNKNOWN_TEAM_NAME} has a new time or pitch: ${formatKickoff(event.startsAt, event.timeZone, 'en')}`;
+      return `${event.fixture.teamAName ?? UNKNOWN_TEAM_NAME} v ${event.fixture.teamBName ?? UNKNOWN_TEAM_NAME} has a new time or pitch.\n${formatKickoff(event.startsAt, event.timeZone, 'en')}`;
     case 'fixture_postponed':
       return `${event.fixture.teamAName ?? UNKNOWN_TEAM_NAME} v ${event.fixture.teamBName ?? UNKNOWN_TEAM_NAME} is postponed. A new date will follow.`;
     case 'fixture_paired':

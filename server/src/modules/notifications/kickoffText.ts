@@ -7,7 +7,8 @@ const DATE_LOCALES = { en: enGB, it };
 
 /** Formats as "Thu 14 Jan, 21:00". A notification may be read days later, so the date is never relative. */
 export function formatKickoff(startsAt: string, timeZone: string, language: Language): string {
-  return formatInTimeZone(startsAt, timeZone, 'EEE d MMM, HH:mm', { locale: DATE_LOCALES[language] });
+  const text = formatInTimeZone(startsAt, timeZone, 'EEE d MMM, HH:mm', { locale: DATE_LOCALES[language] });
+  return text.charAt(0).toUpperCase() + text.slice(1);
 }
 
 /** Formats as "Thu 14 Jan, 21:00 · Centro Sportivo Barca". */

@@ -60,7 +60,7 @@ export async function countUnreadNotifications(database: Database, userId: strin
     .selectFrom('notifications')
     .select((builder) => builder.fn.countAll<number>().as('unreadCount'))
     .where('userId', '=', userId)
-    .where('isRead', '=', sql.lit(false))
+    .where('isRead', '=', false)
     .executeTakeFirstOrThrow();
   return unreadCount;
 }
@@ -74,7 +74,7 @@ export async function updateNotificationsAsRead(
     .updateTable('notifications')
     .set({ isRead: true })
     .where('userId', '=', userId)
-    .where('isRead', '=', sql.lit(false))
+    .where('isRead', '=', false)
     .where('id', '<=', lastId)
     .execute();
 }

@@ -26,7 +26,9 @@ const TOURNAMENT_ROUTE_SUFFIXES: Partial<Record<NotificationType, string>> = {
 
 export function getNotificationTarget(event: NotificationEvent): NotificationTarget {
   if ('match' in event) {
-    return { kind: 'invite', recordId: event.match.id, route: `/matches/${event.match.id}` };
+    // A removed player can no longer view a private match, so their own match list opens instead.
+    const route = event.type === 'match_removed' ? '/matches' : `/matches/${event.match.id}`;
+    return { kind: 'invite', recordId: event.match.id, route };
   }
   if ('team' in event) {
     return { kind: 'invite', recordId: event.team.id, route: `/teams/${event.team.id}` };

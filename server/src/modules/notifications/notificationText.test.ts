@@ -40,7 +40,7 @@ describe('buildNotificationText', () => {
 
   it("gives the kick-off in the venue's time zone", () => {
     expect(buildNotificationText(buildEvent('match_changed'), actor, 'it').body).toBe(
-      'La partita è stata spostata: gio 15 lug, 21:00 · Arcoveggio',
+      'La partita è stata spostata.\nGio 15 lug, 21:00 · Arcoveggio',
     );
   });
 
@@ -58,6 +58,7 @@ describe('buildNotificationText', () => {
 describe('getNotificationTarget', () => {
   it.each([
     { type: 'match_cancelled', kind: 'invite', route: '/matches/m' },
+    { type: 'match_removed', kind: 'invite', route: '/matches' },
     { type: 'team_join_requested', kind: 'invite', route: '/teams/e' },
     { type: 'tournament_invited', kind: 'invite', route: '/tournaments/t' },
     { type: 'registration_submitted', kind: 'tournament', route: '/tournaments/t/console' },
