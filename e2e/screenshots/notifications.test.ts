@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 
 import { createTestMatch } from '@cinque/dev/testing/factories/matches';
 import { createTestNotification } from '@cinque/dev/testing/factories/notifications';
+import { createTestRegistration, createTestTournament } from '@cinque/dev/testing/factories/tournaments';
 import { createTestUser } from '@cinque/dev/testing/factories/users';
 import { subMinutes } from 'date-fns/subMinutes';
 
@@ -50,6 +51,17 @@ test('the notification list', async ({ server, openPhone }) => {
 
   await setOnline(true);
   await captureLoadingAndError(page, 'notifications/list', '**/api/notifications?*');
+});
+
+test('a document request opens the tournament with its prompt', async ({ server, openPhone }) => {
+  const { tournament } = await createTestTournament(server, { isOfficial: true });
+  const { members } = await createTestRegistration(server, tournament);
+  const { page } = await openPhone({ user: members[0], path: '/notifications' });
+
+  await pressButton(page, /needs your identity document/);
+
+  await expect(page.getByRole('button', { name: /^Add/ })).toBeVisible();
+  await captureScreen(page, 'notifications/document-request');
 });
 
 test('an empty notification list, and the toggles', async ({ server, openPhone }) => {

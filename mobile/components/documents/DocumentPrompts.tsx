@@ -4,16 +4,29 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useSetDocumentSharing } from '../../hooks/documents/useDocuments';
+import { useHome } from '../../hooks/home/useHome';
 import { useAdapters } from '../../hooks/useAdapters';
 import { PromptCard } from '../home/PromptCard';
 import { Button } from '../ui/Button';
 import { IconTile } from '../ui/IconTile';
 
 export function DocumentPrompts({ requests }: { requests: DocumentRequest[] }): ReactNode {
-  return requests.map((request) => <DocumentPrompt key={request.tournamentId} request={request} />);
+  return requests.map((request) => (
+    <DocumentPrompt
+      key={request.tournamentId}
+      request={request}
+      href={`/tournaments/${request.tournamentId}`}
+    />
+  ));
 }
 
-function DocumentPrompt({ request }: { request: DocumentRequest }): ReactNode {
+/** The user's open request for one tournament, whose screen the notification opens. */
+export function TournamentDocumentPrompt({ tournamentId }: { tournamentId: string }): ReactNode {
+  const request = useHome().data?.documentRequests.find((item) => item.tournamentId === tournamentId);
+  return request && <DocumentPrompt request={request} href="/settings/documents" />;
+}
+
+function DocumentPrompt({ request, href }: { request: DocumentRequest; href: string }): ReactNode {
   const { t } = useTranslation();
   const { toast } = useAdapters();
   const { tournamentId, tournamentName, status } = request;
@@ -30,7 +43,7 @@ function DocumentPrompt({ request }: { request: DocumentRequest }): ReactNode {
       title={t('documents.requestTitle')}
       subtitle={t('documents.requestHint', { tournamentName })}
       leading={<IconTile icon="id-card" tone="accent" />}
-      onPress={() => router.push(`/tournaments/${tournamentId}`)}
+      onPress={() => router.push(href)}
     >
       {status === 'missing' ? (
         <Button

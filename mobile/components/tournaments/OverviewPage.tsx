@@ -15,6 +15,7 @@ import { useTournament, useTournamentProgress } from '../../hooks/tournaments/us
 import { useNow } from '../../hooks/useNow';
 import { getDisplayName } from '../../utils/text';
 import { describeTournamentPhase, getTournamentSummary } from '../../utils/tournamentTexts';
+import { TournamentDocumentPrompt } from '../documents/DocumentPrompts';
 import { InvitePlayersCard } from '../invitations/InvitePlayersCard';
 import { InviteCodeCard } from '../invites/InviteCodeCard';
 import { TournamentHonours } from '../mvp/TournamentHonours';
@@ -47,6 +48,7 @@ export function OverviewPage({ tournament }: { tournament: TournamentDetail }): 
       <ScrollBody onRefresh={refetch}>
         <TournamentHonours tournament={tournament} />
         {isOrganizer(tournament, userId) && <ConsoleLink tournament={tournament} />}
+        {tournament.isOfficial && <TournamentDocumentPrompt tournamentId={tournament.id} />}
         <StatusCard tournament={tournament} />
         {isRegistering && <OwnRegistrations tournament={tournament} />}
         {!PRE_DRAW_STATUSES.includes(tournament.status) && <TopScorersSection tournament={tournament} />}
