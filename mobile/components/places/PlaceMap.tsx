@@ -30,6 +30,7 @@ export function PlaceMap({
 
   return (
     <View
+      testID="map-frame"
       className={clsx('overflow-hidden bg-map-land', className)}
       style={mapProps.isStatic && { pointerEvents: 'none' }}
       onLayout={({ nativeEvent }) => setSize(nativeEvent.layout)}

@@ -23,12 +23,15 @@ async function importPitchFile([filePath, ...extraArguments]: string[]): Promise
   try {
     await migrateDatabase(database);
     await loadBundledPlaces(database);
-    const { addedCount, matchedCount, remoteCount } = await database
+    const { skippedCount, addedCount, matchedCount, remoteCount } = await database
       .transaction()
       .execute((transaction) => importPitches(transaction, records));
     console.log(
       `Records read: ${records.length}. Venues added: ${addedCount}. Already listed: ${matchedCount}.`,
     );
+    if (skippedCount > 0) {
+      console.log(`Skipped, as private, not a pitch or for another sport: ${skippedCount}.`);
+    }
     if (remoteCount > 0) {
       console.log(
         `Skipped, with no town within ${ENCLOSING_CITY_RADIUS_KM} km: ${remoteCount}. Check for swapped coordinates.`,

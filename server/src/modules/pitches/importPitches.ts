@@ -16,6 +16,8 @@ import { normalizePitchRecords, type PitchRecord } from './pitchRecords';
 import { createSpatialIndex } from './spatialIndex';
 
 export interface PitchImportSummary {
+  /** Records that are private, not pitches, or for other sports. */
+  skippedCount: number;
   addedCount: number;
   /** Venues that were already listed. */
   matchedCount: number;
@@ -30,7 +32,8 @@ export async function importPitches(
 ): Promise<PitchImportSummary> {
   await lockPlaceData(transaction);
   const storedSites = await listStoredSites(transaction);
-  const sites = mergePitches(normalizePitchRecords(records), storedSites);
+  const pitches = normalizePitchRecords(records);
+  const sites = mergePitches(pitches, storedSites);
 
   const cityIndex = createSpatialIndex(await listCitiesInBox(transaction, computeCitySearchBox(sites)));
   const venues = sites.flatMap(
@@ -41,7 +44,7 @@ export async function importPitches(
   const storedIds = new Set(storedSites.map((site) => site.id));
   const matchedCount = venues.filter((venue) => storedIds.has(venue.id)).length;
   return {
-    addedCount: venues.length - matchedCount,
+    skippedCount: records.length - pitches.length, addedCount: venues.length - matchedCount,
     matchedCount,
     remoteCount: sites.length - venues.length,
   };

@@ -60,11 +60,13 @@ function addPitchToSite(site: Site, pitch: Pitch): void {
   site.sports = SPORTS.filter((sport) => site.sports.includes(sport) || pitch.sports.includes(sport));
 }
 
+/** Returns the nearest site that `pitch` can belong to, preferring a named one. */
 function findSite(siteIndex: SpatialIndex<Site>, pitch: Pitch): Site | undefined {
-  return siteIndex
+  const candidates = siteIndex
     .listWithinRadius(pitch, SAME_NAME_RADIUS_KM)
-    .sort((a, b) => computeDistanceKm(a, pitch) - computeDistanceKm(b, pitch))
-    .find((site) => computeDistanceKm(site, pitch) <= getMergeRadiusKm(site.name, pitch.name));
+    .filter((site) => computeDistanceKm(site, pitch) <= getMergeRadiusKm(site.name, pitch.name))
+    .sort((a, b) => computeDistanceKm(a, pitch) - computeDistanceKm(b, pitch));
+  return candidates.find((site) => site.name !== null) ?? candidates[0];
 }
 
 function getMergeRadiusKm(siteName: string | null, pitchName: string | null): number {

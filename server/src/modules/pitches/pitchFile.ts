@@ -23,9 +23,6 @@ const elementSchema = pointSchema.partial().extend({
 });
 const overpassReplySchema = z.object({ elements: z.array(elementSchema), remark: z.string().optional() });
 
-const PITCH_LEISURE_TAGS = ['pitch', 'sports_centre', 'sports_hall', 'stadium'];
-const CLOSED_ACCESS_TAGS = ['private', 'no'];
-
 /** Parses an Overpass JSON reply or NDJSON. Throws with the line or element of the first invalid record. */
 export function parsePitchFile(text: string): PitchRecord[] {
   return /"elements"\s*:/.test(text) ? parseOverpassReply(text) : parseLines(text);
@@ -47,10 +44,7 @@ function parseOverpassReply(text: string): PitchRecord[] {
   if (remark?.includes('error')) {
     throw new Error(`Overpass reply is incomplete: ${remark}`);
   }
-  return elements
-    .filter(({ tags }) => PITCH_LEISURE_TAGS.includes(tags.leisure ?? ''))
-    .filter(({ tags }) => !CLOSED_ACCESS_TAGS.includes(tags.access ?? ''))
-    .map(convertElement);
+  return elements.map(convertElement);
 }
 
 function convertElement(element: z.infer<typeof elementSchema>): PitchRecord {
@@ -68,6 +62,8 @@ function convertElement(element: z.infer<typeof elementSchema>): PitchRecord {
     latitude: lat,
     longitude: lon,
     sports: tags.sport?.split(/[;,]/) ?? [],
+    leisure: tags.leisure ?? '',
+    access: tags.access,
   };
 }
 
