@@ -14,7 +14,9 @@ async function renderDiscover() {
 it('pins the events around the position on the map', async () => {
   await renderDiscover();
 
-  fireEvent(await screen.findByTestId('map-frame'), 'layout', { nativeEvent: { layout: { width: 390, height: 290 } } });
+  fireEvent(await screen.findByTestId('map-frame'), 'layout', {
+    nativeEvent: { layout: { width: 390, height: 290 } },
+  });
 
   expect(await screen.findAllByLabelText(/^Centro Sportivo .+, /)).not.toHaveLength(0);
 });

@@ -13,7 +13,10 @@ afterEach(() => jest.useRealTimers());
 it('prefers a recent fix to a new one', async () => {
   getLastKnownPositionAsync.mockResolvedValueOnce({ coords: { latitude: 45, longitude: 9, speed: 0 } });
 
-  expect(await nativeGeolocation.getPosition()).toEqual({ status: 'found', position: { latitude: 45, longitude: 9 } });
+  expect(await nativeGeolocation.getPosition()).toEqual({
+    status: 'found',
+    position: { latitude: 45, longitude: 9 },
+  });
 });
 
 it.each(['undetermined', 'denied'])('reports the permission status %s without prompting', async (status) => {

@@ -31,7 +31,10 @@ it('moves the camera when the centre changes', () => {
 
   screen.rerender(buildMap({ center: { latitude: 41.9, longitude: 12.5 } }));
 
-  expect(animateToRegion).toHaveBeenLastCalledWith(expect.objectContaining({ latitude: 41.9 }), expect.any(Number));
+  expect(animateToRegion).toHaveBeenLastCalledWith(
+    expect.objectContaining({ latitude: 41.9 }),
+    expect.any(Number),
+  );
 });
 
 it('leaves the camera alone when only the pins change', () => {

@@ -56,12 +56,17 @@ describe('a record', () => {
     expect(await listVenues()).toMatchObject([{ name }]);
   });
 
-  it.each([{ sports: ['tennis'] }, { access: 'private' }, { leisure: 'park' }])('%j is skipped', async (record) => {
-    expect(await importRecords(record)).toMatchObject({ addedCount: 0, skippedCount: 1 });
-  });
+  it.each([{ sports: ['tennis'] }, { access: 'private' }, { leisure: 'park' }])(
+    '%j is skipped',
+    async (record) => {
+      expect(await importRecords(record)).toMatchObject({ addedCount: 0, skippedCount: 1 });
+    },
+  );
 
   it('is read whatever the case and spacing of its tags', async () => {
-    expect(await importRecords({ leisure: 'Sports_Centre ', sports: [' SOCCER'] })).toMatchObject({ addedCount: 1 });
+    expect(await importRecords({ leisure: 'Sports_Centre ', sports: [' SOCCER'] })).toMatchObject({
+      addedCount: 1,
+    });
   });
 
   it('without a sport or a pitch nearby is not listed', async () => {

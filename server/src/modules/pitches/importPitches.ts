@@ -44,7 +44,8 @@ export async function importPitches(
   const storedIds = new Set(storedSites.map((site) => site.id));
   const matchedCount = venues.filter((venue) => storedIds.has(venue.id)).length;
   return {
-    skippedCount: records.length - pitches.length, addedCount: venues.length - matchedCount,
+    skippedCount: records.length - pitches.length,
+    addedCount: venues.length - matchedCount,
     matchedCount,
     remoteCount: sites.length - venues.length,
   };

@@ -64,5 +64,8 @@ export function normalizePitchRecords(records: readonly PitchRecord[]): Pitch[] 
 }
 
 function isPublicPitch({ leisure = 'pitch', access = '' }: PitchRecord): boolean {
-  return PITCH_LEISURE_TAGS.includes(foldSearchText(leisure)) && !CLOSED_ACCESS_TAGS.includes(foldSearchText(access));
+  return (
+    PITCH_LEISURE_TAGS.includes(foldSearchText(leisure)) &&
+    !CLOSED_ACCESS_TAGS.includes(foldSearchText(access))
+  );
 }
