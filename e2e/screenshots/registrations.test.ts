@@ -1,0 +1,183 @@
+import { TEAM_COLORS } from '@cinque/core';
+import { createTestDocuments } from '@cinque/dev/testing/factories/documents';
+import { createTestTeam } from '@cinque/dev/testing/factories/teams';
+import { createTestRegistration, createTestTournament } from '@cinque/dev/testing/factories/tournaments';
+import { createTestUser } from '@cinque/dev/testing/factories/users';
+
+import { getField, getText, openTab, pressButton } from '../support/actions';
+import { expect, test } from '../support/fixtures';
+import { captureLoadingAndError, captureScreen } from '../support/screenshots';
+import {
+  chooseMenuAction,
+  createIncompleteRegistration,
+  fillDocumentForm,
+  pressRow,
+} from '../support/tournaments';
+
+test('register and withdraw a team', async ({ server, openPhone }) => {
+  const { tournament } = await createTestTournament(server, {
+    format: 'mixed',
+    teamSize: 5,
+    registeredTeamCount: 3,
+  });
+  const captain = await createTestUser(server);
+  const { page } = await openPhone({ user: captain, path: `/tournaments/${tournament.id}` });
+  await expect(page.getByRole('button', { name: 'Register a team' })).toBeVisible();
+  await captureScreen(page, 'registrations/overview');
+  await pressButton(page, 'Register a team');
+  await expect(getText(page, 'Only a captain can register')).toBeVisible();
+  await captureScreen(page, 'registrations/no-team');
+
+  const { members } = await createTestTeam(server, {
+    captain,
+    name: 'Borgo City',
+    primaryColor: TEAM_COLORS.azure,
+    memberCount: 7,
+  });
+  await pressButton(page, 'Back');
+  await openTab(page, 'Teams');
+  await pressButton(page, 'Register a team');
+  await page.getByRole('checkbox', { name: members[1].displayName }).click();
+  await captureScreen(page, 'registrations/register');
+  await pressButton(page, 'Register team');
+  await expect(getText(page, /^Waiting for an organizer/)).toBeVisible();
+  await captureScreen(page, 'registrations/squad-pending');
+
+  await pressButton(page, 'Edit squad');
+  await page.getByRole('checkbox', { name: members[1].displayName }).click();
+  await captureScreen(page, 'registrations/edit-squad');
+  await pressButton(page, 'Save');
+  await pressButton(page, 'Back');
+  await expect(getText(page, '7 players')).toBeVisible();
+  await captureScreen(page, 'registrations/teams');
+
+  await pressRow(page, 'Borgo City');
+  await chooseMenuAction(page, 'Withdraw team');
+  await captureScreen(page, 'registrations/withdraw');
+  await pressButton(page, 'Withdraw team');
+  await expect(page.getByRole('button', { name: 'Register a team' })).toBeVisible();
+});
+
+test('review an official tournament', async ({ server, openPhone }) => {
+  const coOrganizers = [await createTestUser(server, { displayName: 'Sara Conti' })];
+  const { tournament, organizer, captain, members } = await createIncompleteRegistration(server, {
+    teamSize: 5,
+    registeredTeamCount: 6,
+    coOrganizers,
+  });
+  const savena = await createTestRegistration(server, tournament, {
+    name: 'Savena United',
+    primaryColor: TEAM_COLORS.green,
+    secondaryColor: TEAM_COLORS.white,
+  });
+  for (const player of [savena.captain, ...savena.members]) {
+    await createTestDocuments(server, player, { shareWithTournamentId: tournament.id });
+  }
+  await members[0].api.delete(`/tournaments/${tournament.id}/document-consent`);
+  const { page } = await openPhone({ user: organizer, path: `/tournaments/${tournament.id}/console` });
+
+  await pressButton(page, 'Approve Cirenaica FC');
+  await expect(getText(page, /^Can't approve yet/)).toBeVisible();
+  await captureScreen(page, 'registrations/console');
+  await pressButton(page, 'Refuse Cirenaica FC');
+  await page.getByRole('radio', { name: 'Documents missing' }).click();
+  await captureScreen(page, 'registrations/refuse');
+  await pressButton(page, 'Close');
+
+  await pressRow(page, 'Review documents');
+  await expect(getText(page, 'Not shared')).toBeVisible();
+  await captureScreen(page, 'documents/review');
+  await pressRow(page, 'Cirenaica FC');
+  await expect(getText(page, 'Paolo Greco')).toBeVisible();
+  await captureScreen(page, 'documents/squad');
+  await pressButton(page, 'Remind');
+  await expect(getText(page, 'Reminder sent to 2 players')).toBeVisible();
+  await pressRow(page, captain.displayName);
+  await expect(getText(page, 'CA48213KX')).toBeVisible();
+  await captureScreen(page, 'documents/player');
+
+  await captain.api.delete(`/tournaments/${tournament.id}/document-consent`);
+  await expect(getText(page, "These documents aren't shared with you.")).toBeVisible();
+  await captureScreen(page, 'documents/player-not-shared');
+});
+
+test('my documents', async ({ server, openPhone }) => {
+  const {
+    tournament,
+    organizer,
+    playerWithoutDocuments: player,
+  } = await createIncompleteRegistration(server);
+  const { page } = await openPhone({
+    user: player,
+    path: '/settings/documents/views',
+    permissions: { camera: 'granted' },
+  });
+  await expect(getText(page, 'Nobody has viewed them')).toBeVisible();
+  await captureScreen(page, 'documents/views-empty');
+  await page.goto('/settings');
+  await pressRow(page, 'My documents');
+  await expect(getText(page, 'No documents on file')).toBeVisible();
+  await captureScreen(page, 'documents/empty');
+
+  await page.goto('/');
+  await expect(getText(page, 'Share your documents')).toBeVisible();
+  await captureScreen(page, 'documents/home-prompt');
+  await pressButton(page, 'Add documents');
+  await expect(getField(page, 'Tax code')).toBeVisible();
+  await captureScreen(page, 'documents/form');
+  await fillDocumentForm(page, { documentNumber: 'CA48213KX', taxCode: 'RSSMRA85T10A562X' });
+  await pressButton(page, 'Save and share');
+  await expect(page.getByRole('alert')).toBeVisible();
+  await captureScreen(page, 'documents/form-invalid');
+  await getField(page, 'Tax code').fill('RSSMRA85T10A562S');
+  await pressButton(page, 'Save and share');
+  await expect(getText(page, /^Shared with the organizers/)).toBeVisible();
+
+  const { data: documents } = await organizer.api.get(
+    `/tournaments/${tournament.id}/players/${player.id}/documents`,
+  );
+  await organizer.api.get(`/media/${documents.imageKey}/link`);
+  await page.goto('/settings/documents');
+  await expect(page.getByRole('switch')).toBeChecked();
+  await captureScreen(page, 'documents/own');
+  await pressButton(page, 'Show photo');
+  await expect(page.getByRole('img', { name: 'Document photo' })).toHaveJSProperty('complete', true);
+  await captureScreen(page, 'documents/photo');
+  await pressButton(page, 'Close');
+  await pressRow(page, 'Who viewed my documents');
+  await expect(getText(page, 'Photo')).toBeVisible();
+  await captureScreen(page, 'documents/views');
+
+  await pressButton(page, 'Back');
+  await chooseMenuAction(page, 'Delete documents');
+  await captureScreen(page, 'documents/delete');
+  await pressButton(page, 'Delete documents');
+  await expect(getText(page, 'No documents on file')).toBeVisible();
+  await captureLoadingAndError(page, 'documents/own', '**/api/me/documents');
+});
+
+test('an official squad with long names on a small phone', async ({ server, openPhone }) => {
+  const { tournament, organizer } = await createTestTournament(server, {
+    name: 'Memorial Gianfranco Bentivoglio Pallavic',
+    isOfficial: true,
+  });
+  const player = await createTestUser(server, { displayName: 'Massimiliano Della Rovere Montefeltro Jr' });
+  const teamName = 'Polisportiva Dilettantistica San Ruffill';
+  const { captain } = await createTestRegistration(server, tournament, { name: teamName, members: [player] });
+  await createTestDocuments(server, player);
+  const { page } = await openPhone({
+    user: organizer,
+    path: `/tournaments/${tournament.id}/console`,
+    isSmallItalian: true,
+  });
+
+  await pressButton(page, `Approva ${teamName}`);
+  await expect(getText(page, /^Non puoi ancora approvare/)).toBeVisible();
+  await captureScreen(page, 'registrations/console-small');
+  await pressRow(page, teamName);
+  await expect(getText(page, captain.displayName)).toBeVisible();
+  await captureScreen(page, 'documents/squad-small');
+  await page.goto('/settings/documents/edit');
+  await expect(getField(page, 'Codice fiscale')).toBeVisible();
+  await captureScreen(page, 'documents/form-small');
+});
