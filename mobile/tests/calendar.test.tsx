@@ -25,6 +25,8 @@ it('suggests copying the link if no app opens it', async () => {
   await pressSubscribe();
 
   await waitFor(() =>
-    expect(Snackbar.show).toHaveBeenCalledWith(expect.objectContaining({ text: expect.stringContaining('Copy the link') })),
+    expect(Snackbar.show).toHaveBeenCalledWith(
+      expect.objectContaining({ text: expect.stringContaining('Copy the link') }),
+    ),
   );
 });

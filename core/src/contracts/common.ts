@@ -21,6 +21,9 @@ export type Visibility = z.infer<typeof visibilitySchema>;
 /** An ISO 8601 instant in the years 2000 to 2099. */
 export const instantSchema = z.iso.datetime({ offset: true }).startsWith('20');
 
+/** A calendar date (yyyy-MM-dd) in the years 2000 to 2099. */
+export const localDateSchema = z.iso.date().startsWith('20');
+
 /** Spread into the schema of a create request; a repeated `idempotencyKey` returns the first result. */
 export const idempotencyShape = { idempotencyKey: idSchema };
 

@@ -1,6 +1,6 @@
 import * as z from 'zod';
 
-import { idempotencyShape, instantSchema } from './common';
+import { idempotencyShape, instantSchema, localDateSchema } from './common';
 
 export const MAX_PITCH_COUNT = 32;
 export const MIN_FIXTURE_MINUTES = 5;
@@ -15,7 +15,6 @@ export const MAX_SKIPPED_DATE_COUNT = 60;
 export const WEEKDAYS = [1, 2, 3, 4, 5, 6, 0] as const;
 export type Weekday = (typeof WEEKDAYS)[number];
 
-const localDateSchema = z.iso.date().startsWith('20');
 const localTimeSchema = z.iso.time({ precision: -1 });
 const pitchNumberSchema = z.int().min(1).max(MAX_PITCH_COUNT);
 const durationSchema = z.int().min(MIN_FIXTURE_MINUTES).max(MAX_FIXTURE_MINUTES);

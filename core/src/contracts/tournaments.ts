@@ -6,6 +6,7 @@ import {
   idSchema,
   instantSchema,
   levelSchema,
+  localDateSchema,
   MAX_NAME_LENGTH,
   sportSchema,
   type VersionedRecord,
@@ -20,8 +21,6 @@ export const MAX_TOURNAMENT_TEAMS = 64;
 export const MAX_TEAM_SIZE = 30;
 export const MAX_ORGANIZER_COUNT = 10;
 const MAX_FILE_NAME_LENGTH = 255;
-
-const tournamentDateSchema = z.iso.date().startsWith('20');
 
 export const tournamentSettingsSchema = z.object({
   name: createSingleLineSchema(MAX_NAME_LENGTH).min(1),
@@ -41,8 +40,8 @@ export const tournamentSettingsSchema = z.object({
   visibility: visibilitySchema,
   registrationDeadline: instantSchema,
   /** A calendar date at the venue. */
-  startDate: tournamentDateSchema,
-  endDate: tournamentDateSchema,
+  startDate: localDateSchema,
+  endDate: localDateSchema,
   venueId: idSchema,
 });
 export type TournamentSettings = z.infer<typeof tournamentSettingsSchema>;
