@@ -1,7 +1,7 @@
 import { ORGANIZER_STEPS, type TournamentDetail } from '@cinque/core';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { useTournamentProgress } from '../../hooks/tournaments/useTournaments';
 import { useNow } from '../../hooks/useNow';
@@ -12,24 +12,31 @@ import { IconTile } from '../ui/IconTile';
 import { ProgressSegments } from '../ui/ProgressSegments';
 import { Text } from '../ui/Text';
 
+// Below this width, divided by the text scale, the badge moves under the name.
+const MIN_WIDTH_FOR_SIDE_BADGE = 360;
+
 export function ProgressCard({ tournament }: { tournament: TournamentDetail }): ReactNode {
   const { t } = useTranslation();
   const now = useNow();
   const { phase, step } = useTournamentProgress(tournament);
   const stepCount = ORGANIZER_STEPS.length;
   const completedCount = step === null ? stepCount : ORGANIZER_STEPS.indexOf(step);
+  const { width, fontScale } = useWindowDimensions();
+  const isNarrow = width / fontScale < MIN_WIDTH_FOR_SIDE_BADGE;
+  const badge = tournament.isOfficial && <Badge tone="accent" label={t('tournaments.official')} />;
 
   return (
     <Card className="gap-3">
       <View className="flex-row items-center gap-3">
         <IconTile icon="trophy" />
-        <View className="flex-1 gap-0.5">
+        <View className="flex-1 items-start gap-0.5">
           <Text weight="semibold" numberOfLines={2}>
             {tournament.name}
           </Text>
           <Text variant="meta">{describeTournamentPhase(tournament, phase, now)}</Text>
+{isNarrow && badge}
         </View>
-        {tournament.isOfficial && <Badge tone="accent" label={t('tournaments.official')} />}
+        {!isNarrow && badge}
       </View>
       {phase !== 'cancelled' && (
         <ProgressSegments

@@ -7,11 +7,14 @@ import {
 } from '@cinque/core';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import * as z from 'zod';
 
+import type { LocalImage } from '../../adapters/localFiles';
 import { useSaveDocuments } from '../../hooks/documents/useDocuments';
 import { useUpload } from '../../hooks/media/useUpload';
 import { useAdapters } from '../../hooks/useAdapters';
 import { useDraftForm } from '../../hooks/useDraftForm';
+import { i18n } from '../../locales/i18n';
 import { navigateBack } from '../../utils/navigation';
 import { Button } from '../ui/Button';
 import { FormField } from '../ui/Field';
@@ -22,7 +25,7 @@ import { SegmentedControl } from '../ui/SegmentedControl';
 import { TextField } from '../ui/TextField';
 import { DocumentPhotoField } from './DocumentPhotoField';
 
-const formSchema = documentFieldsSchema.extend({ imageKey: idSchema.nullable().pipe(idSchema) });
+const formSchema = documentFieldsSchema.extend({ imageKey: idSchema.nullable().pipe(z.string({ error: () => i18n.t('documents.photoRequired') })) });
 
 // These keep the values out of the keyboard's dictionary and the system's autofill store.
 const SENSITIVE_INPUT_PROPS = {
@@ -52,6 +55,12 @@ export function DocumentForm({ documents, request }: DocumentFormProps): ReactNo
   });
   const upload = useUpload('document', (key) => form.setValue('imageKey', key, { shouldValidate: true }));
   const typeOptions = DOCUMENT_TYPES.map((value) => ({ value, label: t(`documents.types.${value}`) }));
+
+  function replacePhoto(image: LocalImage): void {
+    // If this upload fails, the form must not save the previous photo in its place.
+    form.setValue('imageKey', null);
+    upload.start(image);
+  }
 
   function closeForm(): void {
     form.discardDraft();
@@ -92,7 +101,7 @@ export function DocumentForm({ documents, request }: DocumentFormProps): ReactNo
         </FormField>
         <FormField control={control} name="imageKey" label={t('documents.photo')}>
           {({ value, hasError }) => (
-            <DocumentPhotoField upload={upload} hasPhoto={value !== null} hasError={hasError} />
+            <DocumentPhotoField upload={upload} hasPhoto={value !== null} hasError={hasError} onPicked={replacePhoto} />
           )}
         </FormField>
       </ScrollBody>

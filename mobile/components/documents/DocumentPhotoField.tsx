@@ -3,6 +3,7 @@ import { Image } from 'expo-image';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import type { LocalImage } from '../../adapters/localFiles';
 import type { Upload } from '../../hooks/media/useUpload';
 import { useDisclosure } from '../../hooks/useDisclosure';
 import { ImageSourceSheet } from '../media/ImageSourceSheet';
@@ -17,9 +18,10 @@ interface DocumentPhotoFieldProps {
   upload: Upload;
   hasPhoto: boolean;
   hasError?: boolean;
+  onPicked: (image: LocalImage) => void;
 }
 
-export function DocumentPhotoField({ upload, hasPhoto, hasError }: DocumentPhotoFieldProps): ReactNode {
+export function DocumentPhotoField({ upload, hasPhoto, hasError, onPicked }: DocumentPhotoFieldProps): ReactNode {
   const { t } = useTranslation();
   const sourceSheet = useDisclosure();
   const label = t(hasPhoto ? 'documents.changePhoto' : 'documents.addPhoto');
@@ -51,7 +53,7 @@ export function DocumentPhotoField({ upload, hasPhoto, hasError }: DocumentPhoto
         {...sourceSheet.props}
         title={t('documents.photo')}
         purpose="document"
-        onPicked={upload.start}
+        onPicked={onPicked}
       />
     </>
   );

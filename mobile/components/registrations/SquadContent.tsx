@@ -59,7 +59,7 @@ export function SquadContent({
         <TeamBanner team={registration} subtitle={tournament.name} />
         {status !== 'approved' && (
           <Notice
-            tone={REGISTRATION_TONES[status]}
+            tone={REGISTRATION_TONES[status]} icon={status === 'pending' ? 'hourglass-outline' : undefined}
             message={t(`registrations.statusNotice.${status}`, { reason: refusalReason })}
           />
         )}

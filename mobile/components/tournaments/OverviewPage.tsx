@@ -79,7 +79,7 @@ export function OverviewPage({ tournament }: { tournament: TournamentDetail }): 
           </ListCard>
         </Section>
       </ScrollBody>
-      {isRegistering && <RegisterFooter tournament={tournament} />}
+      {isRegistering && !isOrganizer(tournament, userId) && <RegisterFooter tournament={tournament} />}
     </>
   );
 }

@@ -1,9 +1,9 @@
 import type { NamedTeamsRequest, RegisterTeamRequest, Registration, TournamentDetail } from '@cinque/core';
 import type { QueryKey, UseQueryResult } from '@tanstack/react-query';
+import { router } from 'expo-router';
 import { useEffect } from 'react';
 
 import { cacheRecord } from '../../services/recordCache';
-import { navigateBack } from '../../utils/navigation';
 import { useSession } from '../session/useSession';
 import { type ApiMutation, useApiMutation } from '../useApiMutation';
 import { useApiQuery } from '../useApiQuery';
@@ -69,7 +69,7 @@ export function useRenameNamedTeam(key: RegistrationKey): ApiMutation<Tournament
 export function useWithdrawRegistration(key: RegistrationKey): ApiMutation<void> {
   return useApiMutation({
     sendRequest: (api) => api.delete(getRegistrationPath(key)),
-    onSuccess: navigateBack,
+    onSuccess: () => router.dismissTo(`/tournaments/${key.tournamentId}?tab=teams`),
   });
 }
 

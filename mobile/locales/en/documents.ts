@@ -4,7 +4,7 @@ export const documents = {
   emptyTitle: 'No documents on file',
   encrypted: 'Encrypted',
   privacy:
-    'They are stored encrypted. Organizers of an official tournament can read them only after you share, and you see every time they do.',
+    'Documents are stored encrypted. Organizers of an official tournament can read them only after you share, and you see every time they do.',
   type: 'Document',
   types: { id_card: 'ID card', passport: 'Passport', licence: 'Licence' },
   typeNames: { id_card: 'Identity card', passport: 'Passport', licence: 'Driving licence' },
@@ -12,6 +12,7 @@ export const documents = {
   taxCode: 'Tax code',
   taxCodeHint: 'Your codice fiscale, or your own country’s tax number.',
   photo: 'Document photo',
+  photoRequired: 'Add a photo of the document.',
   addPhoto: 'Add a photo',
   addPhotoHint: 'The side with your name, all four corners in view',
   changePhoto: 'Change photo',

@@ -47,9 +47,9 @@ export const tournamentPhases = {
 };
 
 export const tournamentFormats = {
-  groups: { label: 'Group stage', description: 'Everyone plays everyone. The table decides.' },
-  knockout: { label: 'Knockout', description: 'Lose and you are out. Top seeds get the byes.' },
-  mixed: { label: 'Groups + knockout', description: 'The best of each group go into a bracket.' },
+  groups: { label: 'Group stage', description: 'Everyone plays everyone' },
+  knockout: { label: 'Knockout', description: 'Lose and you are out' },
+  mixed: { label: 'Groups + knockout', description: 'The best go on to a bracket' },
 };
 
 export const tournamentForm = {

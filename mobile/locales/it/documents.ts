@@ -4,7 +4,7 @@ export const documents = {
   emptyTitle: 'Nessun documento caricato',
   encrypted: 'Cifrato',
   privacy:
-    'Sono conservati cifrati. Gli organizzatori di un torneo ufficiale li leggono solo se li condividi, e tu vedi ogni accesso.',
+    'I documenti sono cifrati. Gli organizzatori di un torneo ufficiale li leggono solo se li condividi, e tu vedi ogni accesso.',
   type: 'Documento',
   types: { id_card: "Carta d'id.", passport: 'Passaporto', licence: 'Patente' },
   typeNames: { id_card: "Carta d'identità", passport: 'Passaporto', licence: 'Patente di guida' },
@@ -12,6 +12,7 @@ export const documents = {
   taxCode: 'Codice fiscale',
   taxCodeHint: 'Il codice fiscale, o l’equivalente del tuo Paese.',
   photo: 'Foto del documento',
+  photoRequired: 'Aggiungi una foto del documento.',
   addPhoto: 'Aggiungi una foto',
   addPhotoHint: 'Il lato con il tuo nome, con i quattro angoli visibili',
   changePhoto: 'Cambia foto',

@@ -47,12 +47,12 @@ export const tournamentPhases = {
 };
 
 export const tournamentFormats = {
-  groups: { label: 'Gironi', description: 'Tutti contro tutti. Decide la classifica.' },
+  groups: { label: 'Gironi', description: 'Tutti contro tutti' },
   knockout: {
     label: 'Eliminazione diretta',
-    description: 'Chi perde esce. I bye vanno alle teste di serie.',
+    description: 'Chi perde esce',
   },
-  mixed: { label: 'Gironi + eliminazione', description: 'Le migliori di ogni girone vanno al tabellone.' },
+  mixed: { label: 'Gironi + eliminazione', description: 'Le migliori vanno al tabellone' },
 };
 
 export const tournamentForm = {

@@ -71,8 +71,8 @@ export function renameNamedTeam(
   return runInTransaction(context, async (transaction) => {
     const { database } = transaction;
     assertTournamentStatus(await lockTournamentAsOrganizer(database, input), ACTIVE_TOURNAMENT_STATUSES);
-    const { teamId } = await getRegistrationRow(database, input);
-    if (teamId !== null) {
+    const { teamId, captainId } = await getRegistrationRow(database, input);
+    if (captainId !== null) {
       throw new ApiError(
         409,
         'REGISTERED_TEAM_NOT_RENAMABLE',

@@ -12,6 +12,7 @@ export interface RegistrationAction extends TournamentAction {
   registrationId: string;
 }
 
+/** `captainId` is null for a team added by name and for a deleted one. */
 export async function getRegistrationRow(
   database: Database,
   action: RegistrationAction,
@@ -25,21 +26,9 @@ export async function getRegistrationRow(
     .where('registrations.tournamentId', '=', action.tournamentId)
     .executeTakeFirst();
   if (row === undefined) {
-    throw createRegistrationNotFoundError(action);
+    throw new ApiError(404, 'REGISTRATION_NOT_FOUND', `registration ${action.registrationId} is not in tournament ${action.tournamentId}`);
   }
   return row;
-}
-
-export function createRegistrationNotFoundError({
-  userId,
-  tournamentId,
-  registrationId,
-}: RegistrationAction): ApiError {
-  return new ApiError(
-    404,
-    'REGISTRATION_NOT_FOUND',
-    `registration ${registrationId} is not in tournament ${tournamentId} or is not visible to user ${userId}`,
-  );
 }
 
 export function assertRegistrationActive({ id, status }: RegistrationRow): void {

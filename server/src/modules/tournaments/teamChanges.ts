@@ -51,7 +51,9 @@ export async function syncTeamRegistrations(transaction: TransactionContext, tea
       .executeTakeFirst();
     if (registration !== undefined) {
       await syncEntry(transaction, { team, tournament, registration });
-      resetTournamentRooms(transaction, tournament.id);
+      if (tournament.visibility === 'private') {
+        resetTournamentRooms(transaction, tournament.id);
+      }
       await publishTournamentUpdate(transaction, tournament.id);
     }
   }
