@@ -12,4 +12,6 @@ export interface PdfViewProps {
 export interface PdfViewerAdapter {
   /** Fills its parent with the scrolling pages. */
   PdfView: ComponentType<PdfViewProps>;
+  /** Deletes the downloaded files. */
+  clearCache: () => void;
 }

@@ -30,8 +30,9 @@ export function useLiveRecord<Topic extends TopicName>({
     enabled,
   });
 
-  // A refetch that succeeds after a refusal subscribes again.
-  const canSubscribe = enabled && !isRefusal(query.error);
+  // A refused subscription starts a refetch, which clears `error` while there is no data.
+  // Requiring data keeps that from subscribing again in a loop.
+  const canSubscribe = enabled && query.data !== undefined && !isRefusal(query.error);
   useEffect(
     () => (canSubscribe ? rooms.subscribeToRoom({ topic, id }) : undefined),
     [rooms, topic, id, canSubscribe],

@@ -6,7 +6,7 @@ import { StyleSheet, View } from 'react-native';
 type ViewerMessage = { pageNumber: number; pageCount: number } | null;
 
 /** PDF.js runs in a page of the preview server, because Metro cannot bundle its module worker. */
-export const fakePdfViewer: PdfViewerAdapter = { PdfView };
+export const fakePdfViewer: PdfViewerAdapter = { PdfView, clearCache: () => undefined };
 
 function PdfView({ source, loadingIndicator, onPageChange, onError }: PdfViewProps): ReactNode {
   const [isLoading, setIsLoading] = useState(true);

@@ -1,3 +1,4 @@
+import { Paths } from 'expo-file-system';
 import type { ReactNode } from 'react';
 import Pdf from 'react-native-pdf';
 
@@ -5,7 +6,17 @@ import type { PdfViewerAdapter, PdfViewProps } from '../pdfViewer';
 
 const FIT_WIDTH = 0;
 
-export const nativePdfViewer: PdfViewerAdapter = { PdfView };
+export const nativePdfViewer: PdfViewerAdapter = {
+  PdfView,
+  clearCache() {
+    // react-native-pdf writes each download to the root of the cache directory.
+    for (const entry of Paths.cache.list()) {
+      if (entry.name.endsWith('.pdf')) {
+        entry.delete();
+      }
+    }
+  },
+};
 
 function PdfView({ source, loadingIndicator, onPageChange, onError }: PdfViewProps): ReactNode {
   return (

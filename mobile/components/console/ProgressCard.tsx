@@ -34,7 +34,7 @@ export function ProgressCard({ tournament }: { tournament: TournamentDetail }): 
             {tournament.name}
           </Text>
           <Text variant="meta">{describeTournamentPhase(tournament, phase, now)}</Text>
-{isNarrow && badge}
+          {isNarrow && badge}
         </View>
         {!isNarrow && badge}
       </View>

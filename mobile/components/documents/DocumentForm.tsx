@@ -25,7 +25,9 @@ import { SegmentedControl } from '../ui/SegmentedControl';
 import { TextField } from '../ui/TextField';
 import { DocumentPhotoField } from './DocumentPhotoField';
 
-const formSchema = documentFieldsSchema.extend({ imageKey: idSchema.nullable().pipe(z.string({ error: () => i18n.t('documents.photoRequired') })) });
+const formSchema = documentFieldsSchema.extend({
+  imageKey: idSchema.nullable().pipe(z.string({ error: () => i18n.t('documents.photoRequired') })),
+});
 
 // These keep the values out of the keyboard's dictionary and the system's autofill store.
 const SENSITIVE_INPUT_PROPS = {
@@ -101,7 +103,12 @@ export function DocumentForm({ documents, request }: DocumentFormProps): ReactNo
         </FormField>
         <FormField control={control} name="imageKey" label={t('documents.photo')}>
           {({ value, hasError }) => (
-            <DocumentPhotoField upload={upload} hasPhoto={value !== null} hasError={hasError} onPicked={replacePhoto} />
+            <DocumentPhotoField
+              upload={upload}
+              hasPhoto={value !== null}
+              hasError={hasError}
+              onPicked={replacePhoto}
+            />
           )}
         </FormField>
       </ScrollBody>

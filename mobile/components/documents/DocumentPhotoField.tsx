@@ -21,7 +21,12 @@ interface DocumentPhotoFieldProps {
   onPicked: (image: LocalImage) => void;
 }
 
-export function DocumentPhotoField({ upload, hasPhoto, hasError, onPicked }: DocumentPhotoFieldProps): ReactNode {
+export function DocumentPhotoField({
+  upload,
+  hasPhoto,
+  hasError,
+  onPicked,
+}: DocumentPhotoFieldProps): ReactNode {
   const { t } = useTranslation();
   const sourceSheet = useDisclosure();
   const label = t(hasPhoto ? 'documents.changePhoto' : 'documents.addPhoto');

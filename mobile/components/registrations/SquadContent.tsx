@@ -59,7 +59,8 @@ export function SquadContent({
         <TeamBanner team={registration} subtitle={tournament.name} />
         {status !== 'approved' && (
           <Notice
-            tone={REGISTRATION_TONES[status]} icon={status === 'pending' ? 'hourglass-outline' : undefined}
+            tone={REGISTRATION_TONES[status]}
+            icon={status === 'pending' ? 'hourglass-outline' : undefined}
             message={t(`registrations.statusNotice.${status}`, { reason: refusalReason })}
           />
         )}

@@ -24,7 +24,13 @@ export function Chip({ label, icon, role, isSelected, onPress }: ChipProps): Rea
         )}
       >
         {icon && <Icon name={icon} size={16} color={isSelected ? 'foreground' : 'foreground-muted'} />}
-        <Text variant="meta" weight="semibold" color={isSelected ? 'foreground' : 'foreground-muted'}>
+        <Text
+          numberOfLines={1}
+          className="shrink"
+          variant="meta"
+          weight="semibold"
+          color={isSelected ? 'foreground' : 'foreground-muted'}
+        >
           {label}
         </Text>
       </View>

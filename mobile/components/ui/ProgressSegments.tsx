@@ -2,6 +2,9 @@ import clsx from 'clsx';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
+// With more segments than this, each would be thinner than the gap beside it.
+const MAX_SEGMENT_COUNT = 32;
+
 interface ProgressSegmentsProps {
   filledCount: number;
   totalCount: number;
@@ -29,15 +32,24 @@ export function ProgressSegments({
       aria-valuenow={filledCount}
       className="flex-row gap-[3px]"
     >
-      {Array.from({ length: totalCount }, (_, index) => (
-        <View
-          key={index}
-          className={clsx(
-            'h-1.5 flex-1 rounded-full',
-            index < filledCount ? filledClassName : emptyClassName,
-          )}
-        />
-      ))}
+      {totalCount > MAX_SEGMENT_COUNT ? (
+        <View className={clsx('h-1.5 flex-1 rounded-full', emptyClassName)}>
+          <View
+            className={clsx('h-1.5 rounded-full', filledClassName)}
+            style={{ width: `${(100 * filledCount) / totalCount}%` }}
+          />
+        </View>
+      ) : (
+        Array.from({ length: totalCount }, (_, index) => (
+          <View
+            key={index}
+            className={clsx(
+              'h-1.5 flex-1 rounded-full',
+              index < filledCount ? filledClassName : emptyClassName,
+            )}
+          />
+        ))
+      )}
     </View>
   );
 }

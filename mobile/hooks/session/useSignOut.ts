@@ -26,4 +26,5 @@ async function removeAccountFromPhone({ adapters, outbox, userId }: SessionServi
   await clearSession(adapters.secureStorage, { hasExpired: false });
   await adapters.push.dismissPushes();
   await Promise.all([Image.clearMemoryCache(), Image.clearDiskCache()]);
+  adapters.pdfViewer.clearCache();
 }

@@ -1,5 +1,6 @@
 import { fireEvent, render, screen } from '@testing-library/react-native';
 import { getDocumentAsync } from 'expo-document-picker';
+import { File, Paths } from 'expo-file-system';
 import { View } from 'react-native';
 
 import { nativePdfPicker } from '../../adapters/native/nativePdfPicker';
@@ -33,6 +34,15 @@ describe('nativePdfPicker', () => {
 describe('nativePdfViewer', () => {
   it('sends the session header over a verified connection', () => {
     expect(renderPdfView().pdf.props).toMatchObject({ source: SOURCE, trustAllCerts: false });
+  });
+
+  it('clears only the PDF files from the cache', () => {
+    const files = [new File(Paths.cache, 'download.pdf'), new File(Paths.cache, 'other.json')];
+    files.forEach((file) => file.write('content'));
+
+    nativePdfViewer.clearCache();
+
+    expect(files.map((file) => file.exists)).toEqual([false, true]);
   });
 
   it('reports the first page when the file has loaded', () => {

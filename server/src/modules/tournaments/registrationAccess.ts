@@ -26,7 +26,11 @@ export async function getRegistrationRow(
     .where('registrations.tournamentId', '=', action.tournamentId)
     .executeTakeFirst();
   if (row === undefined) {
-    throw new ApiError(404, 'REGISTRATION_NOT_FOUND', `registration ${action.registrationId} is not in tournament ${action.tournamentId}`);
+    throw new ApiError(
+      404,
+      'REGISTRATION_NOT_FOUND',
+      `registration ${action.registrationId} is not in tournament ${action.tournamentId}`,
+    );
   }
   return row;
 }
