@@ -6,7 +6,6 @@ import {
 } from '@cinque/core';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 import { useClearingConsent } from '../../hooks/competition/useClearingConsent';
 import { useReplaceDrawnTeam } from '../../hooks/competition/useCompetitionMutations';
@@ -15,7 +14,9 @@ import { useSchemaForm } from '../../hooks/useSchemaForm';
 import { describeError } from '../../locales/errorTexts';
 import { ClearedResultsDialog } from '../competition/ClearedResults';
 import { Button } from '../ui/Button';
-import { Chip } from '../ui/Chip';
+import { ListCard } from '../ui/Card';
+import { CheckRow } from '../ui/CheckRow';
+import { Crest } from '../ui/Crest';
 import { Field, FormField } from '../ui/Field';
 import { Notice } from '../ui/Notice';
 import { QueryState } from '../ui/QueryState';
@@ -104,18 +105,18 @@ function PendingTeams({ tournament, selectedId, onSelect }: PendingTeamsProps): 
           );
         }
         return (
-          <View role="radiogroup" className="flex-row flex-wrap gap-x-2">
+          <ListCard>
             {pendingTeams.map((team) => (
-              <Chip
+              <CheckRow
                 key={team.id}
                 role="radio"
-                label={team.name}
-                icon={team.id === selectedId ? 'checkmark-circle' : 'ellipse-outline'}
-                isSelected={team.id === selectedId}
+                title={team.name}
+                leading={<Crest team={team} size={32} />}
+                isChecked={team.id === selectedId}
                 onPress={() => onSelect(team.id === selectedId ? null : team.id)}
               />
             ))}
-          </View>
+          </ListCard>
         );
       }}
     </QueryState>
