@@ -8,10 +8,18 @@ import { openResultSheet, saveScores } from '../support/results';
 const teamNames = ['Pratello', 'Navile'];
 
 test('a result entered offline survives a restart and is applied once', async ({ server, openPhone }) => {
-  const { tournament, organizer, fixtures, listFixtures } = await createDrawnTournament(server, { teamNames });
-  const { page, setOnline } = await openPhone({ user: organizer, path: `/tournaments/${tournament.id}?tab=schedule` });
+  const { tournament, organizer, fixtures, listFixtures } = await createDrawnTournament(server, {
+    teamNames,
+  });
+  const { page, setOnline } = await openPhone({
+    user: organizer,
+    path: `/tournaments/${tournament.id}?tab=schedule`,
+  });
   await openResultSheet(page, 'Pratello', 'Navile');
-  await page.waitForFunction((id) => localStorage.getItem('cache:query-cache.json')?.includes(id), fixtures[0].id);
+  await page.waitForFunction(
+    (id) => localStorage.getItem('cache:query-cache.json')?.includes(id),
+    fixtures[0].id,
+  );
 
   await setOnline(false);
   await saveScores(page, { Pratello: 3, Navile: 2 });
@@ -25,7 +33,9 @@ test('a result entered offline survives a restart and is applied once', async ({
 });
 
 test('a conflict between organizers shows both scores', async ({ server, openPhone }) => {
-  const { tournament, organizer, playFixture, listFixtures } = await createDrawnTournament(server, { teamNames });
+  const { tournament, organizer, playFixture, listFixtures } = await createDrawnTournament(server, {
+    teamNames,
+  });
   const { page } = await openPhone({ user: organizer, path: `/tournaments/${tournament.id}/console` });
   await pressButton(page, 'Enter next result');
   await playFixture('Pratello', 'Navile', [5, 4]);
@@ -43,7 +53,10 @@ for (const { format, tab, rowText } of [
   { format: 'knockout', tab: 'bracket', rowText: /^R(64|32)-\d+$/ },
 ] as const) {
   test(`the ${tab} of 64 teams scrolls to its end with few mounted rows`, async ({ server, openPhone }) => {
-    const { tournament, organizer, fixtures } = await createDrawnTournament(server, { format, namedTeamCount: 64 });
+    const { tournament, organizer, fixtures } = await createDrawnTournament(server, {
+      format,
+      namedTeamCount: 64,
+    });
     const { teamAId, teamBId } = fixtures.findLast(isReadyToPlay);
     const names = [teamAId, teamBId].map((teamId) => tournament.teams.find(({ id }) => id === teamId).name);
     const { page } = await openPhone({ user: organizer, path: `/tournaments/${tournament.id}?tab=${tab}` });

@@ -28,7 +28,10 @@ test('12 teams go from the draw to a champion and an MVP', async ({ server, open
   async function playReadyFixtures() {
     for (const fixture of (await listFixtures()).filter(isReadyToPlay)) {
       const isWonByA = teamIds.indexOf(fixture.teamAId) < teamIds.indexOf(fixture.teamBId);
-      await organizer.api.put(`/fixtures/${fixture.id}/result`, buildResultRequest(fixture, isWonByA ? [2, 1] : [1, 2]));
+      await organizer.api.put(
+        `/fixtures/${fixture.id}/result`,
+        buildResultRequest(fixture, isWonByA ? [2, 1] : [1, 2]),
+      );
     }
   }
 

@@ -7,7 +7,10 @@ import { expect, test } from '../support/fixtures';
 import { fillScores, getTableRows, openResultSheet, saveScores } from '../support/results';
 import { captureLoadingAndError, captureScreen } from '../support/screenshots';
 
-const LONG_NAMES = Array.from({ length: 64 }, (_, index) => `${index + 10} Polisportiva Dilettantistica Pratello`);
+const LONG_NAMES = Array.from(
+  { length: 64 },
+  (_, index) => `${index + 10} Polisportiva Dilettantistica Pratello`,
+);
 
 async function createScheduledTournament(server, options) {
   const drawn = await createDrawnTournament(server, options);
@@ -58,9 +61,16 @@ test('a player follows the group stage', async ({ server, openPhone }) => {
 });
 
 test('an organizer runs a knockout', async ({ server, openPhone }) => {
-  const { tournament, organizer, playFixture } = await createScheduledTournament(server, { format: 'knockout', hasThirdPlaceMatch: true, namedTeamCount: 6 });
+  const { tournament, organizer, playFixture } = await createScheduledTournament(server, {
+    format: 'knockout',
+    hasThirdPlaceMatch: true,
+    namedTeamCount: 6,
+  });
   await playFixture('Sporting Murri', 'Virtus Reno', [3, 1]);
-  const { page, setOnline } = await openPhone({ user: organizer, path: `/tournaments/${tournament.id}?tab=bracket` });
+  const { page, setOnline } = await openPhone({
+    user: organizer,
+    path: `/tournaments/${tournament.id}?tab=bracket`,
+  });
   await captureWhenVisible(page, 'Bye · seed 1', 'bracket-byes');
   await playFixture('Dinamo Barca', 'Olimpia Savena', [0, 2]);
   await playFixture('Real Pratello', 'Sporting Murri', [2, 2, 4, 3]);
@@ -69,9 +79,14 @@ test('an organizer runs a knockout', async ({ server, openPhone }) => {
 
   await openTab(page, 'Schedule');
   await openResultSheet(page, 'Atletico Navile', 'Olimpia Savena');
-  await fillScores(page, { 'Atletico Navile': 3, 'Olimpia Savena': 3, 'Penalties of Atletico Navile': 4, 'Penalties of Olimpia Savena': 5 });
+  await fillScores(page, {
+    'Atletico Navile': 3,
+    'Olimpia Savena': 3,
+    'Penalties of Atletico Navile': 4,
+    'Penalties of Olimpia Savena': 5,
+  });
   await captureWhenVisible(page, 'Olimpia Savena goes through to the final.', 'result-sheet');
-  await pressButton(page, 'Forfeit or not played');
+  await pressButton(page, 'Not played');
   await captureWhenVisible(page, 'Void the match', 'result-unplayed');
   await pressButton(page, 'Back to the score');
   await setOnline(false);
@@ -99,7 +114,11 @@ test('an organizer runs a knockout', async ({ server, openPhone }) => {
 });
 
 test('an organizer draws and changes the teams', async ({ server, openPhone }) => {
-  const { tournament, organizer } = await createTestTournament(server, { format: 'mixed', bestNextPlacedCount: 2, namedTeamCount: 12 });
+  const { tournament, organizer } = await createTestTournament(server, {
+    format: 'mixed',
+    bestNextPlacedCount: 2,
+    namedTeamCount: 12,
+  });
   const { page } = await openPhone({ user: organizer, path: `/tournaments/${tournament.id}?tab=schedule` });
   await captureWhenVisible(page, 'No draw yet', 'schedule-empty');
   await pressButton(page, 'Go to the draw');
@@ -126,11 +145,17 @@ test('an organizer draws and changes the teams', async ({ server, openPhone }) =
 });
 
 test('an organizer decides a tie and confirms the qualifiers', async ({ server, openPhone }) => {
-  const { tournament, organizer, playFixture, playFixtures } = await createScheduledTournament(server, { format: 'mixed', namedTeamCount: 12 });
+  const { tournament, organizer, playFixture, playFixtures } = await createScheduledTournament(server, {
+    format: 'mixed',
+    namedTeamCount: 12,
+  });
   const path = `/tournaments/${tournament.id}`;
   const { page } = await openPhone({ user: organizer, path: `${path}/console` });
   await captureWhenVisible(page, 'Enter next result', 'console');
-  const [last, ...tiedNames] = tournament.teams.filter((team) => team.groupLabel === 'A').map((team) => team.name).reverse();
+  const [last, ...tiedNames] = tournament.teams
+    .filter((team) => team.groupLabel === 'A')
+    .map((team) => team.name)
+    .reverse();
   for (const [index, name] of tiedNames.entries()) {
     await playFixture(name, tiedNames.at(index - 1), [1, 0]);
     await playFixture(name, last, [2, 0]);
@@ -155,11 +180,19 @@ test('64 long names on a small phone', async ({ server, openPhone }) => {
   const league = await createDrawnTournament(server, { teamNames: LONG_NAMES, isPublished: true });
   const { organizer } = league;
   await league.playFixtures(3);
-  const { page } = await openPhone({ user: organizer, path: `/tournaments/${league.tournament.id}?tab=standings`, isSmallItalian: true });
+  const { page } = await openPhone({
+    user: organizer,
+    path: `/tournaments/${league.tournament.id}?tab=standings`,
+    isSmallItalian: true,
+  });
   await getTableRows(page, 'Classifica').first().click();
   await captureWhenVisible(page, 'Gol fatti', 'small-standings');
 
-  const cup = await createScheduledTournament(server, { organizer, format: 'knockout', teamNames: LONG_NAMES });
+  const cup = await createScheduledTournament(server, {
+    organizer,
+    format: 'knockout',
+    teamNames: LONG_NAMES,
+  });
   await cup.playFixture(LONG_NAMES[0], LONG_NAMES[63], [12, 12, 10, 11]);
   await page.goto(`/tournaments/${cup.tournament.id}?tab=schedule`);
   await captureWhenVisible(page, 'Finita', 'small-schedule');

@@ -4,7 +4,10 @@ import { getField, pressButton } from './actions';
 
 /** Opens the result sheet from the row of the fixture between two teams. */
 export function openResultSheet(page: Page, firstName: string, secondName: string) {
-  return pressButton(page, new RegExp(`^Enter result: (${firstName} v ${secondName}|${secondName} v ${firstName})$`));
+  return pressButton(
+    page,
+    new RegExp(`^Enter result: (${firstName} v ${secondName}|${secondName} v ${firstName})$`),
+  );
 }
 
 /** Types into the open result sheet. A key is a team name, or "Penalties of" and a team name. */

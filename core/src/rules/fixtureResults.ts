@@ -68,6 +68,10 @@ export function needsPenalties(fixture: Pick<Fixture, 'stage' | 'status' | 'scor
   return fixture.stage !== 'group' && fixture.status === 'played' && fixture.scoreA === fixture.scoreB;
 }
 
+export function lacksPenaltyWinner(fixture: Fixture): boolean {
+  return needsPenalties(fixture) && getWinningSide(fixture) === null;
+}
+
 /** Returns the side that won on goals or on penalties, or null if neither did. */
 export function getWinningSide({
   scoreA,

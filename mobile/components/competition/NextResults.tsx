@@ -6,6 +6,7 @@ import { useCompetitionView } from '../../hooks/competition/useCompetitionView';
 import { useSchedule } from '../../hooks/competition/useSchedule';
 import { useUnsentResults } from '../../hooks/competition/useUnsentResults';
 import { getPairingName } from '../../utils/fixtureTexts';
+import { CloseTournamentButton } from '../mvp/CloseTournament';
 import { OrganizerPrompts } from '../standings/OrganizerPrompts';
 import { Button } from '../ui/Button';
 import { ListCard } from '../ui/Card';
@@ -55,15 +56,22 @@ export function NextResultsSection({ tournament }: { tournament: TournamentDetai
   );
 }
 
-/** Opens the result sheet of the next fixture. It is absent while no fixture is ready. */
+/** Offers the next result, and closing after the last. An open sheet outlasts a result by another organizer. */
 export function NextResultFooter({ tournament }: { tournament: TournamentDetail }): ReactNode {
   const { t } = useTranslation();
   const view = useCompetitionView(tournament);
+  const fixtures = useSchedule(tournament.id).data?.fixtures ?? [];
+  const isSettled = fixtures.length > 0 && fixtures.every(({ status }) => status !== 'pending');
   const [nextFixture] = useNextFixtures(tournament.id);
   const [editedFixture, setEditedFixture] = useState<Fixture | null>(null);
 
   return (
     <>
+      {isSettled && (
+        <Footer>
+          <CloseTournamentButton tournament={tournament} />
+        </Footer>
+      )}
       {nextFixture && (
         <Footer note={getPairingName(view, nextFixture)}>
           <Button label={t('results.enterNext')} onPress={() => setEditedFixture(nextFixture)} />

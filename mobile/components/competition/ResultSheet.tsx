@@ -3,8 +3,7 @@ import {
   type Fixture,
   type FixtureScorer,
   type FixtureSide,
-  getWinnerId,
-  isFinal,
+  lacksPenaltyWinner,
   MAX_FIXTURE_SCORE,
   MAX_PENALTY_SCORE,
   needsPenalties,
@@ -19,25 +18,17 @@ import { useSaveResult } from '../../hooks/competition/useSaveResult';
 import { useUnsentResults } from '../../hooks/competition/useUnsentResults';
 import { useScorerCandidates } from '../../hooks/scorers/useScorerCandidates';
 import { useScorerDraft } from '../../hooks/scorers/useScorerDraft';
-import {
-  getFixtureName,
-  getKnockoutText,
-  getPitchName,
-  getSlotName,
-  getTeamName,
-} from '../../utils/fixtureTexts';
+import { getFixtureName, getPitchName, getSlotName } from '../../utils/fixtureTexts';
 import { joinFacts } from '../../utils/text';
 import { ScorersField } from '../scorers/ScorersField';
 import { Button } from '../ui/Button';
 import { Field } from '../ui/Field';
-import { Icon } from '../ui/Icon';
 import { Notice } from '../ui/Notice';
 import { ScoreStepper } from '../ui/ScoreStepper';
 import { Sheet, SheetBody, SheetFooter } from '../ui/Sheet';
 import { Stepper } from '../ui/Stepper';
-import { Text } from '../ui/Text';
-import { TextButton } from '../ui/TextButton';
 import type { FixtureProps } from './FixtureTeams';
+import { KnockoutOutcome } from './KnockoutOutcome';
 import { SlotCrest } from './SlotCrest';
 import { UnplayedOutcomes } from './UnplayedOutcomes';
 
@@ -105,23 +96,20 @@ function ResultForm({ onClose, scorerCandidates, ...props }: ResultFormProps): R
         {needsPenalties(editedFixture) && (
           <PenaltyFields {...props} value={penalties} onChange={setPenalties} />
         )}
+        {fixture.stage !== 'group' && <KnockoutOutcome view={view} fixture={editedFixture} />}
         <ScorersField view={view} fixture={editedFixture} draft={scorerDraft} />
       </SheetBody>
       <SheetFooter>
         {hasExcessGoals && <Notice tone="danger" message={t('errors.SCORERS_EXCEED_SCORE')} />}
-        {fixture.stage !== 'group' && <KnockoutOutcome view={view} fixture={editedFixture} />}
-        <Button
-          label={t('results.save')}
-          isDisabled={
-            hasExcessGoals || (needsPenalties(editedFixture) && getWinnerId(editedFixture) === null)
-          }
-          onPress={() => saveAndClose(entry)}
-        />
-        <TextButton
-          label={t('results.notPlayed')}
-          color="foreground-secondary"
-          onPress={() => setIsUnplayed(true)}
-        />
+        <View className="flex-row gap-2">
+          <Button variant="secondary" label={t('results.notPlayed')} onPress={() => setIsUnplayed(true)} />
+          <Button
+            className="flex-1"
+            label={t('results.save')}
+            isDisabled={hasExcessGoals || lacksPenaltyWinner(editedFixture)}
+            onPress={() => saveAndClose(entry)}
+          />
+        </View>
       </SheetFooter>
     </>
   );
@@ -182,37 +170,5 @@ function PenaltyFields({ view, fixture, value, onChange }: ScoreFieldsProps): Re
         ))}
       </View>
     </Field>
-  );
-}
-
-/** Says what saving the result will decide, or why it cannot be saved yet. */
-function KnockoutOutcome({ view, fixture }: FixtureProps): ReactNode {
-  const { t } = useTranslation();
-  const winnerId = getWinnerId(fixture);
-  const color = winnerId === null ? 'foreground-secondary' : 'success-text';
-
-  function describeOutcome(): string {
-    const team = getTeamName(view, winnerId);
-    if (winnerId === null) {
-      return t('errors.PENALTY_WINNER_REQUIRED');
-    }
-    if (fixture.stage === 'third_place' || isFinal(fixture)) {
-      return t(isFinal(fixture) ? 'results.winsTournament' : 'results.winsThirdPlace', { team });
-    }
-    const round = getKnockoutText('destination', { roundTeamCount: (fixture.roundTeamCount ?? 0) / 2 });
-    return t('results.goesThrough', { team, round });
-  }
-
-  return (
-    <View aria-live="polite" className="flex-row items-center gap-2 pb-1.5">
-      <Icon
-        name={winnerId === null ? 'information-circle-outline' : 'checkmark-circle'}
-        size={18}
-        color={color}
-      />
-      <Text variant="compact" color={color} className="flex-1">
-        {describeOutcome()}
-      </Text>
-    </View>
   );
 }

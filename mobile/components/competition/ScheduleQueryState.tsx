@@ -28,13 +28,20 @@ interface ScheduleQueryStateProps {
 export function ScheduleQueryState({ tournament, skeleton, children }: ScheduleQueryStateProps): ReactNode {
   const view = useCompetitionView(tournament);
   const query = useSchedule(tournament.id);
+  // The empty schedule that was cached before the draw is not shown while the drawn one loads.
+  const isOutdated = tournament.status === 'running' && query.data?.fixtures.length === 0;
+  const { error, refetch } = query;
+
   return (
-    <QueryState query={query} skeleton={skeleton ?? <Skeleton cardHeights={[48]} rowCount={5} />}>
+    <QueryState
+      query={{ data: isOutdated ? undefined : query.data, error, refetch }}
+      skeleton={skeleton ?? <Skeleton cardHeights={[48]} rowCount={5} />}
+    >
       {({ fixtures }) =>
         fixtures.length === 0 ? (
           <NotDrawnState tournament={tournament} />
         ) : (
-          children({ view, fixtures, onRefresh: query.refetch })
+          children({ view, fixtures, onRefresh: refetch })
         )
       }
     </QueryState>

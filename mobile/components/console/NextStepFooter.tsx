@@ -3,13 +3,11 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useSchedule } from '../../hooks/competition/useSchedule';
 import { useShareInvite } from '../../hooks/invites/useInvites';
 import { useOpenRegistration, useTournamentProgress } from '../../hooks/tournaments/useTournaments';
 import { useDisclosure } from '../../hooks/useDisclosure';
 import { getTournamentSummary } from '../../utils/tournamentTexts';
 import { NextResultFooter } from '../competition/NextResults';
-import { CloseTournamentButton } from '../mvp/CloseTournament';
 import { EditTournamentSheet } from '../tournamentForm/EditTournamentSheet';
 import { Button } from '../ui/Button';
 import { Footer } from '../ui/Footer';
@@ -45,7 +43,7 @@ export function NextStepFooter({ tournament }: { tournament: TournamentDetail })
         </Footer>
       );
     case 'play':
-      return <PlayStepFooter tournament={tournament} />;
+      return <NextResultFooter tournament={tournament} />;
     case null:
       return null;
   }
@@ -74,17 +72,5 @@ function NoRequestsFooter({ tournament }: { tournament: TournamentDetail }): Rea
       )}
       <EditTournamentSheet {...editSheet.props} tournament={tournament} />
     </Footer>
-  );
-}
-
-function PlayStepFooter({ tournament }: { tournament: TournamentDetail }): ReactNode {
-  const isSettled = useSchedule(tournament.id).data?.fixtures.every(({ status }) => status !== 'pending');
-
-  return isSettled ? (
-    <Footer>
-      <CloseTournamentButton tournament={tournament} />
-    </Footer>
-  ) : (
-    <NextResultFooter tournament={tournament} />
   );
 }

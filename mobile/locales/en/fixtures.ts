@@ -111,7 +111,7 @@ export const results = {
   goesThrough: '{{team}} goes through {{round}}.',
   winsTournament: '{{team}} wins the tournament.',
   winsThirdPlace: '{{team}} takes third place.',
-  notPlayed: 'Forfeit or not played',
+  notPlayed: 'Not played',
   backToScore: 'Back to the score',
   forfeit: '{{team}} forfeits',
   forfeitHint: '{{team}} wins 3–0.',

@@ -47,7 +47,7 @@ export const standings = {
     prompt: 'The group stage is complete. Confirm who goes through.',
     review: 'Review',
     title: 'Qualifiers',
-    hint: 'Seeded by group position, then by results per match',
+    hint: 'Seeded by position, then results per match',
     confirm: 'Confirm qualifiers',
   },
 };

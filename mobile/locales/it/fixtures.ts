@@ -111,7 +111,7 @@ export const results = {
   goesThrough: '{{team}} va {{round}}.',
   winsTournament: '{{team}} vince il torneo.',
   winsThirdPlace: '{{team}} conquista il terzo posto.',
-  notPlayed: 'Forfait o non giocata',
+  notPlayed: 'Non giocata',
   backToScore: 'Torna al punteggio',
   forfeit: '{{team}} dà forfait',
   forfeitHint: '{{team}} vince 3–0.',

@@ -72,7 +72,7 @@ export function drawTournament(context: ServiceContext, action: TournamentAction
     );
     await updateTournament(database, tournamentId, { status: 'running' });
     await postSystemMessage(transaction, { threadId: tournamentId, event: { type: 'fixturesDrawn' } });
-    return announceDraw(transaction, action);
+    return announceDraw(transaction, action, teamIds);
   });
 }
 
@@ -97,7 +97,8 @@ export function reorderDraw(
     const reordered = resolveCompetition(assignTeamsToSeeds(locked.competition, teamIds));
     await saveSeeds(transaction.database, tournamentId, reordered);
     await saveCompetition(transaction, locked, reordered);
-    return announceDraw(transaction, input);
+    const movedTeamIds = teamIds.filter((teamId, index) => teamId !== locked.competition.teamIds[index]);
+    return announceDraw(transaction, input, movedTeamIds);
   });
 }
 
@@ -123,12 +124,14 @@ function assertDrawUnlocked({ fixtures, withdrawals }: Competition, tournamentId
   }
 }
 
+/** Ends the write, and notifies the squads of `teamIds`. */
 async function announceDraw(
   transaction: TransactionContext,
   action: TournamentAction,
+  teamIds: string[],
 ): Promise<TournamentDetail> {
   const tournament = await publishTournamentUpdate(transaction, action.tournamentId);
-  const userIds = tournament.teams.flatMap((team) => team.playerIds);
+  const userIds = tournament.teams.filter(({ id }) => teamIds.includes(id)).flatMap((team) => team.playerIds);
   await notifyUsers(transaction, { type: 'fixtures_drawn', tournament, userIds, actorId: action.userId });
   return tournament;
 }

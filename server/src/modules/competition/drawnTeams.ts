@@ -23,6 +23,7 @@ import {
   insertRegistrations,
   updateRegistration,
 } from '../tournaments/registrationQueries';
+import { listSquadPlayerIds } from '../tournaments/squadQueries';
 import type { TournamentAction } from '../tournaments/tournamentAccess';
 import { getTournamentDetail, publishTournamentUpdate } from '../tournaments/tournamentDetail';
 import type { TournamentRow } from '../tournaments/tournamentQueries';
@@ -108,7 +109,7 @@ export function replaceDrawnTeam(
     const teamIds = competition.teamIds.map((seededId) => (seededId === teamId ? newTeamId : seededId));
     const resolved = resolveWithConsent(assignTeamsToSeeds(competition, teamIds), input.clearedFixtureIds);
     await saveCompetition(transaction, locked, resolved);
-    await deleteRegistration(database, teamId);
+    await removeReplacedTeam(transaction, tournament, { ...input, registrationId: teamId });
     await saveSeeds(database, tournamentId, resolved);
     resetTournamentRooms(transaction, tournamentId);
     return publishTournamentUpdate(transaction, tournamentId);
@@ -157,4 +158,18 @@ async function approveReplacement(
   }
   await admitRegistration(transaction, { tournament, registration, actorId: action.userId });
   return registration.id;
+}
+
+async function removeReplacedTeam(
+  transaction: TransactionContext,
+  tournament: TournamentRow,
+  action: RegistrationAction,
+): Promise<void> {
+  const { database } = transaction;
+  const { registrationId, userId: actorId } = action;
+  const { name: teamName, status } = await getRegistrationRow(database, action);
+  // The squad of a withdrawn team was notified at the withdrawal.
+  const userIds = status === 'withdrawn' ? [] : await listSquadPlayerIds(database, registrationId);
+  await notifyUsers(transaction, { type: 'registration_withdrawn', tournament, teamName, userIds, actorId });
+  await deleteRegistration(database, registrationId);
 }

@@ -2,8 +2,8 @@ import {
   type CompetitionUpdate,
   findResultBlocker,
   type Fixture,
-  getWinningSide,
   isSameResult,
+  lacksPenaltyWinner,
   needsPenalties,
   type RecordResultRequest,
   toFixtureResult,
@@ -72,7 +72,7 @@ function assertValidResult(fixture: Fixture): void {
   if (blocker) {
     throw new ApiError(409, blocker, `fixture ${fixture.id} has an automatic result or lacks a team`);
   }
-  if (needsPenalties(fixture) && getWinningSide(fixture) === null) {
+  if (lacksPenaltyWinner(fixture)) {
     throw new ApiError(
       400,
       'PENALTY_WINNER_REQUIRED',
