@@ -28,4 +28,7 @@ const controlServer = express()
     });
   });
 
+// Jest blocks its event loop while it loads a test file, so it would reuse a connection that timed out meanwhile.
+controlServer.keepAliveTimeout = 0;
+
 process.once('disconnect', () => void server.close().then(() => process.exit(0)));
