@@ -1,9 +1,10 @@
-import type { Home } from '@cinque/core';
+import { getMatchEnd, type Home } from '@cinque/core';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { useNow } from '../../hooks/useNow';
 import { DocumentPrompts } from '../documents/DocumentPrompts';
 import { InvitationPrompts } from '../invitations/InvitationPrompts';
 import { JoinByCodeField } from '../invites/JoinByCodeField';
@@ -20,12 +21,16 @@ import { NextMatchCard, NoMatchCard } from './NextMatchCard';
 import { listUpcomingRows } from './upcomingRows';
 
 export function HomeContent({ home }: { home: Home }): ReactNode {
+  const now = useNow();
   const hasRecords = Object.values(home).some((value) => Array.isArray(value) && value.length > 0);
   if (!hasRecords) {
     return <EmptyHome />;
   }
 
-  const nextMatch = home.upcomingMatches.find((match) => match.waitlistPosition === null);
+  // A cached Home can list a match that has ended since.
+  const nextMatch = home.upcomingMatches.find(
+    (match) => match.waitlistPosition === null && getMatchEnd(match) > now,
+  );
   const laterRows = listUpcomingRows(home).filter((row) => row.key !== nextMatch?.id);
 
   return (

@@ -18,32 +18,41 @@ import { deleteParticipant, deleteWaitlistEntry } from './participantQueries';
  * A host who steps out remains the host.
  */
 export function leaveMatch(context: ServiceContext, action: MatchAction): Promise<MatchDetail> {
-  const { userId, matchId } = action;
+  return writeMatch(context, action, (transaction, match) =>
+    leaveLockedMatch(transaction, match, action.userId),
+  );
+}
 
-  return writeMatch(context, action, async (transaction, match) => {
-    const participant = findUserParticipant(match, userId);
-    if (participant === undefined && getWaitlistPosition(match, userId) === null) {
-      const wasUnanswered = await declineInvitation(transaction.database, action);
-      return wasUnanswered ? publishMatchUpdate(transaction, matchId) : match;
-    }
+/** The caller holds the row lock of `match` and has checked access. */
+export async function leaveLockedMatch(
+  transaction: TransactionContext,
+  match: MatchDetail,
+  userId: string,
+): Promise<MatchDetail> {
+  const matchId = match.id;
+  const action = { userId, matchId };
+  const participant = findUserParticipant(match, userId);
+  if (participant === undefined && getWaitlistPosition(match, userId) === null) {
+    const wasUnanswered = await declineInvitation(transaction.database, action);
+    return wasUnanswered ? publishMatchUpdate(transaction, matchId) : match;
+  }
 
-    if (participant === undefined) {
-      await deleteWaitlistEntry(transaction.database, action);
-    } else {
-      assertMatchNotStarted(match, context.clock.now());
-      await deleteParticipant(transaction.database, participant.id);
-      await postSystemMessage(transaction, { threadId: matchId, event: { type: 'left' }, userId });
-      await notifyUsers(transaction, {
-        type: 'match_player_left',
-        match,
-        userIds: [match.host.id],
-        actorId: userId,
-      });
-      await promoteFromWaitlist(transaction, matchId);
-    }
-    await declineInvitation(transaction.database, action);
-    return publishMatchDeparture(transaction, action);
-  });
+  if (participant === undefined) {
+    await deleteWaitlistEntry(transaction.database, action);
+  } else {
+    assertMatchNotStarted(match, transaction.clock.now());
+    await deleteParticipant(transaction.database, participant.id);
+    await postSystemMessage(transaction, { threadId: matchId, event: { type: 'left' }, userId });
+    await notifyUsers(transaction, {
+      type: 'match_player_left',
+      match,
+      userIds: [match.host.id],
+      actorId: userId,
+    });
+    await promoteFromWaitlist(transaction, matchId);
+  }
+  await declineInvitation(transaction.database, action);
+  return publishMatchDeparture(transaction, action);
 }
 
 export function removeParticipant(
