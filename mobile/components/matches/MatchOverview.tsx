@@ -34,14 +34,14 @@ export function MatchOverview({ match }: MatchProps): ReactNode {
         {match.status === 'finished' && <MatchScoreCard match={match} />}
         {match.status !== 'cancelled' && <LineUp match={match} />}
         {isActive && <InviteCodeCard {...inviteProps} />}
-        {isActive && isMember && (
-          <InvitePlayersCard targetType="match" targetId={match.id} {...inviteProps} />
-        )}
         {isActive && (isMember || waitlistPosition !== null) && <PushOffer />}
         <VenueCard venue={match.venue} />
         <MatchDetailsCard match={match} />
         <PlayersSection match={match} />
         {isActive && match.waitlist.length > 0 && <WaitlistSection match={match} />}
+        {isActive && isMember && (
+          <InvitePlayersCard targetType="match" targetId={match.id} {...inviteProps} />
+        )}
         {isActive && isMember && <InviteeSections match={match} />}
       </ScrollBody>
       <MatchFooter match={match} />

@@ -2,6 +2,7 @@ import type { MatchParticipant } from '@cinque/core';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 
 import { useBalanceSides } from '../../hooks/matches/useMatchMutations';
 import { useMatchViewer } from '../../hooks/matches/useMatchViewer';
@@ -20,6 +21,8 @@ import { ParticipantAvatar } from './ParticipantAvatar';
 import { ParticipantMenu } from './ParticipantMenu';
 
 const SIDE_ORDER = ['A', 'B', 'none'];
+/** A narrower row has no room for a name beside both a badge and a menu. */
+const MIN_WIDTH_FOR_BADGE_AND_MENU = 360;
 
 export function PlayersSection({ match }: MatchProps): ReactNode {
   const { t } = useTranslation();
@@ -72,7 +75,9 @@ function ParticipantRow({
   canManage,
 }: MatchProps & { participant: MatchParticipant; canManage: boolean }): ReactNode {
   const { t } = useTranslation();
+  const { width } = useWindowDimensions();
   const { user, side, isNoShow } = participant;
+  const hasHostBadge = user?.id === match.host.id && (!canManage || width >= MIN_WIDTH_FOR_BADGE_AND_MENU);
 
   return (
     <ListRow
@@ -83,9 +88,7 @@ function ParticipantRow({
         user === null ? t('matchPlayers.guest') : formatPlayerSkill(user),
       )}
       leading={<ParticipantAvatar participant={participant} />}
-      trailing={
-        user?.id === match.host.id ? <Badge tone="accent" label={t('matchPlayers.host')} /> : undefined
-      }
+      trailing={hasHostBadge ? <Badge tone="accent" label={t('matchPlayers.host')} /> : undefined}
       action={canManage && <ParticipantMenu match={match} participant={participant} />}
       onPress={user === null ? undefined : () => router.push(`/players/${user.id}`)}
     />
