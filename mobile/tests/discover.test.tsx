@@ -1,14 +1,13 @@
 import { fireEvent, screen } from '@testing-library/react-native';
-import { getCurrentPositionAsync } from 'expo-location';
 import { View } from 'react-native';
 
 import { useDiscoverStore } from '../store/discoverStore';
 import { createSession, renderApp } from './support/renderApp';
 
-async function renderDiscover() {
+async function renderDiscover(adapters) {
   useDiscoverStore.setState({}, true);
   const { session } = await createSession('marco.rossi@cinque.test');
-  await renderApp({ path: '/discover', session });
+  await renderApp({ path: '/discover', session, adapters });
 }
 
 it('pins the events around the position on the map', async () => {
@@ -33,8 +32,7 @@ it('filters by the sport chosen in the dropdown', async () => {
 });
 
 it('takes a typed city when the position is unavailable', async () => {
-  getCurrentPositionAsync.mockRejectedValueOnce(new Error('Location services are disabled'));
-  await renderDiscover();
+  await renderDiscover({ geolocation: { getPosition: async () => ({ status: 'unavailable' }) } });
 
   const cityField = await screen.findByLabelText('City');
   fireEvent.changeText(cityField, 'bologna');

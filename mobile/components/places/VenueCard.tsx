@@ -1,7 +1,7 @@
 import type { Venue } from '@cinque/core';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Linking, View } from 'react-native';
+import { Linking } from 'react-native';
 
 import { useAdapters } from '../../hooks/useAdapters';
 import { buildDirectionsUrl, formatVenueAddress } from '../../utils/places';
