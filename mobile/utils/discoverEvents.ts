@@ -1,10 +1,11 @@
-import { DEFAULT_SPORT, type DiscoverEvent, SPORT_DEFINITIONS } from '@cinque/core';
+import { DEFAULT_SPORT, type DiscoverEvent, foldSearchText, SPORT_DEFINITIONS } from '@cinque/core';
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { parseISO } from 'date-fns/parseISO';
 
 import type { MapPin } from '../adapters/map';
 import { i18n } from '../locales/i18n';
 import { formatDate, formatTime, formatTimeZoneNote, toLocalDateTime } from './dates';
+import { getMatchTitle } from './matchTexts';
 import { formatDistance } from './places';
 import { joinFacts } from './text';
 
@@ -24,13 +25,16 @@ export function isEventCurrent(event: DiscoverEvent, now: Date): boolean {
     : event.endDate >= toLocalDateTime(now, event.venue.timeZone).date;
 }
 
-/** Formats as "20:00 · 2.4 km · Level 2", after the sport if neither the title nor the default implies it. */
+/** Formats as "20:00 · 2.4 km · Level 2", then the sport unless it is the default or the title names it. */
 export function describeEvent(event: DiscoverEvent, now: Date): string {
+  const sportName = i18n.t(`sports.${event.sport}`);
+  const isSportImplied =
+    event.sport === DEFAULT_SPORT || foldSearchText(getMatchTitle(event)).includes(foldSearchText(sportName));
   return joinFacts(
-    event.title !== '' && event.sport !== DEFAULT_SPORT && i18n.t(`sports.${event.sport}`),
     describeEventTime(event, now),
     `${event.venue.isApproximate ? '~' : ''}${formatDistance(event.distanceKm)}`,
     event.level !== null && i18n.t('levels.number', { level: event.level }),
+    !isSportImplied && sportName,
   );
 }
 

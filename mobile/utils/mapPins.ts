@@ -5,6 +5,8 @@ import type { MapPin } from '../adapters/map';
 const TAG_WIDTH = 72;
 const TAG_HEIGHT = 32;
 
+export const MARKER_Z_INDEXES = { userPosition: 1, dot: 2, tag: 3, selectedTag: 4 };
+
 export interface ArrangedPin extends MapPin {
   /** True if the pin is drawn as a dot because its tag does not fit. */
   isCollapsed: boolean;
@@ -17,7 +19,7 @@ export function arrangePins(pins: MapPin[], kmPerPoint: number): ArrangedPin[] {
 
   return pins.map((pin) => {
     if (pin.isSelected) {
-      return { ...pin, isCollapsed: false, zIndex: 4 };
+      return { ...pin, isCollapsed: false, zIndex: MARKER_Z_INDEXES.selectedTag };
     }
     const isCollapsed = expandedPins.some((expandedPin) => {
       const { eastKm, northKm } = computePlanarOffset(expandedPin.coordinates, pin.coordinates);
@@ -26,9 +28,6 @@ export function arrangePins(pins: MapPin[], kmPerPoint: number): ArrangedPin[] {
     if (!isCollapsed) {
       expandedPins.push(pin);
     }
-    return { ...pin, isCollapsed, zIndex: isCollapsed ? 1 : 2 };
+    return { ...pin, isCollapsed, zIndex: isCollapsed ? MARKER_Z_INDEXES.dot : MARKER_Z_INDEXES.tag };
   });
 }
-
-/** Above every pin but the selected one. */
-export const USER_POSITION_Z_INDEX = 3;

@@ -3,7 +3,7 @@ import type { MapAdapter, MapProps } from '@cinque/mobile/adapters/map';
 import { PinMarker, UserPositionMarker } from '@cinque/mobile/components/places/MapMarkers';
 import { Touchable } from '@cinque/mobile/components/ui/Touchable';
 import { useTheme } from '@cinque/mobile/hooks/useTheme';
-import { arrangePins, USER_POSITION_Z_INDEX } from '@cinque/mobile/utils/mapPins';
+import { arrangePins, MARKER_Z_INDEXES } from '@cinque/mobile/utils/mapPins';
 import type { ReactNode } from 'react';
 import { type GestureResponderEvent, StyleSheet, View } from 'react-native';
 import Svg, { Circle, G, Path } from 'react-native-svg';
@@ -55,7 +55,11 @@ function MapView(props: MapProps): ReactNode {
         onResponderRelease={reportPress}
       />
       {userPosition && (
-        <MarkerBox {...projectToScreen(userPosition)} zIndex={USER_POSITION_Z_INDEX} isPressable={false}>
+        <MarkerBox
+          {...projectToScreen(userPosition)}
+          zIndex={MARKER_Z_INDEXES.userPosition}
+          isPressable={false}
+        >
           <UserPositionMarker />
         </MarkerBox>
       )}

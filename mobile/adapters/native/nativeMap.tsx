@@ -13,7 +13,7 @@ import { useReducedMotion } from 'react-native-reanimated';
 import { PinMarker, UserPositionMarker } from '../../components/places/MapMarkers';
 import type { ThemeColors } from '../../constants/colors';
 import { useTheme } from '../../hooks/useTheme';
-import { arrangePins, USER_POSITION_Z_INDEX } from '../../utils/mapPins';
+import { arrangePins, MARKER_Z_INDEXES } from '../../utils/mapPins';
 import type { MapAdapter, MapProps } from '../map';
 
 const CAMERA_ANIMATION_MS = 300;
@@ -69,7 +69,7 @@ function MapView(props: MapProps): ReactNode {
         />
       )}
       {userPosition && (
-        <BitmapMarker key={colorScheme} coordinate={userPosition} zIndex={USER_POSITION_Z_INDEX}>
+        <BitmapMarker key={colorScheme} coordinate={userPosition} zIndex={MARKER_Z_INDEXES.userPosition}>
           <UserPositionMarker />
         </BitmapMarker>
       )}
