@@ -4,7 +4,6 @@ import { createTestMatch } from '@cinque/dev/testing/factories/matches';
 import { createTestNotification } from '@cinque/dev/testing/factories/notifications';
 import { createTestRegistration, createTestTournament } from '@cinque/dev/testing/factories/tournaments';
 import { createTestUser } from '@cinque/dev/testing/factories/users';
-import { subMinutes } from 'date-fns/subMinutes';
 
 import { getText, pressButton } from '../support/actions';
 import { expect, test } from '../support/fixtures';
@@ -30,10 +29,10 @@ async function createNotifiedUser(server, name?: string) {
     { ageMinutes: 2, type: 'match_invited', match, actorId: await createActorId() },
   ];
   for (const { ageMinutes, ...event } of events) {
-    server.clock.setTime(subMinutes(new Date(), ageMinutes));
+    server.clock.advanceBy({ minutes: -ageMinutes });
     await createTestNotification(server, { ...event, userIds: [user.id] });
+    server.clock.resetTime();
   }
-  server.clock.resetTime();
   const { items } = (await user.api.get('/notifications')).data;
   await user.api.put('/notifications/read', { lastId: items[3].id });
   return user;
