@@ -65,9 +65,10 @@ test('Chats tab and conversations', async ({ server, openPhone }) => {
   await captureScreen(page, 'chat/list-menu');
   await pressButton(page, 'Mute chat');
   await expect(page.getByRole('tab', { name: 'Chats, 4 new' })).toBeVisible();
+  await page.reload();
+  await expect(page.getByRole('button', { name: /Chat muted/ })).toBeVisible();
   await captureScreen(page, 'chat/list');
 
-  await page.reload();
   await pressButton(page, /^Coppa dei Portici/);
   await expect(page.getByRole('link', { name: 'fifa.com' })).toBeVisible();
   await captureScreen(page, 'chat/tournament');

@@ -1,12 +1,13 @@
-import type { ChatMessage, SendMessageRequest } from '@cinque/core';
+import type { ChatMessage, SendMessageRequest, SocketReply } from '@cinque/core';
 import * as z from 'zod';
 import { create } from 'zustand';
 
 import { storedImageSchema } from '../../adapters/localFiles';
 import { uploadMedia } from '../media';
 import type { OutboxChannel } from '../outboxChannels';
-import { RequestError } from '../requestError';
+import { errorCodeSchema, RequestError } from '../requestError';
 import type { SessionServices } from '../sessionServices';
+import type { AppSocket } from '../socket';
 import { cacheMessage } from './chatCache';
 
 const ACKNOWLEDGEMENT_TIMEOUT_MS = 4000;
@@ -75,17 +76,30 @@ async function sendMessage(
   { socket, api }: SessionServices,
   request: SendMessageRequest,
 ): Promise<ChatMessage> {
-  const reply = socket.connected
-    ? await socket
-        .timeout(ACKNOWLEDGEMENT_TIMEOUT_MS)
-        .emitWithAck('message.send', request)
-        .catch(() => null)
-    : null;
+  const reply = socket.connected ? await emitMessage(socket, request) : null;
   if (reply === null) {
     return api.post<ChatMessage>(`/threads/${request.threadId}/messages`, request);
   }
   if (!reply.ok) {
-    throw new RequestError(reply.status, reply.error.code, reply.error.details);
+    // A newer server may send a code that this build lacks, which the stored outbox could not parse.
+    const code = errorCodeSchema.catch('INTERNAL_ERROR').parse(reply.error.code);
+    throw new RequestError(reply.status, code, reply.error.details);
   }
   return reply.data;
+}
+
+/** Resolves with null if the connection closes or the acknowledgement times out. */
+function emitMessage(
+  socket: AppSocket,
+  request: SendMessageRequest,
+): Promise<SocketReply<ChatMessage> | null> {
+  return new Promise((resolve) => {
+    socket.timeout(ACKNOWLEDGEMENT_TIMEOUT_MS).emit('message.send', request, (error: Error | null, reply) => {
+      if (error !== null && socket.connected) {
+        // The connection may be half-open. Closing it reconnects, and spares later messages the timeout.
+        socket.io.engine.close();
+      }
+      resolve(error === null ? reply : null);
+    });
+  });
 }
