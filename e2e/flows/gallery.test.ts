@@ -43,6 +43,23 @@ test('the viewer stays on its photo when another one is added', async ({ server,
   await expect(page.getByRole('dialog', { name: 'Photo viewer' })).toContainText(player.displayName);
 });
 
+test('a zoomed photo stays zoomed when a dialog opens and closes', async ({ server, openPhone }) => {
+  const { host, owner, path } = await createGallery(server);
+  await createTestPhoto(server, host, owner);
+  const { page } = await openPhone({ user: host, path });
+  await getPhotoTiles(page).click();
+  const image = page.getByRole('dialog', { name: 'Photo viewer' }).locator('img').last();
+  const getImageWidth = async () => (await image.boundingBox()).width;
+  const fittedWidth = await getImageWidth();
+  await image.dblclick({ force: true });
+  await expect.poll(getImageWidth).toBeGreaterThan(fittedWidth);
+
+  await pressButton(page, 'Delete photo');
+  await pressButton(page, 'Cancel');
+
+  expect(await getImageWidth()).toBeGreaterThan(fittedWidth);
+});
+
 test('swiping in the viewer continues into the next page', async ({ server, openPhone }) => {
   const { host, owner, path } = await createGallery(server);
   await Promise.all(Array.from({ length: PAGE_SIZE + 1 }, () => createTestPhoto(server, host, owner)));

@@ -8,6 +8,7 @@ import { StyleSheet, View } from 'react-native';
 import type { PhotoUpload, PhotoUploads } from '../../hooks/galleries/usePhotoUploads';
 import { getDisplayName } from '../../utils/text';
 import { MediaImage } from '../media/MediaImage';
+import { UploadProgressBar } from '../media/UploadStatus';
 import { Icon } from '../ui/Icon';
 import { Skeleton, SkeletonBlock } from '../ui/Skeleton';
 import { Text } from '../ui/Text';
@@ -85,7 +86,6 @@ function PhotoTile({ photo, onPress }: { photo: Photo; onPress: () => void }): R
 
 function UploadTile({ upload, onRetry }: { upload: PhotoUpload; onRetry: () => void }): ReactNode {
   const { t } = useTranslation();
-  const percent = Math.round(upload.progress * 100);
 
   return (
     <View className={TILE_CLASS_NAME}>
@@ -96,21 +96,8 @@ function UploadTile({ upload, onRetry }: { upload: PhotoUpload; onRetry: () => v
         style={StyleSheet.absoluteFill}
       />
       {upload.error === null ? (
-        <View
-          accessible
-          role="progressbar"
-          aria-label={t('media.uploading')}
-          aria-valuemin={0}
-          aria-valuemax={100}
-          aria-valuenow={percent}
-          className="absolute inset-0 justify-center gap-2 bg-overlay/60 px-4"
-        >
-          <Text weight="bold" color="on-dark" isTabular className="text-center">
-            {t('media.percent', { percent })}
-          </Text>
-          <View className="h-1 overflow-hidden rounded-full bg-on-dark/30">
-            <View className="h-1 bg-on-dark" style={{ width: `${percent}%` }} />
-          </View>
+        <View className="absolute inset-0 justify-center bg-overlay/60 px-4">
+          <UploadProgressBar isOnPicture progress={upload.progress} />
         </View>
       ) : (
         <Touchable

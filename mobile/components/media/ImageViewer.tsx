@@ -1,10 +1,10 @@
 import { useMutation } from '@tanstack/react-query';
 import { StatusBar } from 'expo-status-bar';
-import { type ReactElement, type ReactNode, type RefObject, useEffect, useRef } from 'react';
+import { type ReactNode, type RefObject, useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { fitContainer, Gallery, type GalleryRefType } from 'react-native-zoom-toolkit';
+import type { GalleryRefType } from 'react-native-zoom-toolkit';
 
 import { useSession } from '../../hooks/session/useSession';
 import { getMediaSource } from '../../services/media';
@@ -12,17 +12,7 @@ import { IconButton } from '../ui/IconButton';
 import { Overlay } from '../ui/Overlay';
 import { Spinner } from '../ui/Spinner';
 import { Text } from '../ui/Text';
-import { MediaImage } from './MediaImage';
-
-const PAGE_GAP = 16;
-const MAX_ZOOM_SCALE = 4;
-const RENDERED_PAGE_COUNT = 3;
-
-interface ViewerImage {
-  key: string;
-  width: number;
-  height: number;
-}
+import { ImagePages, type ViewerImage } from './ImagePages';
 
 interface ImageViewerProps {
   images: ViewerImage[];
@@ -53,17 +43,12 @@ function ViewerContent(props: ImageViewerProps): ReactNode {
   return (
     <View className="flex-1 bg-overlay">
       <StatusBar style="light" />
-      <Gallery
-        ref={galleryRef}
-        data={images}
+      <ImagePages
+        galleryRef={galleryRef}
+        images={images}
         initialIndex={index}
-        gap={PAGE_GAP}
-        maxScale={MAX_ZOOM_SCALE}
-        windowSize={RENDERED_PAGE_COUNT}
-        keyExtractor={({ key }) => key}
-        renderItem={renderPage}
         onIndexChange={changeIndex}
-        onSwipe={(direction) => direction === 'down' && onClose()}
+        onSwipeDown={onClose}
       />
       <View
         className="absolute inset-x-0 top-0 flex-row items-center bg-overlay/60 px-1.5 pb-1"
@@ -101,7 +86,7 @@ function useGalleryIndex({ images, visibleKey, onPageChange }: ImageViewerProps)
   const index = images.findIndex((image) => image.key === visibleKey);
   const galleryRef = useRef<GalleryRefType>(null);
   const reportedIndex = useRef(index);
-  // `Gallery` keeps calling the `onIndexChange` of its first render.
+  // `changeIndex` outlives its render, so it reads the props through a ref.
   const latestProps = useRef({ images, onPageChange });
 
   useEffect(() => {
@@ -123,26 +108,6 @@ function useGalleryIndex({ images, visibleKey, onPageChange }: ImageViewerProps)
   }
 
   return { galleryRef, index, changeIndex };
-}
-
-function renderPage(image: ViewerImage): ReactElement {
-  return <ViewerPage image={image} />;
-}
-
-function ViewerPage({ image }: { image: ViewerImage }): ReactNode {
-  const size = fitContainer(image.width / image.height, useWindowDimensions());
-  // The cached thumbnail shows until the full image covers it. Downscaling would blur the zoomed image.
-  return (
-    <View style={size}>
-      <MediaImage mediaKey={image.key} style={StyleSheet.absoluteFill} />
-      <MediaImage
-        mediaKey={image.key}
-        variant="full"
-        allowDownscaling={false}
-        style={StyleSheet.absoluteFill}
-      />
-    </View>
-  );
 }
 
 /** The position, with buttons for those who cannot swipe. */

@@ -25,7 +25,14 @@ export function UploadStatus({ upload }: { upload: Upload }): ReactNode {
   return upload.status === 'pending' ? <UploadProgressBar progress={upload.progress} /> : null;
 }
 
-export function UploadProgressBar({ progress }: { progress: number }): ReactNode {
+interface UploadProgressBarProps {
+  /** From 0 to 1. */
+  progress: number;
+  /** For a dimmed thumbnail: white text, and without the caption. */
+  isOnPicture?: boolean;
+}
+
+export function UploadProgressBar({ progress, isOnPicture }: UploadProgressBarProps): ReactNode {
   const { t } = useTranslation();
   const percent = Math.round(progress * 100);
 
@@ -39,13 +46,13 @@ export function UploadProgressBar({ progress }: { progress: number }): ReactNode
       aria-valuenow={percent}
       className="gap-1.5"
     >
-      <View className="flex-row justify-between">
-        <Text variant="meta">{t('media.uploading')}</Text>
-        <Text variant="meta" weight="semibold" color="foreground" isTabular>
+      <View className={isOnPicture ? 'items-center' : 'flex-row justify-between'}>
+        {!isOnPicture && <Text variant="meta">{t('media.uploading')}</Text>}
+        <Text variant="meta" weight="semibold" color={isOnPicture ? 'on-dark' : 'foreground'} isTabular>
           {t('media.percent', { percent })}
         </Text>
       </View>
-      <View className="h-1.5 overflow-hidden rounded-full bg-foreground-muted/15">
+      <View className="h-1.5 overflow-hidden rounded-full bg-foreground-muted/30">
         <View className="h-1.5 rounded-full bg-primary" style={{ width: `${percent}%` }} />
       </View>
     </View>

@@ -1,14 +1,13 @@
+import { TEAM_COLORS } from '@cinque/core';
 import type { ComponentProps, ReactNode } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 
 import { useTheme } from '../../hooks/useTheme';
-import { computeContrastRatio } from '../../utils/contrast';
 import { Banner } from '../ui/Banner';
 import { Crest } from '../ui/Crest';
 
 const MAX_LARGE_NAME_LENGTH = 22;
 const MIN_LARGE_WINDOW_HEIGHT = 640;
-const MIN_TRIM_CONTRAST_RATIO = 1.2;
 
 interface TeamBannerProps {
   team: ComponentProps<typeof Crest>['team'];
@@ -19,9 +18,9 @@ export function TeamBanner({ team, subtitle }: TeamBannerProps): ReactNode {
   const { colors } = useTheme();
   const { height } = useWindowDimensions();
   const isLarge = height >= MIN_LARGE_WINDOW_HEIGHT && team.name.length <= MAX_LARGE_NAME_LENGTH;
-  // A white trim would merge with a white band.
-  const isBandWhite = computeContrastRatio(team.secondaryColor, colors['on-dark']) < MIN_TRIM_CONTRAST_RATIO;
-  const trimColor = colors[isBandWhite ? 'on-bright' : 'on-dark'];
+  // A white trim would merge with a white background or band.
+  const hasWhite = [team.primaryColor, team.secondaryColor].includes(TEAM_COLORS.white);
+  const trimColor = colors[hasWhite ? 'on-bright' : 'on-dark'];
 
   return (
     // The border keeps the shape of a banner whose colour equals the surface.
