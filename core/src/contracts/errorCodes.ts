@@ -10,6 +10,8 @@ import type { InviteErrorCode } from './invites';
 import type { MatchErrorCode } from './matches';
 import type { MediaErrorCode } from './media';
 import type { MvpErrorCode } from './mvp';
+import type { PlayerErrorCode } from './players';
+import type { RatingErrorCode } from './ratings';
 import type { RegistrationErrorCode } from './registrations';
 import type { SafetyErrorCode } from './safety';
 import type { ScorerErrorCode } from './scorers';
@@ -34,6 +36,8 @@ export type ErrorCode =
   | MatchErrorCode
   | MediaErrorCode
   | MvpErrorCode
+  | PlayerErrorCode
+  | RatingErrorCode
   | RegistrationErrorCode
   | SafetyErrorCode
   | ScorerErrorCode

@@ -3,6 +3,7 @@ import type { UpcomingFixture } from './fixtures';
 import type { InvitedMatch } from './invitations';
 import type { MatchSummary } from './matches';
 import type { OpenMvpPoll } from './mvp';
+import type { PlayedMatch } from './ratings';
 import type { MyTeam } from './teams';
 import type { TournamentSummary } from './tournaments';
 
@@ -16,6 +17,8 @@ export interface Home {
   pastMatches: MatchSummary[];
   /** Recently ended matches whose score the caller, as host, has not entered. */
   matchesAwaitingScore: MatchSummary[];
+  /** The latest few whose rating window is open and in which the caller has rated nobody. */
+  matchesToRate: PlayedMatch[];
   invitedMatches: InvitedMatch[];
   openMvpPolls: OpenMvpPoll[];
   teams: MyTeam[];

@@ -12,13 +12,16 @@ import { galleries, galleryErrors } from './galleries';
 import { home } from './home';
 import { invitations, invitationErrors } from './invitations';
 import { invites, inviteErrors } from './invites';
+import { leaderboard } from './leaderboard';
 import { matchForm, matchHost, matchConfirmations, matchSeries, matchCost, matchScore } from './matchHosting';
 import { matches, matchList, matchPlayers, matchWaitlist, matchErrors } from './matches';
 import { media, mediaErrors } from './media';
 import { closing, mvp, mvpErrors } from './mvp';
 import { notifications } from './notifications';
+import { players, playerErrors } from './players';
 import { profile, profileErrors } from './profile';
 import { publicPage } from './publicPage';
+import { ratings, ratingErrors } from './ratings';
 import { registrations, namedTeams } from './registrations';
 import { safety, safetyErrors } from './safety';
 import { scorers, scorerErrors } from './scorers';
@@ -52,7 +55,9 @@ const errors = {
   ...matchErrors,
   ...mediaErrors,
   ...mvpErrors,
+  ...playerErrors,
   ...profileErrors,
+  ...ratingErrors,
   ...safetyErrors,
   ...scorerErrors,
   ...signInErrors,
@@ -85,6 +90,7 @@ export const english = {
   home,
   invitations,
   invites,
+  leaderboard,
   matchForm,
   matchHost,
   matchConfirmations,
@@ -99,8 +105,10 @@ export const english = {
   closing,
   mvp,
   notifications,
+  players,
   profile,
   publicPage,
+  ratings,
   registrations,
   namedTeams,
   safety,

@@ -14,6 +14,7 @@ import type { MediaTables } from '../modules/media/mediaTables';
 import type { MvpTables } from '../modules/mvp/mvpTables';
 import type { NotificationTables } from '../modules/notifications/notificationTables';
 import type { PushTables } from '../modules/push/pushTables';
+import type { RatingTables } from '../modules/ratings/ratingTables';
 import type { ReminderTables } from '../modules/reminders/reminderTables';
 import type { SafetyTables } from '../modules/safety/safetyTables';
 import type { ScorerTables } from '../modules/scorers/scorerTables';
@@ -41,6 +42,7 @@ export interface DatabaseTables
     MvpTables,
     NotificationTables,
     PushTables,
+    RatingTables,
     ReminderTables,
     SafetyTables,
     ScorerTables,

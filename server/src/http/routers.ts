@@ -18,12 +18,15 @@ import { createHealthPublicRouter } from '../modules/health/healthRoutes';
 import { createHomeRouter } from '../modules/home/homeRoutes';
 import { createInvitationRouter } from '../modules/invitations/invitationRoutes';
 import { createInviteRouter } from '../modules/invites/inviteRoutes';
+import { createLeaderboardRouter } from '../modules/leaderboard/leaderboardRoutes';
 import { createMatchRouter } from '../modules/matches/matchRoutes';
 import { createParticipantRouter } from '../modules/matches/participantRoutes';
 import { createMediaSessionRouter, createMediaPublicRouter } from '../modules/media/mediaRoutes';
 import { createMvpRouter } from '../modules/mvp/mvpRoutes';
 import { createNotificationRouter } from '../modules/notifications/notificationRoutes';
+import { createPlayerRouter } from '../modules/players/playerRoutes';
 import { createPushRouter } from '../modules/push/pushRoutes';
+import { createRatingRouter } from '../modules/ratings/ratingRoutes';
 import { createReportRouter } from '../modules/safety/reportRoutes';
 import { createScorerRouter } from '../modules/scorers/scorerRoutes';
 import { createTeamRouter, createJoinRequestRouter, createRosterRouter } from '../modules/teams/teamRoutes';
@@ -69,11 +72,14 @@ export const profileRouterFactories: RouterFactory[] = [
   createHomeRouter,
   createInvitationRouter,
   createInviteRouter,
+  createLeaderboardRouter,
   createMatchRouter,
   createParticipantRouter,
   createMvpRouter,
   createNotificationRouter,
+  createPlayerRouter,
   createPushRouter,
+  createRatingRouter,
   createReportRouter,
   createScorerRouter,
   createTeamRouter,

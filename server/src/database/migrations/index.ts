@@ -23,6 +23,7 @@ import * as safety from './0160_safety';
 import * as notifications from './0170_notifications';
 import * as invitations from './0180_invitations';
 import * as match_reminders from './0185_match_reminders';
+import * as ratings from './0190_ratings';
 
 /** Imported statically so that the compiled server contains them. They run in key order. */
 export const migrations: Record<string, Migration> = {
@@ -49,4 +50,5 @@ export const migrations: Record<string, Migration> = {
   '0170_notifications': notifications,
   '0180_invitations': invitations,
   '0185_match_reminders': match_reminders,
+  '0190_ratings': ratings,
 };

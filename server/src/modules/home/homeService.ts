@@ -6,6 +6,7 @@ import { listDocumentRequests } from '../documents/documentQueries';
 import { listInvitedMatches } from '../invitations/answerQueries';
 import { findLastHostedMatch, listMatchesAwaitingScore, listOwnMatches } from '../matches/matchLists';
 import { listOpenMvpPolls } from '../mvp/mvpQueries';
+import { listMatchesToRate } from '../ratings/ratingLists';
 import { listMyTeams } from '../teams/teamLists';
 import { listOwnTournaments } from '../tournaments/ownTournaments';
 
@@ -29,6 +30,7 @@ export async function getHome(context: ServiceContext, userId: string): Promise<
     upcomingFixtures: await listUpcomingFixtures(context, userId),
     pastMatches: pastPage.items,
     matchesAwaitingScore: await listMatchesAwaitingScore(context, userId),
+    matchesToRate: await listMatchesToRate(context, userId),
     invitedMatches: await listInvitedMatches(context, userId),
     openMvpPolls: await listOpenMvpPolls(context, userId),
     teams: await listMyTeams(context, userId),

@@ -1,10 +1,13 @@
-import type { Insertable, Selectable, Updateable } from 'kysely';
+import { type Insertable, type Selectable, sql, type Updateable } from 'kysely';
 
 import { ApiError } from '../../apiError';
 import type { Database } from '../../database/database';
 import type { UserTables } from './userTables';
 
 export type UserRow = Selectable<UserTables['users']>;
+
+/** A query condition on `users` that excludes deleted and suspended accounts, and those without a profile. */
+export const IS_VISIBLE_USER = sql<boolean>`(users.display_name <> '' AND users.suspended_at IS NULL)`;
 
 export function getUserRow(database: Database, userId: string): Promise<UserRow> {
   return database

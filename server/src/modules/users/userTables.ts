@@ -1,5 +1,5 @@
 import type { Language, Level, Sport } from '@cinque/core';
-import type { Generated } from 'kysely';
+import type { Generated, GeneratedAlways } from 'kysely';
 
 export interface UserTables {
   users: {
@@ -14,6 +14,7 @@ export interface UserTables {
     language: Language;
     starSum: Generated<number>;
     ratingCount: Generated<number>;
+    reputation: GeneratedAlways<number>;
     createdAt: Date;
     suspendedAt: Date | null;
   };

@@ -1,0 +1,16 @@
+export const leaderboard = {
+  area: 'Area',
+  everywhere: 'Everywhere',
+  chooseCity: 'Choose a city…',
+  rank: 'Rank {{rank}}',
+  you: 'You',
+  ratingsNeeded_one: '1 more rating to be ranked',
+  ratingsNeeded_other: '{{count}} more ratings to be ranked',
+  otherSport: "This sport isn't in your profile",
+  noHomeCity: 'Set your home city to be ranked here',
+  otherArea: 'Your home city is outside this area',
+  emptyTitle: 'The podium is free',
+  emptyMessage: 'Players appear here once they have {{count}} ratings. Play a match and rate each other.',
+  emptyFilteredMessage: 'Nobody with these filters has {{count}} ratings yet.',
+  clearFilters: 'Show everyone',
+};

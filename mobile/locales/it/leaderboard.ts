@@ -1,0 +1,17 @@
+export const leaderboard = {
+  area: 'Zona',
+  everywhere: 'Ovunque',
+  chooseCity: 'Scegli una città…',
+  rank: 'Posizione {{rank}}',
+  you: 'Tu',
+  ratingsNeeded_one: 'Ancora 1 valutazione per entrare in classifica',
+  ratingsNeeded_other: 'Ancora {{count}} valutazioni per entrare in classifica',
+  otherSport: 'Questo sport non è nel tuo profilo',
+  noHomeCity: 'Imposta la tua città per comparire qui',
+  otherArea: 'La tua città è fuori da questa zona',
+  emptyTitle: 'Il podio è libero',
+  emptyMessage:
+    'Qui compare chi ha almeno {{count}} valutazioni. Giocate una partita e valutatevi a vicenda.',
+  emptyFilteredMessage: 'Con questi filtri nessuno ha ancora {{count}} valutazioni.',
+  clearFilters: 'Mostra tutti',
+};

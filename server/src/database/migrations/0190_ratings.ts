@@ -1,0 +1,42 @@
+import { type Kysely, sql } from 'kysely';
+
+export async function up(database: Kysely<unknown>): Promise<void> {
+  await sql`
+    -- match_id is a match or a fixture. It has no foreign key, so a rating outlasts an undone draw.
+    CREATE TABLE ratings (
+      id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
+      match_id uuid NOT NULL,
+      rater_id uuid NOT NULL REFERENCES users,
+      ratee_id uuid NOT NULL REFERENCES users CHECK (ratee_id <> rater_id),
+      stars smallint NOT NULL CHECK (stars BETWEEN 1 AND 5),
+      comment text NOT NULL DEFAULT '',
+      match_finished_at timestamptz(3) NOT NULL,
+      created_at timestamptz NOT NULL,
+      UNIQUE (rater_id, match_id, ratee_id)
+    );
+    CREATE INDEX ON ratings (ratee_id, match_finished_at);
+
+    CREATE VIEW appearances AS
+      SELECT
+        match_participants.user_id, match_participants.side, 'match' AS match_type, matches.id AS match_id,
+        matches.title, matches.sport, matches.visibility, NULL::text AS team_a_name, NULL::text AS team_b_name,
+        matches.score_a, matches.score_b, NULL::smallint AS penalties_a, NULL::smallint AS penalties_b,
+        matches.finished_at
+      FROM match_participants
+      JOIN matches ON matches.id = match_participants.match_id
+      WHERE matches.status = 'finished' AND match_participants.user_id IS NOT NULL
+        AND NOT match_participants.is_no_show
+    UNION ALL
+      SELECT
+        squad_members.user_id, CASE squad_members.registration_id WHEN fixtures.team_a_id THEN 'A' ELSE 'B' END,
+        'fixture', fixtures.id, tournaments.name, tournaments.sport, tournaments.visibility,
+        (SELECT name FROM registrations WHERE id = fixtures.team_a_id),
+        (SELECT name FROM registrations WHERE id = fixtures.team_b_id),
+        fixtures.score_a::integer, fixtures.score_b::integer, fixtures.penalties_a, fixtures.penalties_b,
+        fixtures.first_result_at
+      FROM squad_members
+      JOIN fixtures ON squad_members.registration_id IN (fixtures.team_a_id, fixtures.team_b_id)
+      JOIN tournaments ON tournaments.id = squad_members.tournament_id
+      WHERE fixtures.status = 'played';
+  `.execute(database);
+}

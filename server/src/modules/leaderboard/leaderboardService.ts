@@ -1,0 +1,117 @@
+import {
+  idSchema,
+  type LeaderboardEntry,
+  type LeaderboardFilter,
+  type LeaderboardQuery,
+  MAX_STARS,
+  MIN_RANKED_RATING_COUNT,
+  type OwnRank,
+  type Page,
+  type UserSummary,
+} from '@cinque/core';
+import { type RawBuilder, sql } from 'kysely';
+import * as z from 'zod';
+
+import type { ServiceContext } from '../../context';
+import { isWithinRadius } from '../../database/distance';
+import { buildPage, decodeCursor } from '../../database/pagination';
+import { getCityRow } from '../cities/cityService';
+import { IS_VISIBLE_USER } from '../users/userQueries';
+import { toUserSummary, USER_SUMMARY_COLUMNS } from '../users/userSummary';
+
+/** The key of `users_leaderboard_idx`. The highest key has rank 1. */
+const SORT_KEY = sql`(users.reputation, users.rating_count, users.id)`;
+
+/** The cursor holds the last rank, so that a page needs no count of the players above it. */
+const cursorSchema = z.object({
+  rank: z.int32().positive(),
+  reputation: z.number().min(1).max(MAX_STARS),
+  ratingCount: z.int32(),
+  id: idSchema,
+});
+
+export async function listLeaderboard(
+  context: ServiceContext,
+  { cursor, limit, ...filter }: LeaderboardQuery,
+): Promise<Page<LeaderboardEntry>> {
+  const lastEntry = decodeCursor(cursorSchema, cursor);
+  let query = context.database
+    .selectFrom('users')
+    .select(USER_SUMMARY_COLUMNS)
+    .where(await buildRankedCondition(context, filter))
+    .orderBy('reputation', 'desc')
+    .orderBy('ratingCount', 'desc')
+    .orderBy('id', 'desc')
+    .limit(limit + 1);
+  if (lastEntry !== undefined) {
+    query = query.where(SORT_KEY, '<', toSortKey(lastEntry));
+  }
+
+  const rows = await query.execute();
+  const firstRank = (lastEntry?.rank ?? 0) + 1;
+  const entries = rows.map((row, index) => ({ rank: firstRank + index, user: toUserSummary(row) }));
+  return buildPage(entries, limit, ({ rank, user: { reputation, ratingCount, id } }) => ({
+    rank,
+    reputation,
+    ratingCount,
+    id,
+  }));
+}
+
+export async function getOwnRank(
+  context: ServiceContext,
+  { userId, ...filter }: LeaderboardFilter & { userId: string },
+): Promise<OwnRank> {
+  const isRanked = await buildRankedCondition(context, filter);
+  const row = await context.database
+    .selectFrom('users')
+    .select([...USER_SUMMARY_COLUMNS, isRanked.as('isRanked')])
+    .where('id', '=', userId)
+    .executeTakeFirstOrThrow();
+  const user = toUserSummary(row);
+  if (!row.isRanked) {
+    return { rank: null, user };
+  }
+
+  const { higherRankCount } = await context.database
+    .selectFrom('users')
+    .select((builder) => builder.fn.countAll<number>().as('higherRankCount'))
+    .where(isRanked)
+    .where(SORT_KEY, '>', toSortKey(user))
+    .executeTakeFirstOrThrow();
+  return { rank: higherRankCount + 1, user };
+}
+
+function toSortKey(user: Pick<UserSummary, 'reputation' | 'ratingCount' | 'id'>): RawBuilder<unknown> {
+  return sql`(${user.reputation}, ${user.ratingCount}, ${user.id})`;
+}
+
+/** Returns the condition that a row of `users` is on the leaderboard under the given filter. */
+async function buildRankedCondition(
+  context: ServiceContext,
+  { sport, cityId, radiusKm }: LeaderboardFilter,
+): Promise<RawBuilder<boolean>> {
+  const conditions = [IS_VISIBLE_USER, sql`users.rating_count >= ${sql.lit(MIN_RANKED_RATING_COUNT)}`];
+  if (sport !== undefined) {
+    conditions.push(sql`${sport} = ANY(users.sports)`);
+  }
+  if (cityId !== undefined) {
+    // With the ids as a value instead of a subquery, the planner knows how many players the area holds.
+    conditions.push(sql`users.home_city_id = ANY(${await listNearbyCityIds(context, cityId, radiusKm)})`);
+  }
+  return sql`(${sql.join(conditions, sql` AND `)})`;
+}
+
+async function listNearbyCityIds(
+  context: ServiceContext,
+  cityId: number,
+  radiusKm: number,
+): Promise<number[]> {
+  const center = await getCityRow(context, cityId);
+  const cities = await context.database
+    .selectFrom('cities')
+    .select('id')
+    .where(isWithinRadius('cities', center, radiusKm))
+    .execute();
+  return cities.map(({ id }) => id);
+}

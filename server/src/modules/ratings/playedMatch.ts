@@ -1,0 +1,21 @@
+import type { PlayedMatch } from '@cinque/core';
+
+import type { RatingTables } from './ratingTables';
+
+export type AppearanceRow = RatingTables['appearances'];
+
+export function toPlayedMatch(row: AppearanceRow): PlayedMatch {
+  return {
+    matchType: row.matchType,
+    matchId: row.matchId,
+    title: row.title,
+    sport: row.sport,
+    teamAName: row.teamAName,
+    teamBName: row.teamBName,
+    scoreA: row.scoreA,
+    scoreB: row.scoreB,
+    penaltiesA: row.penaltiesA,
+    penaltiesB: row.penaltiesB,
+    finishedAt: row.finishedAt.toISOString(),
+  };
+}
