@@ -203,6 +203,7 @@ td:last-child {
   print-color-adjust: exact;
 }
 .legend {
+  border-left: 3px solid var(--success);
   margin-top: 0.625rem;
   padding-left: 0.875rem;
 }
