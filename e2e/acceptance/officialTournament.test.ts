@@ -13,7 +13,7 @@ test('acceptance 6: approving an official team is blocked, and the member withou
 
   await pressButton(page, 'Approve Cirenaica FC');
 
-  await expect(getText(page, "Can't approve yet: Paolo Greco has no document on file.")).toBeVisible();
+  await expect(getText(page, "Can't approve yet: Paolo Bianchi has no document on file.")).toBeVisible();
   await expect(page.getByRole('heading', { name: 'Registrations 0 of 8 approved' })).toBeVisible();
 });
 

@@ -77,7 +77,7 @@ test('a player shares documents from Home, the organizer reads them, and the pla
   const storageWithDraft = await page.context().storageState();
   await pressButton(page, 'Save and share');
 
-  await organizerPage.getByRole('button', { name: /^Paolo Greco.*Shared/ }).click();
+  await organizerPage.getByRole('button', { name: /^Paolo Bianchi.*Shared/ }).click();
   await expect(getText(organizerPage, 'RSSMRA85T10A56NH')).toBeVisible();
   await pressButton(organizerPage, 'Show photo');
   await expect(organizerPage.getByRole('img', { name: 'Document photo' })).toHaveJSProperty(

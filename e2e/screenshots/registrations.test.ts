@@ -88,7 +88,7 @@ test('review an official tournament', async ({ server, openPhone }) => {
   await expect(getText(page, 'Not shared')).toBeVisible();
   await captureScreen(page, 'documents/review');
   await pressRow(page, 'Cirenaica FC');
-  await expect(getText(page, 'Paolo Greco')).toBeVisible();
+  await expect(getText(page, 'Paolo Bianchi')).toBeVisible();
   await captureScreen(page, 'documents/squad');
   await pressButton(page, 'Remind');
   await expect(getText(page, 'Reminder sent to 2 players')).toBeVisible();
@@ -125,6 +125,9 @@ test('my documents', async ({ server, openPhone }) => {
   await pressButton(page, 'Add documents');
   await expect(getField(page, 'Tax code')).toBeVisible();
   await captureScreen(page, 'documents/form');
+  await pressButton(page, 'Save and share');
+  await expect(getText(page, 'Add a photo of the document.')).toBeVisible();
+  await captureScreen(page, 'documents/form-incomplete');
   await fillDocumentForm(page, { documentNumber: 'CA48213KX', taxCode: 'RSSMRA85T10A562X' });
   await pressButton(page, 'Save and share');
   await expect(page.getByRole('alert')).toBeVisible();

@@ -11,10 +11,10 @@ import type { Page } from '@playwright/test';
 
 import { getField, pressButton } from './actions';
 
-/** Creates an official tournament in which Cirenaica FC is pending, and only Paolo Greco has no documents. */
+/** Creates an official tournament in which Cirenaica FC is pending, and only Paolo Bianchi has no documents. */
 export async function createIncompleteRegistration(server: TestServer, options: TestTournamentOptions = {}) {
   const { tournament, organizer } = await createTestTournament(server, { isOfficial: true, ...options });
-  const playerWithoutDocuments = await createTestUser(server, { displayName: 'Paolo Greco' });
+  const playerWithoutDocuments = await createTestUser(server, { displayName: 'Paolo Bianchi' });
   const otherMembers = await createTestUsers(server, tournament.teamSize - 1);
   const registration = await createTestRegistration(server, tournament, {
     name: 'Cirenaica FC',

@@ -20,7 +20,6 @@ import { Chip } from '../ui/Chip';
 import { FormField } from '../ui/Field';
 import { Notice } from '../ui/Notice';
 import { Sheet, SheetBody, SheetFooter } from '../ui/Sheet';
-import { Text } from '../ui/Text';
 import { TextField } from '../ui/TextField';
 
 const MAX_PREVIEW_COUNT = 100;

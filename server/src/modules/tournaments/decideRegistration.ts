@@ -23,7 +23,7 @@ export function approveRegistration(
   context: ServiceContext,
   action: RegistrationAction,
 ): Promise<TournamentDetail> {
-  const { userId, tournamentId, registrationId } = action;
+  const { userId, tournamentId } = action;
 
   return runInTransaction(context, async (transaction) => {
     const { database } = transaction;

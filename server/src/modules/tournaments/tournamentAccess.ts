@@ -38,23 +38,6 @@ export function isTournamentOrganizer(
   );
 }
 
-/** Returns the condition that `userId` is in an approved squad of `tournamentId`. */
-export function isTournamentPlayer(
-  tournamentId: Expression<string> | string,
-  userId: string,
-): Expression<SqlBool> {
-  const builder = expressionBuilder<DatabaseTables>();
-  return builder.exists(
-    builder
-      .selectFrom('squadMembers as ownSquadRows')
-      .innerJoin('registrations as ownRegistrations', 'ownRegistrations.id', 'ownSquadRows.registrationId')
-      .select('ownSquadRows.userId')
-      .where('ownSquadRows.tournamentId', '=', tournamentId)
-      .where('ownSquadRows.userId', '=', userId)
-      .where('ownRegistrations.status', '=', 'approved'),
-  );
-}
-
 /** Returns the condition that `userId` may view the row of `tournaments` in the enclosing query. */
 export function canViewTournament(userId: string): Expression<SqlBool> {
   const builder = expressionBuilder<DatabaseTables, 'tournaments'>();
