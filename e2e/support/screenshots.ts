@@ -6,12 +6,12 @@ import { expect, type Page } from '@playwright/test';
 
 // A spinner never settles, so the number of comparisons is bounded.
 const MAX_FRAME_COMPARISONS = 6;
+const SCHEME_SWITCH_TIMEOUT_MS = 3000;
 
 /** Writes `screenshots/<name>.dark.png` and `screenshots/<name>.light.png`. */
 export async function captureScreen(page: Page, name: string) {
   for (const colorScheme of ['light', 'dark'] as const) {
-    await page.emulateMedia({ colorScheme });
-    await expect(page.locator('html.dark')).toHaveCount(colorScheme === 'dark' ? 1 : 0);
+    await switchColorScheme(page, colorScheme);
 
     const outputPath = `${ROOT_DIRECTORY}screenshots/${name}.${colorScheme}.png`;
     await mkdir(dirname(outputPath), { recursive: true });
@@ -33,6 +33,19 @@ export async function captureLoadingAndError(page: Page, name: string, apiPatter
   failRequests();
   await page.getByRole('button', { name: 'Try again' }).first().waitFor();
   await captureScreen(page, `${name}-error`);
+}
+
+/** The page occasionally misses the media query's change event, so each attempt starts from the other scheme. */
+function switchColorScheme(page: Page, colorScheme: 'light' | 'dark') {
+  const isDark = colorScheme === 'dark';
+  return expect(async () => {
+    await page.emulateMedia({ colorScheme: isDark ? 'light' : 'dark' });
+    await page.evaluate(() => new Promise(requestAnimationFrame));
+    await page.emulateMedia({ colorScheme });
+    await expect(page.locator('html.dark')).toHaveCount(isDark ? 1 : 0, {
+      timeout: SCHEME_SWITCH_TIMEOUT_MS,
+    });
+  }).toPass();
 }
 
 async function captureSettledFrame(page: Page) {
