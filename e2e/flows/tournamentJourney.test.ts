@@ -1,8 +1,7 @@
-import { isReadyToPlay, MVP_VOTING_HOURS } from '@cinque/core';
+import { isReadyToPlay } from '@cinque/core';
 import { buildResultRequest } from '@cinque/dev/testing/factories/competition';
 import { createTestTournament } from '@cinque/dev/testing/factories/tournaments';
 import { closeDueVotes } from '@cinque/server/modules/mvp/closeVotes';
-import { addHours } from 'date-fns/addHours';
 
 import { getText, openTab, pressButton } from '../support/actions';
 import { expect, test } from '../support/fixtures';
@@ -81,8 +80,9 @@ test('12 teams go from the draw to a champion and an MVP', async ({ server, open
     await playerPage.getByRole('radio', { name: mvp.displayName }).click();
     await pressButton(playerPage, 'Vote');
     await expect(getText(playerPage, `You voted for ${mvp.displayName}.`)).toBeVisible();
-    server.clock.setTime(addHours(server.clock.now(), MVP_VOTING_HOURS));
+    server.clock.setTime(new Date((await captain.api.get(`${path}/mvp`)).data.closesAt));
     await closeDueVotes(server.context);
+    await playerPage.reload();
     await expect(playerPage.getByRole('heading', { name: mvp.displayName })).toBeVisible();
   });
 });

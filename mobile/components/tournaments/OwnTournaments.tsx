@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { useNow } from '../../hooks/useNow';
 import { i18n } from '../../locales/i18n';
 import { formatDateRange } from '../../utils/dates';
+import { describeGroupPosition } from '../../utils/fixtureTexts';
 import { joinFacts } from '../../utils/text';
 import { Badge } from '../ui/Badge';
 import { ListCard } from '../ui/Card';
@@ -75,12 +76,8 @@ function describeTournament({
   cityName,
 }: TournamentSummary): string {
   if (ownStanding !== null) {
-    const { points, groupLabel } = ownStanding;
-    const rank = i18n.t('matchWaitlist.position', { count: ownStanding.rank, ordinal: true });
-    return joinFacts(
-      groupLabel === null ? rank : i18n.t('tournaments.rankInGroup', { rank, groupLabel }),
-      i18n.t('tournaments.points', { count: points }),
-    );
+    const { rank, points, groupLabel } = ownStanding;
+    return joinFacts(describeGroupPosition(rank, groupLabel), i18n.t('standings.points', { count: points }));
   }
   return status === 'registration' && pendingRegistrationCount > 0
     ? i18n.t('tournaments.pendingCount', { count: pendingRegistrationCount })

@@ -20,9 +20,6 @@ export const tournaments = {
   anyLevel: 'Any level',
   visibility: { private: 'Private', public: 'Public' },
   nameList: '{{firstNames}} and {{lastName}}',
-  rankInGroup: '{{rank}} in Group {{groupLabel}}',
-  points_one: '1 point',
-  points_other: '{{count}} points',
 };
 
 export const tournamentTabs = {

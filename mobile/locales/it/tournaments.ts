@@ -20,9 +20,6 @@ export const tournaments = {
   anyLevel: 'Ogni livello',
   visibility: { private: 'Privato', public: 'Pubblico' },
   nameList: '{{firstNames}} e {{lastName}}',
-  rankInGroup: '{{rank}} nel girone {{groupLabel}}',
-  points_one: '1 punto',
-  points_other: '{{count}} punti',
 };
 
 export const tournamentTabs = {

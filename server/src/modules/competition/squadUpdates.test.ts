@@ -25,6 +25,35 @@ describe('notifications in a knockout where seed 2 beats seed 3 to meet seed 1',
   });
 });
 
+it('notifies only the squads that a reordered draw moves', async () => {
+  const { tournament, organizer, registeredTeams } = await createDrawnTournament(server, {
+    registeredTeamCount: 3,
+  });
+  const [firstId, secondId, thirdId] = registeredTeams.map((team) => team.registrationId);
+  const listCounts = () =>
+    Promise.all(registeredTeams.map(({ captain }) => countNotifications(captain, 'fixtures_drawn')));
+  const countsBefore = await listCounts();
+
+  await organizer.api.put(`/tournaments/${tournament.id}/draw`, { teamIds: [firstId, thirdId, secondId] });
+
+  expect((await listCounts()).map((count, index) => count - countsBefore[index])).toEqual([0, 1, 1]);
+});
+
+it('notifies the squad of a replaced team', async () => {
+  const { tournament, organizer, registeredTeams } = await createDrawnTournament(server, {
+    registeredTeamCount: 1,
+    namedTeamCount: 1,
+  });
+  const [{ registrationId, captain }] = registeredTeams;
+
+  await organizer.api.post(`/tournaments/${tournament.id}/replacements`, {
+    teamId: registrationId,
+    replacement: { name: 'Reserves' },
+  });
+
+  expect(await countNotifications(captain, 'registration_withdrawn')).toBe(1);
+});
+
 describe('GET /home', () => {
   it("lists the unplayed fixtures of the caller's team", async () => {
     const { registeredTeams, getFixture, playFixture } = await createDrawnTournament(server, {
