@@ -1,4 +1,4 @@
-import { type City, MAX_PLACE_SEARCH_LENGTH, MIN_CITY_SEARCH_LENGTH } from '@cinque/core';
+import { type City, MIN_CITY_SEARCH_LENGTH } from '@cinque/core';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, View } from 'react-native';
@@ -10,8 +10,7 @@ import { ListCard } from '../ui/Card';
 import { Icon } from '../ui/Icon';
 import { ListRow } from '../ui/ListRow';
 import { Notice } from '../ui/Notice';
-import { Spinner } from '../ui/Spinner';
-import { TextField } from '../ui/TextField';
+import { PlaceSearchField } from './PlaceSearchField';
 
 interface CitySearchProps {
   autoFocus?: boolean;
@@ -65,18 +64,14 @@ export function CitySearch({ autoFocus, onSelect, children }: CitySearchProps): 
 
   return (
     <View className="gap-3">
-      <TextField
+      <PlaceSearchField
         label={t('cities.city')}
         placeholder={t('cities.searchPlaceholder')}
-        icon="search"
         value={text}
-        maxLength={MAX_PLACE_SEARCH_LENGTH}
         autoFocus={autoFocus}
         autoCapitalize="words"
-        autoCorrect={false}
         textContentType="addressCity"
-        returnKeyType="search"
-        trailing={(suggestions.isFetching || bestMatch.isPending) && <Spinner />}
+        isLoading={suggestions.isFetching || bestMatch.isPending}
         onChange={setText}
         onSubmitEditing={submitText}
       />

@@ -1,4 +1,4 @@
-import { MAX_PLACE_SEARCH_LENGTH, type Sport, type Venue } from '@cinque/core';
+import { type Sport, type Venue } from '@cinque/core';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -10,8 +10,7 @@ import { Button } from '../ui/Button';
 import { QueryState } from '../ui/QueryState';
 import { Sheet, SheetFooter } from '../ui/Sheet';
 import { Skeleton } from '../ui/Skeleton';
-import { Spinner } from '../ui/Spinner';
-import { TextField } from '../ui/TextField';
+import { PlaceSearchField } from './PlaceSearchField';
 import { TypedVenueForm } from './TypedVenueForm';
 import { VenueSuggestionList } from './VenueSuggestionList';
 
@@ -33,15 +32,11 @@ export function VenuePicker({ sport, ...listProps }: VenuePickerProps): ReactNod
   return (
     <>
       <View className="px-4 pb-1 pt-2">
-        <TextField
+        <PlaceSearchField
           label={t('venues.search')}
           placeholder={t('venues.search')}
-          icon="search"
           value={text}
-          maxLength={MAX_PLACE_SEARCH_LENGTH}
-          autoCorrect={false}
-          returnKeyType="search"
-          trailing={query.isPlaceholderData && <Spinner />}
+          isLoading={query.isPlaceholderData}
           onChange={setText}
         />
       </View>
