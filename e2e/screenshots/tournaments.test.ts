@@ -1,4 +1,5 @@
-import { createTestTournament } from '@cinque/dev/testing/factories/tournaments';
+import { createDrawnTournament } from '@cinque/dev/testing/factories/competition';
+import { createTestRegistration, createTestTournament } from '@cinque/dev/testing/factories/tournaments';
 import { createTestUser } from '@cinque/dev/testing/factories/users';
 
 import { getField, getText, openTab, pressButton } from '../support/actions';
@@ -99,6 +100,24 @@ test('manage a tournament', async ({ server, openPhone }) => {
   await pressButton(page, 'Back');
   await expect(getText(page, 'Cancelled')).toBeVisible();
   await captureScreen(page, 'tournaments/overview-cancelled');
+});
+
+test('a drawn tournament with a late registration', async ({ server, openPhone }) => {
+  const { tournament, organizer } = await createDrawnTournament(server, {
+    format: 'knockout',
+    groupSize: 4,
+    namedTeamCount: 4,
+  });
+  await createTestRegistration(server, tournament);
+  const { page } = await openPhone({ user: organizer, path: `/tournaments/${tournament.id}/console` });
+  await expect(page.getByRole('button', { name: 'Give a spot' })).toBeVisible();
+  await captureScreen(page, 'tournaments/console-late-registration');
+
+  await chooseMenuAction(page, 'Edit tournament');
+  await getField(page, 'Name').fill('Coppa del Reno');
+  await captureScreen(page, 'tournaments/edit-after-draw');
+  await pressButton(page, 'Save');
+  await expect(getText(page, 'Coppa del Reno')).toBeVisible();
 });
 
 test('rulebook', async ({ server, openPhone }) => {

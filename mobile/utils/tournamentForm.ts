@@ -122,6 +122,23 @@ export function toTournamentSettings(values: ParsedTournamentForm): TournamentSe
   };
 }
 
+/** After the draw, the settings that the form hides keep their stored values. */
+export function toDrawnTournamentSettings(
+  values: ParsedTournamentForm,
+  tournament: TournamentDetail,
+): TournamentSettings {
+  const { name, startDate, endDate, level, visibility, venue } = values;
+  return tournamentSettingsSchema.parse({
+    ...tournament,
+    name,
+    startDate,
+    endDate,
+    level,
+    visibility,
+    venueId: venue.id,
+  });
+}
+
 /** Returns the dates that follow a new `startDate`: the length stays, and a deadline that the user chose stays while it fits. */
 export function shiftTournamentDates(
   values: TournamentFormValues,

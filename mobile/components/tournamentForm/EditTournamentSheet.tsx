@@ -6,6 +6,7 @@ import { useEditTournament } from '../../hooks/tournaments/useTournaments';
 import type { DisclosureProps } from '../../hooks/useDisclosure';
 import { useDraftForm } from '../../hooks/useDraftForm';
 import {
+  toDrawnTournamentSettings,
   tournamentFormSchema,
   toTournamentFormValues,
   toTournamentSettings,
@@ -48,13 +49,16 @@ function EditTournamentForm({
 
   function submitChanges(): void {
     form.submitForm((values) =>
-      editTournament.mutate(toTournamentSettings(values), {
-        onSuccess() {
-          form.discardDraft();
-          onSaved();
+      editTournament.mutate(
+        isDrawn ? toDrawnTournamentSettings(values, tournament) : toTournamentSettings(values),
+        {
+          onSuccess() {
+            form.discardDraft();
+            onSaved();
+          },
+          onRefusal: form.showRefusal,
         },
-        onRefusal: form.showRefusal,
-      }),
+      ),
     );
   }
 
