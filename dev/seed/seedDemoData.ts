@@ -8,6 +8,7 @@ import { seedGalleries } from './seedGalleries';
 import { seedMatches } from './seedMatches';
 import { seedMvp } from './seedMvp';
 import { seedNotifications } from './seedNotifications';
+import { seedRatings } from './seedRatings';
 import { seedTeams } from './seedTeams';
 import { seedTournaments } from './seedTournaments';
 import { seedUsers } from './seedUsers';
@@ -18,6 +19,7 @@ const SEED_STEPS: ((context: SeedContext) => Promise<void>)[] = [
   seedTournaments,
   seedMvp,
   seedCompetitions,
+  seedRatings,
   seedGalleries,
   seedChat,
 ];

@@ -8,13 +8,11 @@ export const MIN_RANKED_RATING_COUNT = 5;
 export const DEFAULT_LEADERBOARD_RADIUS_KM = 25;
 export const MAX_LEADERBOARD_RADIUS_KM = 50;
 
-export const leaderboardRadiusSchema = z.number().min(1).max(MAX_LEADERBOARD_RADIUS_KM);
-
 export const leaderboardFilterSchema = z.object({
   sport: sportSchema.optional(),
   /** Selects the players whose home city is within `radiusKm` of this one. */
   cityId: z.coerce.number().pipe(cityIdSchema).optional(),
-  radiusKm: z.coerce.number().pipe(leaderboardRadiusSchema).default(DEFAULT_LEADERBOARD_RADIUS_KM),
+  radiusKm: z.coerce.number().min(1).max(MAX_LEADERBOARD_RADIUS_KM).default(DEFAULT_LEADERBOARD_RADIUS_KM),
 });
 export type LeaderboardFilter = z.infer<typeof leaderboardFilterSchema>;
 

@@ -7,9 +7,9 @@ export type ReportReason = (typeof REPORT_REASONS)[number];
 
 const MAX_REPORT_NOTE_LENGTH = 500;
 
-/** The `targetId` of a photo is its media key. */
+/** The `targetId` of a photo is its media key, and that of a comment is the id of its rating. */
 export const reportTargetSchema = z.object({
-  targetType: z.enum(['message', 'photo', 'user']),
+  targetType: z.enum(['message', 'photo', 'comment', 'user']),
   targetId: idSchema,
 });
 export type ReportTarget = z.infer<typeof reportTargetSchema>;

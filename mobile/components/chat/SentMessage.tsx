@@ -1,16 +1,14 @@
 import type { ChatMessage } from '@cinque/core';
-import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { useSession } from '../../hooks/session/useSession';
 import { formatTime, getPhoneTimeZone } from '../../utils/dates';
 import { getDisplayName } from '../../utils/text';
 import { MediaImage } from '../media/MediaImage';
+import { ProfileLink } from '../players/ProfileLink';
 import { Avatar } from '../ui/Avatar';
 import { Text } from '../ui/Text';
-import { Touchable } from '../ui/Touchable';
 import { DeletedBubble, MessageBubble } from './MessageBubble';
 
 interface SentMessageProps {
@@ -28,7 +26,6 @@ export function SentMessage({
   onOpenActions,
   onOpenImage,
 }: SentMessageProps): ReactNode {
-  const { t } = useTranslation();
   const { userId } = useSession();
   const { sender, image } = message;
   const isOwn = sender === null || sender.id === userId;
@@ -66,14 +63,9 @@ export function SentMessage({
     <View className="flex-row items-end gap-2 pr-10">
       <View className="w-8">
         {isLastOfGroup && (
-          <Touchable
-            aria-label={t('chat.viewProfile', { name })}
-            disabled={sender.displayName === ''}
-            hitSlop={6}
-            onPress={() => router.push(`/players/${sender.id}`)}
-          >
+          <ProfileLink user={sender}>
             <Avatar user={sender} size={32} />
-          </Touchable>
+          </ProfileLink>
         )}
       </View>
       <View className="flex-1 items-start gap-1">

@@ -13,6 +13,7 @@ import { formatDateTime, formatDuration, formatTimeZoneNote } from '../../utils/
 import { describeGroupPosition, getPitchName } from '../../utils/fixtureTexts';
 import { joinFacts } from '../../utils/text';
 import { VenueCard } from '../places/VenueCard';
+import { FixtureRatingPrompt } from '../ratings/RatingPrompts';
 import { FixtureScorersCard } from '../scorers/FixtureScorersCard';
 import { FormGuide } from '../standings/FormGuide';
 import { MoveFixtureButton } from '../timetable/MoveFixtureButton';
@@ -37,6 +38,7 @@ export function FixtureDetail({
   const { t } = useTranslation();
   const unsentResult = useUnsentResults().get(fixture.id);
   const teams = [fixture.teamAId, fixture.teamBId].flatMap((teamId) => view.teams.get(teamId) ?? []);
+  const isOwnFixture = teams.some(({ id }) => id === view.ownTeamId);
 
   return (
     <>
@@ -49,6 +51,7 @@ export function FixtureDetail({
             message={unsentResult.refusal ? describeError(unsentResult.refusal) : t('results.waitingHint')}
           />
         )}
+        {fixture.status === 'played' && isOwnFixture && <FixtureRatingPrompt matchId={fixture.id} />}
         <FixtureScorersCard {...props} />
         <FixtureFacts {...props} />
         {teams.length > 0 && (

@@ -7,6 +7,7 @@ import { usePlayerDocuments } from '../../hooks/documents/useDocuments';
 import { useRegistrations } from '../../hooks/tournaments/useRegistrations';
 import { navigateBack } from '../../utils/navigation';
 import { getDisplayName } from '../../utils/text';
+import { ProfileLink } from '../players/ProfileLink';
 import { Avatar } from '../ui/Avatar';
 import { Button } from '../ui/Button';
 import { EmptyState } from '../ui/EmptyState';
@@ -67,7 +68,9 @@ function SharedDocuments({
       {(documents) => (
         <ScrollBody>
           <View className="flex-row items-center gap-4 pb-1">
-            <Avatar user={user} size={60} />
+            <ProfileLink user={user}>
+              <Avatar user={user} size={60} />
+            </ProfileLink>
             <View className="flex-1">
               <Text role="heading" variant="title">
                 {getDisplayName(user)}

@@ -10,6 +10,7 @@ import { useNow } from '../../hooks/useNow';
 import { formatDateTime, getPhoneTimeZone } from '../../utils/dates';
 import { getDisplayName } from '../../utils/text';
 import { ImageViewer } from '../media/ImageViewer';
+import { ProfileLink } from '../players/ProfileLink';
 import { ReportSheet } from '../safety/ReportSheet';
 import { Avatar } from '../ui/Avatar';
 import { ConfirmDialog } from '../ui/ConfirmDialog';
@@ -46,7 +47,9 @@ export function PhotoViewer({
     <>
       <ImageViewer images={photos} visibleKey={photo.key} onPageChange={onPageChange} onClose={onClose}>
         <View className="flex-row items-center py-3 pl-4 pr-1.5">
-          <Avatar user={photo.uploader} />
+          <ProfileLink user={photo.uploader} onNavigate={onClose}>
+            <Avatar user={photo.uploader} />
+          </ProfileLink>
           <View className="flex-1 px-3">
             <Text weight="semibold" color="on-dark" numberOfLines={1}>
               {getDisplayName(photo.uploader)}

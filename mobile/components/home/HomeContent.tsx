@@ -11,6 +11,7 @@ import { JoinByCodeField } from '../invites/JoinByCodeField';
 import { ScorePrompts } from '../matches/ScorePrompts';
 import { MvpPrompts } from '../mvp/MvpPrompts';
 import { PushOffer } from '../notifications/PushOffer';
+import { RatingPrompts } from '../ratings/RatingPrompts';
 import { JoinRequestPrompts, MyTeamsSection } from '../teams/TeamHomeSections';
 import { OwnTournamentsSection } from '../tournaments/OwnTournaments';
 import { Button } from '../ui/Button';
@@ -57,6 +58,7 @@ function HomePrompts({ home }: { home: Home }): ReactNode {
       <ScorePrompts matches={home.matchesAwaitingScore} />
       <DocumentPrompts requests={home.documentRequests} />
       <JoinRequestPrompts teams={home.teams} />
+      <RatingPrompts matches={home.matchesToRate} />
     </>
   );
 }

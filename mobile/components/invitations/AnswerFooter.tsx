@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { getDisplayName } from '../../utils/text';
+import { ProfileLink } from '../players/ProfileLink';
 import { Avatar } from '../ui/Avatar';
 import { Footer } from '../ui/Footer';
 import { Text } from '../ui/Text';
@@ -15,7 +16,9 @@ export function AnswerFooter({ match, inviter }: { match: MatchDetail; inviter: 
   return (
     <Footer>
       <View className="flex-row items-center gap-2 pb-1">
-        <Avatar user={inviter} size={28} />
+        <ProfileLink user={inviter}>
+          <Avatar user={inviter} size={28} />
+        </ProfileLink>
         <Text variant="compact" weight="semibold" numberOfLines={2} className="flex-1">
           {t('invitations.question', { name: getDisplayName(inviter) })}
         </Text>

@@ -1,3 +1,4 @@
+import { findUserParticipant, isRatingOpen } from '@cinque/core';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -7,10 +8,12 @@ import { useOwnInvitation } from '../../hooks/invitations/useInvitations';
 import { useShareInvite } from '../../hooks/invites/useInvites';
 import { useJoinMatch, useJoinWaitlist, useLeaveMatch } from '../../hooks/matches/useMatchMutations';
 import { useMatchViewer } from '../../hooks/matches/useMatchViewer';
+import { useSession } from '../../hooks/session/useSession';
 import { useDisclosure } from '../../hooks/useDisclosure';
 import { formatInviteSummary } from '../../utils/matchTexts';
 import { AnswerFooter } from '../invitations/AnswerFooter';
 import { ScoreSheet } from '../matchForm/ScoreSheet';
+import { RatingFooter } from '../ratings/RatingFooter';
 import { Button } from '../ui/Button';
 import { Footer } from '../ui/Footer';
 import { Text } from '../ui/Text';
@@ -84,32 +87,54 @@ function ActiveMatchFooter({ match }: MatchProps): ReactNode {
 }
 
 function PastMatchFooter({ match }: MatchProps): ReactNode {
-  const { t } = useTranslation();
-  const { phase, isMember, waitlistPosition } = useMatchViewer(match);
-  const { nextMatchId } = match;
+  const { userId } = useSession();
+  const { now, phase, isMember, waitlistPosition } = useMatchViewer(match);
+  const { finishedAt } = match;
+  const hasPlayed = findUserParticipant(match, userId)?.isNoShow === false;
+  const canOpenNextMatch =
+    match.nextMatchId !== null && (isMember || waitlistPosition !== null || match.visibility === 'public');
 
-  if (nextMatchId !== null && (isMember || waitlistPosition !== null || match.visibility === 'public')) {
+  if (hasPlayed && finishedAt !== null && isRatingOpen(finishedAt, now)) {
     return (
-      <Footer>
-        <Button
-          icon="repeat"
-          label={t('matchSeries.openNext')}
-          onPress={() => router.push(`/matches/${nextMatchId}`)}
-        />
-      </Footer>
+      <RatingFooter matchId={match.id} finishedAt={finishedAt}>
+        <NextMatchButton match={match} variant="secondary" />
+      </RatingFooter>
     );
   }
-  if (!isMember || phase === 'ended') {
+  if (!canOpenNextMatch && (!isMember || phase === 'ended')) {
     return null;
   }
   return (
     <Footer>
-      <Button
-        icon="refresh"
-        label={phase === 'finished' ? t('matches.playAgain') : t('matches.pickNewDate')}
-        onPress={() => router.push(`/matches/new?previousMatchId=${match.id}`)}
-      />
+      <NextMatchButton match={match} variant="primary" />
     </Footer>
+  );
+}
+
+/** Opens the next match of a weekly series, or else starts a new match from this one. */
+function NextMatchButton({ match, variant }: MatchProps & { variant: 'primary' | 'secondary' }): ReactNode {
+  const { t } = useTranslation();
+  const { nextMatchId } = match;
+
+  if (nextMatchId !== null) {
+    return (
+      <Button
+        icon="repeat"
+        variant={variant}
+        label={t('matchSeries.openNext')}
+        className="grow"
+        onPress={() => router.push(`/matches/${nextMatchId}`)}
+      />
+    );
+  }
+  return (
+    <Button
+      icon="refresh"
+      variant={variant}
+      label={match.status === 'finished' ? t('matches.playAgain') : t('matches.pickNewDate')}
+      className="grow"
+      onPress={() => router.push(`/matches/new?previousMatchId=${match.id}`)}
+    />
   );
 }
 

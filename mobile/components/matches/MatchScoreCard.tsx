@@ -1,8 +1,8 @@
 import type { MatchFacts, MatchSide } from '@cinque/core';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { getSideName, type TeamNames } from '../../utils/playedMatches';
 import { Icon } from '../ui/Icon';
 import { PitchCard } from '../ui/PitchCard';
 import { Text } from '../ui/Text';
@@ -10,31 +10,48 @@ import { SIDE_COLORS } from './SideShirt';
 
 const MAX_LARGE_SCORE_LENGTH = '10 – 9'.length;
 
-export function MatchScoreCard({ match }: { match: MatchFacts }): ReactNode {
-  const score = `${match.scoreA} – ${match.scoreB}`;
+interface MatchScoreCardProps {
+  match: Pick<MatchFacts, 'scoreA' | 'scoreB'> & TeamNames;
+  caption?: string;
+}
 
+export function MatchScoreCard({ match, caption }: MatchScoreCardProps): ReactNode {
+  const score = `${match.scoreA} – ${match.scoreB}`;
   return (
-    <PitchCard accessible className="flex-row items-center px-2 py-4">
-      <SideLabel side="A" />
-      <Text
-        variant={score.length > MAX_LARGE_SCORE_LENGTH ? 'display' : 'score'}
-        color="on-dark"
-        maxFontSizeMultiplier={1}
-      >
-        {score}
-      </Text>
-      <SideLabel side="B" />
+    <PitchCard accessible className="gap-2 px-2 py-4">
+      <View className="flex-row items-center gap-1">
+        <SideLabel side="A" teamNames={match} />
+        <Text
+          variant={score.length > MAX_LARGE_SCORE_LENGTH ? 'display' : 'score'}
+          color="on-dark"
+          maxFontSizeMultiplier={1}
+        >
+          {score}
+        </Text>
+        <SideLabel side="B" teamNames={match} />
+      </View>
+      {caption ? (
+        <Text variant="meta" color="pitch-text" className="text-center">
+          {caption}
+        </Text>
+      ) : null}
     </PitchCard>
   );
 }
 
-function SideLabel({ side }: { side: MatchSide }): ReactNode {
-  const { t } = useTranslation();
+function SideLabel({ side, teamNames }: { side: MatchSide; teamNames: TeamNames }): ReactNode {
+  const isCasualMatch = !teamNames.teamAName;
   return (
     <View className="flex-1 items-center gap-1">
-      <Icon name="shirt" size={26} color={SIDE_COLORS[side]} />
-      <Text variant="compact" weight="semibold" color="on-dark" numberOfLines={1}>
-        {t(`matches.sides.${side}`)}
+      {isCasualMatch && <Icon name="shirt" size={26} color={SIDE_COLORS[side]} />}
+      <Text
+        variant="compact"
+        weight="semibold"
+        color="on-dark"
+        numberOfLines={2}
+        className="self-stretch text-center"
+      >
+        {getSideName(teamNames, side)}
       </Text>
     </View>
   );

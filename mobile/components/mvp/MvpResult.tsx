@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { getDisplayName, joinFacts } from '../../utils/text';
+import { ProfileLink } from '../players/ProfileLink';
 import { PlayerCountRow } from '../tournaments/PlayerCountRow';
 import { Avatar } from '../ui/Avatar';
 import { CardSegment } from '../ui/Card';
@@ -36,7 +37,11 @@ export function MvpResult({
               label={t('mvp.title')}
               name={getDisplayName(winner.user)}
               detail={joinFacts(winnerTeam?.name, t('mvp.voteCount', { count: winner.voteCount }))}
-              emblem={<Avatar user={winner.user} size={88} ringColor="gold" />}
+              emblem={
+                <ProfileLink user={winner.user}>
+                  <Avatar user={winner.user} size={88} ringColor="gold" />
+                </ProfileLink>
+              }
             />
           )}
           {decidedBy !== null && decidedBy !== 'votes' && (

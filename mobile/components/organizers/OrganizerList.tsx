@@ -1,4 +1,5 @@
 import { ACTIVE_TOURNAMENT_STATUSES, type TournamentDetail, type UserSummary } from '@cinque/core';
+import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -53,9 +54,13 @@ function OrganizerRow({
   const dialog = useDisclosure();
   const removeOrganizer = useRemoveOrganizer(tournament.id);
   const name = getDisplayName(organizer);
-  const avatar = <Avatar user={organizer} />;
+  const rowProps = {
+    title: name,
+    leading: <Avatar user={organizer} />,
+    onPress: () => router.push(`/players/${organizer.id}`),
+  };
   if (tournament.organizers.length === 1) {
-    return <ListRow title={name} subtitle={t('organizers.lastOrganizer')} leading={avatar} />;
+    return <ListRow {...rowProps} subtitle={t('organizers.lastOrganizer')} />;
   }
 
   const actionName = organizer.id === userId ? 'leave' : 'remove';
@@ -63,9 +68,8 @@ function OrganizerRow({
   return (
     <>
       <ListRow
-        title={name}
+        {...rowProps}
         subtitle={organizer.id === userId ? t('organizers.you') : undefined}
-        leading={avatar}
         action={
           <TextButton
             color="danger-text"

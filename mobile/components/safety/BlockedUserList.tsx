@@ -1,4 +1,5 @@
 import type { UserSummary } from '@cinque/core';
+import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -60,6 +61,7 @@ function BlockedUserRow({ user }: { user: UserSummary }): ReactNode {
     <ListRow
       title={name}
       leading={<Avatar user={user} />}
+      onPress={() => router.push(`/players/${user.id}`)}
       action={
         <Button
           isCompact

@@ -19,18 +19,18 @@ const reportFormSchema = reportDetailsSchema.extend({ shouldBlock: z.boolean() }
 
 interface ReportSheetProps extends DisclosureProps {
   target: ReportTarget;
-  /** The author of the message or photo, or the reported user. */
-  user: NamedUser;
+  /** The author of the message or photo, or the reported user. Null for an anonymous comment. */
+  user: NamedUser | null;
 }
 
-/** Reports a message, photo or user, and offers to block `user` with it. */
+/** Reports a message, photo, comment or user, and offers to block `user` with it. */
 export function ReportSheet({ target, user, ...sheetProps }: ReportSheetProps): ReactNode {
   const { t } = useTranslation();
   return (
     <Sheet
       {...sheetProps}
       title={t(`safety.reportTitle.${target.targetType}`)}
-      subtitle={t('safety.reportHint', { name: getDisplayName(user) })}
+      subtitle={user ? t('safety.reportHint', { name: getDisplayName(user) }) : undefined}
     >
       <ReportForm target={target} user={user} onClose={sheetProps.onClose} />
     </Sheet>
@@ -48,7 +48,7 @@ function ReportForm({ target, user, onClose }: Omit<ReportSheetProps, 'isOpen'>)
 
   function sendReport({ shouldBlock, ...details }: z.infer<typeof reportFormSchema>): void {
     reportContent.mutate(
-      { report: { ...target, ...details }, userIdToBlock: shouldBlock ? user.id : null },
+      { report: { ...target, ...details }, userIdToBlock: shouldBlock && user ? user.id : null },
       {
         onRefusal: showRefusal,
         onSuccess() {
@@ -68,14 +68,16 @@ function ReportForm({ target, user, onClose }: Omit<ReportSheetProps, 'isOpen'>)
         <FormField control={control} name="note" label={t('safety.note')}>
           {(field) => <TextField {...field} multiline />}
         </FormField>
-        <FormField
-          isLabelHidden
-          control={control}
-          name="shouldBlock"
-          label={t('safety.alsoBlock', { name: getDisplayName(user) })}
-        >
-          {(field) => <SwitchRow {...field} />}
-        </FormField>
+        {user && (
+          <FormField
+            isLabelHidden
+            control={control}
+            name="shouldBlock"
+            label={t('safety.alsoBlock', { name: getDisplayName(user) })}
+          >
+            {(field) => <SwitchRow {...field} />}
+          </FormField>
+        )}
       </SheetBody>
       <SheetFooter>
         <Button

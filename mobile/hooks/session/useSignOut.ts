@@ -3,6 +3,7 @@ import { Image } from 'expo-image';
 import type { SessionServices } from '../../services/sessionServices';
 import { deleteDiscoverState } from '../../store/discoverStore';
 import { deleteUserDrafts } from '../../store/draftStore';
+import { resetLeaderboardFilters } from '../../store/leaderboardStore';
 import { usePendingRouteStore } from '../../store/pendingRouteStore';
 import { clearSession } from '../../store/sessionStore';
 import { type ApiMutation, useApiMutation } from '../useApiMutation';
@@ -22,6 +23,7 @@ async function removeAccountFromPhone({ adapters, outbox, userId }: SessionServi
   adapters.localFiles.deleteStoredImages();
   deleteUserDrafts(userId);
   deleteDiscoverState(userId);
+  resetLeaderboardFilters();
   usePendingRouteStore.setState({ route: null });
   await clearSession(adapters.secureStorage, { hasExpired: false });
   await adapters.push.dismissPushes();

@@ -15,7 +15,6 @@ export const chat = {
   unreadDivider: 'New messages',
   jumpToLatest: 'Jump to latest',
   olderFailed: 'Load earlier messages',
-  viewProfile: "View {{name}}'s profile",
   messageActions: 'Message options',
   copy: 'Copy text',
   copied: 'Copied',

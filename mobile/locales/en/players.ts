@@ -1,6 +1,6 @@
 export const players = {
   title: 'Player',
-  openProfile: "Open {{name}}'s profile",
+  viewProfile: "View {{name}}'s profile",
   reputation: 'Reputation',
   ratingCount_zero: 'No ratings yet',
   ratingCount_one: '1 rating',

@@ -11,21 +11,18 @@ export const ratings = {
   commentFor: 'Comment for {{name}}',
   commentPlaceholder: 'What stood out?',
   starsRequired: 'Choose stars to send this comment.',
-  hint: "Skip anyone you like. A rating can't be changed. Only the player reads your comment, without your name, once rating closes.",
+  hint: "A rating can't be changed. Only the player reads your comment, without your name, once rating closes.",
   submit_zero: 'Submit ratings',
   submit_one: 'Submit 1 rating',
   submit_other: 'Submit {{count}} ratings',
-  chooseStars: 'Give at least one player some stars.',
+  chooseStars: 'Tap the stars to rate. You can skip anyone.',
   saved_one: 'Rating saved',
   saved_other: '{{count}} ratings saved',
   rated: 'Rated',
   skipped: 'Not rated',
   progress: '{{ratedCount}} of {{totalCount}} rated',
-  allRated: "You've rated everyone. Thanks!",
   nobodyToRate: 'Nobody to rate',
   nobodyToRateHint: "Guests and players who didn't show up can't be rated.",
-  openMatch: 'Open the match',
-  versus: '{{teamA}} v {{teamB}}',
 };
 
 export const ratingErrors = {

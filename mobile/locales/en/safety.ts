@@ -1,5 +1,10 @@
 export const safety = {
-  reportTitle: { message: 'Report message', photo: 'Report photo', user: 'Report player' },
+  reportTitle: {
+    message: 'Report message',
+    photo: 'Report photo',
+    comment: 'Report comment',
+    user: 'Report player',
+  },
   reportHint: "{{name}} won't know who reported it.",
   reason: "What's wrong?",
   reasons: {

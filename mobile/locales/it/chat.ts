@@ -15,7 +15,6 @@ export const chat = {
   unreadDivider: 'Nuovi messaggi',
   jumpToLatest: 'Vai all’ultimo messaggio',
   olderFailed: 'Carica i messaggi precedenti',
-  viewProfile: 'Vedi il profilo di {{name}}',
   messageActions: 'Opzioni del messaggio',
   copy: 'Copia il testo',
   copied: 'Copiato',

@@ -1,6 +1,6 @@
 export const players = {
   title: 'Giocatore',
-  openProfile: 'Apri il profilo di {{name}}',
+  viewProfile: 'Vedi il profilo di {{name}}',
   reputation: 'Reputazione',
   ratingCount_zero: 'Nessuna valutazione',
   ratingCount_one: '1 valutazione',

@@ -11,21 +11,18 @@ export const ratings = {
   commentFor: 'Commento per {{name}}',
   commentPlaceholder: 'Cosa ti ha colpito?',
   starsRequired: 'Scegli le stelle per inviare questo commento.',
-  hint: 'Puoi saltare chi vuoi. Una valutazione non si può cambiare. Il commento lo legge solo chi lo riceve, senza il tuo nome, a valutazioni chiuse.',
+  hint: 'Una valutazione non si può cambiare. Il commento lo legge solo chi lo riceve, senza il tuo nome, a valutazioni chiuse.',
   submit_zero: 'Invia le valutazioni',
   submit_one: 'Invia 1 valutazione',
   submit_other: 'Invia {{count}} valutazioni',
-  chooseStars: 'Dai le stelle ad almeno un giocatore.',
+  chooseStars: 'Tocca le stelle. Puoi saltare chi vuoi.',
   saved_one: 'Valutazione salvata',
   saved_other: '{{count}} valutazioni salvate',
   rated: 'Inviata',
   skipped: 'Nessun voto',
   progress: '{{ratedCount}} su {{totalCount}} valutati',
-  allRated: 'Hai valutato tutti. Grazie!',
   nobodyToRate: 'Nessuno da valutare',
   nobodyToRateHint: 'Gli ospiti e gli assenti non si possono valutare.',
-  openMatch: 'Apri la partita',
-  versus: '{{teamA}} – {{teamB}}',
 };
 
 export const ratingErrors = {

@@ -1,5 +1,10 @@
 export const safety = {
-  reportTitle: { message: 'Segnala messaggio', photo: 'Segnala foto', user: 'Segnala giocatore' },
+  reportTitle: {
+    message: 'Segnala messaggio',
+    photo: 'Segnala foto',
+    comment: 'Segnala commento',
+    user: 'Segnala giocatore',
+  },
   reportHint: '{{name}} non saprà chi ha fatto la segnalazione.',
   reason: 'Qual è il problema?',
   reasons: {

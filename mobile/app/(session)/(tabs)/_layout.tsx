@@ -19,6 +19,12 @@ export default function TabsLayout(): ReactNode {
       badgeCount: unreadMessageCount,
     },
     {
+      routeName: 'leaderboard',
+      label: t('tabs.leaderboard'),
+      icon: 'podium-outline',
+      selectedIcon: 'podium',
+    },
+    {
       routeName: 'profile',
       label: t('tabs.profile'),
       icon: 'person-circle-outline',

@@ -2,20 +2,15 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Avatar } from '../../../components/ui/Avatar';
+import { ProfileContent } from '../../../components/players/ProfileContent';
 import { IconButton } from '../../../components/ui/IconButton';
-import { PitchCard } from '../../../components/ui/PitchCard';
-import { QueryState } from '../../../components/ui/QueryState';
 import { Screen } from '../../../components/ui/Screen';
-import { ScrollBody } from '../../../components/ui/ScrollBody';
-import { Skeleton } from '../../../components/ui/Skeleton';
-import { Text } from '../../../components/ui/Text';
-import { useAccount } from '../../../hooks/account/useAccount';
-import { formatReputation, joinFacts } from '../../../utils/text';
+import { usePlayerProfile } from '../../../hooks/players/usePlayerProfile';
+import { useSession } from '../../../hooks/session/useSession';
 
 export default function ProfileScreen(): ReactNode {
   const { t } = useTranslation();
-  const accountQuery = useAccount();
+  const query = usePlayerProfile(useSession().userId);
 
   return (
     <Screen
@@ -29,24 +24,7 @@ export default function ProfileScreen(): ReactNode {
         />
       }
     >
-      <QueryState query={accountQuery} skeleton={<Skeleton cardHeights={[200]} />}>
-        {(account) => (
-          <ScrollBody onRefresh={accountQuery.refetch}>
-            <PitchCard className="items-center gap-2 p-5">
-              <Avatar user={account} size={88} ringColor="on-dark" />
-              <Text variant="title" color="on-dark" className="text-center">
-                {account.displayName}
-              </Text>
-              <Text color="pitch-text">
-                {joinFacts(
-                  t('levels.number', { level: account.level }),
-                  formatReputation(account.reputation),
-                )}
-              </Text>
-            </PitchCard>
-          </ScrollBody>
-        )}
-      </QueryState>
+      <ProfileContent query={query} />
     </Screen>
   );
 }

@@ -14,7 +14,7 @@ export async function up(database: Kysely<unknown>): Promise<void> {
     CREATE TABLE content_reports (
       id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
       reporter_id uuid NOT NULL REFERENCES users,
-      target_type text NOT NULL CHECK (target_type IN ('message', 'photo', 'user')),
+      target_type text NOT NULL CHECK (target_type IN ('message', 'photo', 'comment', 'user')),
       target_id uuid NOT NULL,
       author_id uuid NOT NULL REFERENCES users,
       content_text text NOT NULL,

@@ -6,7 +6,7 @@ import { listDocumentRequests } from '../documents/documentQueries';
 import { listInvitedMatches } from '../invitations/answerQueries';
 import { findLastHostedMatch, listMatchesAwaitingScore, listOwnMatches } from '../matches/matchLists';
 import { listOpenMvpPolls } from '../mvp/mvpQueries';
-import { listMatchesToRate } from '../ratings/ratingLists';
+import { listMatchesToRate } from '../ratings/matchesToRate';
 import { listMyTeams } from '../teams/teamLists';
 import { listOwnTournaments } from '../tournaments/ownTournaments';
 

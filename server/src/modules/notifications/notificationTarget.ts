@@ -26,9 +26,7 @@ const TOURNAMENT_ROUTE_SUFFIXES: Partial<Record<NotificationType, string>> = {
 
 export function getNotificationTarget(event: NotificationEvent): NotificationTarget {
   if ('match' in event) {
-    // A removed player can no longer view a private match, so their own match list opens instead.
-    const route = event.type === 'match_removed' ? '/matches' : `/matches/${event.match.id}`;
-    return { kind: 'invite', recordId: event.match.id, route };
+    return { kind: 'invite', recordId: event.match.id, route: getMatchRoute(event.type, event.match.id) };
   }
   if ('team' in event) {
     return { kind: 'invite', recordId: event.team.id, route: `/teams/${event.team.id}` };
@@ -41,4 +39,12 @@ export function getNotificationTarget(event: NotificationEvent): NotificationTar
         ? `/fixtures/${event.fixture.id}`
         : `/tournaments/${event.tournament.id}${TOURNAMENT_ROUTE_SUFFIXES[event.type] ?? ''}`,
   };
+}
+
+function getMatchRoute(type: NotificationType, matchId: string): string {
+  // A removed player can no longer view a private match, so their own match list opens instead.
+  if (type === 'match_removed') {
+    return '/matches';
+  }
+  return type === 'match_finished' ? `/matches/${matchId}/ratings` : `/matches/${matchId}`;
 }

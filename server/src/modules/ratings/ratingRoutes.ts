@@ -2,7 +2,7 @@ import { idParamsSchema, pageQuerySchema, submitRatingsSchema } from '@cinque/co
 import { Router } from 'express';
 
 import type { ServiceContext } from '../../context';
-import { listReceivedComments } from './ratingLists';
+import { listReceivedComments } from './ratingComments';
 import { getMatchRatings, submitRatings } from './ratingService';
 
 const RATING_ROUTES = [

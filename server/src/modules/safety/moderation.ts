@@ -16,6 +16,7 @@ const USAGE = `usage: npm run moderate -- COMMAND
   save-image KEY FILE           write a reported image to a new file
   dismiss REPORT_ID             close a report without action
   remove message|photo|user ID  remove the content (of a user: name and photo) and close its reports
+  remove comment ID             remove the comment of a rating, keep its stars, and close its reports
   suspend USER_ID|EMAIL         end the account's sessions and refuse its sign-ins
   reinstate USER_ID|EMAIL       allow sign-in again`;
 

@@ -10,6 +10,7 @@ import { assertCanReadMedia, createMediaNotFoundError } from '../media/mediaAcce
 import { deleteMedia } from '../media/mediaAttachment';
 import type { MediaRow } from '../media/mediaTables';
 import { getMediaRow } from '../media/readMedia';
+import { eraseComment, getReceivedComment } from '../ratings/ratingComments';
 import { getUserRow, updateUserRow } from '../users/userQueries';
 import type { ReportedContent } from './safetyTables';
 
@@ -48,6 +49,14 @@ const photoHandler: ReportTargetHandler = {
   },
 };
 
+const commentHandler: ReportTargetHandler = {
+  async readContent(context, userId, ratingId) {
+    const { raterId, comment } = await getReceivedComment(context, userId, ratingId);
+    return { authorId: raterId, contentText: comment, mediaKey: null };
+  },
+  removeContent: eraseComment,
+};
+
 const userHandler: ReportTargetHandler = {
   async readContent({ database }, _userId, targetId) {
     const { id, displayName, photoKey } = await getUserRow(database, targetId);
@@ -69,6 +78,7 @@ const userHandler: ReportTargetHandler = {
 export const REPORT_TARGET_HANDLERS: Record<ReportTarget['targetType'], ReportTargetHandler> = {
   message: messageHandler,
   photo: photoHandler,
+  comment: commentHandler,
   user: userHandler,
 };
 

@@ -1,3 +1,4 @@
+import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -46,6 +47,7 @@ export default function DocumentViewsScreen(): ReactNode {
                   )}
                   leading={<Avatar user={item.viewer} />}
                   trailing={<Badge label={t(`documents.viewedPart.${item.part}`)} />}
+                  onPress={() => router.push(`/players/${item.viewer.id}`)}
                 />
               </CardSegment>
             )}

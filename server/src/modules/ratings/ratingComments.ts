@@ -4,47 +4,16 @@ import {
   instantSchema,
   type Page,
   type PageQuery,
-  type PlayedMatch,
   type ReceivedComment,
 } from '@cinque/core';
-import { sql } from 'kysely';
+import { type RawBuilder, sql } from 'kysely';
 import * as z from 'zod';
 
+import { ApiError } from '../../apiError';
 import type { ServiceContext } from '../../context';
 import { buildPage, decodeCursor } from '../../database/pagination';
-import { IS_VISIBLE_USER } from '../users/userQueries';
-import { toPlayedMatch } from './playedMatch';
-
-const MATCHES_TO_RATE_LIMIT = 3;
 
 const commentCursorSchema = z.tuple([instantSchema, idSchema]);
-
-/** Lists the latest matches in which `userId` can rate someone and has rated nobody. */
-export async function listMatchesToRate(
-  { database, clock }: ServiceContext,
-  userId: string,
-): Promise<PlayedMatch[]> {
-  // PostgreSQL would turn EXISTS into a join, and cannot push a join condition into the view's branches.
-  const rateeCount = sql<number>`(
-    SELECT count(*) FROM appearances AS others JOIN users ON users.id = others.user_id
-    WHERE others.match_id = appearances.match_id AND users.id <> ${userId} AND ${IS_VISIBLE_USER}
-  )`;
-  const hasRatedNobody = sql<boolean>`NOT EXISTS (
-    SELECT FROM ratings WHERE rater_id = ${userId} AND ratings.match_id = appearances.match_id
-  )`;
-
-  const rows = await database
-    .selectFrom('appearances')
-    .selectAll()
-    .where('userId', '=', userId)
-    .where('finishedAt', '>', getRatingCutoff(clock.now()))
-    .where(hasRatedNobody)
-    .where(rateeCount, '>', 0)
-    .orderBy('finishedAt', 'desc')
-    .limit(MATCHES_TO_RATE_LIMIT)
-    .execute();
-  return rows.map(toPlayedMatch);
-}
 
 /**
  * Lists the comments about `userId` from closed rating windows, latest match first.
@@ -58,9 +27,7 @@ export async function listReceivedComments(
   let query = database
     .selectFrom('ratings')
     .select(['id', 'stars', 'comment', 'matchFinishedAt'])
-    .where('rateeId', '=', userId)
-    .where('matchFinishedAt', '<=', getRatingCutoff(clock.now()))
-    .where('comment', '!=', '')
+    .where(isCommentReadable(userId, clock.now()))
     .orderBy('matchFinishedAt', 'desc')
     .orderBy('id', 'desc')
     .limit(limit + 1);
@@ -72,4 +39,34 @@ export async function listReceivedComments(
   const rows = await query.execute();
   const comments = rows.map((row) => ({ ...row, matchFinishedAt: row.matchFinishedAt.toISOString() }));
   return buildPage(comments, limit, ({ matchFinishedAt, id }) => [matchFinishedAt, id]);
+}
+
+/** For a report to the operator; `raterId` must not reach `userId`. */
+export function getReceivedComment(
+  { database, clock }: ServiceContext,
+  userId: string,
+  ratingId: string,
+): Promise<{ raterId: string; comment: string }> {
+  return database
+    .selectFrom('ratings')
+    .select(['raterId', 'comment'])
+    .where('id', '=', ratingId)
+    .where(isCommentReadable(userId, clock.now()))
+    .executeTakeFirstOrThrow(
+      () => new ApiError(404, 'NOT_FOUND', `rating ${ratingId} has no comment that user ${userId} can read`),
+    );
+}
+
+/** Keeps the stars. The caller checks access. */
+export async function eraseComment({ database }: ServiceContext, ratingId: string): Promise<void> {
+  await database
+    .updateTable('ratings')
+    .set({ comment: '' })
+    .where('id', '=', ratingId)
+    .returning('id')
+    .executeTakeFirstOrThrow(() => new ApiError(404, 'NOT_FOUND', `rating ${ratingId} does not exist`));
+}
+
+function isCommentReadable(userId: string, now: Date): RawBuilder<boolean> {
+  return sql`(ratee_id = ${userId} AND match_finished_at <= ${getRatingCutoff(now)} AND comment <> '')`;
 }

@@ -1,0 +1,89 @@
+import type { LeaderboardEntry, UserSummary } from '@cinque/core';
+import clsx from 'clsx';
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { formatReputation } from '../../utils/text';
+import { Avatar } from '../ui/Avatar';
+import { Icon } from '../ui/Icon';
+import { Text } from '../ui/Text';
+import { Touchable } from '../ui/Touchable';
+
+/** From left to right. */
+const STEPS = [
+  { rank: 2, color: 'silver', edgeClassName: 'bg-silver', paddingClassName: 'pb-5', avatarSize: 60 },
+  { rank: 1, color: 'gold', edgeClassName: 'bg-gold', paddingClassName: 'pb-9', avatarSize: 72 },
+  { rank: 3, color: 'bronze', edgeClassName: 'bg-bronze', paddingClassName: 'pb-2', avatarSize: 60 },
+] as const;
+type Step = (typeof STEPS)[number];
+
+export const PODIUM_SIZE = STEPS.length;
+
+export function Podium({ entries }: { entries: LeaderboardEntry[] }): ReactNode {
+  return (
+    <View className="flex-row items-end gap-2 pb-3">
+      {STEPS.map((step) => {
+        const user = entries[step.rank - 1]?.user;
+        return user ? (
+          <PlayerStep key={step.rank} step={step} user={user} />
+        ) : (
+          <EmptyStep key={step.rank} step={step} />
+        );
+      })}
+    </View>
+  );
+}
+
+function PlayerStep({ step, user }: { step: Step; user: UserSummary }): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <Touchable className="flex-1 items-center gap-1.5" onPress={() => router.push(`/players/${user.id}`)}>
+      <Avatar user={user} size={step.avatarSize} ringColor={step.color} />
+      <Text variant="compact" weight="semibold" numberOfLines={2} className="self-stretch text-center">
+        {user.displayName}
+      </Text>
+      <StepBase step={step}>
+        <Text isTabular weight="bold">
+          {formatReputation(user.reputation)}
+        </Text>
+        <Text variant="caption" className="text-center">
+          {t('players.ratingCount', { count: user.ratingCount })}
+        </Text>
+      </StepBase>
+    </Touchable>
+  );
+}
+
+function EmptyStep({ step }: { step: Step }): ReactNode {
+  return (
+    <View aria-hidden className="flex-1 items-center gap-3">
+      <View className="size-14 items-center justify-center rounded-full border border-dashed border-border-strong">
+        <Icon name="person-outline" size={24} color="foreground-muted" />
+      </View>
+      <StepBase step={step}>
+        <View className="h-9" />
+      </StepBase>
+    </View>
+  );
+}
+
+function StepBase({ step, children }: { step: Step; children: ReactNode }): ReactNode {
+  return (
+    <View className="self-stretch pt-[3px]">
+      <View className={clsx('absolute inset-x-0 top-0 h-4 rounded-t-control', step.edgeClassName)} />
+      <View
+        className={clsx(
+          'items-center rounded-control border border-border bg-surface pt-2',
+          step.paddingClassName,
+        )}
+      >
+        <Text variant="title" weight="display">
+          {step.rank}
+        </Text>
+        {children}
+      </View>
+    </View>
+  );
+}

@@ -1,0 +1,71 @@
+import type { PlayerProfile } from '@cinque/core';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { useReceivedComments } from '../../hooks/ratings/useRatings';
+import { describeError } from '../../locales/errorTexts';
+import { CardSegment, ListCard } from '../ui/Card';
+import { IconTile } from '../ui/IconTile';
+import { ListRow } from '../ui/ListRow';
+import { Notice } from '../ui/Notice';
+import { Section } from '../ui/Section';
+import { SkeletonBlock } from '../ui/Skeleton';
+import { Text } from '../ui/Text';
+import { VirtualList } from '../ui/VirtualList';
+import { CommentRow } from './CommentRow';
+import { PlayerSections } from './PlayerSections';
+
+interface OwnProfileProps {
+  player: PlayerProfile;
+  onRefresh: () => Promise<unknown>;
+}
+
+/** The user's profile, followed by the comments that they received. */
+export function OwnProfile({ player, onRefresh }: OwnProfileProps): ReactNode {
+  const { t } = useTranslation();
+  const query = useReceivedComments();
+  const comments = query.data ?? [];
+
+  return (
+    <VirtualList
+      data={comments}
+      keyExtractor={({ id }) => id}
+      paging={query}
+      onRefresh={() => Promise.all([onRefresh(), query.refetch()])}
+      ListHeaderComponent={
+        <View className="gap-3 pb-3">
+          <PlayerSections player={player} />
+          <Section title={t('players.comments')}>
+            <Text variant="meta">{t('players.commentsHint')}</Text>
+          </Section>
+        </View>
+      }
+      ListEmptyComponent={<NoComments query={query} />}
+      renderItem={({ item, index }) => (
+        <CardSegment isFirst={index === 0} isLast={index === comments.length - 1}>
+          <CommentRow key={item.id} {...item} />
+        </CardSegment>
+      )}
+    />
+  );
+}
+
+function NoComments({ query }: { query: ReturnType<typeof useReceivedComments> }): ReactNode {
+  const { t } = useTranslation();
+  if (query.isPending) {
+    return <SkeletonBlock className="h-20" />;
+  }
+  if (query.isLoadingError) {
+    const action = { label: t('common.retry'), onPress: () => void query.refetch() };
+    return <Notice tone="warning" message={describeError(query.error)} action={action} />;
+  }
+  return (
+    <ListCard>
+      <ListRow
+        title={t('players.noComments')}
+        leading={<IconTile icon="chatbox-ellipses-outline" tone="neutral" />}
+      />
+    </ListCard>
+  );
+}

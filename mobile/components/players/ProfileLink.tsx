@@ -1,0 +1,32 @@
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { NamedUser } from '../../hooks/safety/useSafety';
+import { getDisplayName } from '../../utils/text';
+import { Touchable } from '../ui/Touchable';
+
+interface ProfileLinkProps {
+  user: NamedUser;
+  /** Closes an overlay that would cover the profile. */
+  onNavigate?: () => void;
+  children: ReactNode;
+}
+
+/** Makes an `Avatar` outside a pressable row open the profile of `user`. */
+export function ProfileLink({ user, onNavigate, children }: ProfileLinkProps): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <Touchable
+      aria-label={t('players.viewProfile', { name: getDisplayName(user) })}
+      disabled={user.displayName === ''}
+      hitSlop={8}
+      onPress={() => {
+        onNavigate?.();
+        router.push(`/players/${user.id}`);
+      }}
+    >
+      {children}
+    </Touchable>
+  );
+}
