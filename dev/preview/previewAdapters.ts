@@ -1,5 +1,6 @@
 import type { DeviceAdapters } from '@cinque/mobile/adapters/deviceAdapters';
 
+import { fakeCrashReporter } from '../fakes/mobile/fakeCrashReporter';
 import { fakeMap } from '../fakes/mobile/fakeMap';
 import { fakeDateTimePicker } from './fakes/fakeDateTimePicker';
 import { fakeFileSharing } from './fakes/fakeFileSharing';
@@ -16,6 +17,7 @@ import { fakeTextSharing } from './fakes/fakeTextSharing';
 import { fakeToast } from './fakes/fakeToast';
 
 export const previewAdapters: DeviceAdapters = {
+  crashReporter: fakeCrashReporter,
   map: fakeMap,
   dateTimePicker: fakeDateTimePicker,
   fileSharing: fakeFileSharing,

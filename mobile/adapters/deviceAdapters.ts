@@ -1,4 +1,5 @@
 import type { CacheStorageAdapter } from './cacheStorage';
+import type { CrashReporterAdapter } from './crashReporter';
 import type { DateTimePickerAdapter } from './dateTimePicker';
 import type { FileSharingAdapter } from './fileSharing';
 import type { GeolocationAdapter } from './geolocation';
@@ -17,6 +18,7 @@ import type { ToastAdapter } from './toast';
 /** The native features that an entry point hands to the app. */
 export interface DeviceAdapters {
   cacheStorage: CacheStorageAdapter;
+  crashReporter: CrashReporterAdapter;
   dateTimePicker: DateTimePickerAdapter;
   fileSharing: FileSharingAdapter;
   geolocation: GeolocationAdapter;

@@ -3,6 +3,7 @@ import { hide as hideSplashScreen, preventAutoHideAsync } from 'expo-splash-scre
 import { type ReactNode, useEffect } from 'react';
 
 import { AppProviders } from '../components/session/AppProviders';
+import { wrapInErrorBoundary } from '../components/session/ScreenErrorBoundary';
 import { useAppStartup } from '../hooks/useAppStartup';
 import { useSessionStore } from '../store/sessionStore';
 
@@ -23,7 +24,7 @@ export default function RootLayout(): ReactNode {
   }
   return (
     <AppProviders>
-      <Stack screenOptions={{ headerShown: false }}>
+      <Stack screenOptions={{ headerShown: false }} screenLayout={wrapInErrorBoundary}>
         <Stack.Protected guard={isSignedIn}>
           <Stack.Screen name="(session)" />
         </Stack.Protected>

@@ -1,5 +1,6 @@
 import type { DeviceAdapters } from '../deviceAdapters';
 import { nativeCacheStorage } from './nativeCacheStorage';
+import { nativeCrashReporter } from './nativeCrashReporter';
 import { nativeDateTimePicker } from './nativeDateTimePicker';
 import { nativeFileSharing } from './nativeFileSharing';
 import { nativeGeolocation } from './nativeGeolocation';
@@ -17,6 +18,7 @@ import { nativeToast } from './nativeToast';
 
 export const nativeAdapters: DeviceAdapters = {
   cacheStorage: nativeCacheStorage,
+  crashReporter: nativeCrashReporter,
   dateTimePicker: nativeDateTimePicker,
   fileSharing: nativeFileSharing,
   geolocation: nativeGeolocation,

@@ -2,6 +2,7 @@ import { Stack } from 'expo-router';
 import type { ReactNode } from 'react';
 
 import { RefusedResultPrompt } from '../../components/competition/RefusedResultPrompt';
+import { wrapInErrorBoundary } from '../../components/session/ScreenErrorBoundary';
 import { SessionEffects } from '../../components/session/SessionEffects';
 import { SessionProvider } from '../../components/session/SessionProvider';
 import { useSessionStore } from '../../store/sessionStore';
@@ -14,7 +15,7 @@ export default function SessionLayout(): ReactNode {
 
   return (
     <SessionProvider key={session.token} session={session}>
-      <Stack screenOptions={{ headerShown: false }}>
+      <Stack screenOptions={{ headerShown: false }} screenLayout={wrapInErrorBoundary}>
         <Stack.Protected guard={session.hasProfile}>
           <Stack.Screen name="(tabs)" />
         </Stack.Protected>

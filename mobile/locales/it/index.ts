@@ -3,6 +3,7 @@ import type { ErrorCode } from '@cinque/core';
 import { calendar } from './calendar';
 import { chat, chatErrors } from './chat';
 import { common, offline, tabs, dates, validation, commonErrors } from './common';
+import { crash } from './crash';
 import { discover, filters } from './discover';
 import { documents } from './documents';
 import { draw } from './draw';
@@ -77,6 +78,7 @@ export const italian = {
   tabs,
   dates,
   validation,
+  crash,
   discover,
   filters,
   documents,
