@@ -290,7 +290,7 @@ test('matches on a small phone', async ({ server, openPhone }) => {
   await pressButton(page, /^Prossima partita/);
   await expect(getText(page, 'Ci sei')).toBeVisible();
   await captureScreen(page, 'matches/detail-small');
-  await getText(page, 'Host').scrollIntoViewIfNeeded();
+  await getText(page, host.displayName).scrollIntoViewIfNeeded();
   await captureScreen(page, 'matches/players-small');
 
   await page.goto(`/matches/${match.id}`);
