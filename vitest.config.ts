@@ -1,4 +1,7 @@
-import { defineConfig } from 'vitest/config';
+import { defaultExclude, defineConfig } from 'vitest/config';
+
+// These tests read the output of `npm run build`.
+const BUILD_TESTS = 'dev/builds/*.test.ts';
 
 export default defineConfig({
   test: {
@@ -8,6 +11,7 @@ export default defineConfig({
         test: {
           name: 'server',
           include: ['{server,dev}/**/*.test.ts'],
+          exclude: [...defaultExclude, BUILD_TESTS],
           globalSetup: 'dev/testing/globalSetup.ts',
           // Each file has its own database and server, so workers can share loaded modules.
           isolate: false,
@@ -16,6 +20,7 @@ export default defineConfig({
           expect: { poll: { timeout: 10_000 } },
         },
       },
+      { test: { name: 'build', include: [BUILD_TESTS], testTimeout: 120_000 } },
     ],
   },
 });

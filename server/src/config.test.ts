@@ -19,6 +19,15 @@ describe('parseConfig', () => {
     expect(() => parseConfig({ ...environment, SIGNING_SECRET: 'short' })).toThrow('SIGNING_SECRET');
   });
 
+  it('rejects a SHA-1 fingerprint in ANDROID_CERT_FINGERPRINTS', () => {
+    const androidApp = {
+      ANDROID_PACKAGE: 'app.cinque',
+      ANDROID_CERT_FINGERPRINTS: Array(20).fill('A1').join(':'),
+    };
+
+    expect(() => parseConfig({ ...environment, ...androidApp })).toThrow('ANDROID_CERT_FINGERPRINTS');
+  });
+
   it('removes the trailing slash of PUBLIC_URL', () => {
     expect(parseConfig(environment).PUBLIC_URL).toBe('https://cinque.example');
   });

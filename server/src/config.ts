@@ -13,9 +13,32 @@ const configSchema = z.object({
   /** The AES-256-GCM key for identity documents, as 64 hexadecimal digits. */
   ENCRYPTION_KEY: z.hex().length(64),
   SUPPORT_EMAIL: z.email(),
+  /** The app that opens universal links, as `<team id>.<bundle id>`. */
+  IOS_APP_ID: z
+    .string()
+    .regex(/^[A-Z\d]{10}\.[\w.-]+$/)
+    .optional(),
 });
 
-export type Config = z.infer<typeof configSchema>;
+/** The app that opens Android App Links. */
+const androidAppSchema = z.object({
+  ANDROID_PACKAGE: z.string(),
+  /** The SHA-256 fingerprints of its signing certificates, separated by commas. */
+  ANDROID_CERT_FINGERPRINTS: z
+    .string()
+    .transform((list) => list.split(','))
+    .pipe(
+      z.array(
+        z
+          .string()
+          .trim()
+          .toUpperCase()
+          .regex(/^[\dA-F]{2}(:[\dA-F]{2}){31}$/),
+      ),
+    ),
+});
+
+export type Config = z.infer<typeof configSchema> & { androidApp?: z.infer<typeof androidAppSchema> };
 export type Environment = Record<string, string | undefined>;
 
 /** Parses `environment` with `schema`, reading empty values as unset. Throws with the name of each invalid variable. */
@@ -42,7 +65,10 @@ export function parseOptionalEnvironment<Output>(
 
 /** Parses the variables that `createServer` needs. Each adapter parses its own. */
 export function parseConfig(environment: Environment): Config {
-  return parseEnvironment(configSchema, environment);
+  return {
+    ...parseEnvironment(configSchema, environment),
+    androidApp: parseOptionalEnvironment(androidAppSchema, environment),
+  };
 }
 
 /** Parses the one variable that a command without a server needs. */

@@ -1,6 +1,7 @@
 import type { Router } from 'express';
 
 import type { ServiceContext } from '../context';
+import { createAppLinkPublicRouter } from '../modules/appLinks/appLinkRoutes';
 import { createAuthPublicRouter, createAuthSessionRouter } from '../modules/auth/authRoutes';
 import { createBlockRouter } from '../modules/blocks/blockRoutes';
 import { createCalendarRouter, createCalendarPublicRouter } from '../modules/calendar/calendarRoutes';
@@ -42,6 +43,7 @@ type RouterFactory = (context: ServiceContext) => Router;
 
 /** Routes that need no session. */
 export const publicRouterFactories: RouterFactory[] = [
+  createAppLinkPublicRouter,
   createAuthPublicRouter,
   createCalendarPublicRouter,
   createHealthPublicRouter,

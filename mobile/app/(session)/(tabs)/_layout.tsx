@@ -2,6 +2,7 @@ import { Tabs } from 'expo-router/js-tabs';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { wrapInErrorBoundary } from '../../../components/session/ScreenErrorBoundary';
 import { type BottomTab, TabBar } from '../../../components/ui/TabBar';
 import { useUnreadMessageCount } from '../../../hooks/chat/useThreads';
 
@@ -33,6 +34,10 @@ export default function TabsLayout(): ReactNode {
   ];
 
   return (
-    <Tabs screenOptions={{ headerShown: false }} tabBar={(props) => <TabBar {...props} tabs={tabs} />} />
+    <Tabs
+      screenOptions={{ headerShown: false }}
+      screenLayout={wrapInErrorBoundary}
+      tabBar={(props) => <TabBar {...props} tabs={tabs} />}
+    />
   );
 }
