@@ -1,3 +1,4 @@
+export * from './contracts/accountData';
 export * from './contracts/auth';
 export * from './contracts/calendar';
 export * from './contracts/chat';
@@ -24,6 +25,8 @@ export * from './contracts/registrations';
 export * from './contracts/rooms';
 export * from './contracts/safety';
 export * from './contracts/scorers';
+export * from './contracts/serviceInfo';
+export * from './contracts/socialSignIn';
 export * from './contracts/socketEvents';
 export * from './contracts/standings';
 export * from './contracts/teams';

@@ -1,6 +1,7 @@
 import type PgBoss from 'pg-boss';
 
 import type { Clock } from './adapters/clock';
+import type { IdentityVerifier } from './adapters/identityVerifier';
 import type { Mailer } from './adapters/mailer';
 import type { MediaStorage } from './adapters/mediaStorage';
 import type { PushTransport } from './adapters/pushTransport';
@@ -19,6 +20,7 @@ export interface ServerDependencies {
   mailer: Mailer;
   mediaStorage: MediaStorage;
   pushTransport: PushTransport;
+  identityVerifier: IdentityVerifier;
 }
 
 /** The first parameter of every service function. */

@@ -1,7 +1,9 @@
 import { createApnsGateways } from './adapters/apnsGateways';
+import { createAppleIdentityProvider } from './adapters/appleIdentityProvider';
 import { systemClock } from './adapters/clock';
 import { createFcmGateway } from './adapters/fcmGateway';
 import { createDirectoryMediaStorage } from './adapters/directoryMediaStorage';
+import { createGoogleIdentityProvider } from './adapters/googleIdentityProvider';
 import { createSmtpMailer } from './adapters/smtpMailer';
 import { type Environment, parseConfig } from './config';
 import type { ServerDependencies } from './context';
@@ -19,5 +21,9 @@ export function createProductionDependencies(environment: Environment, logger: L
     mailer: createSmtpMailer(environment),
     mediaStorage: createDirectoryMediaStorage(environment),
     pushTransport: { ...createApnsGateways(environment), fcm: createFcmGateway(environment) },
+    identityVerifier: {
+      apple: createAppleIdentityProvider(environment),
+      google: createGoogleIdentityProvider(environment),
+    },
   };
 }

@@ -1,3 +1,4 @@
+import type { AccountDataErrorCode } from './accountData';
 import type { AuthErrorCode } from './auth';
 import type { ChatErrorCode } from './chat';
 import type { CityErrorCode } from './cities';
@@ -15,6 +16,7 @@ import type { RatingErrorCode } from './ratings';
 import type { RegistrationErrorCode } from './registrations';
 import type { SafetyErrorCode } from './safety';
 import type { ScorerErrorCode } from './scorers';
+import type { SocialSignInErrorCode } from './socialSignIn';
 import type { StandingErrorCode } from './standings';
 import type { TeamErrorCode } from './teams';
 import type { TimetableErrorCode } from './timetables';
@@ -23,6 +25,7 @@ import type { UserErrorCode } from './users';
 import type { VenueErrorCode } from './venues';
 
 export type ErrorCode =
+  | AccountDataErrorCode
   | AuthErrorCode
   | ChatErrorCode
   | CityErrorCode
@@ -41,6 +44,7 @@ export type ErrorCode =
   | RegistrationErrorCode
   | SafetyErrorCode
   | ScorerErrorCode
+  | SocialSignInErrorCode
   | StandingErrorCode
   | TeamErrorCode
   | TimetableErrorCode

@@ -6,6 +6,7 @@ import { createDatabase } from '@cinque/server/database/database';
 import { createLogger } from '@cinque/server/logger';
 
 import { createFakeClock, type FakeClock } from './fakeClock';
+import { createFakeIdentityVerifier, type FakeIdentityVerifier } from './fakeIdentityVerifier';
 import { createFakeMailer, type FakeMailer } from './fakeMailer';
 import { createFakePushTransport, type FakePushTransport } from './fakePushTransport';
 
@@ -13,6 +14,7 @@ export interface FakeDependencies extends ServerDependencies {
   clock: FakeClock;
   mailer: FakeMailer;
   pushTransport: FakePushTransport;
+  identityVerifier: FakeIdentityVerifier;
 }
 
 /** Builds what the dev server and the tests hand to `createServer`: real PostgreSQL and files, and fakes for outside services. */
@@ -31,5 +33,6 @@ export function createFakeDependencies(
     mailer: createFakeMailer(onMail),
     mediaStorage: createDirectoryMediaStorage({ MEDIA_DIRECTORY: mediaDirectory }),
     pushTransport: createFakePushTransport(),
+    identityVerifier: createFakeIdentityVerifier(),
   };
 }

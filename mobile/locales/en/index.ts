@@ -1,5 +1,6 @@
 import type { ErrorCode } from '@cinque/core';
 
+import { accountDeletion, accountDeletionErrors } from './accountDeletion';
 import { calendar } from './calendar';
 import { chat, chatErrors } from './chat';
 import { common, offline, tabs, dates, validation, commonErrors } from './common';
@@ -28,6 +29,7 @@ import { safety, safetyErrors } from './safety';
 import { scorers, scorerErrors } from './scorers';
 import { settings } from './settings';
 import { signIn, signInErrors } from './signIn';
+import { socialSignIn, socialSignInErrors } from './socialSignIn';
 import { sports, levels } from './sports';
 import { standings } from './standings';
 import { teams, teamRecord, teamRoles, teamColors, teamErrors } from './teams';
@@ -46,6 +48,7 @@ import {
 import { venues, cities, searchArea, venueErrors } from './venues';
 
 const errors = {
+  ...accountDeletionErrors,
   ...chatErrors,
   ...commonErrors,
   ...fixtureErrors,
@@ -62,6 +65,7 @@ const errors = {
   ...safetyErrors,
   ...scorerErrors,
   ...signInErrors,
+  ...socialSignInErrors,
   ...teamErrors,
   ...timetableErrors,
   ...tournamentErrors,
@@ -71,6 +75,7 @@ const errors = {
 } satisfies Record<ErrorCode | 'NETWORK_ERROR', string>;
 
 export const english = {
+  accountDeletion,
   calendar,
   chat,
   common,
@@ -117,6 +122,7 @@ export const english = {
   scorers,
   settings,
   signIn,
+  socialSignIn,
   sports,
   levels,
   standings,

@@ -2,9 +2,10 @@ import apn from '@parse/node-apn';
 import * as z from 'zod';
 
 import { type Environment, parseOptionalEnvironment } from '../config';
-import { privateKeySchema, PUSH_TIMEOUT_MS } from './pushGatewayConfig';
+import { privateKeySchema } from './privateKeySchema';
 import {
   classifyFailure,
+  PUSH_TIMEOUT_MS,
   type PushGateway,
   type PushMessage,
   type PushOutcome,

@@ -2,8 +2,14 @@ import { gaxios, JWT } from 'google-auth-library';
 import * as z from 'zod';
 
 import { type Environment, parseOptionalEnvironment } from '../config';
-import { privateKeySchema, PUSH_TIMEOUT_MS } from './pushGatewayConfig';
-import { classifyFailure, type PushGateway, type PushMessage, type PushOutcome } from './pushTransport';
+import { privateKeySchema } from './privateKeySchema';
+import {
+  classifyFailure,
+  PUSH_TIMEOUT_MS,
+  type PushGateway,
+  type PushMessage,
+  type PushOutcome,
+} from './pushTransport';
 
 const fcmConfigSchema = z.object({
   FCM_PROJECT_ID: z.string(),

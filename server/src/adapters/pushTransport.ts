@@ -1,5 +1,7 @@
 import type { NotificationText, PushGatewayName, PushKind } from '@cinque/core';
 
+export const PUSH_TIMEOUT_MS = 10_000;
+
 export interface PushMessage extends NotificationText {
   /** Constant across retries. The phone replaces a displayed push that has the same id. */
   id: string;

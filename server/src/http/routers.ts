@@ -1,6 +1,7 @@
 import type { Router } from 'express';
 
 import type { ServiceContext } from '../context';
+import { createAccountDataSessionRouter } from '../modules/accountData/accountDataRoutes';
 import { createAppLinkPublicRouter } from '../modules/appLinks/appLinkRoutes';
 import { createAuthPublicRouter, createAuthSessionRouter } from '../modules/auth/authRoutes';
 import { createBlockRouter } from '../modules/blocks/blockRoutes';
@@ -30,6 +31,7 @@ import { createPushRouter } from '../modules/push/pushRoutes';
 import { createRatingRouter } from '../modules/ratings/ratingRoutes';
 import { createReportRouter } from '../modules/safety/reportRoutes';
 import { createScorerRouter } from '../modules/scorers/scorerRoutes';
+import { createServiceInfoPublicRouter } from '../modules/serviceInfo/serviceInfoRoutes';
 import { createTeamRouter, createJoinRequestRouter, createRosterRouter } from '../modules/teams/teamRoutes';
 import { createTimetableRouter } from '../modules/timetables/timetableRoutes';
 import { createRegistrationRouter } from '../modules/tournaments/registrationRoutes';
@@ -37,6 +39,7 @@ import { createTournamentRouter, createOrganizerRouter } from '../modules/tourna
 import { createUserSessionRouter } from '../modules/users/userRoutes';
 import { createVenueRouter } from '../modules/venues/venueRoutes';
 import { createAssetPublicRouter } from '../modules/web/assetRoutes';
+import { createDeletionPagePublicRouter } from '../modules/web/deletionPageRoutes';
 import { createPagePublicRouter } from '../modules/web/pageRoutes';
 
 type RouterFactory = (context: ServiceContext) => Router;
@@ -48,12 +51,15 @@ export const publicRouterFactories: RouterFactory[] = [
   createCalendarPublicRouter,
   createHealthPublicRouter,
   createMediaPublicRouter,
+  createServiceInfoPublicRouter,
   createAssetPublicRouter,
+  createDeletionPagePublicRouter,
   createPagePublicRouter,
 ];
 
 /** Routes that need a session, and work before Profile setup. */
 export const sessionRouterFactories: RouterFactory[] = [
+  createAccountDataSessionRouter,
   createAuthSessionRouter,
   createCitySessionRouter,
   createMediaSessionRouter,

@@ -1,4 +1,5 @@
-import { signInCodeCleanupJob } from '../modules/auth/emailSignIn';
+import { emailCodeCleanupJob } from '../modules/auth/emailCodes';
+import { appleTokenRevocationJob } from '../modules/auth/socialIdentities';
 import { teamInvitationCleanupJob } from '../modules/invitations/invitationService';
 import { weeklySeriesJob } from '../modules/matches/weeklySeries';
 import { unattachedMediaCleanupJob } from '../modules/media/mediaAttachment';
@@ -11,7 +12,7 @@ import { reportMailJob } from '../modules/safety/reportService';
 import type { QueuedJob, RecurringJob } from './jobTypes';
 
 export const recurringJobs: RecurringJob[] = [
-  signInCodeCleanupJob,
+  emailCodeCleanupJob,
   teamInvitationCleanupJob,
   weeklySeriesJob,
   unattachedMediaCleanupJob,
@@ -20,4 +21,9 @@ export const recurringJobs: RecurringJob[] = [
   matchReminderJob,
 ];
 
-export const queuedJobs: QueuedJob<object>[] = [mediaFileDeletionJob, pushDeliveryJob, reportMailJob];
+export const queuedJobs: QueuedJob<object>[] = [
+  appleTokenRevocationJob,
+  mediaFileDeletionJob,
+  pushDeliveryJob,
+  reportMailJob,
+];

@@ -40,7 +40,9 @@
   --primary-text: #a8360a;
   --success: #059669;
   --warning-text: #78350f;
+  --danger: #dc2626;
   --danger-text: #991b1b;
+  --on-danger: #ffffff;
 }
 @media screen and (prefers-color-scheme: dark) {
   :root {
@@ -56,7 +58,9 @@
     --primary-text: #ff7a45;
     --success: #00e676;
     --warning-text: #fcd34d;
+    --danger: #ff003c;
     --danger-text: #f87171;
+    --on-danger: #020617;
   }
 }
 
@@ -111,6 +115,12 @@ main {
   max-width: 28rem;
   justify-content: center;
 }
+.prose {
+  max-width: 42rem;
+}
+.prose :is(h1, h2) {
+  margin-top: 0.75rem;
+}
 .centered {
   text-align: center;
 }
@@ -121,6 +131,12 @@ main {
 .site-footer {
   padding-block: 1.5rem;
   text-align: center;
+}
+.site-footer a {
+  display: inline-block;
+  padding-inline: 0.5rem;
+  color: inherit;
+  line-height: 2.75rem;
 }
 .wordmark {
   display: flex;

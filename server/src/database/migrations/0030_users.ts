@@ -9,7 +9,7 @@ export async function up(database: Kysely<unknown>): Promise<void> {
 
     CREATE TABLE users (
       id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
-      email text NOT NULL UNIQUE,
+      email text,
       display_name text NOT NULL DEFAULT '',
       photo_key uuid,
       sports text[] NOT NULL DEFAULT '{}',
@@ -24,6 +24,8 @@ export async function up(database: Kysely<unknown>): Promise<void> {
       created_at timestamptz NOT NULL,
       suspended_at timestamptz
     );
+    -- A partial index keeps email from being a key column, so erasing it waits for no foreign key lock.
+    CREATE UNIQUE INDEX ON users (email) WHERE email IS NOT NULL;
     CREATE INDEX ON users (home_city_id);
     -- The included columns let a filtered rank be counted from the index alone.
     CREATE INDEX users_leaderboard_idx ON users (reputation, rating_count, id) INCLUDE (home_city_id, sports)

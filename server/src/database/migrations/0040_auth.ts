@@ -10,11 +10,13 @@ export async function up(database: Kysely<unknown>): Promise<void> {
     );
     CREATE INDEX ON sessions (user_id);
 
-    CREATE TABLE sign_in_codes (
-      email text PRIMARY KEY,
+    CREATE TABLE email_codes (
+      email text NOT NULL,
+      purpose text NOT NULL CHECK (purpose IN ('sign_in', 'account_deletion')),
       code_hash bytea NOT NULL,
       attempt_count integer NOT NULL,
-      expires_at timestamptz NOT NULL
+      expires_at timestamptz NOT NULL,
+      PRIMARY KEY (email, purpose)
     );
   `.execute(database);
 }

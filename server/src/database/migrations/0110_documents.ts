@@ -20,5 +20,6 @@ export async function up(database: Kysely<unknown>): Promise<void> {
       viewed_at timestamptz NOT NULL
     );
     CREATE INDEX ON document_views (owner_id, id);
+    CREATE INDEX ON document_views (viewer_id);
   `.execute(database);
 }

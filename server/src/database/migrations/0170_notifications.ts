@@ -13,6 +13,7 @@ export async function up(database: Kysely<unknown>): Promise<void> {
     CREATE INDEX ON notifications (user_id, created_at, id);
     CREATE INDEX ON notifications (user_id) WHERE NOT is_read;
     CREATE INDEX ON notifications (created_at);
+    CREATE INDEX ON notifications (actor_id) WHERE actor_id IS NOT NULL;
 
     CREATE TABLE push_devices (
       session_id uuid PRIMARY KEY REFERENCES sessions ON DELETE CASCADE,

@@ -13,6 +13,7 @@ export async function up(database: Kysely<unknown>): Promise<void> {
       PRIMARY KEY (target_id, user_id)
     );
     CREATE INDEX ON invitations (user_id);
+    CREATE INDEX ON invitations (inviter_id);
     CREATE INDEX ON invitations (created_at) WHERE target_type = 'team';
   `.execute(database);
 }

@@ -24,6 +24,7 @@ import * as notifications from './0170_notifications';
 import * as invitations from './0180_invitations';
 import * as match_reminders from './0185_match_reminders';
 import * as ratings from './0190_ratings';
+import * as social from './0200_social';
 
 /** Imported statically so that the compiled server contains them. They run in key order. */
 export const migrations: Record<string, Migration> = {
@@ -51,4 +52,5 @@ export const migrations: Record<string, Migration> = {
   '0180_invitations': invitations,
   '0185_match_reminders': match_reminders,
   '0190_ratings': ratings,
+  '0200_social': social,
 };

@@ -1,23 +1,30 @@
-import { startSignInSchema, verifySignInSchema } from '@cinque/core';
+import { socialSignInSchema, startSignInSchema, verifySignInSchema } from '@cinque/core';
 import { Router } from 'express';
 
 import type { ServiceContext } from '../../context';
 import { getClientAddress } from '../../http/clientAddress';
-import { startSignIn, verifySignIn } from './emailSignIn';
+import { sendEmailCode } from './emailCodes';
+import { verifySignIn } from './emailSignIn';
 import { endSession } from './sessionService';
+import { signInWithProvider } from './socialSignIn';
 
 export function createAuthPublicRouter(context: ServiceContext): Router {
   const router = Router();
 
   router.post('/auth/email/start', async (request, response) => {
     const body = startSignInSchema.parse(request.body);
-    await startSignIn(context, { ...body, clientAddress: getClientAddress(request) });
+    await sendEmailCode(context, { ...body, purpose: 'sign_in', clientAddress: getClientAddress(request) });
     response.sendStatus(204);
   });
 
   router.post('/auth/email/verify', async (request, response) => {
     const body = verifySignInSchema.parse(request.body);
     response.json(await verifySignIn(context, { ...body, clientAddress: getClientAddress(request) }));
+  });
+
+  router.post('/auth/social', async (request, response) => {
+    const body = socialSignInSchema.parse(request.body);
+    response.json(await signInWithProvider(context, { ...body, clientAddress: getClientAddress(request) }));
   });
 
   return router;

@@ -2,7 +2,7 @@ import { generateEmail } from '@cinque/dev/testing/factories/users';
 import { setUpTestServer } from '@cinque/dev/testing/setUpTestServer';
 import { describe, expect, it, vi } from 'vitest';
 
-import { signInCodeCleanupJob } from './emailSignIn';
+import { emailCodeCleanupJob } from './emailCodes';
 
 const server = await setUpTestServer();
 
@@ -107,15 +107,15 @@ describe('POST /auth/email/verify', () => {
   });
 });
 
-describe('signInCodeCleanupJob', () => {
+describe('emailCodeCleanupJob', () => {
   it('deletes only expired codes', async () => {
     await requestCode();
     server.clock.advanceBy({ minutes: 10 });
     const { email } = await requestCode();
 
-    await signInCodeCleanupJob.run(server.context);
+    await emailCodeCleanupJob.run(server.context);
 
-    expect(await server.context.database.selectFrom('signInCodes').select('email').execute()).toEqual([
+    expect(await server.context.database.selectFrom('emailCodes').select('email').execute()).toEqual([
       { email },
     ]);
   });

@@ -10,7 +10,7 @@ export async function insertSession(
   await database.insertInto('sessions').values(session).execute();
 }
 
-/** Ignores the session of a suspended user, which a sign-in concurrent with the suspension can leave behind. */
+/** Ignores the session of a suspended or deleted user, which a concurrent sign-in can leave behind. */
 export function findSession(
   database: Database,
   tokenHash: Buffer,
@@ -21,6 +21,7 @@ export function findSession(
     .select(['sessions.id', 'sessions.userId', 'users.displayName'])
     .where('tokenHash', '=', tokenHash)
     .where('users.suspendedAt', 'is', null)
+    .where('users.email', 'is not', null)
     .executeTakeFirst();
 }
 

@@ -66,6 +66,7 @@ async function pushMessage(
     userIds: recipientIds.filter((userId) => userId !== sender?.id && !mutingUserIds.has(userId)),
     threadId,
     threadName: owner.type === 'match' ? owner.title || owner.venueName : owner.name,
+    senderId: sender?.id,
     senderName: sender?.displayName ?? '',
     text,
     route: getThreadRoute(owner.type, threadId),

@@ -13,6 +13,7 @@ interface NotificationRow {
   createdAt: Date;
 }
 
+/** Skips deleted accounts, which past line-ups and squads still list. */
 export async function insertNotifications(
   database: Database,
   values: { userIds: string[]; actorId: string | null; event: NotificationEvent; createdAt: Date },
@@ -20,7 +21,8 @@ export async function insertNotifications(
   const { userIds, actorId, event, createdAt } = values;
   await sql`
     INSERT INTO notifications (user_id, actor_id, event, created_at)
-    SELECT unnest(${userIds}::uuid[]), ${actorId}, ${JSON.stringify(event)}, ${createdAt}
+    SELECT id, ${actorId}, ${JSON.stringify(event)}, ${createdAt}
+    FROM users WHERE id = ANY(${userIds}) AND email IS NOT NULL
   `.execute(database);
 }
 

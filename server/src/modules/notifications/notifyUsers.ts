@@ -31,6 +31,7 @@ export async function notifyUsers(transaction: TransactionContext, input: Notify
   await createPushService(transaction).send(userIds, kind, {
     route,
     groupId: recordId,
+    actorId: input.actorId,
     textByLanguage: {
       en: buildNotificationText(event, actor, 'en'),
       it: buildNotificationText(event, actor, 'it'),

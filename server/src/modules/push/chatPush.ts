@@ -9,6 +9,7 @@ interface ChatPush {
   userIds: string[];
   threadId: string;
   threadName: string;
+  senderId?: string;
   senderName: string;
   /** Empty for an image without a caption. */
   text: string;
@@ -22,6 +23,7 @@ export function pushChatMessage(transaction: TransactionContext, chatPush: ChatP
   return createPushService(transaction).send(userIds, 'message', {
     route,
     groupId: threadId,
+    actorId: chatPush.senderId,
     textByLanguage: {
       en: { title: threadName, body: `${senderName}: ${preview || '📷 Photo'}` },
       it: { title: threadName, body: `${senderName}: ${preview || '📷 Foto'}` },

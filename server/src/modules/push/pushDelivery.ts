@@ -6,6 +6,8 @@ import { deleteDeviceByToken, findDevice } from './pushDeviceQueries';
 export interface PushDelivery {
   sessionId: string;
   message: PushMessage;
+  /** The user whom `message` may name. Deleting that account deletes the job. */
+  actorId?: string;
 }
 
 // FCM asks for at least a minute between a 429 and the next attempt.

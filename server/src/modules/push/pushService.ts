@@ -11,6 +11,7 @@ interface PushPayload {
   textByLanguage: Record<Language, NotificationText>;
   route: string;
   groupId: string;
+  actorId?: string;
 }
 
 /** The server half of push. The app's `PushAdapter` has `register` and `onReceive`. */
@@ -22,7 +23,7 @@ interface PushService {
 /** The pushes join `transaction`, so a rollback discards them and a slow gateway never delays a request. */
 export function createPushService(transaction: TransactionContext): PushService {
   return {
-    async send(userId, kind, { textByLanguage, route, groupId }) {
+    async send(userId, kind, { textByLanguage, route, groupId, actorId }) {
       const devices = await listRecipientDevices(transaction.database, [userId].flat(), kind);
       const id = randomUUID();
       await enqueueJobs(
@@ -32,6 +33,7 @@ export function createPushService(transaction: TransactionContext): PushService 
           .filter((device) => transaction.pushTransport[device.gateway] !== undefined)
           .map(({ sessionId, language }) => ({
             sessionId,
+            actorId,
             message: { id, kind, route, groupId, ...textByLanguage[language] },
           })),
       );

@@ -25,7 +25,9 @@ export function insertUserIfAbsent(
   return database
     .insertInto('users')
     .values(user)
-    .onConflict((conflict) => conflict.column('email').doUpdateSet({ email: user.email }))
+    .onConflict((conflict) =>
+      conflict.column('email').where('email', 'is not', null).doUpdateSet({ email: user.email }),
+    )
     .returningAll()
     .executeTakeFirstOrThrow();
 }

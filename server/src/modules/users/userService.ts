@@ -1,5 +1,6 @@
 import type { Account, Language, ProfileRequest } from '@cinque/core';
 
+import { ApiError } from '../../apiError';
 import type { ServiceContext } from '../../context';
 import { runInTransaction } from '../../database/transaction';
 import { toCity } from '../cities/cityQueries';
@@ -54,6 +55,10 @@ export async function saveLanguage(
 }
 
 async function buildAccount(context: ServiceContext, row: UserRow): Promise<Account> {
+  // A request can be in flight during the deletion. The refusal also rolls back its write to the profile.
+  if (row.email === null) {
+    throw new ApiError(401, 'UNAUTHENTICATED', `user ${row.id} is deleted`);
+  }
   return {
     ...toUserSummary(row),
     email: row.email,

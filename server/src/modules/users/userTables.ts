@@ -4,8 +4,9 @@ import type { Generated, GeneratedAlways } from 'kysely';
 export interface UserTables {
   users: {
     id: Generated<string>;
-    email: string;
-    /** Empty until Profile setup. */
+    /** Null for a deleted account, whose row stays as an anonymous tombstone. */
+    email: string | null;
+    /** Empty until Profile setup, and after deletion. */
     displayName: Generated<string>;
     photoKey: string | null;
     sports: Generated<Sport[]>;

@@ -7,6 +7,7 @@ interface Message {
 
 interface LayoutTexts {
   tagline: string;
+  links: { privacy: string; terms: string; deleteAccount: string };
   notFound: Message;
   failure: Message;
   refusals: Partial<Record<ErrorCode, Message>>;
@@ -15,6 +16,7 @@ interface LayoutTexts {
 export const LAYOUT_TEXTS: Record<Language, LayoutTexts> = {
   en: {
     tagline: 'Cinque is the free app for five-a-side matches and tournaments.',
+    links: { privacy: 'Privacy', terms: 'Terms', deleteAccount: 'Delete account' },
     notFound: { title: 'There’s nothing here', description: 'The link may be incomplete or out of date.' },
     failure: { title: 'Something went wrong on our side', description: 'Reload the page in a moment.' },
     refusals: {
@@ -39,6 +41,7 @@ export const LAYOUT_TEXTS: Record<Language, LayoutTexts> = {
   },
   it: {
     tagline: 'Cinque è l’app gratuita per partite e tornei di calcetto.',
+    links: { privacy: 'Privacy', terms: 'Termini', deleteAccount: 'Elimina account' },
     notFound: { title: 'Qui non c’è niente', description: 'Il link potrebbe essere incompleto o scaduto.' },
     failure: {
       title: 'Qualcosa è andato storto da parte nostra',

@@ -1,8 +1,9 @@
-import { idParamsSchema } from '@cinque/core';
+import { idParamsSchema, legalDocumentNameSchema } from '@cinque/core';
 import { Router } from 'express';
 
 import type { ServiceContext } from '../../context';
 import { getClientAddress } from '../../http/clientAddress';
+import { getLegalDocument } from '../serviceInfo/legalDocuments';
 import { buildInvitePage } from './invitePage';
 import { buildTournamentPage, getPageVersion } from './tournamentPage';
 import { servePage } from './webPage';
@@ -32,6 +33,22 @@ export function createPagePublicRouter(context: ServiceContext): Router {
     const version = await getPageVersion(context, idParamsSchema.parse(request.params).id);
     response.set('Cache-Control', 'no-store').json({ version });
   });
+
+  for (const name of legalDocumentNameSchema.options) {
+    router.get(
+      `/${name}`,
+      servePage(context, (_request, language) => {
+        const values = getLegalDocument(context.config, name, language);
+        return {
+          template: 'legal',
+          title: values.title,
+          description: values.summary,
+          values,
+          isIndexable: true,
+        };
+      }),
+    );
+  }
 
   return router;
 }

@@ -2,8 +2,6 @@ import { createPrivateKey } from 'node:crypto';
 
 import * as z from 'zod';
 
-export const PUSH_TIMEOUT_MS = 10_000;
-
 /** A PEM key whose line breaks may be written as `\n`, as they are in a service account file. */
 export const privateKeySchema = z
   .string()
