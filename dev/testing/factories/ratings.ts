@@ -6,7 +6,7 @@ import type { AxiosResponse } from 'axios';
 
 import type { TestServer } from '../testServer';
 import { createTestMatch, finishTestMatch } from './matches';
-import type { TestUser } from './users';
+import { createTestUser, type TestUser } from './users';
 
 /** Creates a finished match, by default of four players. It moves the server's clock to the end of the match. */
 export async function createFinishedMatch(
@@ -44,4 +44,20 @@ export async function setRatingTotals(
   totals: { starSum: number; ratingCount: number },
 ): Promise<void> {
   await updateUserRow(server.database, user.id, totals);
+}
+
+/** Creates a user with rating totals, by default of ten 4-star ratings. */
+export async function createRatedUser(
+  server: TestServer,
+  options: Parameters<typeof createTestUser>[1] & { starSum?: number; ratingCount?: number } = {},
+): Promise<TestUser> {
+  const { starSum = 40, ratingCount = 10, ...profile } = options;
+  const user = await createTestUser(server, profile);
+  await setRatingTotals(server, user, { starSum, ratingCount });
+  return user;
+}
+
+/** Empties the leaderboard, which all tests of one database share. */
+export async function clearLeaderboard(server: TestServer): Promise<void> {
+  await server.database.updateTable('users').set({ starSum: 0, ratingCount: 0 }).execute();
 }
