@@ -23,8 +23,9 @@ export async function createDatabaseIfAbsent(
   }
 }
 
+/** PostgreSQL waits up to 5 s for connections that are still closing, as they are just after a pool ends. */
 export async function dropDatabase(databaseName: string): Promise<void> {
-  await runStatement(`DROP DATABASE IF EXISTS ${pg.escapeIdentifier(databaseName)} WITH (FORCE)`);
+  await runStatement(`DROP DATABASE IF EXISTS ${pg.escapeIdentifier(databaseName)}`);
 }
 
 async function runStatement(statement: string): Promise<pg.QueryResult> {

@@ -5,7 +5,7 @@ import { io, type Socket } from 'socket.io-client';
 
 import type { TestServer } from './testServer';
 
-type TestSocket = Socket<ServerToClientEvents, ClientToServerEvents>;
+export type TestSocket = Socket<ServerToClientEvents, ClientToServerEvents>;
 
 /** Connects as `user`. The socket never reconnects, so it ends with the server. */
 export function connectSocket(server: { url: string }, user: { token: string }): Promise<TestSocket> {
@@ -27,6 +27,11 @@ export async function subscribeToRoom(
 ): Promise<{ socket: TestSocket; reply: SocketReply<unknown> }> {
   const socket = await connectSocket(server, user);
   return { socket, reply: await socket.emitWithAck('room.subscribe', room) };
+}
+
+/** Resolves with the reason. A Socket.IO client reconnects by itself after `transport close`. */
+export function waitForDisconnect(socket: TestSocket): Promise<string> {
+  return new Promise((resolve) => socket.once('disconnect', resolve));
 }
 
 /** Returns an array to which the payload of each later `eventName` event is appended. */

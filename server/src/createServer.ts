@@ -13,7 +13,7 @@ import { createSocketServer, SOCKET_POOL_SIZE } from './realtime/createSocketSer
 import { createRealtime } from './realtime/realtime';
 
 const RATE_LIMIT_POOL_SIZE = 2;
-const POOL_DRAIN_POLL_MS = 10;
+const DRAIN_POLL_MS = 10;
 
 export interface Server {
   context: ServiceContext;
@@ -29,7 +29,7 @@ export async function createServer(dependencies: ServerDependencies): Promise<Se
   const { config, database, logger } = dependencies;
   await migrateDatabase(database);
 
-  const jobQueue = await startJobQueue(config.DATABASE_URL, logger);
+  const jobQueue = await startJobQueue(dependencies);
   const rateLimitPool = createPool(config.DATABASE_URL, RATE_LIMIT_POOL_SIZE, logger);
   const socketPool = createPool(config.DATABASE_URL, SOCKET_POOL_SIZE, logger);
   const socketServer = await createSocketServer(socketPool, logger);
@@ -49,13 +49,17 @@ export async function createServer(dependencies: ServerDependencies): Promise<Se
     httpServer,
     async listen() {
       await once(httpServer.listen(config.PORT, config.HOST), 'listening');
+      socketServer.serverSideEmit('process.started');
     },
     async close() {
+      // A connection whose request finishes during the shutdown would otherwise stay open for more requests.
+      const idleConnectionTimer = setInterval(() => httpServer.closeIdleConnections(), DRAIN_POLL_MS);
       await socketServer.close();
+      clearInterval(idleConnectionTimer);
       await jobQueue.stop();
       // Ending a pool drops its queued queries, which here are events for other processes.
       while (socketPool.waitingCount > 0 || socketPool.idleCount < socketPool.totalCount) {
-        await setTimeout(POOL_DRAIN_POLL_MS);
+        await setTimeout(DRAIN_POLL_MS);
       }
       await Promise.all([socketPool.end(), rateLimitPool.end(), database.destroy()]);
     },

@@ -21,7 +21,7 @@ export function createDirectoryMediaStorage(environment: Environment): MediaStor
   return {
     async writeFile(name, content) {
       await mkdir(dirname(getPath(name)), { recursive: true, mode: 0o700 });
-      await writeFile(getPath(name), content, { mode: 0o600 });
+      await writeFile(getPath(name), content, { mode: 0o600, flush: true });
     },
     readFile: (name) => readFile(getPath(name)),
     deleteFile: (name) => rm(getPath(name), { force: true }),

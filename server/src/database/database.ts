@@ -9,6 +9,7 @@ export type Database = Kysely<DatabaseTables>;
 
 const QUERY_POOL_SIZE = 10;
 const CONNECTION_TIMEOUT_MS = 10_000;
+const KEEP_ALIVE_DELAY_MS = 30_000;
 
 // pg parses DATE as local midnight, which shifts the day in JSON, and returns count() as a string.
 pg.types.setTypeParser(pg.types.builtins.DATE, (value) => value);
@@ -19,6 +20,9 @@ export function createPool(databaseUrl: string, poolSize: number, logger: Logger
     connectionString: databaseUrl,
     max: poolSize,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+    // A LISTEN connection sends nothing, so only TCP keep-alive detects that its peer is gone.
+    keepAlive: true,
+    keepAliveInitialDelayMillis: KEEP_ALIVE_DELAY_MS,
   });
   // An `error` event without a listener ends the process. A checked-out client emits it on itself only.
   pool.on('connect', (client) =>

@@ -1,21 +1,26 @@
+import { sql } from 'kysely';
 import PgBoss from 'pg-boss';
 
-import type { ServiceContext } from '../context';
-import { logError, type Logger } from '../logger';
+import type { ServerDependencies, ServiceContext } from '../context';
+import { logError } from '../logger';
 import { queuedJobs, recurringJobs } from './jobs';
 
 const JOB_POOL_SIZE = 2;
 const JOB_BATCH_SIZE = 100;
 const POLLING_INTERVAL_SECONDS = 0.5;
 
-export async function startJobQueue(databaseUrl: string, logger: Logger): Promise<PgBoss> {
-  const jobQueue = new PgBoss({ connectionString: databaseUrl, max: JOB_POOL_SIZE });
+export async function startJobQueue({ config, database, logger }: ServerDependencies): Promise<PgBoss> {
+  const jobQueue = new PgBoss({ connectionString: config.DATABASE_URL, max: JOB_POOL_SIZE });
   jobQueue.on('error', (error) => logError(logger, 'job queue failed', error));
+  await database.transaction().execute(async (transaction) => {
+  // Concurrent `createQueue` calls deadlock, so processes start their queues one at a time.
+  await sql`SELECT pg_advisory_xact_lock(hashtext('job_queues'))`.execute(transaction);
   await jobQueue.start();
   // pg-boss silently drops a job whose queue does not exist.
   for (const job of [...recurringJobs, ...queuedJobs]) {
     await jobQueue.createQueue(job.name);
   }
+});
   return jobQueue;
 }
 

@@ -23,9 +23,18 @@ export async function createSocketServer(pool: pg.Pool, logger: Logger): Promise
     }),
   });
   await once(adapterEvents, 'listening');
-  // The adapter replays nothing after an outage. Closing the transports makes each client reconnect and refetch.
-  adapterEvents.on('listening', () => socketServer.engine.close());
+  // The adapter replays nothing after an outage.
+  adapterEvents.on('listening', () => closeTransports(socketServer));
+  // The new process may replace one that was killed between a commit and its event.
+  socketServer.on('process.started', () => closeTransports(socketServer));
   return socketServer;
+}
+
+/** Makes each client reconnect and refetch. `engine.close()` would also refuse every later connection. */
+function closeTransports(socketServer: SocketServer): void {
+  for (const socket of socketServer.sockets.sockets.values()) {
+    socket.conn.close();
+  }
 }
 
 /** Emits `listening` each time the adapter's LISTEN connection is established; the adapter has no such event. */

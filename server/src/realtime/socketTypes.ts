@@ -3,6 +3,7 @@ import type { Server, Socket } from 'socket.io';
 
 interface InterServerEvents {
   'room.reset': (room: Room) => void;
+  'process.started': () => void;
 }
 
 interface SocketData {

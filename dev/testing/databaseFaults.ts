@@ -1,0 +1,47 @@
+import { sql } from 'kysely';
+import pg from 'pg';
+import { expect } from 'vitest';
+
+import type { TestServer } from './testServer';
+
+/** Ends every connection to the database of `server`, as a PostgreSQL restart does. Other databases keep theirs. */
+export async function dropDatabaseConnections(server: TestServer): Promise<void> {
+  const client = await connectClient(server);
+  await terminateOtherBackends(client);
+  await client.end();
+}
+
+interface DatabaseLock {
+  waitForBlockedQuery: () => Promise<void>;
+  /** Like `dropDatabaseConnections`, but the lock stays held. */
+  dropOtherConnections: () => Promise<void>;
+  release: () => Promise<void>;
+}
+
+/** Runs `statement` in a transaction that stays open, which pauses every query that needs its locks. */
+export async function acquireDatabaseLock(server: TestServer, statement: string): Promise<DatabaseLock> {
+  const client = await connectClient(server);
+  await client.query(`BEGIN; ${statement}`);
+  const blockedQueries = sql`SELECT FROM pg_stat_activity WHERE datname = current_database() AND wait_event_type = 'Lock'`;
+
+  return {
+    waitForBlockedQuery: async () => {
+      await expect.poll(async () => (await blockedQueries.execute(server.database)).rows).not.toEqual([]);
+    },
+    dropOtherConnections: () => terminateOtherBackends(client),
+    release: () => client.end(),
+  };
+}
+
+async function connectClient(server: TestServer): Promise<pg.Client> {
+  const client = new pg.Client(server.config.DATABASE_URL);
+  await client.connect();
+  return client;
+}
+
+async function terminateOtherBackends(client: pg.Client): Promise<void> {
+  await client.query(`
+    SELECT pg_terminate_backend(pid) FROM pg_stat_activity
+    WHERE datname = current_database() AND backend_type = 'client backend' AND pid <> pg_backend_pid()
+  `);
+}
