@@ -40,7 +40,9 @@ export async function startSmtpServer(): Promise<LocalSmtpServer> {
     url: `smtp://${LOOPBACK_ADDRESS}:${getListeningPort(smtpServer.server)}`,
     receivedMails,
     setAvailable(isAvailable) {
-      connectionError = isAvailable ? undefined : Object.assign(new Error('unavailable'), { responseCode: 421 });
+      connectionError = isAvailable
+        ? undefined
+        : Object.assign(new Error('unavailable'), { responseCode: 421 });
     },
     close: () => new Promise((resolve) => smtpServer.close(resolve)),
   };

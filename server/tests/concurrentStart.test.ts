@@ -22,7 +22,9 @@ it('initializes an empty database once when four servers start together', async 
   const databaseName = `cinque_test_${randomBytes(6).toString('hex')}`;
   await createDatabaseIfAbsent(databaseName);
 
-  const starts = await Promise.allSettled(Array.from({ length: 4 }, () => startServerOnDatabase(databaseName)));
+  const starts = await Promise.allSettled(
+    Array.from({ length: 4 }, () => startServerOnDatabase(databaseName)),
+  );
   const servers = starts.flatMap((start) => (start.status === 'fulfilled' ? [start.value] : []));
   onTestFinished(async () => {
     await Promise.all(servers.map((server) => server.close()));

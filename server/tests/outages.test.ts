@@ -56,7 +56,9 @@ async function writeDuringFault(causeFault: () => Promise<void>) {
   await causeFault();
   const failures = (await Promise.allSettled(attempts)).filter(({ status }) => status === 'rejected');
   const acknowledgedIds = await Promise.all(
-    attempts.map((attempt, index) => attempt.catch(() => vi.waitFor(() => sendWrite(writes[index]), RETRY_OPTIONS))),
+    attempts.map((attempt, index) =>
+      attempt.catch(() => vi.waitFor(() => sendWrite(writes[index]), RETRY_OPTIONS)),
+    ),
   );
 
   const { rows } = await sql<{ id: string }>`
@@ -91,7 +93,9 @@ describe('dropping every database connection', () => {
   it('loses and duplicates no write', async () => {
     const recovery = await observeAdapterRecovery();
 
-    const { failureCount, acknowledgedIds, storedIds } = await writeDuringFault(() => dropDatabaseConnections(server));
+    const { failureCount, acknowledgedIds, storedIds } = await writeDuringFault(() =>
+      dropDatabaseConnections(server),
+    );
     await Promise.all(recovery);
 
     expect(failureCount).toBeGreaterThan(0);
@@ -115,7 +119,10 @@ describe('dropping every database connection', () => {
     const handlerLock = await acquireDatabaseLock(server, 'LOCK TABLE content_reports');
     const jobId = await server.context.jobQueue.send(reportMailJob.name, { reportId: randomUUID() });
     await handlerLock.waitForBlockedQuery();
-    const completionLock = await acquireDatabaseLock(server, `SELECT FROM pgboss.job WHERE id = '${jobId}' FOR UPDATE`);
+    const completionLock = await acquireDatabaseLock(
+      server,
+      `SELECT FROM pgboss.job WHERE id = '${jobId}' FOR UPDATE`,
+    );
     await handlerLock.release();
     await completionLock.waitForBlockedQuery();
 
@@ -129,7 +136,8 @@ describe('dropping every database connection', () => {
 
 describe('an SMTP outage', () => {
   it('refuses sign-in only while it lasts', async () => {
-    const requestCode = () => createApiClient(serverProcess.url).post('/auth/email/start', { email: generateEmail() });
+    const requestCode = () =>
+      createApiClient(serverProcess.url).post('/auth/email/start', { email: generateEmail() });
 
     smtpServer.setAvailable(false);
     const responseDuringOutage = await requestCode();
@@ -144,7 +152,12 @@ describe('an SMTP outage', () => {
     const skipRetryDelay = sql`UPDATE pgboss.job SET start_after = now() WHERE state = 'retry'`;
     const listMails = () => smtpServer.receivedMails.filter((mail) => mail.text?.includes(target.id));
     smtpServer.setAvailable(false);
-    await reporter.api.post('/reports', { targetType: 'user', targetId: target.id, reason: 'spam', note: '' });
+    await reporter.api.post('/reports', {
+      targetType: 'user',
+      targetId: target.id,
+      reason: 'spam',
+      note: '',
+    });
     const failedJobs = sql`SELECT FROM pgboss.job WHERE name = ${reportMailJob.name} AND state = 'retry'`;
     await expect.poll(async () => (await failedJobs.execute(server.database)).rows).toHaveLength(1);
 

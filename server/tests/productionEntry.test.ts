@@ -7,7 +7,12 @@ import { createTestUser, generateEmail } from '@cinque/dev/testing/factories/use
 import { buildProductionEnvironment, startProductionProcess } from '@cinque/dev/testing/productionProcess';
 import { setUpTestServer } from '@cinque/dev/testing/setUpTestServer';
 import { startSmtpServer } from '@cinque/dev/testing/smtpServer';
-import { collectEvents, connectSocket, subscribeToRoom, waitForDisconnect } from '@cinque/dev/testing/sockets';
+import {
+  collectEvents,
+  connectSocket,
+  subscribeToRoom,
+  waitForDisconnect,
+} from '@cinque/dev/testing/sockets';
 import { createApiClient } from '@cinque/dev/testing/testServer';
 import { afterAll, describe, expect, it, onTestFinished } from 'vitest';
 

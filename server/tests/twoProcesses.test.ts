@@ -5,7 +5,13 @@ import { createTestUser } from '@cinque/dev/testing/factories/users';
 import { buildProductionEnvironment, startProductionProcess } from '@cinque/dev/testing/productionProcess';
 import { setUpTestServer } from '@cinque/dev/testing/setUpTestServer';
 import { startSmtpServer } from '@cinque/dev/testing/smtpServer';
-import { collectEvents, connectSocket, flushEvents, subscribeToRoom, waitForDisconnect } from '@cinque/dev/testing/sockets';
+import {
+  collectEvents,
+  connectSocket,
+  flushEvents,
+  subscribeToRoom,
+  waitForDisconnect,
+} from '@cinque/dev/testing/sockets';
 import { createApiClient } from '@cinque/dev/testing/testServer';
 import { afterAll, describe, expect, it } from 'vitest';
 

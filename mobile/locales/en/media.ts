@@ -21,6 +21,8 @@ export const media = {
 export const mediaErrors = {
   FILE_TOO_LARGE: 'This file is larger than {{maxMegabytes}} MB.',
   IMAGE_TOO_LARGE: 'This picture is larger than {{maxMegapixels}} megapixels.',
+  STORAGE_QUOTA_EXCEEDED:
+    'Your uploads have reached {{maxGigabytes}} GB. Delete some of your photos to add more.',
   FILE_NOT_IMAGE: 'Only JPEG and PNG pictures can be sent.',
   FILE_NOT_PDF: "This file isn't a PDF.",
   FILE_CORRUPT: 'This file is damaged or incomplete. Try another copy.',

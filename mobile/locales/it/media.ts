@@ -21,6 +21,8 @@ export const media = {
 export const mediaErrors = {
   FILE_TOO_LARGE: 'Il file supera i {{maxMegabytes}} MB.',
   IMAGE_TOO_LARGE: "L'immagine supera i {{maxMegapixels}} megapixel.",
+  STORAGE_QUOTA_EXCEEDED:
+    'Hai già caricato {{maxGigabytes}} GB. Elimina qualche tua foto per aggiungerne altre.',
   FILE_NOT_IMAGE: 'Puoi inviare solo immagini JPEG e PNG.',
   FILE_NOT_PDF: 'Questo file non è un PDF.',
   FILE_CORRUPT: "Il file è danneggiato o incompleto. Prova con un'altra copia.",

@@ -5,6 +5,7 @@ import { ApiError, convertToApiError } from '../apiError';
 import type { ServiceContext } from '../context';
 import type { Logger } from '../logger';
 import { requireProfile, requireSession } from './authentication';
+import { limitUserWrites } from './requestLimits';
 import { logRequests } from './requestLog';
 import { profileRouterFactories, publicRouterFactories, sessionRouterFactories } from './routers';
 
@@ -29,6 +30,7 @@ export function createApp(context: ServiceContext): Express {
   );
   app.use(
     requireProfile,
+    limitUserWrites(context),
     profileRouterFactories.map((createRouter) => createRouter(context)),
   );
 

@@ -12,8 +12,11 @@ export interface RateLimit {
 }
 
 export interface RateLimiter {
-  /** Counts one action by `subject` (a user id, email or client address). Throws RATE_LIMITED past the limit. */
-  countAction(limit: RateLimit, subject: string): Promise<void>;
+  /**
+   * Adds `cost`, by default 1, to the count of `subject` (a user id, email or client address).
+   * Throws RATE_LIMITED past the limit, even if `cost` is 0.
+   */
+  countAction(limit: RateLimit, subject: string, cost?: number): Promise<void>;
 }
 
 export function createRateLimiter(pool: pg.Pool, signingSecret: string): RateLimiter {
@@ -36,11 +39,12 @@ export function createRateLimiter(pool: pg.Pool, signingSecret: string): RateLim
   }
 
   return {
-    async countAction(limit, subject) {
+    async countAction(limit, subject, cost = 1) {
       try {
         // The digest keeps emails and addresses out of the table.
         await getLimiter(limit).consume(
           createHmac('sha256', signingSecret).update(subject).digest('base64url'),
+          cost,
         );
       } catch (rejection) {
         if (!(rejection instanceof RateLimiterRes)) {

@@ -16,7 +16,12 @@ export async function enqueueJobs<Data extends object>(
     return;
   }
   await transaction.jobQueue.insert(
-    dataList.map((data) => ({ name: job.name, data, expireInSeconds: JOB_TIMEOUT_SECONDS, ...job.retryOptions })),
+    dataList.map((data) => ({
+      name: job.name,
+      data,
+      expireInSeconds: JOB_TIMEOUT_SECONDS,
+      ...job.retryOptions,
+    })),
     {
       db: {
         executeSql: (text, values) => transaction.database.executeQuery(CompiledQuery.raw(text, values)),

@@ -13,14 +13,14 @@ export async function startJobQueue({ config, database, logger }: ServerDependen
   const jobQueue = new PgBoss({ connectionString: config.DATABASE_URL, max: JOB_POOL_SIZE });
   jobQueue.on('error', (error) => logError(logger, 'job queue failed', error));
   await database.transaction().execute(async (transaction) => {
-  // Concurrent `createQueue` calls deadlock, so processes start their queues one at a time.
-  await sql`SELECT pg_advisory_xact_lock(hashtext('job_queues'))`.execute(transaction);
-  await jobQueue.start();
-  // pg-boss silently drops a job whose queue does not exist.
-  for (const job of [...recurringJobs, ...queuedJobs]) {
-    await jobQueue.createQueue(job.name);
-  }
-});
+    // Concurrent `createQueue` calls deadlock, so processes start their queues one at a time.
+    await sql`SELECT pg_advisory_xact_lock(hashtext('job_queues'))`.execute(transaction);
+    await jobQueue.start();
+    // pg-boss silently drops a job whose queue does not exist.
+    for (const job of [...recurringJobs, ...queuedJobs]) {
+      await jobQueue.createQueue(job.name);
+    }
+  });
   return jobQueue;
 }
 

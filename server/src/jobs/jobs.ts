@@ -1,5 +1,6 @@
 import { emailCodeCleanupJob } from '../modules/auth/emailCodes';
 import { appleTokenRevocationJob } from '../modules/auth/socialIdentities';
+import { idempotencyKeyCleanupJob } from '../modules/idempotency/idempotencyService';
 import { teamInvitationCleanupJob } from '../modules/invitations/invitationService';
 import { weeklySeriesJob } from '../modules/matches/weeklySeries';
 import { unattachedMediaCleanupJob } from '../modules/media/mediaAttachment';
@@ -13,6 +14,7 @@ import type { QueuedJob, RecurringJob } from './jobTypes';
 
 export const recurringJobs: RecurringJob[] = [
   emailCodeCleanupJob,
+  idempotencyKeyCleanupJob,
   teamInvitationCleanupJob,
   weeklySeriesJob,
   unattachedMediaCleanupJob,

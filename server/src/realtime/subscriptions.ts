@@ -1,10 +1,15 @@
 import { type Room, roomSchema, type TopicName, type TopicRecords } from '@cinque/core';
 
+import { ApiError } from '../apiError';
 import type { ServiceContext } from '../context';
 import { getPendingRoomName, getRoomName } from './roomNames';
 import { topics } from './socketHandlers';
 import { createSocketListener } from './socketListener';
 import type { ClientSocket } from './socketTypes';
+
+const MAX_SUBSCRIPTIONS_PER_SOCKET = 100;
+// Every socket is in the rooms of its id, its user and its session.
+const DEFAULT_ROOM_COUNT = 3;
 
 export function registerSubscriptionHandlers(context: ServiceContext, socket: ClientSocket): void {
   socket.on(
@@ -25,6 +30,7 @@ async function joinRoom(
   const topic = topics[room.topic];
   const pendingRoomName = getPendingRoomName(room);
 
+  assertBelowSubscriptionLimit(socket);
   await socket.join(pendingRoomName);
   try {
     await topic.assertAccess(context, socket.data.userId, room.id);
@@ -45,4 +51,11 @@ async function leaveRoom(socket: ClientSocket, room: Room): Promise<null> {
   await socket.leave(getPendingRoomName(room));
   await socket.leave(getRoomName(room));
   return null;
+}
+
+function assertBelowSubscriptionLimit(socket: ClientSocket): void {
+  const subscriptionCount = socket.rooms.size - DEFAULT_ROOM_COUNT;
+  if (subscriptionCount >= MAX_SUBSCRIPTIONS_PER_SOCKET) {
+    throw new ApiError(429, 'RATE_LIMITED', `socket already has ${subscriptionCount} subscriptions`);
+  }
 }

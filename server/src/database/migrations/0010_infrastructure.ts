@@ -2,8 +2,8 @@ import { type Kysely, sql } from 'kysely';
 
 export async function up(database: Kysely<unknown>): Promise<void> {
   await sql`
-    -- The layout that rate-limiter-flexible requires.
-    CREATE TABLE rate_limits (
+    -- The layout that rate-limiter-flexible requires. Counters skip the WAL, so a PostgreSQL crash resets them.
+    CREATE UNLOGGED TABLE rate_limits (
       key varchar(255) PRIMARY KEY,
       points integer NOT NULL DEFAULT 0,
       expire bigint

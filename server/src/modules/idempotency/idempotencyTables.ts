@@ -1,3 +1,3 @@
 export interface IdempotencyTables {
-  idempotencyKeys: { userId: string; idempotencyKey: string; recordId: string };
+  idempotencyKeys: { userId: string; idempotencyKey: string; recordId: string; createdAt: Date };
 }

@@ -11,6 +11,7 @@ import {
 import { type Request, type Response, Router } from 'express';
 
 import type { ServiceContext } from '../../context';
+import { CREATIONS_PER_USER, limitUserRequests } from '../../http/requestLimits';
 import { cancelMatch, skipWeek } from './cancelMatch';
 import { handOverMatch } from './handOverMatch';
 import type { MatchAction } from './matchAccess';
@@ -23,7 +24,7 @@ import { setWeeklyRepeat } from './weeklySeries';
 export function createMatchRouter(context: ServiceContext): Router {
   const router = Router();
 
-  router.post('/matches', async (request, response) => {
+  router.post('/matches', limitUserRequests(context, CREATIONS_PER_USER), async (request, response) => {
     const body = createMatchSchema.parse(request.body);
     response.status(201).json(await createMatch(context, { ...body, userId: response.locals.userId }));
   });

@@ -10,6 +10,7 @@ import { type Request, type Response, Router } from 'express';
 
 import type { ServiceContext } from '../../context';
 import { runInTransaction } from '../../database/transaction';
+import { CREATIONS_PER_USER, limitUserRequests } from '../../http/requestLimits';
 import {
   acceptJoinRequest,
   listJoinRequests,
@@ -34,7 +35,7 @@ export function createTeamRouter(context: ServiceContext): Router {
     response.json(await searchTeams(context, teamSearchSchema.parse(request.query)));
   });
 
-  router.post('/teams', async (request, response) => {
+  router.post('/teams', limitUserRequests(context, CREATIONS_PER_USER), async (request, response) => {
     const body = createTeamSchema.parse(request.body);
     response.status(201).json(await createTeam(context, { ...body, userId: response.locals.userId }));
   });

@@ -9,6 +9,7 @@ import { type Request, type Response, Router } from 'express';
 
 import type { ServiceContext } from '../../context';
 import { runInTransaction } from '../../database/transaction';
+import { CREATIONS_PER_USER, limitUserRequests } from '../../http/requestLimits';
 import { createTournament } from './createTournament';
 import { editTournament, setRulebook } from './editTournament';
 import {
@@ -30,7 +31,7 @@ export function createTournamentRouter(context: ServiceContext): Router {
     response.json(await listOwnTournaments(context, { ...query, userId: response.locals.userId }));
   });
 
-  router.post('/tournaments', async (request, response) => {
+  router.post('/tournaments', limitUserRequests(context, CREATIONS_PER_USER), async (request, response) => {
     const body = createTournamentSchema.parse(request.body);
     response.status(201).json(await createTournament(context, { ...body, userId: response.locals.userId }));
   });

@@ -3,6 +3,7 @@ import { type InviteTarget, type Language, parseInviteCode } from '@cinque/core'
 import { ApiError } from '../../apiError';
 import type { ServiceContext } from '../../context';
 import type { RateLimit } from '../../http/rateLimiter';
+import { lockInviteCode } from '../invites/inviteQueries';
 import { getInviteTarget } from '../invites/inviteService';
 import { getMatchDetail } from '../matches/matchDetail';
 import { formatKickoff } from '../notifications/kickoffText';
@@ -25,11 +26,13 @@ export async function buildInvitePage(
   context: ServiceContext,
   { codeText, clientAddress, language }: { codeText: string; clientAddress: string; language: Language },
 ): Promise<WebPage> {
-  await context.rateLimiter.countAction(GUESSES_PER_ADDRESS, clientAddress);
   const code = parseInviteCode(codeText);
   if (code === null) {
     throw new ApiError(404, 'INVITE_CODE_NOT_FOUND', 'codeText holds no invite code');
   }
+  // A whole tournament may open one link from a venue's Wi-Fi, so only an unknown code counts as a guess.
+  const isIssued = (await lockInviteCode(context.database, code)) !== undefined;
+  await context.rateLimiter.countAction(GUESSES_PER_ADDRESS, clientAddress, isIssued ? 0 : 1);
 
   const target = await getInviteTarget(context.database, code);
   const summary = await summarizeTarget(context, target, language);
