@@ -8,6 +8,7 @@ import type {
 const FAILURE_OUTCOMES = {
   refusal: { status: 'refused', reason: 'simulated refusal' },
   timeout: { status: 'unavailable', reason: 'simulated timeout' },
+  rate_limit: { status: 'unavailable', reason: 'simulated rate limit', retryAfterSeconds: 300 },
   invalid_token: { status: 'invalid_token' },
 } satisfies Record<string, PushOutcome>;
 

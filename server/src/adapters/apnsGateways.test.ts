@@ -110,6 +110,12 @@ describe('APNs gateway', () => {
     expect([outcome.status, requests.length]).toEqual([expected, 1]);
   });
 
+  it('requires a delay of 15 minutes after a server error', async () => {
+    const { outcome } = await sendToLocalServer({ status: 503, reason: 'ServiceUnavailable' });
+
+    expect(outcome.retryAfterSeconds).toBe(900);
+  });
+
   it('reports a timeout as unavailable', async () => {
     const { outcome } = await sendToLocalServer(null);
 

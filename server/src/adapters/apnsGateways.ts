@@ -13,6 +13,8 @@ import {
 } from './pushTransport';
 
 const INVALID_TOKEN_REASONS = ['Unregistered', 'ExpiredToken', 'BadDeviceToken'];
+// Apple documents this delay for a 5xx status. node-apn does not expose `Retry-After`.
+const SERVER_ERROR_RETRY_AFTER_SECONDS = 15 * 60;
 
 const apnsConfigSchema = z.object({
   APNS_PRIVATE_KEY: privateKeySchema,
@@ -76,5 +78,6 @@ function convertFailure(failure: apn.ResponseFailure): PushOutcome {
   if (reason === 'ExpiredProviderToken') {
     return { status: 'unavailable', reason };
   }
-  return classifyFailure(failure.status, reason);
+  const isServerError = failure.status !== undefined && failure.status >= 500;
+  return classifyFailure(failure.status, reason, isServerError ? SERVER_ERROR_RETRY_AFTER_SECONDS : undefined);
 }

@@ -26,7 +26,7 @@ function buildReplyBody({ status, errorCode }) {
 }
 
 /** Sends one message to a local OAuth and FCM server that answers with `reply`, or never if it is null. */
-async function sendToLocalServer(reply: { status: number; errorCode?: string } | null) {
+async function sendToLocalServer(reply: { status: number; errorCode?: string; headers?: object } | null) {
   const assertions = [];
   const requests = [];
   const server = express()
@@ -37,7 +37,7 @@ async function sendToLocalServer(reply: { status: number; errorCode?: string } |
     .post(/^\/v1\/projects\/cinque\/messages:send$/, express.json(), (request, response) => {
       requests.push({ authorization: request.headers.authorization, message: request.body.message });
       if (reply !== null) {
-        response.status(reply.status).json(buildReplyBody(reply));
+        response.status(reply.status).set(reply.headers ?? {}).json(buildReplyBody(reply));
       }
     })
     .listen(0, LOOPBACK_ADDRESS);
@@ -89,6 +89,18 @@ describe('FCM gateway', () => {
     const { outcome, requests } = await sendToLocalServer(reply);
 
     expect([outcome.status, requests.length]).toEqual([expected, 1]);
+  });
+
+  it.each([
+    { retryAfter: '300', expectedSeconds: 300 },
+    { retryAfter: 'Thu, 14 Jan 2027 20:10:00 GMT', expectedSeconds: 600 },
+    { retryAfter: 'malformed', expectedSeconds: undefined },
+  ])('reads Retry-After $retryAfter as $expectedSeconds seconds', async ({ retryAfter, expectedSeconds }) => {
+    const headers = { 'Retry-After': retryAfter, Date: 'Thu, 14 Jan 2027 20:00:00 GMT' };
+
+    const { outcome } = await sendToLocalServer({ status: 429, errorCode: 'QUOTA_EXCEEDED', headers });
+
+    expect(outcome.retryAfterSeconds).toBe(expectedSeconds);
   });
 
   it('reports a timeout as unavailable', async () => {

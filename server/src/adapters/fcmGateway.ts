@@ -1,3 +1,4 @@
+import { differenceInSeconds } from 'date-fns/differenceInSeconds';
 import { gaxios, JWT } from 'google-auth-library';
 import * as z from 'zod';
 
@@ -69,5 +70,12 @@ function convertFailure(error: gaxios.GaxiosError): PushOutcome {
   const details = errorBodySchema.safeParse(error.response?.data).data?.error.details ?? [];
   return details.some((detail) => detail.errorCode === 'UNREGISTERED')
     ? { status: 'invalid_token' }
-    : classifyFailure(error.response?.status, error.message);
+    : classifyFailure(error.response?.status, error.message, parseRetryAfter(error.response?.headers));
+}
+
+/** Returns `Retry-After` in seconds. The header holds either a delay or an HTTP date, which is relative to `Date`. */
+function parseRetryAfter(headers: Headers | undefined): number | undefined {
+  const value = headers?.get('retry-after') ?? '';
+  const seconds = /^\d+$/.test(value) ? Number(value) : differenceInSeconds(value, headers?.get('date') ?? '');
+  return Number.isNaN(seconds) ? undefined : seconds;
 }

@@ -16,8 +16,15 @@ export type PushOutcome =
   | { status: 'accepted' | 'invalid_token' }
   /** The gateway refused the credentials or the payload; a retry would fail in the same way. */
   | { status: 'refused'; reason: string }
-  /** A rate limit, server error, timeout or network failure. */
-  | { status: 'unavailable'; reason: string };
+  | TemporaryFailure;
+
+/** A rate limit, server error, timeout or network failure. */
+export interface TemporaryFailure {
+  status: 'unavailable';
+  reason: string;
+  /** The minimum delay that the gateway requires before the next attempt. */
+  retryAfterSeconds?: number;
+}
 
 export interface PushGateway {
   sendMessage(token: string, message: PushMessage): Promise<PushOutcome>;
@@ -27,7 +34,7 @@ export interface PushGateway {
 export type PushTransport = Partial<Record<PushGatewayName, PushGateway>>;
 
 /** Classifies a failed request by its HTTP `status`, which is undefined when no response arrived. */
-export function classifyFailure(status: number | undefined, reason: string): PushOutcome {
+export function classifyFailure(status: number | undefined, reason: string, retryAfterSeconds?: number): PushOutcome {
   const isTemporary = status === undefined || status === 429 || status >= 500;
-  return { status: isTemporary ? 'unavailable' : 'refused', reason };
+  return isTemporary ? { status: 'unavailable', reason, retryAfterSeconds } : { status: 'refused', reason };
 }

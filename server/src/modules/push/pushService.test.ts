@@ -49,6 +49,16 @@ async function registerSecondDevice(user) {
   });
 }
 
+/** Makes the delayed jobs due now, and returns their delays in seconds. */
+async function skipRetryDelays() {
+  const { rows } = await sql`
+    UPDATE pgboss.job SET start_after = now() FROM pgboss.job AS delayed
+    WHERE job.id = delayed.id AND job.name = ${pushDeliveryJob.name} AND delayed.start_after > now()
+    RETURNING extract(epoch FROM delayed.start_after - delayed.created_on)::int AS seconds
+  `.execute(server.database);
+  return rows.map((row) => row.seconds);
+}
+
 function countSentMessages(...tokens: string[]) {
   return tokens.map((token) => getSentMessages(token).length);
 }
@@ -126,6 +136,23 @@ describe('push delivery', () => {
     expect(getSentMessages(token)).toMatchObject([{ kind: 'tournament' }]);
   });
 
+  it.each([
+    { failure: 'timeout', expectedDelays: [60, 120, 240, 480, 960] },
+    { failure: 'rate_limit', expectedDelays: [300, 300, 300, 480, 960] },
+  ])('retries a lasting $failure after $expectedDelays seconds, then stops', async ({ failure, expectedDelays }) => {
+    const { user, token } = await createUserWithDevice();
+    await enqueuePush(user);
+
+    const delays = [];
+    while ((await jobQueue.getQueueSize(pushDeliveryJob.name)) > 0) {
+      failNextSend(token, failure);
+      await runPushDeliveryJobs(server);
+      delays.push(...(await skipRetryDelays()));
+    }
+
+    expect(delays).toEqual(expectedDelays);
+  });
+
   it('retries a timeout without repeating the push on the other device', async () => {
     const { user, token } = await createUserWithDevice();
     const failingToken = await registerSecondDevice(user);
@@ -134,8 +161,7 @@ describe('push delivery', () => {
     await startJobWorkers(server.context);
     onTestFinished(() => jobQueue.offWork(pushDeliveryJob.name));
 
-    const skipRetryDelay = sql`UPDATE pgboss.job SET start_after = now() WHERE state = 'retry' RETURNING id`;
-    await expect.poll(async () => (await skipRetryDelay.execute(server.database)).rows).toHaveLength(1);
+    await expect.poll(skipRetryDelays).toHaveLength(1);
 
     await expect.poll(() => countSentMessages(token, failingToken)).toEqual([1, 1]);
   });

@@ -35,6 +35,7 @@ export function createPushService(transaction: TransactionContext): PushService 
             sessionId,
             actorId,
             message: { id, kind, route, groupId, ...textByLanguage[language] },
+            retryCount: 0,
           })),
       );
     },
