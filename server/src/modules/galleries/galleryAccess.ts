@@ -2,6 +2,7 @@ import type { GalleryOwner } from '@cinque/core';
 
 import { ApiError } from '../../apiError';
 import type { Database } from '../../database/database';
+import { findMembership } from '../chat/threadAccess';
 import { assertCanViewMatch } from '../matches/matchAccess';
 import { assertCanViewTournament } from '../tournaments/tournamentAccess';
 
@@ -14,6 +15,11 @@ export interface PhotoAction {
   key: string;
 }
 
+export interface PhotoRow extends GalleryOwner {
+  key: string;
+  uploaderId: string;
+}
+
 /** Whoever can view a match or tournament can view its gallery. */
 export function assertCanViewGallery(
   database: Database,
@@ -24,16 +30,17 @@ export function assertCanViewGallery(
     : assertCanViewTournament(database, { userId, tournamentId: ownerId });
 }
 
-export async function getViewablePhoto(
-  database: Database,
-  { userId, key }: PhotoAction,
-): Promise<GalleryOwner & { uploaderId: string }> {
-  const photo = await database
+export function getPhotoRow(database: Database, key: string): Promise<PhotoRow> {
+  return database
     .selectFrom('photos')
     .innerJoin('mediaFiles', 'mediaFiles.key', 'photos.key')
-    .select(['photos.ownerType', 'photos.ownerId', 'mediaFiles.uploaderId'])
+    .select(['photos.key', 'photos.ownerType', 'photos.ownerId', 'mediaFiles.uploaderId'])
     .where('photos.key', '=', key)
     .executeTakeFirstOrThrow(() => new ApiError(404, 'PHOTO_NOT_FOUND', `photo ${key} does not exist`));
+}
+
+export async function getViewablePhoto(database: Database, { userId, key }: PhotoAction): Promise<PhotoRow> {
+  const photo = await getPhotoRow(database, key);
   await assertCanViewGallery(database, { ...photo, userId });
   return photo;
 }
@@ -43,14 +50,9 @@ export async function getGalleryRole(
   database: Database,
   { userId, ownerId }: GalleryAction,
 ): Promise<'organizer' | 'participant' | 'viewer'> {
-  const memberships = await database
-    .selectFrom('threadMembers')
-    .select('isModerator')
-    .where('threadId', '=', ownerId)
-    .where('userId', '=', userId)
-    .execute();
-  if (memberships.length === 0) {
+  const membership = await findMembership(database, { userId, threadId: ownerId });
+  if (membership === undefined) {
     return 'viewer';
   }
-  return memberships.some(({ isModerator }) => isModerator) ? 'organizer' : 'participant';
+  return membership.isModerator ? 'organizer' : 'participant';
 }

@@ -15,6 +15,7 @@ import {
   getGalleryRole,
   getViewablePhoto,
   type PhotoAction,
+  type PhotoRow,
 } from './galleryAccess';
 
 /** Lists the photos, latest first, without those of users that the caller blocked. */
@@ -91,11 +92,15 @@ export function deletePhoto(context: ServiceContext, { userId, key }: PhotoActio
         `user ${userId} is neither the uploader of photo ${key} nor an organizer`,
       );
     }
-
-    // The foreign key cascades to the row in `photos`.
-    await deleteMedia(transaction, [key]);
-    publishGalleryChange(transaction, photo);
+    await erasePhoto(transaction, photo);
   });
+}
+
+/** Deletes `photo` without an access check. */
+export async function erasePhoto(transaction: TransactionContext, photo: PhotoRow): Promise<void> {
+  // The foreign key cascades to the row in `photos`.
+  await deleteMedia(transaction, [photo.key]);
+  publishGalleryChange(transaction, photo);
 }
 
 function publishGalleryChange(transaction: TransactionContext, { ownerType, ownerId }: GalleryOwner): void {

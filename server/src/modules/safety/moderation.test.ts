@@ -9,7 +9,7 @@ import { createTestPhoto } from '@cinque/dev/testing/factories/galleries';
 import { createTestMedia } from '@cinque/dev/testing/factories/media';
 import { createTestUser } from '@cinque/dev/testing/factories/users';
 import { setUpTestServer } from '@cinque/dev/testing/setUpTestServer';
-import { connectSocket } from '@cinque/dev/testing/sockets';
+import { collectEvents, connectSocket, subscribeToRoom } from '@cinque/dev/testing/sockets';
 import { describe, expect, it, onTestFinished } from 'vitest';
 
 import { createServer } from '../../createServer';
@@ -80,6 +80,18 @@ describe('remove', () => {
     await runCommand('remove', 'photo', key);
 
     expect((await host.api.get(`/media/${key}`)).status).toBe(404);
+  });
+
+  it('emits gallery.changed to the open galleries of a deleted photo', async () => {
+    const { match, host } = await createTestThread(server);
+    const owner = { ownerType: 'match', ownerId: match.id };
+    const key = await createTestPhoto(server, host, owner);
+    const { socket } = await subscribeToRoom(server, host, { topic: 'match', id: match.id });
+    const events = collectEvents(socket, 'gallery.changed');
+
+    await runCommand('remove', 'photo', key);
+
+    await expect.poll(() => events).toContainEqual(owner);
   });
 
   it("replaces a user's name", async () => {

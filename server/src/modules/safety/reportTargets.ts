@@ -6,10 +6,9 @@ import { runInTransaction } from '../../database/transaction';
 import { eraseMessage } from '../chat/deleteMessage';
 import { getReadableMessage } from '../chat/messageAccess';
 import { findMessage } from '../chat/messageQueries';
-import { assertCanReadMedia, createMediaNotFoundError } from '../media/mediaAccess';
+import { getPhotoRow, getViewablePhoto } from '../galleries/galleryAccess';
+import { erasePhoto } from '../galleries/galleryService';
 import { deleteMedia } from '../media/mediaAttachment';
-import type { MediaRow } from '../media/mediaTables';
-import { getMediaRow } from '../media/readMedia';
 import { eraseComment, getReceivedComment } from '../ratings/ratingComments';
 import { getUserRow, updateUserRow } from '../users/userQueries';
 import type { ReportedContent } from './safetyTables';
@@ -38,14 +37,13 @@ const messageHandler: ReportTargetHandler = {
 };
 
 const photoHandler: ReportTargetHandler = {
-  async readContent(context, userId, key) {
-    const media = await getGalleryMedia(context, key);
-    await assertCanReadMedia(context, userId, media);
-    return { authorId: media.uploaderId, contentText: '', mediaKey: key };
+  async readContent({ database }, userId, key) {
+    const { uploaderId } = await getViewablePhoto(database, { userId, key });
+    return { authorId: uploaderId, contentText: '', mediaKey: key };
   },
   async removeContent(context, key) {
-    const media = await getGalleryMedia(context, key);
-    await runInTransaction(context, (transaction) => deleteMedia(transaction, [media.key]));
+    const photo = await getPhotoRow(context.database, key);
+    await runInTransaction(context, (transaction) => erasePhoto(transaction, photo));
   },
 };
 
@@ -81,11 +79,3 @@ export const REPORT_TARGET_HANDLERS: Record<ReportTarget['targetType'], ReportTa
   comment: commentHandler,
   user: userHandler,
 };
-
-async function getGalleryMedia(context: ServiceContext, key: string): Promise<MediaRow> {
-  const media = await getMediaRow(context, key);
-  if (media.purpose !== 'gallery_photo') {
-    throw createMediaNotFoundError(key);
-  }
-  return media;
-}
