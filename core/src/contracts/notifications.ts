@@ -5,11 +5,13 @@ import { languageSchema, type UserSummary } from './users';
 
 const namedRecordSchema = z.object({ id: z.string(), name: z.string() });
 
+const venueSnapshotSchema = z.object({ name: z.string(), timeZone: z.string() });
+
 const matchSnapshotSchema = z.object({
   id: z.string(),
   title: z.string(),
   startsAt: z.string(),
-  venue: z.object({ name: z.string(), timeZone: z.string() }),
+  venue: venueSnapshotSchema,
 });
 
 /** A team name is null until the fixture that feeds its slot has a result. */
@@ -18,6 +20,7 @@ const fixtureSnapshotSchema = z.object({
   teamAName: z.string().nullable(),
   teamBName: z.string().nullable(),
 });
+export type FixtureSnapshot = z.infer<typeof fixtureSnapshotSchema>;
 
 const tournamentEventSchema = z.object({ tournament: namedRecordSchema });
 
@@ -80,6 +83,12 @@ export const notificationEventSchema = z.discriminatedUnion('type', [
     fixture: fixtureSnapshotSchema,
     startsAt: z.string(),
     timeZone: z.string(),
+  }),
+  tournamentEventSchema.extend({
+    type: z.literal('fixture_kickoff_reminder'),
+    fixture: fixtureSnapshotSchema,
+    startsAt: z.string(),
+    venue: venueSnapshotSchema,
   }),
   tournamentEventSchema.extend({
     type: z.enum(['fixture_paired', 'fixture_postponed']),

@@ -4,7 +4,7 @@ import type { Fixture } from '../contracts/fixtures';
 import type { Booking, DelayFixturesRequest } from '../contracts/timetables';
 
 /** A pause of this length separates two match days. It exceeds `MAX_DELAY_MINUTES`. */
-const MATCH_DAY_GAP_MS = 6 * millisecondsInHour;
+export const MATCH_DAY_GAP_MS = 6 * millisecondsInHour;
 
 /** The fields of a fixture that the timetable rules read. */
 export type TimetableFixture = Pick<

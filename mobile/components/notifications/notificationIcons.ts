@@ -35,6 +35,7 @@ export const NOTIFICATION_ICONS: Record<NotificationType, { icon: IconName; tone
   fixtures_scheduled: { icon: 'calendar', tone: 'accent' },
   fixtures_delayed: { icon: 'time', tone: 'warning' },
   fixture_paired: { icon: 'git-merge', tone: 'accent' },
+  fixture_kickoff_reminder: { icon: 'alarm', tone: 'accent' },
   fixture_postponed: { icon: 'pause-circle', tone: 'warning' },
   fixture_moved: { icon: 'calendar', tone: 'warning' },
   result_entered: { icon: 'flag', tone: 'accent' },

@@ -8,6 +8,7 @@ import { mediaFileDeletionJob } from '../modules/media/mediaFiles';
 import { mvpVoteClosingJob } from '../modules/mvp/closeVotes';
 import { notificationCleanupJob } from '../modules/notifications/notificationService';
 import { pushDeliveryJob } from '../modules/push/pushDelivery';
+import { fixtureReminderJob } from '../modules/reminders/fixtureReminders';
 import { matchReminderJob } from '../modules/reminders/matchReminders';
 import { reportMailJob } from '../modules/safety/reportService';
 import type { QueuedJob, RecurringJob } from './jobTypes';
@@ -20,6 +21,7 @@ export const recurringJobs: RecurringJob[] = [
   unattachedMediaCleanupJob,
   mvpVoteClosingJob,
   notificationCleanupJob,
+  fixtureReminderJob,
   matchReminderJob,
 ];
 

@@ -22,7 +22,7 @@ import * as galleries from './0150_galleries';
 import * as safety from './0160_safety';
 import * as notifications from './0170_notifications';
 import * as invitations from './0180_invitations';
-import * as match_reminders from './0185_match_reminders';
+import * as reminders from './0185_reminders';
 import * as ratings from './0190_ratings';
 import * as social from './0200_social';
 
@@ -50,7 +50,7 @@ export const migrations: Record<string, Migration> = {
   '0160_safety': safety,
   '0170_notifications': notifications,
   '0180_invitations': invitations,
-  '0185_match_reminders': match_reminders,
+  '0185_reminders': reminders,
   '0190_ratings': ratings,
   '0200_social': social,
 };

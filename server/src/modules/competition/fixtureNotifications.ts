@@ -1,4 +1,4 @@
-import { type Fixture, hasSameTeams, isReadyToPlay } from '@cinque/core';
+import { type Fixture, type FixtureSnapshot, hasSameTeams, isReadyToPlay } from '@cinque/core';
 
 import type { TransactionContext } from '../../database/transaction';
 import { notifyUsers } from '../notifications/notifyUsers';
@@ -38,13 +38,13 @@ export async function notifySquads(
 }
 
 interface FixtureAudience {
-  fixture: { id: string; teamAName: string | null; teamBName: string | null };
+  fixture: FixtureSnapshot;
   userIds: string[];
 }
 
 export async function getFixtureAudience(
   { database }: TransactionContext,
-  { id, teamAId, teamBId }: Fixture,
+  { id, teamAId, teamBId }: Pick<Fixture, 'id' | 'teamAId' | 'teamBId'>,
 ): Promise<FixtureAudience> {
   const squads = await listSquads(database, [teamAId, teamBId]);
   return {

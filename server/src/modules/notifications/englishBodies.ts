@@ -1,4 +1,4 @@
-import type { NotificationEvent } from '@cinque/core';
+import type { FixtureSnapshot, NotificationEvent } from '@cinque/core';
 
 import { formatKickoff, formatKickoffAndVenue } from './kickoffText';
 
@@ -65,11 +65,13 @@ export function buildEnglishBody(event: NotificationEvent, actorName: string): s
     case 'fixtures_delayed':
       return `The remaining matches start ${event.delayMinutes} min later.`;
     case 'fixture_moved':
-      return `${event.fixture.teamAName ?? UNKNOWN_TEAM_NAME} v ${event.fixture.teamBName ?? UNKNOWN_TEAM_NAME} has a new time or pitch.\n${formatKickoff(event.startsAt, event.timeZone, 'en')}`;
+      return `${formatPairing(event.fixture)} has a new time or pitch.\n${formatKickoff(event.startsAt, event.timeZone, 'en')}`;
+    case 'fixture_kickoff_reminder':
+      return `You’re playing soon: ${formatPairing(event.fixture)}\n${formatKickoffAndVenue(event, 'en')}`;
     case 'fixture_postponed':
-      return `${event.fixture.teamAName ?? UNKNOWN_TEAM_NAME} v ${event.fixture.teamBName ?? UNKNOWN_TEAM_NAME} is postponed. A new date will follow.`;
+      return `${formatPairing(event.fixture)} is postponed. A new date will follow.`;
     case 'fixture_paired':
-      return `Next match: ${event.fixture.teamAName} v ${event.fixture.teamBName}`;
+      return `Next match: ${formatPairing(event.fixture)}`;
     case 'result_entered':
       return `Result: ${event.fixture.teamAName} ${event.scoreA}–${event.scoreB} ${event.fixture.teamBName}`;
     case 'standings_published':
@@ -81,4 +83,8 @@ export function buildEnglishBody(event: NotificationEvent, actorName: string): s
     case 'mvp_won':
       return 'You’re the MVP! The players voted for you.';
   }
+}
+
+function formatPairing({ teamAName, teamBName }: FixtureSnapshot): string {
+  return `${teamAName ?? UNKNOWN_TEAM_NAME} v ${teamBName ?? UNKNOWN_TEAM_NAME}`;
 }

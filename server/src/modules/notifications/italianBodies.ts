@@ -1,4 +1,4 @@
-import type { NotificationEvent } from '@cinque/core';
+import type { FixtureSnapshot, NotificationEvent } from '@cinque/core';
 
 import { formatKickoff, formatKickoffAndVenue } from './kickoffText';
 
@@ -65,11 +65,13 @@ export function buildItalianBody(event: NotificationEvent, actorName: string): s
     case 'fixtures_delayed':
       return `Le partite rimanenti iniziano ${event.delayMinutes} min più tardi.`;
     case 'fixture_moved':
-      return `${event.fixture.teamAName ?? UNKNOWN_TEAM_NAME} – ${event.fixture.teamBName ?? UNKNOWN_TEAM_NAME} cambia orario o campo.\n${formatKickoff(event.startsAt, event.timeZone, 'it')}`;
+      return `${formatPairing(event.fixture)} cambia orario o campo.\n${formatKickoff(event.startsAt, event.timeZone, 'it')}`;
+    case 'fixture_kickoff_reminder':
+      return `Tra poco si gioca: ${formatPairing(event.fixture)}\n${formatKickoffAndVenue(event, 'it')}`;
     case 'fixture_postponed':
-      return `${event.fixture.teamAName ?? UNKNOWN_TEAM_NAME} – ${event.fixture.teamBName ?? UNKNOWN_TEAM_NAME} è rinviata a data da destinarsi.`;
+      return `${formatPairing(event.fixture)} è rinviata a data da destinarsi.`;
     case 'fixture_paired':
-      return `Prossima partita: ${event.fixture.teamAName} – ${event.fixture.teamBName}`;
+      return `Prossima partita: ${formatPairing(event.fixture)}`;
     case 'result_entered':
       return `Risultato: ${event.fixture.teamAName} ${event.scoreA}–${event.scoreB} ${event.fixture.teamBName}`;
     case 'standings_published':
@@ -81,4 +83,8 @@ export function buildItalianBody(event: NotificationEvent, actorName: string): s
     case 'mvp_won':
       return 'Sei l’MVP! I giocatori hanno votato per te.';
   }
+}
+
+function formatPairing({ teamAName, teamBName }: FixtureSnapshot): string {
+  return `${teamAName ?? UNKNOWN_TEAM_NAME} – ${teamBName ?? UNKNOWN_TEAM_NAME}`;
 }

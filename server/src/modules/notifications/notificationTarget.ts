@@ -8,6 +8,9 @@ interface NotificationTarget {
   route: string;
 }
 
+/** Invitations and reminders follow one toggle, whatever their record. */
+const INVITE_KIND_TOURNAMENT_TYPES: NotificationType[] = ['tournament_invited', 'fixture_kickoff_reminder'];
+
 /** A tournament event that is not listed opens the Overview tab. */
 const TOURNAMENT_ROUTE_SUFFIXES: Partial<Record<NotificationType, string>> = {
   organizer_assigned: '/console',
@@ -32,7 +35,7 @@ export function getNotificationTarget(event: NotificationEvent): NotificationTar
     return { kind: 'invite', recordId: event.team.id, route: `/teams/${event.team.id}` };
   }
   return {
-    kind: event.type === 'tournament_invited' ? 'invite' : 'tournament',
+    kind: INVITE_KIND_TOURNAMENT_TYPES.includes(event.type) ? 'invite' : 'tournament',
     recordId: event.tournament.id,
     route:
       'fixture' in event

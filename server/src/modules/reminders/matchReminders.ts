@@ -12,7 +12,7 @@ import { lockMatch, MATCH_END } from '../matches/matchQueries';
 import { notifyUsers } from '../notifications/notifyUsers';
 import type { ReminderType } from './reminderTables';
 
-const KICKOFF_LEAD_MINUTES = 120;
+export const KICKOFF_LEAD_MINUTES = 120;
 const SCORE_DELAY_MINUTES = 15;
 const SCORE_REMINDER_MAX_AGE_DAYS = 2;
 

@@ -9,5 +9,12 @@ export async function up(database: Kysely<unknown>): Promise<void> {
       PRIMARY KEY (match_id, type, due_at)
     );
     CREATE INDEX ON matches (starts_at) WHERE status = 'open';
+
+    CREATE TABLE fixture_reminders (
+      registration_id uuid NOT NULL REFERENCES registrations ON DELETE CASCADE,
+      starts_at timestamptz NOT NULL,
+      PRIMARY KEY (registration_id, starts_at)
+    );
+    CREATE INDEX ON fixtures (starts_at) WHERE status = 'pending';
   `.execute(database);
 }
