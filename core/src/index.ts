@@ -35,6 +35,7 @@ export * from './contracts/topics';
 export * from './contracts/tournaments';
 export * from './contracts/users';
 export * from './contracts/venues';
+export * from './rules/abusiveText';
 export * from './rules/bookings';
 export * from './rules/bracket';
 export * from './rules/champion';

@@ -1,7 +1,7 @@
 import * as z from 'zod';
 
 import type { Sport } from '../rules/sports';
-import { createMultilineSchema, idSchema } from './common';
+import { createMultilineSchema, idSchema, rejectAbusiveText } from './common';
 import type { SocketRequest } from './errors';
 import type { UserSummary } from './users';
 
@@ -12,7 +12,7 @@ export const messageContentSchema = z
   .object({
     /** A repeated `clientId` returns the first message instead of creating another. */
     clientId: idSchema,
-    text: createMultilineSchema(MAX_MESSAGE_LENGTH).default(''),
+    text: createMultilineSchema(MAX_MESSAGE_LENGTH).check(rejectAbusiveText).default(''),
     imageKey: idSchema.nullable().default(null),
   })
   .refine(({ text, imageKey }) => text !== '' || imageKey !== null, {

@@ -1,5 +1,6 @@
 import * as z from 'zod';
 
+import { findAbusiveTerm } from '../rules/abusiveText';
 import { SPORTS } from '../rules/sports';
 import { normalizeMultilineText, normalizeSingleLineText } from '../rules/text';
 
@@ -36,6 +37,17 @@ export function createSingleLineSchema(maxLength: number): z.ZodString {
 export function createMultilineSchema(maxLength: number): z.ZodString {
   return z.string().overwrite(normalizeMultilineText).max(maxLength);
 }
+
+/** A check for text that other users read. */
+export function rejectAbusiveText({ value: input, issues }: z.core.ParsePayload<string>): void {
+  const term = findAbusiveTerm(input);
+  if (term !== undefined) {
+    issues.push({ code: 'custom', input, params: { errorCode: 'TEXT_ABUSIVE', term } });
+  }
+}
+
+/** The name of a person, match, team or tournament. Chain `.min(1)` to require it. */
+export const publicNameSchema = createSingleLineSchema(MAX_NAME_LENGTH).check(rejectAbusiveText);
 
 export const pageQuerySchema = z.object({
   cursor: z.base64url().max(400).optional(),

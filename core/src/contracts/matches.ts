@@ -2,20 +2,7 @@ import * as z from 'zod';
 
 import { parseEuroAmount } from '../rules/pitchCost';
 import type { Sport } from '../rules/sports';
-import {
-  createSingleLineSchema,
-  idempotencyShape,
-  idSchema,
-  instantSchema,
-  type Level,
-  levelSchema,
-  MAX_NAME_LENGTH,
-  pageQuerySchema,
-  sportSchema,
-  type VersionedRecord,
-  type Visibility,
-  visibilitySchema,
-} from './common';
+import { idempotencyShape, idSchema, instantSchema, type Level, levelSchema, pageQuerySchema, publicNameSchema, sportSchema, type VersionedRecord, type Visibility, visibilitySchema } from './common';
 import type { Invite } from './invites';
 import type { UserSummary } from './users';
 import type { Venue } from './venues';
@@ -29,7 +16,7 @@ export const MAX_WAITLIST_LENGTH = 30;
 const MAX_COST_CENTS = 500_000;
 
 export const matchSettingsSchema = z.object({
-  title: createSingleLineSchema(MAX_NAME_LENGTH).default(''),
+  title: publicNameSchema.default(''),
   sport: sportSchema,
   startsAt: instantSchema,
   durationMinutes: z.int().min(MIN_MATCH_DURATION_MINUTES).max(MAX_MATCH_DURATION_MINUTES),
@@ -68,7 +55,7 @@ export type MatchSide = z.infer<typeof matchSideSchema>;
 export const joinMatchSchema = z.object({ side: matchSideSchema.optional() }).default({});
 export type JoinMatchRequest = z.infer<typeof joinMatchSchema>;
 
-export const guestSchema = z.object({ name: createSingleLineSchema(MAX_NAME_LENGTH).min(1) });
+export const guestSchema = z.object({ name: publicNameSchema.min(1) });
 export const addGuestSchema = guestSchema.extend(idempotencyShape);
 export type AddGuestRequest = z.infer<typeof addGuestSchema>;
 

@@ -1,7 +1,7 @@
 import * as z from 'zod';
 
 import type { Sport } from '../rules/sports';
-import { createMultilineSchema, idempotencyShape, idSchema } from './common';
+import { createMultilineSchema, idempotencyShape, idSchema, rejectAbusiveText } from './common';
 import type { MatchSide } from './matches';
 import { MAX_ROSTER_SIZE } from './teams';
 import type { UserSummary } from './users';
@@ -11,7 +11,7 @@ export const MAX_RATING_COMMENT_LENGTH = 280;
 
 export const ratingSchema = z.object({
   stars: z.int().min(1).max(MAX_STARS),
-  comment: createMultilineSchema(MAX_RATING_COMMENT_LENGTH).default(''),
+  comment: createMultilineSchema(MAX_RATING_COMMENT_LENGTH).check(rejectAbusiveText).default(''),
 });
 export type Rating = z.infer<typeof ratingSchema>;
 

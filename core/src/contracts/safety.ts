@@ -22,4 +22,4 @@ export const reportDetailsSchema = z.object({
 export const reportSchema = reportTargetSchema.extend(reportDetailsSchema.shape);
 export type ReportRequest = z.infer<typeof reportSchema>;
 
-export type SafetyErrorCode = 'TARGET_IS_SELF' | 'ACCOUNT_SUSPENDED';
+export type SafetyErrorCode = 'TARGET_IS_SELF' | 'ACCOUNT_SUSPENDED' | 'TEXT_ABUSIVE';

@@ -4,15 +4,7 @@ import { type Sport, TEAM_ROLES, type TeamRole } from '../rules/sports';
 import type { MatchOutcome } from '../rules/standings';
 import { TEAM_COLORS } from '../rules/teamColors';
 import { MAX_SHIRT_NUMBER, MIN_SHIRT_NUMBER } from '../rules/teamRoster';
-import {
-  createSingleLineSchema,
-  idempotencyShape,
-  idSchema,
-  MAX_NAME_LENGTH,
-  pageQuerySchema,
-  sportSchema,
-  type VersionedRecord,
-} from './common';
+import { createSingleLineSchema, idempotencyShape, idSchema, MAX_NAME_LENGTH, pageQuerySchema, publicNameSchema, sportSchema, type VersionedRecord } from './common';
 import type { Invite } from './invites';
 import type { UserSummary } from './users';
 
@@ -22,7 +14,7 @@ const teamColorSchema = z.enum(TEAM_COLORS);
 export type TeamColor = z.infer<typeof teamColorSchema>;
 
 export const teamSettingsSchema = z.object({
-  name: createSingleLineSchema(MAX_NAME_LENGTH).min(1),
+  name: publicNameSchema.min(1),
   sport: sportSchema,
   primaryColor: teamColorSchema,
   secondaryColor: teamColorSchema,

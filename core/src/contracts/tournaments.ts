@@ -1,17 +1,6 @@
 import * as z from 'zod';
 
-import {
-  createSingleLineSchema,
-  idempotencyShape,
-  idSchema,
-  instantSchema,
-  levelSchema,
-  localDateSchema,
-  MAX_NAME_LENGTH,
-  sportSchema,
-  type VersionedRecord,
-  visibilitySchema,
-} from './common';
+import { createSingleLineSchema, idempotencyShape, idSchema, instantSchema, levelSchema, localDateSchema, publicNameSchema, sportSchema, type VersionedRecord, visibilitySchema } from './common';
 import type { Invite } from './invites';
 import type { UserSummary } from './users';
 import type { Venue } from './venues';
@@ -23,7 +12,7 @@ export const MAX_ORGANIZER_COUNT = 10;
 const MAX_FILE_NAME_LENGTH = 255;
 
 export const tournamentSettingsSchema = z.object({
-  name: createSingleLineSchema(MAX_NAME_LENGTH).min(1),
+  name: publicNameSchema.min(1),
   sport: sportSchema,
   format: z.enum(['groups', 'knockout', 'mixed']),
   legCount: z.literal([1, 2]).default(1),

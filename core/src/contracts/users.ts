@@ -2,20 +2,13 @@ import * as z from 'zod';
 
 import { type Sport, SPORTS } from '../rules/sports';
 import { type City, cityIdSchema } from './cities';
-import {
-  createSingleLineSchema,
-  idSchema,
-  type Level,
-  levelSchema,
-  MAX_NAME_LENGTH,
-  sportSchema,
-} from './common';
+import { idSchema, type Level, levelSchema, publicNameSchema, sportSchema } from './common';
 
 export const languageSchema = z.enum(['en', 'it']);
 export type Language = z.infer<typeof languageSchema>;
 
 export const profileSchema = z.object({
-  displayName: createSingleLineSchema(MAX_NAME_LENGTH).min(1),
+  displayName: publicNameSchema.min(1),
   sports: z
     .array(sportSchema)
     .min(1)

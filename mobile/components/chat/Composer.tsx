@@ -1,4 +1,4 @@
-import { MAX_MESSAGE_LENGTH, normalizeMultilineText } from '@cinque/core';
+import { findAbusiveTerm, MAX_MESSAGE_LENGTH, normalizeMultilineText } from '@cinque/core';
 import clsx from 'clsx';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -8,6 +8,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useMessageDraft } from '../../hooks/chat/useMessageDraft';
 import { useDisclosure } from '../../hooks/useDisclosure';
 import { useTheme } from '../../hooks/useTheme';
+import { i18n } from '../../locales/i18n';
 import { ImageSourceSheet } from '../media/ImageSourceSheet';
 import { Icon } from '../ui/Icon';
 import { IconButton } from '../ui/IconButton';
@@ -24,15 +25,15 @@ export function Composer({ threadId, onSend }: { threadId: string; onSend: () =>
   const imageSheet = useDisclosure();
   const draft = useMessageDraft(threadId);
 
-  const textLength = normalizeMultilineText(draft.text).length;
-  const isTooLong = textLength > MAX_MESSAGE_LENGTH;
+  const text = normalizeMultilineText(draft.text);
+  const textError = describeTextError(text);
 
   return (
     <View className="border-t border-border bg-surface" style={{ paddingBottom: insets.bottom }}>
       {draft.images.length > 0 && <AttachmentStrip images={draft.images} onRemove={draft.removeImage} />}
-      {isTooLong && (
+      {textError !== null && (
         <Text role="alert" variant="meta" color="danger-text" className="px-4 pt-2 text-center">
-          {t('chat.tooLong', { count: textLength - MAX_MESSAGE_LENGTH })}
+          {textError}
         </Text>
       )}
       <View className="flex-row items-end gap-1.5 py-2.5 pl-1.5 pr-3">
@@ -48,7 +49,7 @@ export function Composer({ threadId, onSend }: { threadId: string; onSend: () =>
           placeholder={t('chat.placeholder')}
           className={clsx(
             'mr-1 max-h-32 min-h-11 min-w-0 flex-1 rounded-[22px] border bg-background px-4 py-[11px] font-regular text-input text-foreground',
-            isTooLong ? 'border-danger' : 'border-border',
+            textError === null ? 'border-border' : 'border-danger',
           )}
           placeholderTextColor={colors['foreground-muted']}
           cursorColor={colors.primary}
@@ -58,7 +59,7 @@ export function Composer({ threadId, onSend }: { threadId: string; onSend: () =>
           onChangeText={draft.setText}
         />
         <SendButton
-          isDisabled={isTooLong || (textLength === 0 && draft.images.length === 0)}
+          isDisabled={textError !== null || (text === '' && draft.images.length === 0)}
           onPress={() => {
             draft.sendDraft();
             onSend();
@@ -74,6 +75,15 @@ export function Composer({ threadId, onSend }: { threadId: string; onSend: () =>
       />
     </View>
   );
+}
+
+/** Returns why the server would refuse `text`, or null. */
+function describeTextError(text: string): string | null {
+  if (text.length > MAX_MESSAGE_LENGTH) {
+    return i18n.t('chat.tooLong', { count: text.length - MAX_MESSAGE_LENGTH });
+  }
+  const term = findAbusiveTerm(text);
+  return term === undefined ? null : i18n.t('errors.TEXT_ABUSIVE', { term });
 }
 
 function SendButton({ isDisabled, onPress }: { isDisabled: boolean; onPress: () => void }): ReactNode {
