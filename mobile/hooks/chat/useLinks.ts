@@ -1,8 +1,10 @@
+import { buildInviteUrl, parseInviteCode } from '@cinque/core';
 import { openURL } from 'expo-linking';
+import { router } from 'expo-router';
 import { find } from 'linkifyjs';
 import { useTranslation } from 'react-i18next';
 
-import { useAdapters } from '../useAdapters';
+import { useAppEnvironment } from '../useAdapters';
 
 const OPENABLE_SCHEME = /^(https?|mailto):/i;
 
@@ -21,6 +23,15 @@ export function findLinks(text: string): { value: string; href: string; start: n
 
 export function useOpenLink(): (href: string) => void {
   const { t } = useTranslation();
-  const { toast } = useAdapters();
-  return (href) => void openURL(href).catch(() => toast.showToast({ text: t('chat.linkFailed') }));
+  const { adapters, apiUrl } = useAppEnvironment();
+
+  return (href) => {
+    const inviteCode = parseInviteCode(href);
+    // iOS opens an app's own universal link in the browser.
+    if (inviteCode !== null && href.startsWith(buildInviteUrl(apiUrl, inviteCode))) {
+      router.push(`/invites/${inviteCode}`);
+    } else {
+      openURL(href).catch(() => adapters.toast.showToast({ text: t('chat.linkFailed') }));
+    }
+  };
 }

@@ -1,10 +1,14 @@
 import { randomUUID } from 'node:crypto';
 
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { setStringAsync } from 'expo-clipboard';
+import { Linking } from 'react-native';
 
 import * as messageTextModule from '../../components/chat/MessageText';
 import { createTeamThread } from '../support/chat';
 import { renderApp } from '../support/renderApp';
+
+jest.mock('expo-clipboard', () => ({ setStringAsync: jest.fn() }));
 
 async function renderThread(texts) {
   const { threadId, api, session } = await createTeamThread();
@@ -26,6 +30,35 @@ it('shows a sent message before the server answers, then confirms it', async () 
   expect(screen.getByText('Pending')).toBeOnTheScreen();
   await waitFor(() => expect(screen.queryByText('Pending')).not.toBeOnTheScreen());
   expect(screen.getByText('Book at example.com')).toBeOnTheScreen();
+});
+
+it('copies the text of a message', async () => {
+  await renderThread(['Gate code 4821']);
+
+  fireEvent(screen.getByText('Gate code 4821'), 'longPress');
+  fireEvent.press(await screen.findByText('Copy text'));
+
+  expect(setStringAsync).toHaveBeenCalledWith('Gate code 4821');
+});
+
+it('opens a web link with a lower-case scheme and without the punctuation after it', async () => {
+  const openUrl = jest.spyOn(Linking, 'openURL').mockResolvedValueOnce(true);
+  await renderThread(['Https://example.com/Pitch2, tonight']);
+
+  fireEvent.press(screen.getByText('Https://example.com/Pitch2'));
+
+  expect(openUrl).toHaveBeenCalledWith('https://example.com/Pitch2');
+});
+
+it('opens an invite link inside the app', async () => {
+  const { threadId: teamId, api } = await createTeamThread();
+  const { invite } = await api.get(`/teams/${teamId}`);
+  const inviteUrl = `${process.env.TEST_API_URL}/join/${invite.code}`;
+  await renderThread([inviteUrl]);
+
+  fireEvent.press(screen.getByRole('link', { name: inviteUrl }));
+
+  expect(await screen.findByText('Request to join')).toBeOnTheScreen();
 });
 
 it('renders only a new message and the one whose group it extends', async () => {
