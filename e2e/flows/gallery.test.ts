@@ -65,6 +65,7 @@ test('swiping in the viewer continues into the next page', async ({ server, open
   await Promise.all(Array.from({ length: PAGE_SIZE + 1 }, () => createTestPhoto(server, host, owner)));
   const { page } = await openPhone({ user: host, path });
   await getPhotoTiles(page).first().click();
+  await expect(getText(page, '1 of 48+')).toBeVisible();
   for (let position = 1; position < PAGE_SIZE; position++) {
     await getText(page, new RegExp(`^${position} of `)).waitFor();
     await pressButton(page, 'Next photo');

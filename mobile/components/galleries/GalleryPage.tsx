@@ -63,6 +63,7 @@ export function GalleryPage({ owner, isParticipant, isOrganizer }: GalleryPagePr
             <PhotoViewer
               ownerId={owner.ownerId}
               photos={photos}
+              hasMorePhotos={photosQuery.hasNextPage}
               photo={visiblePhoto}
               isOrganizer={isOrganizer}
               onPageChange={showPhoto}

@@ -20,6 +20,7 @@ import { Text } from '../ui/Text';
 interface PhotoViewerProps {
   ownerId: string;
   photos: Photo[];
+  hasMorePhotos: boolean;
   /** The visible element of `photos`. */
   photo: Photo;
   isOrganizer: boolean;
@@ -31,6 +32,7 @@ interface PhotoViewerProps {
 export function PhotoViewer({
   ownerId,
   photos,
+  hasMorePhotos,
   photo,
   isOrganizer,
   onPageChange,
@@ -45,7 +47,7 @@ export function PhotoViewer({
 
   return (
     <>
-      <ImageViewer images={photos} visibleKey={photo.key} onPageChange={onPageChange} onClose={onClose}>
+      <ImageViewer images={photos} hasMoreImages={hasMorePhotos} visibleKey={photo.key} onPageChange={onPageChange} onClose={onClose}>
         <View className="flex-row items-center py-3 pl-4 pr-1.5">
           <ProfileLink user={photo.uploader} onNavigate={onClose}>
             <Avatar user={photo.uploader} />

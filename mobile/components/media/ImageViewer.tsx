@@ -16,6 +16,8 @@ import { ImagePages, type ViewerImage } from './ImagePages';
 
 interface ImageViewerProps {
   images: ViewerImage[];
+  /** True while `images` is the first part of a longer list. */
+  hasMoreImages?: boolean;
   /** The key of the visible element of `images`. */
   visibleKey: string;
   onPageChange?: (key: string) => void;
@@ -35,7 +37,7 @@ export function ImageViewer(props: ImageViewerProps): ReactNode {
 }
 
 function ViewerContent(props: ImageViewerProps): ReactNode {
-  const { images, visibleKey, onClose, children } = props;
+  const { images, hasMoreImages = false, visibleKey, onClose, children } = props;
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   const { galleryRef, index, changeIndex } = useGalleryIndex(props);
@@ -60,6 +62,7 @@ function ViewerContent(props: ImageViewerProps): ReactNode {
             <Pager
               index={index}
               count={images.length}
+              hasMore={hasMoreImages}
               onChange={(newIndex) => galleryRef.current?.setIndex(newIndex)}
             />
           )}
@@ -110,16 +113,15 @@ function useGalleryIndex({ images, visibleKey, onPageChange }: ImageViewerProps)
   return { galleryRef, index, changeIndex };
 }
 
-/** The position, with buttons for those who cannot swipe. */
-function Pager({
-  index,
-  count,
-  onChange,
-}: {
+interface PagerProps {
   index: number;
   count: number;
+  hasMore: boolean;
   onChange: (index: number) => void;
-}): ReactNode {
+}
+
+/** The position, with buttons for those who cannot swipe. */
+function Pager({ index, count, hasMore, onChange }: PagerProps): ReactNode {
   const { t } = useTranslation();
   return (
     <View className="flex-row items-center">
@@ -131,7 +133,7 @@ function Pager({
         onPress={() => onChange(index - 1)}
       />
       <Text variant="compact" weight="semibold" color="on-dark" isTabular>
-        {t('media.position', { position: index + 1, count })}
+        {t(hasMore ? 'media.positionOfMore' : 'media.position', { position: index + 1, count })}
       </Text>
       <IconButton
         icon="chevron-forward"

@@ -16,6 +16,7 @@ export const media = {
   previous: 'Previous photo',
   next: 'Next photo',
   position: '{{position}} of {{count}}',
+  positionOfMore: '{{position}} of {{count}}+',
 };
 
 export const mediaErrors = {

@@ -16,6 +16,7 @@ export const media = {
   previous: 'Foto precedente',
   next: 'Foto successiva',
   position: '{{position}} di {{count}}',
+  positionOfMore: '{{position}} di {{count}}+',
 };
 
 export const mediaErrors = {
