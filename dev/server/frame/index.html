@@ -29,7 +29,9 @@
       }
       aside {
         width: 320px;
-        min-height: 640px;
+        height: 844px;
+        max-height: calc(100vh - 16px);
+        overflow-y: auto;
       }
       h1 {
         margin: 0;
@@ -56,6 +58,10 @@
         content: 'Sign-in codes appear here.';
         color: #cbd5e1;
       }
+      #pushes:empty::before {
+        content: 'Allow notifications in the app to see its pushes here.';
+        color: #cbd5e1;
+      }
       li {
         margin-bottom: 8px;
         padding: 10px 14px;
@@ -64,6 +70,7 @@
       }
       li span {
         display: block;
+        white-space: pre-line;
         user-select: all;
       }
       li button {
