@@ -72,6 +72,10 @@ test('Chats tab and conversations', async ({ server, openPhone }) => {
   await pressButton(page, /^Coppa dei Portici/);
   await expect(page.getByRole('link', { name: 'fifa.com' })).toBeVisible();
   await captureScreen(page, 'chat/tournament');
+  await pressButton(page, 'More actions');
+  await expect(getText(page, 'Unmute chat')).toBeVisible();
+  await captureScreen(page, 'chat/menu');
+  await pressButton(page, 'Close');
 
   await pressButton(page, 'Back');
   await pressButton(page, /^Real Pratello/);
@@ -208,4 +212,7 @@ test('chat on a small phone', async ({ server, openPhone }) => {
   await getField(page, 'Messaggio').fill('Forza ragazzi! '.repeat(140));
   await expect(page.getByRole('button', { name: 'Invia', exact: true })).toBeDisabled();
   await captureScreen(page, 'chat/too-long-small');
+  await getField(page, 'Messaggio').fill('Sei un mongoloide');
+  await expect(page.getByRole('button', { name: 'Invia', exact: true })).toBeDisabled();
+  await captureScreen(page, 'safety/abusive-text-small');
 });

@@ -2,7 +2,19 @@ import * as z from 'zod';
 
 import { parseEuroAmount } from '../rules/pitchCost';
 import type { Sport } from '../rules/sports';
-import { idempotencyShape, idSchema, instantSchema, type Level, levelSchema, pageQuerySchema, publicNameSchema, sportSchema, type VersionedRecord, type Visibility, visibilitySchema } from './common';
+import {
+  idempotencyShape,
+  idSchema,
+  instantSchema,
+  type Level,
+  levelSchema,
+  pageQuerySchema,
+  publicNameSchema,
+  sportSchema,
+  type VersionedRecord,
+  type Visibility,
+  visibilitySchema,
+} from './common';
 import type { Invite } from './invites';
 import type { UserSummary } from './users';
 import type { Venue } from './venues';

@@ -4,7 +4,16 @@ import { type Sport, TEAM_ROLES, type TeamRole } from '../rules/sports';
 import type { MatchOutcome } from '../rules/standings';
 import { TEAM_COLORS } from '../rules/teamColors';
 import { MAX_SHIRT_NUMBER, MIN_SHIRT_NUMBER } from '../rules/teamRoster';
-import { createSingleLineSchema, idempotencyShape, idSchema, MAX_NAME_LENGTH, pageQuerySchema, publicNameSchema, sportSchema, type VersionedRecord } from './common';
+import {
+  createSingleLineSchema,
+  idempotencyShape,
+  idSchema,
+  MAX_NAME_LENGTH,
+  pageQuerySchema,
+  publicNameSchema,
+  sportSchema,
+  type VersionedRecord,
+} from './common';
 import type { Invite } from './invites';
 import type { UserSummary } from './users';
 

@@ -1,6 +1,17 @@
 import * as z from 'zod';
 
-import { createSingleLineSchema, idempotencyShape, idSchema, instantSchema, levelSchema, localDateSchema, publicNameSchema, sportSchema, type VersionedRecord, visibilitySchema } from './common';
+import {
+  createSingleLineSchema,
+  idempotencyShape,
+  idSchema,
+  instantSchema,
+  levelSchema,
+  localDateSchema,
+  publicNameSchema,
+  sportSchema,
+  type VersionedRecord,
+  visibilitySchema,
+} from './common';
 import type { Invite } from './invites';
 import type { UserSummary } from './users';
 import type { Venue } from './venues';

@@ -12,9 +12,12 @@ describe('findAbusiveTerm', () => {
     expect(findAbusiveTerm(text)).toBe('sieg heil');
   });
 
-  it.each(['Paolo Negro', 'Via Ada Negri', 'Riccione', 'He sniggers', 'Che partita di merda'])('allows %j', (text) => {
-    expect(findAbusiveTerm(text)).toBeUndefined();
-  });
+  it.each(['Paolo Negro', 'Via Ada Negri', 'Riccione', 'He sniggers', 'Che partita di merda'])(
+    'allows %j',
+    (text) => {
+      expect(findAbusiveTerm(text)).toBeUndefined();
+    },
+  );
 });
 
 describe('an abusive term', () => {

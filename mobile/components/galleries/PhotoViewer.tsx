@@ -47,7 +47,13 @@ export function PhotoViewer({
 
   return (
     <>
-      <ImageViewer images={photos} hasMoreImages={hasMorePhotos} visibleKey={photo.key} onPageChange={onPageChange} onClose={onClose}>
+      <ImageViewer
+        images={photos}
+        hasMoreImages={hasMorePhotos}
+        visibleKey={photo.key}
+        onPageChange={onPageChange}
+        onClose={onClose}
+      >
         <View className="flex-row items-center py-3 pl-4 pr-1.5">
           <ProfileLink user={photo.uploader} onNavigate={onClose}>
             <Avatar user={photo.uploader} />

@@ -2,6 +2,7 @@ import type { MatchDetail } from '@cinque/core';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useMuteAction } from '../../hooks/chat/useMuteAction';
 import {
   useCancelMatch,
   useReplaceMatchCode,
@@ -11,6 +12,8 @@ import {
 import { useMatchViewer } from '../../hooks/matches/useMatchViewer';
 import { useAdapters } from '../../hooks/useAdapters';
 import { type DisclosureProps, useDisclosure } from '../../hooks/useDisclosure';
+import { getMatchTitle } from '../../utils/matchTexts';
+import { ChatMenu } from '../chat/ChatMenu';
 import { CostSheet } from '../matchForm/CostSheet';
 import { EditMatchSheet } from '../matchForm/EditMatchSheet';
 import { ScoreSheet } from '../matchForm/ScoreSheet';
@@ -22,19 +25,24 @@ import type { MatchProps } from './matchProps';
 
 type OverlayName = 'edit' | 'score' | 'cost' | 'handOver' | 'replaceCode' | 'skipWeek' | 'cancel';
 
-/** The host's overflow menu, with the sheets and dialogs that it opens. */
 export function MatchMenu({ match }: MatchProps): ReactNode {
+  const { isHost, isMember } = useMatchViewer(match);
+  if (isHost && match.status !== 'cancelled') {
+    return <HostMenu match={match} />;
+  }
+  return isMember && <ChatMenu threadId={match.id} title={getMatchTitle(match)} />;
+}
+
+/** The host's overflow menu, with the sheets and dialogs that it opens. */
+function HostMenu({ match }: MatchProps): ReactNode {
   const { t } = useTranslation();
-  const { isHost } = useMatchViewer(match);
+  const muteAction = useMuteAction(match.id);
   const menu = useDisclosure();
   const [overlayName, setOverlayName] = useState<OverlayName | null>(null);
   const actions = useHostActions(match, setOverlayName);
   const replaceCode = useReplaceMatchCode(match.id);
   const skipWeek = useSkipWeek(match.id);
   const cancelMatch = useCancelMatch(match.id);
-  if (!isHost || match.status === 'cancelled') {
-    return null;
-  }
 
   function getOverlayProps(name: OverlayName): DisclosureProps {
     return { isOpen: overlayName === name, onClose: () => setOverlayName(null) };
@@ -43,7 +51,7 @@ export function MatchMenu({ match }: MatchProps): ReactNode {
   return (
     <>
       <IconButton icon="ellipsis-horizontal" label={t('common.moreActions')} onPress={menu.open} />
-      <ActionSheet {...menu.props} title={t('matchHost.menu')} actions={actions} />
+      <ActionSheet {...menu.props} title={t('matchHost.menu')} actions={[muteAction, ...actions]} />
       <EditMatchSheet {...getOverlayProps('edit')} match={match} />
       <ScoreSheet {...getOverlayProps('score')} match={match} />
       <CostSheet {...getOverlayProps('cost')} match={match} />

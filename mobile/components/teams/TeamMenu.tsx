@@ -2,6 +2,7 @@ import type { TeamDetail } from '@cinque/core';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useMuteAction } from '../../hooks/chat/useMuteAction';
 import { useSession } from '../../hooks/session/useSession';
 import { useLeaveTeam, useReplaceTeamCode } from '../../hooks/teams/useTeamMutations';
 import { type DisclosureProps, useDisclosure } from '../../hooks/useDisclosure';
@@ -17,6 +18,7 @@ export function TeamMenu({ team }: { team: TeamDetail }): ReactNode {
   const isCaptain = useSession().userId === team.captainId;
   const hasTeammates = team.members.length > 1;
   const replaceCode = useReplaceTeamCode(team.id);
+  const muteAction = useMuteAction(team.id);
   const menu = useDisclosure();
   const editSheet = useDisclosure();
   const captaincySheet = useDisclosure();
@@ -30,6 +32,7 @@ export function TeamMenu({ team }: { team: TeamDetail }): ReactNode {
         {...menu.props}
         title={team.name}
         actions={[
+          muteAction,
           isCaptain && { label: t('teams.edit'), icon: 'create-outline', onPress: editSheet.open },
           isCaptain &&
             hasTeammates && {

@@ -23,6 +23,6 @@ export function useMuteAction(threadId: string): SheetAction {
 
   const onPress = (): void => setMuted.mutate({ isMuted: !isMuted });
   return isMuted
-    ? { label: t('chat.unmute'), icon: 'notifications-outline', onPress }
-    : { label: t('chat.mute'), icon: 'notifications-off-outline', onPress };
+    ? { label: t('chat.unmute'), description: t('chat.unmuteHint'), icon: 'notifications-outline', onPress }
+    : { label: t('chat.mute'), description: t('chat.muteHint'), icon: 'notifications-off-outline', onPress };
 }

@@ -26,6 +26,8 @@ export const chat = {
   deleteConsequence: 'Everyone in this chat will see "Message deleted" in its place.',
   mute: 'Mute chat',
   unmute: 'Unmute chat',
+  muteHint: 'Its messages won’t notify you.',
+  unmuteHint: 'This chat is muted.',
   muted: 'Chat muted',
   unmuted: 'Chat unmuted',
   noMessages: 'No messages yet',

@@ -26,6 +26,8 @@ export const chat = {
   deleteConsequence: 'Al suo posto, tutti nella chat vedranno «Messaggio eliminato».',
   mute: 'Silenzia la chat',
   unmute: 'Riattiva la chat',
+  muteHint: 'Non riceverai notifiche per i suoi messaggi.',
+  unmuteHint: 'Questa chat è silenziata.',
   muted: 'Chat silenziata',
   unmuted: 'Chat riattivata',
   noMessages: 'Ancora nessun messaggio',

@@ -79,5 +79,9 @@ function convertFailure(failure: apn.ResponseFailure): PushOutcome {
     return { status: 'unavailable', reason };
   }
   const isServerError = failure.status !== undefined && failure.status >= 500;
-  return classifyFailure(failure.status, reason, isServerError ? SERVER_ERROR_RETRY_AFTER_SECONDS : undefined);
+  return classifyFailure(
+    failure.status,
+    reason,
+    isServerError ? SERVER_ERROR_RETRY_AFTER_SECONDS : undefined,
+  );
 }

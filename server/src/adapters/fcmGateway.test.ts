@@ -37,7 +37,10 @@ async function sendToLocalServer(reply: { status: number; errorCode?: string; he
     .post(/^\/v1\/projects\/cinque\/messages:send$/, express.json(), (request, response) => {
       requests.push({ authorization: request.headers.authorization, message: request.body.message });
       if (reply !== null) {
-        response.status(reply.status).set(reply.headers ?? {}).json(buildReplyBody(reply));
+        response
+          .status(reply.status)
+          .set(reply.headers ?? {})
+          .json(buildReplyBody(reply));
       }
     })
     .listen(0, LOOPBACK_ADDRESS);

@@ -76,6 +76,8 @@ function convertFailure(error: gaxios.GaxiosError): PushOutcome {
 /** Returns `Retry-After` in seconds. The header holds either a delay or an HTTP date, which is relative to `Date`. */
 function parseRetryAfter(headers: Headers | undefined): number | undefined {
   const value = headers?.get('retry-after') ?? '';
-  const seconds = /^\d+$/.test(value) ? Number(value) : differenceInSeconds(value, headers?.get('date') ?? '');
+  const seconds = /^\d+$/.test(value)
+    ? Number(value)
+    : differenceInSeconds(value, headers?.get('date') ?? '');
   return Number.isNaN(seconds) ? undefined : seconds;
 }

@@ -34,7 +34,11 @@ export interface PushGateway {
 export type PushTransport = Partial<Record<PushGatewayName, PushGateway>>;
 
 /** Classifies a failed request by its HTTP `status`, which is undefined when no response arrived. */
-export function classifyFailure(status: number | undefined, reason: string, retryAfterSeconds?: number): PushOutcome {
+export function classifyFailure(
+  status: number | undefined,
+  reason: string,
+  retryAfterSeconds?: number,
+): PushOutcome {
   const isTemporary = status === undefined || status === 429 || status >= 500;
   return isTemporary ? { status: 'unavailable', reason, retryAfterSeconds } : { status: 'refused', reason };
 }

@@ -40,7 +40,12 @@ async function deliverPush(context: ServiceContext, delivery: PushDelivery): Pro
     context.logger.warn('push refused', { gateway: device.gateway, sessionId, reason: outcome.reason });
   }
   if (outcome?.status === 'unavailable') {
-    context.logger.warn('push failed', { gateway: device.gateway, sessionId, retryCount, reason: outcome.reason });
+    context.logger.warn('push failed', {
+      gateway: device.gateway,
+      sessionId,
+      retryCount,
+      reason: outcome.reason,
+    });
     await scheduleRetry(context, delivery, outcome);
   }
 }

@@ -139,19 +139,22 @@ describe('push delivery', () => {
   it.each([
     { failure: 'timeout', expectedDelays: [60, 120, 240, 480, 960] },
     { failure: 'rate_limit', expectedDelays: [300, 300, 300, 480, 960] },
-  ])('retries a lasting $failure after $expectedDelays seconds, then stops', async ({ failure, expectedDelays }) => {
-    const { user, token } = await createUserWithDevice();
-    await enqueuePush(user);
+  ])(
+    'retries a lasting $failure after $expectedDelays seconds, then stops',
+    async ({ failure, expectedDelays }) => {
+      const { user, token } = await createUserWithDevice();
+      await enqueuePush(user);
 
-    const delays = [];
-    while ((await jobQueue.getQueueSize(pushDeliveryJob.name)) > 0) {
-      failNextSend(token, failure);
-      await runPushDeliveryJobs(server);
-      delays.push(...(await skipRetryDelays()));
-    }
+      const delays = [];
+      while ((await jobQueue.getQueueSize(pushDeliveryJob.name)) > 0) {
+        failNextSend(token, failure);
+        await runPushDeliveryJobs(server);
+        delays.push(...(await skipRetryDelays()));
+      }
 
-    expect(delays).toEqual(expectedDelays);
-  });
+      expect(delays).toEqual(expectedDelays);
+    },
+  );
 
   it('retries a timeout without repeating the push on the other device', async () => {
     const { user, token } = await createUserWithDevice();

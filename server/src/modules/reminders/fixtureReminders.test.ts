@@ -77,7 +77,10 @@ describe('fixture reminder', () => {
   it('is not repeated after a delay', async () => {
     const { runJobAt, countReminders, organizer, tournament } = await setUpTournament();
     await runJobAt(-60);
-    await organizer.api.post(`/tournaments/${tournament.id}/delays`, { idempotencyKey: randomUUID(), minutes: 15 });
+    await organizer.api.post(`/tournaments/${tournament.id}/delays`, {
+      idempotencyKey: randomUUID(),
+      minutes: 15,
+    });
 
     await runJobAt(5);
 

@@ -1,30 +1,25 @@
-import { isMatchMember } from '@cinque/core';
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { MuteButton } from '../../../../components/chat/MuteButton';
 import { MatchMenu } from '../../../../components/matches/MatchMenu';
 import { MatchPage, MatchTabs } from '../../../../components/matches/MatchPages';
 import { QueryState } from '../../../../components/ui/QueryState';
 import { Screen } from '../../../../components/ui/Screen';
 import { Skeleton } from '../../../../components/ui/Skeleton';
 import { useMatch } from '../../../../hooks/matches/useMatches';
-import { useSession } from '../../../../hooks/session/useSession';
 import { isRefusal } from '../../../../services/requestError';
 
 export default function MatchScreen(): ReactNode {
   const { t } = useTranslation();
   const { id, tab } = useLocalSearchParams<{ id: string; tab?: string }>();
-  const { userId } = useSession();
   const matchQuery = useMatch(id);
   const visibleMatch = isRefusal(matchQuery.error) ? undefined : matchQuery.data;
-  const isChatOpen = tab === 'chat' && visibleMatch !== undefined && isMatchMember(visibleMatch, userId);
 
   return (
     <Screen
       title={t('matches.title')}
-      action={isChatOpen ? <MuteButton threadId={id} /> : visibleMatch && <MatchMenu match={visibleMatch} />}
+      action={visibleMatch && <MatchMenu match={visibleMatch} />}
       subheader={visibleMatch && <MatchTabs match={visibleMatch} tab={tab} />}
     >
       <QueryState query={matchQuery} skeleton={<Skeleton cardHeights={[56, 216, 72]} rowCount={3} />}>

@@ -3,7 +3,6 @@ import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { MuteButton } from '../../../../components/chat/MuteButton';
 import { TeamMenu } from '../../../../components/teams/TeamMenu';
 import { TeamHeader, TeamPage } from '../../../../components/teams/TeamPages';
 import { QueryState } from '../../../../components/ui/QueryState';
@@ -23,11 +22,7 @@ export default function TeamScreen(): ReactNode {
   return (
     <Screen
       title={t('teams.title')}
-      action={
-        team &&
-        isTeamMember(team, userId) &&
-        (tab === 'chat' ? <MuteButton threadId={id} /> : <TeamMenu team={team} />)
-      }
+      action={team && isTeamMember(team, userId) && <TeamMenu team={team} />}
       subheader={team && <TeamHeader team={team} tab={tab} />}
     >
       <QueryState query={teamQuery} skeleton={<Skeleton cardHeights={[104, 40]} rowCount={6} />}>

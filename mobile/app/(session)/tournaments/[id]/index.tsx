@@ -3,7 +3,7 @@ import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { MuteButton } from '../../../../components/chat/MuteButton';
+import { ChatMenu } from '../../../../components/chat/ChatMenu';
 import { isTournamentChatMember } from '../../../../components/chat/TournamentChatPage';
 import { TournamentBanner } from '../../../../components/tournaments/TournamentBanner';
 import { listTournamentPages } from '../../../../components/tournaments/tournamentPages';
@@ -37,7 +37,7 @@ export default function TournamentScreen(): ReactNode {
       title={t('tournaments.title')}
       action={
         isChatOpen ? (
-          <MuteButton threadId={id} />
+          <ChatMenu threadId={id} title={tournament.name} />
         ) : (
           tournament &&
           ACTIVE_TOURNAMENT_STATUSES.includes(tournament.status) && (
