@@ -42,7 +42,8 @@ async function generateProjects(workspace: string, environment = {}) {
   }
   await writeFile(join(directory, RELEASE_ENVIRONMENT.GOOGLE_SERVICES_JSON), '{}');
   await writeFile(join(directory, RELEASE_ENVIRONMENT.GOOGLE_SERVICES_PLIST), '<plist><dict/></plist>');
-  await runCommand('npx', ['expo', 'prebuild', directory, '--no-install'], {
+  await runCommand('expo', ['prebuild', '--no-install'], {
+    cwd: directory,
     env: { ...process.env, CI: '1', EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', ...environment },
   });
   return { readFile: (path: string) => readFile(join(directory, path), 'utf8') };
@@ -56,8 +57,8 @@ async function listLinkedModules(workspace: string, platform: string) {
   const [{ modules }, { dependencies }] = await Promise.all(
     ['resolve', 'react-native-config'].map(async (command) => {
       const { stdout } = await runCommand(
-        'npx',
-        ['expo-modules-autolinking', command, '--platform', platform, '--json'],
+        'expo-modules-autolinking',
+        [command, '--platform', platform, '--json'],
         { cwd: join(ROOT_DIRECTORY, workspace) },
       );
       return JSON.parse(stdout);
