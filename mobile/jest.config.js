@@ -27,7 +27,7 @@ function createProject(platform) {
 
 module.exports = {
   projects: [createProject('ios'), createProject('android')],
-  globalSetup: '<rootDir>/tests/support/startServer.js',
+  globalSetup: '<rootDir>/tests/support/globalSetup.js',
   globalTeardown: '<rootDir>/tests/support/stopServer.js',
   testTimeout: 120_000,
 };

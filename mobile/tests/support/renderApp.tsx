@@ -7,6 +7,7 @@ import { ExpoRoot } from 'expo-router';
 
 // Must precede the app's modules, because it restores Reanimated for them.
 import { appRoutes } from './appRoutes';
+import './registerStyles';
 
 import { nativeAdapters } from '../../adapters/native';
 import { AppEnvironmentContext } from '../../hooks/useAdapters';

@@ -19,6 +19,8 @@ function recordWarning(...parts) {
 beforeEach(() => {
   jest.spyOn(console, 'error').mockImplementation(recordWarning);
   jest.spyOn(console, 'warn').mockImplementation(recordWarning);
+  // NativeWind logs its warning about a class that remounts a component.
+  jest.spyOn(console, 'log').mockImplementation(recordWarning);
 });
 
 afterEach(() => expect(warnings.splice(0)).toEqual([]));
