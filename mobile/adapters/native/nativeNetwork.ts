@@ -1,4 +1,5 @@
 import NetInfo from '@react-native-community/netinfo';
+import { AppState } from 'react-native';
 
 import type { NetworkAdapter } from '../network';
 
@@ -6,6 +7,18 @@ import type { NetworkAdapter } from '../network';
 NetInfo.configure({ reachabilityShouldRun: () => false });
 
 export const nativeNetwork: NetworkAdapter = {
-  // `isConnected` is null while the state is unknown.
-  watchConnection: (listener) => NetInfo.addEventListener((state) => listener(state.isConnected !== false)),
+  watchConnection(listener) {
+    // `isConnected` is null while the state is unknown.
+    const unsubscribe = NetInfo.addEventListener((state) => listener(state.isConnected !== false));
+    // iOS reports no change that happened while the app was in the background.
+    const appStateSubscription = AppState.addEventListener('change', (appState) => {
+      if (appState === 'active') {
+        void NetInfo.refresh();
+      }
+    });
+    return () => {
+      unsubscribe();
+      appStateSubscription.remove();
+    };
+  },
 };

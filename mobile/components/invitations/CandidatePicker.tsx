@@ -47,7 +47,6 @@ export function CandidatePicker({ candidates, selectedIds, onChange }: Candidate
       <VirtualList
         data={[...availableResults, ...results.filter(({ status }) => status !== 'available')]}
         keyExtractor={({ user }) => user.id}
-        keyboardDismissMode="on-drag"
         contentContainerStyle={{ padding: 0 }}
         ListHeaderComponent={
           searchText === '' && availableResults.length > 1 ? (

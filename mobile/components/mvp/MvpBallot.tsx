@@ -52,7 +52,6 @@ export function MvpBallot({ tournament, poll, onRefresh }: MvpBallotProps): Reac
       <VirtualList
         data={rows}
         keyExtractor={({ user }) => user.id}
-        keyboardDismissMode="on-drag"
         onRefresh={onRefresh}
         ListHeaderComponent={
           <View className="gap-3 pb-3">

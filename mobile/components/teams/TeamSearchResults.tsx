@@ -23,7 +23,6 @@ export function TeamSearchResults({ name }: { name: string }): ReactNode {
         <VirtualList
           data={teams}
           paging={searchQuery}
-          keyboardDismissMode="on-drag"
           keyExtractor={(team) => team.id}
           renderItem={({ item: team, index }) => (
             <CardSegment isFirst={index === 0} isLast={index === teams.length - 1}>

@@ -1,6 +1,6 @@
 import clsx from 'clsx';
 import { type ReactNode, useRef, useState } from 'react';
-import { ScrollView, useWindowDimensions, View } from 'react-native';
+import { ScrollView, StatusBar, useWindowDimensions, View } from 'react-native';
 import { Dropdown, type IDropdownRef } from 'react-native-element-dropdown';
 
 import { useTheme } from '../../hooks/useTheme';
@@ -86,6 +86,8 @@ export function FilterDropdown<Value extends string | number>(props: FilterDropd
         containerStyle={{
           left: Math.max(PAGE_MARGIN, Math.min(anchorLeft, windowWidth - MENU_WIDTH - PAGE_MARGIN)),
           width: MENU_WIDTH,
+          // The library adds Android's status bar height, which edge-to-edge coordinates already include.
+          marginTop: -(StatusBar.currentHeight ?? 0),
           overflow: 'hidden',
           borderWidth: 1,
           borderRadius: MENU_RADIUS,

@@ -74,7 +74,7 @@ function OverlayLayer({ label, placement, onClose, children }: OverlayProps): Re
   }, [progress]);
 
   return (
-    <View aria-hidden={!isTopmost} className="absolute inset-0">
+    <View aria-hidden={!isTopmost} collapsable={false} className="absolute inset-0">
       <Animated.View style={[StyleSheet.absoluteFill, { opacity: progress }]}>
         <KeyboardAvoidingView
           behavior="padding"

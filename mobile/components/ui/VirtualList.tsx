@@ -36,6 +36,7 @@ export function VirtualList<Item>({ onRefresh, paging, ...props }: VirtualListPr
   return (
     <FlashList
       keyboardShouldPersistTaps="handled"
+      keyboardDismissMode="on-drag"
       // The default would keep a row that is added at the top out of view.
       maintainVisibleContentPosition={{ disabled: true }}
       contentContainerStyle={{ padding: PAGE_MARGIN, paddingBottom: PAGE_MARGIN + insets.bottom }}

@@ -18,7 +18,7 @@ export async function loadDemoRecords() {
 
   const hostHome = await host.api.get('/home');
   const [team] = await captain.api.get('/me/teams');
-  const { inviteCode } = await captain.api.get(`/teams/${team.id}`);
+  const { invite } = await captain.api.get(`/teams/${team.id}`);
   const nearby = await captain.api.get('/discover?latitude=44.49&longitude=11.34&radiusKm=50&limit=50');
   const cup = await captain.api.get(`/tournaments/${cupId}`);
   const cupTeam = cup.teams.find(({ name }) => name === team.name);
@@ -36,14 +36,14 @@ export async function loadDemoRecords() {
     params: {
       cupId,
       officialId,
-      inviteCode,
+      inviteCode: invite.code,
       teamId: team.id,
       captainId: captain.session.userId,
       closedId: await getTournamentId(captain, 'Trofeo delle Due Torri'),
       openId: nearby.items.find((event) => JSON.stringify(event).includes('Trofeo Savena')).id,
       matchId: hostHome.upcomingMatches.find(({ title }) => title === 'The weekly five').id,
       playedMatchId: hostHome.pastMatches.find(({ status }) => status === 'finished').id,
-      fixtureId: fixtures.find((fixture) => JSON.stringify(fixture).includes(cupTeam.id)).id,
+      fixtureId: fixtures.find(({ teamAId, teamBId }) => [teamAId, teamBId].includes(cupTeam.id)).id,
       registrationId: registrations.find(({ name }) => name === team.name).id,
     },
   };
