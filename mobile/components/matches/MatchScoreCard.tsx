@@ -19,7 +19,7 @@ export function MatchScoreCard({ match, caption }: MatchScoreCardProps): ReactNo
   const score = `${match.scoreA} – ${match.scoreB}`;
   return (
     <PitchCard accessible className="gap-2 px-2 py-4">
-      <View className="flex-row items-center gap-1">
+      <View className="flex-row items-center gap-1.5">
         <SideLabel side="A" teamNames={match} />
         <Text
           variant={score.length > MAX_LARGE_SCORE_LENGTH ? 'display' : 'score'}

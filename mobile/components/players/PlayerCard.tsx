@@ -122,7 +122,7 @@ function Figure({ label, value, detail, children }: FigureProps): ReactNode {
       >
         {label}
       </Text>
-      <Text variant="headline" weight="display" color="on-dark" maxFontSizeMultiplier={1}>
+      <Text variant="headline" color="on-dark" maxFontSizeMultiplier={1}>
         {value}
       </Text>
       <View className="h-4 justify-center">{children}</View>

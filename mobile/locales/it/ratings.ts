@@ -1,8 +1,8 @@
 export const ratings = {
   title: 'Valuta i compagni',
   daysLeft_one: 'Ultimo giorno per valutare',
-  daysLeft_other: 'Ancora {{count}} giorni per valutare',
-  anonymous: 'le valutazioni sono anonime',
+  daysLeft_other: '{{count}} giorni per valutare',
+  anonymous: 'voti anonimi',
   closed: 'Le valutazioni sono chiuse',
   stars_one: '1 stella',
   stars_other: '{{count}} stelle',

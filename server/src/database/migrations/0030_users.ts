@@ -18,7 +18,7 @@ export async function up(database: Kysely<unknown>): Promise<void> {
       language text NOT NULL CHECK (language IN ('en', 'it')),
       star_sum integer NOT NULL DEFAULT 0,
       rating_count integer NOT NULL DEFAULT 0,
-      -- The SQL counterpart of computeReputation, stored so that the leaderboard index can hold it.
+      -- The SQL counterpart of computeReputation, stored so that the leaderboard indexes can hold it.
       reputation double precision NOT NULL
         GENERATED ALWAYS AS ((star_sum + 15)::double precision / (rating_count + 5)) STORED,
       created_at timestamptz NOT NULL,
@@ -27,8 +27,5 @@ export async function up(database: Kysely<unknown>): Promise<void> {
     -- A partial index keeps email from being a key column, so erasing it waits for no foreign key lock.
     CREATE UNIQUE INDEX ON users (email) WHERE email IS NOT NULL;
     CREATE INDEX ON users (home_city_id);
-    -- The included columns let a filtered rank be counted from the index alone.
-    CREATE INDEX users_leaderboard_idx ON users (reputation, rating_count, id) INCLUDE (home_city_id, sports)
-      WHERE rating_count >= 5 AND display_name <> '' AND suspended_at IS NULL;
   `.execute(database);
 }

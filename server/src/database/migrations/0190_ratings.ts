@@ -1,5 +1,15 @@
 import { type Kysely, sql } from 'kysely';
 
+const LEADERBOARD_SPORTS = [
+  'five_a_side',
+  'seven_a_side',
+  'football',
+  'basketball',
+  'volleyball',
+  'beach_volleyball',
+  'handball',
+];
+
 export async function up(database: Kysely<unknown>): Promise<void> {
   await sql`
     -- match_id is a match or a fixture. It has no foreign key, so a rating outlasts an undone draw.
@@ -39,4 +49,13 @@ export async function up(database: Kysely<unknown>): Promise<void> {
       JOIN tournaments ON tournaments.id = squad_members.tournament_id
       WHERE fixtures.status = 'played';
   `.execute(database);
+
+  // With one index for all sports, a page of a rare sport would scan every ranked player.
+  const sportConditions = LEADERBOARD_SPORTS.map((sport) => sql`${sql.lit(sport)} = ANY(sports)`);
+  for (const condition of [sql`true`, ...sportConditions]) {
+    await sql`
+      CREATE INDEX ON users (reputation, rating_count, id) INCLUDE (home_city_id)
+      WHERE rating_count >= 5 AND display_name <> '' AND suspended_at IS NULL AND ${condition}
+    `.execute(database);
+  }
 }

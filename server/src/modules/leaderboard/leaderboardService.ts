@@ -19,7 +19,7 @@ import { getCityRow } from '../cities/cityService';
 import { IS_VISIBLE_USER } from '../users/userQueries';
 import { toUserSummary, USER_SUMMARY_COLUMNS } from '../users/userSummary';
 
-/** The key of `users_leaderboard_idx`. The highest key has rank 1. */
+/** The key of the leaderboard indexes. The highest key has rank 1. */
 const SORT_KEY = sql`(users.reputation, users.rating_count, users.id)`;
 
 /** The cursor holds the last rank, so that a page needs no count of the players above it. */
@@ -91,9 +91,10 @@ async function buildRankedCondition(
   context: ServiceContext,
   { sport, cityId, radiusKm }: LeaderboardFilter,
 ): Promise<RawBuilder<boolean>> {
+  // The literals repeat the predicates of the partial indexes.
   const conditions = [IS_VISIBLE_USER, sql`users.rating_count >= ${sql.lit(MIN_RANKED_RATING_COUNT)}`];
   if (sport !== undefined) {
-    conditions.push(sql`${sport} = ANY(users.sports)`);
+    conditions.push(sql`${sql.lit(sport)} = ANY(users.sports)`);
   }
   if (cityId !== undefined) {
     // With the ids as a value instead of a subquery, the planner knows how many players the area holds.
