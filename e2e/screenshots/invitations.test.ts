@@ -42,7 +42,7 @@ test('the host invites, reminds and withdraws', async ({ server, openPhone }) =>
 });
 
 test('the Invite sheet while loading, offline and without contacts', async ({ server, openPhone }) => {
-  const { team, captain } = await createTestTeam(server);
+  const { team, invite, captain } = await createTestTeam(server);
   const { page } = await openPhone({ user: captain, path: `/teams/${team.id}` });
   let failRequests;
   const failure = new Promise((resolve) => (failRequests = resolve));
@@ -62,7 +62,7 @@ test('the Invite sheet while loading, offline and without contacts', async ({ se
   await captureScreen(page, 'invitations/sheet-empty');
 
   await pressButton(page, 'Share link');
-  await expect(page.getByText(team.invite.url)).toBeVisible();
+  await expect(page.getByText(invite.url)).toBeVisible();
 });
 
 test('an organizer invites to a tournament', async ({ server, openPhone }) => {

@@ -14,7 +14,6 @@ import {
   sportSchema,
   type VersionedRecord,
 } from './common';
-import type { Invite } from './invites';
 import type { UserSummary } from './users';
 
 export const MAX_ROSTER_SIZE = 50;
@@ -69,7 +68,6 @@ export interface TeamMember extends MemberSettings {
 
 export interface TeamDetail extends VersionedRecord, TeamSettings {
   captainId: string;
-  invite: Invite;
   /** The active members, by role and then by shirt number. */
   members: TeamMember[];
 }
@@ -99,6 +97,7 @@ export interface TeamTopics {
 export type TeamErrorCode =
   | 'TEAM_NOT_FOUND'
   | 'NOT_TEAM_CAPTAIN'
+  | 'NOT_TEAM_MEMBER'
   | 'TEAM_MEMBER_NOT_FOUND'
   | 'JOIN_REQUEST_NOT_FOUND'
   | 'SHIRT_NUMBER_TAKEN'

@@ -3,6 +3,7 @@ import { randomUUID } from 'node:crypto';
 import {
   type CreateTeamRequest,
   DEFAULT_SPORT,
+  type Invite,
   type Sport,
   SPORT_DEFINITIONS,
   TEAM_COLORS,
@@ -11,7 +12,7 @@ import {
 } from '@cinque/core';
 import { requestToJoin } from '@cinque/server/modules/teams/joinRequests';
 import { upsertMember } from '@cinque/server/modules/teams/memberQueries';
-import { createTeam, getTeam } from '@cinque/server/modules/teams/teamService';
+import { createTeam, getTeam, getTeamInvite } from '@cinque/server/modules/teams/teamService';
 
 import type { TestServer } from '../testServer';
 import { createTestUser, createTestUsers, type TestUser } from './users';
@@ -25,6 +26,7 @@ interface TestTeamOptions extends Partial<CreateTeamRequest> {
 
 export interface TestTeam {
   team: TeamDetail;
+  invite: Invite;
   captain: TestUser;
   /** The active members other than the captain, in join order, with shirt numbers from 2. */
   members: TestUser[];
@@ -68,7 +70,7 @@ export async function createTestTeam(server: TestServer, options: TestTeamOption
       statusChangedAt: server.clock.now(),
     });
   }
-  return { team: await getTeam(server.context, teamId), captain, members };
+  return { team: await getTeam(server.context, teamId), invite: await getTeamInvite(server.context, { userId: captain.id, teamId }), captain, members };
 }
 
 function getPlayingRole(sport: Sport, memberIndex: number): TeamRole {

@@ -1,11 +1,12 @@
-import { isTeamMember, type TeamDetail } from '@cinque/core';
+import { isTeamMember, type JoinRequest, type TeamDetail } from '@cinque/core';
+import type { UseQueryResult } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useShareInvite } from '../../hooks/invites/useInvites';
 import { useSession } from '../../hooks/session/useSession';
 import { useRequestToJoin, useWithdrawJoinRequest } from '../../hooks/teams/useTeamMutations';
-import { useJoinRequests } from '../../hooks/teams/useTeams';
+import { useJoinRequests, useTeamInvite } from '../../hooks/teams/useTeams';
 import { useDisclosure } from '../../hooks/useDisclosure';
 import { playSuccessHaptic } from '../../utils/haptics';
 import { joinFacts } from '../../utils/text';
@@ -17,71 +18,98 @@ import { Footer } from '../ui/Footer';
 import { Notice } from '../ui/Notice';
 import { ScrollBody } from '../ui/ScrollBody';
 import { Section } from '../ui/Section';
+import type { TextButtonProps } from '../ui/TextButton';
 import { JoinRequestCard } from './JoinRequestCard';
 import { MemberRow } from './MemberRow';
 
 export function RosterPage({ team }: { team: TeamDetail }): ReactNode {
+  const { userId } = useSession();
+  return isTeamMember(team, userId) ? <MemberRoster team={team} /> : <VisitorRoster team={team} />;
+}
+
+function MemberRoster({ team }: { team: TeamDetail }): ReactNode {
   const { t } = useTranslation();
   const { userId, queryClient } = useSession();
   const shareInvite = useShareInvite();
   const inviteSheet = useDisclosure();
+  const { data: invite, isLoadingError, refetch } = useTeamInvite(team.id);
   const requestsQuery = useJoinRequests(team.id);
-  const requests = requestsQuery.data ?? [];
-  const isCaptain = userId === team.captainId;
-  const isMember = isTeamMember(team, userId);
-  const inviteSummary = joinFacts(team.name, t(`sports.${team.sport}`));
-  const inviteAction = { label: t('teams.invite'), onPress: inviteSheet.open };
+  const summary = joinFacts(team.name, t(`sports.${team.sport}`));
 
   return (
     <>
       <ScrollBody onRefresh={() => queryClient.refetchQueries({ type: 'active' })}>
-        {isCaptain && requestsQuery.isLoadingError && (
+        {userId === team.captainId && <JoinRequestsSection team={team} query={requestsQuery} />}
+        <RosterSection team={team} action={invite && { label: t('teams.invite'), onPress: inviteSheet.open }} />
+        {invite && <InviteCodeCard invite={invite} summary={summary} />}
+        {isLoadingError && (
           <Notice
             tone="warning"
-            message={t('teams.requestsUnavailable')}
-            action={{ label: t('common.retry'), onPress: () => void requestsQuery.refetch() }}
+            message={t('teams.inviteUnavailable')}
+            action={{ label: t('common.retry'), onPress: () => void refetch() }}
           />
         )}
-        {isCaptain && requests.length > 0 && (
-          <Section title={t('teams.joinRequests')} detail={requests.length}>
-            {requests.map((request) => (
-              <JoinRequestCard key={request.user.id} team={team} request={request} />
-            ))}
-          </Section>
-        )}
-        <Section
-          title={t('teams.roster')}
-          detail={team.members.length}
-          action={isMember ? inviteAction : undefined}
-        >
-          <ListCard>
-            {team.members.map((member) => (
-              <MemberRow key={member.user.id} team={team} member={member} isEditable={isCaptain} />
-            ))}
-          </ListCard>
-        </Section>
-        {isMember && <InviteCodeCard invite={team.invite} summary={inviteSummary} />}
       </ScrollBody>
-      <InviteSheet
-        {...inviteSheet.props}
-        targetType="team"
-        targetId={team.id}
-        invite={team.invite}
-        summary={inviteSummary}
-      />
-      {!isMember && !requestsQuery.isPending && (
-        <JoinFooter teamId={team.id} hasRequested={requests.length > 0} />
+      {invite && (
+        <InviteSheet {...inviteSheet.props} targetType="team" targetId={team.id} invite={invite} summary={summary} />
       )}
-      {isCaptain && team.members.length === 1 && requests.length === 0 && (
+      {invite && team.members.length === 1 && !requestsQuery.data?.length && (
         <Footer note={t('teams.inviteHint')}>
-          <Button
-            icon="share-outline"
-            label={t('invites.share')}
-            onPress={() => shareInvite(team.invite, inviteSummary)}
-          />
+          <Button icon="share-outline" label={t('invites.share')} onPress={() => shareInvite(invite, summary)} />
         </Footer>
       )}
     </>
+  );
+}
+
+function VisitorRoster({ team }: { team: TeamDetail }): ReactNode {
+  const { queryClient } = useSession();
+  const { data: requests = [], isPending } = useJoinRequests(team.id);
+
+  return (
+    <>
+      <ScrollBody onRefresh={() => queryClient.refetchQueries({ type: 'active' })}>
+        <RosterSection team={team} />
+      </ScrollBody>
+      {!isPending && <JoinFooter teamId={team.id} hasRequested={requests.length > 0} />}
+    </>
+  );
+}
+
+function JoinRequestsSection({ team, query }: { team: TeamDetail; query: UseQueryResult<JoinRequest[]> }): ReactNode {
+  const { t } = useTranslation();
+  const requests = query.data ?? [];
+  if (query.isLoadingError) {
+    return (
+      <Notice
+        tone="warning"
+        message={t('teams.requestsUnavailable')}
+        action={{ label: t('common.retry'), onPress: () => void query.refetch() }}
+      />
+    );
+  }
+  return (
+    requests.length > 0 && (
+      <Section title={t('teams.joinRequests')} detail={requests.length}>
+        {requests.map((request) => (
+          <JoinRequestCard key={request.user.id} team={team} request={request} />
+        ))}
+      </Section>
+    )
+  );
+}
+
+function RosterSection({ team, action }: { team: TeamDetail; action?: TextButtonProps }): ReactNode {
+  const { t } = useTranslation();
+  const isCaptain = useSession().userId === team.captainId;
+  return (
+    <Section title={t('teams.roster')} detail={team.members.length} action={action}>
+      <ListCard>
+        {team.members.map((member) => (
+          <MemberRow key={member.user.id} team={team} member={member} isEditable={isCaptain} />
+        ))}
+      </ListCard>
+    </Section>
   );
 }
 

@@ -5,7 +5,7 @@ import { cacheRecord } from '../../services/recordCache';
 import { navigateToStart } from '../../utils/navigation';
 import { useSession } from '../session/useSession';
 import { type ApiMutation, useApiMutation } from '../useApiMutation';
-import { getJoinRequestsQueryKey } from './useTeams';
+import { getTeamQueryKey } from './useTeams';
 
 export type TeamMutation<Variables = void> = ApiMutation<TeamDetail, Variables>;
 
@@ -18,7 +18,7 @@ function useTeamMutation<Variables = void>(
     sendRequest,
     onSuccess(team) {
       cacheRecord(queryClient, 'team', team);
-      return queryClient.invalidateQueries({ queryKey: getJoinRequestsQueryKey(team.id) });
+      return queryClient.invalidateQueries({ queryKey: getTeamQueryKey(team.id) });
     },
   });
 }

@@ -1,4 +1,4 @@
-import type { JoinRequest, MyTeam, TeamDetail, TeamHistory, TeamSearchResult } from '@cinque/core';
+import type { Invite, JoinRequest, MyTeam, TeamDetail, TeamHistory, TeamSearchResult } from '@cinque/core';
 import type { UseInfiniteQueryResult, UseQueryResult } from '@tanstack/react-query';
 
 import { useSession } from '../session/useSession';
@@ -6,8 +6,9 @@ import { useApiQuery, usePagedQuery } from '../useApiQuery';
 import { useLiveRecord } from '../useLiveRecord';
 import { useRefetchOnEvent } from '../useRefetchOnEvent';
 
-export function getJoinRequestsQueryKey(teamId: string): string[] {
-  return ['teams', teamId, 'join-requests'];
+/** The prefix of the keys of a team's queries that depend on the viewer. */
+export function getTeamQueryKey(teamId: string): string[] {
+  return ['teams', teamId];
 }
 
 export function useTeam(teamId: string): UseQueryResult<TeamDetail> {
@@ -27,11 +28,23 @@ export function useMyTeams(): UseQueryResult<MyTeam[]> {
 export function useTeamHistory(teamId: string): UseQueryResult<TeamHistory> {
   const { api } = useSession();
   const query = useApiQuery({
-    queryKey: ['teams', teamId, 'history'],
+    queryKey: [...getTeamQueryKey(teamId), 'history'],
     queryFn: () => api.get<TeamHistory>(`/teams/${teamId}/history`),
     meta: { isPersisted: true },
   });
   useRefetchOnEvent('fixtures.changed', query.refetch);
+  return query;
+}
+
+/** For members only. Replacing the code is a `team.updated` event. */
+export function useTeamInvite(teamId: string): UseQueryResult<Invite> {
+  const { api } = useSession();
+  const query = useApiQuery({
+    queryKey: [...getTeamQueryKey(teamId), 'invite'],
+    queryFn: () => api.get<Invite>(`/teams/${teamId}/invite`),
+    meta: { isPersisted: true },
+  });
+  useRefetchOnEvent('team.updated', query.refetch);
   return query;
 }
 
@@ -47,7 +60,7 @@ export function useTeamSearch(name: string): UseInfiniteQueryResult<TeamSearchRe
 export function useJoinRequests(teamId: string): UseQueryResult<JoinRequest[]> {
   const { api } = useSession();
   const query = useApiQuery({
-    queryKey: getJoinRequestsQueryKey(teamId),
+    queryKey: [...getTeamQueryKey(teamId), 'join-requests'],
     queryFn: () => api.get<JoinRequest[]>(`/teams/${teamId}/join-requests`),
     meta: { isPersisted: true },
   });

@@ -26,6 +26,7 @@ export const teams = {
   invite: 'Invite',
   inviteHint: 'Send the link to your teammates, then accept them here.',
   joinRequests: 'Join requests',
+  inviteUnavailable: "Couldn't load the invite code.",
   requestsUnavailable: "Couldn't check for join requests.",
   accept: 'Accept',
   acceptTitle: 'Accept {{name}}',
@@ -116,6 +117,7 @@ export const teamColors = {
 
 export const teamErrors = {
   TEAM_NOT_FOUND: 'This team no longer exists.',
+  NOT_TEAM_MEMBER: 'Only members of the team can do this.',
   NOT_TEAM_CAPTAIN: 'Only the captain can do this.',
   TEAM_MEMBER_NOT_FOUND: 'This player is no longer in the team.',
   JOIN_REQUEST_NOT_FOUND: 'This request was withdrawn or already answered.',

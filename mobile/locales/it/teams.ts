@@ -26,6 +26,7 @@ export const teams = {
   invite: 'Invita',
   inviteHint: 'Manda il link ai compagni, poi accettali qui.',
   joinRequests: 'Richieste',
+  inviteUnavailable: 'Impossibile caricare il codice di invito.',
   requestsUnavailable: 'Impossibile controllare le richieste.',
   accept: 'Accetta',
   acceptTitle: 'Accetta {{name}}',
@@ -117,6 +118,7 @@ export const teamColors = {
 
 export const teamErrors = {
   TEAM_NOT_FOUND: 'Questa squadra non esiste più.',
+  NOT_TEAM_MEMBER: 'Può farlo solo chi è in squadra.',
   NOT_TEAM_CAPTAIN: 'Può farlo solo il capitano.',
   TEAM_MEMBER_NOT_FOUND: 'Questo giocatore non è più in squadra.',
   JOIN_REQUEST_NOT_FOUND: 'La richiesta è stata ritirata o ha già una risposta.',

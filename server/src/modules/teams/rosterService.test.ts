@@ -161,7 +161,7 @@ describe('leaving', () => {
 describe('a team whose last member left', async () => {
   const captain = await createTestUser(server);
   const crestKey = await createTestMedia(server, captain, 'crest');
-  const { team } = await createTestTeam(server, { captain, crestKey, name: 'Meteore' });
+  const { team, invite } = await createTestTeam(server, { captain, crestKey, name: 'Meteore' });
   const requester = await createTestRequester(server, team);
   await captain.api.delete(`/teams/${team.id}/members/me`);
 
@@ -178,7 +178,7 @@ describe('a team whose last member left', async () => {
   });
 
   it('has a closed invite code', async () => {
-    expect((await requester.api.post('/invite-redemptions', team.invite)).data.code).toBe('EVENT_CLOSED');
+    expect((await requester.api.post('/invite-redemptions', invite)).data.code).toBe('EVENT_CLOSED');
   });
 
   it('has no crest', async () => {

@@ -5,7 +5,6 @@ import { jsonArrayFrom } from 'kysely/helpers/postgres';
 import type { ServiceContext } from '../../context';
 import type { TransactionContext } from '../../database/transaction';
 import type { Topic } from '../../realtime/topic';
-import { buildInvite } from '../invites/inviteService';
 import { syncTeamRegistrations } from '../tournaments/teamChanges';
 import { toUserSummary, USER_SUMMARY_COLUMNS } from '../users/userSummary';
 import { getTeamRow } from './teamAccess';
@@ -42,7 +41,6 @@ export async function getTeamDetail(context: ServiceContext, teamId: string): Pr
     secondaryColor: row.secondaryColor,
     crestKey: row.crestKey,
     captainId: row.captainId,
-    invite: buildInvite(context, row.inviteCode),
     members: row.members.map((member) => ({
       user: toUserSummary(member),
       role: member.role,

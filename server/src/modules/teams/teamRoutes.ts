@@ -22,7 +22,7 @@ import { leaveTeam, removeMember, transferCaptaincy, updateMember } from './rost
 import type { MemberAction, TeamAction } from './teamAccess';
 import { getTeamHistory } from './teamHistory';
 import { listMyTeams, searchTeams } from './teamLists';
-import { createTeam, getTeam, replaceTeamInviteCode, updateTeam } from './teamService';
+import { createTeam, getTeam, getTeamInvite, replaceTeamInviteCode, updateTeam } from './teamService';
 
 export function createTeamRouter(context: ServiceContext): Router {
   const router = Router();
@@ -46,6 +46,10 @@ export function createTeamRouter(context: ServiceContext): Router {
 
   router.get('/teams/:id/history', async (request, response) => {
     response.json(await getTeamHistory(context, parseTeamAction(request, response)));
+  });
+
+  router.get('/teams/:id/invite', async (request, response) => {
+    response.json(await getTeamInvite(context, parseTeamAction(request, response)));
   });
 
   router.put('/teams/:id', async (request, response) => {

@@ -101,24 +101,54 @@ describe('PUT /teams/:id', () => {
   });
 });
 
+describe("a team's invite code", async () => {
+  const { team, invite, captain, members } = await createTestTeam(server, { memberCount: 3 });
+  const [member, removedMember] = members;
+  const requester = await createTestRequester(server, team);
+  await captain.api.delete(`/teams/${team.id}/members/${removedMember.id}`);
+
+  it('is readable by a member', async () => {
+    expect((await member.api.get(`/teams/${team.id}/invite`)).data).toEqual(invite);
+  });
+
+  it.each([
+    ['a stranger', user],
+    ['a requester', requester],
+    ['a removed member', removedMember],
+  ])('is not readable by %s', async (_role, reader) => {
+    expect(await reader.api.get(`/teams/${team.id}/invite`)).toMatchObject({
+      status: 403,
+      data: { code: 'NOT_TEAM_MEMBER' },
+    });
+  });
+
+  it('is absent from the record that any user can read', async () => {
+    const response = await user.api.get(`/teams/${team.id}`);
+
+    expect(response.data).toMatchObject({ id: team.id });
+    expect(JSON.stringify(response.data)).not.toContain(invite.code);
+  });
+});
+
 describe('POST /teams/:id/invite-code', () => {
   it('issues a code that opens the team', async () => {
     const { team, captain } = await createTestTeam(server);
 
-    const { data } = await captain.api.post(`/teams/${team.id}/invite-code`);
+    await captain.api.post(`/teams/${team.id}/invite-code`);
 
-    expect((await user.api.post('/invite-redemptions', data.invite)).data).toEqual({
+    const { data: invite } = await captain.api.get(`/teams/${team.id}/invite`);
+    expect((await user.api.post('/invite-redemptions', invite)).data).toEqual({
       targetType: 'team',
       targetId: team.id,
     });
   });
 
   it('invalidates the previous code', async () => {
-    const { team, captain } = await createTestTeam(server);
+    const { team, invite, captain } = await createTestTeam(server);
 
     await captain.api.post(`/teams/${team.id}/invite-code`);
 
-    expect((await user.api.post('/invite-redemptions', team.invite)).data.code).toBe('INVITE_CODE_REPLACED');
+    expect((await user.api.post('/invite-redemptions', invite)).data.code).toBe('INVITE_CODE_REPLACED');
   });
 });
 

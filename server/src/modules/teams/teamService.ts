@@ -1,14 +1,14 @@
-import { type CreateTeamRequest, type TeamDetail, type TeamSettings } from '@cinque/core';
+import type { CreateTeamRequest, Invite, TeamDetail, TeamSettings } from '@cinque/core';
 
 import { ApiError } from '../../apiError';
 import type { ServiceContext } from '../../context';
 import type { Database } from '../../database/database';
 import { runInTransaction } from '../../database/transaction';
 import { claimIdempotencyKey } from '../idempotency/idempotencyService';
-import { issueInviteCode, replaceInviteCode } from '../invites/inviteService';
+import { buildInvite, issueInviteCode, replaceInviteCode } from '../invites/inviteService';
 import { replaceMedia } from '../media/mediaAttachment';
 import { assertRoleInSport } from './memberChecks';
-import { replaceUnsupportedRoles, upsertMember } from './memberQueries';
+import { findMemberStatus, replaceUnsupportedRoles, upsertMember } from './memberQueries';
 import { getTeamRow, lockTeamAsCaptain, type TeamAction } from './teamAccess';
 import { getTeamDetail, publishTeamUpdate, syncAndPublishTeam } from './teamDetail';
 import { toSearchName } from './teamLists';
@@ -17,6 +17,15 @@ import { insertTeam, updateTeamRow } from './teamQueries';
 export async function getTeam(context: ServiceContext, teamId: string): Promise<TeamDetail> {
   await getTeamRow(context.database, teamId);
   return getTeamDetail(context, teamId);
+}
+
+/** Any user may view a team, so its code is not part of the record: only active members read it. */
+export async function getTeamInvite(context: ServiceContext, { userId, teamId }: TeamAction): Promise<Invite> {
+  const { inviteCode } = await getTeamRow(context.database, teamId);
+  if ((await findMemberStatus(context.database, { teamId, userId })) !== 'active') {
+    throw new ApiError(403, 'NOT_TEAM_MEMBER', `user ${userId} is not an active member of team ${teamId}`);
+  }
+  return buildInvite(context, inviteCode);
 }
 
 export function createTeam(

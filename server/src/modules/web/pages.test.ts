@@ -31,9 +31,9 @@ describe('GET /join/:code', () => {
   });
 
   it('escapes a team name in the body and the link preview', async () => {
-    const { team } = await createTestTeam(server, { name: MARKUP_NAME });
+    const { invite } = await createTestTeam(server, { name: MARKUP_NAME });
 
-    const { data } = await server.api.get(`/join/${team.invite.code}`);
+    const { data } = await server.api.get(`/join/${invite.code}`);
 
     expect(data).toContain(`<meta property="og:title" content="${ESCAPED_NAME}">`);
     expect(data).not.toContain('<script>');
