@@ -1,7 +1,5 @@
 import { PageSizes, PDFDocument, rgb, StandardFonts } from 'pdf-lib';
 
-export const DEMO_RULEBOOK_FILE_NAME = 'regolamento.pdf';
-
 const MARGIN = 40;
 const HEADER_HEIGHT = 110;
 const RULE_HEIGHT = 84;
@@ -30,6 +28,8 @@ const CHAPTERS = {
     'The decisions of the organizers are final.',
   ],
 };
+
+export const DEMO_RULEBOOK = { fileName: 'regolamento.pdf', pageCount: Object.keys(CHAPTERS).length };
 
 /** Creates a fictional rulebook with one chapter a page. */
 export async function createDemoRulebook(): Promise<Buffer> {

@@ -17,7 +17,7 @@ import sharp from 'sharp';
 
 import { drawIdentityCard } from '../pictures/emblems';
 import { DEMO_USER_INDEXES } from './demoAccounts';
-import { createDemoRulebook, DEMO_RULEBOOK_FILE_NAME } from './demoRulebook';
+import { createDemoRulebook, DEMO_RULEBOOK } from './demoRulebook';
 import { type DemoVenueName, getDemoVenueId } from './demoVenues';
 import { getDemoDate, getDemoTime, type SeedContext } from './seedContext';
 import { DEMO_TEAMS } from './seedTeams';
@@ -140,7 +140,7 @@ export async function seedTournament(
     purpose: 'rulebook',
     upload: await createDemoRulebook(),
   });
-  await setRulebook(context, { ...action, rulebook: { key, fileName: DEMO_RULEBOOK_FILE_NAME } });
+  await setRulebook(context, { ...action, rulebook: { ...DEMO_RULEBOOK, key } });
   await openRegistration(context, action);
   if (demo.coOrganizerIndex !== undefined) {
     const organizerId = context.getUserId(demo.coOrganizerIndex);

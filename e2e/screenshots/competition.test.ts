@@ -132,9 +132,11 @@ test('an organizer draws and changes the teams', async ({ server, openPhone }) =
   await pressButton(page, /Dinamo Barca/);
   await expect(page.getByRole('dialog')).toHaveCount(0);
 
-  await createTestRegistration(server, tournament, { name: 'Pratello Calcio a 5' });
   await pressButton(page, /Real Pratello/);
   await pressButton(page, 'Replace team');
+  await page.getByRole('switch', { name: 'Accept replacement teams' }).click();
+  await captureWhenVisible(page, 'Invite captains', 'draw-replace-empty');
+  await createTestRegistration(server, tournament, { name: 'Pratello Calcio a 5' });
   await page.getByRole('radio', { name: 'Pratello Calcio a 5' }).click();
   await captureScreen(page, 'competition/draw-replace');
   await pressButton(page, 'Replace team');

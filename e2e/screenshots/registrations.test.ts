@@ -159,6 +159,45 @@ test('my documents', async ({ server, openPhone }) => {
   await captureLoadingAndError(page, 'documents/own', '**/api/me/documents');
 });
 
+test('a squad offline after a restart', async ({ server, openPhone }) => {
+  const { tournament, registeredTeams } = await createTestTournament(server, {
+    teamSize: 5,
+    registeredTeamCount: 1,
+  });
+  const [{ captain, registrationId }] = registeredTeams;
+  const { page, setOnline } = await openPhone({
+    user: captain,
+    path: `/tournaments/${tournament.id}/teams/${registrationId}`,
+  });
+  await page.waitForFunction(() => localStorage.getItem('cache:query-cache.json')?.includes('"squad"'));
+
+  await setOnline(false);
+  await page.reload();
+
+  await expect(getText(page, captain.displayName)).toBeVisible();
+  await captureScreen(page, 'registrations/squad-offline');
+});
+
+test('registration and document screens while loading and after an error', async ({ server, openPhone }) => {
+  const { tournament, organizer, captain, registrationId } = await createIncompleteRegistration(server);
+  const basePath = `/tournaments/${tournament.id}`;
+  const screens = [
+    ['registrations/console', `${basePath}/console`, '**/api/**/registrations'],
+    ['registrations/squad', `${basePath}/teams/${registrationId}`, '**/api/**/registrations'],
+    ['registrations/register', `${basePath}/register`, '**/api/me/teams'],
+    ['tournaments/organizers', `${basePath}/organizers`, '**/api/tournaments/*'],
+    ['documents/review', `${basePath}/documents`, '**/api/**/registrations'],
+    ['documents/player', `${basePath}/documents/${captain.id}`, '**/api/**/documents'],
+    ['documents/form', '/settings/documents/edit', '**/api/me/documents'],
+    ['documents/views', '/settings/documents/views', '**/api/me/document-views*'],
+  ];
+
+  for (const [name, path, apiPattern] of screens) {
+    const { page } = await openPhone({ user: organizer, path });
+    await captureLoadingAndError(page, name, apiPattern);
+  }
+});
+
 test('an official squad with long names on a small phone', async ({ server, openPhone }) => {
   const { tournament, organizer } = await createTestTournament(server, {
     name: 'Memorial Gianfranco Bentivoglio Pallavic',

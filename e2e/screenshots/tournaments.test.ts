@@ -1,5 +1,6 @@
 import { createDrawnTournament } from '@cinque/dev/testing/factories/competition';
-import { createTestRegistration, createTestTournament } from '@cinque/dev/testing/factories/tournaments';
+import { createTestTeam } from '@cinque/dev/testing/factories/teams';
+import { createTestTournament } from '@cinque/dev/testing/factories/tournaments';
 import { createTestUser } from '@cinque/dev/testing/factories/users';
 
 import { getField, getText, openTab, pressButton } from '../support/actions';
@@ -108,9 +109,19 @@ test('a drawn tournament with a late registration', async ({ server, openPhone }
     groupSize: 4,
     namedTeamCount: 4,
   });
-  await createTestRegistration(server, tournament);
   const { page } = await openPhone({ user: organizer, path: `/tournaments/${tournament.id}/console` });
-  await expect(page.getByRole('button', { name: 'Give a spot' })).toBeVisible();
+  await page.getByRole('switch', { name: 'Accept replacement teams' }).click();
+  await getText(page, 'Invite captains').scrollIntoViewIfNeeded();
+  await captureScreen(page, 'tournaments/console-replacements');
+
+  const { captain } = await createTestTeam(server, { name: 'Fossolo 76', memberCount: 5 });
+  const { page: captainPage } = await openPhone({ user: captain, path: `/join/${tournament.invite.code}` });
+  await expect(getText(captainPage, 'Register a team')).toBeVisible();
+  await captureScreen(captainPage, 'registrations/overview-replacements');
+  await pressButton(captainPage, 'Register a team');
+  await pressButton(captainPage, 'Register team');
+
+  await page.getByRole('button', { name: 'Give a spot' }).scrollIntoViewIfNeeded();
   await captureScreen(page, 'tournaments/console-late-registration');
 
   await chooseMenuAction(page, 'Edit tournament');
@@ -132,9 +143,12 @@ test('rulebook', async ({ server, openPhone }) => {
   await pressRow(page, 'regolamento.pdf');
   await expect(getText(page, 'Page 1 of 4')).toBeVisible();
   await captureScreen(page, 'tournaments/rulebook');
+  await page.goto(`/tournaments/${tournament.id}/console`);
+  await expect(getText(page, 'regolamento.pdf · 4 pages')).toBeVisible();
+  await captureScreen(page, 'tournaments/console-rulebook');
 
   await page.route('**/api/media/*', (route) => route.abort());
-  await page.reload();
+  await pressRow(page, 'Rulebook');
   await expect(getText(page, "Couldn't open the rulebook")).toBeVisible();
   await captureScreen(page, 'tournaments/rulebook-error');
   await pressButton(page, 'Remove rulebook');
@@ -177,6 +191,7 @@ test('my tournaments', async ({ server, openPhone }) => {
   await page.reload();
   await expect(getText(page, 'Draft')).toBeVisible();
   await captureScreen(page, 'tournaments/list');
+  await captureLoadingAndError(page, 'tournaments/list', /api\/me\/tournaments/);
 });
 
 test('the largest tournament on a small phone', async ({ server, openPhone }) => {

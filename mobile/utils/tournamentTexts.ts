@@ -1,4 +1,4 @@
-import type { Registration, TeamMember, TournamentDetail, TournamentPhase } from '@cinque/core';
+import type { Registration, Rulebook, TeamMember, TournamentDetail, TournamentPhase } from '@cinque/core';
 
 import { i18n } from '../locales/i18n';
 import { formatDateRange, formatRelativeTime } from './dates';
@@ -41,6 +41,11 @@ export function describeSquad({ squad }: Registration): string {
     playerCount,
     i18n.t(areAllShared ? 'registrations.allDocumentsShared' : 'registrations.documentsShared', counts),
   );
+}
+
+/** Returns a line such as "regolamento.pdf · 4 pages". */
+export function describeRulebook({ fileName, pageCount }: Rulebook): string {
+  return joinFacts(fileName, pageCount !== null && i18n.t('rulebook.pageCount', { count: pageCount }));
 }
 
 /** Joins names as in "You, Sara Conti and Luca Bassi". */

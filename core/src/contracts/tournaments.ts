@@ -52,6 +52,8 @@ export type CreateTournamentRequest = z.infer<typeof createTournamentSchema>;
 export const rulebookSchema = z.object({
   key: idSchema,
   fileName: createSingleLineSchema(MAX_FILE_NAME_LENGTH).min(1),
+  /** Null until an organizer's PDF viewer has reported it, because the server parses no PDF. */
+  pageCount: z.int32().min(1).nullable().default(null),
 });
 export type Rulebook = z.infer<typeof rulebookSchema>;
 
@@ -89,6 +91,8 @@ export interface TournamentDetail extends VersionedRecord, Omit<TournamentSettin
   /** In seed order, or in order of entry before the draw. */
   teams: TournamentTeam[];
   pendingRegistrationCount: number;
+  /** True while an organizer lets captains register after the draw, to take over another team's seed. */
+  acceptsReplacements: boolean;
   areStandingsPublished: boolean;
   finishedAt: string | null;
   /** The `id` of one of `teams`. */

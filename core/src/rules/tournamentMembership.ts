@@ -18,11 +18,3 @@ export function findUserTeam(
     teams.find((team) => team.playerIds.includes(userId)) ?? teams.find((team) => team.captainId === userId)
   );
 }
-
-/** Returns whether a captain may register after the draw, to take over a withdrawn team or one added by name. */
-export function acceptsReplacementTeams({
-  status,
-  teams,
-}: Pick<TournamentDetail, 'status' | 'teams'>): boolean {
-  return status === 'running' && teams.some((team) => team.teamId === null || team.status === 'withdrawn');
-}

@@ -70,7 +70,12 @@ export async function createTestTeam(server: TestServer, options: TestTeamOption
       statusChangedAt: server.clock.now(),
     });
   }
-  return { team: await getTeam(server.context, teamId), invite: await getTeamInvite(server.context, { userId: captain.id, teamId }), captain, members };
+  return {
+    team: await getTeam(server.context, teamId),
+    invite: await getTeamInvite(server.context, { userId: captain.id, teamId }),
+    captain,
+    members,
+  };
 }
 
 function getPlayingRole(sport: Sport, memberIndex: number): TeamRole {

@@ -12,7 +12,10 @@ import { approveRegistration } from '@cinque/server/modules/tournaments/decideRe
 import { addNamedTeams } from '@cinque/server/modules/tournaments/namedTeams';
 import { registerTeam } from '@cinque/server/modules/tournaments/registerTeam';
 import { getTournamentDetail } from '@cinque/server/modules/tournaments/tournamentDetail';
-import { openRegistration } from '@cinque/server/modules/tournaments/tournamentLifecycle';
+import {
+  openRegistration,
+  setReplacementRegistration,
+} from '@cinque/server/modules/tournaments/tournamentLifecycle';
 import { insertOrganizer } from '@cinque/server/modules/tournaments/tournamentQueries';
 import { addDays } from 'date-fns/addDays';
 import { startOfHour } from 'date-fns/startOfHour';
@@ -150,4 +153,18 @@ export async function createTestRegistration(
     teamId: testTeam.team.id,
   });
   return { ...testTeam, registrationId };
+}
+
+/** Reopens registration of a drawn tournament for replacements, and leaves a new team's registration pending. */
+export async function createReplacementRegistration(
+  server: TestServer,
+  { tournament, organizer }: Pick<TestTournament, 'tournament' | 'organizer'>,
+  teamOptions?: Parameters<typeof createTestTeam>[1],
+): Promise<TestRegistration> {
+  await setReplacementRegistration(server.context, {
+    userId: organizer.id,
+    tournamentId: tournament.id,
+    isOpen: true,
+  });
+  return createTestRegistration(server, tournament, teamOptions);
 }

@@ -5,6 +5,7 @@ import { useSession } from '../../hooks/session/useSession';
 import { NextResultsSection } from '../competition/NextResults';
 import { DrawRow } from '../draw/DrawRow';
 import { CloseTournamentRow } from '../mvp/CloseTournament';
+import { ReplacementsCard } from '../registrations/ReplacementsCard';
 import { DelayRow, TimetableRow } from '../timetable/TimetableRows';
 import { ListCard } from '../ui/Card';
 import { ScrollBody } from '../ui/ScrollBody';
@@ -35,6 +36,7 @@ export function ConsoleContent({ tournament }: { tournament: TournamentDetail })
           <OrganizersRow tournament={tournament} />
           {status === 'running' && <CloseTournamentRow tournament={tournament} />}
         </ListCard>
+        {status === 'running' && <ReplacementsCard tournament={tournament} />}
       </ScrollBody>
       <NextStepFooter tournament={tournament} />
     </>

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useSession } from '../../hooks/session/useSession';
 import { getDisplayName } from '../../utils/text';
-import { joinNames } from '../../utils/tournamentTexts';
+import { describeRulebook, joinNames } from '../../utils/tournamentTexts';
 import { Icon } from '../ui/Icon';
 import { ListRow } from '../ui/ListRow';
 
@@ -26,7 +26,7 @@ export function RulebookRow({ tournament }: { tournament: TournamentDetail }): R
   return (
     <ListRow
       title={t('rulebook.title')}
-      subtitle={tournament.rulebook?.fileName ?? t('rulebook.none')}
+      subtitle={tournament.rulebook ? describeRulebook(tournament.rulebook) : t('rulebook.none')}
       leading={<Icon name="document-text-outline" color="foreground-muted" />}
       onPress={() => router.push(`/tournaments/${tournament.id}/rulebook`)}
     />

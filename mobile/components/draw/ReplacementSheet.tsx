@@ -13,6 +13,7 @@ import { useRegistrations } from '../../hooks/tournaments/useRegistrations';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
 import { describeError } from '../../locales/errorTexts';
 import { ClearedResultsDialog } from '../competition/ClearedResults';
+import { ReplacementsCard } from '../registrations/ReplacementsCard';
 import { Button } from '../ui/Button';
 import { ListCard } from '../ui/Card';
 import { CheckRow } from '../ui/CheckRow';
@@ -99,9 +100,10 @@ function PendingTeams({ tournament, selectedId, onSelect }: PendingTeamsProps): 
         const pendingTeams = registrations.filter((registration) => registration.status === 'pending');
         if (pendingTeams.length === 0) {
           return (
-            <Text variant="meta">
-              {t('draw.replacement.noneRegistered', { code: tournament.invite.code })}
-            </Text>
+            <>
+              <Text variant="meta">{t('draw.replacement.noneRegistered')}</Text>
+              <ReplacementsCard tournament={tournament} />
+            </>
           );
         }
         return (

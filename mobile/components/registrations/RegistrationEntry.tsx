@@ -1,4 +1,4 @@
-import { acceptsReplacementTeams, isOrganizer, type Registration, type TournamentDetail } from '@cinque/core';
+import { isOrganizer, type Registration, type TournamentDetail } from '@cinque/core';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -19,8 +19,11 @@ function useOwnRegistrations(tournament: TournamentDetail): Registration[] | und
   );
 }
 
+/** After the draw, lists only the user's teams that are outside it. */
 export function OwnRegistrations({ tournament }: { tournament: TournamentDetail }): ReactNode {
-  const registrations = useOwnRegistrations(tournament) ?? [];
+  const registrations = (useOwnRegistrations(tournament) ?? []).filter(
+    ({ status }) => tournament.status === 'registration' || status === 'pending' || status === 'refused',
+  );
   if (registrations.length === 0) {
     return null;
   }
@@ -40,26 +43,40 @@ export function OwnRegistrations({ tournament }: { tournament: TournamentDetail 
 }
 
 /** Offers Register to anyone whose team is not entered yet. */
-export function RegisterFooter({ tournament }: { tournament: TournamentDetail }): ReactNode {
+export function RegistrationOffer({ tournament }: { tournament: TournamentDetail }): ReactNode {
   const { t } = useTranslation();
   const { userId } = useSession();
   const { phase } = useTournamentProgress(tournament);
   const hasNoTeamEntered = useOwnRegistrations(tournament)?.every(({ status }) => status === 'refused');
-  const isForOrganizer = isOrganizer(tournament, userId);
-  if (!hasNoTeamEntered || (phase !== 'open' && isForOrganizer)) {
+  const isOpen = phase === 'open' || tournament.acceptsReplacements;
+  if (!hasNoTeamEntered || (!isOpen && isOrganizer(tournament, userId))) {
     return null;
   }
+  return <RegisterFooter tournament={tournament} label={t('registrations.register')} />;
+}
 
-  const isReplacement = acceptsReplacementTeams(tournament);
-  const note = isReplacement
-    ? t('registrations.replacementHint')
-    : t(`tournamentPhases.${phase}.description`);
+/** Opens the registration form. While registration is closed, it is disabled and gives the reason. */
+export function RegisterFooter({
+  tournament,
+  label,
+}: {
+  tournament: TournamentDetail;
+  label: string;
+}): ReactNode {
+  const { t } = useTranslation();
+  const { userId } = useSession();
+  const { phase } = useTournamentProgress(tournament);
+  const { acceptsReplacements } = tournament;
+  const note = t(
+    acceptsReplacements ? 'registrations.replacementHint' : `tournamentPhases.${phase}.description`,
+  );
+
   return (
     <Footer note={phase === 'open' ? undefined : note}>
       <Button
-        variant={isForOrganizer || isReplacement ? 'secondary' : 'primary'}
-        label={t('registrations.register')}
-        isDisabled={phase !== 'open' && !isReplacement}
+        variant={isOrganizer(tournament, userId) ? 'secondary' : 'primary'}
+        label={label}
+        isDisabled={phase !== 'open' && !acceptsReplacements}
         onPress={() => router.push(`/tournaments/${tournament.id}/register`)}
       />
     </Footer>

@@ -16,6 +16,7 @@ import { ScrollBody } from '../ui/ScrollBody';
 import { Skeleton } from '../ui/Skeleton';
 import { EditSquadSheet } from './EditSquadSheet';
 import { RegistrationDecision } from './RegistrationDecision';
+import { RegisterFooter } from './RegistrationEntry';
 import { REGISTRATION_TONES, type RegistrationProps } from './RegistrationRow';
 import { SquadSection } from './SquadSection';
 
@@ -97,21 +98,17 @@ function SquadFooter(props: RegistrationProps): ReactNode {
   if (captainId !== userId || teamId === null || status === 'withdrawn') {
     return null;
   }
+  if (status === 'refused') {
+    return <RegisterFooter tournament={tournament} label={t('registrations.registerAgain')} />;
+  }
   return (
     <Footer>
-      {status === 'refused' ? (
-        <Button
-          label={t('registrations.registerAgain')}
-          onPress={() => router.push(`/tournaments/${tournament.id}/register`)}
-        />
-      ) : (
-        <Button
-          variant="secondary"
-          icon="create-outline"
-          label={t('registrations.editSquad')}
-          onPress={editSheet.open}
-        />
-      )}
+      <Button
+        variant="secondary"
+        icon="create-outline"
+        label={t('registrations.editSquad')}
+        onPress={editSheet.open}
+      />
       <EditSquadSheet {...props} {...editSheet.props} teamId={teamId} />
     </Footer>
   );

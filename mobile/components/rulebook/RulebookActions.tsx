@@ -18,7 +18,9 @@ export function RulebookUploadFooter({ tournament }: { tournament: TournamentDet
   const { t } = useTranslation();
   const { pdfPicker } = useAdapters();
   const setRulebook = useSetRulebook(tournament.id);
-  const upload = useUpload('rulebook', (key, file) => setRulebook.mutate({ key, fileName: file.name }));
+  const upload = useUpload('rulebook', (key, file) =>
+    setRulebook.mutate({ key, fileName: file.name, pageCount: null }),
+  );
   const picking = useMutation({
     mutationFn: pdfPicker.pickPdf,
     onSuccess: (file) => file && upload.start(file),

@@ -1,8 +1,10 @@
+import type { Rulebook } from '@cinque/core';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { useSession } from '../../hooks/session/useSession';
+import { useSetRulebook } from '../../hooks/tournaments/useTournaments';
 import { getMediaSource } from '../../services/media';
 import { Button } from '../ui/Button';
 import { EmptyState } from '../ui/EmptyState';
@@ -10,12 +12,27 @@ import { ScrollBody } from '../ui/ScrollBody';
 import { Spinner } from '../ui/Spinner';
 import { Text } from '../ui/Text';
 
-export function RulebookViewer({ mediaKey }: { mediaKey: string }): ReactNode {
+interface RulebookViewerProps {
+  tournamentId: string;
+  rulebook: Rulebook;
+  canEdit: boolean;
+}
+
+export function RulebookViewer({ tournamentId, rulebook, canEdit }: RulebookViewerProps): ReactNode {
   const { t } = useTranslation();
   const services = useSession();
   const { PdfView } = services.adapters.pdfViewer;
   const [position, setPosition] = useState<{ pageNumber: number; pageCount: number } | null>(null);
   const [hasFailed, setHasFailed] = useState(false);
+  const setRulebook = useSetRulebook(tournamentId);
+
+  function handlePageChange(pageNumber: number, pageCount: number): void {
+    // Only the viewer knows the page count, so an organizer's first view of a new file stores it.
+    if (canEdit && position === null && rulebook.pageCount === null) {
+      setRulebook.mutate({ ...rulebook, pageCount });
+    }
+    setPosition({ pageNumber, pageCount });
+  }
 
   if (hasFailed) {
     return (
@@ -34,9 +51,9 @@ export function RulebookViewer({ mediaKey }: { mediaKey: string }): ReactNode {
   return (
     <View className="flex-1">
       <PdfView
-        source={getMediaSource(services, mediaKey)}
+        source={getMediaSource(services, rulebook.key)}
         loadingIndicator={<Spinner />}
-        onPageChange={(pageNumber, pageCount) => setPosition({ pageNumber, pageCount })}
+        onPageChange={handlePageChange}
         onError={() => setHasFailed(true)}
       />
       {position && (

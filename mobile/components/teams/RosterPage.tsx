@@ -40,7 +40,10 @@ function MemberRoster({ team }: { team: TeamDetail }): ReactNode {
     <>
       <ScrollBody onRefresh={() => queryClient.refetchQueries({ type: 'active' })}>
         {userId === team.captainId && <JoinRequestsSection team={team} query={requestsQuery} />}
-        <RosterSection team={team} action={invite && { label: t('teams.invite'), onPress: inviteSheet.open }} />
+        <RosterSection
+          team={team}
+          action={invite && { label: t('teams.invite'), onPress: inviteSheet.open }}
+        />
         {invite && <InviteCodeCard invite={invite} summary={summary} />}
         {isLoadingError && (
           <Notice
@@ -51,11 +54,21 @@ function MemberRoster({ team }: { team: TeamDetail }): ReactNode {
         )}
       </ScrollBody>
       {invite && (
-        <InviteSheet {...inviteSheet.props} targetType="team" targetId={team.id} invite={invite} summary={summary} />
+        <InviteSheet
+          {...inviteSheet.props}
+          targetType="team"
+          targetId={team.id}
+          invite={invite}
+          summary={summary}
+        />
       )}
       {invite && team.members.length === 1 && !requestsQuery.data?.length && (
         <Footer note={t('teams.inviteHint')}>
-          <Button icon="share-outline" label={t('invites.share')} onPress={() => shareInvite(invite, summary)} />
+          <Button
+            icon="share-outline"
+            label={t('invites.share')}
+            onPress={() => shareInvite(invite, summary)}
+          />
         </Footer>
       )}
     </>
@@ -76,7 +89,13 @@ function VisitorRoster({ team }: { team: TeamDetail }): ReactNode {
   );
 }
 
-function JoinRequestsSection({ team, query }: { team: TeamDetail; query: UseQueryResult<JoinRequest[]> }): ReactNode {
+function JoinRequestsSection({
+  team,
+  query,
+}: {
+  team: TeamDetail;
+  query: UseQueryResult<JoinRequest[]>;
+}): ReactNode {
   const { t } = useTranslation();
   const requests = query.data ?? [];
   if (query.isLoadingError) {

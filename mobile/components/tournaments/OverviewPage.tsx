@@ -20,7 +20,7 @@ import { InvitePlayersCard } from '../invitations/InvitePlayersCard';
 import { InviteCodeCard } from '../invites/InviteCodeCard';
 import { TournamentHonours } from '../mvp/TournamentHonours';
 import { VenueCard } from '../places/VenueCard';
-import { OwnRegistrations, RegisterFooter } from '../registrations/RegistrationEntry';
+import { OwnRegistrations, RegistrationOffer } from '../registrations/RegistrationEntry';
 import { TopScorersSection } from '../scorers/TopScorers';
 import { Avatar } from '../ui/Avatar';
 import { Card, ListCard } from '../ui/Card';
@@ -39,7 +39,7 @@ export function OverviewPage({ tournament }: { tournament: TournamentDetail }): 
   const { t } = useTranslation();
   const { userId } = useSession();
   const { refetch } = useTournament(tournament.id);
-  const isRegistering = tournament.status === 'registration';
+  const isRegistering = tournament.status === 'registration' || tournament.acceptsReplacements;
   const canInvite =
     isOrganizer(tournament, userId) || findUserTeam(tournament, userId)?.playerIds.includes(userId);
 
@@ -79,7 +79,7 @@ export function OverviewPage({ tournament }: { tournament: TournamentDetail }): 
           </ListCard>
         </Section>
       </ScrollBody>
-      {isRegistering && !isOrganizer(tournament, userId) && <RegisterFooter tournament={tournament} />}
+      {isRegistering && !isOrganizer(tournament, userId) && <RegistrationOffer tournament={tournament} />}
     </>
   );
 }
@@ -87,7 +87,7 @@ export function OverviewPage({ tournament }: { tournament: TournamentDetail }): 
 function ConsoleLink({ tournament }: { tournament: TournamentDetail }): ReactNode {
   const { t } = useTranslation();
   const { step } = useTournamentProgress(tournament);
-  const pendingCount = tournament.status === 'registration' ? tournament.pendingRegistrationCount : 0;
+  const pendingCount = step === null ? 0 : tournament.pendingRegistrationCount;
 
   return (
     <ListCard>

@@ -1,5 +1,4 @@
 import {
-  acceptsReplacementTeams,
   findUserTeam,
   isOrganizer,
   PRE_DRAW_STATUSES,
@@ -16,7 +15,7 @@ import { useTournament } from '../../hooks/tournaments/useTournaments';
 import { useDisclosure } from '../../hooks/useDisclosure';
 import { joinFacts } from '../../utils/text';
 import { NamedTeamsSheet } from '../registrations/NamedTeamsSheet';
-import { OwnRegistrations, RegisterFooter } from '../registrations/RegistrationEntry';
+import { OwnRegistrations, RegistrationOffer } from '../registrations/RegistrationEntry';
 import { Badge } from '../ui/Badge';
 import { CardSegment } from '../ui/Card';
 import { Crest } from '../ui/Crest';
@@ -32,7 +31,7 @@ export function TeamsPage({ tournament }: { tournament: TournamentDetail }): Rea
   const namedTeamsSheet = useDisclosure();
   const { teams, maxTeams, status } = tournament;
   const isBeforeDraw = PRE_DRAW_STATUSES.includes(status);
-  const hasRegistration = status === 'registration' || acceptsReplacementTeams(tournament);
+  const hasRegistration = status === 'registration' || tournament.acceptsReplacements;
   const canAddNamedTeams = isBeforeDraw && !tournament.isOfficial && isOrganizer(tournament, userId);
   const emptyMessage = canAddNamedTeams ? t('registrations.emptyForOrganizer') : t('registrations.empty');
 
@@ -44,7 +43,9 @@ export function TeamsPage({ tournament }: { tournament: TournamentDetail }): Rea
         onRefresh={refetch}
         ListHeaderComponent={
           <>
-            {hasRegistration && <OwnRegistrations tournament={tournament} />}
+            {(status === 'registration' || status === 'running') && (
+              <OwnRegistrations tournament={tournament} />
+            )}
             <Section
               title={t('tournamentTabs.teams')}
               detail={
@@ -71,7 +72,7 @@ export function TeamsPage({ tournament }: { tournament: TournamentDetail }): Rea
           </CardSegment>
         )}
       />
-      {hasRegistration && <RegisterFooter tournament={tournament} />}
+      {hasRegistration && <RegistrationOffer tournament={tournament} />}
       <NamedTeamsSheet {...namedTeamsSheet.props} tournament={tournament} />
     </>
   );

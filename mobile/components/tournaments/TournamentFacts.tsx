@@ -13,6 +13,7 @@ import { useNow } from '../../hooks/useNow';
 import { formatDateTime, formatRelativeDate, formatTimeZoneNote } from '../../utils/dates';
 import { describeFormatPlan } from '../../utils/formatPlanText';
 import { joinFacts } from '../../utils/text';
+import { describeRulebook } from '../../utils/tournamentTexts';
 import { ListCard } from '../ui/Card';
 import { Icon } from '../ui/Icon';
 import { ListRow } from '../ui/ListRow';
@@ -61,7 +62,7 @@ export function TournamentFacts({ tournament }: { tournament: TournamentDetail }
       {rulebook && (
         <ListRow
           title={t('rulebook.title')}
-          subtitle={rulebook.fileName}
+          subtitle={describeRulebook(rulebook)}
           leading={<Icon name="document-text-outline" color="foreground-muted" />}
           onPress={() => router.push(`/tournaments/${id}/rulebook`)}
         />

@@ -28,6 +28,7 @@ export function useRegistrations({ id, version }: TournamentDetail): UseQueryRes
   return useApiQuery({
     queryKey: getRegistrationsQueryKey(id),
     queryFn: () => api.get<Registration[]>(`/tournaments/${id}/registrations`),
+    meta: { isPersisted: true },
   });
 }
 

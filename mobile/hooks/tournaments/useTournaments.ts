@@ -53,6 +53,11 @@ export function useOpenRegistration(tournamentId: string): ApiMutation<Tournamen
   return useTournamentMutation((api) => api.post(`/tournaments/${tournamentId}/registration-opening`));
 }
 
+export function useSetReplacementRegistration(tournamentId: string): ApiMutation<TournamentDetail, boolean> {
+  const path = `/tournaments/${tournamentId}/replacement-registration`;
+  return useTournamentMutation((api, isOpen) => (isOpen ? api.put(path) : api.delete(path)));
+}
+
 export function useCreateTournament(): ApiMutation<TournamentDetail, CreateTournamentRequest> {
   return useTournamentMutation((api, request) => api.post('/tournaments', request));
 }

@@ -43,8 +43,7 @@ export const draw = {
     title: 'Replace {{team}}',
     hint: 'The new team takes over the matches and results. {{team}} leaves the tournament.',
     registered: 'A team that registered',
-    noneRegistered:
-      'No team is waiting. A captain can register with the code {{code}} to take over a withdrawn team or one added by name.',
+    noneRegistered: 'No team is waiting.',
     name: 'Or a new team name',
   },
 };

@@ -47,7 +47,10 @@ export const registrations = {
   reminded_other: 'Reminder sent to {{count}} players',
   viewTeam: 'View team',
   withdrawAfterDraw: 'After the draw, ask an organizer.',
-  replacementHint: 'Your team can take over a spot entered by name or left free.',
+  acceptReplacements: 'Accept replacement teams',
+  acceptReplacementsHint:
+    'Reopens registration, so a captain can take over from a team that withdrew or was added by name.',
+  replacementHint: 'The organizers are accepting replacement teams.',
   replaceTeam: 'Give a spot',
   withdraw: 'Withdraw team',
   withdrawTitle: 'Withdraw {{name}}?',

@@ -157,6 +157,8 @@ export const rulebook = {
   remove: 'Remove rulebook',
   removeTitle: 'Remove the rulebook?',
   removeMessage: 'Teams can no longer read {{fileName}}.',
+  pageCount_one: '1 page',
+  pageCount_other: '{{count}} pages',
   page: 'Page {{pageNumber}} of {{pageCount}}',
   openFailed: "Couldn't open the rulebook",
   openFailedHint: 'Check your connection. If it still fails, the PDF may be damaged or need a password.',

@@ -44,8 +44,7 @@ export const draw = {
     title: 'Sostituisci {{team}}',
     hint: 'La nuova squadra eredita partite e risultati. {{team}} lascia il torneo.',
     registered: 'Una squadra iscritta',
-    noneRegistered:
-      'Nessuna squadra in attesa. Un capitano può iscriversi con il codice {{code}} per subentrare a una squadra ritirata o aggiunta per nome.',
+    noneRegistered: 'Nessuna squadra in attesa.',
     name: 'Oppure un nuovo nome',
   },
 };

@@ -9,7 +9,7 @@ export const registrations = {
   emptyTitle: 'Ancora nessuna squadra',
   empty: 'Le squadre approvate compaiono qui.',
   emptyForOrganizer: 'Aggiungi le squadre per nome, o lascia che i capitani si iscrivano con il codice.',
-  noTeamTitle: 'Solo un capitano può iscrivere',
+  noTeamTitle: 'Solo il capitano può iscrivere la squadra',
   noTeamMessage:
     "Non sei capitano di una squadra di {{sport}}. Manda l'invito al tuo capitano, o crea la tua squadra.",
   createTeam: 'Crea una squadra',
@@ -47,7 +47,10 @@ export const registrations = {
   reminded_other: 'Sollecito inviato a {{count}} giocatori',
   viewTeam: 'Vai alla squadra',
   withdrawAfterDraw: 'Dopo il sorteggio, chiedi a un organizzatore.',
-  replacementHint: 'La tua squadra può subentrare a una inserita per nome o ritirata.',
+  acceptReplacements: 'Accetta subentri',
+  acceptReplacementsHint:
+    'Riapre le iscrizioni: una squadra può subentrare a una ritirata o aggiunta per nome.',
+  replacementHint: 'Gli organizzatori accettano squadre subentranti.',
   replaceTeam: 'Fai subentrare',
   withdraw: 'Ritira la squadra',
   withdrawTitle: 'Ritirare {{name}}?',

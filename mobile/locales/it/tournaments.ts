@@ -160,6 +160,8 @@ export const rulebook = {
   remove: 'Rimuovi il regolamento',
   removeTitle: 'Rimuovere il regolamento?',
   removeMessage: 'Le squadre non potranno più leggere {{fileName}}.',
+  pageCount_one: '1 pagina',
+  pageCount_other: '{{count}} pagine',
   page: 'Pagina {{pageNumber}} di {{pageCount}}',
   openFailed: 'Impossibile aprire il regolamento',
   openFailedHint:

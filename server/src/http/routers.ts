@@ -34,7 +34,10 @@ import { createScorerRouter } from '../modules/scorers/scorerRoutes';
 import { createServiceInfoPublicRouter } from '../modules/serviceInfo/serviceInfoRoutes';
 import { createTeamRouter, createJoinRequestRouter, createRosterRouter } from '../modules/teams/teamRoutes';
 import { createTimetableRouter } from '../modules/timetables/timetableRoutes';
-import { createRegistrationRouter } from '../modules/tournaments/registrationRoutes';
+import {
+  createRegistrationRouter,
+  createReplacementRegistrationRouter,
+} from '../modules/tournaments/registrationRoutes';
 import { createTournamentRouter, createOrganizerRouter } from '../modules/tournaments/tournamentRoutes';
 import { createUserSessionRouter } from '../modules/users/userRoutes';
 import { createVenueRouter } from '../modules/venues/venueRoutes';
@@ -95,6 +98,7 @@ export const profileRouterFactories: RouterFactory[] = [
   createRosterRouter,
   createTimetableRouter,
   createRegistrationRouter,
+  createReplacementRegistrationRouter,
   createTournamentRouter,
   createOrganizerRouter,
   createVenueRouter,

@@ -23,9 +23,11 @@ export async function up(database: Kysely<unknown>): Promise<void> {
       venue_id uuid NOT NULL REFERENCES venues,
       rulebook_key uuid UNIQUE REFERENCES media_files ON DELETE SET NULL,
       rulebook_file_name text,
+      rulebook_page_count integer CHECK (rulebook_page_count >= 1),
       invite_code text NOT NULL REFERENCES invite_codes,
       status text NOT NULL DEFAULT 'draft'
         CHECK (status IN ('draft', 'registration', 'running', 'finished', 'cancelled')),
+      accepts_replacements boolean NOT NULL DEFAULT false,
       are_standings_published boolean NOT NULL DEFAULT false,
       finished_at timestamptz,
       champion_id uuid,

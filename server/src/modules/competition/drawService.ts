@@ -113,7 +113,7 @@ export function undoDraw(context: ServiceContext, action: TournamentAction): Pro
 
     await replaceCompetition(transaction, tournamentId, EMPTY_STATE);
     await saveSeeds(database, tournamentId, { plan: competition.plan, teamIds: [] });
-    await updateTournament(database, tournamentId, { status: 'registration' });
+    await updateTournament(database, tournamentId, { status: 'registration', acceptsReplacements: false });
     return publishTournamentUpdate(transaction, tournamentId);
   });
 }

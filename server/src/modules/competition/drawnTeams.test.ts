@@ -1,5 +1,9 @@
 import { buildResultRequest, createDrawnTournament } from '@cinque/dev/testing/factories/competition';
-import { createTestRegistration, createTestTournament } from '@cinque/dev/testing/factories/tournaments';
+import {
+  createReplacementRegistration,
+  createTestRegistration,
+  createTestTournament,
+} from '@cinque/dev/testing/factories/tournaments';
 import { setUpTestServer } from '@cinque/dev/testing/setUpTestServer';
 import { describe, expect, it } from 'vitest';
 
@@ -102,8 +106,8 @@ describe('POST /tournaments/:id/withdrawals', () => {
 
 describe('POST /tournaments/:id/replacements', () => {
   it('lets a team that registers after the draw take over the results of a name-only team', async () => {
-    const { tournament, replaceTeam, getTableRows } = await createStartedGroup();
-    const { registrationId } = await createTestRegistration(server, tournament);
+    const { replaceTeam, getTableRows, ...drawn } = await createStartedGroup();
+    const { registrationId } = await createReplacementRegistration(server, drawn);
 
     const response = await replaceTeam('A', { registrationId });
 

@@ -20,7 +20,10 @@ export async function getTeam(context: ServiceContext, teamId: string): Promise<
 }
 
 /** Any user may view a team, so its code is not part of the record: only active members read it. */
-export async function getTeamInvite(context: ServiceContext, { userId, teamId }: TeamAction): Promise<Invite> {
+export async function getTeamInvite(
+  context: ServiceContext,
+  { userId, teamId }: TeamAction,
+): Promise<Invite> {
   const { inviteCode } = await getTeamRow(context.database, teamId);
   if ((await findMemberStatus(context.database, { teamId, userId })) !== 'active') {
     throw new ApiError(403, 'NOT_TEAM_MEMBER', `user ${userId} is not an active member of team ${teamId}`);

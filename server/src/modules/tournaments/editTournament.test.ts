@@ -118,6 +118,18 @@ describe('/tournaments/:id/rulebook', () => {
     expect((await created.organizer.api.get(`/media/${previousKey}`)).status).toBe(404);
   });
 
+  it('adds a page count to the current rulebook', async () => {
+    const created = await createTestTournament(server);
+    const rulebook = { key: await uploadRulebook(created), fileName: 'rules.pdf', pageCount: 4 };
+
+    const response = await created.organizer.api.put(
+      `/tournaments/${created.tournament.id}/rulebook`,
+      rulebook,
+    );
+
+    expect(response.data.rulebook).toEqual(rulebook);
+  });
+
   it('removes the rulebook', async () => {
     const created = await createTestTournament(server);
     await uploadRulebook(created);

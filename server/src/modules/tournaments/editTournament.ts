@@ -93,6 +93,7 @@ export function setRulebook(
     await updateTournament(transaction.database, tournamentId, {
       rulebookKey: key,
       rulebookFileName: rulebook?.fileName ?? null,
+      rulebookPageCount: rulebook?.pageCount ?? null,
     });
     return publishTournamentUpdate(transaction, tournamentId);
   });

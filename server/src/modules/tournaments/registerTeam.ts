@@ -1,4 +1,4 @@
-import { acceptsReplacementTeams, type RegisterTeamRequest, type TournamentDetail } from '@cinque/core';
+import type { RegisterTeamRequest, TournamentDetail } from '@cinque/core';
 
 import { ApiError } from '../../apiError';
 import type { ServiceContext } from '../../context';
@@ -8,7 +8,12 @@ import { ACTIVE_REGISTRATION_STATUSES, assertBelowMaxTeams } from './registratio
 import { listRegistrationRows } from './registrationQueries';
 import { assertSquadAllowed, lockRosterAsCaptain } from './squadChecks';
 import { replaceSquad, type TeamWithRoster, updateDocumentConsent } from './squadQueries';
-import { assertCanViewTournament, assertTournamentStatus, type TournamentAction } from './tournamentAccess';
+import {
+  acceptsReplacements,
+  assertCanViewTournament,
+  assertTournamentStatus,
+  type TournamentAction,
+} from './tournamentAccess';
 import { getTournamentDetail, publishTournamentUpdate } from './tournamentDetail';
 import { listOrganizerIds, lockTournament, type TournamentRow } from './tournamentQueries';
 
@@ -79,7 +84,8 @@ async function assertRegistrationOpen(
   transaction: TransactionContext,
   tournament: TournamentRow,
 ): Promise<void> {
-  if (acceptsReplacementTeams(await getTournamentDetail(transaction, tournament.id))) {
+  // A replacement takes over a seed, so it never raises the team count.
+  if (acceptsReplacements(tournament)) {
     return;
   }
   assertTournamentStatus(tournament, ['registration']);

@@ -12,6 +12,7 @@ import { approveRegistration, refuseRegistration } from './decideRegistration';
 import { addNamedTeams, renameNamedTeam } from './namedTeams';
 import { registerTeam } from './registerTeam';
 import { listRegistrations } from './registrationDetail';
+import { setReplacementRegistration } from './tournamentLifecycle';
 import { parseRegistrationAction, parseTournamentAction } from './tournamentParams';
 import { updateSquad } from './updateSquad';
 import { withdrawRegistration } from './withdrawRegistration';
@@ -59,6 +60,22 @@ export function createRegistrationRouter(context: ServiceContext): Router {
   router.put('/tournaments/:id/registrations/:registrationId/name', async (request, response) => {
     const body = renameNamedTeamSchema.parse(request.body);
     response.json(await renameNamedTeam(context, { ...body, ...parseRegistrationAction(request, response) }));
+  });
+
+  return router;
+}
+
+export function createReplacementRegistrationRouter(context: ServiceContext): Router {
+  const router = Router();
+
+  router.put('/tournaments/:id/replacement-registration', async (request, response) => {
+    const action = parseTournamentAction(request, response);
+    response.json(await setReplacementRegistration(context, { ...action, isOpen: true }));
+  });
+
+  router.delete('/tournaments/:id/replacement-registration', async (request, response) => {
+    const action = parseTournamentAction(request, response);
+    response.json(await setReplacementRegistration(context, { ...action, isOpen: false }));
   });
 
   return router;

@@ -82,6 +82,8 @@ describe('organizer routes', async () => {
   it.each([
     ['edit', 'put', ''],
     ['open registration', 'post', '/registration-opening'],
+    ['accept replacements', 'put', '/replacement-registration'],
+    ['stop accepting replacements', 'delete', '/replacement-registration'],
     ['cancel', 'post', '/cancellation'],
     ['replace the code', 'post', '/invite-code'],
     ['set the rulebook', 'put', '/rulebook'],

@@ -120,3 +120,7 @@ export function assertTournamentStatus(
     );
   }
 }
+
+export function acceptsReplacements(tournament: TournamentRow): boolean {
+  return tournament.status === 'running' && tournament.acceptsReplacements;
+}

@@ -10,7 +10,7 @@ import { buildInvite } from '../invites/inviteService';
 import { toUserSummary, USER_SUMMARY_COLUMNS } from '../users/userSummary';
 import { selectVenue } from '../venues/venueQueries';
 import { IS_EXISTING_TEAM, selectRegistrationCount } from './registrationQueries';
-import { assertCanViewTournament, type TournamentAction } from './tournamentAccess';
+import { acceptsReplacements, assertCanViewTournament, type TournamentAction } from './tournamentAccess';
 import { incrementTournamentVersion } from './tournamentQueries';
 
 export async function getTournament(
@@ -75,10 +75,13 @@ export async function getTournamentDetail(
     invite: buildInvite(context, row.inviteCode),
     publicPageUrl: hasPublicPage(row) ? `${context.config.PUBLIC_URL}/live/${row.id}` : null,
     rulebook:
-      row.rulebookKey === null ? null : { key: row.rulebookKey, fileName: row.rulebookFileName ?? '' },
+      row.rulebookKey === null
+        ? null
+        : { key: row.rulebookKey, fileName: row.rulebookFileName ?? '', pageCount: row.rulebookPageCount },
     organizers: row.organizers.map(toUserSummary),
     teams: row.teams,
     pendingRegistrationCount: row.pendingRegistrationCount,
+    acceptsReplacements: acceptsReplacements(row),
     areStandingsPublished: row.areStandingsPublished,
     finishedAt: row.finishedAt?.toISOString() ?? null,
     championId: row.championId,

@@ -24,6 +24,19 @@ export function openRegistration(
   });
 }
 
+/** Reopens registration after the draw, for teams that take over another's seed, or closes it again. */
+export function setReplacementRegistration(
+  context: ServiceContext,
+  input: TournamentAction & { isOpen: boolean },
+): Promise<TournamentDetail> {
+  return runInTransaction(context, async (transaction) => {
+    const tournament = await lockTournamentAsOrganizer(transaction.database, input);
+    assertTournamentStatus(tournament, ['running']);
+    await updateTournament(transaction.database, tournament.id, { acceptsReplacements: input.isOpen });
+    return publishTournamentUpdate(transaction, tournament.id);
+  });
+}
+
 /** Runs in the caller's transaction. */
 export async function cancelTournament(
   transaction: TransactionContext,

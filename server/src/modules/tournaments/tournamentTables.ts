@@ -7,8 +7,11 @@ export interface TournamentTables {
     registrationDeadline: Date;
     rulebookKey: string | null;
     rulebookFileName: string | null;
+    rulebookPageCount: number | null;
     inviteCode: string;
     status: Generated<TournamentStatus>;
+    /** Has an effect only while `status` is `running`. */
+    acceptsReplacements: Generated<boolean>;
     areStandingsPublished: Generated<boolean>;
     finishedAt: Date | null;
     /** A registration id. */

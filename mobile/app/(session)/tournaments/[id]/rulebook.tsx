@@ -27,7 +27,12 @@ export default function RulebookScreen(): ReactNode {
       {(tournament) => (
         <>
           {tournament.rulebook ? (
-            <RulebookViewer key={tournament.rulebook.key} mediaKey={tournament.rulebook.key} />
+            <RulebookViewer
+              key={tournament.rulebook.key}
+              tournamentId={tournament.id}
+              rulebook={tournament.rulebook}
+              canEdit={canEdit(tournament)}
+            />
           ) : (
             <ScrollBody>
               <EmptyState
