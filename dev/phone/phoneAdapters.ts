@@ -15,6 +15,7 @@ import { nativeToast } from '@cinque/mobile/adapters/native/nativeToast';
 
 import { fakeCrashReporter } from '../fakes/mobile/fakeCrashReporter';
 import { fakeMap } from '../fakes/mobile/fakeMap';
+import { fakeSocialSignIn } from '../fakes/mobile/fakeSocialSignIn';
 import { fakePhonePush } from './fakePhonePush';
 
 /** `nativeAdapters` is not reused, because it imports the native modules that this build does not link. */
@@ -36,4 +37,5 @@ export const phoneAdapters: DeviceAdapters = {
   crashReporter: fakeCrashReporter,
   map: fakeMap,
   push: fakePhonePush,
+  socialSignIn: fakeSocialSignIn,
 };

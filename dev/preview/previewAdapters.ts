@@ -2,6 +2,7 @@ import type { DeviceAdapters } from '@cinque/mobile/adapters/deviceAdapters';
 
 import { fakeCrashReporter } from '../fakes/mobile/fakeCrashReporter';
 import { fakeMap } from '../fakes/mobile/fakeMap';
+import { fakeSocialSignIn } from '../fakes/mobile/fakeSocialSignIn';
 import { fakeDateTimePicker } from './fakes/fakeDateTimePicker';
 import { fakeFileSharing } from './fakes/fakeFileSharing';
 import { fakeGeolocation } from './fakes/fakeGeolocation';
@@ -19,6 +20,7 @@ import { fakeToast } from './fakes/fakeToast';
 export const previewAdapters: DeviceAdapters = {
   crashReporter: fakeCrashReporter,
   map: fakeMap,
+  socialSignIn: fakeSocialSignIn,
   dateTimePicker: fakeDateTimePicker,
   fileSharing: fakeFileSharing,
   geolocation: fakeGeolocation,

@@ -11,6 +11,7 @@ import type { PdfPickerAdapter } from './pdfPicker';
 import type { PdfViewerAdapter } from './pdfViewer';
 import type { PushAdapter } from './push';
 import type { SecureStorageAdapter } from './secureStorage';
+import type { SocialSignInAdapter } from './socialSignIn';
 import type { SystemSettingsAdapter } from './systemSettings';
 import type { TextSharingAdapter } from './textSharing';
 import type { ToastAdapter } from './toast';
@@ -30,6 +31,7 @@ export interface DeviceAdapters {
   pdfViewer: PdfViewerAdapter;
   push: PushAdapter;
   secureStorage: SecureStorageAdapter;
+  socialSignIn: SocialSignInAdapter;
   systemSettings: SystemSettingsAdapter;
   textSharing: TextSharingAdapter;
   toast: ToastAdapter;

@@ -9,4 +9,6 @@ interface SharedFile {
 export interface FileSharingAdapter {
   /** Opens the share sheet with `file`. Rejects if its content cannot be downloaded. */
   shareFile: (file: SharedFile) => Promise<void>;
+  /** Deletes the copy that the last share left on the phone. */
+  deleteSharedFiles: () => void;
 }

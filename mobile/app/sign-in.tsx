@@ -2,8 +2,10 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { LegalConsent } from '../components/legal/LegalConsent';
 import { EmailForm } from '../components/session/EmailForm';
 import { SignInHero } from '../components/session/SignInHero';
+import { SocialSignInButtons } from '../components/session/SocialSignInButtons';
 import { Mark } from '../components/ui/Mark';
 import { Notice } from '../components/ui/Notice';
 import { ScrollBody } from '../components/ui/ScrollBody';
@@ -12,7 +14,7 @@ import { useSessionStore } from '../store/sessionStore';
 
 export default function SignInScreen(): ReactNode {
   const { t } = useTranslation();
-  const hasExpired = useSessionStore((state) => state.hasExpired);
+  const { hasExpired, isAccountDeleted } = useSessionStore();
 
   return (
     <ScrollBody layout="edgeToEdge">
@@ -29,7 +31,10 @@ export default function SignInScreen(): ReactNode {
           {t('signIn.tagline')}
         </Text>
         {hasExpired && <Notice tone="warning" message={t('signIn.sessionExpired')} />}
+        {isAccountDeleted && <Notice tone="success" message={t('accountDeletion.done')} />}
         <EmailForm />
+        <SocialSignInButtons />
+        <LegalConsent />
       </View>
     </ScrollBody>
   );

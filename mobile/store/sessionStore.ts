@@ -12,9 +12,11 @@ interface SessionState {
   session: Session | null;
   /** True if the server, and not the user, ended the last session. */
   hasExpired: boolean;
+  /** True if the last session ended with the deletion of its account on this phone. */
+  isAccountDeleted: boolean;
 }
 
-export const useSessionStore = create<SessionState>(() => ({ session: null, hasExpired: false }));
+export const useSessionStore = create<SessionState>(() => ({ session: null, hasExpired: false, isAccountDeleted: false }));
 
 export async function restoreSession(secureStorage: SecureStorageAdapter): Promise<void> {
   const json = await secureStorage.getItem(SESSION_STORAGE_KEY);
@@ -23,7 +25,7 @@ export async function restoreSession(secureStorage: SecureStorageAdapter): Promi
 
 export async function saveSession(secureStorage: SecureStorageAdapter, session: Session): Promise<void> {
   await secureStorage.setItem(SESSION_STORAGE_KEY, JSON.stringify(session));
-  useSessionStore.setState({ session, hasExpired: false });
+  useSessionStore.setState({ session, hasExpired: false, isAccountDeleted: false });
 }
 
 export async function clearSession(

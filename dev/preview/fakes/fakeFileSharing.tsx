@@ -6,11 +6,14 @@ import { Image } from 'react-native';
 
 import { showSystemSheet } from '../systemLayers';
 
+const sharedFileUrls: string[] = [];
+
 export const fakeFileSharing: FileSharingAdapter = {
   async shareFile({ name, mimeType, content }) {
     const blob =
       typeof content === 'string' ? new Blob([content], { type: mimeType }) : await downloadFile(content);
     const url = URL.createObjectURL(blob);
+    sharedFileUrls.push(url);
 
     await showSystemSheet<void>('Share', (onClose) => (
       <>
@@ -36,6 +39,7 @@ export const fakeFileSharing: FileSharingAdapter = {
       </>
     ));
   },
+  deleteSharedFiles: () => sharedFileUrls.splice(0).forEach((url) => URL.revokeObjectURL(url)),
 };
 
 async function downloadFile({ uri, headers }: { uri: string; headers: HeadersInit }): Promise<Blob> {

@@ -12,6 +12,7 @@ import { nativePdfPicker } from './nativePdfPicker';
 import { nativePdfViewer } from './nativePdfViewer';
 import { nativePush } from './nativePush';
 import { nativeSecureStorage } from './nativeSecureStorage';
+import { nativeSocialSignIn } from './nativeSocialSignIn';
 import { nativeSystemSettings } from './nativeSystemSettings';
 import { nativeTextSharing } from './nativeTextSharing';
 import { nativeToast } from './nativeToast';
@@ -30,6 +31,7 @@ export const nativeAdapters: DeviceAdapters = {
   pdfViewer: nativePdfViewer,
   push: nativePush,
   secureStorage: nativeSecureStorage,
+  socialSignIn: nativeSocialSignIn,
   systemSettings: nativeSystemSettings,
   textSharing: nativeTextSharing,
   toast: nativeToast,

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { useSaveProfile } from '../../hooks/account/useAccount';
+import { PROFILE_DRAFT_KEY, useSaveProfile } from '../../hooks/account/useAccount';
 import { useUpload } from '../../hooks/media/useUpload';
 import { useDraftForm } from '../../hooks/useDraftForm';
 import { CityField } from '../places/CityField';
@@ -28,7 +28,7 @@ export function ProfileForm({ account, submitLabel, onSaved }: ProfileFormProps)
   const { t } = useTranslation();
   const saveProfile = useSaveProfile();
   const form = useDraftForm({
-    draftKey: 'profile',
+    draftKey: PROFILE_DRAFT_KEY,
     schema: formSchema,
     defaultValues: {
       displayName: account.displayName,

@@ -2,13 +2,14 @@ import { ACTIVE_TOURNAMENT_STATUSES, type TournamentDetail } from '@cinque/core'
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useCancelTournament, useReplaceTournamentCode } from '../../hooks/tournaments/useTournaments';
+import { useReplaceTournamentCode } from '../../hooks/tournaments/useTournaments';
 import { useAdapters } from '../../hooks/useAdapters';
 import { useDisclosure } from '../../hooks/useDisclosure';
 import { EditTournamentSheet } from '../tournamentForm/EditTournamentSheet';
 import { ActionSheet } from '../ui/ActionSheet';
 import { ConfirmDialog } from '../ui/ConfirmDialog';
 import { IconButton } from '../ui/IconButton';
+import { CancelTournamentDialog } from './CancelTournamentDialog';
 
 export function ConsoleMenu({ tournament }: { tournament: TournamentDetail }): ReactNode {
   const { t } = useTranslation();
@@ -18,7 +19,6 @@ export function ConsoleMenu({ tournament }: { tournament: TournamentDetail }): R
   const codeDialog = useDisclosure();
   const cancelDialog = useDisclosure();
   const replaceCode = useReplaceTournamentCode(tournament.id);
-  const cancelTournament = useCancelTournament(tournament.id);
   if (!ACTIVE_TOURNAMENT_STATUSES.includes(tournament.status)) {
     return null;
   }
@@ -54,16 +54,7 @@ export function ConsoleMenu({ tournament }: { tournament: TournamentDetail }): R
         isLoading={replaceCode.isPending}
         onConfirm={() => replaceCode.mutate(undefined, { onSuccess: announceNewCode })}
       />
-      <ConfirmDialog
-        {...cancelDialog.props}
-        isDestructive
-        title={t('organizerConsole.cancelTitle', { name: tournament.name })}
-        message={t('organizerConsole.cancelMessage')}
-        confirmLabel={t('organizerConsole.cancel')}
-        cancelLabel={t('organizerConsole.keep')}
-        isLoading={cancelTournament.isPending}
-        onConfirm={cancelTournament.mutate}
-      />
+      <CancelTournamentDialog {...cancelDialog.props} tournament={tournament} />
     </>
   );
 }

@@ -6,8 +6,7 @@ import { useSession } from '../../hooks/session/useSession';
 import { useSignOut } from '../../hooks/session/useSignOut';
 import { useDisclosure } from '../../hooks/useDisclosure';
 import { ConfirmDialog } from '../ui/ConfirmDialog';
-import { Icon } from '../ui/Icon';
-import { ListRow } from '../ui/ListRow';
+import { SettingsRow } from './SettingsRow';
 
 export function SignOutRow(): ReactNode {
   const { t } = useTranslation();
@@ -17,9 +16,8 @@ export function SignOutRow(): ReactNode {
 
   return (
     <>
-      <ListRow
+      <SettingsRow icon="log-out-outline"
         title={t('settings.signOut')}
-        leading={<Icon name="log-out-outline" color="foreground-muted" />}
         trailing={null}
         onPress={dialog.open}
       />

@@ -10,6 +10,7 @@ import { type ApiMutation, useApiMutation } from '../useApiMutation';
 import { useApiQuery } from '../useApiQuery';
 
 const ACCOUNT_QUERY_KEY = ['account'];
+export const PROFILE_DRAFT_KEY = 'profile';
 
 export function useAccount(): UseQueryResult<Account> {
   const { api } = useSession();

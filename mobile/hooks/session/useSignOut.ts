@@ -18,9 +18,10 @@ export function useSignOut(): ApiMutation<void> {
   });
 }
 
-async function removeAccountFromPhone({ adapters, outbox, userId }: SessionServices): Promise<void> {
+export async function removeAccountFromPhone({ adapters, outbox, userId }: SessionServices): Promise<void> {
   outbox.store.setState({ entries: [] });
   adapters.localFiles.deleteStoredImages();
+  adapters.fileSharing.deleteSharedFiles();
   deleteUserDrafts(userId);
   deleteDiscoverState(userId);
   resetLeaderboardFilters();

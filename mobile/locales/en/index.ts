@@ -15,6 +15,7 @@ import { home } from './home';
 import { invitations, invitationErrors } from './invitations';
 import { invites, inviteErrors } from './invites';
 import { leaderboard } from './leaderboard';
+import { legal, credits } from './legal';
 import { matchForm, matchHost, matchConfirmations, matchSeries, matchCost, matchScore } from './matchHosting';
 import { matches, matchList, matchPlayers, matchWaitlist, matchErrors } from './matches';
 import { media, mediaErrors } from './media';
@@ -98,6 +99,8 @@ export const english = {
   invitations,
   invites,
   leaderboard,
+  legal,
+  credits,
   matchForm,
   matchHost,
   matchConfirmations,

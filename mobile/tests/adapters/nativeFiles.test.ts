@@ -62,6 +62,14 @@ describe('shareFile', () => {
     expect(await new File(shareAsync.mock.lastCall[0]).text()).toBe('{}');
   });
 
+  it('leaves a file that deleteSharedFiles deletes', async () => {
+    await nativeFileSharing.shareFile({ name: 'data.json', mimeType: 'application/json', content: '{}' });
+
+    nativeFileSharing.deleteSharedFiles();
+
+    expect(new File(shareAsync.mock.lastCall[0]).exists).toBe(false);
+  });
+
   it('downloads a remote file with its headers', async () => {
     const downloadFile = jest.spyOn(File, 'downloadFileAsync').mockResolvedValueOnce(undefined);
 

@@ -1,57 +1,48 @@
+import Constants from 'expo-constants';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
-import { AppearanceSettings } from '../../../components/settings/AppearanceSettings';
+import { AboutSection } from '../../../components/settings/AboutSection';
+import { PreferencesSection } from '../../../components/settings/PreferencesSection';
+import { PrivacySection } from '../../../components/settings/PrivacySection';
+import { SettingsHeader } from '../../../components/settings/SettingsHeader';
+import { SettingsRow } from '../../../components/settings/SettingsRow';
 import { SignOutRow } from '../../../components/settings/SignOutRow';
 import { ListCard } from '../../../components/ui/Card';
-import { Icon } from '../../../components/ui/Icon';
-import { ListRow } from '../../../components/ui/ListRow';
+import { Mark } from '../../../components/ui/Mark';
 import { Screen } from '../../../components/ui/Screen';
 import { ScrollBody } from '../../../components/ui/ScrollBody';
-import { useAccount } from '../../../hooks/account/useAccount';
+import { Section } from '../../../components/ui/Section';
+import { Text } from '../../../components/ui/Text';
+import { joinFacts } from '../../../utils/text';
 
 export default function SettingsScreen(): ReactNode {
   const { t } = useTranslation();
-  const { data: account } = useAccount();
 
   return (
     <Screen title={t('settings.title')}>
       <ScrollBody>
-        <ListCard>
-          <ListRow
-            title={t('profile.editTitle')}
-            subtitle={account?.email}
-            leading={<Icon name="person-outline" color="foreground-muted" />}
-            onPress={() => router.push('/settings/profile')}
-          />
-          <ListRow
-            title={t('documents.title')}
-            subtitle={t('documents.settingsHint')}
-            leading={<Icon name="id-card-outline" color="foreground-muted" />}
-            onPress={() => router.push('/settings/documents')}
-          />
-          <ListRow
-            title={t('notifications.title')}
-            leading={<Icon name="notifications-outline" color="foreground-muted" />}
-            onPress={() => router.push('/settings/notifications')}
-          />
-          <ListRow
-            title={t('calendar.title')}
-            subtitle={t('calendar.rowHint')}
-            leading={<Icon name="calendar-outline" color="foreground-muted" />}
-            onPress={() => router.push('/settings/calendar')}
-          />
-          <ListRow
-            title={t('safety.blockedUsers')}
-            leading={<Icon name="ban-outline" color="foreground-muted" />}
-            onPress={() => router.push('/settings/blocked-users')}
-          />
-        </ListCard>
-        <AppearanceSettings />
-        <ListCard>
-          <SignOutRow />
-        </ListCard>
+        <SettingsHeader />
+        <PreferencesSection />
+        <PrivacySection />
+        <AboutSection />
+        <Section title={t('settings.account')}>
+          <ListCard>
+            <SignOutRow />
+            <SettingsRow
+              icon="trash-outline"
+              title={t('accountDeletion.title')}
+              titleColor="danger-text"
+              onPress={() => router.push('/settings/delete-account')}
+            />
+          </ListCard>
+        </Section>
+        <View className="items-center gap-2 pt-4">
+          <Mark size={28} />
+          <Text variant="meta">{joinFacts('Cinque', Constants.expoConfig?.version)}</Text>
+        </View>
       </ScrollBody>
     </Screen>
   );

@@ -17,7 +17,7 @@ export const ENGLISH_DOCUMENTS: Record<LegalDocumentName, LegalDocument> = {
         heading: 'Who sees it',
         paragraphs: [
           'Other players see your profile, reputation and teams, and the public events you join. They never see your email or who gave a rating. Only a chat’s members read it; our moderators see what is reported.',
-          'The teams, results and awards of a public tournament are also on a web page that anyone can open.',
+          'The team names and results of a public tournament are also on a web page that anyone can open.',
         ],
       },
       {

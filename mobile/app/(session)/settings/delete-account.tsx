@@ -1,0 +1,55 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { BlockingTournamentCard } from '../../../components/accountDeletion/BlockingTournamentCard';
+import { DeletionEffects } from '../../../components/accountDeletion/DeletionEffects';
+import { DeletionFooter } from '../../../components/accountDeletion/DeletionFooter';
+import { SuccessionList } from '../../../components/accountDeletion/SuccessionList';
+import { ExportRow } from '../../../components/settings/ExportRow';
+import { ListCard } from '../../../components/ui/Card';
+import { QueryState } from '../../../components/ui/QueryState';
+import { Screen } from '../../../components/ui/Screen';
+import { ScrollBody } from '../../../components/ui/ScrollBody';
+import { Section } from '../../../components/ui/Section';
+import { Skeleton } from '../../../components/ui/Skeleton';
+import { Text } from '../../../components/ui/Text';
+import { useDeletionPreview } from '../../../hooks/account/useAccountData';
+
+export default function DeleteAccountScreen(): ReactNode {
+  const { t } = useTranslation();
+  const previewQuery = useDeletionPreview();
+  const refetchPreview = previewQuery.refetch;
+
+  return (
+    <Screen title={t('accountDeletion.title')}>
+      <QueryState query={previewQuery} skeleton={<Skeleton cardHeights={[80, 64]} rowCount={4} />}>
+        {(preview) => (
+          <>
+            <ScrollBody onRefresh={refetchPreview}>
+              <View className="gap-1 py-1">
+                <Text role="heading" variant="title">
+                  {t('accountDeletion.heading')}
+                </Text>
+                <Text color="foreground-secondary">{t('accountDeletion.introduction')}</Text>
+              </View>
+              <ListCard>
+                <ExportRow />
+              </ListCard>
+              {preview.blockingTournaments.length > 0 && (
+                <Section title={t('accountDeletion.blockedTitle')}>
+                  {preview.blockingTournaments.map((tournament) => (
+                    <BlockingTournamentCard key={tournament.id} {...tournament} onChange={refetchPreview} />
+                  ))}
+                </Section>
+              )}
+              <SuccessionList preview={preview} />
+              <DeletionEffects preview={preview} />
+            </ScrollBody>
+            <DeletionFooter blockingTournamentCount={preview.blockingTournaments.length} onRefusal={refetchPreview} />
+          </>
+        )}
+      </QueryState>
+    </Screen>
+  );
+}

@@ -1,0 +1,33 @@
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useOpenLink } from '../../hooks/chat/useLinks';
+import { useServiceInfo } from '../../hooks/useServiceInfo';
+import { ListCard } from '../ui/Card';
+import { Section } from '../ui/Section';
+import { SettingsRow } from './SettingsRow';
+
+export function AboutSection(): ReactNode {
+  const { t } = useTranslation();
+  const openLink = useOpenLink();
+  const supportEmail = useServiceInfo().data?.supportEmail;
+
+  return (
+    <Section title={t('settings.about')}>
+      <ListCard>
+        {supportEmail !== undefined && (
+          <SettingsRow
+            icon="help-buoy-outline"
+            title={t('settings.support')}
+            subtitle={supportEmail}
+            onPress={() => openLink(`mailto:${supportEmail}`)}
+          />
+        )}
+        <SettingsRow icon="shield-checkmark-outline" title={t('legal.privacy')} onPress={() => router.push('/privacy')} />
+        <SettingsRow icon="document-text-outline" title={t('legal.terms')} onPress={() => router.push('/terms')} />
+        <SettingsRow icon="map-outline" title={t('credits.title')} onPress={() => router.push('/settings/credits')} />
+      </ListCard>
+    </Section>
+  );
+}

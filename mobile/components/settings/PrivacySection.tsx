@@ -1,0 +1,27 @@
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { ListCard } from '../ui/Card';
+import { Section } from '../ui/Section';
+import { ExportRow } from './ExportRow';
+import { SettingsRow } from './SettingsRow';
+
+export function PrivacySection(): ReactNode {
+  const { t } = useTranslation();
+
+  return (
+    <Section title={t('settings.privacy')}>
+      <ListCard>
+        <SettingsRow
+          icon="id-card-outline"
+          title={t('documents.title')}
+          subtitle={t('documents.settingsHint')}
+          onPress={() => router.push('/settings/documents')}
+        />
+        <SettingsRow icon="ban-outline" title={t('safety.blockedUsers')} onPress={() => router.push('/settings/blocked-users')} />
+        <ExportRow />
+      </ListCard>
+    </Section>
+  );
+}
