@@ -4,6 +4,8 @@ import { dirname } from 'node:path';
 import { ROOT_DIRECTORY } from '@cinque/dev/environment';
 import { expect, type Page } from '@playwright/test';
 
+export const WEB_OUTPUT_DIRECTORY = `${ROOT_DIRECTORY}screenshots/web`;
+
 // A spinner never settles, so the number of comparisons is bounded.
 const MAX_FRAME_COMPARISONS = 6;
 const SCHEME_SWITCH_TIMEOUT_MS = 3000;
@@ -46,6 +48,21 @@ function switchColorScheme(page: Page, colorScheme: 'light' | 'dark') {
       timeout: SCHEME_SWITCH_TIMEOUT_MS,
     });
   }).toPass();
+}
+
+/** Captures the open page of the server at each of `widths`, and checks that it does not scroll sideways. */
+export async function captureWebPage(page: Page, name: string, widths = [390, 1280]) {
+  for (const width of widths) {
+    await page.setViewportSize({ width, height: 844 });
+    expect(await page.evaluate(() => document.documentElement.scrollWidth)).toBe(width);
+    for (const colorScheme of ['light', 'dark'] as const) {
+      await page.emulateMedia({ colorScheme });
+      await page.screenshot({
+        path: `${WEB_OUTPUT_DIRECTORY}/${name}-${width}.${colorScheme}.png`,
+        fullPage: true,
+      });
+    }
+  }
 }
 
 async function captureSettledFrame(page: Page) {

@@ -16,7 +16,11 @@ interface SessionState {
   isAccountDeleted: boolean;
 }
 
-export const useSessionStore = create<SessionState>(() => ({ session: null, hasExpired: false, isAccountDeleted: false }));
+export const useSessionStore = create<SessionState>(() => ({
+  session: null,
+  hasExpired: false,
+  isAccountDeleted: false,
+}));
 
 export async function restoreSession(secureStorage: SecureStorageAdapter): Promise<void> {
   const json = await secureStorage.getItem(SESSION_STORAGE_KEY);

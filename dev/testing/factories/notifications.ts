@@ -6,8 +6,9 @@ import { runInTransaction } from '@cinque/server/database/transaction';
 import { inviteToMatch } from '@cinque/server/modules/invitations/matchInvitations';
 import { listNotifications } from '@cinque/server/modules/notifications/notificationService';
 import { notifyUsers } from '@cinque/server/modules/notifications/notifyUsers';
-import { type PushDelivery, pushDeliveryJob } from '@cinque/server/modules/push/pushDelivery';
+import { pushDeliveryJob } from '@cinque/server/modules/push/pushDelivery';
 
+import { runQueuedJobs } from '../jobs';
 import type { TestServer } from '../testServer';
 import type { TestUser } from './users';
 
@@ -48,11 +49,8 @@ export async function registerTestDevice(
 }
 
 /** Delivers the queued pushes to the fake gateway, without starting the job workers. */
-export async function runPushDeliveryJobs({ context }: TestServer): Promise<void> {
-  const jobs = await context.jobQueue.fetch<PushDelivery>(pushDeliveryJob.name, { batchSize: 1000 });
-  for (const job of jobs) {
-    await pushDeliveryJob.run(context, job.data);
-  }
+export function runPushDeliveryJobs(server: TestServer): Promise<void> {
+  return runQueuedJobs(server, pushDeliveryJob);
 }
 
 export async function listNotificationsOfType(

@@ -44,8 +44,18 @@ export function BlockingTournamentCard({ id, name, onChange }: BlockingTournamen
         </View>
       </View>
       <View className="flex-row flex-wrap gap-2">
-        <Button variant="secondary" className="grow" label={t('organizerConsole.cancel')} onPress={cancelDialog.open} />
-        <Button className="grow" label={t('accountDeletion.transfer')} isDisabled={tournament === undefined} onPress={transferSheet.open} />
+        <Button
+          variant="secondary"
+          className="grow"
+          label={t('organizerConsole.cancel')}
+          onPress={cancelDialog.open}
+        />
+        <Button
+          className="grow"
+          label={t('accountDeletion.transfer')}
+          isDisabled={tournament === undefined}
+          onPress={transferSheet.open}
+        />
       </View>
       <CancelTournamentDialog {...cancelDialog.props} tournament={{ id, name }} />
       {tournament && <AppointOrganizerSheet {...transferSheet.props} tournament={tournament} />}

@@ -31,8 +31,15 @@ export function DeletionFooter({ blockingTournamentCount, onRefusal }: DeletionF
 
   return (
     <>
-      <Footer note={isBlocked ? t('accountDeletion.blockedNote', { count: blockingTournamentCount }) : undefined}>
-        <Button variant="danger" label={t('accountDeletion.submit')} isDisabled={isBlocked} onPress={dialog.open} />
+      <Footer
+        note={isBlocked ? t('accountDeletion.blockedNote', { count: blockingTournamentCount }) : undefined}
+      >
+        <Button
+          variant="danger"
+          label={t('accountDeletion.submit')}
+          isDisabled={isBlocked}
+          onPress={dialog.open}
+        />
       </Footer>
       <ConfirmDialog
         {...dialog.props}

@@ -25,7 +25,11 @@ export function SuccessionList({ preview }: { preview: DeletionPreview }): React
           <ListRow
             key={match.id}
             title={getMatchTitle(match)}
-            subtitle={successor ? t('accountDeletion.newHost', { name: successor.displayName }) : t('accountDeletion.matchCancelled')}
+            subtitle={
+              successor
+                ? t('accountDeletion.newHost', { name: successor.displayName })
+                : t('accountDeletion.matchCancelled')
+            }
             leading={<DateTile date={toLocalDateTime(match.startsAt, match.venue.timeZone).date} />}
           />
         ))}
@@ -33,7 +37,11 @@ export function SuccessionList({ preview }: { preview: DeletionPreview }): React
           <ListRow
             key={team.id}
             title={team.name}
-            subtitle={successor ? t('accountDeletion.newCaptain', { name: successor.displayName }) : t('accountDeletion.teamDeleted')}
+            subtitle={
+              successor
+                ? t('accountDeletion.newCaptain', { name: successor.displayName })
+                : t('accountDeletion.teamDeleted')
+            }
             leading={<Crest team={team} />}
           />
         ))}

@@ -9,7 +9,10 @@ interface CancelTournamentDialogProps extends DisclosureProps {
   tournament: { id: string; name: string };
 }
 
-export function CancelTournamentDialog({ tournament, ...dialogProps }: CancelTournamentDialogProps): ReactNode {
+export function CancelTournamentDialog({
+  tournament,
+  ...dialogProps
+}: CancelTournamentDialogProps): ReactNode {
   const { t } = useTranslation();
   const cancelTournament = useCancelTournament(tournament.id);
 

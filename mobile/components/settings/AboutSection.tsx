@@ -24,9 +24,21 @@ export function AboutSection(): ReactNode {
             onPress={() => openLink(`mailto:${supportEmail}`)}
           />
         )}
-        <SettingsRow icon="shield-checkmark-outline" title={t('legal.privacy')} onPress={() => router.push('/privacy')} />
-        <SettingsRow icon="document-text-outline" title={t('legal.terms')} onPress={() => router.push('/terms')} />
-        <SettingsRow icon="map-outline" title={t('credits.title')} onPress={() => router.push('/settings/credits')} />
+        <SettingsRow
+          icon="shield-checkmark-outline"
+          title={t('legal.privacy')}
+          onPress={() => router.push('/privacy')}
+        />
+        <SettingsRow
+          icon="document-text-outline"
+          title={t('legal.terms')}
+          onPress={() => router.push('/terms')}
+        />
+        <SettingsRow
+          icon="map-outline"
+          title={t('credits.title')}
+          onPress={() => router.push('/settings/credits')}
+        />
       </ListCard>
     </Section>
   );

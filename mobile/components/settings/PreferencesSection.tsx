@@ -13,7 +13,11 @@ export function PreferencesSection(): ReactNode {
   return (
     <Section title={t('settings.preferences')}>
       <ListCard>
-        <SettingsRow icon="notifications-outline" title={t('notifications.title')} onPress={() => router.push('/settings/notifications')} />
+        <SettingsRow
+          icon="notifications-outline"
+          title={t('notifications.title')}
+          onPress={() => router.push('/settings/notifications')}
+        />
         <SettingsRow
           icon="calendar-outline"
           title={t('calendar.title')}

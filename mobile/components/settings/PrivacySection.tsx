@@ -19,7 +19,11 @@ export function PrivacySection(): ReactNode {
           subtitle={t('documents.settingsHint')}
           onPress={() => router.push('/settings/documents')}
         />
-        <SettingsRow icon="ban-outline" title={t('safety.blockedUsers')} onPress={() => router.push('/settings/blocked-users')} />
+        <SettingsRow
+          icon="ban-outline"
+          title={t('safety.blockedUsers')}
+          onPress={() => router.push('/settings/blocked-users')}
+        />
         <ExportRow />
       </ListCard>
     </Section>

@@ -26,7 +26,10 @@ export function SettingsHeader(): ReactNode {
         title={t('profile.editTitle')}
         subtitle={
           account &&
-          joinFacts(t('levels.number', { level: account.level }), account.homeCity?.name ?? t('settings.noHomeCity'))
+          joinFacts(
+            t('levels.number', { level: account.level }),
+            account.homeCity?.name ?? t('settings.noHomeCity'),
+          )
         }
         onPress={() => router.push('/settings/profile')}
       />

@@ -16,7 +16,8 @@ export function SignOutRow(): ReactNode {
 
   return (
     <>
-      <SettingsRow icon="log-out-outline"
+      <SettingsRow
+        icon="log-out-outline"
         title={t('settings.signOut')}
         trailing={null}
         onPress={dialog.open}

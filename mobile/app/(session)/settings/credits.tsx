@@ -17,15 +17,30 @@ const LICENSES = [
     url: 'https://creativecommons.org/licenses/by/4.0/',
     sources: [
       { key: 'cities', name: 'GeoNames', icon: 'business', url: 'https://www.geonames.org' },
-      { key: 'bolognaPitches', name: 'Comune di Bologna', icon: 'football', url: 'https://opendata.comune.bologna.it' },
+      {
+        key: 'bolognaPitches',
+        name: 'Comune di Bologna',
+        icon: 'football',
+        url: 'https://opendata.comune.bologna.it',
+      },
     ],
   },
   {
     name: 'ODbL 1.0',
     url: 'https://opendatacommons.org/licenses/odbl/1-0/',
     sources: [
-      { key: 'pitches', name: '© OpenStreetMap contributors', icon: 'map', url: 'https://www.openstreetmap.org/copyright' },
-      { key: 'timeZones', name: 'Timezone Boundary Builder', icon: 'time', url: 'https://github.com/evansiroky/timezone-boundary-builder' },
+      {
+        key: 'pitches',
+        name: '© OpenStreetMap contributors',
+        icon: 'map',
+        url: 'https://www.openstreetmap.org/copyright',
+      },
+      {
+        key: 'timeZones',
+        name: 'Timezone Boundary Builder',
+        icon: 'time',
+        url: 'https://github.com/evansiroky/timezone-boundary-builder',
+      },
     ],
   },
 ] as const;
@@ -39,7 +54,11 @@ export default function CreditsScreen(): ReactNode {
       <ScrollBody>
         <Text color="foreground-secondary">{t('credits.introduction')}</Text>
         {LICENSES.map((license) => (
-          <Section key={license.name} title={license.name} action={{ label: t('credits.readLicense'), onPress: () => openLink(license.url) }}>
+          <Section
+            key={license.name}
+            title={license.name}
+            action={{ label: t('credits.readLicense'), onPress: () => openLink(license.url) }}
+          >
             <ListCard>
               {license.sources.map(({ key, name, icon, url }) => (
                 <ListRow

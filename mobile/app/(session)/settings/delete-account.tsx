@@ -46,7 +46,10 @@ export default function DeleteAccountScreen(): ReactNode {
               <SuccessionList preview={preview} />
               <DeletionEffects preview={preview} />
             </ScrollBody>
-            <DeletionFooter blockingTournamentCount={preview.blockingTournaments.length} onRefusal={refetchPreview} />
+            <DeletionFooter
+              blockingTournamentCount={preview.blockingTournaments.length}
+              onRefusal={refetchPreview}
+            />
           </>
         )}
       </QueryState>
