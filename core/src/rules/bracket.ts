@@ -22,7 +22,7 @@ interface Slot {
 
 /**
  * Derives the slots of the knockout `fixtures`, given in `sequence` order, from their seeds and feeders.
- * An entered result is kept only while its fixture has the same teams.
+ * A result is kept only while its fixture has the same teams.
  */
 export function resolveBracket(
   fixtures: Fixture[],
@@ -43,11 +43,11 @@ export function resolveBracket(
   function resolveFixture(fixture: Fixture): Fixture {
     const slots = [resolveSlot(fixture, 'A'), resolveSlot(fixture, 'B')] as const;
     const resolved = { ...fixture, teamAId: slots[0].teamId, teamBId: slots[1].teamId };
-    if (hasEnteredResult(fixture) && hasSameTeams(fixture, resolved)) {
-      return fixture;
-    }
     if (slots.some((slot) => slot.teamId === null && !slot.isVacant)) {
       return applyAutomaticResult(resolved, PENDING_RESULT);
+    }
+    if (hasSameTeams(fixture, resolved) && isResultStillValid(fixture, withdrawnTeamIds)) {
+      return fixture;
     }
     if (slots.some((slot) => slot.isVacant)) {
       const hasActiveTeam = slots.some(({ teamId }) => teamId !== null && !withdrawnTeamIds.includes(teamId));
@@ -60,6 +60,15 @@ export function resolveBracket(
     resolvedFixtures.set(fixture.id, resolveFixture(fixture));
   }
   return [...resolvedFixtures.values()];
+}
+
+/** A bye or an automatic forfeit stays valid if its winner withdraws later, so later rounds keep their results. */
+function isResultStillValid(fixture: Fixture, withdrawnTeamIds: string[]): boolean {
+  return (
+    hasEnteredResult(fixture) ||
+    fixture.status === 'bye' ||
+    withdrawnTeamIds.some((teamId) => teamId === getLoserId(fixture))
+  );
 }
 
 /** Returns the forfeit of the withdrawn teams in `fixture`, or the pending result if it has none. */

@@ -2,7 +2,7 @@ import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 
 import type { Fixture, ResultEntry } from '../contracts/fixtures';
-import { type ResolvedCompetition, resolveCompetition } from './competition';
+import { isEliminated, type ResolvedCompetition, resolveCompetition, type Withdrawal } from './competition';
 import { generateFixtures } from './fixtureGeneration';
 import { getLoserId, getWinnerId, isFinal, isReadyToPlay, toFixtureResult } from './fixtureResults';
 import { buildFormatPlan, type FormatSettings, planFormat } from './formatPlan';
@@ -58,6 +58,14 @@ function playReadyFixtures(competition: ResolvedCompetition, getEntry = buildHig
 
 function confirmQualifiers(competition: ResolvedCompetition) {
   return resolveCompetition({ ...competition, qualifierSeeds: competition.unconfirmedQualifiers });
+}
+
+function withdrawTeam(
+  competition: ResolvedCompetition,
+  teamId: string,
+  mode: Withdrawal['mode'] = 'forfeit',
+) {
+  return resolveCompetition({ ...competition, withdrawals: [...competition.withdrawals, { teamId, mode }] });
 }
 
 function listKnockoutFixtures({ fixtures }: ResolvedCompetition) {
@@ -236,8 +244,7 @@ describe('qualifiers', () => {
   });
 
   it('gives a bye for a qualifying position that withdrawals left empty', () => {
-    const withdrawals = [{ teamId: '4', mode: 'void' as const }];
-    const withdrawn = resolveCompetition({ ...drawCompetition(4, { groupSize: 2 }), withdrawals });
+    const withdrawn = withdrawTeam(drawCompetition(4, { groupSize: 2 }), '4', 'void');
 
     const competition = confirmQualifiers(playReadyFixtures(withdrawn));
 
@@ -269,8 +276,7 @@ describe('the bracket', () => {
   });
 
   it('forfeits the fixture of a withdrawn team once its opponent is known', () => {
-    const withdrawals = [{ teamId: '1', mode: 'forfeit' as const }];
-    const withdrawn = resolveCompetition({ ...drawCompetition(3, { format: 'knockout' }), withdrawals });
+    const withdrawn = withdrawTeam(drawCompetition(3, { format: 'knockout' }), '1');
 
     const competition = playReadyFixtures(withdrawn);
 
@@ -280,5 +286,46 @@ describe('the bracket', () => {
       scoreA: 0,
       scoreB: 3,
     });
+  });
+});
+
+describe('a withdrawal', () => {
+  const cup = drawCompetition(8, { format: 'knockout' });
+
+  it('in the knockout stage keeps the points of a group fixture that the team won by forfeit', () => {
+    const competition = confirmQualifiers(playReadyFixtures(withdrawTeam(drawCompetition(8, {}), '8')));
+
+    expect(withdrawTeam(competition, '4', 'knockout').groups).toEqual(competition.groups);
+  });
+
+  it('keeps the earlier rounds of a finalist whose first opponent withdrew', () => {
+    const competition = playReadyFixtures(playReadyFixtures(withdrawTeam(cup, '8')));
+
+    expect(withdrawTeam(competition, '1').fixtures.slice(0, -1)).toEqual(competition.fixtures.slice(0, -1));
+  });
+
+  it('keeps the bye of a finalist after a double forfeit', () => {
+    const firstRound = playReadyFixtures(cup, (fixture) =>
+      fixture.bracketPosition === 2 ? { status: 'double_forfeit' } : buildHigherSeedWin(fixture),
+    );
+
+    const competition = withdrawTeam(playReadyFixtures(firstRound), '1');
+
+    expect(competition.fixtures.find(isFinal)).toMatchObject({ status: 'forfeit', teamAId: '1', scoreB: 3 });
+  });
+});
+
+describe('isEliminated', () => {
+  it('is false for a team that has finished its group before the qualifiers are confirmed', () => {
+    expect(isEliminated(playReadyFixtures(drawCompetition(8, {})).fixtures, '8')).toBe(false);
+  });
+
+  it.each([
+    [true, false],
+    [false, true],
+  ])('is %s for a losing semi-finalist when hasThirdPlaceMatch is %s', (expected, hasThirdPlaceMatch) => {
+    const { fixtures } = playReadyFixtures(drawCompetition(4, { format: 'knockout', hasThirdPlaceMatch }));
+
+    expect(isEliminated(fixtures, '4')).toBe(expected);
   });
 });

@@ -38,10 +38,11 @@ export interface ResolvedCompetition extends Competition {
 /** Recomputes what follows from the entered results: automatic results, tables, qualifiers and bracket slots. */
 export function resolveCompetition(competition: Competition): ResolvedCompetition {
   const { plan, teamIds, fixtures, withdrawals, tieDecisions } = competition;
-  const withdrawnTeamIds = withdrawals.filter(({ mode }) => mode !== 'knockout').map(({ teamId }) => teamId);
+  const groupWithdrawals = withdrawals.filter(({ mode }) => mode !== 'knockout');
+  const withdrawnTeamIds = groupWithdrawals.map(({ teamId }) => teamId);
   const groupFixtures = fixtures
     .filter((fixture) => fixture.stage === 'group')
-    .map((fixture) => resolveGroupFixture(fixture, withdrawals));
+    .map((fixture) => resolveGroupFixture(fixture, groupWithdrawals));
 
   const rankedGroups = drawGroups(plan, teamIds).map((group) => {
     const ownFixtures = groupFixtures.filter((fixture) => fixture.groupLabel === group.label);
@@ -95,6 +96,19 @@ export function listDecidableTies(group: GroupStanding): Tie[] {
 /** The draw can be reordered or undone until the first result or withdrawal. */
 export function isDrawLocked(fixtures: Fixture[], withdrawalCount: number): boolean {
   return withdrawalCount > 0 || fixtures.some((fixture) => fixture.status !== 'pending');
+}
+
+/** True once the bracket has teams: from the draw of a cup, or from the confirmation of the qualifiers. */
+export function hasKnockoutStarted(fixtures: Fixture[]): boolean {
+  return fixtures.some(({ stage, teamAId, teamBId }) => stage !== 'group' && (teamAId ?? teamBId) !== null);
+}
+
+/** True if `teamId` has no fixture left in a knockout stage that has started. */
+export function isEliminated(fixtures: Fixture[], teamId: string): boolean {
+  return (
+    hasKnockoutStarted(fixtures) &&
+    !fixtures.some((fixture) => fixture.status === 'pending' && isTeamFixture(fixture, teamId))
+  );
 }
 
 /** True if `candidateIds` is a permutation of `teamIds`, which has no duplicates. */
