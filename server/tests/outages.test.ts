@@ -14,7 +14,6 @@ import { afterAll, describe, expect, it, vi } from 'vitest';
 
 import { reportMailJob } from '../src/modules/safety/reportService';
 
-const WRITE_COUNT = 40;
 const RETRY_OPTIONS = { timeout: 25_000, interval: 200 };
 
 const server = await setUpTestServer();
@@ -37,36 +36,41 @@ async function observeAdapterRecovery(): Promise<Promise<string>[]> {
 }
 
 /**
- * Sends messages and creates teams concurrently, and runs `causeFault` at the first reply.
- * Each failed request is then repeated with the same key, as the app does.
+ * Runs `causeFault` while several users keep sending messages and creating teams.
+ * Each repeats a failed request with the same key, as the app does.
  */
 async function writeDuringFault(causeFault: () => Promise<void>) {
-  const { threadId, host } = await createTestThread(server);
-  const writes = Array.from({ length: WRITE_COUNT / 2 }).flatMap(() => [
-    { path: `/threads/${threadId}/messages`, body: { clientId: randomUUID(), text: 'Goal!' } },
-    { path: '/teams', body: buildTeamRequest() },
-  ]);
-  async function sendWrite({ path, body }: (typeof writes)[number]): Promise<string> {
-    const api = createApiClient(serverProcess.url, host.token);
-    return (await api.post(path, body, { validateStatus: (status) => status === 201 })).data.id;
-  }
+  const { match, players } = await createTestMatch(server, { participantCount: 10 });
+  const acknowledgedIds: string[] = [];
+  let attemptCount = 0;
+  let isWriting = true;
 
-  const attempts = writes.map(sendWrite);
-  await Promise.any(attempts);
+  async function sendWrite(token: string, path: string, body: object): Promise<void> {
+    await vi.waitFor(async () => {
+      attemptCount += 1;
+      const response = await createApiClient(serverProcess.url, token).post(path, body);
+      expect(response.status).toBe(201);
+      acknowledgedIds.push(response.data.id);
+    }, RETRY_OPTIONS);
+  }
+  const writers = players.map(async ({ token }) => {
+    while (isWriting) {
+      await sendWrite(token, `/threads/${match.id}/messages`, { clientId: randomUUID(), text: 'Goal!' });
+      await sendWrite(token, '/teams', buildTeamRequest());
+    }
+  });
+
+  await expect.poll(() => acknowledgedIds.length).toBeGreaterThan(players.length);
   await causeFault();
-  const failures = (await Promise.allSettled(attempts)).filter(({ status }) => status === 'rejected');
-  const acknowledgedIds = await Promise.all(
-    attempts.map((attempt, index) =>
-      attempt.catch(() => vi.waitFor(() => sendWrite(writes[index]), RETRY_OPTIONS)),
-    ),
-  );
+  isWriting = false;
+  await Promise.all(writers);
 
   const { rows } = await sql<{ id: string }>`
-    SELECT id FROM messages WHERE sender_id = ${host.id} AND text = 'Goal!'
-    UNION ALL SELECT id FROM teams WHERE captain_id = ${host.id}
+    SELECT id FROM messages WHERE thread_id = ${match.id} AND text = 'Goal!'
+    UNION ALL SELECT id FROM teams WHERE captain_id = ANY(${players.map((player) => player.id)})
   `.execute(server.database);
   return {
-    failureCount: failures.length,
+    failureCount: attemptCount - acknowledgedIds.length,
     acknowledgedIds: acknowledgedIds.sort(),
     storedIds: rows.map((row) => row.id).sort(),
   };

@@ -20,6 +20,7 @@ import {
 
 const MAX_ATTEMPTS_PER_CODE = 5;
 const CODES_PER_EMAIL: RateLimit = { name: 'codes-per-email', maxCount: 10, windowSeconds: 3600 };
+const DAILY_CODES_PER_EMAIL: RateLimit = { name: 'daily-codes-per-email', maxCount: 30, windowSeconds: 86_400 };
 // A whole tournament may sign in from one venue's Wi-Fi.
 export const AUTH_REQUESTS_PER_ADDRESS: RateLimit = {
   name: 'auth-requests-per-address',
@@ -40,6 +41,7 @@ export async function sendEmailCode(
   const { email, purpose, language, clientAddress } = input;
   await context.rateLimiter.countAction(AUTH_REQUESTS_PER_ADDRESS, clientAddress);
   await context.rateLimiter.countAction(CODES_PER_EMAIL, email);
+  await context.rateLimiter.countAction(DAILY_CODES_PER_EMAIL, email);
 
   const code = String(randomInt(10 ** SIGN_IN_CODE_LENGTH)).padStart(SIGN_IN_CODE_LENGTH, '0');
   await upsertEmailCode(context.database, {
