@@ -102,9 +102,15 @@ describe('one account', () => {
     const user = await createTestUser(server);
     const pdf = await createTestPdf();
     const key = await createTestMedia(server, user, 'rulebook');
-    await server.database.updateTable('mediaFiles').set({ byteCount: 2e9 - pdf.length }).where('key', '=', key).execute();
+    await server.database
+      .updateTable('mediaFiles')
+      .set({ byteCount: 2e9 - pdf.length })
+      .where('key', '=', key)
+      .execute();
 
-    const uploads = await Promise.allSettled([1, 2].map(() => createTestMedia(server, user, 'rulebook', pdf)));
+    const uploads = await Promise.allSettled(
+      [1, 2].map(() => createTestMedia(server, user, 'rulebook', pdf)),
+    );
 
     expect(uploads.filter(({ status }) => status === 'rejected')).toMatchObject([
       { reason: { status: 413, code: 'STORAGE_QUOTA_EXCEEDED' } },

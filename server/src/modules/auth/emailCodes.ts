@@ -20,7 +20,11 @@ import {
 
 const MAX_ATTEMPTS_PER_CODE = 5;
 const CODES_PER_EMAIL: RateLimit = { name: 'codes-per-email', maxCount: 10, windowSeconds: 3600 };
-const DAILY_CODES_PER_EMAIL: RateLimit = { name: 'daily-codes-per-email', maxCount: 30, windowSeconds: 86_400 };
+const DAILY_CODES_PER_EMAIL: RateLimit = {
+  name: 'daily-codes-per-email',
+  maxCount: 30,
+  windowSeconds: 86_400,
+};
 // A whole tournament may sign in from one venue's Wi-Fi.
 export const AUTH_REQUESTS_PER_ADDRESS: RateLimit = {
   name: 'auth-requests-per-address',
