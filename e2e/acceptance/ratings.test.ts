@@ -1,4 +1,9 @@
-import { createFinishedMatch, ratePlayers, setRatingTotals } from '@cinque/dev/testing/factories/ratings';
+import {
+  clearLeaderboard,
+  createFinishedMatch,
+  ratePlayers,
+  setRatingTotals,
+} from '@cinque/dev/testing/factories/ratings';
 
 import { getText, openTab, pressButton } from '../support/actions';
 import { expect, test } from '../support/fixtures';
@@ -37,7 +42,8 @@ test('acceptance 4: one 5-star rating gives a reputation of 3.33 and no leaderbo
     host: ratee,
     players: [rater],
   } = await createFinishedMatch(server);
-  await setRatingTotals(server, rater, { starSum: 500, ratingCount: 100 });
+  await clearLeaderboard(server);
+  await setRatingTotals(server, rater, { starSum: 15, ratingCount: 5 });
   const { page: raterPage } = await openPhone({ user: rater, time: server.clock.now() });
   await pressButton(raterPage, /^Rate teammates/);
   await getStar(raterPage, ratee, 5).click();

@@ -33,7 +33,6 @@ export function RatingPrompts({ matches }: { matches: PlayedMatch[] }): ReactNod
 
 /** For a member of either squad. A `Fixture` does not hold its rating window, so this reads it. */
 export function FixtureRatingPrompt({ matchId }: Pick<PlayedMatchReference, 'matchId'>): ReactNode {
-  const { t } = useTranslation();
   const now = useNow();
   const { data } = useMatchRatings({ matchType: 'fixture', matchId });
   if (data === undefined || data.ratees.length === 0 || !isRatingOpen(data.match.finishedAt, now)) {
