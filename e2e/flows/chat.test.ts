@@ -1,7 +1,7 @@
 import { createTestThread, insertTestMessages, sendTestMessage } from '@cinque/dev/testing/factories/chat';
 
 import { getField, getText, openTab, pressButton } from '../support/actions';
-import { listStoredMessages, openLongPressMenu, sendText } from '../support/chat';
+import { attachPicture, listStoredMessages, openLongPressMenu, sendText } from '../support/chat';
 import { expect, test } from '../support/fixtures';
 
 test('a new message raises the unread badges, and reading it clears them', async ({ server, openPhone }) => {
@@ -63,15 +63,17 @@ test('a refused message can be retried once the sender is a member again', async
   await expect(getField(page, 'Message')).toBeVisible();
 });
 
-test('typed text survives leaving the Chat tab', async ({ server, openPhone }) => {
+test('a draft survives leaving the Chat tab', async ({ server, openPhone }) => {
   const { threadId, player } = await createTestThread(server);
-  const { page } = await openPhone({ user: player, path: `/matches/${threadId}?tab=chat` });
+  const { page } = await openPhone({ user: player, path: `/matches/${threadId}?tab=chat`, permissions: { photos: 'granted' } });
+  await attachPicture(page, 'Ball');
   await getField(page, 'Message').fill('Which pitch was it');
 
   await openTab(page, 'Match');
   await openTab(page, 'Chat');
 
   await expect(getField(page, 'Message')).toHaveValue('Which pitch was it');
+  await expect(page.getByLabel('Remove photo 1')).toBeVisible();
 });
 
 test('reporting with a block hides the sender until they are unblocked in Settings', async ({

@@ -1,4 +1,5 @@
 import { normalizeMultilineText } from '@cinque/core';
+import { skipToken, type Updater, useQuery } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import * as z from 'zod';
@@ -20,14 +21,19 @@ interface MessageDraft {
   sendDraft: () => void;
 }
 
-/** Holds what the composer shows. The text survives leaving the thread and a restart. */
+/** Holds what the composer shows. It survives leaving the thread, and its text also survives a restart. */
 export function useMessageDraft(threadId: string): MessageDraft {
   const { t } = useTranslation();
-  const { userId, adapters } = useSession();
+  const { userId, adapters, queryClient } = useSession();
   const { queueMessages } = useMessageOutbox();
   const draftKey = `message:${threadId}`;
   const [text, setTextState] = useState(() => draftTextSchema.parse(getDraft(userId, draftKey)?.values.text));
-  const [images, setImages] = useState<LocalImage[]>([]);
+  const imagesQueryKey = ['message-images', threadId];
+  const { data: images = [] } = useQuery<LocalImage[]>({ queryKey: imagesQueryKey, queryFn: skipToken });
+
+  function setImages(updater: Updater<LocalImage[] | undefined, LocalImage[]>): void {
+    queryClient.setQueryData<LocalImage[]>(imagesQueryKey, updater);
+  }
 
   function setText(nextText: string): void {
     setTextState(nextText);
@@ -42,8 +48,8 @@ export function useMessageDraft(threadId: string): MessageDraft {
     text,
     images,
     setText,
-    addImage: (image) => setImages((current) => [...current, image]),
-    removeImage: (image) => setImages((current) => current.filter((candidate) => candidate !== image)),
+    addImage: (image) => setImages((current = []) => [...current, image]),
+    removeImage: (image) => setImages((current = []) => current.filter(({ name }) => name !== image.name)),
     sendDraft() {
       setText('');
       setImages([]);
