@@ -76,6 +76,7 @@ function SentMessageActions({
   const reportSheet = useDisclosure();
   const blockDialog = useDisclosure();
   const name = getDisplayName(sender);
+  const isAccountDeleted = sender.displayName === '';
 
   return (
     <>
@@ -93,7 +94,7 @@ function SentMessageActions({
             icon: 'flag-outline',
             onPress: reportSheet.open,
           },
-          !isOwn && { label: t('safety.block', { name }), icon: 'ban-outline', onPress: blockDialog.open },
+          !isOwn && !isAccountDeleted && { label: t('safety.block', { name }), icon: 'ban-outline', onPress: blockDialog.open },
           (isOwn || canModerate) && {
             label: t(isOwn ? 'chat.deleteOwn' : 'chat.removeOther'),
             icon: 'trash-outline',
@@ -114,7 +115,7 @@ function SentMessageActions({
       <ReportSheet
         {...reportSheet.props}
         target={{ targetType: 'message', targetId: message.id }}
-        user={sender}
+        user={isAccountDeleted ? null : sender}
       />
       <BlockDialog {...blockDialog.props} user={sender} />
     </>

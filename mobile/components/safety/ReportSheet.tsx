@@ -19,7 +19,7 @@ const reportFormSchema = reportDetailsSchema.extend({ shouldBlock: z.boolean() }
 
 interface ReportSheetProps extends DisclosureProps {
   target: ReportTarget;
-  /** The author of the message or photo, or the reported user. Null for an anonymous comment. */
+  /** The author of the message or photo, or the reported user. Null if anonymous or deleted. */
   user: NamedUser | null;
 }
 
