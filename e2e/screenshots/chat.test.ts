@@ -63,7 +63,7 @@ test('Chats tab and conversations', async ({ server, openPhone }) => {
   });
   await openLongPressMenu(getText(page, 'Coppa dei Portici'));
   await captureScreen(page, 'chat/list-menu');
-  await pressButton(page, 'Mute chat');
+  await pressButton(page, /^Mute chat/);
   await expect(page.getByRole('tab', { name: 'Chats, 4 new' })).toBeVisible();
   await page.reload();
   await expect(page.getByRole('button', { name: /Chat muted/ })).toBeVisible();

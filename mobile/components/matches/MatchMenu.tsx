@@ -36,7 +36,6 @@ export function MatchMenu({ match }: MatchProps): ReactNode {
 /** The host's overflow menu, with the sheets and dialogs that it opens. */
 function HostMenu({ match }: MatchProps): ReactNode {
   const { t } = useTranslation();
-  const muteAction = useMuteAction(match.id);
   const menu = useDisclosure();
   const [overlayName, setOverlayName] = useState<OverlayName | null>(null);
   const actions = useHostActions(match, setOverlayName);
@@ -51,7 +50,7 @@ function HostMenu({ match }: MatchProps): ReactNode {
   return (
     <>
       <IconButton icon="ellipsis-horizontal" label={t('common.moreActions')} onPress={menu.open} />
-      <ActionSheet {...menu.props} title={t('matchHost.menu')} actions={[muteAction, ...actions]} />
+      <ActionSheet {...menu.props} title={t('matchHost.menu')} actions={actions} />
       <EditMatchSheet {...getOverlayProps('edit')} match={match} />
       <ScoreSheet {...getOverlayProps('score')} match={match} />
       <CostSheet {...getOverlayProps('cost')} match={match} />
@@ -74,13 +73,14 @@ function useHostActions(
   const { t } = useTranslation();
   const { isActive } = useMatchViewer(match);
   const repeatAction = useRepeatAction(match);
+  const muteAction = useMuteAction(match.id);
 
   function buildAction(name: OverlayName, icon: SheetAction['icon']): SheetAction {
     return { icon, label: t(`matchHost.actions.${name}`), onPress: () => openOverlay(name) };
   }
 
   if (match.status === 'finished') {
-    return [buildAction('score', 'create-outline'), buildAction('cost', 'wallet-outline')];
+    return [buildAction('score', 'create-outline'), buildAction('cost', 'wallet-outline'), muteAction];
   }
   return [
     isActive && buildAction('edit', 'create-outline'),
@@ -92,6 +92,7 @@ function useHostActions(
       disabledReason: listHostCandidates(match).length === 0 ? t('matchHost.noCandidate') : undefined,
     },
     isActive && buildAction('replaceCode', 'sync-outline'),
+    muteAction,
     { ...buildAction('cancel', 'close-circle-outline'), isDestructive: true },
   ];
 }

@@ -32,7 +32,6 @@ export function TeamMenu({ team }: { team: TeamDetail }): ReactNode {
         {...menu.props}
         title={team.name}
         actions={[
-          muteAction,
           isCaptain && { label: t('teams.edit'), icon: 'create-outline', onPress: editSheet.open },
           isCaptain &&
             hasTeammates && {
@@ -41,6 +40,7 @@ export function TeamMenu({ team }: { team: TeamDetail }): ReactNode {
               onPress: captaincySheet.open,
             },
           isCaptain && { label: t('teams.replaceCode'), icon: 'refresh-outline', onPress: codeDialog.open },
+          muteAction,
           {
             label: t(hasTeammates ? 'teams.leave.action' : 'teams.delete.action'),
             icon: 'exit-outline',
