@@ -65,7 +65,11 @@ test('a refused message can be retried once the sender is a member again', async
 
 test('a draft survives leaving the Chat tab', async ({ server, openPhone }) => {
   const { threadId, player } = await createTestThread(server);
-  const { page } = await openPhone({ user: player, path: `/matches/${threadId}?tab=chat`, permissions: { photos: 'granted' } });
+  const { page } = await openPhone({
+    user: player,
+    path: `/matches/${threadId}?tab=chat`,
+    permissions: { photos: 'granted' },
+  });
   await attachPicture(page, 'Ball');
   await getField(page, 'Message').fill('Which pitch was it');
 

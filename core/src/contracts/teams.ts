@@ -1,6 +1,6 @@
 import * as z from 'zod';
 
-import { type Sport, TEAM_ROLES, type TeamRole } from '../rules/sports';
+import { TEAM_ROLES } from '../rules/sports';
 import type { MatchOutcome } from '../rules/standings';
 import { TEAM_COLORS } from '../rules/teamColors';
 import { MAX_SHIRT_NUMBER, MIN_SHIRT_NUMBER } from '../rules/teamRoster';

@@ -94,7 +94,12 @@ function SentMessageActions({
             icon: 'flag-outline',
             onPress: reportSheet.open,
           },
-          !isOwn && !isAccountDeleted && { label: t('safety.block', { name }), icon: 'ban-outline', onPress: blockDialog.open },
+          !isOwn &&
+            !isAccountDeleted && {
+              label: t('safety.block', { name }),
+              icon: 'ban-outline',
+              onPress: blockDialog.open,
+            },
           (isOwn || canModerate) && {
             label: t(isOwn ? 'chat.deleteOwn' : 'chat.removeOther'),
             icon: 'trash-outline',

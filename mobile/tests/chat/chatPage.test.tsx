@@ -52,7 +52,7 @@ it('opens a web link with a lower-case scheme and without the punctuation after 
 
 it('opens an invite link inside the app', async () => {
   const { threadId: teamId, api } = await createTeamThread();
-  const { invite } = await api.get(`/teams/${teamId}`);
+  const invite = await api.get(`/teams/${teamId}/invite`);
   const inviteUrl = `${process.env.TEST_API_URL}/join/${invite.code}`;
   await renderThread([inviteUrl]);
 
