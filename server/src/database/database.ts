@@ -2,6 +2,7 @@ import { CamelCasePlugin, Kysely, PostgresDialect } from 'kysely';
 import pg from 'pg';
 
 import { logError, type Logger } from '../logger';
+import { enablePreparedStatements } from './preparedStatements';
 import type { DatabaseTables } from './tables';
 
 /** A connection pool or an open transaction. */
@@ -34,7 +35,7 @@ export function createPool(databaseUrl: string, poolSize: number, logger: Logger
 
 export function createDatabase(databaseUrl: string, logger: Logger): Database {
   return new Kysely<DatabaseTables>({
-    dialect: new PostgresDialect({ pool: createPool(databaseUrl, QUERY_POOL_SIZE, logger) }),
+    dialect: new PostgresDialect({ pool: enablePreparedStatements(createPool(databaseUrl, QUERY_POOL_SIZE, logger)) }),
     // The option maps teamAId to team_a_id.
     plugins: [new CamelCasePlugin({ underscoreBetweenUppercaseLetters: true })],
   });

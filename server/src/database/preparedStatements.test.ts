@@ -1,0 +1,31 @@
+import { setUpTestServer } from '@cinque/dev/testing/setUpTestServer';
+import { type RawBuilder, sql } from 'kysely';
+import { describe, expect, it } from 'vitest';
+
+import { MAX_PREPARED_PARAMETER_COUNT } from './preparedStatements';
+
+const server = await setUpTestServer();
+
+/** Executes `query` twice on one connection, and counts the prepared statements with its text. */
+function countPreparedStatements(query: RawBuilder<unknown>): Promise<number> {
+  return server.context.database.connection().execute(async (connection) => {
+    await query.execute(connection);
+    await query.execute(connection);
+    const { rows } = await sql`
+      SELECT name FROM pg_prepared_statements WHERE statement = ${query.compile(connection).sql}
+    `.execute(connection);
+    return rows.length;
+  });
+}
+
+describe('enablePreparedStatements', () => {
+  it('prepares a parameterized statement once per connection', async () => {
+    expect(await countPreparedStatements(sql`SELECT ${1}::integer`)).toBe(1);
+  });
+
+  it('does not prepare a statement with a long list of values', async () => {
+    const values = Array.from({ length: MAX_PREPARED_PARAMETER_COUNT + 1 }, (_, index) => index);
+
+    expect(await countPreparedStatements(sql`SELECT 1 IN (${sql.join(values)})`)).toBe(0);
+  });
+});
