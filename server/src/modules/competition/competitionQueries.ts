@@ -9,11 +9,11 @@ import { sql } from 'kysely';
 
 import type { Database } from '../../database/database';
 import type { TournamentRow } from '../tournaments/tournamentQueries';
-import { selectFixtures } from './fixtureQueries';
+import { listFixtures } from './fixtureQueries';
 
 export type CompetitionState = Omit<ResolvedCompetition, 'plan' | 'teamIds'>;
 
-/** `tournament` must be drawn. */
+/** `tournament` must be drawn, and locked so that both statements read the same state. */
 export async function loadCompetition(database: Database, tournament: TournamentRow): Promise<Competition> {
   const row = await database
     .selectFrom('competitions')
@@ -21,14 +21,14 @@ export async function loadCompetition(database: Database, tournament: Tournament
       'withdrawals',
       'tieDecisions',
       'qualifierSeeds',
-      selectFixtures(tournament.id).as('fixtures'),
       sql<string[]>`ARRAY(
         SELECT id FROM registrations WHERE tournament_id = ${tournament.id} AND seed IS NOT NULL ORDER BY seed
       )`.as('teamIds'),
     ])
     .where('tournamentId', '=', tournament.id)
     .executeTakeFirstOrThrow();
-  return { ...row, plan: buildFormatPlan(tournament, row.teamIds.length) };
+  const fixtures = await listFixtures(database, tournament.id);
+  return { ...row, fixtures, plan: buildFormatPlan(tournament, row.teamIds.length) };
 }
 
 /** Stores `state` except its fixtures, and returns the new version. */

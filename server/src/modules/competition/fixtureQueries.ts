@@ -1,49 +1,29 @@
 import type { Fixture } from '@cinque/core';
-import { expressionBuilder, type RawBuilder, sql } from 'kysely';
-import { jsonArrayFrom } from 'kysely/helpers/postgres';
+import { sql } from 'kysely';
 
 import type { Database } from '../../database/database';
-import type { DatabaseTables } from '../../database/tables';
 
-/** The columns of a `Fixture`. `startsAt` has the format of `Date.toISOString`. */
-const FIXTURE_COLUMNS = [
-  'id',
-  'version',
-  'sequence',
-  'stage',
-  'round',
-  'groupLabel',
-  'roundTeamCount',
-  'bracketPosition',
-  'teamAId',
-  'teamBId',
-  'seedA',
-  'seedB',
-  'feederAId',
-  'feederBId',
-  'status',
-  'scoreA',
-  'scoreB',
-  'penaltiesA',
-  'penaltiesB',
-  'isAutomatic',
-  'pitchNumber',
-  'durationMinutes',
-  sql<string | null>`to_char(starts_at AT TIME ZONE 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')`.as('startsAt'),
-] as const;
-
-/** Returns a subquery for the fixtures of `tournamentId`, or only for `fixtureIds`, in `sequence` order. */
-export function selectFixtures(tournamentId: string, fixtureIds?: string[]): RawBuilder<Fixture[]> {
-  return jsonArrayFrom(
-    expressionBuilder<DatabaseTables>()
-      .selectFrom('fixtures')
-      .select(FIXTURE_COLUMNS)
-      .where('fixtures.tournamentId', '=', tournamentId)
-      .$if(fixtureIds !== undefined, (query) =>
-        query.where('fixtures.id', '=', sql<string>`ANY(${fixtureIds})`),
-      )
-      .orderBy('sequence'),
-  );
+/** Lists the fixtures of `tournamentId`, or only those of `fixtureIds`, in `sequence` order. */
+export async function listFixtures(
+  database: Database,
+  tournamentId: string,
+  fixtureIds?: string[],
+): Promise<Fixture[]> {
+  // The aliases replace CamelCasePlugin, which would copy each of up to 4,096 rows key by key.
+  // startsAt has the format of Date.toISOString.
+  const { rows } = await sql<Fixture>`
+    SELECT
+      id, version, sequence, stage, round, group_label AS "groupLabel", round_team_count AS "roundTeamCount",
+      bracket_position AS "bracketPosition", team_a_id AS "teamAId", team_b_id AS "teamBId",
+      seed_a AS "seedA", seed_b AS "seedB", feeder_a_id AS "feederAId", feeder_b_id AS "feederBId", status,
+      score_a AS "scoreA", score_b AS "scoreB", penalties_a AS "penaltiesA", penalties_b AS "penaltiesB",
+      is_automatic AS "isAutomatic", pitch_number AS "pitchNumber", duration_minutes AS "durationMinutes",
+      to_char(starts_at AT TIME ZONE 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"') AS "startsAt"
+    FROM fixtures
+    WHERE tournament_id = ${tournamentId} ${fixtureIds ? sql`AND id = ANY(${fixtureIds})` : sql``}
+    ORDER BY sequence
+  `.execute(database.withoutPlugins());
+  return rows;
 }
 
 /** Inserts `fixtures`, or updates their teams and results, in one statement with a fixed parameter count. */

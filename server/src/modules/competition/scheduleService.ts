@@ -10,7 +10,7 @@ import {
   canViewTournament,
   type TournamentAction,
 } from '../tournaments/tournamentAccess';
-import { selectFixtures } from './fixtureQueries';
+import { listFixtures } from './fixtureQueries';
 
 /** The caller and the fixture that a service acts on. */
 export interface FixtureAction {
@@ -23,14 +23,15 @@ export async function getSchedule(context: ServiceContext, action: TournamentAct
   return loadSchedule(context, action.tournamentId);
 }
 
-/** Reads the record in one statement, so its content agrees with its `version`. The caller checks access. */
+/** Reads `version` first, so the event of a concurrent write always supersedes the record. The caller checks access. */
 export async function loadSchedule(context: ServiceContext, tournamentId: string): Promise<Schedule> {
   const row = await context.database
     .selectFrom('competitions')
-    .select(['version', selectFixtures(tournamentId).as('fixtures')])
+    .select('version')
     .where('tournamentId', '=', tournamentId)
     .executeTakeFirst();
-  return { id: tournamentId, version: 0, fixtures: [], ...row };
+  const fixtures = await listFixtures(context.database, tournamentId);
+  return { id: tournamentId, version: row?.version ?? 0, fixtures };
 }
 
 /** A fixture of a tournament that `userId` may not view is reported as missing. */
@@ -57,12 +58,14 @@ export async function publishFixtureChanges(
   tournamentId: string,
   fixtureIds: string[],
 ): Promise<FixtureChanges> {
-  const changes = await transaction.database
+  const { version } = await transaction.database
     .updateTable('competitions')
     .set((builder) => ({ version: builder('version', '+', 1) }))
     .where('tournamentId', '=', tournamentId)
-    .returning(['tournamentId as id', 'version', selectFixtures(tournamentId, fixtureIds).as('fixtures')])
+    .returning('version')
     .executeTakeFirstOrThrow();
+  const fixtures = await listFixtures(transaction.database, tournamentId, fixtureIds);
+  const changes = { id: tournamentId, version, fixtures };
   emitFixtureChanges(transaction, changes);
   return changes;
 }

@@ -7,7 +7,6 @@ import {
   type TournamentDetail,
   type TournamentTeam,
 } from '@cinque/core';
-import { formatInTimeZone } from 'date-fns-tz';
 
 import { formatKickoff } from '../notifications/kickoffText';
 import { EVENT_TEXTS } from './eventTexts';
@@ -16,6 +15,7 @@ import { TOURNAMENT_TEXTS } from './tournamentTexts';
 export interface PageSource {
   tournament: TournamentDetail;
   fixtures: Fixture[];
+  teamViews: TeamViewsById;
   language: Language;
 }
 
@@ -25,6 +25,9 @@ export interface TeamView {
   /** Null for a slot that no team fills yet. */
   crest: { initials: string; primaryColor: string; secondaryColor: string } | null;
 }
+
+/** Null, the id of an empty slot, has no entry. */
+type TeamViewsById = ReadonlyMap<string | null, TeamView>;
 
 interface SideView extends TeamView {
   /** Empty for an unplayed fixture, which prints as a blank box. */
@@ -44,13 +47,13 @@ interface BracketRound {
 
 const SIDES = ['A', 'B'] as const;
 
-export function toTeamView({ name, primaryColor, secondaryColor }: TournamentTeam): TeamView {
-  return { name, crest: { initials: getInitials(name), primaryColor, secondaryColor } };
-}
-
-export function findTeamView(tournament: TournamentDetail, teamId: string | null): TeamView | undefined {
-  const team = tournament.teams.find(({ id }) => id === teamId);
-  return team && toTeamView(team);
+export function buildTeamViews(teams: TournamentTeam[]): TeamViewsById {
+  return new Map(
+    teams.map(({ id, name, primaryColor, secondaryColor }) => [
+      id,
+      { name, crest: { initials: getInitials(name), primaryColor, secondaryColor } },
+    ]),
+  );
 }
 
 export function buildScheduleRounds(source: PageSource): ScheduleRound[] {
@@ -64,6 +67,7 @@ export function buildScheduleRounds(source: PageSource): ScheduleRound[] {
     month: 'short',
     timeZone,
   });
+  const timeFormat = new Intl.DateTimeFormat(localeTag, { timeStyle: 'short', timeZone });
   const hasSeveralGroups = new Set(fixtures.flatMap(({ groupLabel }) => groupLabel ?? [])).size > 1;
 
   const rowsByTitle = new Map<string, ScheduleRound['rows']>(
@@ -74,7 +78,7 @@ export function buildScheduleRounds(source: PageSource): ScheduleRound[] {
     const isUpcoming = status === 'pending' && startsAt !== null;
     rowsByTitle.get(getRoundTitle(fixture, language))?.push({
       day: startsAt && dayFormat.format(new Date(startsAt)),
-      status: isUpcoming ? formatInTimeZone(startsAt, timeZone, 'HH:mm') : texts.fixtureStatuses[status],
+      status: isUpcoming ? timeFormat.format(new Date(startsAt)) : texts.fixtureStatuses[status],
       facts: [
         isUpcoming ? `${pitch} ${pitchNumber}` : null,
         hasSeveralGroups && groupLabel !== null ? `${texts.group} ${groupLabel}` : null,
@@ -125,14 +129,15 @@ export function buildBracketRounds(source: PageSource): BracketRound[] {
 
 function toSideView(source: PageSource, fixture: Fixture, side: FixtureSide): SideView {
   const teamId = fixture[`team${side}Id`];
-  const team = findTeamView(source.tournament, teamId) ?? {
+  const team = source.teamViews.get(teamId) ?? {
     name: describeSlot(source, fixture, side),
     crest: null,
   };
   const penalties = fixture[`penalties${side}`];
   const score = `${fixture[`score${side}`] ?? '–'}${penalties === null ? '' : ` (${penalties})`}`;
   return {
-    ...team,
+    name: team.name,
+    crest: team.crest,
     score: fixture.status === 'pending' ? '' : score,
     isLoser: teamId !== null && teamId === getLoserId(fixture),
   };

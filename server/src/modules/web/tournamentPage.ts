@@ -9,10 +9,9 @@ import { EVENT_TEXTS, formatDateRange } from './eventTexts';
 import {
   buildBracketRounds,
   buildScheduleRounds,
-  findTeamView,
+  buildTeamViews,
   type PageSource,
   type TeamView,
-  toTeamView,
 } from './fixtureViews';
 import { TOURNAMENT_TEXTS } from './tournamentTexts';
 import type { WebPage } from './webPage';
@@ -54,7 +53,8 @@ export async function buildTournamentPage(
   const groups = tournament.areStandingsPublished ? (await loadStandings(context, tournamentId)).groups : [];
 
   const { name, sport, status, venue, teams } = tournament;
-  const source = { tournament, fixtures, language };
+  const teamViews = buildTeamViews(teams);
+  const source = { tournament, fixtures, teamViews, language };
   const texts = TOURNAMENT_TEXTS[language];
   const settledCount = fixtures.filter((fixture) => fixture.status !== 'pending').length;
   const facts = [
@@ -79,8 +79,8 @@ export async function buildTournamentPage(
       url: tournament.publicPageUrl,
       progress: fixtures.length > 0 ? texts.formatProgress(settledCount, fixtures.length) : '',
       isGroupStage: fixtures.some((fixture) => fixture.stage === 'group' && fixture.status === 'pending'),
-      champion: findTeamView(tournament, tournament.championId),
-      teams: teams.map(toTeamView),
+      champion: teamViews.get(tournament.championId),
+      teams: [...teamViews.values()],
       groups: groups.map(({ label, rows }) => ({
         title: groups.length > 1 ? `${texts.group} ${label}` : texts.teams,
         rows: rows.map((row) => toStandingRowView(source, row)),
@@ -91,10 +91,10 @@ export async function buildTournamentPage(
   };
 }
 
-function toStandingRowView({ tournament, language }: PageSource, row: GroupStandingRow): StandingRowView {
+function toStandingRowView({ teamViews, language }: PageSource, row: GroupStandingRow): StandingRowView {
   const goalDifference = getGoalDifference(row).toLocaleString(language, { signDisplay: 'exceptZero' });
   return {
-    team: findTeamView(tournament, row.teamId),
+    team: teamViews.get(row.teamId),
     isQualifying: row.qualification !== null,
     tieBreakNote: row.tieBreak ? TOURNAMENT_TEXTS[language].tieBreaks[row.tieBreak.rule] : null,
     cells: [row.played, row.won, row.drawn, row.lost, goalDifference, row.points],
