@@ -35,7 +35,9 @@ export function createPool(databaseUrl: string, poolSize: number, logger: Logger
 
 export function createDatabase(databaseUrl: string, logger: Logger): Database {
   return new Kysely<DatabaseTables>({
-    dialect: new PostgresDialect({ pool: enablePreparedStatements(createPool(databaseUrl, QUERY_POOL_SIZE, logger)) }),
+    dialect: new PostgresDialect({
+      pool: enablePreparedStatements(createPool(databaseUrl, QUERY_POOL_SIZE, logger)),
+    }),
     // The option maps teamAId to team_a_id.
     plugins: [new CamelCasePlugin({ underscoreBetweenUppercaseLetters: true })],
   });

@@ -1,11 +1,13 @@
 import { type BoundingBox, computeBoundingBox, type Coordinates, EARTH_RADIUS_KM } from '@cinque/core';
-import { type RawBuilder, sql, type SqlBool } from 'kysely';
+import { type Expression, type RawBuilder, sql, type SqlBool } from 'kysely';
 
 /** A table with a B-tree index on (latitude, longitude). */
 type LocatedTable = 'cities' | 'venues';
 
+type Operands<Numbers> = Record<keyof Numbers, Expression<number> | number>;
+
 /** The SQL counterpart of `computeDistanceKm`. */
-export function selectDistanceKm(table: LocatedTable, center: Coordinates): RawBuilder<number> {
+export function selectDistanceKm(table: LocatedTable, center: Operands<Coordinates>): RawBuilder<number> {
   const latitude = sql.ref(`${table}.latitude`);
   const longitude = sql.ref(`${table}.longitude`);
   return sql`${sql.lit(2 * EARTH_RADIUS_KM)} * asin(least(1, sqrt(
@@ -14,7 +16,7 @@ export function selectDistanceKm(table: LocatedTable, center: Coordinates): RawB
   )))`;
 }
 
-export function isInBoundingBox(table: LocatedTable, box: BoundingBox): RawBuilder<SqlBool> {
+export function isInBoundingBox(table: LocatedTable, box: Operands<BoundingBox>): RawBuilder<SqlBool> {
   return sql`(${sql.ref(`${table}.latitude`)} BETWEEN ${box.south} AND ${box.north}
     AND ${sql.ref(`${table}.longitude`)} BETWEEN ${box.west} AND ${box.east})`;
 }

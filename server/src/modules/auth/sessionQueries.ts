@@ -1,6 +1,7 @@
 import type { Insertable } from 'kysely';
 
 import type { Database } from '../../database/database';
+import { type BindValue, precompileQuery } from '../../database/precompileQuery';
 import type { AuthTables } from './authTables';
 
 export async function insertSession(
@@ -10,19 +11,23 @@ export async function insertSession(
   await database.insertInto('sessions').values(session).execute();
 }
 
-/** Ignores the session of a suspended or deleted user, which a concurrent sign-in can leave behind. */
-export function findSession(
-  database: Database,
-  tokenHash: Buffer,
-): Promise<{ id: string; userId: string; displayName: string } | undefined> {
-  return database
+const fetchSessionRows = precompileQuery((database, bindValue: BindValue<{ tokenHash: Buffer }>) =>
+  database
     .selectFrom('sessions')
     .innerJoin('users', 'users.id', 'sessions.userId')
     .select(['sessions.id', 'sessions.userId', 'users.displayName'])
-    .where('tokenHash', '=', tokenHash)
+    .where('tokenHash', '=', bindValue('tokenHash'))
     .where('users.suspendedAt', 'is', null)
-    .where('users.email', 'is not', null)
-    .executeTakeFirst();
+    .where('users.email', 'is not', null),
+);
+
+/** Ignores the session of a suspended or deleted user, which a concurrent sign-in can leave behind. */
+export async function findSession(
+  database: Database,
+  tokenHash: Buffer,
+): Promise<{ id: string; userId: string; displayName: string } | undefined> {
+  const [session] = await fetchSessionRows(database, { tokenHash });
+  return session;
 }
 
 export async function deleteSession(database: Database, sessionId: string): Promise<void> {

@@ -3,6 +3,7 @@ import type { Standings, TournamentDetail } from '@cinque/core';
 import { ApiError } from '../../apiError';
 import type { ServiceContext } from '../../context';
 import type { Database } from '../../database/database';
+import { type BindValue, precompileQuery } from '../../database/precompileQuery';
 import { runInTransaction } from '../../database/transaction';
 import type { Topic } from '../../realtime/topic';
 import { notifyUsers } from '../notifications/notifyUsers';
@@ -22,13 +23,16 @@ export async function getStandings(context: ServiceContext, action: TournamentAc
   return loadStandings(context, action.tournamentId);
 }
 
-/** Returns the tables whether or not they are published. The caller checks access. */
-export async function loadStandings(context: ServiceContext, tournamentId: string): Promise<Standings> {
-  const row = await context.database
+const fetchStandingsRows = precompileQuery((database, bindValue: BindValue<{ tournamentId: string }>) =>
+  database
     .selectFrom('competitions')
     .select(['version', 'groupStandings', 'unconfirmedQualifiers', 'updatedAt'])
-    .where('tournamentId', '=', tournamentId)
-    .executeTakeFirst();
+    .where('tournamentId', '=', bindValue('tournamentId')),
+);
+
+/** Returns the tables whether or not they are published. The caller checks access. */
+export async function loadStandings(context: ServiceContext, tournamentId: string): Promise<Standings> {
+  const [row] = await fetchStandingsRows(context.database, { tournamentId });
   return {
     id: tournamentId,
     version: row?.version ?? 0,
@@ -59,17 +63,22 @@ export function publishStandings(
   });
 }
 
-async function assertCanViewStandings(database: Database, action: TournamentAction): Promise<void> {
-  const { userId, tournamentId } = action;
-  const row = await database
+const fetchViewableStandings = precompileQuery((database, bindValue: BindValue<TournamentAction>) => {
+  const userId = bindValue('userId');
+  const tournamentId = bindValue('tournamentId');
+  return database
     .selectFrom('tournaments')
     .select('id')
     .where('id', '=', tournamentId)
     .where(canViewTournament(userId))
     .where((builder) =>
       builder.or([builder.ref('areStandingsPublished'), isTournamentOrganizer(tournamentId, userId)]),
-    )
-    .executeTakeFirst();
+    );
+});
+
+async function assertCanViewStandings(database: Database, action: TournamentAction): Promise<void> {
+  const { userId, tournamentId } = action;
+  const [row] = await fetchViewableStandings(database, { userId, tournamentId });
   if (row === undefined) {
     await assertCanViewTournament(database, action);
     throw new ApiError(

@@ -1,14 +1,16 @@
 import type { DocumentRequest } from '@cinque/core';
+import type { Expression } from 'kysely';
 import type { SelectQueryBuilder } from 'kysely';
 
 import type { Database } from '../../database/database';
+import { type BindValue, precompileQuery } from '../../database/precompileQuery';
 import type { DatabaseTables } from '../../database/tables';
 import { DOCUMENT_STATUS, NEEDS_DOCUMENTS } from '../tournaments/registrationDetail';
 
 /** Starts a query over the squad memberships of `playerId` in active registrations of official tournaments. */
 export function selectOfficialEntries(
   database: Database,
-  playerId: string,
+  playerId: Expression<string> | string,
 ): SelectQueryBuilder<DatabaseTables, 'squadMembers' | 'registrations' | 'tournaments', object> {
   return database
     .selectFrom('squadMembers')
@@ -18,8 +20,8 @@ export function selectOfficialEntries(
     .where(NEEDS_DOCUMENTS);
 }
 
-export function listDocumentRequests(database: Database, userId: string): Promise<DocumentRequest[]> {
-  return selectOfficialEntries(database, userId)
+const fetchDocumentRequestRows = precompileQuery((database, bindValue: BindValue<{ userId: string }>) =>
+  selectOfficialEntries(database, bindValue('userId'))
     .select([
       'tournaments.id as tournamentId',
       'tournaments.name as tournamentName',
@@ -27,6 +29,9 @@ export function listDocumentRequests(database: Database, userId: string): Promis
       DOCUMENT_STATUS.as('status'),
     ])
     .orderBy('tournaments.startDate')
-    .orderBy('tournaments.id')
-    .execute();
+    .orderBy('tournaments.id'),
+);
+
+export function listDocumentRequests(database: Database, userId: string): Promise<DocumentRequest[]> {
+  return fetchDocumentRequestRows(database, { userId });
 }

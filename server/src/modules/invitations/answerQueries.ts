@@ -4,6 +4,7 @@ import { jsonObjectFrom } from 'kysely/helpers/postgres';
 
 import type { ServiceContext } from '../../context';
 import type { Database } from '../../database/database';
+import { type BindValue, precompileQuery } from '../../database/precompileQuery';
 import type { DatabaseTables } from '../../database/tables';
 import { hasNotBlocked } from '../blocks/blockQueries';
 import { toMatchFacts } from '../matches/matchDetail';
@@ -59,31 +60,37 @@ export async function markUnansweredAsReminded(
   return rows.filter((row) => row.isReachable).map((row) => row.userId);
 }
 
+const fetchInvitedMatchRows = precompileQuery(
+  (database, bindValue: BindValue<{ userId: string; now: Date }>) => {
+    const userId = bindValue('userId');
+    return database
+      .selectFrom('invitations')
+      .innerJoin('matches', 'matches.id', 'invitations.targetId')
+      .selectAll('matches')
+      .select((builder) => [
+        selectVenue(builder.ref('matches.venueId')).as('venue'),
+        selectInviter().as('inviter'),
+        sql<number>`(SELECT count(*) FROM match_participants WHERE match_id = matches.id)`.as(
+          'participantCount',
+        ),
+      ])
+      .where('invitations.userId', '=', userId)
+      .where('isDeclined', '=', false)
+      .where('status', '=', 'open')
+      .where('startsAt', '>', bindValue('now'))
+      .where(IS_NOT_ACCEPTED)
+      .where(hasNotBlocked(userId, sql.ref('invitations.inviterId')))
+      .orderBy('startsAt')
+      .limit(MAX_INVITED_MATCHES);
+  },
+);
+
 /** Lists the soonest future matches whose invitation `userId` has not answered. */
 export async function listInvitedMatches(
   { database, clock }: ServiceContext,
   userId: string,
 ): Promise<InvitedMatch[]> {
-  const rows = await database
-    .selectFrom('invitations')
-    .innerJoin('matches', 'matches.id', 'invitations.targetId')
-    .selectAll('matches')
-    .select((builder) => [
-      selectVenue(builder.ref('matches.venueId')).as('venue'),
-      selectInviter().as('inviter'),
-      sql<number>`(SELECT count(*) FROM match_participants WHERE match_id = matches.id)`.as(
-        'participantCount',
-      ),
-    ])
-    .where('invitations.userId', '=', userId)
-    .where('isDeclined', '=', false)
-    .where('status', '=', 'open')
-    .where('startsAt', '>', clock.now())
-    .where(IS_NOT_ACCEPTED)
-    .where(hasNotBlocked(userId, sql.ref('invitations.inviterId')))
-    .orderBy('startsAt')
-    .limit(MAX_INVITED_MATCHES)
-    .execute();
+  const rows = await fetchInvitedMatchRows(database, { userId, now: clock.now() });
   return rows.map((row) => ({ ...toMatchFacts(row), inviter: toUserSummary(row.inviter) }));
 }
 

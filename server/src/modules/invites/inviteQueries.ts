@@ -103,7 +103,10 @@ export async function deleteRedemption(
 }
 
 /** Returns the condition that `userId` has redeemed an invite code of `targetId`. */
-export function hasRedeemedInvite(targetId: Expression<string>, userId: string): Expression<SqlBool> {
+export function hasRedeemedInvite(
+  targetId: Expression<string>,
+  userId: Expression<string> | string,
+): Expression<SqlBool> {
   const builder = expressionBuilder<DatabaseTables>();
   return builder.exists(
     builder

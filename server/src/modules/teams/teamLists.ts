@@ -13,6 +13,7 @@ import * as z from 'zod';
 
 import type { ServiceContext } from '../../context';
 import { buildPage, decodeCursor } from '../../database/pagination';
+import { type BindValue, precompileQuery } from '../../database/precompileQuery';
 import { hasNotBlocked } from '../blocks/blockQueries';
 
 const SUMMARY_SELECTIONS = [
@@ -30,8 +31,8 @@ const SUMMARY_SELECTIONS = [
 
 const searchCursorSchema = z.tuple([createSingleLineSchema(MAX_NAME_LENGTH), idSchema]);
 
-/** Returns the teams that `userId` plays in, and then those they asked to join. */
-export function listMyTeams({ database }: ServiceContext, userId: string): Promise<MyTeam[]> {
+const fetchMyTeamRows = precompileQuery((database, bindValue: BindValue<{ userId: string }>) => {
+  const userId = bindValue('userId');
   const joinRequestCount = sql<number>`(
     SELECT count(*) FROM team_members AS requests
     WHERE requests.team_id = teams.id AND requests.status = 'requested' AND teams.captain_id = ${userId}
@@ -47,8 +48,12 @@ export function listMyTeams({ database }: ServiceContext, userId: string): Promi
     .where('teams.deletedAt', 'is', null)
     .$narrowType<{ status: MyTeam['status'] }>()
     .orderBy('teamMembers.status')
-    .orderBy('teams.searchName')
-    .execute();
+    .orderBy('teams.searchName');
+});
+
+/** Returns the teams that `userId` plays in, and then those they asked to join. */
+export function listMyTeams({ database }: ServiceContext, userId: string): Promise<MyTeam[]> {
+  return fetchMyTeamRows(database, { userId });
 }
 
 /** Finds the teams whose name contains `name`, ignoring case, accents and punctuation. The shortest, and so the closest, come first. */

@@ -4,6 +4,7 @@ import * as z from 'zod';
 
 import type { ServiceContext } from '../../context';
 import { buildPage, decodeCursor } from '../../database/pagination';
+import { type BindValue, precompileQuery } from '../../database/precompileQuery';
 import { IS_EXISTING_TEAM, selectRegistrationCount } from './registrationQueries';
 import { isTournamentOrganizer } from './tournamentAccess';
 
@@ -12,13 +13,21 @@ const sortKeySchema = z.tuple([z.boolean(), z.int32(), z.uuid()]);
 const IS_CLOSED = sql<boolean>`(tournaments.status IN ('finished', 'cancelled'))`;
 const DAY_ORDER = sql<number>`(start_date - DATE 'epoch') * CASE WHEN ${IS_CLOSED} THEN -1 ELSE 1 END`;
 
-/** Lists the tournaments that `userId` follows: active ones soonest first, then closed ones latest first. */
-export async function listOwnTournaments(
-  { database }: ServiceContext,
-  { userId, cursor, limit }: PageQuery & { userId: string },
-): Promise<Page<TournamentSummary>> {
-  const sortKey = decodeCursor(sortKeySchema, cursor);
-  const rows = await database
+/** Precedes the sort key of every tournament. */
+const INITIAL_SORT_KEY = [false, -(2 ** 31), null] as const;
+
+interface OwnTournamentValues {
+  userId: string;
+  limit: number;
+  isLastClosed: boolean;
+  lastDayOrder: number;
+  lastId: string | null;
+}
+
+const fetchOwnTournamentRows = precompileQuery((database, bindValue: BindValue<OwnTournamentValues>) => {
+  const userId = bindValue('userId');
+  const lastSortKey = [bindValue('isLastClosed'), bindValue('lastDayOrder'), bindValue('lastId')];
+  return database
     .selectFrom('tournaments')
     .innerJoin('venues', 'venues.id', 'tournaments.venueId')
     .leftJoin('squadMembers', (join) =>
@@ -54,16 +63,26 @@ export async function listOwnTournaments(
       sql`json_build_array(${IS_CLOSED}, ${DAY_ORDER}, tournaments.id)`.as('sortKey'),
     ])
     .where('tournaments.id', 'in', selectFollowedIds(userId))
-    .where(
-      sortKey
-        ? sql<boolean>`(${IS_CLOSED}, ${DAY_ORDER}, tournaments.id) > (${sql.join(sortKey)})`
-        : sql.lit(true),
-    )
+    .where(sql<boolean>`(${IS_CLOSED}, ${DAY_ORDER}, tournaments.id) > (${sql.join(lastSortKey)})`)
     .orderBy(IS_CLOSED)
     .orderBy(DAY_ORDER)
     .orderBy('tournaments.id')
-    .limit(limit + 1)
-    .execute();
+    .limit(bindValue('limit'));
+});
+
+/** Lists the tournaments that `userId` follows: active ones soonest first, then closed ones latest first. */
+export async function listOwnTournaments(
+  { database }: ServiceContext,
+  { userId, cursor, limit }: PageQuery & { userId: string },
+): Promise<Page<TournamentSummary>> {
+  const [isLastClosed, lastDayOrder, lastId] = decodeCursor(sortKeySchema, cursor) ?? INITIAL_SORT_KEY;
+  const rows = await fetchOwnTournamentRows(database, {
+    userId,
+    limit: limit + 1,
+    isLastClosed,
+    lastDayOrder,
+    lastId,
+  });
 
   const page = buildPage(rows, limit, (row) => row.sortKey);
   return {
@@ -76,7 +95,7 @@ export async function listOwnTournaments(
   };
 }
 
-function selectFollowedIds(userId: string): RawBuilder<string> {
+function selectFollowedIds(userId: RawBuilder<string>): RawBuilder<string> {
   return sql`(
     SELECT tournament_id FROM tournament_organizers WHERE user_id = ${userId}
     UNION SELECT tournament_id FROM squad_members WHERE user_id = ${userId}

@@ -3,6 +3,7 @@ import { type Expression, expressionBuilder, type SqlBool } from 'kysely';
 
 import { ApiError } from '../../apiError';
 import type { Database } from '../../database/database';
+import { type BindValue, precompileQuery } from '../../database/precompileQuery';
 import type { DatabaseTables } from '../../database/tables';
 import { hasRedeemedInvite } from '../invites/inviteQueries';
 import { IS_EXISTING_TEAM } from './registrationQueries';
@@ -26,7 +27,7 @@ const STATUS_ERROR_CODES: Record<TournamentStatus, ErrorCode> = {
 /** Returns the condition that `userId` organizes `tournamentId`. */
 export function isTournamentOrganizer(
   tournamentId: Expression<string> | string,
-  userId: string,
+  userId: Expression<string> | string,
 ): Expression<SqlBool> {
   const builder = expressionBuilder<DatabaseTables>();
   return builder.exists(
@@ -39,7 +40,7 @@ export function isTournamentOrganizer(
 }
 
 /** Returns the condition that `userId` may view the row of `tournaments` in the enclosing query. */
-export function canViewTournament(userId: string): Expression<SqlBool> {
+export function canViewTournament(userId: Expression<string> | string): Expression<SqlBool> {
   const builder = expressionBuilder<DatabaseTables, 'tournaments'>();
   const tournamentId = builder.ref('tournaments.id');
   return builder.or([
@@ -65,17 +66,20 @@ export function canViewTournament(userId: string): Expression<SqlBool> {
   ]);
 }
 
+const fetchViewableTournament = precompileQuery((database, bindValue: BindValue<TournamentAction>) =>
+  database
+    .selectFrom('tournaments')
+    .select('id')
+    .where('id', '=', bindValue('tournamentId'))
+    .where(canViewTournament(bindValue('userId'))),
+);
+
 /** A private or draft tournament is reported as missing, so its id reveals nothing. */
 export async function assertCanViewTournament(
   database: Database,
   { userId, tournamentId }: TournamentAction,
 ): Promise<void> {
-  const row = await database
-    .selectFrom('tournaments')
-    .select('id')
-    .where('id', '=', tournamentId)
-    .where(canViewTournament(userId))
-    .executeTakeFirst();
+  const [row] = await fetchViewableTournament(database, { userId, tournamentId });
   if (row === undefined) {
     throw new ApiError(
       404,
