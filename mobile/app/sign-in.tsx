@@ -6,6 +6,7 @@ import { LegalConsent } from '../components/legal/LegalConsent';
 import { EmailForm } from '../components/session/EmailForm';
 import { SignInHero } from '../components/session/SignInHero';
 import { SocialSignInButtons } from '../components/session/SocialSignInButtons';
+import { StatusBarScrim } from '../components/session/StatusBarScrim';
 import { Mark } from '../components/ui/Mark';
 import { Notice } from '../components/ui/Notice';
 import { ScrollBody } from '../components/ui/ScrollBody';
@@ -17,25 +18,28 @@ export default function SignInScreen(): ReactNode {
   const { hasExpired, isAccountDeleted } = useSessionStore();
 
   return (
-    <ScrollBody layout="edgeToEdge">
-      <SignInHero />
-      <View className="gap-3 px-6 pb-4">
-        <View className="mb-2 flex-row items-center gap-3">
-          <Mark size={48} />
-          <Text variant="display">Cinque</Text>
+    <View className="flex-1">
+      <ScrollBody layout="edgeToEdge">
+        <SignInHero />
+        <View className="gap-3 px-6 pb-4">
+          <View className="mb-2 flex-row items-center gap-3">
+            <Mark size={48} />
+            <Text variant="display">Cinque</Text>
+          </View>
+          <Text role="heading" variant="headline">
+            {t('signIn.headline')}
+          </Text>
+          <Text color="foreground-secondary" className="mb-2">
+            {t('signIn.tagline')}
+          </Text>
+          {hasExpired && <Notice tone="warning" message={t('signIn.sessionExpired')} />}
+          {isAccountDeleted && <Notice tone="success" message={t('accountDeletion.done')} />}
+          <EmailForm />
+          <SocialSignInButtons />
+          <LegalConsent />
         </View>
-        <Text role="heading" variant="headline">
-          {t('signIn.headline')}
-        </Text>
-        <Text color="foreground-secondary" className="mb-2">
-          {t('signIn.tagline')}
-        </Text>
-        {hasExpired && <Notice tone="warning" message={t('signIn.sessionExpired')} />}
-        {isAccountDeleted && <Notice tone="success" message={t('accountDeletion.done')} />}
-        <EmailForm />
-        <SocialSignInButtons />
-        <LegalConsent />
-      </View>
-    </ScrollBody>
+      </ScrollBody>
+      <StatusBarScrim />
+    </View>
   );
 }

@@ -58,7 +58,13 @@ export function BlockingTournamentCard({ id, name, onChange }: BlockingTournamen
         />
       </View>
       <CancelTournamentDialog {...cancelDialog.props} tournament={{ id, name }} />
-      {tournament && <AppointOrganizerSheet {...transferSheet.props} tournament={tournament} />}
+      {tournament && (
+        <AppointOrganizerSheet
+          {...transferSheet.props}
+          title={t('accountDeletion.transferTitle')}
+          tournament={tournament}
+        />
+      )}
     </Card>
   );
 }

@@ -21,8 +21,9 @@ import { VirtualList } from '../ui/VirtualList';
 
 export function AppointOrganizerSheet({
   tournament,
+  title,
   ...sheetProps
-}: DisclosureProps & { tournament: TournamentDetail }): ReactNode {
+}: DisclosureProps & { tournament: TournamentDetail; title?: string }): ReactNode {
   const { t } = useTranslation();
   const appointOrganizer = useAppointOrganizer(tournament.id);
   const [candidate, setCandidate] = useState<UserSummary | null>(null);
@@ -37,7 +38,7 @@ export function AppointOrganizerSheet({
       <Sheet
         {...sheetProps}
         isFullHeight
-        title={t('organizers.appoint')}
+        title={title ?? t('organizers.appoint')}
         subtitle={t('organizers.candidatesHint')}
       >
         <CandidateSearch tournament={tournament} onSelect={setCandidate} />

@@ -61,10 +61,7 @@ export function SignInHero(): ReactNode {
       <View className="absolute inset-0">
         <Svg width="100%" height="100%" viewBox="0 0 1 1" preserveAspectRatio="none">
           <Defs>
-            {/* The top fade keeps the status bar legible; the bottom one leads into the form. */}
             <LinearGradient id={fadeId} x1="0" y1="0" x2="0" y2="1">
-              <Stop offset="0.06" stopColor={colors.background} stopOpacity={0.8} />
-              <Stop offset="0.22" stopColor={colors.background} stopOpacity={0} />
               <Stop offset="0.68" stopColor={colors.background} stopOpacity={0} />
               <Stop offset="0.96" stopColor={colors.background} stopOpacity={1} />
             </LinearGradient>

@@ -42,12 +42,8 @@ function AccountIdentity({ account }: { account: Account }): ReactNode {
     <View accessible className="flex-row items-center gap-4 p-4">
       <Avatar user={account} size={64} />
       <View className="flex-1 gap-0.5">
-        <Text variant="section" numberOfLines={2}>
-          {account.displayName}
-        </Text>
-        <Text variant="meta" numberOfLines={1} ellipsizeMode="middle">
-          {account.email}
-        </Text>
+        <Text variant="section">{account.displayName}</Text>
+        <Text variant="meta">{account.email}</Text>
       </View>
     </View>
   );

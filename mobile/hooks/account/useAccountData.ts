@@ -8,8 +8,8 @@ import { removeAccountFromPhone } from '../session/useSignOut';
 import { type ApiMutation, useApiMutation } from '../useApiMutation';
 import { useApiQuery } from '../useApiQuery';
 
-// An export holds two images and years of messages.
-const EXPORT_TIMEOUT_MS = 120_000;
+// Export and deletion both go through years of records.
+const ACCOUNT_DATA_TIMEOUT_MS = 120_000;
 const JSON_INDENT_WIDTH = 2;
 
 /** Downloads the export and opens the share sheet. It holds sensitive data, so it enters no query cache. */
@@ -17,7 +17,7 @@ export function useExportAccount(): ApiMutation<void> {
   const { fileSharing } = useSession().adapters;
   return useApiMutation({
     async sendRequest(api) {
-      const accountExport = await api.get<AccountExport>('/me/export', { timeout: EXPORT_TIMEOUT_MS });
+      const accountExport = await api.get<AccountExport>('/me/export', { timeout: ACCOUNT_DATA_TIMEOUT_MS });
       const { date } = toLocalDateTime(accountExport.exportedAt, getPhoneTimeZone());
       await fileSharing.shareFile({
         name: `cinque-data-${date}.json`,
@@ -41,7 +41,7 @@ export function useDeletionPreview(): UseQueryResult<DeletionPreview> {
 export function useDeleteAccount(): ApiMutation<void> {
   const services = useSession();
   return useApiMutation({
-    sendRequest: (api) => api.delete('/me'),
+    sendRequest: (api) => api.delete('/me', { timeout: ACCOUNT_DATA_TIMEOUT_MS }),
     onSuccess() {
       useSessionStore.setState({ isAccountDeleted: true });
       return removeAccountFromPhone(services);

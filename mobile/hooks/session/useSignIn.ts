@@ -33,10 +33,11 @@ export function useSocialProviders(): SocialProvider[] {
 }
 
 export function useSocialSignIn(): ApiMutation<void, SocialProvider> {
-  const { secureStorage, socialSignIn } = useAdapters();
+  const { crashReporter, secureStorage, socialSignIn } = useAdapters();
   return useApiMutation({
     async sendRequest(api, provider) {
-      const authorization = await socialSignIn.requestAuthorization(provider).catch(() => {
+      const authorization = await socialSignIn.requestAuthorization(provider).catch((error: unknown) => {
+        crashReporter.reportError(error);
         throw new RequestError(null, 'SOCIAL_PROVIDER_UNAVAILABLE');
       });
       if (authorization === null) {

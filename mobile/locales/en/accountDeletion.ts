@@ -7,6 +7,7 @@ export const accountDeletion = {
   blockedNote_one: 'Transfer or cancel your tournament first.',
   blockedNote_other: 'Transfer or cancel your {{count}} tournaments first.',
   transfer: 'Transfer',
+  transferTitle: 'Who takes over?',
   handedOverTitle: 'Your matches and teams',
   newHost: '{{name}} becomes host',
   newCaptain: '{{name}} becomes captain',
@@ -30,7 +31,7 @@ export const accountDeletion = {
   confirmMessage: "Your data is erased and you're signed out on every phone. There's no way back.",
   confirm: 'Delete for good',
   keep: 'Keep my account',
-  done: 'Your account is deleted. Thanks for playing.',
+  done: 'Your account is deleted.',
 };
 
 export const accountDeletionErrors = {

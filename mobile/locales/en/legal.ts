@@ -10,7 +10,7 @@ export const credits = {
   introduction: 'Cinque finds cities and pitches thanks to open data, which we have selected and adapted.',
   readLicense: 'Read licence',
   cities: 'Cities, towns and their names',
-  bolognaPitches: 'Pitches in Bologna, from “Impianti sportivi comunali”',
+  bolognaPitches: 'Pitches from “Impianti sportivi comunali”',
   pitches: 'Pitches and sports centres',
   timeZones: 'The time zone of each pitch',
 };

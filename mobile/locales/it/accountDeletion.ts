@@ -7,6 +7,7 @@ export const accountDeletion = {
   blockedNote_one: 'Prima trasferisci o annulla il tuo torneo.',
   blockedNote_other: 'Prima trasferisci o annulla i tuoi {{count}} tornei.',
   transfer: 'Trasferisci',
+  transferTitle: 'Chi prende il tuo posto?',
   handedOverTitle: 'Le tue partite e squadre',
   newHost: 'La organizzerà {{name}}',
   newCaptain: '{{name}} diventa capitano',
@@ -30,7 +31,7 @@ export const accountDeletion = {
   confirmMessage: 'I tuoi dati vengono cancellati ed esci da ogni telefono. Non si torna indietro.',
   confirm: 'Elimina per sempre',
   keep: 'Tieni il mio account',
-  done: 'Il tuo account è stato eliminato. Grazie di aver giocato.',
+  done: 'Il tuo account è stato eliminato.',
 };
 
 export const accountDeletionErrors = {
