@@ -21,7 +21,7 @@ export async function up(database: Kysely<unknown>): Promise<void> {
       CHECK ((source = 'osm') = (osm_id IS NOT NULL)),
       CHECK ((source = 'manual') = (num_nonnulls(creator_id, created_at) = 2))
     );
-    CREATE INDEX ON venues (latitude, longitude) INCLUDE (id);
+    CREATE INDEX ON venues (latitude, longitude) INCLUDE (id, time_zone);
     CREATE INDEX ON venues USING gin (search_words);
     CREATE INDEX ON venues (creator_id) WHERE creator_id IS NOT NULL;
   `.execute(database);

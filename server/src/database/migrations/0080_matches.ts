@@ -29,7 +29,10 @@ export async function up(database: Kysely<unknown>): Promise<void> {
       CHECK (NOT repeats_weekly OR (status = 'open' AND next_match_id IS NULL))
     );
     CREATE INDEX ON matches (host_id, starts_at);
-    CREATE INDEX ON matches (venue_id, starts_at) WHERE visibility = 'public';
+    CREATE INDEX ON matches (venue_id) WHERE visibility = 'public';
+    -- The included columns let Discover filter and rank the matches of a city from the index alone.
+    CREATE INDEX ON matches (venue_id, starts_at) INCLUDE (id, title, sport, level, capacity)
+      WHERE visibility = 'public' AND status = 'open';
     CREATE INDEX ON matches (starts_at) WHERE repeats_weekly;
 
     CREATE TABLE match_participants (

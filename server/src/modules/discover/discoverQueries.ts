@@ -55,7 +55,7 @@ const fetchNearbyMatchRows = precompileQuery((database, bindValue: BindValue<Sea
       sortValue.as('sortValue'),
     ])
     .where(passesFilters('matches', bindValue, sortValue))
-    .where('status', '=', 'open')
+    .where('status', '=', sql.lit('open'))
     .where('startsAt', '>', bindValue('now'))
     .orderBy('sortValue')
     .orderBy('matches.id')

@@ -20,11 +20,14 @@ const fetchUnratedAppearances = precompileQuery(
     SELECT FROM ratings WHERE rater_id = ${userId} AND ratings.match_id = appearances.match_id
   )`;
 
+    // The subquery hides the value from the planner, which would otherwise plan every execution anew.
+    const cutoff = sql<Date>`(SELECT ${bindValue('cutoff')}::timestamptz)`;
+
     return database
       .selectFrom('appearances')
       .selectAll()
       .where('userId', '=', userId)
-      .where('finishedAt', '>', bindValue('cutoff'))
+      .where('finishedAt', '>', cutoff)
       .where(hasRatedNobody)
       .where(rateeCount, '>', 0)
       .orderBy('finishedAt', 'desc')
