@@ -2,6 +2,7 @@ import * as z from 'zod';
 
 /** A picked file on the phone. The operating system may delete it once the app has stopped. */
 export interface LocalFile {
+  /** A `data:` URI for a document image, which is held in memory only. */
   uri: string;
   name: string;
   mimeType: string;

@@ -10,8 +10,10 @@ import { useEffect, useState } from 'react';
 import { AppState } from 'react-native';
 
 import { getPhoneLanguage, i18n } from '../locales/i18n';
+import { recoverImagePick } from '../services/recoverImagePick';
 import { useDiscoverStore } from '../store/discoverStore';
 import { draftStore } from '../store/draftStore';
+import { activePickStore } from '../store/imagePickStore';
 import { usePendingRouteStore } from '../store/pendingRouteStore';
 import { restoreSession } from '../store/sessionStore';
 import { useSettingsStore } from '../store/settingsStore';
@@ -19,7 +21,7 @@ import { useAdapters } from './useAdapters';
 
 /** Loads fonts and stored state, and follows the phone's network and foreground state. Returns true when screens can render. */
 export function useAppStartup(): boolean {
-  const { network, secureStorage } = useAdapters();
+  const { network, secureStorage, imagePicker, toast } = useAdapters();
   const [isReady, setIsReady] = useState(false);
 
   useEffect(() => onlineManager.setEventListener(network.watchConnection), [network]);
@@ -36,14 +38,15 @@ export function useAppStartup(): boolean {
     void Promise.allSettled([
       loadFonts({ Inter_400Regular, Inter_600SemiBold, Inter_700Bold, Orbitron_700Bold, ...Ionicons.font }),
       restoreSession(secureStorage),
-      ...[useSettingsStore, usePendingRouteStore, useDiscoverStore, draftStore].map(async (store) =>
-        store.persist.rehydrate(),
+      ...[useSettingsStore, usePendingRouteStore, useDiscoverStore, draftStore, activePickStore].map(
+        async (store) => store.persist.rehydrate(),
       ),
     ]).then(() => {
       applySettings();
       setIsReady(true);
+      return recoverImagePick({ imagePicker, toast });
     });
-  }, [secureStorage]);
+  }, [secureStorage, imagePicker, toast]);
 
   return isReady;
 }

@@ -15,7 +15,9 @@ const mediaPurposeSchema = z.enum([
   'document',
 ]);
 export type MediaPurpose = z.infer<typeof mediaPurposeSchema>;
-export type ImagePurpose = Exclude<MediaPurpose, 'rulebook'>;
+
+export const imagePurposeSchema = mediaPurposeSchema.exclude(['rulebook']);
+export type ImagePurpose = z.infer<typeof imagePurposeSchema>;
 
 interface ImageEncoding {
   format: 'jpeg' | 'png';

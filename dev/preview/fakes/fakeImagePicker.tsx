@@ -31,6 +31,10 @@ export const fakeImagePicker: ImagePickerAdapter = {
         )));
     return Promise.all((pictures ?? []).map((picture) => rasterizePicture(picture, purpose)));
   },
+
+  // A browser neither interrupts a pick nor writes its images to disk.
+  recoverImages: () => Promise.resolve([]),
+  clearCache: () => undefined,
 };
 
 interface PickerProps {

@@ -17,7 +17,11 @@ export const nativeLocalFiles: LocalFilesAdapter = {
     ...image,
     uri: new File(Paths.document, STORED_IMAGES_DIRECTORY, image.name).uri,
   }),
-  deleteFile: (file) => deleteIfPresent(new File(file.uri)),
+  deleteFile({ uri }) {
+    if (!uri.startsWith('data:')) {
+      deleteIfPresent(new File(uri));
+    }
+  },
   deleteStoredImages: () => deleteIfPresent(new Directory(Paths.document, STORED_IMAGES_DIRECTORY)),
 };
 

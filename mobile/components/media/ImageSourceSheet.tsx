@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 
 import type { ImageSource } from '../../adapters/imagePicker';
 import type { LocalImage } from '../../adapters/localFiles';
+import { usePickImages, useRecoveredImages } from '../../hooks/media/useImagePick';
 import { useAdapters } from '../../hooks/useAdapters';
 import type { DisclosureProps } from '../../hooks/useDisclosure';
 import { Button } from '../ui/Button';
@@ -31,6 +32,7 @@ interface ImageSourceSheetProps extends DisclosureProps {
 
 /** Offers the library and the camera, and explains a denied permission. */
 export function ImageSourceSheet(props: ImageSourceSheetProps): ReactNode {
+  useRecoveredImages(props.purpose, props.onPicked);
   return (
     <Sheet title={props.title} isOpen={props.isOpen} onClose={props.onClose}>
       <SheetBody>
@@ -49,13 +51,14 @@ function ImageSourceOptions({
 }: ImageSourceSheetProps): ReactNode {
   const { t } = useTranslation();
   const { imagePicker } = useAdapters();
+  const pickImages = usePickImages(purpose);
   const [deniedSource, setDeniedSource] = useState<ImageSource | null>(null);
 
   const picking = useMutation({
     async mutationFn(source: ImageSource) {
       const isGranted = await imagePicker.requestPermission(source);
       setDeniedSource(isGranted ? null : source);
-      const images = isGranted ? await imagePicker.pickImages(source, purpose, selectionLimit) : [];
+      const images = isGranted ? await pickImages(source, selectionLimit) : [];
       if (images.length > 0) {
         onClose();
         images.forEach((image) => onPicked(image));

@@ -30,4 +30,5 @@ export async function removeAccountFromPhone({ adapters, outbox, userId }: Sessi
   await adapters.push.dismissPushes();
   await Promise.all([Image.clearMemoryCache(), Image.clearDiskCache()]);
   adapters.pdfViewer.clearCache();
+  adapters.imagePicker.clearCache();
 }

@@ -1,4 +1,4 @@
-import { File, Paths } from 'expo-file-system';
+import { Directory, File, Paths } from 'expo-file-system';
 import { ImageManipulator } from 'expo-image-manipulator';
 import * as ImagePicker from 'expo-image-picker';
 
@@ -6,10 +6,17 @@ import { nativeImagePicker } from '../../adapters/native/nativeImagePicker';
 
 jest.mock('expo-image-picker');
 
+function createCacheFile(directoryName: string, fileName: string) {
+  const directory = new Directory(Paths.cache, directoryName);
+  directory.create({ idempotent: true });
+  const file = new File(directory, fileName);
+  file.write('image');
+  return file;
+}
+
 /** Makes the library return one HEIC file that decodes to `width` by `height` pixels. */
 function stubLibraryImage(width: number, height: number) {
-  const file = new File(Paths.cache, 'IMG_0001.heic');
-  file.write('heic');
+  const file = createCacheFile('ImagePicker', 'IMG_0001.heic');
   ImagePicker.launchImageLibraryAsync.mockResolvedValue({
     canceled: false,
     assets: [{ uri: file.uri, width: 0, height: 0 }],
@@ -23,7 +30,11 @@ function stubLibraryImage(width: number, height: number) {
     },
     renderAsync: async () => ({
       ...size,
-      saveAsync: async ({ format }) => ({ ...size, uri: new File(Paths.cache, `encoded.${format}`).uri }),
+      saveAsync: async ({ format, base64 }) => ({
+        ...size,
+        uri: createCacheFile('ImageManipulator', `encoded.${format}`).uri,
+        base64: base64 ? 'AAAA' : undefined,
+      }),
       release: jest.fn(),
     }),
     release: jest.fn(),
@@ -62,10 +73,40 @@ it('limits the longer edge of a portrait image', async () => {
   ]);
 });
 
-it("deletes the picker's copy of a document", async () => {
+it('holds a document in memory and leaves no file', async () => {
   const pickedFile = stubLibraryImage(800, 600);
 
-  await nativeImagePicker.pickImages('library', 'document', 1);
+  const [image] = await nativeImagePicker.pickImages('library', 'document', 1);
+
+  expect(image.uri).toBe('data:image/jpeg;base64,AAAA');
+  expect(pickedFile.exists).toBe(false);
+  expect(new File(Paths.cache, 'ImageManipulator', image.name).exists).toBe(false);
+});
+
+it("deletes the picker's copy of an image that cannot be decoded", async () => {
+  const pickedFile = stubLibraryImage(800, 600);
+  ImageManipulator.manipulate.mockReturnValue({ renderAsync: () => Promise.reject(new Error('corrupt')) });
+
+  await expect(nativeImagePicker.pickImages('library', 'document', 1)).rejects.toThrow('corrupt');
 
   expect(pickedFile.exists).toBe(false);
+});
+
+it('re-encodes the result of an interrupted pick', async () => {
+  const { uri } = stubLibraryImage(3024, 4032);
+  ImagePicker.getPendingResultAsync.mockResolvedValueOnce({ canceled: false, assets: [{ uri }] });
+
+  expect(await nativeImagePicker.recoverImages('gallery_photo')).toMatchObject([{ height: 2048 }]);
+});
+
+it('clears every cached image except the retained ones', () => {
+  const files = [
+    createCacheFile('ImagePicker', 'capture.jpg'),
+    createCacheFile('ImageManipulator', 'stale.jpg'),
+    createCacheFile('ImageManipulator', 'recovered.jpg'),
+  ];
+
+  nativeImagePicker.clearCache([{ name: 'recovered.jpg' }]);
+
+  expect(files.map((file) => file.exists)).toEqual([false, false, true]);
 });
