@@ -28,11 +28,13 @@ export function ScrollBody({
   children,
 }: ScrollBodyProps): ReactNode {
   const insets = useSafeAreaInsets();
-  const { scrollViewRef, contentRef, scrollToView } = useScrollTarget<KeyboardAwareScrollViewRef>();
+  const { scrollViewRef, contentRef, scrollToView, recordViewportHeight } =
+    useScrollTarget<KeyboardAwareScrollViewRef>();
 
   return (
     <KeyboardAwareScrollView
       ref={scrollViewRef}
+      onLayout={recordViewportHeight}
       bottomOffset={KEYBOARD_CLEARANCE + extraKeyboardClearance}
       keyboardShouldPersistTaps="handled"
       refreshControl={useRefreshControl(onRefresh)}

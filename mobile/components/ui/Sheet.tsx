@@ -69,7 +69,7 @@ function SheetHeader({
 }
 
 export function SheetBody({ children }: { children: ReactNode }): ReactNode {
-  const { scrollViewRef, contentRef, scrollToView } = useScrollTarget<ScrollView>();
+  const { scrollViewRef, contentRef, scrollToView, recordViewportHeight } = useScrollTarget<ScrollView>();
 
   // The keyboard shrinks the sheet, which can leave the focused field outside the visible part.
   useEffect(() => {
@@ -80,7 +80,12 @@ export function SheetBody({ children }: { children: ReactNode }): ReactNode {
   }, [scrollToView]);
 
   return (
-    <ScrollView ref={scrollViewRef} keyboardShouldPersistTaps="handled" alwaysBounceVertical={false}>
+    <ScrollView
+      ref={scrollViewRef}
+      onLayout={recordViewportHeight}
+      keyboardShouldPersistTaps="handled"
+      alwaysBounceVertical={false}
+    >
       <View ref={contentRef} collapsable={false} className="gap-4 px-4 pb-3 pt-2">
         <ScrollToViewContext value={scrollToView}>{children}</ScrollToViewContext>
       </View>
