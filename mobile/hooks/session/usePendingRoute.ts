@@ -1,4 +1,4 @@
-import { router, usePathname } from 'expo-router';
+import { router, useGlobalSearchParams, usePathname, useSegments } from 'expo-router';
 import { useEffect } from 'react';
 
 import { usePendingRouteStore } from '../../store/pendingRouteStore';
@@ -8,7 +8,7 @@ import { useSession } from './useSession';
 /** Opens the screen that waited for sign-in, and records the current one when the session expires. */
 export function usePendingRoute(): void {
   const { userId } = useSession();
-  const pathname = usePathname();
+  const href = useCurrentHref();
   const pendingRoute = usePendingRouteStore((state) => state.route);
 
   useEffect(() => {
@@ -25,9 +25,19 @@ export function usePendingRoute(): void {
     () =>
       useSessionStore.subscribe(({ hasExpired }) => {
         if (hasExpired) {
-          usePendingRouteStore.setState({ route: { href: pathname, userId } });
+          usePendingRouteStore.setState({ route: { href, userId } });
         }
       }),
-    [pathname, userId],
+    [href, userId],
   );
+}
+
+/** Returns the path with its query, which holds the selected page tab and the record that a form copies. */
+function useCurrentHref(): string {
+  const pathname = usePathname();
+  const segments: string[] = useSegments();
+  const queryEntries = Object.entries(useGlobalSearchParams<Record<string, string>>()).filter(
+    ([name]) => !segments.includes(`[${name}]`),
+  );
+  return queryEntries.length === 0 ? pathname : `${pathname}?${new URLSearchParams(queryEntries).toString()}`;
 }
