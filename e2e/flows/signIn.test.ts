@@ -1,7 +1,14 @@
 import { createTestMatch } from '@cinque/dev/testing/factories/matches';
 import { createTestUser, generateEmail } from '@cinque/dev/testing/factories/users';
 
-import { getField, getText, pressButton, requestSignInCode, signInByEmail } from '../support/actions';
+import {
+  getField,
+  getText,
+  openTab,
+  pressButton,
+  requestSignInCode,
+  signInByEmail,
+} from '../support/actions';
 import { expect, test } from '../support/fixtures';
 
 test('an invite link survives sign-in and Profile setup', async ({ server, openPhone }) => {
@@ -38,15 +45,45 @@ test('a 401 returns to Sign-in and keeps the form', async ({ server, openPhone }
   await expect(getField(page, 'Name')).toHaveValue('Unsent name');
 });
 
-test('the retry toast sends a form again after a network error', async ({ server, openPhone }) => {
+test('signing in after a 401 returns to the open page tab', async ({ server, openPhone }) => {
+  const { match, host } = await createTestMatch(server);
+  const { page } = await openPhone({ user: host, path: `/matches/${match.id}` });
+  await page.route(/\/api\/.*photos/, (route) =>
+    host.api.delete('/auth/session').then(() => route.continue()),
+  );
+
+  await openTab(page, 'Gallery');
+  await signInByEmail(page, server, host.email);
+
+  await expect(page).toHaveURL(`/matches/${match.id}?tab=gallery`);
+});
+
+test('a form that closes before its reply leaves no draft', async ({ server, openPhone }) => {
+  const { page } = await openPhone({ user: await createTestUser(server), path: '/settings/profile' });
+  const readDrafts = () => page.evaluate(() => localStorage.getItem('drafts'));
+  await getField(page, 'Name').fill('Saved name');
+  await expect.poll(readDrafts).toContain('Saved name');
+  await page.route('**/api/me/profile', async (route) => {
+    await pressButton(page, 'Back');
+    await getText(page, 'No matches yet').waitFor();
+    await route.continue();
+  });
+
+  await pressButton(page, 'Save');
+
+  await expect.poll(readDrafts).not.toContain('Saved name');
+});
+
+test('the retry toast sends the current values of a form', async ({ server, openPhone }) => {
   const user = await createTestUser(server);
   const { page, setOnline } = await openPhone({ user, path: '/settings/profile' });
-  await getField(page, 'Name').fill('Retried name');
+  await getField(page, 'Name').fill('First name');
   await setOnline(false);
   await pressButton(page, 'Save');
   await getText(page, 'Retry').waitFor();
 
   await setOnline(true);
+  await getField(page, 'Name').fill('Retried name');
   await pressButton(page, 'Retry');
 
   await expect.poll(async () => (await user.api.get('/me')).data.displayName).toBe('Retried name');

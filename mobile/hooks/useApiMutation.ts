@@ -14,16 +14,28 @@ interface ApiMutationOptions<Reply, Variables> {
   onSuccess?: (reply: Reply, variables: Variables) => unknown;
 }
 
-export interface MutationCallbacks<Reply> {
+/** The part of a form that reacts to the outcome of its request. */
+export interface SubmittedForm {
+  /** Repeats the latest submission with the current values. */
+  resubmitForm: () => void;
+  /** Shows a refusal beside the field that it names, or else in a toast. */
+  showRefusal: (error: RequestError) => void;
+  /** Runs when the server has accepted the values, even if the form has closed. */
+  discardDraft?: () => void;
+}
+
+interface MutateOptions<Reply> {
+  /** The form that supplied the variables. */
+  form?: SubmittedForm;
   /** Runs only while the calling component is mounted. */
   onSuccess?: (reply: Reply) => void;
-  /** Shows a refusal in place. Without it, the reason appears in a toast. */
+  /** Shows a refusal in place. Without it or `form`, the reason appears in a toast. */
   onRefusal?: (error: RequestError) => void;
 }
 
 export interface ApiMutation<Reply, Variables = void> {
   /** Does nothing while an earlier call is pending. */
-  mutate: (variables: Variables, callbacks?: MutationCallbacks<Reply>) => void;
+  mutate: (variables: Variables, options?: MutateOptions<Reply>) => void;
   isPending: boolean;
   /** The variables of the latest call. */
   variables: Variables | undefined;
@@ -44,7 +56,7 @@ export function useApiMutation<Reply, Variables = void>({
   // `isPending` changes on the next render, which is too late for a double tap.
   const isInFlight = useRef(false);
 
-  function mutate(variables: Variables, callbacks: MutationCallbacks<Reply> = {}): void {
+  function mutate(variables: Variables, options: MutateOptions<Reply> = {}): void {
     if (isInFlight.current) {
       return;
     }
@@ -53,17 +65,18 @@ export function useApiMutation<Reply, Variables = void>({
       toast.dismissToast();
     }
 
+    const { form, onRefusal = form?.showRefusal } = options;
+    const onRetry = form?.resubmitForm ?? (() => mutate(variables, options));
     mutation
-      .mutateAsync(variables, { onSuccess: callbacks.onSuccess })
+      .mutateAsync(variables, { onSuccess: options.onSuccess })
+      .then(() => form?.discardDraft?.())
       .finally(() => (isInFlight.current = false))
-      .catch((error: unknown) =>
-        showFailure(toRequestError(error), callbacks, () => mutate(variables, callbacks)),
-      );
+      .catch((error: unknown) => showFailure(toRequestError(error), onRefusal, onRetry));
   }
 
   function showFailure(
     error: RequestError,
-    { onRefusal }: MutationCallbacks<Reply>,
+    onRefusal: MutateOptions<Reply>['onRefusal'],
     onRetry: () => void,
   ): void {
     if (error.code === 'UNAUTHENTICATED') {

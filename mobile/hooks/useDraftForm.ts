@@ -16,7 +16,6 @@ interface DraftFormOptions<Input extends FieldValues, Output> extends SchemaForm
 export interface DraftForm<Input extends FieldValues, Output = Input> extends SchemaForm<Input, Output> {
   /** Constant while the form is mounted, so that a retried request creates one record. */
   idempotencyKey: string;
-  /** Call it when the server has accepted the form. */
   discardDraft: () => void;
 }
 

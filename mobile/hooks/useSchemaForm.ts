@@ -1,4 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
+import { useRef } from 'react';
 import {
   type DefaultValues,
   type FieldPath,
@@ -11,21 +12,17 @@ import type * as z from 'zod';
 import { describeError, describeValidationIssue } from '../locales/errorTexts';
 import type { RequestError } from '../services/requestError';
 import { useAdapters } from './useAdapters';
+import type { SubmittedForm } from './useApiMutation';
 
 export interface SchemaFormOptions<Input extends FieldValues, Output> {
   schema: z.ZodType<Output, Input>;
   defaultValues: NoInfer<DefaultValues<Input>>;
 }
 
-export interface SchemaForm<Input extends FieldValues, Output = Input> extends UseFormReturn<
-  Input,
-  unknown,
-  Output
-> {
+export interface SchemaForm<Input extends FieldValues, Output = Input>
+  extends UseFormReturn<Input, unknown, Output>, SubmittedForm {
   /** Validates, then calls `onValid` with the parsed values or scrolls to the first error. */
   submitForm: (onValid: (values: Output) => void) => void;
-  /** Shows a refusal beside the field that it names, or else in a toast. Pass it as `onRefusal`. */
-  showRefusal: (error: RequestError) => void;
 }
 
 /** `useForm` validated by `schema`, with messages in the user's language. */
@@ -39,13 +36,19 @@ export function useSchemaForm<Input extends FieldValues, Output>({
     resolver: zodResolver(schema, { error: describeValidationIssue }),
   });
 
+  const latestSubmitHandler = useRef<() => Promise<unknown>>(null);
+
   function isFieldName(name: string | undefined): name is FieldPath<Input> {
     return name !== undefined && name in form.getValues();
   }
 
   return {
     ...form,
-    submitForm: (onValid) => void form.handleSubmit(onValid)(),
+    submitForm(onValid) {
+      latestSubmitHandler.current = form.handleSubmit(onValid);
+      void latestSubmitHandler.current();
+    },
+    resubmitForm: () => void latestSubmitHandler.current?.(),
     showRefusal(error) {
       if (isFieldName(error.details.field)) {
         form.setError(error.details.field, { message: describeError(error) }, { shouldFocus: true });

@@ -46,16 +46,7 @@ export function ProfileForm({ account, submitLabel, onSaved }: ProfileFormProps)
 
   function submitProfile(): void {
     form.submitForm(({ homeCity, ...profile }) =>
-      saveProfile.mutate(
-        { ...profile, homeCityId: homeCity?.id ?? null },
-        {
-          onSuccess() {
-            form.discardDraft();
-            onSaved?.();
-          },
-          onRefusal: form.showRefusal,
-        },
-      ),
+      saveProfile.mutate({ ...profile, homeCityId: homeCity?.id ?? null }, { form, onSuccess: onSaved }),
     );
   }
 

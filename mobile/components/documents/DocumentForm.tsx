@@ -65,7 +65,6 @@ export function DocumentForm({ documents, request }: DocumentFormProps): ReactNo
   }
 
   function closeForm(): void {
-    form.discardDraft();
     toast.showToast({ text: request ? t('documents.shared', { ...request }) : t('documents.saved') });
     navigateBack();
   }
@@ -74,7 +73,7 @@ export function DocumentForm({ documents, request }: DocumentFormProps): ReactNo
     form.submitForm((fields) =>
       saveDocuments.mutate(
         { ...fields, shareWithTournamentId: request?.tournamentId },
-        { onSuccess: closeForm, onRefusal: form.showRefusal },
+        { form, onSuccess: closeForm },
       ),
     );
   }

@@ -20,6 +20,7 @@ export function JoinByCodeField(): ReactNode {
   function submitCode(): void {
     form.submitForm(({ code }) =>
       redeemInvite.mutate(code, {
+        form,
         onSuccess(target) {
           form.reset();
           router.push(getTargetHref(target));

@@ -33,11 +33,6 @@ function CostForm({ match, onClose }: MatchSheetProps): ReactNode {
     defaultValues: { cost: formatCostInput(match.costCents) },
   });
 
-  function closeForm(): void {
-    form.discardDraft();
-    onClose();
-  }
-
   return (
     <>
       <SheetBody>
@@ -49,7 +44,7 @@ function CostForm({ match, onClose }: MatchSheetProps): ReactNode {
         <Button
           label={t('common.save')}
           isLoading={setCost.isPending}
-          onPress={() => form.submitForm(({ cost }) => setCost.mutate(cost, { onSuccess: closeForm }))}
+          onPress={() => form.submitForm(({ cost }) => setCost.mutate(cost, { form, onSuccess: onClose }))}
         />
       </SheetFooter>
     </>

@@ -48,10 +48,8 @@ export function CreateMatchForm({ defaultValues, previousMatchId }: CreateMatchF
           idempotencyKey: form.idempotencyKey,
         },
         {
-          onSuccess(match) {
-            form.discardDraft();
-            router.replace(`/matches/${match.id}`);
-          },
+          form,
+          onSuccess: (match) => router.replace(`/matches/${match.id}`),
           onRefusal: (error) => showMatchRefusal(form, error),
         },
       ),

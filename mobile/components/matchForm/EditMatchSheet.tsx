@@ -31,10 +31,8 @@ function EditMatchForm({ match, onClose }: MatchSheetProps): ReactNode {
   function submitChanges(): void {
     form.submitForm((values) =>
       editMatch.mutate(toMatchSettings(values), {
-        onSuccess() {
-          form.discardDraft();
-          onClose();
-        },
+        form,
+        onSuccess: onClose,
         onRefusal: (error) => showMatchRefusal(form, error),
       }),
     );

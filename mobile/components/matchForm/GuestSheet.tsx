@@ -28,14 +28,9 @@ function GuestForm({ match, onClose }: MatchSheetProps): ReactNode {
     defaultValues: { name: '' },
   });
 
-  function closeForm(): void {
-    form.discardDraft();
-    onClose();
-  }
-
   function submitGuest(): void {
     form.submitForm(({ name }) =>
-      addGuest.mutate({ name, idempotencyKey: form.idempotencyKey }, { onSuccess: closeForm }),
+      addGuest.mutate({ name, idempotencyKey: form.idempotencyKey }, { form, onSuccess: onClose }),
     );
   }
 

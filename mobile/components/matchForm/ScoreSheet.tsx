@@ -41,7 +41,6 @@ function ScoreForm({ match, onClose }: MatchSheetProps): ReactNode {
 
   function closeForm(): void {
     playSuccessHaptic();
-    form.discardDraft();
     onClose();
   }
 
@@ -49,7 +48,7 @@ function ScoreForm({ match, onClose }: MatchSheetProps): ReactNode {
     form.submitForm((score) => {
       // A restored draft can name a participant who was removed since.
       const noShowIds = match.participants.map(({ id }) => id).filter((id) => score.noShowIds.includes(id));
-      saveScore.mutate({ ...score, noShowIds }, { onSuccess: closeForm });
+      saveScore.mutate({ ...score, noShowIds }, { form, onSuccess: closeForm });
     });
   }
 

@@ -42,13 +42,7 @@ export function TypedVenueForm({ initialName, area, onCreated }: TypedVenueFormP
     form.submitForm(({ city, ...values }) =>
       createVenue.mutate(
         { ...values, cityId: city.id, idempotencyKey: form.idempotencyKey },
-        {
-          onSuccess(venue) {
-            form.discardDraft();
-            onCreated(venue);
-          },
-          onRefusal: form.showRefusal,
-        },
+        { form, onSuccess: onCreated },
       ),
     );
   }

@@ -5,7 +5,7 @@ import {
   partitionTeamNames,
   type TournamentDetail,
 } from '@cinque/core';
-import { type ReactNode, useState } from 'react';
+import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -24,7 +24,18 @@ import { TextField } from '../ui/TextField';
 
 const MAX_PREVIEW_COUNT = 100;
 
-const formSchema = z.object({ text: z.string() });
+const formSchema = z.object({ text: z.string(), excludedNames: z.array(z.string()) });
+type FormValues = z.infer<typeof formSchema>;
+
+interface ListSummary {
+  listedNames: string[];
+  duplicateNames: string[];
+  /** `listedNames` without the excluded ones. */
+  newNames: string[];
+  /** Includes the teams that the tournament already has. */
+  teamCount: number;
+  canRaiseMaxTeams: boolean;
+}
 
 export function NamedTeamsSheet({
   tournament,
@@ -46,38 +57,29 @@ function NamedTeamsForm({
   onSaved: () => void;
 }): ReactNode {
   const { t } = useTranslation();
-  const { id, teams, maxTeams } = tournament;
+  const { id, maxTeams } = tournament;
   const addNamedTeams = useAddNamedTeams(id);
   const form = useDraftForm({
     draftKey: `named-teams:${id}`,
     schema: formSchema,
-    defaultValues: { text: '' },
+    defaultValues: { text: '', excludedNames: [] },
   });
-  const text = useWatch({ control: form.control, name: 'text' });
-  const [excludedNames, setExcludedNames] = useState<string[]>([]);
+  const [text, excludedNames] = useWatch({ control: form.control, name: ['text', 'excludedNames'] });
+  const { listedNames, duplicateNames, newNames, teamCount, canRaiseMaxTeams } = summarizeList(tournament, {
+    text,
+    excludedNames,
+  });
 
-  const { newNames: listedNames, duplicateNames } = partitionTeamNames(
-    parseTeamNameList(text),
-    teams.map((team) => team.name),
-  );
-  const newNames = listedNames.filter((name) => !excludedNames.includes(name));
-  const teamCount = teams.length + newNames.length;
-  const canRaiseMaxTeams = teamCount > maxTeams && teamCount <= MAX_TOURNAMENT_TEAMS;
-
-  function submitNames(): void {
-    const message = describeListError(newNames, teamCount);
+  function submitNames(values: FormValues): void {
+    const list = summarizeList(tournament, values);
+    const message = describeListError(list.newNames, list.teamCount);
     if (message !== null) {
       form.setError('text', { message }, { shouldFocus: true });
       return;
     }
     addNamedTeams.mutate(
-      { names: newNames, canRaiseMaxTeams },
-      {
-        onSuccess() {
-          form.discardDraft();
-          onSaved();
-        },
-      },
+      { names: list.newNames, canRaiseMaxTeams: list.canRaiseMaxTeams },
+      { form, onSuccess: onSaved },
     );
   }
 
@@ -107,7 +109,11 @@ function NamedTeamsForm({
           <Notice tone="accent" message={t('namedTeams.raisesMaximum', { maxTeams, teamCount })} />
         )}
         {listedNames.length > 0 && (
-          <NamePreview names={listedNames} excludedNames={excludedNames} onChange={setExcludedNames} />
+          <NamePreview
+            names={listedNames}
+            excludedNames={excludedNames}
+            onChange={(names) => form.setValue('excludedNames', names)}
+          />
         )}
       </SheetBody>
       <SheetFooter>
@@ -119,6 +125,20 @@ function NamedTeamsForm({
       </SheetFooter>
     </>
   );
+}
+
+function summarizeList(
+  { teams, maxTeams }: TournamentDetail,
+  { text, excludedNames }: FormValues,
+): ListSummary {
+  const { newNames: listedNames, duplicateNames } = partitionTeamNames(
+    parseTeamNameList(text),
+    teams.map((team) => team.name),
+  );
+  const newNames = listedNames.filter((name) => !excludedNames.includes(name));
+  const teamCount = teams.length + newNames.length;
+  const canRaiseMaxTeams = teamCount > maxTeams && teamCount <= MAX_TOURNAMENT_TEAMS;
+  return { listedNames, duplicateNames, newNames, teamCount, canRaiseMaxTeams };
 }
 
 function describeListError(names: string[], teamCount: number): string | null {

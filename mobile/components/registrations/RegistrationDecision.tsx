@@ -112,15 +112,7 @@ function RefusalForm({ onSaved, ...props }: RegistrationProps & { onSaved: () =>
   });
 
   function submitRefusal(): void {
-    form.submitForm((request) =>
-      refuse.mutate(request, {
-        onSuccess() {
-          form.discardDraft();
-          onSaved();
-        },
-        onRefusal: form.showRefusal,
-      }),
-    );
+    form.submitForm((request) => refuse.mutate(request, { form, onSuccess: onSaved }));
   }
 
   return (

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useRenameNamedTeam } from '../../hooks/tournaments/useRegistrations';
 import type { DisclosureProps } from '../../hooks/useDisclosure';
-import { useSchemaForm } from '../../hooks/useSchemaForm';
+import { useDraftForm } from '../../hooks/useDraftForm';
 import { Button } from '../ui/Button';
 import { FormField } from '../ui/Field';
 import { Sheet, SheetBody, SheetFooter } from '../ui/Sheet';
@@ -27,15 +27,14 @@ export function RenameTeamSheet({
 function RenameTeamForm({ onSaved, ...props }: RegistrationProps & { onSaved: () => void }): ReactNode {
   const { t } = useTranslation();
   const renameTeam = useRenameNamedTeam(getRegistrationKey(props));
-  const form = useSchemaForm({
+  const form = useDraftForm({
+    draftKey: `rename-team:${props.registration.id}`,
     schema: renameNamedTeamSchema,
     defaultValues: { name: props.registration.name },
   });
 
   function submitName(): void {
-    form.submitForm((request) =>
-      renameTeam.mutate(request, { onSuccess: onSaved, onRefusal: form.showRefusal }),
-    );
+    form.submitForm((request) => renameTeam.mutate(request, { form, onSuccess: onSaved }));
   }
 
   return (

@@ -40,7 +40,7 @@ export function ReportSheet({ target, user, ...sheetProps }: ReportSheetProps): 
 function ReportForm({ target, user, onClose }: Omit<ReportSheetProps, 'isOpen'>): ReactNode {
   const { t } = useTranslation();
   const reportContent = useReportContent();
-  const { control, submitForm, showRefusal, discardDraft } = useDraftForm({
+  const { control, ...form } = useDraftForm({
     schema: reportFormSchema,
     draftKey: `report:${target.targetId}`,
     defaultValues: { note: '', shouldBlock: false },
@@ -49,13 +49,7 @@ function ReportForm({ target, user, onClose }: Omit<ReportSheetProps, 'isOpen'>)
   function sendReport({ shouldBlock, ...details }: z.infer<typeof reportFormSchema>): void {
     reportContent.mutate(
       { report: { ...target, ...details }, userIdToBlock: shouldBlock && user ? user.id : null },
-      {
-        onRefusal: showRefusal,
-        onSuccess() {
-          discardDraft();
-          onClose();
-        },
-      },
+      { form, onSuccess: onClose },
     );
   }
 
@@ -83,7 +77,7 @@ function ReportForm({ target, user, onClose }: Omit<ReportSheetProps, 'isOpen'>)
         <Button
           label={t('safety.sendReport')}
           isLoading={reportContent.isPending}
-          onPress={() => submitForm(sendReport)}
+          onPress={() => form.submitForm(sendReport)}
         />
       </SheetFooter>
     </>

@@ -19,8 +19,8 @@ export function EmailForm(): ReactNode {
       sendCode.mutate(
         { email },
         {
+          form,
           onSuccess: () => router.push({ pathname: '/verify-code', params: { email } }),
-          onRefusal: form.showRefusal,
         },
       ),
     );

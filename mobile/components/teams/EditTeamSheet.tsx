@@ -23,15 +23,7 @@ function EditTeamForm({ team, onClose }: { team: TeamDetail; onClose: () => void
   const form = useTeamForm(`edit-team:${team.id}`, teamSettingsSchema.parse(team));
 
   function submitSettings(): void {
-    form.submitForm((settings) =>
-      updateTeam.mutate(settings, {
-        onSuccess() {
-          form.discardDraft();
-          onClose();
-        },
-        onRefusal: form.showRefusal,
-      }),
-    );
+    form.submitForm((settings) => updateTeam.mutate(settings, { form, onSuccess: onClose }));
   }
 
   return (

@@ -54,6 +54,7 @@ export function JoinRequestCard({
       <Sheet {...acceptSheet.props} title={t('teams.acceptTitle', { name })} subtitle={team.name}>
         <MemberForm
           team={team}
+          userId={user.id}
           defaultValues={{ role: getDefaultRole(team.sport), shirtNumber: null }}
           submitLabel={t('teams.addToRoster')}
           mutation={acceptRequest}

@@ -46,6 +46,7 @@ export function MemberEditor({
       <Sheet {...sheet.props} title={name} subtitle={team.name}>
         <MemberForm
           team={team}
+          userId={user.id}
           defaultValues={{ role, shirtNumber }}
           submitLabel={t('common.save')}
           mutation={updateMember}

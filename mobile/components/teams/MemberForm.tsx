@@ -3,13 +3,14 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { TeamMutation } from '../../hooks/teams/useTeamMutations';
-import { useSchemaForm } from '../../hooks/useSchemaForm';
+import { useDraftForm } from '../../hooks/useDraftForm';
 import { Button } from '../ui/Button';
 import { SheetBody, SheetFooter } from '../ui/Sheet';
 import { MemberFields } from './MemberFields';
 
 interface MemberFormProps {
   team: TeamDetail;
+  userId: string;
   defaultValues: MemberSettings;
   submitLabel: string;
   mutation: TeamMutation<MemberSettings>;
@@ -21,6 +22,7 @@ interface MemberFormProps {
 /** The content of a sheet that assigns a role and a shirt number. */
 export function MemberForm({
   team,
+  userId,
   defaultValues,
   submitLabel,
   mutation,
@@ -28,12 +30,14 @@ export function MemberForm({
   children,
 }: MemberFormProps): ReactNode {
   const { t } = useTranslation();
-  const form = useSchemaForm({ schema: memberSettingsSchema, defaultValues });
+  const form = useDraftForm({
+    draftKey: `team-member:${team.id}:${userId}`,
+    schema: memberSettingsSchema,
+    defaultValues,
+  });
 
   function submitSettings(): void {
-    form.submitForm((settings) =>
-      mutation.mutate(settings, { onSuccess: onSaved, onRefusal: form.showRefusal }),
-    );
+    form.submitForm((settings) => mutation.mutate(settings, { form, onSuccess: onSaved }));
   }
 
   return (

@@ -41,18 +41,19 @@ export function NewTeamForm({ defaultSport }: { defaultSport: Sport }): ReactNod
     }
   }, [sport, getValues, setValue]);
 
+  function discardDrafts(): void {
+    teamForm.discardDraft();
+    captainForm.discardDraft();
+  }
+
   function submitTeam(): void {
     teamForm.submitForm((settings) =>
       captainForm.submitForm((captainSettings) =>
         createTeam.mutate(
           { ...settings, ...captainSettings, idempotencyKey: teamForm.idempotencyKey },
           {
-            onSuccess(team) {
-              teamForm.discardDraft();
-              captainForm.discardDraft();
-              router.replace(`/teams/${team.id}`);
-            },
-            onRefusal: teamForm.showRefusal,
+            form: { ...teamForm, discardDraft: discardDrafts },
+            onSuccess: (team) => router.replace(`/teams/${team.id}`),
           },
         ),
       ),

@@ -51,13 +51,7 @@ function EditTournamentForm({
     form.submitForm((values) =>
       editTournament.mutate(
         isDrawn ? toDrawnTournamentSettings(values, tournament) : toTournamentSettings(values),
-        {
-          onSuccess() {
-            form.discardDraft();
-            onSaved();
-          },
-          onRefusal: form.showRefusal,
-        },
+        { form, onSuccess: onSaved },
       ),
     );
   }

@@ -39,7 +39,7 @@ export function useRatingForm(
   const { t } = useTranslation();
   const { toast } = useAdapters();
   const mutation = useSubmitRatings(match);
-  const { control, submitForm, showRefusal, discardDraft } = useDraftForm({
+  const { control, ...form } = useDraftForm({
     schema: ratingFormSchema,
     draftKey: `ratings:${match.matchId}`,
     defaultValues: Object.fromEntries(ratees.map(({ user }) => [user.id, { stars: null, comment: '' }])),
@@ -59,14 +59,14 @@ export function useRatingForm(
       // A key per press: with the form's key, ratings added after a lost reply would be dropped as a retry.
       { idempotencyKey: randomUUID(), ratings },
       {
+        form,
         onSuccess() {
-          discardDraft();
           playSuccessHaptic();
           toast.showToast({ text: t('ratings.saved', { count: ratings.length }) });
           navigateBack();
         },
         onRefusal(error) {
-          showRefusal(error);
+          form.showRefusal(error);
           void refetchRatees();
         },
       },
@@ -77,6 +77,6 @@ export function useRatingForm(
     control,
     ratingCount: listNewRatings(currentValues).length,
     isSubmitting: mutation.isPending,
-    submitRatings: () => submitForm(sendRatings),
+    submitRatings: () => form.submitForm(sendRatings),
   };
 }

@@ -32,13 +32,12 @@ export default function NewTournamentScreen(): ReactNode {
       createTournament.mutate(
         { ...toTournamentSettings(values), idempotencyKey: form.idempotencyKey },
         {
+          form,
           onSuccess({ id }) {
-            form.discardDraft();
             // The next step is in the console, and Back from there leads to the tournament.
             router.replace(`/tournaments/${id}`);
             router.push(`/tournaments/${id}/console`);
           },
-          onRefusal: form.showRefusal,
         },
       ),
     );
