@@ -9,6 +9,10 @@ export function getDatabaseUrl(databaseName: string): string {
   return url.href;
 }
 
+export function getDatabaseName(databaseUrl: string): string {
+  return decodeURIComponent(new URL(databaseUrl).pathname.slice(1));
+}
+
 export async function createDatabaseIfAbsent(
   databaseName: string,
   templateName = 'template0',
@@ -26,6 +30,21 @@ export async function createDatabaseIfAbsent(
 /** PostgreSQL waits up to 5 s for connections that are still closing, as they are just after a pool ends. */
 export async function dropDatabase(databaseName: string): Promise<void> {
   await runStatement(`DROP DATABASE IF EXISTS ${pg.escapeIdentifier(databaseName)}`);
+}
+
+/** An empty `comment` removes the current one. */
+export async function setDatabaseComment(databaseName: string, comment: string): Promise<void> {
+  await runStatement(
+    `COMMENT ON DATABASE ${pg.escapeIdentifier(databaseName)} IS ${pg.escapeLiteral(comment)}`,
+  );
+}
+
+export async function hasDatabaseComment(databaseName: string, comment: string): Promise<boolean> {
+  const { rowCount } = await runStatement(`
+    SELECT FROM pg_database
+    WHERE datname = ${pg.escapeLiteral(databaseName)}
+      AND shobj_description(oid, 'pg_database') = ${pg.escapeLiteral(comment)}`);
+  return rowCount === 1;
 }
 
 async function runStatement(statement: string): Promise<pg.QueryResult> {

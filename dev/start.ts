@@ -1,6 +1,6 @@
 import concurrently from 'concurrently';
 
-import { createDatabaseIfAbsent } from './databaseAdministration';
+import { createDatabaseIfAbsent, getDatabaseName } from './databaseAdministration';
 import { devSettings, ROOT_DIRECTORY } from './environment';
 import { assertPortFree } from './network';
 
@@ -10,7 +10,7 @@ try {
   for (const [variableName, port] of Object.entries(ports)) {
     await assertPortFree(variableName, port);
   }
-  await createDatabaseIfAbsent(decodeURIComponent(new URL(DATABASE_URL).pathname.slice(1)));
+  await createDatabaseIfAbsent(getDatabaseName(DATABASE_URL));
 } catch (error) {
   console.error(error instanceof Error ? error.message : error);
   process.exit(1);

@@ -1,6 +1,7 @@
 import type { ServiceContext } from '@cinque/server/context';
 import { addDays } from 'date-fns/addDays';
-import { formatInTimeZone, fromZonedTime } from 'date-fns-tz';
+import { formatISO } from 'date-fns/formatISO';
+import { fromZonedTime, toZonedTime } from 'date-fns-tz';
 
 import type { FakeClock } from '../fakes/server/fakeClock';
 
@@ -11,10 +12,12 @@ export interface SeedContext extends ServiceContext {
 }
 
 const DEMO_TIME_ZONE = 'Europe/Rome';
+// Read once, so that day offsets stay consistent in a seed that runs across midnight.
+const PROCESS_START_TIME = new Date();
 
 /** Returns the calendar date in Bologna, `dayOffset` days from today. */
-export function getDemoDate(dayOffset: number): string {
-  return formatInTimeZone(addDays(new Date(), dayOffset), DEMO_TIME_ZONE, 'yyyy-MM-dd');
+export function getDemoDate(dayOffset: number, now = PROCESS_START_TIME): string {
+  return formatISO(addDays(toZonedTime(now, DEMO_TIME_ZONE), dayOffset), { representation: 'date' });
 }
 
 /** Returns the instant at `time` (HH:mm) in Bologna, `dayOffset` days from today. */

@@ -22,14 +22,11 @@ const SEED_STEPS: ((context: SeedContext) => Promise<void>)[] = [
   seedRatings,
   seedGalleries,
   seedChat,
+  seedNotifications,
 ];
 
-/** Fills an empty database with a busy week in Bologna. A database that has users is left unchanged. */
+/** Fills an empty database with a busy week in Bologna. */
 export async function seedDemoData(context: ServiceContext): Promise<void> {
-  if (await context.database.selectFrom('users').select('id').limit(1).executeTakeFirst()) {
-    return;
-  }
-
   const userIds = await seedUsers(context);
   function getUserId(userIndex: number): string {
     const userId = userIds[userIndex];
@@ -39,7 +36,7 @@ export async function seedDemoData(context: ServiceContext): Promise<void> {
     return userId;
   }
 
-  for (const runStep of [...SEED_STEPS, seedNotifications]) {
+  for (const runStep of SEED_STEPS) {
     await runStep({ ...context, clock: createFakeClock(), getUserId });
   }
 }

@@ -3,10 +3,12 @@ import { loadBundledPlaces } from '@cinque/server/modules/pitches/loadBundledPla
 import { runServer } from '@cinque/server/runServer';
 import { createProxyMiddleware } from 'http-proxy-middleware';
 
+import { getDatabaseName } from '../databaseAdministration';
 import { createDevConfig, devSettings, ROOT_DIRECTORY } from '../environment';
 import { createFakeDependencies } from '../fakes/server/fakeDependencies';
 import { getLanAddress, LOOPBACK_ADDRESS } from '../network';
 import { DEMO_ACCOUNTS } from '../seed/demoAccounts';
+import { discardInterruptedSeed, seedEmptyDatabase } from '../seed/seedDatabase';
 import { seedDemoData } from '../seed/seedDemoData';
 import { startPreviewServer } from './previewServer';
 
@@ -23,9 +25,10 @@ const dependencies = createFakeDependencies(config, `${ROOT_DIRECTORY}.data/medi
   console.log(`Mail to ${mail.to}: ${mail.subject}`),
 );
 
+await discardInterruptedSeed(getDatabaseName(DATABASE_URL));
 const server = await createServer(dependencies);
 await loadBundledPlaces(dependencies.database);
-await seedDemoData(server.context);
+await seedEmptyDatabase(server.context, seedDemoData);
 await runServer(server);
 await startPreviewServer({
   port: PREVIEW_PORT,
