@@ -9,19 +9,28 @@ import globals from 'globals';
 import typescript from 'typescript-eslint';
 
 const TEST_FILES = ['**/*.test.{ts,tsx}', 'e2e/**', 'mobile/tests/**', '*.config.ts'];
+const TOOLING_WORKSPACES = ['dev', 'phone', 'preview', 'e2e', 'bench'];
 const REACT_FILES = ['{mobile,dev/phone,dev/preview,dev/fakes/mobile}/**/*.{ts,tsx}'];
 
 // NativeWind compiles these classes to nothing on a phone, or to something other than in a browser.
-const BROWSER_ONLY_CLASS = String.raw`/(^|\s)(-?space-[xy]-|divide-|grid(\s|$|-)|(sticky|fixed|truncate)(\s|$)|transition|(hover|dark):)/`;
-const CLASS_NAME_ATTRIBUTE = 'JSXAttribute[name.name=/[cC]lassName$/]';
+const BROWSER_ONLY_CLASS = String.raw`/(^|[\s:!])(-?space-[xy]-|divide-|grid(\s|$|-)|(sticky|fixed|truncate|block|inline(-\w+)?)(\s|$)|transition|cursor-|whitespace-|bg-gradient-|(hover|dark):)/`;
+// Class lists are also held in constants, lookup tables and functions named after them.
+const CLASS_LIST_OWNER = `:matches(${[
+  'JSXAttribute[name.name=/[cC]lassName$/]',
+  'Property[key.name=/[cC]lassName$/]',
+  '[id.name=/([cC]lassName|CLASS_NAMES?)$/]',
+  'CallExpression[callee.name="clsx"]',
+].join(', ')})`;
 
 /** Returns a config that forbids the source in `directory` to import `workspaces` or `modules`. */
 function restrictImports(directory, workspaces, modules = []) {
   const workspaceNames = workspaces.join('|');
-  const patterns = [String.raw`^(@cinque/|(\.\./)+)(${workspaceNames})(/|$)`, ...modules].map((regex) => ({
-    regex,
-    message: `Imports run one way; ${directory} must not depend on this module.`,
-  }));
+  const patterns = [String.raw`^(@cinque/|(\./)?(\.\./)+)(${workspaceNames})(/|$)`, ...modules].map(
+    (regex) => ({
+      regex,
+      message: `Imports run one way; ${directory} must not depend on this module.`,
+    }),
+  );
   return {
     files: [`${directory}/**/*.{ts,tsx}`],
     ignores: TEST_FILES,
@@ -64,9 +73,9 @@ export default defineConfig(
     rules: { '@typescript-eslint/no-require-imports': 'off' },
   },
   { files: ['mobile/tests/**'], languageOptions: { globals: globals.jest } },
-  restrictImports('core', ['server', 'mobile', 'dev', 'e2e', 'bench'], ['^node:']),
-  restrictImports('server', ['mobile', 'dev', 'e2e', 'bench']),
-  restrictImports('mobile', ['server', 'dev', 'e2e', 'bench'], ['^node:', '^react-(dom|native-web)']),
+  restrictImports('core', ['server', 'mobile', ...TOOLING_WORKSPACES], ['^node:']),
+  restrictImports('server', ['mobile', ...TOOLING_WORKSPACES]),
+  restrictImports('mobile', ['server', ...TOOLING_WORKSPACES], ['^node:', '^react-(dom|native-web)']),
   restrictImports('dev', ['e2e', 'bench']),
   {
     files: ['{core,server}/src/**/*.ts'],
@@ -108,7 +117,8 @@ export default defineConfig(
     },
   },
   {
-    files: ['mobile/{app,components}/**/*.{ts,tsx}'],
+    files: ['mobile/**/*.{ts,tsx}'],
+    ignores: [...TEST_FILES, 'mobile/constants/colors.ts'],
     plugins: { tailwindcss: tailwind },
     settings: {
       tailwindcss: {
@@ -121,7 +131,7 @@ export default defineConfig(
       'no-restricted-syntax': [
         'error',
         {
-          selector: `${CLASS_NAME_ATTRIBUTE} :matches(Literal[value=${BROWSER_ONLY_CLASS}], TemplateElement[value.raw=${BROWSER_ONLY_CLASS}])`,
+          selector: `${CLASS_LIST_OWNER} :matches(Literal[value=${BROWSER_ONLY_CLASS}], TemplateElement[value.raw=${BROWSER_ONLY_CLASS}])`,
           message: 'This class has no effect, or another effect, on a phone.',
         },
         {
@@ -129,7 +139,8 @@ export default defineConfig(
           message: 'Use a token from constants/colors.ts.',
         },
         {
-          selector: 'BinaryExpression[left.object.name="Platform"][right.value="web"]',
+          selector:
+            'BinaryExpression[left.object.name="Platform"][right.value="web"], CallExpression[callee.object.name="Platform"] Property[key.name="web"]',
           message: 'mobile targets iOS and Android only; give the preview a fake adapter.',
         },
       ],
