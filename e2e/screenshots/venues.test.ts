@@ -50,7 +50,7 @@ test('venue picker without pitches or a connection', async ({ server, openPhone 
   await pressButton(page, /^Pitch, /);
   await pressButton(page, 'Choose a city');
   await getField(page, 'City').fill('Roma');
-  await pressButton(page, /^Rome/);
+  await pressButton(page, /^Roma/);
   await expect(getText(page, 'No listed pitches here yet')).toBeVisible();
   await captureScreen(page, 'venues/picker-empty');
 

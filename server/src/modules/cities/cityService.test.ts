@@ -21,9 +21,9 @@ describe('GET /cities', () => {
   it.each([
     ['Bologna', 'Bologna, IT'],
     ['  BOLOG', 'Bologna, IT'],
-    ['Roma', 'Rome, IT'],
-    ['Rome', 'Rome, IT'],
-    ['Milano', 'Milan, IT'],
+    ['Roma', 'Roma, IT'],
+    ['Rome', 'Roma, IT'],
+    ['Milano', 'Milano, IT'],
     ['forli', 'Forlì, IT'],
     ['Forlì', 'Forlì, IT'],
     ['munchen', 'Munich, DE'],
@@ -64,7 +64,7 @@ describe('GET /cities/enclosing', () => {
   it.each([
     [{ latitude: 44.5224, longitude: 11.2729 }, 'Bologna'],
     [{ latitude: 44.476, longitude: 11.275 }, 'Casalecchio di Reno'],
-    [{ latitude: 41.907, longitude: 12.46 }, 'Rome'],
+    [{ latitude: 41.907, longitude: 12.46 }, 'Roma'],
   ])('places %j in %s', async (params, expectedName) => {
     const { data } = await userWithoutProfile.api.get('/cities/enclosing', { params });
 

@@ -5,6 +5,7 @@ import { dirname, join } from 'node:path';
 import * as z from 'zod';
 
 import type { CityRow } from './cityQueries';
+import { getLocalName } from './italianNames';
 
 export interface GeoNamesCity extends CityRow {
   asciiName: string;
@@ -55,13 +56,15 @@ export async function* readGeoNamesCities(): AsyncGenerator<GeoNamesCity[]> {
 function parseCityLine(line: string, regionNamesByCode: Map<string, string>): GeoNamesCity {
   const columns = line.split('\t');
   const getColumn = (name: keyof typeof COLUMN_INDEXES): string => columns[COLUMN_INDEXES[name]] ?? '';
+  const countryCode = getColumn('countryCode');
+  const regionName = regionNamesByCode.get(`${countryCode}.${getColumn('regionCode')}`);
   return {
     id: Number(getColumn('id')),
-    name: getColumn('name'),
+    name: getLocalName(getColumn('name'), countryCode),
     asciiName: getColumn('asciiName'),
     alternateNames: getColumn('alternateNames'),
-    regionName: regionNamesByCode.get(`${getColumn('countryCode')}.${getColumn('regionCode')}`) ?? null,
-    countryCode: getColumn('countryCode'),
+    regionName: regionName === undefined ? null : getLocalName(regionName, countryCode),
+    countryCode,
     latitude: Number(getColumn('latitude')),
     longitude: Number(getColumn('longitude')),
     population: Number(getColumn('population')),

@@ -5,7 +5,7 @@ import type { Database } from '../../database/database';
 import type { CityTables } from './cityTables';
 import type { GeoNamesCity } from './geoNames';
 
-// With this factor "Roma", an alternate name of Rome, still outranks the small towns named Roma.
+// An alternate name outranks the same primary name only if its city has this many times the population.
 const PRIMARY_NAME_FACTOR = 20;
 
 // Airport codes, and machine transliterations such as "parma" for Perm, which GeoNames writes in lower case.
