@@ -37,6 +37,7 @@ test('one-day timetable and delay', async ({ server, openPhone }) => {
   await getText(page, /^25 matches move/).waitFor();
   await captureScreen(page, 'timetable/delay');
   await page.goto(`/tournaments/${tournament.id}/timetable`);
+  await getText(page, 'Save timetable').waitFor();
   await captureLoadingAndError(page, 'timetable/form', '**/api/tournaments/*/timetable');
 });
 
@@ -47,6 +48,9 @@ test('league timetable', async ({ server, openPhone }) => {
   await page.getByRole('radio', { name: 'Thursday' }).click();
   await getField(page, 'Match (min)').fill('50');
   await captureScreen(page, 'timetable/league');
+  await pressButton(page, 'Remove 22:00');
+  await getText(page, /^A round has 5 matches/).scrollIntoViewIfNeeded();
+  await captureScreen(page, 'timetable/league-too-few-slots');
   await pressButton(page, 'Add a time');
   await page.getByRole('checkbox').nth(2).click();
   await getText(page, /^Some matches fall outside/).scrollIntoViewIfNeeded();

@@ -6,6 +6,9 @@ import type { Booking, DelayFixturesRequest } from '../contracts/timetables';
 /** A pause of this length separates two match days. It exceeds `MAX_DELAY_MINUTES`. */
 export const MATCH_DAY_GAP_MS = 6 * millisecondsInHour;
 
+/** The step by which a kick-off advances while no fixture can start. */
+export const KICK_OFF_STEP_MS = 5 * millisecondsInMinute;
+
 /** The fields of a fixture that the timetable rules read. */
 export type TimetableFixture = Pick<
   Fixture,
@@ -98,6 +101,21 @@ export function delayBookings(
   return (scope === 'all' ? remaining : remaining.slice(0, lastIndexOfDay + 1)).map((interval) =>
     toFixtureBooking({ ...interval, startMs: interval.startMs + delayMs, endMs: interval.endMs + delayMs }),
   );
+}
+
+/**
+ * Returns the earliest kick-off of a new plan, so that a free slot in the past is not booked: `now`, or the
+ * start of a fixture in progress. Returns 0 until a fixture has been played.
+ */
+export function getResumptionMs(fixtures: TimetableFixture[], now: Date): number {
+  const started = listBookedIntervals(fixtures).filter(({ startMs }) => startMs <= now.getTime());
+  if (!started.some(({ fixture }) => fixture.status === 'played')) {
+    return 0;
+  }
+  const inProgress = started.find(
+    ({ fixture, endMs }) => fixture.status === 'pending' && endMs > now.getTime(),
+  );
+  return inProgress?.startMs ?? Math.ceil(now.getTime() / KICK_OFF_STEP_MS) * KICK_OFF_STEP_MS;
 }
 
 function toBookedInterval<Item extends TimetableFixture>(

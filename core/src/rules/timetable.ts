@@ -5,15 +5,13 @@ import {
   type BookedInterval,
   type FixtureBooking,
   haveCommonTeam,
+  KICK_OFF_STEP_MS,
   listBookedIntervals,
   type TimetableFixture,
   toFixtureBooking,
 } from './bookings';
 import { createFixtureQueue, dequeueFixture, type QueuedFixture } from './fixtureQueue';
 import { listKickOffRanges } from './kickOffRanges';
-
-/** The step by which a kick-off advances while no fixture can start. */
-const BREAK_STEP_MS = 5 * millisecondsInMinute;
 
 export interface RestShortfall {
   fixtureId: string;
@@ -38,12 +36,13 @@ interface Constraints {
 
 /**
  * Books every pending fixture of `fixtures`, which are in order of play; played ones keep their times.
- * No team or pitch is booked twice, and no fixture starts before its prerequisites end.
+ * No team or pitch is booked twice, and no fixture starts before `earliestStartMs` or the end of a prerequisite.
  */
 export function planTimetable(
   fixtures: TimetableFixture[],
   settings: TimetableSettings,
   timeZone: string,
+  earliestStartMs = 0,
 ): TimetablePlan {
   const constraints = getConstraints(fixtures, settings);
   const pendingFixtures = fixtures.filter(({ status }) => status === 'pending');
@@ -54,7 +53,7 @@ export function planTimetable(
   function bookSlot(startMs: number): number {
     const endMs = startMs + constraints.matchMs;
     const candidates = selectCandidates(queue, startMs, constraints);
-    let nextStartMs = startMs + BREAK_STEP_MS;
+    let nextStartMs = startMs + KICK_OFF_STEP_MS;
 
     for (const pitchNumber of listFreePitches(startMs, constraints)) {
       const node = candidates.shift();
@@ -72,7 +71,7 @@ export function planTimetable(
     return nextStartMs;
   }
 
-  let startMs = 0;
+  let startMs = earliestStartMs;
   for (let dayIndex = 0; queue.size > 0; dayIndex++) {
     for (const { firstMs, lastMs } of listKickOffRanges(settings, timeZone, dayIndex)) {
       startMs = Math.max(startMs, firstMs);

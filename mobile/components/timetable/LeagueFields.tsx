@@ -19,6 +19,7 @@ import { Chip } from '../ui/Chip';
 import { DateField, TimeField } from '../ui/DateTimeFields';
 import { type ControlProps, FormField } from '../ui/Field';
 import { IconButton } from '../ui/IconButton';
+import { Notice } from '../ui/Notice';
 import { PitchAndLengthFields } from './TimetableSteppers';
 
 /** A suggested kick-off follows the previous one by the match length, rounded up to this step. */
@@ -30,10 +31,18 @@ interface LeagueFieldsProps {
   minimumDate: string;
   /** The date on which the previewed league ends. */
   lastDate: string | undefined;
+  roundMatchCount: number;
 }
 
-export function LeagueFields({ control, settings, minimumDate, lastDate }: LeagueFieldsProps): ReactNode {
+export function LeagueFields({
+  control,
+  settings,
+  minimumDate,
+  lastDate,
+  roundMatchCount,
+}: LeagueFieldsProps): ReactNode {
   const { t } = useTranslation();
+  const weeklyMatchCount = settings.pitchCount * settings.kickOffTimes.length;
 
   return (
     <>
@@ -47,6 +56,12 @@ export function LeagueFields({ control, settings, minimumDate, lastDate }: Leagu
       <FormField control={control} name="kickOffTimes" label={t('timetable.kickOffTimes')}>
         {(field) => <KickOffTimesField {...field} settings={settings} />}
       </FormField>
+      {weeklyMatchCount < roundMatchCount && (
+        <Notice
+          tone="warning"
+          message={t('timetable.roundExceedsWeek', { roundMatchCount, weeklyMatchCount })}
+        />
+      )}
       {lastDate !== undefined && (
         <FormField
           control={control}

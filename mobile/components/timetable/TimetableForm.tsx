@@ -18,7 +18,7 @@ import { ScrollBody } from '../ui/ScrollBody';
 import { SegmentedControl } from '../ui/SegmentedControl';
 import { LeagueFields } from './LeagueFields';
 import { OneDayFields, OneDayOptions } from './OneDayFields';
-import { getInitialSettings, type TimetableSource } from './timetableDefaults';
+import { countMatchesPerRound, getInitialSettings, type TimetableSource } from './timetableDefaults';
 import { TimetablePreview, TimetableWarnings } from './TimetablePreview';
 
 export function TimetableForm(source: TimetableSource): ReactNode {
@@ -75,6 +75,7 @@ export function TimetableForm(source: TimetableSource): ReactNode {
             settings={values}
             minimumDate={today}
             lastDate={summary && toLocalDateTime(summary.endsAt, timeZone).date}
+            roundMatchCount={countMatchesPerRound(fixtures)}
           />
         )}
         {summary && (

@@ -15,6 +15,9 @@ import { toInstant, toLocalDateTime } from '../../utils/dates';
 
 export const DEFAULT_LAST_KICK_OFF_TIME = '18:00';
 const MIN_LEAGUE_SPAN_DAYS = 7;
+const DEFAULT_PITCH_COUNT = 2;
+/** In order of preference. A league gets as many as one round needs. */
+const DEFAULT_LEAGUE_TIMES = ['21:00', '20:00', '22:00', '19:00'];
 
 /** The form holds the fields of both modes, so switching between them loses nothing. */
 type TimetableFormValues = Omit<OneDaySettings, 'mode'> &
@@ -36,6 +39,7 @@ export function getInitialSettings(
   const firstDay = parseISO(tournament.startDate);
   const spanDays = differenceInCalendarDays(parseISO(tournament.endDate), firstDay);
   const isLeague = spanDays >= MIN_LEAGUE_SPAN_DAYS;
+  const leagueTimeCount = Math.ceil(countMatchesPerRound(fixtures) / DEFAULT_PITCH_COUNT);
 
   const today = toLocalDateTime(now, timeZone).date;
   const nextInterval = listBookedIntervals(fixtures).find(({ fixture }) => fixture.status === 'pending');
@@ -45,7 +49,7 @@ export function getInitialSettings(
 
   return {
     mode: isLeague ? 'league' : 'one_day',
-    pitchCount: 2,
+    pitchCount: DEFAULT_PITCH_COUNT,
     matchMinutes: isLeague ? 50 : 25,
     firstKickOffTime: '10:00',
     lastKickOffTime: spanDays > 0 ? DEFAULT_LAST_KICK_OFF_TIME : null,
@@ -53,11 +57,15 @@ export function getInitialSettings(
     minRestMinutes: 15,
     hasRestBreaks: false,
     weekday: WEEKDAYS.find((weekday) => weekday === firstDay.getDay()) ?? WEEKDAYS[0],
-    kickOffTimes: ['20:00', '21:00'],
+    kickOffTimes: DEFAULT_LEAGUE_TIMES.slice(0, leagueTimeCount).sort(),
     skippedDates: [],
     ...savedSettings,
     startDate: plannedDate < today ? today : plannedDate,
   };
+}
+
+export function countMatchesPerRound(fixtures: Fixture[]): number {
+  return fixtures.filter(({ round }) => round === 1).length;
 }
 
 /** Returns the booking of `fixture`, or a suggestion on the next match day if it has none. */

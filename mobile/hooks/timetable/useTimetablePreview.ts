@@ -1,12 +1,16 @@
 import {
   type Fixture,
   getMatchEnd,
+  getResumptionMs,
   planTimetable,
   type RestShortfall,
+  type TimetablePlan,
   type TimetableSettings,
   timetableSettingsSchema,
 } from '@cinque/core';
 import { useDeferredValue, useMemo } from 'react';
+
+import { useNow } from '../useNow';
 
 export interface TimetableSummary {
   startsAt: Date;
@@ -24,18 +28,14 @@ export function useTimetablePreview(
 ): TimetableSummary | undefined {
   // Planning thousands of fixtures would otherwise delay the control that changed.
   const deferredValues = useDeferredValue(values);
+  const resumptionMs = getResumptionMs(fixtures, useNow());
   return useMemo(() => {
     const settings = timetableSettingsSchema.safeParse(deferredValues).data;
-    return settings && summarizeTimetable(fixtures, settings, timeZone);
-  }, [deferredValues, fixtures, timeZone]);
+    return settings && summarizeTimetable(planTimetable(fixtures, settings, timeZone, resumptionMs));
+  }, [deferredValues, fixtures, timeZone, resumptionMs]);
 }
 
-function summarizeTimetable(
-  fixtures: Fixture[],
-  settings: TimetableSettings,
-  timeZone: string,
-): TimetableSummary | undefined {
-  const { bookings, restShortfalls } = planTimetable(fixtures, settings, timeZone);
+function summarizeTimetable({ bookings, restShortfalls }: TimetablePlan): TimetableSummary | undefined {
   const [firstBooking] = bookings;
   const lastBooking = bookings.at(-1);
   if (firstBooking === undefined || lastBooking === undefined) {

@@ -36,8 +36,10 @@ export const timetable = {
   pitchCount_one: '1 pitch',
   pitchCount_other: '{{count}} pitches',
   matchMinutes: '{{minutes}}-minute matches',
-  restShortfall_one: 'Before 1 match, a team rests only {{rest}}.',
-  restShortfall_other: 'Before {{count}} matches, a team rests as little as {{rest}}.',
+  restShortfall_one: '1 match starts after a rest of only {{rest}}.',
+  restShortfall_other: '{{count}} matches start after too little rest, as short as {{rest}}.',
+  roundExceedsWeek:
+    'A round has {{roundMatchCount}} matches and a week has room for {{weeklyMatchCount}}. Add a time or a pitch to play a full round each week.',
   addBreaks: 'Add breaks',
   outsideDates: 'Some matches fall outside the tournament’s dates ({{dates}}).',
   replacesTimes: 'Saving replaces the times of the unplayed matches and notifies their squads.',

@@ -36,8 +36,10 @@ export const timetable = {
   pitchCount_one: '1 campo',
   pitchCount_other: '{{count}} campi',
   matchMinutes: 'partite da {{minutes}} minuti',
-  restShortfall_one: 'Prima di 1 partita una squadra riposa solo {{rest}}.',
-  restShortfall_other: 'Prima di {{count}} partite una squadra riposa anche solo {{rest}}.',
+  restShortfall_one: '1 partita inizia dopo un riposo di soli {{rest}}.',
+  restShortfall_other: '{{count}} partite iniziano dopo un riposo troppo breve (minimo: {{rest}}).',
+  roundExceedsWeek:
+    'Una giornata ha {{roundMatchCount}} partite, ma in una settimana c’è posto per {{weeklyMatchCount}}. Aggiungi un orario o un campo per giocarla tutta.',
   addBreaks: 'Metti pause',
   outsideDates: 'Alcune partite cadono fuori dalle date del torneo ({{dates}}).',
   replacesTimes: 'Salvando sostituisci gli orari delle partite da giocare e avvisi le squadre.',

@@ -10,6 +10,7 @@ import {
 } from '@cinque/dev/testing/factories/timetables';
 import { createTestVenue } from '@cinque/dev/testing/factories/venues';
 import { setUpTestServer } from '@cinque/dev/testing/setUpTestServer';
+import { addMinutes } from 'date-fns/addMinutes';
 import { differenceInMinutes } from 'date-fns/differenceInMinutes';
 import { formatInTimeZone } from 'date-fns-tz';
 import { describe, expect, it } from 'vitest';
@@ -86,6 +87,28 @@ describe('PUT /tournaments/:id/timetable', () => {
       fixtures[0].startsAt,
       fixtures[1].startsAt,
     ]);
+  });
+
+  it.each([
+    ['the kick-off of the fixtures in progress', 40, 30],
+    ['the current time when play is late', 192, 195],
+  ])('resumes a day that has begun from %s', async (_description, elapsedMinutes, expectedMinutes) => {
+    const { tournament, organizer, fixtures, playFixtures } = await createScheduledTournament(server, {
+      namedTeamCount: 8,
+      groupSize: 4,
+    });
+    await playFixtures(2);
+    server.clock.setTime(addMinutes(fixtures[0].startsAt, elapsedMinutes));
+
+    const response = await organizer.api.put(`/tournaments/${tournament.id}/timetable`, {
+      ...buildOneDaySettings(tournament),
+      pitchCount: 3,
+    });
+
+    const offsets = response.data.fixtures.map(({ startsAt }) =>
+      differenceInMinutes(startsAt, fixtures[0].startsAt),
+    );
+    expect(Math.min(...offsets)).toBe(expectedMinutes);
   });
 
   it('notifies the squads', async () => {

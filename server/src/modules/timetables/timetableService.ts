@@ -2,6 +2,7 @@ import {
   delayBookings,
   type DelayFixturesRequest,
   type FixtureChanges,
+  getResumptionMs,
   listFixtureTeamIds,
   planTimetable,
   type SavedTimetable,
@@ -53,7 +54,8 @@ export function saveTimetable(
       });
     }
 
-    const { bookings } = planTimetable(competition.fixtures, settings, timeZone);
+    const resumptionMs = getResumptionMs(competition.fixtures, clock.now());
+    const { bookings } = planTimetable(competition.fixtures, settings, timeZone, resumptionMs);
     assertHasBookings(bookings, tournamentId);
     // The plan reuses the slots of void and forfeited fixtures, which would clash if they became pending again.
     const releasedBookings = competition.fixtures
