@@ -1,4 +1,4 @@
-import { type Fixture, swapItems } from '@cinque/core';
+import { type Fixture, hasKnockoutStarted, isEliminated, swapItems } from '@cinque/core';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -27,7 +27,6 @@ export function DrawnTeamMenu({
   const { t } = useTranslation();
   const [action, setAction] = useState<'swap' | 'replace' | 'withdraw' | null>(null);
   const sheetProps = { view, team, onClose: () => setAction(null) };
-  const isKnockoutStage = fixtures.some((fixture) => fixture.stage !== 'group' && fixture.teamAId !== null);
 
   return (
     <>
@@ -46,13 +45,14 @@ export function DrawnTeamMenu({
             label: t('draw.withdrawal.action'),
             icon: 'exit-outline',
             isDestructive: true,
+            disabledReason: isEliminated(fixtures, team.id) ? t('errors.TEAM_ALREADY_ELIMINATED') : undefined,
             onPress: () => setAction('withdraw'),
           },
         ]}
       />
       {action === 'swap' && <SwapSheet {...sheetProps} />}
       {action === 'replace' && <ReplacementSheet {...sheetProps} />}
-      {action === 'withdraw' && <WithdrawalSheet {...sheetProps} canVoid={!isKnockoutStage} />}
+      {action === 'withdraw' && <WithdrawalSheet {...sheetProps} canVoid={!hasKnockoutStarted(fixtures)} />}
     </>
   );
 }

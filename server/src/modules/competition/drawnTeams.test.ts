@@ -102,6 +102,13 @@ describe('POST /tournaments/:id/withdrawals', () => {
 
     expect((await withdrawTeam('C', { mode: 'void' })).data.code).toBe('TEAM_ALREADY_ELIMINATED');
   });
+
+  it('refuses a team that lost its knockout fixture', async () => {
+    const { withdrawTeam, playFixture } = await createConfirmedFinal();
+    await playFixture('A', 'B', [1, 0]);
+
+    expect((await withdrawTeam('B', { mode: 'forfeit' })).data.code).toBe('TEAM_ALREADY_ELIMINATED');
+  });
 });
 
 describe('POST /tournaments/:id/replacements', () => {

@@ -2,6 +2,8 @@ import { randomUUID } from 'node:crypto';
 
 import {
   assignTeamsToSeeds,
+  hasKnockoutStarted,
+  isEliminated,
   selectNamedTeamColors,
   type TeamReplacementRequest,
   type TeamWithdrawalRequest,
@@ -56,12 +58,12 @@ export function withdrawDrawnTeam(
     if (status === 'withdrawn') {
       return getTournamentDetail(transaction, tournamentId);
     }
-    const { qualifierSeeds } = competition;
-    if (qualifierSeeds?.every((qualifier) => qualifier?.teamId !== teamId)) {
-      throw new ApiError(409, 'TEAM_ALREADY_ELIMINATED', `team ${teamId} did not qualify`);
+    const { fixtures } = competition;
+    if (isEliminated(fixtures, teamId)) {
+      throw new ApiError(409, 'TEAM_ALREADY_ELIMINATED', `team ${teamId} has no pending knockout fixture`);
     }
 
-    const withdrawal: Withdrawal = { teamId, mode: qualifierSeeds === null ? input.mode : 'knockout' };
+    const withdrawal: Withdrawal = { teamId, mode: hasKnockoutStarted(fixtures) ? 'knockout' : input.mode };
     const edited = { ...competition, withdrawals: [...competition.withdrawals, withdrawal] };
     const { changes } = await saveCompetition(
       transaction,
