@@ -37,6 +37,22 @@ test('closing a tournament', async ({ server, openPhone }) => {
   await captureLoadingAndError(page, 'mvp/poll', '**/api/tournaments/*/mvp');
 });
 
+test('closing parallel groups with a tie at the top', async ({ server, openPhone }) => {
+  const { tournament, organizer, playFixture, playFixtures } = await createDrawnTournament(server, {
+    namedTeamCount: 6,
+    groupSize: 2,
+  });
+  await playFixture(tournament.teams[0].name, tournament.teams[5].name, [2, 2]);
+  await playFixtures();
+  const { page } = await openPhone({ user: organizer, path: `/tournaments/${tournament.id}/console` });
+  await pressButton(page, 'Close tournament');
+  await getText(page, /are level at the top/).waitFor();
+  await captureScreen(page, 'mvp/close-groups');
+  await pressButton(page.getByRole('dialog'), 'Close tournament');
+  await page.getByRole('heading', { name: 'Group winners' }).waitFor();
+  await captureScreen(page, 'mvp/group-winners');
+});
+
 test('voting for the MVP', async ({ server, openPhone }) => {
   const { players, castVote } = await createFinishedTournament(server, {
     registeredTeamCount: 4,

@@ -2,9 +2,17 @@ import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 
 import type { Fixture, ResultEntry } from '../contracts/fixtures';
+import { listGroupWinners, listUndecidedLeadTies } from './champion';
 import { isEliminated, type ResolvedCompetition, resolveCompetition, type Withdrawal } from './competition';
 import { generateFixtures } from './fixtureGeneration';
-import { getLoserId, getWinnerId, isFinal, isReadyToPlay, toFixtureResult } from './fixtureResults';
+import {
+  getLoserId,
+  getWinnerId,
+  isFinal,
+  isReadyToPlay,
+  isTeamFixture,
+  toFixtureResult,
+} from './fixtureResults';
 import { buildFormatPlan, type FormatSettings, planFormat } from './formatPlan';
 import { pairKnockoutSeeds } from './knockoutSeeds';
 import type { Qualifier } from './qualifiers';
@@ -327,5 +335,38 @@ describe('isEliminated', () => {
     const { fixtures } = playReadyFixtures(drawCompetition(4, { format: 'knockout', hasThirdPlaceMatch }));
 
     expect(isEliminated(fixtures, '4')).toBe(expected);
+  });
+});
+
+describe('listGroupWinners', () => {
+  const { groups } = playReadyFixtures(drawCompetition(8, { format: 'groups' }));
+
+  it('returns the leader of each parallel group', () => {
+    expect(listGroupWinners('groups', groups)).toEqual([
+      { groupLabel: 'A', teamId: '1' },
+      { groupLabel: 'B', teamId: '2' },
+    ]);
+  });
+
+  it('returns none when a knockout stage follows', () => {
+    expect(listGroupWinners('mixed', groups)).toEqual([]);
+  });
+});
+
+describe('listUndecidedLeadTies', () => {
+  const table = drawCompetition(3, { format: 'groups' });
+
+  it('returns a tie for first position', () => {
+    const { groups } = playReadyFixtures(table, () => buildScore(1, 1));
+
+    expect(listUndecidedLeadTies(groups)).toMatchObject([{ teamIds: ['1', '2', '3'] }]);
+  });
+
+  it('ignores a tie for second position', () => {
+    const { groups } = playReadyFixtures(table, (fixture) =>
+      buildHigherSeedWin(fixture, isTeamFixture(fixture, '1') ? 1 : 0),
+    );
+
+    expect(listUndecidedLeadTies(groups)).toEqual([]);
   });
 });

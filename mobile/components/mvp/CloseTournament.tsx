@@ -1,11 +1,22 @@
-import { findChampionId, MVP_VOTING_HOURS, type TournamentDetail } from '@cinque/core';
+import {
+  findChampionId,
+  type Fixture,
+  type GroupStanding,
+  listGroupWinners,
+  listUndecidedLeadTies,
+  MVP_VOTING_HOURS,
+  type TournamentDetail,
+} from '@cinque/core';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { type CompetitionView, useCompetitionView } from '../../hooks/competition/useCompetitionView';
 import { useSchedule } from '../../hooks/competition/useSchedule';
 import { useStandings } from '../../hooks/competition/useStandings';
+import { useUnsentResults } from '../../hooks/competition/useUnsentResults';
 import { useCloseTournament } from '../../hooks/mvp/useMvp';
 import { type DisclosureProps, useDisclosure } from '../../hooks/useDisclosure';
+import { getTeamName, listTeamNames } from '../../utils/fixtureTexts';
 import { Button } from '../ui/Button';
 import { ConfirmDialog } from '../ui/ConfirmDialog';
 import { Icon } from '../ui/Icon';
@@ -47,18 +58,22 @@ function CloseTournamentDialog({
   const closeTournament = useCloseTournament(tournament.id);
   const fixtures = useSchedule(tournament.id).data?.fixtures;
   const groups = useStandings(tournament)?.data?.groups;
+  const view = useCompetitionView(tournament);
+  const unsentResults = useUnsentResults();
 
   const unplayedCount = fixtures?.filter(({ status }) => status === 'pending').length ?? 0;
   const shouldVoidUnplayed = unplayedCount > 0;
   const hasHiddenStandings = tournament.format !== 'knockout' && !tournament.areStandingsPublished;
-  const championId = fixtures && groups && findChampionId(fixtures, groups);
-  const champion = tournament.teams.find(({ id }) => id === championId);
+  const unsentCount = fixtures?.filter(({ id }) => unsentResults.has(id)).length ?? 0;
+  const hasVoters = tournament.teams.some((team) => team.playerIds.length > 0);
 
   return (
     <ConfirmDialog
       {...disclosure}
       title={t('closing.question')}
-      message={t('closing.message', { hours: MVP_VOTING_HOURS })}
+      message={
+        hasVoters ? t('closing.message', { hours: MVP_VOTING_HOURS }) : t('closing.messageWithoutVote')
+      }
       confirmLabel={
         shouldVoidUnplayed ? t('closing.voidAndClose', { count: unplayedCount }) : t('closing.title')
       }
@@ -70,12 +85,47 @@ function CloseTournamentDialog({
       {shouldVoidUnplayed && (
         <Notice tone="warning" message={t('closing.unplayed', { count: unplayedCount })} />
       )}
-      {champion && (
-        <Notice tone="success" icon="trophy" message={t('closing.champion', { name: champion.name })} />
-      )}
-      {championId === null && <Notice icon="trophy-outline" message={t('closing.noChampion')} />}
+      {unsentCount > 0 && <Notice tone="danger" message={t('closing.unsent', { count: unsentCount })} />}
+      {fixtures && groups && <WinnerNotices view={view} fixtures={fixtures} groups={groups} />}
       {hasHiddenStandings && <Notice icon="eye-outline" message={t('closing.standingsPublished')} />}
       {tournament.isOfficial && <Notice icon="lock-closed" message={t('closing.documentsEnd')} />}
     </ConfirmDialog>
+  );
+}
+
+interface WinnerNoticesProps {
+  view: CompetitionView;
+  fixtures: Fixture[];
+  groups: GroupStanding[];
+}
+
+function WinnerNotices({ view, fixtures, groups }: WinnerNoticesProps): ReactNode {
+  const { t } = useTranslation();
+  const { format } = view.tournament;
+  const championId = findChampionId(fixtures, groups);
+  const groupWinnerIds = listGroupWinners(format, groups).map(({ teamId }) => teamId);
+  if (championId === null && groupWinnerIds.length === 0) {
+    return <Notice icon="trophy-outline" message={t('closing.noChampion')} />;
+  }
+  const [leadTie] = format === 'groups' ? listUndecidedLeadTies(groups) : [];
+
+  return (
+    <>
+      <Notice
+        tone="success"
+        icon="trophy"
+        message={
+          championId === null
+            ? t('closing.groupWinnerNames', { names: listTeamNames(view, groupWinnerIds) })
+            : t('closing.champion', { name: getTeamName(view, championId) })
+        }
+      />
+      {leadTie && (
+        <Notice
+          tone="warning"
+          message={t('closing.leadTie', { teams: listTeamNames(view, leadTie.teamIds) })}
+        />
+      )}
+    </>
   );
 }

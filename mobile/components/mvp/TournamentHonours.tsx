@@ -12,6 +12,7 @@ import { Crest } from '../ui/Crest';
 import { IconTile } from '../ui/IconTile';
 import { ListRow } from '../ui/ListRow';
 import { CelebrationCard } from './CelebrationCard';
+import { GroupWinners } from './GroupWinners';
 
 /** The champion and the MVP of a finished tournament. */
 export function TournamentHonours({ tournament }: { tournament: TournamentDetail }): ReactNode {
@@ -29,7 +30,7 @@ export function TournamentHonours({ tournament }: { tournament: TournamentDetail
 
   return (
     <>
-      {champion && (
+      {champion ? (
         <CelebrationCard
           icon="trophy"
           label={t('closing.champions')}
@@ -37,6 +38,8 @@ export function TournamentHonours({ tournament }: { tournament: TournamentDetail
           detail={t('closing.winnersOf', { tournament: tournament.name })}
           emblem={<Crest team={champion} size={88} />}
         />
+      ) : (
+        <GroupWinners tournament={tournament} />
       )}
       {mvp && (
         <ListCard>

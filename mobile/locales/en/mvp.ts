@@ -4,6 +4,12 @@ export const closing = {
   question: 'Close the tournament?',
   message:
     'Results become final, and the squads get {{hours}} hours to vote for the MVP. This can’t be undone.',
+  messageWithoutVote: 'Results become final. This can’t be undone.',
+  unsent_one: '1 result on this phone isn’t saved yet and would be lost.',
+  unsent_other: '{{count}} results on this phone aren’t saved yet and would be lost.',
+  leadTie: '{{teams}} are level at the top. Unless you settle that first, the draw order decides.',
+  groupWinners: 'Group winners',
+  groupWinnerNames: 'Group winners: {{names}}',
   standingsPublished: 'The standings will be published.',
   documentsEnd: 'Organizers lose access to the players’ documents.',
   champion: 'Champion: {{name}}',

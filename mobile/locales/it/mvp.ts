@@ -4,6 +4,12 @@ export const closing = {
   question: 'Chiudere il torneo?',
   message:
     'I risultati diventano definitivi e le squadre hanno {{hours}} ore per votare l’MVP. Non si può annullare.',
+  messageWithoutVote: 'I risultati diventano definitivi. Non si può annullare.',
+  unsent_one: '1 risultato su questo telefono non è ancora salvato e andrebbe perso.',
+  unsent_other: '{{count}} risultati su questo telefono non sono ancora salvati e andrebbero persi.',
+  leadTie: '{{teams}} sono prime a pari merito. Se non risolvi la parità, decide l’ordine del sorteggio.',
+  groupWinners: 'Prime nei gironi',
+  groupWinnerNames: 'Prime nei gironi: {{names}}',
   standingsPublished: 'La classifica sarà pubblicata.',
   documentsEnd: 'Chi organizza perde l’accesso ai documenti dei giocatori.',
   champion: 'Vince: {{name}}',

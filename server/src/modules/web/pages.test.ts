@@ -106,6 +106,16 @@ describe('GET /live/:id', () => {
     expect(personalValues.filter((value) => data.includes(value))).toEqual([]);
   });
 
+  it('shows the winners of parallel groups', async () => {
+    const { tournament } = await createFinishedTournament(server, {
+      format: 'groups',
+      groupSize: 2,
+      namedTeamCount: 2,
+    });
+
+    expect((await server.api.get(`/live/${tournament.id}`)).data).toContain('Group winners');
+  });
+
   it('shows the byes and open slots of a bracket', async () => {
     const { tournament } = await createDrawnTournament(server, { format: 'knockout', namedTeamCount: 6 });
 

@@ -1,4 +1,4 @@
-import { getGoalDifference, type GroupStandingRow, type Language } from '@cinque/core';
+import { getGoalDifference, type GroupStandingRow, type Language, listGroupWinners } from '@cinque/core';
 
 import { ApiError } from '../../apiError';
 import type { ServiceContext } from '../../context';
@@ -57,6 +57,7 @@ export async function buildTournamentPage(
   const source = { tournament, fixtures, teamViews, language };
   const texts = TOURNAMENT_TEXTS[language];
   const settledCount = fixtures.filter((fixture) => fixture.status !== 'pending').length;
+  const groupWinners = status === 'finished' ? listGroupWinners(tournament.format, groups) : [];
   const facts = [
     `${formatDateRange(tournament, language)} · ${texts.formatTeamCount(teams.length)}`,
     `${venue.name}, ${venue.cityName}`,
@@ -80,6 +81,7 @@ export async function buildTournamentPage(
       progress: fixtures.length > 0 ? texts.formatProgress(settledCount, fixtures.length) : '',
       isGroupStage: fixtures.some((fixture) => fixture.stage === 'group' && fixture.status === 'pending'),
       champion: teamViews.get(tournament.championId),
+      groupWinners: groupWinners.map(({ teamId }) => teamViews.get(teamId)),
       teams: [...teamViews.values()],
       groups: groups.map(({ label, rows }) => ({
         title: groups.length > 1 ? `${texts.group} ${label}` : texts.teams,
