@@ -13,7 +13,7 @@ test('an organizer previews a timetable, saves it, and delays the day', async ({
 
   await pressButton(page, /^Timetable/);
   await expect(getText(page, /^Ends: .*10:55$/)).toBeVisible();
-  await expect(getText(page, 'Before 1 match, a team rests only 5 min.')).toBeVisible();
+  await expect(getText(page, '1 match starts after a rest of only 5 min.')).toBeVisible();
   await pressButton(page, 'Add breaks');
   await expect(getText(page, /^Ends: .*11:05$/)).toBeVisible();
   await pressButton(page, 'Save timetable');
@@ -26,20 +26,26 @@ test('an organizer previews a timetable, saves it, and delays the day', async ({
   await expect(getText(page, '10:50')).toHaveCount(1);
 });
 
-test('scorers entered with no signal travel with the result', async ({ server, openPhone }) => {
+test('scorers entered after an offline restart are sent with the result', async ({ server, openPhone }) => {
   const { organizer, fixtures, registeredTeams } = await createDrawnTournament(server, {
     format: 'knockout',
     registeredTeamCount: 2,
   });
   const [{ team, captain }] = registeredTeams;
   const { page, setOnline } = await openPhone({ user: organizer, path: `/fixtures/${fixtures[0].id}` });
+  await page.waitForFunction(() =>
+    ['"squad"', '"sequence"'].every((field) =>
+      localStorage.getItem('cache:query-cache.json')?.includes(field),
+    ),
+  );
+
+  await setOnline(false);
+  await page.reload();
   await pressButton(page, 'Enter result');
   await getField(page, team.name).fill('2');
   await pressButton(page, 'Add scorers');
   const addGoal = page.getByRole('button', { name: `Increase goals by ${captain.displayName}` });
   await addGoal.click();
-
-  await setOnline(false);
   await addGoal.click();
   await expect(addGoal).toBeDisabled();
   await pressButton(page, 'Save result');

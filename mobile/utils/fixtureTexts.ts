@@ -1,30 +1,30 @@
-import type { Fixture, FixtureResult, FixtureSide, FormatPlan } from '@cinque/core';
+import type { Fixture, FixtureResult, FixtureSide, FormatPlan, UpcomingFixture } from '@cinque/core';
 
 import type { CompetitionView } from '../hooks/competition/useCompetitionView';
+import type { knockoutRounds } from '../locales/en/fixtures';
 import { i18n } from '../locales/i18n';
 import { joinFacts } from './text';
 import { joinNames } from './tournamentTexts';
 
-const ROUND_KEYS: Record<number, 'final' | 'semiFinal' | 'quarterFinal'> = {
+const ROUND_KEYS: Record<number, keyof typeof knockoutRounds> = {
   2: 'final',
   4: 'semiFinal',
   8: 'quarterFinal',
+  16: 'roundOf16',
+  32: 'roundOf32',
 };
 
-type RoundTextKind = 'round' | 'shortRound' | 'fixture' | 'code' | 'destination';
+type RoundTextKind = keyof typeof knockoutRounds.final;
 type KnockoutLocation = Pick<Fixture, 'roundTeamCount'> & Partial<Pick<Fixture, 'bracketPosition'>>;
 type FixtureLocation = Pick<Fixture, 'stage' | 'round' | 'roundTeamCount'>;
 
-/** Returns, by `kind`: "Semi-finals", "SF", "Semi-final 2", "SF2" or "the semi-finals". */
+/** Returns, by `kind`: "Semi-finals", "Semi-final 2", "SF2" or "to the semi-finals". */
 export function getKnockoutText(
   kind: RoundTextKind,
   { roundTeamCount, bracketPosition }: KnockoutLocation,
 ): string {
-  const roundKey = ROUND_KEYS[roundTeamCount ?? 0] ?? 'early';
-  return i18n.t(`knockoutRounds.${roundKey}.${kind}`, {
-    teamCount: roundTeamCount,
-    position: bracketPosition,
-  });
+  const roundKey = ROUND_KEYS[roundTeamCount ?? 0] ?? 'roundOf64';
+  return i18n.t(`knockoutRounds.${roundKey}.${kind}`, { position: bracketPosition });
 }
 
 /** Returns "Round 2", "Semi-finals" or "Third place". */
@@ -89,6 +89,11 @@ export function getPairingName(view: CompetitionView, fixture: Fixture): string 
     teamA: getSlotName(view, fixture, 'A'),
     teamB: getSlotName(view, fixture, 'B'),
   });
+}
+
+export function getUpcomingPairingName({ teamAName, teamBName }: UpcomingFixture): string {
+  const unknownName = i18n.t('fixtures.slots.unknown');
+  return i18n.t('fixtures.pairing', { teamA: teamAName ?? unknownName, teamB: teamBName ?? unknownName });
 }
 
 export function formatOrdinal(count: number): string {

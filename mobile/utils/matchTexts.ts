@@ -22,7 +22,10 @@ export function getMatchTitle(match: Pick<MatchFacts, 'title' | 'sport'>): strin
 }
 
 /** Formats the time to kick-off as "In 3 days", "In 2 h 18 min" or "Playing now". */
-export function formatCountdown({ startsAt, venue }: MatchFacts, now: Date): string {
+export function formatCountdown(
+  { startsAt, venue }: Pick<MatchFacts, 'startsAt' | 'venue'>,
+  now: Date,
+): string {
   const minutes = differenceInMinutes(startsAt, now, { roundingMethod: 'ceil' });
   if (minutes <= 0) {
     return i18n.t('matches.playingNow');

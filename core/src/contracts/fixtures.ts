@@ -1,9 +1,11 @@
 import * as z from 'zod';
 
+import type { Sport } from '../rules/sports';
 import { idempotencyShape, idSchema, type VersionedRecord } from './common';
 import { renameNamedTeamSchema } from './registrations';
 import { scorersSchema } from './scorers';
 import type { Standings } from './standings';
+import type { Booking } from './timetables';
 import { MAX_TOURNAMENT_TEAMS } from './tournaments';
 import type { Venue } from './venues';
 
@@ -82,8 +84,9 @@ export interface FixtureReference {
 
 /** An unplayed fixture of one of the caller's teams. */
 export interface UpcomingFixture
-  extends FixtureReference, Pick<Fixture, 'stage' | 'round' | 'roundTeamCount' | 'startsAt' | 'pitchNumber'> {
+  extends FixtureReference, Pick<Fixture, 'stage' | 'round' | 'roundTeamCount' | keyof Booking> {
   tournamentName: string;
+  sport: Sport;
   teamAName: string | null;
   teamBName: string | null;
   venue: Venue;

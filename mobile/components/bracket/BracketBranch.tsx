@@ -1,4 +1,4 @@
-import type { Fixture, FixtureSide } from '@cinque/core';
+import { type Fixture, type FixtureSide, isFinal } from '@cinque/core';
 import clsx from 'clsx';
 import { memo, type ReactNode } from 'react';
 import { useWindowDimensions, View } from 'react-native';
@@ -6,8 +6,8 @@ import { useWindowDimensions, View } from 'react-native';
 import type { FixtureProps } from '../competition/FixtureTeams';
 import { BracketCard, ByeCard } from './BracketCard';
 
-/** Two feeder cards and their spacing, at the default text size. Equal halves centre each card on its connector. */
-const BRANCH_HEIGHT = 232;
+/** The room for one card at the default text size. A fixed height centres each card on its connector. */
+const FEEDER_HEIGHT = 100;
 
 interface BracketBranchProps extends FixtureProps {
   /** Undefined for a side that a seed reaches by a bye. */
@@ -22,17 +22,20 @@ export const BracketBranch = memo(function BracketBranch({
   ...props
 }: BracketBranchProps): ReactNode {
   const { fontScale } = useWindowDimensions();
+  const feederHeight = FEEDER_HEIGHT * Math.max(fontScale, 1);
   return (
-    <BracketColumns
-      left={
-        <View style={{ height: BRANCH_HEIGHT * Math.max(fontScale, 1) }}>
-          <Feeder {...props} side="A" feeder={feederA} />
-          <Feeder {...props} side="B" feeder={feederB} />
-        </View>
-      }
-      connector={<Connector fixture={props.fixture} />}
-      right={<BracketCard {...props} />}
-    />
+    <View className="pb-7">
+      <BracketColumns
+        left={
+          <View className={isFinal(props.fixture) ? 'gap-14' : 'gap-5'}>
+            <Feeder {...props} side="A" feeder={feederA} height={feederHeight} />
+            <Feeder {...props} side="B" feeder={feederB} height={feederHeight} />
+          </View>
+        }
+        connector={<Connector fixture={props.fixture} inset={feederHeight / 2} />}
+        right={<BracketCard {...props} />}
+      />
+    </View>
   );
 });
 
@@ -52,40 +55,28 @@ export function BracketColumns({ left, connector, right }: BracketColumnsProps):
   );
 }
 
-function Feeder({
-  feeder,
-  ...props
-}: FixtureProps & { side: FixtureSide; feeder: Fixture | undefined }): ReactNode {
+interface FeederProps extends FixtureProps {
+  side: FixtureSide;
+  feeder: Fixture | undefined;
+  height: number;
+}
+
+function Feeder({ feeder, height, ...props }: FeederProps): ReactNode {
   return (
-    <View className="flex-1 justify-center">
+    <View className="justify-center" style={{ height }}>
       {feeder ? <BracketCard view={props.view} fixture={feeder} /> : <ByeCard {...props} />}
     </View>
   );
 }
 
 /** A line turns green once a team has come through it. */
-function Connector({ fixture: { teamAId, teamBId } }: { fixture: Fixture }): ReactNode {
+function Connector({ fixture: { teamAId, teamBId }, inset }: { fixture: Fixture; inset: number }): ReactNode {
   return (
-    <>
-      <View
-        className={clsx(
-          'absolute left-0 top-1/4 h-1/4 w-4 rounded-tr-lg border-r-2 border-t-2',
-          getLineClassName(teamAId),
-        )}
-      />
-      <View
-        className={clsx(
-          'absolute left-0 top-1/2 h-1/4 w-4 rounded-br-lg border-b-2 border-r-2',
-          getLineClassName(teamBId),
-        )}
-      />
-      <View
-        className={clsx(
-          'absolute left-3.5 right-0 top-1/2 -mt-px border-t-2',
-          getLineClassName(teamAId ?? teamBId),
-        )}
-      />
-    </>
+    <View className="flex-1" style={{ marginVertical: inset }}>
+      <View className={clsx('w-4 flex-1 rounded-tr-lg border-r-2 border-t-2', getLineClassName(teamAId))} />
+      <View className={clsx('ml-3.5 border-t-2', getLineClassName(teamAId ?? teamBId))} />
+      <View className={clsx('w-4 flex-1 rounded-br-lg border-b-2 border-r-2', getLineClassName(teamBId))} />
+    </View>
   );
 }
 

@@ -1,6 +1,5 @@
-import { type Fixture, isFinal, type TournamentDetail } from '@cinque/core';
+import { type Fixture, isFinal, isTeamFixture, type TournamentDetail } from '@cinque/core';
 import { type ReactNode, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ScrollView, useWindowDimensions, View } from 'react-native';
 
 import { getKnockoutText, getRoundName } from '../../utils/fixtureTexts';
@@ -10,16 +9,15 @@ import { openFixture } from '../competition/fixtureNavigation';
 import { QualifiersPrompt } from '../standings/QualifiersPrompt';
 import { Field } from '../ui/Field';
 import { ScrollBody } from '../ui/ScrollBody';
-import { SegmentedControl } from '../ui/SegmentedControl';
 import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
 import { VirtualList } from '../ui/VirtualList';
 import { BracketBranch, BracketColumns } from './BracketBranch';
 import { BracketCard } from './BracketCard';
+import { RoundSwitch } from './RoundSwitch';
 
 /** Two cards, their connector and the page margins, at the default text size. */
 const TWO_COLUMN_WIDTH = 484;
-const MAX_ROUNDS_WITH_FULL_NAMES = 2;
 const FINAL_TEAM_COUNT = 2;
 
 export function BracketPage({ tournament }: { tournament: TournamentDetail }): ReactNode {
@@ -35,28 +33,16 @@ export function BracketPage({ tournament }: { tournament: TournamentDetail }): R
 /** Shows one round beside the next, so that 64 teams stay readable on a phone. */
 function Bracket(props: LoadedSchedule): ReactNode {
   const { view, fixtures } = props;
-  const { t } = useTranslation();
   const roundTeamCounts = [...new Set(fixtures.flatMap((fixture) => fixture.roundTeamCount ?? []))];
   const [roundTeamCount, setRoundTeamCount] = useState(
     fixtures.find((fixture) => fixture.status === 'pending')?.roundTeamCount ?? FINAL_TEAM_COUNT,
   );
-  const labelKind = roundTeamCounts.length > MAX_ROUNDS_WITH_FULL_NAMES ? 'shortRound' : 'round';
 
   return (
     <View className="flex-1">
       <QualifiersPrompt view={view} className="px-4 pt-4" />
       {roundTeamCounts.length > 1 && (
-        <View className="px-4 pt-4">
-          <SegmentedControl
-            label={t('bracket.round')}
-            options={roundTeamCounts.map((value) => ({
-              value,
-              label: getKnockoutText(labelKind, { roundTeamCount: value }),
-            }))}
-            value={roundTeamCount}
-            onChange={setRoundTeamCount}
-          />
-        </View>
+        <RoundSwitch roundTeamCounts={roundTeamCounts} value={roundTeamCount} onChange={setRoundTeamCount} />
       )}
       {roundTeamCount === FINAL_TEAM_COUNT ? (
         <FinalRound {...props} />
@@ -76,15 +62,21 @@ function EarlierRound({
   const { width, fontScale } = useWindowDimensions();
   const nextFixtures = fixtures.filter((fixture) => fixture.roundTeamCount === roundTeamCount / 2);
   const thirdPlace = nextFixtures.find((fixture) => fixture.stage === 'third_place');
+  const branchFixtures = nextFixtures.filter((fixture) => fixture !== thirdPlace);
 
   function findFixture(fixtureId: string | null): Fixture | undefined {
     return fixtures.find(({ id }) => id === fixtureId);
   }
 
+  function isOwnBranch(fixture: Fixture): boolean {
+    const branch = [fixture, findFixture(fixture.feederAId), findFixture(fixture.feederBId)];
+    return branch.some((member) => member && view.ownTeamId && isTeamFixture(member, view.ownTeamId));
+  }
+
   return (
     <ScrollView horizontal showsHorizontalScrollIndicator={false} bounces={false}>
       <View className="pt-5" style={{ width: Math.max(width, TWO_COLUMN_WIDTH * fontScale) }}>
-        <View className="px-4">
+        <View className="px-4 pb-2.5">
           <BracketColumns
             left={<Text variant="label">{getKnockoutText('round', { roundTeamCount })}</Text>}
             right={
@@ -93,7 +85,8 @@ function EarlierRound({
           />
         </View>
         <VirtualList
-          data={nextFixtures.filter((fixture) => fixture !== thirdPlace)}
+          data={branchFixtures}
+          initialScrollIndex={Math.max(branchFixtures.findIndex(isOwnBranch), 0)}
           keyExtractor={(fixture) => fixture.id}
           renderItem={({ item }) => (
             <BracketBranch

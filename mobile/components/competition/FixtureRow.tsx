@@ -1,4 +1,4 @@
-import { type Fixture, isReadyToPlay } from '@cinque/core';
+import { type Fixture, isFinal, isReadyToPlay } from '@cinque/core';
 import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -58,10 +58,9 @@ function FixtureState({
   headingDate,
 }: Omit<FixtureRowProps, 'onEnterResult'>): ReactNode {
   const { t } = useTranslation();
-  const stageName =
-    fixture.stage === 'knockout'
-      ? getKnockoutText('code', fixture)
-      : getGroupName(view.plan, fixture.groupLabel);
+  // A later round refers to a fixture by this code, as in "Winner SF2".
+  const code = fixture.stage === 'knockout' && !isFinal(fixture) ? getKnockoutText('code', fixture) : null;
+  const stageName = code ?? getGroupName(view.plan, fixture.groupLabel);
 
   if (unsentResult) {
     return (
@@ -70,6 +69,9 @@ function FixtureState({
       </Text>
     );
   }
+  if (fixture.status === 'pending' && fixture.startsAt === null && headingDate !== undefined) {
+    return <StateLines title={t('fixtures.noDate')} details={[stageName]} />;
+  }
   if (fixture.status !== 'pending' || fixture.startsAt === null) {
     return <StateLines title={t(`fixtures.shortStatuses.${fixture.status}`)} details={[stageName]} />;
   }
@@ -77,7 +79,7 @@ function FixtureState({
   return (
     <StateLines
       title={time}
-      details={[date === headingDate ? null : formatDate(date, 'd MMM'), getPitchName(fixture)]}
+      details={[date === headingDate ? null : formatDate(date, 'd MMM'), getPitchName(fixture), code]}
     />
   );
 }

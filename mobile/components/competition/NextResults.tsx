@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { useCompetitionView } from '../../hooks/competition/useCompetitionView';
 import { useSchedule } from '../../hooks/competition/useSchedule';
 import { useUnsentResults } from '../../hooks/competition/useUnsentResults';
+import { useSquadPrefetch } from '../../hooks/scorers/useScorerCandidates';
 import { getPairingName } from '../../utils/fixtureTexts';
 import { CloseTournamentButton } from '../mvp/CloseTournament';
 import { OrganizerPrompts } from '../standings/OrganizerPrompts';
@@ -28,6 +29,7 @@ export function NextResultsSection({ tournament }: { tournament: TournamentDetai
   const nextFixtures = useNextFixtures(tournament.id).slice(0, MAX_LISTED_FIXTURES);
   const [editedFixture, setEditedFixture] = useState<Fixture | null>(null);
   const settledCount = fixtures.filter((fixture) => fixture.status !== 'pending').length;
+  useSquadPrefetch(view);
 
   return (
     <>

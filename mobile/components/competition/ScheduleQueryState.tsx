@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 
 import { type CompetitionView, useCompetitionView } from '../../hooks/competition/useCompetitionView';
 import { useSchedule } from '../../hooks/competition/useSchedule';
+import { useSquadPrefetch } from '../../hooks/scorers/useScorerCandidates';
 import { useSession } from '../../hooks/session/useSession';
 import { Button } from '../ui/Button';
 import { EmptyState } from '../ui/EmptyState';
@@ -28,6 +29,7 @@ interface ScheduleQueryStateProps {
 export function ScheduleQueryState({ tournament, skeleton, children }: ScheduleQueryStateProps): ReactNode {
   const view = useCompetitionView(tournament);
   const query = useSchedule(tournament.id);
+  useSquadPrefetch(view);
   // The empty schedule that was cached before the draw is not shown while the drawn one loads.
   const isOutdated = tournament.status === 'running' && query.data?.fixtures.length === 0;
   const { error, refetch } = query;

@@ -1,9 +1,8 @@
 import type { UpcomingFixture } from '@cinque/core';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { formatTimeZoneNote, toLocalDateTime } from '../../utils/dates';
-import { getPitchName, getRoundName } from '../../utils/fixtureTexts';
+import { getPitchName, getRoundName, getUpcomingPairingName } from '../../utils/fixtureTexts';
 import { joinFacts } from '../../utils/text';
 import { DateTile } from '../ui/DateTile';
 import { IconTile } from '../ui/IconTile';
@@ -11,17 +10,12 @@ import { ListRow } from '../ui/ListRow';
 import { openFixture } from './fixtureNavigation';
 
 export function UpcomingFixtureRow({ fixture }: { fixture: UpcomingFixture }): ReactNode {
-  const { t } = useTranslation();
   const { startsAt, venue } = fixture;
   const kickOff = startsAt === null ? null : toLocalDateTime(startsAt, venue.timeZone);
-  const unknownName = t('fixtures.slots.unknown');
 
   return (
     <ListRow
-      title={t('fixtures.pairing', {
-        teamA: fixture.teamAName ?? unknownName,
-        teamB: fixture.teamBName ?? unknownName,
-      })}
+      title={getUpcomingPairingName(fixture)}
       subtitle={joinFacts(
         kickOff?.time ?? getRoundName(fixture),
         startsAt && formatTimeZoneNote(startsAt, venue),

@@ -1,10 +1,10 @@
-import { type Fixture, hasEnteredResult } from '@cinque/core';
+import type { Fixture } from '@cinque/core';
 
 import { toLocalDateTime } from '../../utils/dates';
 
 /** A heading shows the round of its `fixture`. */
 export type ScheduleItem = { key: string; fixture: Fixture; headingDate: string | undefined } & (
-  { type: 'heading'; hasResult: boolean } | { type: 'fixture'; isFirst: boolean; isLast: boolean }
+  { type: 'heading'; hasStarted: boolean } | { type: 'fixture'; isFirst: boolean; isLast: boolean }
 );
 
 /** Flattens `fixtures`, given in `sequence` order, into a heading per round and its fixtures by kick-off. */
@@ -20,9 +20,9 @@ export function listScheduleItems(fixtures: Fixture[], timeZone: string): Schedu
     const headingDate = firstFixture.startsAt
       ? toLocalDateTime(firstFixture.startsAt, timeZone).date
       : undefined;
-    const hasResult = roundFixtures.some(hasEnteredResult);
+    const hasStarted = roundFixtures.some(({ status }) => status === 'played');
     return [
-      { type: 'heading', key: roundKey, fixture: firstFixture, headingDate, hasResult },
+      { type: 'heading', key: roundKey, fixture: firstFixture, headingDate, hasStarted },
       ...roundFixtures.map((fixture, index): ScheduleItem => {
         const isLast = index === roundFixtures.length - 1;
         return { type: 'fixture', key: fixture.id, fixture, headingDate, isFirst: index === 0, isLast };
@@ -31,10 +31,10 @@ export function listScheduleItems(fixtures: Fixture[], timeZone: string): Schedu
   });
 }
 
-/** Returns the index of the heading of the latest round that has a result, or 0. */
+/** Returns the heading index of the latest round with a played fixture, or 0. A forfeit can be entered weeks ahead. */
 export function findCurrentRoundIndex(items: ScheduleItem[]): number {
   return Math.max(
-    items.findLastIndex((item) => item.type === 'heading' && item.hasResult),
+    items.findLastIndex((item) => item.type === 'heading' && item.hasStarted),
     0,
   );
 }

@@ -1,6 +1,7 @@
-import { getMatchEnd, type Home } from '@cinque/core';
+import { getMatchEnd, type Home, type UpcomingFixture } from '@cinque/core';
+import { isBefore } from 'date-fns/isBefore';
 import { router } from 'expo-router';
-import type { ReactNode } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -18,7 +19,7 @@ import { Button } from '../ui/Button';
 import { EmptyState } from '../ui/EmptyState';
 import { TextButton } from '../ui/TextButton';
 import { ComingUpSection, PastMatchesSection } from './MatchSections';
-import { NextMatchCard, NoMatchCard } from './NextMatchCard';
+import { NextFixtureCard, NextMatchCard, NoMatchCard, type TimedFixture } from './NextMatchCard';
 import { listUpcomingRows } from './upcomingRows';
 
 export function HomeContent({ home }: { home: Home }): ReactNode {
@@ -28,16 +29,13 @@ export function HomeContent({ home }: { home: Home }): ReactNode {
     return <EmptyHome />;
   }
 
-  // A cached Home can list a match that has ended since.
-  const nextMatch = home.upcomingMatches.find(
-    (match) => match.waitlistPosition === null && getMatchEnd(match) > now,
-  );
-  const laterRows = listUpcomingRows(home).filter((row) => row.key !== nextMatch?.id);
+  const nextCard = renderNextCard(home, now);
+  const laterRows = listUpcomingRows(home).filter((row) => row.key !== nextCard?.key);
 
   return (
     <>
-      {nextMatch && <NextMatchCard match={nextMatch} />}
-      {!nextMatch && laterRows.length === 0 && <NoMatchCard />}
+      {nextCard}
+      {!nextCard && laterRows.length === 0 && <NoMatchCard />}
       <HomePrompts home={home} />
       <PushOffer />
       <JoinByCodeField />
@@ -47,6 +45,25 @@ export function HomeContent({ home }: { home: Home }): ReactNode {
       <PastMatchesSection matches={home.pastMatches} />
     </>
   );
+}
+
+/** Returns the card of the match or fixture that starts first. Its key is the id of that record. */
+function renderNextCard(home: Home, now: Date): ReactElement | undefined {
+  // A cached Home can list a match or a fixture that has ended since.
+  const match = home.upcomingMatches.find(
+    (candidate) => candidate.waitlistPosition === null && getMatchEnd(candidate) > now,
+  );
+  const fixture = home.upcomingFixtures
+    .filter(isTimedFixture)
+    .find((candidate) => getMatchEnd(candidate) > now);
+  if (fixture && (!match || isBefore(fixture.startsAt, match.startsAt))) {
+    return <NextFixtureCard key={fixture.id} fixture={fixture} />;
+  }
+  return match && <NextMatchCard key={match.id} match={match} />;
+}
+
+function isTimedFixture(fixture: UpcomingFixture): fixture is TimedFixture {
+  return fixture.startsAt !== null && fixture.durationMinutes !== null;
 }
 
 /** Whatever waits for the user's answer, one `PromptCard` each. */

@@ -1,4 +1,10 @@
-import { DEFAULT_SPORT, type MatchSummary, type Sport } from '@cinque/core';
+import {
+  type Booking,
+  DEFAULT_SPORT,
+  type MatchSummary,
+  type Sport,
+  type UpcomingFixture,
+} from '@cinque/core';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -9,12 +15,15 @@ import { useHomeMatchUpdates } from '../../hooks/home/useHome';
 import { useNow } from '../../hooks/useNow';
 import { useTheme } from '../../hooks/useTheme';
 import { formatDateTime, formatTimeZoneNote } from '../../utils/dates';
+import { getPitchName, getRoundName, getUpcomingPairingName } from '../../utils/fixtureTexts';
 import { formatCountdown, getMatchTitle } from '../../utils/matchTexts';
 import { joinFacts } from '../../utils/text';
+import { openFixture } from '../competition/fixtureNavigation';
 import { Avatar } from '../ui/Avatar';
 import { Badge } from '../ui/Badge';
 import { Button } from '../ui/Button';
 import { CourtLines } from '../ui/CourtLines';
+import { Icon } from '../ui/Icon';
 import { PitchCard } from '../ui/PitchCard';
 import { ProgressSegments } from '../ui/ProgressSegments';
 import { Text } from '../ui/Text';
@@ -22,52 +31,98 @@ import { Touchable } from '../ui/Touchable';
 
 const BACKDROP_SIZE = 260;
 
+export type TimedFixture = UpcomingFixture & Pick<Booking, 'startsAt' | 'durationMinutes'>;
+
 export function NextMatchCard({ match }: { match: MatchSummary }): ReactNode {
   const { t } = useTranslation();
-  const now = useNow();
   useHomeMatchUpdates(match.id);
-  const { startsAt, venue, capacity, participantCount, firstParticipants } = match;
+  const { capacity, participantCount, firstParticipants } = match;
   const hiddenCount = participantCount - firstParticipants.length;
 
   return (
-    <Touchable onPress={() => router.push(`/matches/${match.id}`)}>
+    <KickOffCard
+      event={match}
+      title={getMatchTitle(match)}
+      onPress={() => router.push(`/matches/${match.id}`)}
+    >
+      <View className="flex-row items-center">
+        {firstParticipants.map((participant) => (
+          <View key={participant.id} className="-mr-1">
+            <Avatar user={participant} size={32} ringColor="pitch-end" />
+          </View>
+        ))}
+        <Text variant="meta" weight="semibold" color="on-dark" className="ml-3">
+          {hiddenCount > 0 && `+${hiddenCount}`}
+        </Text>
+        <Text variant="compact" weight="semibold" color="on-dark" className="flex-1 text-right">
+          {match.status === 'full'
+            ? t('errors.MATCH_FULL')
+            : t('matches.spotsLeft', { count: capacity - participantCount })}
+        </Text>
+      </View>
+      <ProgressSegments
+        isOnPitch
+        filledCount={participantCount}
+        totalCount={capacity}
+        label={t('matches.players')}
+      />
+    </KickOffCard>
+  );
+}
+
+export function NextFixtureCard({ fixture }: { fixture: TimedFixture }): ReactNode {
+  return (
+    <KickOffCard
+      event={fixture}
+      title={fixture.tournamentName}
+      onPress={() => openFixture(fixture.id, fixture.tournamentId)}
+    >
+      <View className="flex-row items-center gap-3 border-t border-on-dark/10 pt-3">
+        <Icon name="trophy" size={24} color="gold" />
+        <View className="flex-1">
+          <Text weight="semibold" color="on-dark" numberOfLines={3}>
+            {getUpcomingPairingName(fixture)}
+          </Text>
+          <Text variant="meta" color="pitch-text">
+            {joinFacts(getRoundName(fixture), getPitchName(fixture))}
+          </Text>
+        </View>
+      </View>
+    </KickOffCard>
+  );
+}
+
+interface KickOffCardProps {
+  event: Pick<MatchSummary, 'sport' | 'startsAt' | 'venue'>;
+  title: string;
+  onPress: () => void;
+  children: ReactNode;
+}
+
+function KickOffCard({ event, title, onPress, children }: KickOffCardProps): ReactNode {
+  const { t } = useTranslation();
+  const now = useNow();
+  const { startsAt, venue } = event;
+
+  return (
+    <Touchable onPress={onPress}>
       <PitchCard className="gap-2.5 p-4">
-        <CourtBackdrop sport={match.sport} />
+        <CourtBackdrop sport={event.sport} />
         <View className="flex-row items-center gap-2">
           <Text variant="label" color="pitch-text" className="flex-1">
             {t('home.nextMatch')}
           </Text>
-          <Badge tone="onDark" label={formatCountdown(match, now)} />
+          <Badge tone="onDark" label={formatCountdown(event, now)} />
         </View>
         <View>
           <Text variant="title" color="on-dark">
             {formatDateTime(startsAt, venue.timeZone, now)}
           </Text>
           <Text variant="compact" color="pitch-text" numberOfLines={2}>
-            {joinFacts(formatTimeZoneNote(startsAt, venue), getMatchTitle(match), venue.name)}
+            {joinFacts(formatTimeZoneNote(startsAt, venue), title, venue.name)}
           </Text>
         </View>
-        <View className="flex-row items-center">
-          {firstParticipants.map((participant) => (
-            <View key={participant.id} className="-mr-1">
-              <Avatar user={participant} size={32} ringColor="pitch-end" />
-            </View>
-          ))}
-          <Text variant="meta" weight="semibold" color="on-dark" className="ml-3">
-            {hiddenCount > 0 && `+${hiddenCount}`}
-          </Text>
-          <Text variant="compact" weight="semibold" color="on-dark" className="flex-1 text-right">
-            {match.status === 'full'
-              ? t('errors.MATCH_FULL')
-              : t('matches.spotsLeft', { count: capacity - participantCount })}
-          </Text>
-        </View>
-        <ProgressSegments
-          isOnPitch
-          filledCount={participantCount}
-          totalCount={capacity}
-          label={t('matches.players')}
-        />
+        {children}
       </PitchCard>
     </Touchable>
   );

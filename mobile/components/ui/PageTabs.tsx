@@ -20,11 +20,15 @@ interface PageTabsProps<Value> {
 }
 
 /** The tabs under a header. They share the width, or scroll with the selected one in view. */
-export function PageTabs<Value extends string>({ tabs, value, onChange }: PageTabsProps<Value>): ReactNode {
+export function PageTabs<Value extends string | number>({
+  tabs,
+  value,
+  onChange,
+}: PageTabsProps<Value>): ReactNode {
   const scrollViewRef = useRef<ScrollView>(null);
   const { width: windowWidth } = useWindowDimensions();
   const isMotionReduced = useReducedMotion();
-  const [tabCenters, setTabCenters] = useState<Record<string, number>>({});
+  const [tabCenters, setTabCenters] = useState<Record<string | number, number>>({});
   const selectedCenter = tabCenters[value] ?? 0;
 
   useEffect(() => {

@@ -24,5 +24,6 @@ export function useFixtureReference(
     queryFn: () => api.get<FixtureReference>(`/fixtures/${id}`),
     initialData: tournamentId === undefined ? undefined : { id, tournamentId },
     staleTime: Infinity,
+    meta: { isPersisted: true },
   });
 }

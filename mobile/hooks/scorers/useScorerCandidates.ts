@@ -1,7 +1,13 @@
 import type { Fixture, FixtureScorer, TournamentDetail } from '@cinque/core';
 
+import type { CompetitionView } from '../competition/useCompetitionView';
 import { useRegistrations } from '../tournaments/useRegistrations';
 import { useFixtureScorers } from './useScorers';
+
+/** Caches an organizer's squads before a result sheet opens, so that scorers can be entered offline. */
+export function useSquadPrefetch({ tournament, canManage }: CompetitionView): void {
+  useRegistrations(tournament, canManage);
+}
 
 /** Returns the players of both sides with their recorded goals, or undefined until both are loaded. */
 export function useScorerCandidates(

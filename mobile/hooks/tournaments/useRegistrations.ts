@@ -19,7 +19,10 @@ export function getRegistrationHref({ tournamentId, registrationId }: Registrati
 }
 
 /** Reads the registrations that this user may see. They differ per viewer, so a change to the tournament refetches them. */
-export function useRegistrations({ id, version }: TournamentDetail): UseQueryResult<Registration[]> {
+export function useRegistrations(
+  { id, version }: TournamentDetail,
+  enabled = true,
+): UseQueryResult<Registration[]> {
   const { api, queryClient } = useSession();
   useEffect(() => {
     void queryClient.invalidateQueries({ queryKey: getRegistrationsQueryKey(id) });
@@ -29,6 +32,7 @@ export function useRegistrations({ id, version }: TournamentDetail): UseQueryRes
     queryKey: getRegistrationsQueryKey(id),
     queryFn: () => api.get<Registration[]>(`/tournaments/${id}/registrations`),
     meta: { isPersisted: true },
+    enabled,
   });
 }
 

@@ -9,7 +9,7 @@ export const fixtureErrors = {
   DRAW_LOCKED: 'The draw is final after the first result or withdrawal.',
   TEAM_LIST_OUTDATED: 'The teams have just changed. Check them and try again.',
   TEAM_NOT_IN_DRAW: 'This team is no longer in the tournament.',
-  TEAM_ALREADY_ELIMINATED: 'This team is already out and has no matches left.',
+  TEAM_ALREADY_ELIMINATED: 'This team has no matches left.',
   GROUP_STAGE_UNFINISHED: 'Every group match needs a result first.',
   STANDINGS_NOT_PUBLISHED: "The organizer hasn't published the standings yet.",
 };
@@ -26,6 +26,7 @@ export const fixtures = {
   pairing: '{{teamA}} v {{teamB}}',
   versus: 'VS',
   noKickOff: 'Kick-off to be set',
+  noDate: 'No date',
   fullSchedule: 'Full schedule',
   onPenalties: '{{penaltiesA}}–{{penaltiesB}} on penalties',
   position_ordinal_one: '{{count}}st',
@@ -63,31 +64,39 @@ export const fixtures = {
 export const knockoutRounds = {
   final: {
     round: 'Final',
-    shortRound: 'Final',
     fixture: 'Final',
     code: 'Final',
     destination: 'to the final',
   },
   semiFinal: {
     round: 'Semi-finals',
-    shortRound: 'SF',
     fixture: 'Semi-final {{position}}',
     code: 'SF{{position}}',
     destination: 'to the semi-finals',
   },
   quarterFinal: {
     round: 'Quarter-finals',
-    shortRound: 'QF',
     fixture: 'Quarter-final {{position}}',
     code: 'QF{{position}}',
     destination: 'to the quarter-finals',
   },
-  early: {
-    round: 'Round of {{teamCount}}',
-    shortRound: 'R{{teamCount}}',
-    fixture: 'Round of {{teamCount}}, match {{position}}',
-    code: 'R{{teamCount}}-{{position}}',
-    destination: 'to the round of {{teamCount}}',
+  roundOf16: {
+    round: 'Round of 16',
+    fixture: 'Round of 16, match {{position}}',
+    code: 'R16-{{position}}',
+    destination: 'to the round of 16',
+  },
+  roundOf32: {
+    round: 'Round of 32',
+    fixture: 'Round of 32, match {{position}}',
+    code: 'R32-{{position}}',
+    destination: 'to the round of 32',
+  },
+  roundOf64: {
+    round: 'Round of 64',
+    fixture: 'Round of 64, match {{position}}',
+    code: 'R64-{{position}}',
+    destination: 'to the round of 64',
   },
 };
 

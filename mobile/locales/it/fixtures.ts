@@ -9,7 +9,7 @@ export const fixtureErrors = {
   DRAW_LOCKED: 'Dopo il primo risultato o ritiro il sorteggio è definitivo.',
   TEAM_LIST_OUTDATED: 'Le squadre sono appena cambiate. Controlla e riprova.',
   TEAM_NOT_IN_DRAW: 'Questa squadra non è più nel torneo.',
-  TEAM_ALREADY_ELIMINATED: 'Questa squadra è già eliminata e non ha altre partite.',
+  TEAM_ALREADY_ELIMINATED: 'Questa squadra non ha altre partite da giocare.',
   GROUP_STAGE_UNFINISHED: 'Prima serve il risultato di ogni partita dei gironi.',
   STANDINGS_NOT_PUBLISHED: "L'organizzatore non ha ancora pubblicato la classifica.",
 };
@@ -26,6 +26,7 @@ export const fixtures = {
   pairing: '{{teamA}} – {{teamB}}',
   versus: 'VS',
   noKickOff: 'Orario da definire',
+  noDate: 'In attesa',
   fullSchedule: 'Calendario completo',
   onPenalties: '{{penaltiesA}}–{{penaltiesB}} ai rigori',
   position_ordinal_one: '{{count}}ª',
@@ -56,38 +57,46 @@ export const fixtures = {
     forfeit: 'Forfait',
     double_forfeit: '2 forfait',
     void: 'Nulla',
-    bye: 'Bye',
+    bye: 'Riposo',
   },
 };
 
 export const knockoutRounds = {
   final: {
     round: 'Finale',
-    shortRound: 'Finale',
     fixture: 'Finale',
     code: 'Finale',
     destination: 'in finale',
   },
   semiFinal: {
     round: 'Semifinali',
-    shortRound: 'SF',
     fixture: 'Semifinale {{position}}',
     code: 'SF{{position}}',
     destination: 'in semifinale',
   },
   quarterFinal: {
-    round: 'Quarti di finale',
-    shortRound: 'QF',
+    round: 'Quarti',
     fixture: 'Quarto di finale {{position}}',
     code: 'QF{{position}}',
     destination: 'ai quarti',
   },
-  early: {
-    round: 'Turno a {{teamCount}}',
-    shortRound: 'T{{teamCount}}',
-    fixture: 'Turno a {{teamCount}}, partita {{position}}',
-    code: 'T{{teamCount}}-{{position}}',
-    destination: 'al turno a {{teamCount}}',
+  roundOf16: {
+    round: 'Ottavi',
+    fixture: 'Ottavi, partita {{position}}',
+    code: 'Ott. {{position}}',
+    destination: 'agli ottavi',
+  },
+  roundOf32: {
+    round: 'Sedicesimi',
+    fixture: 'Sedicesimi, partita {{position}}',
+    code: 'Sed. {{position}}',
+    destination: 'ai sedicesimi',
+  },
+  roundOf64: {
+    round: 'Trentaduesimi',
+    fixture: 'Trentaduesimi, partita {{position}}',
+    code: 'Trent. {{position}}',
+    destination: 'ai trentaduesimi',
   },
 };
 
