@@ -1,3 +1,4 @@
+import { CITY_IDS } from '@cinque/dev/seed/demoCities';
 import { createTestMatch } from '@cinque/dev/testing/factories/matches';
 import { createTestUser } from '@cinque/dev/testing/factories/users';
 import { buildVenueRequest } from '@cinque/dev/testing/factories/venues';
@@ -41,15 +42,20 @@ test('venue picker', async ({ server, openPhone }) => {
 });
 
 test('venue picker without pitches or a connection', async ({ server, openPhone }) => {
-  const user = await createTestUser(server);
+  const user = await createTestUser(server, { homeCityId: CITY_IDS.bologna });
   const { page, setOnline } = await openPhone({
     user,
     path: '/matches/new',
     permissions: { location: 'denied' },
   });
   await pressButton(page, /^Pitch, /);
-  await pressButton(page, 'Choose a city');
+  await expect(getText(page, /^Pitch data/)).toBeVisible();
+  await captureScreen(page, 'venues/picker-home-city');
+
+  await pressButton(page, 'Change');
   await getField(page, 'City').fill('Roma');
+  await expect(getText(page, 'Lazio, IT')).toBeVisible();
+  await captureScreen(page, 'venues/city-search');
   await pressButton(page, /^Roma/);
   await expect(getText(page, 'No listed pitches here yet')).toBeVisible();
   await captureScreen(page, 'venues/picker-empty');

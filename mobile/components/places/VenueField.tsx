@@ -4,7 +4,8 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { useSearchArea } from '../../hooks/places/useSearchArea';
+import { useAccount } from '../../hooks/account/useAccount';
+import { type SearchArea, useSearchArea } from '../../hooks/places/useSearchArea';
 import { useDisclosure } from '../../hooks/useDisclosure';
 import { describeVenueLocation } from '../../utils/places';
 import { type ControlProps, getControlClassName } from '../ui/Field';
@@ -22,7 +23,7 @@ interface VenueFieldProps extends ControlProps<Venue | null> {
 export function VenueField({ value, onChange, label, hasError, sport }: VenueFieldProps): ReactNode {
   const { t } = useTranslation();
   const picker = useDisclosure();
-  const area = useSearchArea();
+  const area = useVenueSearchArea();
 
   function selectVenue(venue: Venue): void {
     onChange(venue);
@@ -62,4 +63,19 @@ export function VenueField({ value, onChange, label, hasError, sport }: VenueFie
       </Sheet>
     </>
   );
+}
+
+/** The shared search area, or else the home city of the profile. */
+function useVenueSearchArea(): SearchArea {
+  const area = useSearchArea();
+  const city = useAccount().data?.homeCity;
+  if (area.center !== null || !city) {
+    return area;
+  }
+  return {
+    ...area,
+    city,
+    center: { latitude: city.latitude, longitude: city.longitude },
+    isCityChosen: true,
+  };
 }
