@@ -144,6 +144,11 @@ test('managing the match', async ({ server, openPhone }) => {
   await pressButton(page, 'Save');
   await expect(getText(page, /^8 players are already in/)).toBeVisible();
   await captureScreen(page, 'matches/edit-refused');
+  await pressButton(page, 'Close');
+  await pressButton(page, 'More actions');
+  await captureOverlay(page, 'Edit match', 'Edit match', 'edit-draft');
+  await pressButton(page, 'Discard');
+  await expect(getField(page, 'Players')).toHaveValue('10');
   await getField(page, 'Players').fill('12');
   await pressButton(page, 'Save');
 

@@ -13,7 +13,14 @@ interface DraftFormOptions<Input extends FieldValues, Output> extends SchemaForm
   isSensitive?: boolean;
 }
 
-export interface DraftForm<Input extends FieldValues, Output = Input> extends SchemaForm<Input, Output> {
+export interface DraftRestoration {
+  /** True if the form opened with values other than its defaults, until `resetToDefaults`. */
+  isDraftRestored: boolean;
+  resetToDefaults: () => void;
+}
+
+export interface DraftForm<Input extends FieldValues, Output = Input>
+  extends SchemaForm<Input, Output>, DraftRestoration {
   /** Constant while the form is mounted, so that a retried request creates one record. */
   idempotencyKey: string;
   discardDraft: () => void;
@@ -40,19 +47,36 @@ export function useDraftForm<Input extends FieldValues, Output>(
     };
   });
   const form = useSchemaForm({ schema, defaultValues: initialValues });
+  const [isDraftRestored, setIsDraftRestored] = useState(
+    () => Object.keys(pickChangedValues(initialValues, defaultValues)).length > 0,
+  );
 
-  const saveChangedValues = useEffectEvent((values: FieldValues) => {
-    const defaults: FieldValues = defaultValues;
-    const changes = Object.entries(values).filter(
-      ([name, value]) => JSON.stringify(value) !== JSON.stringify(defaults[name]),
-    );
-    saveDraft(userId, draftKey, { values: Object.fromEntries(changes), isSensitive });
-  });
+  const saveChangedValues = useEffectEvent((values: FieldValues) =>
+    saveDraft(userId, draftKey, { values: pickChangedValues(values, defaultValues), isSensitive }),
+  );
   const { subscribe } = form;
   useEffect(
     () => subscribe({ formState: { values: true }, callback: ({ values }) => saveChangedValues(values) }),
     [subscribe],
   );
 
-  return { ...form, idempotencyKey, discardDraft: () => deleteDraft(userId, draftKey) };
+  return {
+    ...form,
+    idempotencyKey,
+    isDraftRestored,
+    discardDraft: () => deleteDraft(userId, draftKey),
+    resetToDefaults() {
+      form.reset(defaultValues);
+      deleteDraft(userId, draftKey);
+      setIsDraftRestored(false);
+    },
+  };
+}
+
+function pickChangedValues(values: FieldValues, defaultValues: FieldValues): FieldValues {
+  return Object.fromEntries(
+    Object.entries(values).filter(
+      ([name, value]) => JSON.stringify(value) !== JSON.stringify(defaultValues[name]),
+    ),
+  );
 }

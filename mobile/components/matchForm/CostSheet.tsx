@@ -8,6 +8,7 @@ import { useNow } from '../../hooks/useNow';
 import { formatCostInput, matchFormSchema } from '../../utils/matchForm';
 import type { MatchSheetProps } from '../matches/matchProps';
 import { Button } from '../ui/Button';
+import { DraftNotice } from '../ui/DraftNotice';
 import { FormField } from '../ui/Field';
 import { Sheet, SheetBody, SheetFooter } from '../ui/Sheet';
 import { CostInput } from './CostInput';
@@ -36,6 +37,7 @@ function CostForm({ match, onClose }: MatchSheetProps): ReactNode {
   return (
     <>
       <SheetBody>
+        <DraftNotice form={form} />
         <FormField control={form.control} name="cost" label={t('matchCost.total')} hint={t('matchCost.hint')}>
           {(field) => <CostInput {...field} payerCount={payerCount} />}
         </FormField>

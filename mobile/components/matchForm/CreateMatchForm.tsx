@@ -14,6 +14,7 @@ import {
   toMatchSettings,
 } from '../../utils/matchForm';
 import { Button } from '../ui/Button';
+import { DraftNotice } from '../ui/DraftNotice';
 import { FormField } from '../ui/Field';
 import { Footer } from '../ui/Footer';
 import { MoreOptions } from '../ui/MoreOptions';
@@ -59,6 +60,7 @@ export function CreateMatchForm({ defaultValues, previousMatchId }: CreateMatchF
   return (
     <>
       <ScrollBody layout="form">
+        <DraftNotice form={form} />
         <MatchFields
           control={form.control}
           onSportChange={(sport) => form.setValue('capacity', SPORT_DEFINITIONS[sport].defaultCapacity)}

@@ -6,6 +6,7 @@ import { useDraftForm } from '../../hooks/useDraftForm';
 import { matchFormSchema, showMatchRefusal, toMatchFormValues, toMatchSettings } from '../../utils/matchForm';
 import type { MatchSheetProps } from '../matches/matchProps';
 import { Button } from '../ui/Button';
+import { DraftNotice } from '../ui/DraftNotice';
 import { Sheet, SheetBody, SheetFooter } from '../ui/Sheet';
 import { MatchFields, MatchTitleField } from './MatchFields';
 
@@ -41,6 +42,7 @@ function EditMatchForm({ match, onClose }: MatchSheetProps): ReactNode {
   return (
     <>
       <SheetBody>
+        <DraftNotice form={form} />
         <MatchTitleField control={form.control} />
         <MatchFields control={form.control} />
       </SheetBody>

@@ -11,6 +11,7 @@ import { ParticipantCheckRow } from '../matches/ParticipantCheckRow';
 import { SideShirt } from '../matches/SideShirt';
 import { Button } from '../ui/Button';
 import { ListCard } from '../ui/Card';
+import { DraftNotice } from '../ui/DraftNotice';
 import { type ControlProps, FormField } from '../ui/Field';
 import { ScoreStepper } from '../ui/ScoreStepper';
 import { Sheet, SheetBody, SheetFooter } from '../ui/Sheet';
@@ -55,6 +56,7 @@ function ScoreForm({ match, onClose }: MatchSheetProps): ReactNode {
   return (
     <>
       <SheetBody>
+        <DraftNotice form={form} />
         <View className="flex-row">
           {(['A', 'B'] as const).map((side) => (
             <FormField

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { useUpdateTeam } from '../../hooks/teams/useTeamMutations';
 import type { DisclosureProps } from '../../hooks/useDisclosure';
 import { Button } from '../ui/Button';
+import { DraftNotice } from '../ui/DraftNotice';
 import { Sheet, SheetBody, SheetFooter } from '../ui/Sheet';
 import { TeamFields, useTeamForm } from './TeamFields';
 
@@ -29,6 +30,7 @@ function EditTeamForm({ team, onClose }: { team: TeamDetail; onClose: () => void
   return (
     <>
       <SheetBody>
+        <DraftNotice form={form} />
         <TeamFields form={form} memberCount={team.members.length} />
       </SheetBody>
       <SheetFooter>

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import type { TeamMutation } from '../../hooks/teams/useTeamMutations';
 import { useDraftForm } from '../../hooks/useDraftForm';
 import { Button } from '../ui/Button';
+import { DraftNotice } from '../ui/DraftNotice';
 import { SheetBody, SheetFooter } from '../ui/Sheet';
 import { MemberFields } from './MemberFields';
 
@@ -43,6 +44,7 @@ export function MemberForm({
   return (
     <>
       <SheetBody>
+        <DraftNotice form={form} />
         <MemberFields control={form.control} team={team} members={team.members} roleLabel={t('teams.role')} />
         {children}
       </SheetBody>

@@ -12,6 +12,7 @@ import {
   toTournamentSettings,
 } from '../../utils/tournamentForm';
 import { Button } from '../ui/Button';
+import { DraftNotice } from '../ui/DraftNotice';
 import { Sheet, SheetBody, SheetFooter } from '../ui/Sheet';
 import { PlanSummary } from './FormatFields';
 import { TournamentFields } from './TournamentFields';
@@ -59,6 +60,7 @@ function EditTournamentForm({
   return (
     <>
       <SheetBody>
+        <DraftNotice form={form} />
         <TournamentFields form={form} isDrawn={isDrawn} />
       </SheetBody>
       <SheetFooter>

@@ -17,6 +17,8 @@ export const common = {
   openSettings: 'Open settings',
   increase: 'Increase {{label}}',
   decrease: 'Decrease {{label}}',
+  draftRestored: 'You have unsaved changes.',
+  discardDraft: 'Discard',
   loadFailed: "Couldn't load this",
   notFound: "There's nothing here",
   notFoundHint: 'The link may be incomplete or out of date.',

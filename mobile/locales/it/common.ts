@@ -17,6 +17,8 @@ export const common = {
   openSettings: 'Apri le impostazioni',
   increase: 'Aumenta {{label}}',
   decrease: 'Diminuisci {{label}}',
+  draftRestored: 'Hai modifiche non salvate.',
+  discardDraft: 'Scarta',
   loadFailed: 'Caricamento non riuscito',
   notFound: 'Qui non c’è niente',
   notFoundHint: 'Il link potrebbe essere incompleto o scaduto.',
