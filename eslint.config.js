@@ -1,3 +1,4 @@
+import { builtinModules } from 'node:module';
 import { fileURLToPath } from 'node:url';
 
 import javascript from '@eslint/js';
@@ -9,7 +10,8 @@ import globals from 'globals';
 import typescript from 'typescript-eslint';
 
 const TEST_FILES = ['**/*.test.{ts,tsx}', 'e2e/**', 'mobile/tests/**', '*.config.ts'];
-const TOOLING_WORKSPACES = ['dev', 'phone', 'preview', 'e2e', 'bench'];
+const TOOLING_DIRECTORIES = ['dev', 'phone', 'preview', 'e2e', 'bench', 'tests'];
+const NODE_MODULE = `^(node:|(${builtinModules.join('|')})$)`;
 const REACT_FILES = ['{mobile,dev/phone,dev/preview,dev/fakes/mobile}/**/*.{ts,tsx}'];
 
 // NativeWind compiles these classes to nothing on a phone, or to something other than in a browser.
@@ -73,9 +75,9 @@ export default defineConfig(
     rules: { '@typescript-eslint/no-require-imports': 'off' },
   },
   { files: ['mobile/tests/**'], languageOptions: { globals: globals.jest } },
-  restrictImports('core', ['server', 'mobile', ...TOOLING_WORKSPACES], ['^node:']),
-  restrictImports('server', ['mobile', ...TOOLING_WORKSPACES]),
-  restrictImports('mobile', ['server', ...TOOLING_WORKSPACES], ['^node:', '^react-(dom|native-web)']),
+  restrictImports('core', ['server', 'mobile', ...TOOLING_DIRECTORIES], [NODE_MODULE]),
+  restrictImports('server', ['mobile', ...TOOLING_DIRECTORIES]),
+  restrictImports('mobile', ['server', ...TOOLING_DIRECTORIES], [NODE_MODULE, '^react-(dom|native-web)']),
   restrictImports('dev', ['e2e', 'bench']),
   {
     files: ['{core,server}/src/**/*.ts'],
@@ -118,7 +120,7 @@ export default defineConfig(
   },
   {
     files: ['mobile/**/*.{ts,tsx}'],
-    ignores: [...TEST_FILES, 'mobile/constants/colors.ts'],
+    ignores: [...TEST_FILES, 'mobile/constants/colors.ts', 'mobile/app.config.ts'],
     plugins: { tailwindcss: tailwind },
     settings: {
       tailwindcss: {
