@@ -11,6 +11,7 @@ import { useNow } from '../../hooks/useNow';
 import { formatDateTime, toLocalDateTime } from '../../utils/dates';
 import { navigateBack } from '../../utils/navigation';
 import { Button } from '../ui/Button';
+import { DraftNotice } from '../ui/DraftNotice';
 import { FormField } from '../ui/Field';
 import { Footer } from '../ui/Footer';
 import { Notice } from '../ui/Notice';
@@ -43,18 +44,18 @@ export function TimetableForm(source: TimetableSource): ReactNode {
 
   function submitSettings(settings: TimetableSettings): void {
     saveTimetable.mutate(settings, {
+      form,
       onSuccess() {
-        form.discardDraft();
         toast.showToast({ text: t('timetable.saved') });
         navigateBack();
       },
-      onRefusal: form.showRefusal,
     });
   }
 
   return (
     <>
       <ScrollBody layout="form">
+        <DraftNotice form={form} />
         <FormField control={control} name="mode" label={t('timetable.mode')} isLabelHidden>
           {(field) => (
             <SegmentedControl

@@ -6,6 +6,7 @@ import { PlanSummary } from '../../../components/tournamentForm/FormatFields';
 import { TournamentFields } from '../../../components/tournamentForm/TournamentFields';
 import { useFormatPlan } from '../../../components/tournamentForm/useFormatPlan';
 import { Button } from '../../../components/ui/Button';
+import { DraftNotice } from '../../../components/ui/DraftNotice';
 import { Footer } from '../../../components/ui/Footer';
 import { Screen } from '../../../components/ui/Screen';
 import { ScrollBody } from '../../../components/ui/ScrollBody';
@@ -46,6 +47,7 @@ export default function NewTournamentScreen(): ReactNode {
   return (
     <Screen title={t('tournamentForm.createTitle')}>
       <ScrollBody layout="form" extraKeyboardClearance={PLAN_SUMMARY_HEIGHT}>
+        <DraftNotice form={form} />
         <TournamentFields form={form} />
       </ScrollBody>
       <Footer>
