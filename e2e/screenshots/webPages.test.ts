@@ -5,7 +5,7 @@ import { createTestTournament } from '@cinque/dev/testing/factories/tournaments'
 import type { Page } from '@playwright/test';
 
 import { getText, pressButton } from '../support/actions';
-import { expect, test } from '../support/fixtures';
+import { test } from '../support/fixtures';
 import { captureScreen, captureWebPage, WEB_OUTPUT_DIRECTORY } from '../support/screenshots';
 
 function printPage(page: Page, name: string) {

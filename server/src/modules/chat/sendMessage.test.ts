@@ -3,6 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { createTestThread, sendTestMessage } from '@cinque/dev/testing/factories/chat';
 import { createTestMedia } from '@cinque/dev/testing/factories/media';
 import { registerTestDevice } from '@cinque/dev/testing/factories/notifications';
+import { runQueuedJobs } from '@cinque/dev/testing/jobs';
 import { setUpTestServer } from '@cinque/dev/testing/setUpTestServer';
 import { collectEvents, connectSocket, flushEvents } from '@cinque/dev/testing/sockets';
 import { describe, expect, it } from 'vitest';
@@ -148,9 +149,7 @@ describe('message pushes', () => {
   async function sendAndListPushes({ threadId, host }, recipient) {
     const token = await registerTestDevice(recipient);
     await sendTestMessage(server, { threadId, sender: host, text: 'Booked' });
-    for (const job of await server.context.jobQueue.fetch(pushDeliveryJob.name, { batchSize: 100 })) {
-      await pushDeliveryJob.run(server.context, job.data);
-    }
+    await runQueuedJobs(server, pushDeliveryJob);
     return server.pushTransport.getSentMessages(token);
   }
 

@@ -4,6 +4,7 @@ import { join } from 'node:path';
 import { createTestMedia } from '@cinque/dev/testing/factories/media';
 import { buildTeamRequest } from '@cinque/dev/testing/factories/teams';
 import { createTestUser, type TestUser } from '@cinque/dev/testing/factories/users';
+import { runQueuedJobs } from '@cinque/dev/testing/jobs';
 import { setUpTestServer } from '@cinque/dev/testing/setUpTestServer';
 import sharp from 'sharp';
 import { describe, expect, it } from 'vitest';
@@ -32,9 +33,7 @@ async function createUserWithPhoto() {
 
 /** Runs the queued deletions, then returns the paths of the files of `key`. */
 async function listRemainingFiles(key: string) {
-  for (const job of await server.context.jobQueue.fetch(mediaFileDeletionJob.name, { batchSize: 100 })) {
-    await mediaFileDeletionJob.run(server.context, job.data);
-  }
+  await runQueuedJobs(server, mediaFileDeletionJob);
   const paths = await readdir(server.mediaDirectory, { recursive: true });
   return paths.filter((path) => path.includes(key)).map((path) => join(server.mediaDirectory, path));
 }

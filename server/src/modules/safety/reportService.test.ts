@@ -5,6 +5,7 @@ import { createTestPhoto } from '@cinque/dev/testing/factories/galleries';
 import { createTestMatch } from '@cinque/dev/testing/factories/matches';
 import { createTestMedia } from '@cinque/dev/testing/factories/media';
 import { createTestUser, createTestUsers } from '@cinque/dev/testing/factories/users';
+import { runQueuedJobs } from '@cinque/dev/testing/jobs';
 import { setUpTestServer } from '@cinque/dev/testing/setUpTestServer';
 import { describe, expect, it } from 'vitest';
 
@@ -17,9 +18,7 @@ function postReport(user, targetType, targetId, note = '') {
 }
 
 async function deliverMailsAbout(targetId) {
-  for (const job of await server.context.jobQueue.fetch(reportMailJob.name, { batchSize: 100 })) {
-    await reportMailJob.run(server.context, job.data);
-  }
+  await runQueuedJobs(server, reportMailJob);
   return server.mailer.sentMails.filter((mail) => mail.text.includes(targetId));
 }
 
