@@ -1,8 +1,11 @@
+import { setTimeout } from 'node:timers/promises';
+
 import { sql } from 'kysely';
 import pg from 'pg';
-import { expect } from 'vitest';
 
 import type { TestServer } from './testServer';
+
+const POLL_INTERVAL_MS = 50;
 
 /** Ends every connection to the database of `server`, as a PostgreSQL restart does. Other databases keep theirs. */
 export async function dropDatabaseConnections(server: TestServer): Promise<void> {
@@ -26,7 +29,9 @@ export async function acquireDatabaseLock(server: TestServer, statement: string)
 
   return {
     waitForBlockedQuery: async () => {
-      await expect.poll(async () => (await blockedQueries.execute(server.database)).rows).not.toEqual([]);
+      while ((await blockedQueries.execute(server.database)).rows.length === 0) {
+        await setTimeout(POLL_INTERVAL_MS);
+      }
     },
     dropOtherConnections: () => terminateOtherBackends(client),
     release: () => client.end(),

@@ -44,7 +44,7 @@ for (const { endpoint, scenarioName, statuses, buildRequest, discardScenario } o
     for (const [index, role] of ROLES.entries()) {
       const { status, data } = await sendRequest(server, { endpoint, ...(await buildRequest(server, role)) });
       if (status < 400 && !isReadOnlyEndpoint(endpoint)) {
-        discardScenario();
+        discardScenario(server);
       }
 
       expect.soft(status, `${role} received ${JSON.stringify(data).slice(0, 200)}`).toBe(statuses[index]);

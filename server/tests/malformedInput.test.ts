@@ -12,6 +12,7 @@ import fc from 'fast-check';
 import { sql } from 'kysely';
 import { expect, it, onTestFinished } from 'vitest';
 
+// Set these variables for a longer search, and raise Vitest's --testTimeout to match.
 const SEED = Number(process.env.FUZZ_SEED ?? 5);
 const RUNS_PER_FIELD = Number(process.env.FUZZ_RUNS_PER_FIELD ?? 3);
 
@@ -124,9 +125,11 @@ for (const { endpoint, scenarioName, statuses, buildRequest, discardScenario } o
 
   it(`${endpoint} never fails on malformed input, for ${scenarioName}`, async () => {
     if (!isReadOnlyEndpoint(endpoint)) {
-      onTestFinished(discardScenario);
+      onTestFinished(() => discardScenario(server));
     }
-    for (const [index, field] of listMutableFields((await buildRequest(server, role)).input).entries()) {
+    const validRequest = await buildRequest(server, role);
+
+    for (const field of listMutableFields(validRequest.input)) {
       const values = fc.oneof(selectSameTypeValues(field.value), anyValues);
       const property = fc.asyncProperty(values, async (value) => {
         // A request that a rate limit refuses would test nothing.
@@ -142,7 +145,8 @@ for (const { endpoint, scenarioName, statuses, buildRequest, discardScenario } o
         expect(status, field.path.join('.')).toBeLessThan(500);
       });
       await fc.assert(property, {
-        seed: SEED + endpoint.length * 100 + index,
+        // A seed per field gives each field different values.
+        seed: SEED ^ fc.hash(`${endpoint} ${scenarioName} ${field.path.join('.')}`),
         numRuns: RUNS_PER_FIELD,
         endOnFailure: true,
         unbiased: true,

@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 
 import { acquireDatabaseLock, dropDatabaseConnections } from '@cinque/dev/testing/databaseFaults';
 import { createTestThread, sendTestMessage } from '@cinque/dev/testing/factories/chat';
+import { createTestMatch } from '@cinque/dev/testing/factories/matches';
 import { buildTeamRequest } from '@cinque/dev/testing/factories/teams';
 import { createTestUser, createTestUsers, generateEmail } from '@cinque/dev/testing/factories/users';
 import { buildProductionEnvironment, startProductionProcess } from '@cinque/dev/testing/productionProcess';

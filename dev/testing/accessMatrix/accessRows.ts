@@ -33,7 +33,7 @@ export interface AccessRow {
     role: Role,
   ) => Promise<{ token: string | undefined; input: RequestInput }>;
   /** Makes the next request use new records. The rows of a group share theirs until a write changes them. */
-  discardScenario: () => void;
+  discardScenario: (server: TestServer) => void;
 }
 
 export function defineRows<Records extends Scenario>(
@@ -41,14 +41,16 @@ export function defineRows<Records extends Scenario>(
   createScenario: (server: TestServer) => Promise<Records>,
   definitions: RowDefinition<Records>[],
 ): AccessRow[] {
-  let scenario: (Records & { stranger: TestUser }) | undefined;
+  // Test files in one worker share this module, and each has its own server.
+const scenarios = new WeakMap<TestServer, Records & { stranger: TestUser }>();
 
   return definitions.map(([endpoint, statuses, buildInput]) => ({
     endpoint,
     scenarioName,
     statuses,
     async buildRequest(server, role) {
-      scenario ??= { ...(await createScenario(server)), stranger: await createTestUser(server) };
+      const scenario = scenarios.get(server) ?? { ...(await createScenario(server)), stranger: await createTestUser(server) };
+scenarios.set(server, scenario);
       const caller = scenario[role === 'signedOut' ? 'owner' : role];
       const input = (await buildInput?.({ ...scenario, server, caller })) ?? {};
       const params = Object.entries({ ...scenario.params, ...input.params }).filter(([name]) =>
@@ -59,8 +61,6 @@ export function defineRows<Records extends Scenario>(
         input: { ...input, params: Object.fromEntries(params) },
       };
     },
-    discardScenario() {
-      scenario = undefined;
-    },
+    discardScenario: (server) => scenarios.delete(server),
   }));
 }

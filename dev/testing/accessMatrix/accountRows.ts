@@ -12,7 +12,8 @@ import { buildTournamentRequest } from '../factories/tournaments';
 import { createTestUser } from '../factories/users';
 import { BOLOGNA_CENTER, buildVenueRequest } from '../factories/venues';
 import type { TestServer } from '../testServer';
-import { defineRows } from './accessRows';
+import { defineRows, type Scenario } from './accessRows';
+import type { RequestInput } from './sendRequest';
 
 const ID = 'b7d3a1c2-5f0e-4c8b-9a6d-2e4f6a8c0b1d';
 const INSTANT = '2030-01-01T00:00:00.000Z';
@@ -33,20 +34,20 @@ const PROFILE = {
   photoKey: null,
 };
 
-export async function createAccounts(server: TestServer) {
+export async function createAccounts(server: TestServer): Promise<Scenario> {
   return { member: await createTestUser(server), owner: await createTestUser(server), params: {} };
 }
 
-async function createOtherPlayer(server: TestServer) {
+async function createOtherPlayer(server: TestServer): Promise<Scenario> {
   return { ...(await createAccounts(server)), params: { id: (await createTestUser(server)).id } };
 }
 
-async function createUpload(server: TestServer) {
+async function createUpload(server: TestServer): Promise<Scenario & { params: { key: string } }> {
   const accounts = await createAccounts(server);
   return { ...accounts, params: { key: await createTestMedia(server, accounts.owner, 'gallery_photo') } };
 }
 
-function buildPageInput(cursor: unknown, filter: object = {}) {
+function buildPageInput(cursor: unknown, filter: object = {}): RequestInput {
   return { cursor, query: { ...filter, limit: 10 } };
 }
 

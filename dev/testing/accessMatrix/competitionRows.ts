@@ -1,18 +1,27 @@
 import assert from 'node:assert';
 import { randomUUID } from 'node:crypto';
 
-import { buildResultRequest } from '../factories/competition';
+import type { Fixture } from '@cinque/core';
+
+import { buildResultRequest, type DrawnTournament } from '../factories/competition';
 import { buildRatingsRequest } from '../factories/ratings';
 import { buildLeagueSettings, buildOneDaySettings, createScheduledTournament } from '../factories/timetables';
+import type { TestUser } from '../factories/users';
 import type { TestServer } from '../testServer';
-import { defineRows } from './accessRows';
+import { defineRows, type Scenario } from './accessRows';
 import { buildPhotoInput, defineSubscriptionRow, THREAD_ROWS } from './sharedRows';
+
+interface CompetitionScenario extends Scenario, DrawnTournament {
+  teammate: TestUser;
+  fixture: Fixture;
+  teamIds: string[];
+}
 
 /** The owner is the organizer, and the member is the captain of the first team. */
 async function createCompetition(
   server: TestServer,
   options: Parameters<typeof createScheduledTournament>[1] = {},
-) {
+): Promise<CompetitionScenario> {
   const drawn = await createScheduledTournament(server, {
     visibility: 'private',
     registeredTeamCount: 1,
@@ -34,12 +43,12 @@ async function createCompetition(
   };
 }
 
-async function createFixture(server: TestServer) {
+async function createFixture(server: TestServer): Promise<CompetitionScenario> {
   const scenario = await createCompetition(server);
   return { ...scenario, params: { id: scenario.fixture.id } };
 }
 
-async function createTiedGroup(server: TestServer) {
+async function createTiedGroup(server: TestServer): Promise<CompetitionScenario> {
   const scenario = await createCompetition(server, { format: 'mixed', namedTeamCount: 2 });
   for (const fixture of scenario.fixtures.filter(({ teamAId }) => teamAId !== null)) {
     await scenario.owner.api.put(`/fixtures/${fixture.id}/result`, buildResultRequest(fixture, [1, 1]));
@@ -47,7 +56,7 @@ async function createTiedGroup(server: TestServer) {
   return scenario;
 }
 
-async function createClosedCompetition(server: TestServer) {
+async function createClosedCompetition(server: TestServer): Promise<CompetitionScenario> {
   const scenario = await createCompetition(server);
   await scenario.playFixtures();
   await scenario.owner.api.post(`/tournaments/${scenario.tournament.id}/closure`);

@@ -1,17 +1,28 @@
 import { randomUUID } from 'node:crypto';
 
+import type { MatchDetail } from '@cinque/core';
+
+import { sendTestMessage } from '../factories/chat';
 import { createTestPhoto } from '../factories/galleries';
 import { buildMatchRequest, createTestMatch, finishTestMatch } from '../factories/matches';
 import { createTestInvitations } from '../factories/notifications';
 import { buildRatingsRequest } from '../factories/ratings';
 import { createTestTeam } from '../factories/teams';
-import { createTestUser } from '../factories/users';
+import { createTestUser, type TestUser } from '../factories/users';
 import type { TestServer } from '../testServer';
-import { defineRows } from './accessRows';
-import { buildOwnerMessageInput, buildPhotoInput, defineSubscriptionRow, THREAD_ROWS } from './sharedRows';
+import { defineRows, type Scenario } from './accessRows';
+import { buildPhotoInput, defineSubscriptionRow, THREAD_ROWS } from './sharedRows';
+
+interface MatchScenario extends Scenario {
+  match: MatchDetail;
+  otherPlayer: TestUser;
+}
 
 /** The owner is the host. Path parameters refer to a third player, who waits if `capacity` is 2. */
-async function createMatch(server: TestServer, options: Parameters<typeof createTestMatch>[1] = {}) {
+async function createMatch(
+  server: TestServer,
+  options: Parameters<typeof createTestMatch>[1] = {},
+): Promise<MatchScenario> {
   const member = await createTestUser(server);
   const otherPlayer = await createTestUser(server);
   const { match, host } = await createTestMatch(server, {
@@ -24,7 +35,7 @@ async function createMatch(server: TestServer, options: Parameters<typeof create
   return { member, owner: host, otherPlayer, match, params };
 }
 
-async function createMatchWithPhoto(server: TestServer) {
+async function createMatchWithPhoto(server: TestServer): Promise<Scenario> {
   const scenario = await createMatch(server);
   const key = await createTestPhoto(server, scenario.otherPlayer, {
     ownerType: 'match',
@@ -33,7 +44,7 @@ async function createMatchWithPhoto(server: TestServer) {
   return { ...scenario, params: { key } };
 }
 
-async function createPlayedMatch(server: TestServer) {
+async function createPlayedMatch(server: TestServer): Promise<MatchScenario> {
   server.clock.advanceBy({ days: -2 });
   const scenario = await createMatch(server);
   await finishTestMatch(server, scenario.match);
@@ -121,7 +132,7 @@ export const MATCH_ROWS = [
     ...THREAD_ROWS,
     ['PUT /threads/:id/read-position', [401, 404, 200, 200], () => ({ body: { sequence: 1 } })],
     ['PUT /threads/:id/mute', [401, 404, 200, 200], () => ({ body: { isMuted: true } })],
-    ['DELETE /messages/:id', [401, 404, 403, 200], buildOwnerMessageInput],
+    ['DELETE /messages/:id', [401, 404, 403, 200], async ({ server, owner, match }) => ({ params: { id: (await sendTestMessage(server, { threadId: match.id, sender: owner })).id } })],
   ]),
 
   ...defineRows('a full private match', (server) => createMatch(server, { capacity: 2 }), [

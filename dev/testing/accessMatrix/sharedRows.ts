@@ -2,11 +2,11 @@ import { randomUUID } from 'node:crypto';
 
 import type { TopicName } from '@cinque/core';
 
-import { sendTestMessage } from '../factories/chat';
 import { createTestMedia } from '../factories/media';
 import type { InputContext, RowDefinition, Scenario, Statuses } from './accessRows';
+import type { RequestInput } from './sendRequest';
 
-function buildMessageBody() {
+function buildMessageBody(): object {
   return { clientId: randomUUID(), text: 'Who has the ball?', imageKey: null };
 }
 
@@ -29,14 +29,6 @@ export function defineSubscriptionRow(topic: TopicName, statuses: Statuses): Row
   return [`SOCKET room.subscribe ${topic}`, statuses, ({ params }) => ({ body: { topic, id: params.id } })];
 }
 
-export async function buildPhotoInput({ server, caller }: InputContext<Scenario>) {
+export async function buildPhotoInput({ server, caller }: InputContext<Scenario>): Promise<RequestInput> {
   return { body: { key: await createTestMedia(server, caller, 'gallery_photo') } };
-}
-
-export async function buildOwnerMessageInput({
-  server,
-  owner,
-  params,
-}: InputContext<Scenario & { params: { id: string } }>) {
-  return { params: { id: (await sendTestMessage(server, { threadId: params.id, sender: owner })).id } };
 }

@@ -1,20 +1,22 @@
+import type { TeamDetail } from '@cinque/core';
+
 import { buildTeamRequest, createTestRequester, createTestTeam } from '../factories/teams';
 import { createTestUser } from '../factories/users';
 import type { TestServer } from '../testServer';
-import { defineRows } from './accessRows';
+import { defineRows, type Scenario } from './accessRows';
 import { defineSubscriptionRow, THREAD_ROWS } from './sharedRows';
 
 const MEMBER_SETTINGS = { role: 'forward', shirtNumber: 10 };
 
 /** The owner is the captain, and `memberId` refers to a third member. */
-async function createTeam(server: TestServer) {
+async function createTeam(server: TestServer): Promise<Scenario & { team: TeamDetail }> {
   const member = await createTestUser(server);
   const otherMember = await createTestUser(server);
   const { team, captain } = await createTestTeam(server, { members: [member, otherMember] });
   return { member, owner: captain, team, params: { id: team.id, memberId: otherMember.id } };
 }
 
-async function createJoinRequest(server: TestServer) {
+async function createJoinRequest(server: TestServer): Promise<Scenario> {
   const scenario = await createTeam(server);
   const requester = await createTestRequester(server, scenario.team);
   return { ...scenario, params: { id: scenario.team.id, memberId: requester.id } };

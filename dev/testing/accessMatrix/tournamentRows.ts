@@ -1,3 +1,5 @@
+import type { TournamentDetail } from '@cinque/core';
+
 import { createTestDocuments } from '../factories/documents';
 import { createTestMedia } from '../factories/media';
 import { createTestTeam } from '../factories/teams';
@@ -7,25 +9,28 @@ import {
   createTestTournament,
   type TestTournamentOptions,
 } from '../factories/tournaments';
-import { createTestUser } from '../factories/users';
+import { createTestUser, type TestUser } from '../factories/users';
 import type { TestServer } from '../testServer';
-import { defineRows } from './accessRows';
+import { defineRows, type Scenario } from './accessRows';
 import { defineSubscriptionRow } from './sharedRows';
 
 /** The owner is an organizer, and the member plays in the team of the pending registration. */
-async function createRegistration(server: TestServer, options: TestTournamentOptions = {}) {
+async function createRegistration(
+  server: TestServer,
+  options: TestTournamentOptions = {},
+): Promise<Scenario & { captain: TestUser; tournament: TournamentDetail }> {
   const member = await createTestUser(server);
   const { tournament, organizer } = await createTestTournament(server, { visibility: 'private', ...options });
   const { captain, registrationId } = await createTestRegistration(server, tournament, { members: [member] });
   return { member, owner: organizer, captain, tournament, params: { id: tournament.id, registrationId } };
 }
 
-async function createCaptainRegistration(server: TestServer) {
+async function createCaptainRegistration(server: TestServer): Promise<Scenario> {
   const scenario = await createRegistration(server);
   return { ...scenario, owner: scenario.captain };
 }
 
-async function createSharedDocuments(server: TestServer) {
+async function createSharedDocuments(server: TestServer): Promise<Scenario> {
   const scenario = await createRegistration(server, { visibility: 'public', isOfficial: true });
   const { imageKey } = await createTestDocuments(server, scenario.captain, {
     shareWithTournamentId: scenario.tournament.id,
@@ -34,7 +39,7 @@ async function createSharedDocuments(server: TestServer) {
 }
 
 /** The owner is one of two organizers, and the member has entered the invite code. */
-async function createDraft(server: TestServer) {
+async function createDraft(server: TestServer): Promise<Scenario> {
   const member = await createTestUser(server);
   const coOrganizer = await createTestUser(server);
   const { tournament, organizer } = await createTestTournament(server, {
