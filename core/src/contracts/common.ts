@@ -20,9 +20,11 @@ export const visibilitySchema = z.enum(['private', 'public']);
 export type Visibility = z.infer<typeof visibilitySchema>;
 
 /** An ISO 8601 instant in the years 2000 to 2099. */
-export const instantSchema = z.iso.datetime({ offset: true }).startsWith('20')
-// ISO 8601 allows longer fractions and larger offsets than PostgreSQL parses.
-.regex(/:\d\d(\.\d{1,9})?(Z|[+-](0\d|1[0-4]):\d\d)$/);
+export const instantSchema = z.iso
+  .datetime({ offset: true })
+  .startsWith('20')
+  // ISO 8601 allows longer fractions and larger offsets than PostgreSQL parses.
+  .regex(/:\d\d(\.\d{1,9})?(Z|[+-](0\d|1[0-4]):\d\d)$/);
 
 /** A calendar date (yyyy-MM-dd) in the years 2000 to 2099. */
 export const localDateSchema = z.iso.date().startsWith('20');

@@ -3,9 +3,12 @@ import { describe, expect, it } from 'vitest';
 import { instantSchema } from './common';
 
 describe('instantSchema', () => {
-  it.each(['2030-01-01T20:00:00Z', '2030-01-01T20:00:00.123456+14:00', '2030-01-01T20:00:00-03:30'])('accepts %s', (instant) => {
-    expect(instantSchema.parse(instant)).toBe(instant);
-  });
+  it.each(['2030-01-01T20:00:00Z', '2030-01-01T20:00:00.123456+14:00', '2030-01-01T20:00:00-03:30'])(
+    'accepts %s',
+    (instant) => {
+      expect(instantSchema.parse(instant)).toBe(instant);
+    },
+  );
 
   it.each([
     ['an offset that no time zone has', '2030-01-01T20:00:00-23:59'],
