@@ -8,7 +8,10 @@ test.afterEach(({ server }) => {
   server.logger.silent = false;
 });
 
-test('an open chat catches up by itself after the server loses its database connections', async ({ server, openPhone }) => {
+test('an open chat catches up by itself after the server loses its database connections', async ({
+  server,
+  openPhone,
+}) => {
   const { threadId, host, player } = await createTestThread(server);
   const { page } = await openPhone({ user: player, path: `/matches/${threadId}?tab=chat` });
   await sendTestMessage(server, { threadId, sender: host, text: 'Pitch is booked' });

@@ -42,15 +42,18 @@ export function defineRows<Records extends Scenario>(
   definitions: RowDefinition<Records>[],
 ): AccessRow[] {
   // Test files in one worker share this module, and each has its own server.
-const scenarios = new WeakMap<TestServer, Records & { stranger: TestUser }>();
+  const scenarios = new WeakMap<TestServer, Records & { stranger: TestUser }>();
 
   return definitions.map(([endpoint, statuses, buildInput]) => ({
     endpoint,
     scenarioName,
     statuses,
     async buildRequest(server, role) {
-      const scenario = scenarios.get(server) ?? { ...(await createScenario(server)), stranger: await createTestUser(server) };
-scenarios.set(server, scenario);
+      const scenario = scenarios.get(server) ?? {
+        ...(await createScenario(server)),
+        stranger: await createTestUser(server),
+      };
+      scenarios.set(server, scenario);
       const caller = scenario[role === 'signedOut' ? 'owner' : role];
       const input = (await buildInput?.({ ...scenario, server, caller })) ?? {};
       const params = Object.entries({ ...scenario.params, ...input.params }).filter(([name]) =>

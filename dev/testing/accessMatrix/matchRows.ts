@@ -132,7 +132,13 @@ export const MATCH_ROWS = [
     ...THREAD_ROWS,
     ['PUT /threads/:id/read-position', [401, 404, 200, 200], () => ({ body: { sequence: 1 } })],
     ['PUT /threads/:id/mute', [401, 404, 200, 200], () => ({ body: { isMuted: true } })],
-    ['DELETE /messages/:id', [401, 404, 403, 200], async ({ server, owner, match }) => ({ params: { id: (await sendTestMessage(server, { threadId: match.id, sender: owner })).id } })],
+    [
+      'DELETE /messages/:id',
+      [401, 404, 403, 200],
+      async ({ server, owner, match }) => ({
+        params: { id: (await sendTestMessage(server, { threadId: match.id, sender: owner })).id },
+      }),
+    ],
   ]),
 
   ...defineRows('a full private match', (server) => createMatch(server, { capacity: 2 }), [

@@ -11,6 +11,7 @@ import multer from 'multer';
 import { ApiError } from '../../apiError';
 import type { ServiceContext } from '../../context';
 import type { RateLimit } from '../../http/rateLimiter';
+import { limitUserRequests } from '../../http/requestLimits';
 import { createMediaLink, readLinkedMedia, readMedia } from './readMedia';
 import { uploadMedia } from './uploadMedia';
 
@@ -27,22 +28,26 @@ export function createMediaSessionRouter(context: ServiceContext): Router {
   const router = Router();
 
   const receiveUpload: RequestHandler = async (request, response, next) => {
-    await context.rateLimiter.countAction(UPLOADS_PER_USER, response.locals.userId);
     await parseMultipartBody(request, response, (error: unknown) =>
       next(error && convertMultipartError(error)),
     );
   };
 
-  router.post('/media', receiveUpload, async (request, response) => {
-    if (request.file === undefined) {
-      throw new ApiError(400, 'VALIDATION_FAILED', 'multipart body has no part named file', {
-        field: 'file',
-      });
-    }
-    const { purpose } = uploadFieldsSchema.parse(request.body);
-    const { userId } = response.locals;
-    response.status(201).json(await uploadMedia(context, { userId, purpose, upload: request.file.buffer }));
-  });
+  router.post(
+    '/media',
+    limitUserRequests(context, UPLOADS_PER_USER),
+    receiveUpload,
+    async (request, response) => {
+      if (request.file === undefined) {
+        throw new ApiError(400, 'VALIDATION_FAILED', 'multipart body has no part named file', {
+          field: 'file',
+        });
+      }
+      const { purpose } = uploadFieldsSchema.parse(request.body);
+      const { userId } = response.locals;
+      response.status(201).json(await uploadMedia(context, { userId, purpose, upload: request.file.buffer }));
+    },
+  );
 
   router.get('/media/:key', async (request, response) => {
     const { contentType, content } = await readMedia(context, {
