@@ -8,6 +8,9 @@ const UNCOMPILED_PACKAGES = [
   'standard-navigation',
 ];
 
+// These test code without a platform branch, so one preset is enough.
+const PLATFORM_INDEPENDENT_TESTS = ['/tests/services/', '/tests/utils/(?!places)', '/tests/chat/.+\\.ts$', 'developmentBuild'];
+
 function createProject(platform) {
   return {
     displayName: platform,
@@ -26,7 +29,7 @@ function createProject(platform) {
 }
 
 module.exports = {
-  projects: [createProject('ios'), createProject('android')],
+  projects: [createProject('ios'), { ...createProject('android'), testPathIgnorePatterns: PLATFORM_INDEPENDENT_TESTS }],
   globalSetup: '<rootDir>/tests/support/globalSetup.js',
   globalTeardown: '<rootDir>/tests/support/stopServer.js',
   testTimeout: 120_000,

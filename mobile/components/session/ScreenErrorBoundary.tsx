@@ -1,3 +1,4 @@
+import { useNavigation } from 'expo-router';
 import { Component, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -44,6 +45,7 @@ class ErrorBoundary extends Component<ErrorBoundaryProps, { hasError: boolean }>
 
 function CrashScreen({ onRetry }: { onRetry: () => void }): ReactNode {
   const { t } = useTranslation();
+  const navigation = useNavigation();
 
   // The failed screen may be the start screen itself, so it is also rendered again.
   function returnToStart(): void {
@@ -52,7 +54,7 @@ function CrashScreen({ onRetry }: { onRetry: () => void }): ReactNode {
   }
 
   return (
-    <Screen title="Cinque">
+    <Screen title="Cinque" isRoot={!navigation.canGoBack()}>
       <ScrollBody>
         <EmptyState icon="bandage-outline" title={t('crash.title')} message={t('crash.message')}>
           <Button icon="refresh" label={t('common.tryAgain')} onPress={onRetry} />
