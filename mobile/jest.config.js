@@ -8,16 +8,19 @@ const UNCOMPILED_PACKAGES = [
   'standard-navigation',
 ];
 
-// These test code without a platform branch, so one preset is enough.
-const PLATFORM_INDEPENDENT_TESTS = ['/tests/services/', '/tests/utils/(?!places)', '/tests/chat/.+\\.ts$', 'developmentBuild'];
+// Every file runs on the iOS preset. Loading the app takes seconds, so only these also run on Android's.
+const ANDROID_TESTS = [
+  '**/adapters/*.test.{ts,tsx}',
+  '**/{chatPage,discover,places,routes,signIn,systemIntegration}.test.{ts,tsx}',
+];
 
-function createProject(platform) {
+function createProject(platform, testMatch) {
   return {
     displayName: platform,
     preset: `jest-expo/${platform}`,
     // Jest applies each file in tests/__mocks__ to the package of the same name.
     roots: ['<rootDir>/tests'],
-    testMatch: ['**/*.test.{ts,tsx}'],
+    testMatch,
     setupFilesAfterEnv: ['<rootDir>/tests/support/setUpEnvironment.ts'],
     transformIgnorePatterns: [`/node_modules/(?!${UNCOMPILED_PACKAGES.join('|')})`],
     moduleNameMapper: {
@@ -29,7 +32,7 @@ function createProject(platform) {
 }
 
 module.exports = {
-  projects: [createProject('ios'), { ...createProject('android'), testPathIgnorePatterns: PLATFORM_INDEPENDENT_TESTS }],
+  projects: [createProject('ios', ['**/*.test.{ts,tsx}']), createProject('android', ANDROID_TESTS)],
   globalSetup: '<rootDir>/tests/support/globalSetup.js',
   globalTeardown: '<rootDir>/tests/support/stopServer.js',
   testTimeout: 120_000,

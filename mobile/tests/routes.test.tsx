@@ -8,6 +8,8 @@ import { renderApp } from './support/renderApp';
 const ROUTE_CASES: [string, string, string | RegExp][] = [
   ['/sign-in', 'signedOut', 'Send me a code'],
   ['/verify-code?email=anna@cinque.test', 'signedOut', /code to anna@cinque.test/],
+  ['/privacy', 'signedOut', 'What we store'],
+  ['/terms', 'signedOut', 'Fair play'],
   ['/profile-setup', 'newUser', 'Sports you play'],
   ['/+not-found', 'host', "There's nothing here"],
   ['/join/[inviteCode]', 'captain', 'Goalkeeper'],
@@ -66,6 +68,8 @@ const ROUTE_CASES: [string, string, string | RegExp][] = [
   ['/settings/notifications', 'host', 'Tournament updates'],
   ['/settings/calendar', 'host', 'Create my calendar link'],
   ['/settings/blocked-users', 'host', "You haven't blocked anyone"],
+  ['/settings/credits', 'host', 'GeoNames'],
+  ['/settings/delete-account', 'organizer', 'Coppa dei Portici'],
   ['/settings/documents', 'captain', /^SPECIMEN/],
   ['/settings/documents/edit', 'captain', 'Change photo'],
   ['/settings/documents/views', 'captain', 'Sara Conti'],

@@ -3,6 +3,7 @@ import { getCrashlytics, recordError } from '@react-native-firebase/crashlytics'
 import type { CrashReporterAdapter } from '../crashReporter';
 
 // `getCrashlytics` installs a global handler, which would send the message of an uncaught error.
+// firebase.json keeps it from calling React Native's handler, whose native crash would repeat the report.
 const crashlytics = getCrashlytics();
 const reportUncaughtError = ErrorUtils.getGlobalHandler();
 ErrorUtils.setGlobalHandler((error, isFatal) => reportUncaughtError(redactError(error), isFatal));

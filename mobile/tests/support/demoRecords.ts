@@ -18,7 +18,7 @@ export async function loadDemoRecords() {
 
   const hostHome = await host.api.get('/home');
   const [team] = await captain.api.get('/me/teams');
-  const { invite } = await captain.api.get(`/teams/${team.id}`);
+  const invite = await captain.api.get(`/teams/${team.id}/invite`);
   const nearby = await captain.api.get('/discover?latitude=44.49&longitude=11.34&radiusKm=50&limit=50');
   const cup = await captain.api.get(`/tournaments/${cupId}`);
   const cupTeam = cup.teams.find(({ name }) => name === team.name);
