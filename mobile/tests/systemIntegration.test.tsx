@@ -2,6 +2,7 @@ import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { AppState, DeviceEventEmitter, Platform } from 'react-native';
 
+import { nativeImagePicker } from '../adapters/native/nativeImagePicker';
 import * as blockedUserList from '../components/safety/BlockedUserList';
 import * as sheet from '../components/ui/Sheet';
 import { createTeamThread } from './support/chat';
@@ -91,7 +92,7 @@ describeOn('ios')("iOS's picker sheet", () => {
 describe('a denied camera permission', () => {
   it('leads to the system settings', async () => {
     const systemSettings = { openSettings: jest.fn() };
-    const imagePicker = { requestPermission: async () => false };
+    const imagePicker = { ...nativeImagePicker, requestPermission: async () => false };
     await renderSignedIn('/settings/profile', { systemSettings, imagePicker });
     fireEvent.press(await screen.findByText('Add a photo'));
     fireEvent.press(await screen.findByText('Take a photo'));
