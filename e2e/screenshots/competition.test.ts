@@ -168,6 +168,24 @@ test('an organizer decides a tie and confirms the qualifiers', async ({ server, 
   await captureWhenVisible(viewer.page, 'Standings not published yet', 'standings-unpublished');
 });
 
+test('an organizer decides between level runners-up', async ({ server, openPhone }) => {
+  const { tournament, organizer, playFixture } = await createDrawnTournament(server, {
+    format: 'mixed',
+    namedTeamCount: 4,
+    groupSize: 2,
+    advancePerGroup: 1,
+    bestNextPlacedCount: 1,
+    isPublished: true,
+  });
+  await playFixture('Real Pratello', 'Sporting Murri', [3, 1]);
+  await playFixture('Atletico Navile', 'Dinamo Barca', [3, 1]);
+  const { page } = await openPhone({ user: organizer, path: `/tournaments/${tournament.id}?tab=standings` });
+  await pressButton(page, 'Change');
+  await pressButton(page, 'Move Dinamo Barca up');
+  await pressButton(page, 'Save this order');
+  await captureWhenVisible(page, /Going out: Sporting Murri/, 'qualifier-tie');
+});
+
 test('64 long names on a small phone', async ({ server, openPhone }) => {
   const league = await createDrawnTournament(server, { teamNames: LONG_NAMES, isPublished: true });
   const { organizer } = league;

@@ -56,7 +56,7 @@ export function resolveCompetition(competition: Competition): ResolvedCompetitio
       settledCount: ownFixtures.filter((fixture) => fixture.status !== 'pending').length,
     };
   });
-  const qualifiers = seedQualifiers(plan, rankedGroups, withdrawnTeamIds);
+  const qualifiers = seedQualifiers(plan, rankedGroups, { tieDecisions, withdrawnTeamIds });
   const groups = rankedGroups.map((group) => ({
     ...group,
     rows: group.rows.map((row) => ({

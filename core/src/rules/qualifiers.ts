@@ -1,6 +1,7 @@
+import type { GroupStanding } from '../contracts/standings';
 import type { FormatPlan } from './formatPlan';
 import { pairKnockoutSeeds } from './knockoutSeeds';
-import { getGoalDifference, type StandingRow } from './standings';
+import { getGoalDifference, type StandingOptions, type StandingRow } from './standings';
 import { swapItems } from './swapItems';
 
 export interface Qualifier {
@@ -20,18 +21,19 @@ interface RankedGroup {
 
 /**
  * Returns the qualifiers in seed order: by group position, then points, goal difference and goals per
- * match. Two teams of one position are swapped where that avoids a first-round rematch.
+ * match, then the organizer's decision, then group order. Two teams of one position are swapped where
+ * that avoids a first-round rematch.
  */
 export function seedQualifiers(
   plan: FormatPlan,
   groups: RankedGroup[],
-  withdrawnTeamIds: string[],
+  options: Required<StandingOptions>,
 ): Qualifier[] {
   const qualifiers: Qualifier[] = [];
   for (let position = 1; position <= plan.advancePerGroup; position += 1) {
-    qualifiers.push(...rankPosition(groups, position, withdrawnTeamIds));
+    qualifiers.push(...rankPosition(groups, position, options));
   }
-  const nextPlaced = rankPosition(groups, plan.advancePerGroup + 1, withdrawnTeamIds);
+  const nextPlaced = rankPosition(groups, plan.advancePerGroup + 1, options);
   qualifiers.push(...nextPlaced.slice(0, plan.bestNextPlacedCount));
   return avoidRematches(qualifiers, plan.knockoutTeamCount);
 }
@@ -51,14 +53,52 @@ export function reassignSeeds(seeds: QualifierSeeds, qualifiers: Qualifier[]): Q
   return [...reassigned, ...unassigned];
 }
 
-function rankPosition(groups: RankedGroup[], position: number, withdrawnTeamIds: string[]): Qualifier[] {
+/**
+ * Returns the next-placed teams with equal records of which only some qualify, those first.
+ * Returns an empty list if the records decide every qualifier.
+ */
+export function listTiedNextPlacedIds(
+  plan: FormatPlan,
+  groups: GroupStanding[],
+  withdrawnTeamIds: string[],
+): string[] {
+  const rows = groups
+    .flatMap((group) => group.rows[plan.advancePerGroup] ?? [])
+    .filter(({ teamId }) => !withdrawnTeamIds.includes(teamId));
+  const qualifiedRows = rows.filter(({ qualification }) => qualification !== null);
+  const eliminatedRows = rows.filter(({ qualification }) => qualification === null);
+  return [
+    ...qualifiedRows.filter((row) => eliminatedRows.some((other) => hasEqualRecord(row, other))),
+    ...eliminatedRows.filter((row) => qualifiedRows.some((other) => hasEqualRecord(row, other))),
+  ].map(({ teamId }) => teamId);
+}
+
+function rankPosition(
+  groups: RankedGroup[],
+  position: number,
+  { withdrawnTeamIds, tieDecisions }: Required<StandingOptions>,
+): Qualifier[] {
+  function compareByDecision(first: StandingRow, second: StandingRow): number {
+    const decision = tieDecisions.find(
+      (teamIds) => teamIds.includes(first.teamId) && teamIds.includes(second.teamId),
+    );
+    return decision ? decision.indexOf(first.teamId) - decision.indexOf(second.teamId) : 0;
+  }
+
   return groups
     .flatMap(({ label, rows }) => {
       const row = rows[position - 1];
       return row && !withdrawnTeamIds.includes(row.teamId) ? [{ label, row }] : [];
     })
-    .sort((first, second) => compareRecordsPerMatch(first.row, second.row))
+    .sort(
+      (first, second) =>
+        compareRecordsPerMatch(first.row, second.row) || compareByDecision(first.row, second.row),
+    )
     .map(({ label, row }) => ({ teamId: row.teamId, groupLabel: label, position }));
+}
+
+function hasEqualRecord(first: StandingRow, second: StandingRow): boolean {
+  return compareRecordsPerMatch(first, second) === 0;
 }
 
 /** Groups can differ in size, so totals are divided by the matches played. */

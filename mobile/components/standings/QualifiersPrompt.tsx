@@ -1,4 +1,5 @@
-import { pairKnockoutSeeds, type Qualifier } from '@cinque/core';
+import { listTiedNextPlacedIds, pairKnockoutSeeds, type Qualifier } from '@cinque/core';
+import clsx from 'clsx';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -7,7 +8,12 @@ import { useConfirmQualifiers } from '../../hooks/competition/useCompetitionMuta
 import type { CompetitionView } from '../../hooks/competition/useCompetitionView';
 import { useStandings } from '../../hooks/competition/useStandings';
 import { useDisclosure } from '../../hooks/useDisclosure';
-import { describeGroupPosition, getFirstRoundName, getTeamName } from '../../utils/fixtureTexts';
+import {
+  describeGroupPosition,
+  getFirstRoundName,
+  getTeamName,
+  listTeamNames,
+} from '../../utils/fixtureTexts';
 import { SlotCrest } from '../competition/SlotCrest';
 import { Button } from '../ui/Button';
 import { ListCard } from '../ui/Card';
@@ -15,6 +21,7 @@ import { Field } from '../ui/Field';
 import { ListRow } from '../ui/ListRow';
 import { Notice } from '../ui/Notice';
 import { Sheet, SheetBody, SheetFooter } from '../ui/Sheet';
+import { TieDecisionSheet } from './TieDecisionSheet';
 
 /** Shown to an organizer from the last group result until the qualifiers are confirmed. */
 export function QualifiersPrompt({
@@ -34,7 +41,8 @@ export function QualifiersPrompt({
   const teamIds = qualifiers.map((qualifier) => qualifier.teamId);
 
   return (
-    <View className={className}>
+    <View className={clsx('gap-3', className)}>
+      <NextPlacedTiePrompt view={view} qualifierIds={teamIds} />
       <Notice
         tone="success"
         message={t('standings.qualifiers.prompt')}
@@ -57,6 +65,41 @@ export function QualifiersPrompt({
         </SheetFooter>
       </Sheet>
     </View>
+  );
+}
+
+function NextPlacedTiePrompt({
+  view,
+  qualifierIds,
+}: {
+  view: CompetitionView;
+  qualifierIds: string[];
+}): ReactNode {
+  const { t } = useTranslation();
+  const { tournament, plan } = view;
+  const sheet = useDisclosure();
+  const groups = useStandings(tournament)?.data?.groups ?? [];
+  const withdrawnTeamIds = tournament.teams
+    .filter(({ status }) => status === 'withdrawn')
+    .map(({ id }) => id);
+  const teamIds = listTiedNextPlacedIds(plan, groups, withdrawnTeamIds);
+  if (teamIds.length === 0) {
+    return null;
+  }
+  const eliminatedIds = teamIds.filter((teamId) => !qualifierIds.includes(teamId));
+
+  return (
+    <>
+      <Notice
+        tone="warning"
+        message={t('standings.qualifiers.tie', {
+          teams: listTeamNames(view, teamIds),
+          eliminated: listTeamNames(view, eliminatedIds),
+        })}
+        action={{ label: t('standings.ties.change'), onPress: sheet.open }}
+      />
+      {sheet.props.isOpen && <TieDecisionSheet view={view} tie={{ teamIds }} onClose={sheet.close} />}
+    </>
   );
 }
 

@@ -19,7 +19,7 @@ import { Text } from '../ui/Text';
 
 interface TieDecisionSheetProps {
   view: CompetitionView;
-  tie: Tie;
+  tie: Pick<Tie, 'teamIds'>;
   onClose: () => void;
 }
 

@@ -45,6 +45,7 @@ export const standings = {
   },
   qualifiers: {
     prompt: 'The group stage is complete. Confirm who goes through.',
+    tie: '{{teams}} are level for the last qualifying place. Going out: {{eliminated}}.',
     review: 'Review',
     title: 'Qualifiers',
     hint: 'Seeded by position, then results per match',

@@ -45,6 +45,7 @@ export const standings = {
   },
   qualifiers: {
     prompt: 'I gironi sono conclusi. Conferma chi passa.',
+    tie: '{{teams}} sono pari per l’ultimo posto utile. Fuori: {{eliminated}}.',
     review: 'Controlla',
     title: 'Qualificate',
     hint: 'In ordine di piazzamento, poi di media a partita',

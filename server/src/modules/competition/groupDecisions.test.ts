@@ -58,6 +58,37 @@ describe('an unbroken tie', () => {
   });
 });
 
+describe('a tie between runners-up for the last qualifying slot', () => {
+  /** Plays two groups of two, in which D loses 1-0 and C by `score`, then ranks C above D. */
+  async function decideRunnersUp(score: [number, number]) {
+    const { tournament, organizer, playFixture, getTeamId } = await createDrawnTournament(server, {
+      format: 'mixed',
+      teamNames: [...'ABCD'],
+      groupSize: 2,
+      advancePerGroup: 1,
+      bestNextPlacedCount: 1,
+    });
+    await playFixture('A', 'D', [1, 0]);
+    await playFixture('B', 'C', score);
+    const response = await organizer.api.post(`/tournaments/${tournament.id}/tie-decisions`, {
+      teamIds: [...'CD'].map(getTeamId),
+    });
+    return { response, getTeamId };
+  }
+
+  it("is settled by the organizer's decision", async () => {
+    const { response, getTeamId } = await decideRunnersUp([1, 0]);
+
+    expect(response.data.standings.unconfirmedQualifiers.at(-1).teamId).toBe(getTeamId('C'));
+  });
+
+  it('takes no decision when the records differ', async () => {
+    const { response } = await decideRunnersUp([2, 0]);
+
+    expect(response.data.code).toBe('TEAM_LIST_OUTDATED');
+  });
+});
+
 describe('PUT /tournaments/:id/qualifiers', () => {
   it('fills the bracket', async () => {
     const { confirmQualifiers, getTeamId } = await createTiedGroup();

@@ -1,7 +1,10 @@
 import {
+  type Competition,
   type CompetitionUpdate,
+  isGroupFinished,
   isSameTeamSet,
   listDecidableTies,
+  listTiedNextPlacedIds,
   resolveCompetition,
   type TeamOrderRequest,
   type TieDecisionRequest,
@@ -14,7 +17,7 @@ import type { TournamentAction } from '../tournaments/tournamentAccess';
 import { lockCompetition, resolveWithConsent, saveCompetition } from './competitionWrites';
 import { notifySquads } from './fixtureNotifications';
 
-/** Records the order of teams that no tie-break separates in a finished group. */
+/** Records the order of teams that no tie-break separates, in a finished group or for the last qualifying slot. */
 export function decideTie(
   context: ServiceContext,
   input: TournamentAction & TieDecisionRequest,
@@ -24,9 +27,8 @@ export function decideTie(
   return runInTransaction(context, async (transaction) => {
     const locked = await lockCompetition(transaction.database, input);
     const { competition } = locked;
-    const ties = resolveCompetition(competition).groups.flatMap(listDecidableTies);
-    if (!ties.some((tie) => isSameTeamSet(tie.teamIds, teamIds))) {
-      throw new ApiError(409, 'TEAM_LIST_OUTDATED', 'teamIds is not an unbroken tie of a finished group');
+    if (!listTiedTeamSets(competition).some((tiedIds) => isSameTeamSet(tiedIds, teamIds))) {
+      throw new ApiError(409, 'TEAM_LIST_OUTDATED', 'teamIds is not an unbroken tie in finished groups');
     }
 
     const otherDecisions = competition.tieDecisions.filter((decision) => !isSameTeamSet(decision, teamIds));
@@ -63,4 +65,12 @@ export function confirmQualifiers(
     await notifySquads(transaction, { ...locked, changedFixtures: update.changes.fixtures, actorId: userId });
     return update;
   });
+}
+
+function listTiedTeamSets(competition: Competition): string[][] {
+  const { plan, groups, withdrawals } = resolveCompetition(competition);
+  const teamSets = groups.flatMap(listDecidableTies).map((tie) => tie.teamIds);
+  const withdrawnTeamIds = withdrawals.map(({ teamId }) => teamId);
+  const nextPlacedIds = listTiedNextPlacedIds(plan, groups, withdrawnTeamIds);
+  return groups.every(isGroupFinished) && nextPlacedIds.length > 0 ? [...teamSets, nextPlacedIds] : teamSets;
 }
