@@ -178,25 +178,29 @@ test('a squad offline after a restart', async ({ server, openPhone }) => {
   await captureScreen(page, 'registrations/squad-offline');
 });
 
-test('registration and document screens while loading and after an error', async ({ server, openPhone }) => {
-  const { tournament, organizer, captain, registrationId } = await createIncompleteRegistration(server);
-  const basePath = `/tournaments/${tournament.id}`;
-  const screens = [
-    ['registrations/console', `${basePath}/console`, '**/api/**/registrations'],
-    ['registrations/squad', `${basePath}/teams/${registrationId}`, '**/api/**/registrations'],
-    ['registrations/register', `${basePath}/register`, '**/api/me/teams'],
-    ['tournaments/organizers', `${basePath}/organizers`, '**/api/tournaments/*'],
-    ['documents/review', `${basePath}/documents`, '**/api/**/registrations'],
-    ['documents/player', `${basePath}/documents/${captain.id}`, '**/api/**/documents'],
-    ['documents/form', '/settings/documents/edit', '**/api/me/documents'],
-    ['documents/views', '/settings/documents/views', '**/api/me/document-views*'],
-  ];
-
-  for (const [name, path, apiPattern] of screens) {
+for (const [name, pathTemplate, apiPattern] of [
+  ['registrations/console', '/tournaments/:id/console', '**/api/**/registrations'],
+  ['registrations/squad', '/tournaments/:id/teams/:registrationId', '**/api/**/registrations'],
+  ['registrations/register', '/tournaments/:id/register', '**/api/me/teams'],
+  ['tournaments/organizers', '/tournaments/:id/organizers', '**/api/tournaments/*'],
+  ['documents/review', '/tournaments/:id/documents', '**/api/**/registrations'],
+  ['documents/player', '/tournaments/:id/documents/:playerId', '**/api/**/documents'],
+  ['documents/form', '/settings/documents/edit', '**/api/me/documents'],
+  ['documents/views', '/settings/documents/views', '**/api/me/document-views*'],
+]) {
+  test(`${name} while loading and after an error`, async ({ server, openPhone }) => {
+    const { tournament, organizer, captain, registrationId } = await createIncompleteRegistration(server);
+    const path = pathTemplate
+      .replace(':id', tournament.id)
+      .replace(':registrationId', registrationId)
+      .replace(':playerId', captain.id);
     const { page } = await openPhone({ user: organizer, path });
+
     await captureLoadingAndError(page, name, apiPattern);
-  }
-});
+
+    await expect(getText(page, "Couldn't load this")).toBeVisible();
+  });
+}
 
 test('an official squad with long names on a small phone', async ({ server, openPhone }) => {
   const { tournament, organizer } = await createTestTournament(server, {

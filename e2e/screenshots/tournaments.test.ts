@@ -123,6 +123,12 @@ test('a drawn tournament with a late registration', async ({ server, openPhone }
 
   await page.getByRole('button', { name: 'Give a spot' }).scrollIntoViewIfNeeded();
   await captureScreen(page, 'tournaments/console-late-registration');
+  await pressButton(page, 'Give a spot');
+  await captureScreen(page, 'registrations/takeover');
+  await pressButton(page.getByRole('dialog'), /Dinamo Barca/);
+  await captureScreen(page, 'registrations/takeover-confirmation');
+  await pressButton(page, 'Replace team');
+  await expect(getText(page, 'Dinamo Barca')).toHaveCount(0);
 
   await chooseMenuAction(page, 'Edit tournament');
   await getField(page, 'Name').fill('Coppa del Reno');

@@ -1,9 +1,10 @@
 import { ORGANIZER_STEPS, type TournamentDetail } from '@cinque/core';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 
 import { useTournamentProgress } from '../../hooks/tournaments/useTournaments';
+import { useIsNarrow } from '../../hooks/useIsNarrow';
 import { useNow } from '../../hooks/useNow';
 import { describeTournamentPhase } from '../../utils/tournamentTexts';
 import { Badge } from '../ui/Badge';
@@ -12,17 +13,13 @@ import { IconTile } from '../ui/IconTile';
 import { ProgressSegments } from '../ui/ProgressSegments';
 import { Text } from '../ui/Text';
 
-// Below this width, divided by the text scale, the badge moves under the name.
-const MIN_WIDTH_FOR_SIDE_BADGE = 360;
-
 export function ProgressCard({ tournament }: { tournament: TournamentDetail }): ReactNode {
   const { t } = useTranslation();
   const now = useNow();
   const { phase, step } = useTournamentProgress(tournament);
   const stepCount = ORGANIZER_STEPS.length;
   const completedCount = step === null ? stepCount : ORGANIZER_STEPS.indexOf(step);
-  const { width, fontScale } = useWindowDimensions();
-  const isNarrow = width / fontScale < MIN_WIDTH_FOR_SIDE_BADGE;
+  const isNarrow = useIsNarrow();
   const badge = tournament.isOfficial && <Badge tone="accent" label={t('tournaments.official')} />;
 
   return (

@@ -25,6 +25,13 @@ export function RegistrationsSection({ tournament }: { tournament: TournamentDet
   const { step, approvedTeamCount } = useTournamentProgress(tournament);
   const { id, teams, maxTeams, status, pendingRegistrationCount } = tournament;
 
+  if (status === 'running') {
+    return (
+      <Section title={t('registrations.replacementRequests')} detail={pendingRegistrationCount}>
+        <PendingRegistrations tournament={tournament} />
+      </Section>
+    );
+  }
   return (
     <Section
       title={t('organizerConsole.registrations')}
@@ -36,7 +43,7 @@ export function RegistrationsSection({ tournament }: { tournament: TournamentDet
           message={t(status === 'draft' ? 'organizerConsole.draftHint' : 'organizerConsole.noRequests')}
         />
       )}
-      {status !== 'running' && (teams.length > 0 || !tournament.isOfficial) && (
+      {(teams.length > 0 || !tournament.isOfficial) && (
         <ListCard>
           {teams.length > 0 && (
             <ListRow

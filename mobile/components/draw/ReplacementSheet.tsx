@@ -27,7 +27,12 @@ import { Text } from '../ui/Text';
 import { TextField } from '../ui/TextField';
 import type { DrawnTeamProps } from './drawnTeamProps';
 
-export function ReplacementSheet(props: DrawnTeamProps): ReactNode {
+interface ReplacementProps extends DrawnTeamProps {
+  /** The pending registration that is selected at first. */
+  defaultRegistrationId?: string;
+}
+
+export function ReplacementSheet(props: ReplacementProps): ReactNode {
   const { t } = useTranslation();
   return (
     <Sheet isOpen title={t('draw.replacement.title', { team: props.team.name })} onClose={props.onClose}>
@@ -36,10 +41,10 @@ export function ReplacementSheet(props: DrawnTeamProps): ReactNode {
   );
 }
 
-function ReplacementForm({ view, team, onClose }: DrawnTeamProps): ReactNode {
+function ReplacementForm({ view, team, defaultRegistrationId, onClose }: ReplacementProps): ReactNode {
   const { t } = useTranslation();
   const { tournament } = view;
-  const [registrationId, setRegistrationId] = useState<string | null>(null);
+  const [registrationId, setRegistrationId] = useState(defaultRegistrationId ?? null);
   const form = useSchemaForm({ schema: renameNamedTeamSchema, defaultValues: { name: '' } });
   const replaceTeam = useReplaceDrawnTeam(tournament.id);
   const { submit, consent, refusal } = useClearingConsent(replaceTeam, onClose);

@@ -2,6 +2,7 @@ import type { MyTeam, TournamentDetail } from '@cinque/core';
 import { router } from 'expo-router';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
 import { useShareInvite } from '../../hooks/invites/useInvites';
 import { useSession } from '../../hooks/session/useSession';
@@ -11,6 +12,7 @@ import { describeError } from '../../locales/errorTexts';
 import type { RequestError } from '../../services/requestError';
 import { playSuccessHaptic } from '../../utils/haptics';
 import { describeShortSquad, getTournamentSummary } from '../../utils/tournamentTexts';
+import { TournamentBanner } from '../tournaments/TournamentBanner';
 import { Button } from '../ui/Button';
 import { ListCard } from '../ui/Card';
 import { CheckRow } from '../ui/CheckRow';
@@ -87,6 +89,9 @@ function SquadForm({
       {(team) => (
         <>
           <ScrollBody>
+            <View className="-mx-4 -mb-1">
+              <TournamentBanner tournament={tournament} />
+            </View>
             {children}
             {tournament.isOfficial && (
               <Notice tone="accent" icon="shield-checkmark" message={t('registrations.officialSquadHint')} />

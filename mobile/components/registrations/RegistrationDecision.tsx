@@ -1,5 +1,4 @@
 import { refuseRegistrationSchema } from '@cinque/core';
-import { router } from 'expo-router';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -12,6 +11,7 @@ import type { RequestError } from '../../services/requestError';
 import { playSuccessHaptic } from '../../utils/haptics';
 import { getDisplayName } from '../../utils/text';
 import { joinNames } from '../../utils/tournamentTexts';
+import { TakeoverSheet } from '../draw/TakeoverSheet';
 import { Button } from '../ui/Button';
 import { Chip } from '../ui/Chip';
 import { FormField } from '../ui/Field';
@@ -29,6 +29,7 @@ export function RegistrationDecision(props: RegistrationProps): ReactNode {
   const { name } = props.registration;
   const approve = useApproveRegistration(getRegistrationKey(props));
   const refusalSheet = useDisclosure();
+  const takeoverSheet = useDisclosure();
   const [approvalError, setApprovalError] = useState<RequestError | null>(null);
 
   return (
@@ -44,11 +45,7 @@ export function RegistrationDecision(props: RegistrationProps): ReactNode {
         />
         {/* After the draw, a team enters only in place of another. */}
         {props.tournament.status === 'running' ? (
-          <Button
-            className="flex-1"
-            label={t('registrations.replaceTeam')}
-            onPress={() => router.push(`/tournaments/${props.tournament.id}/draw`)}
-          />
+          <Button className="flex-1" label={t('registrations.replaceTeam')} onPress={takeoverSheet.open} />
         ) : (
           <Button
             className="flex-1"
@@ -62,6 +59,7 @@ export function RegistrationDecision(props: RegistrationProps): ReactNode {
         )}
       </View>
       <RefusalSheet {...props} {...refusalSheet.props} />
+      {takeoverSheet.props.isOpen && <TakeoverSheet {...props} onClose={takeoverSheet.close} />}
     </View>
   );
 }

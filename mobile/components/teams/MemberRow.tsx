@@ -2,17 +2,14 @@ import type { TeamDetail, TeamMember } from '@cinque/core';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions } from 'react-native';
 
+import { useIsNarrow } from '../../hooks/useIsNarrow';
 import { getDisplayName, joinFacts } from '../../utils/text';
 import { Avatar } from '../ui/Avatar';
 import { Badge } from '../ui/Badge';
 import { ListRow } from '../ui/ListRow';
 import { MemberEditor } from './MemberEditor';
 import { Shirt } from './Shirt';
-
-// Below this width, divided by the text scale, the badge would leave too little room for the name.
-const MIN_WIDTH_FOR_BADGE = 360;
 
 interface MemberRowProps {
   team: TeamDetail;
@@ -22,9 +19,9 @@ interface MemberRowProps {
 
 export function MemberRow({ team, member, isEditable }: MemberRowProps): ReactNode {
   const { t } = useTranslation();
-  const { width, fontScale } = useWindowDimensions();
+  const isNarrow = useIsNarrow();
   const isCaptain = member.user.id === team.captainId;
-  const hasBadge = isCaptain && width / fontScale >= MIN_WIDTH_FOR_BADGE;
+  const hasBadge = isCaptain && !isNarrow;
 
   return (
     <ListRow

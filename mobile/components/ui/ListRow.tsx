@@ -11,6 +11,8 @@ const ROW_CLASS_NAME = 'min-h-14 flex-1 flex-row items-center gap-3 px-4 py-3';
 interface ListRowProps {
   title: string;
   subtitle?: string;
+  /** A badge under the text. */
+  footer?: ReactNode;
   titleColor?: ColorToken;
   leading?: ReactNode;
   /** A badge or value. It replaces the chevron of a pressable row; null shows neither. */
@@ -23,6 +25,7 @@ interface ListRowProps {
 export function ListRow({
   title,
   subtitle,
+  footer,
   titleColor,
   leading,
   trailing,
@@ -41,6 +44,7 @@ export function ListRow({
             {subtitle}
           </Text>
         ) : null}
+        {footer ? <View className="flex-row pt-0.5">{footer}</View> : null}
       </View>
       {trailing === undefined && onPress && !action ? (
         <Icon name="chevron-forward" size={18} color="foreground-muted" />

@@ -34,7 +34,7 @@ export function Notice({ message, tone = 'neutral', icon, action }: NoticeProps)
       <Text variant="compact" color={color} className="flex-1 py-3">
         {message}
       </Text>
-      {action && <TextButton color={color} {...action} />}
+      {action && <TextButton isUnderlined color={color} {...action} />}
     </View>
   );
 }

@@ -1,6 +1,7 @@
 import clsx from 'clsx';
 import type { ReactNode } from 'react';
 
+import { useIsNarrow } from '../../hooks/useIsNarrow';
 import { getControlClassName } from './Field';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
@@ -25,13 +26,14 @@ export function PickerButton({
   hasError,
   onPress,
 }: PickerButtonProps): ReactNode {
+  const isNarrow = useIsNarrow();
   return (
     <Touchable
       aria-label={`${label}, ${text}`}
       className={clsx(getControlClassName({ hasError }), 'gap-2.5 px-3.5')}
       onPress={onPress}
     >
-      <Icon name={icon} color="foreground-muted" />
+      {!isNarrow && <Icon name={icon} color="foreground-muted" />}
       <Text
         variant="input"
         color={isEmpty ? 'foreground-muted' : 'foreground'}

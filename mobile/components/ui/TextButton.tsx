@@ -1,3 +1,4 @@
+import clsx from 'clsx';
 import type { ReactNode } from 'react';
 
 import type { ColorToken } from '../../constants/colors';
@@ -11,6 +12,8 @@ export interface TextButtonProps {
   onPress: () => void;
   icon?: IconName;
   color?: ColorToken;
+  /** For a button beside text of the same colour. */
+  isUnderlined?: boolean;
   isLoading?: boolean;
   accessibilityLabel?: string;
 }
@@ -21,6 +24,7 @@ export function TextButton({
   onPress,
   icon,
   color = 'primary-text',
+  isUnderlined,
   isLoading = false,
   accessibilityLabel,
 }: TextButtonProps): ReactNode {
@@ -33,7 +37,13 @@ export function TextButton({
       onPress={() => onPress()}
     >
       {isLoading ? <Spinner color={color} /> : icon && <Icon name={icon} size={16} color={color} />}
-      <Text variant="compact" weight="semibold" color={color} numberOfLines={1} className="shrink">
+      <Text
+        variant="compact"
+        weight="semibold"
+        color={color}
+        numberOfLines={1}
+        className={clsx('shrink', isUnderlined && 'underline')}
+      >
         {label}
       </Text>
     </Touchable>

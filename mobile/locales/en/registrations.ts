@@ -51,6 +51,9 @@ export const registrations = {
   acceptReplacementsHint:
     'Reopens registration, so a captain can take over from a team that withdrew or was added by name.',
   replacementHint: 'The organizers are accepting replacement teams.',
+  replacementRequests: 'Waiting for a spot',
+  takeoverTitle: 'Who makes way for {{name}}?',
+  takeoverHint: 'The draw is made, so a new team replaces another.',
   replaceTeam: 'Give a spot',
   withdraw: 'Withdraw team',
   withdrawTitle: 'Withdraw {{name}}?',

@@ -14,15 +14,15 @@ export const registrations = {
     "Non sei capitano di una squadra di {{sport}}. Manda l'invito al tuo capitano, o crea la tua squadra.",
   createTeam: 'Crea una squadra',
   sendToCaptain: 'Manda al capitano',
-  squad: 'Lista',
+  squad: 'Lista giocatori',
   selectedCount: '{{selectedCount}} su {{rosterCount}}',
   editSquad: 'Modifica la lista',
   officialSquadHint:
     'Torneo ufficiale: si iscrive tutta la rosa. Iscrivendola condividi i tuoi documenti con gli organizzatori; a ogni giocatore chiediamo i suoi.',
   playerCount_one: '1 giocatore',
   playerCount_other: '{{count}} giocatori',
-  documentsOnFile: 'documenti: {{onFileCount}} su {{totalCount}}',
-  documentsShared: 'condivisi: {{sharedCount}} su {{totalCount}}',
+  documentsOnFile: '{{onFileCount}}/{{totalCount}} documenti',
+  documentsShared: '{{sharedCount}}/{{totalCount}} condivisi',
   allDocumentsShared: 'tutti i documenti condivisi',
   status: { pending: 'In attesa', approved: 'Approvata', refused: 'Rifiutata', withdrawn: 'Ritirata' },
   statusNotice: {
@@ -51,6 +51,9 @@ export const registrations = {
   acceptReplacementsHint:
     'Riapre le iscrizioni: una squadra può subentrare a una ritirata o aggiunta per nome.',
   replacementHint: 'Gli organizzatori accettano squadre subentranti.',
+  replacementRequests: 'In attesa di un posto',
+  takeoverTitle: 'A chi subentra {{name}}?',
+  takeoverHint: "Dopo il sorteggio si entra solo al posto di un'altra squadra.",
   replaceTeam: 'Fai subentrare',
   withdraw: 'Ritira la squadra',
   withdrawTitle: 'Ritirare {{name}}?',

@@ -1,4 +1,5 @@
-import { getDefaultRole, type Sport, SPORT_DEFINITIONS } from '@cinque/core';
+import { getDefaultRole, type Sport, SPORT_DEFINITIONS, TEAM_ROLES } from '@cinque/core';
+import { sql } from 'kysely';
 
 import type { Database } from '../../database/database';
 import type { TeamTables } from './teamTables';
@@ -71,3 +72,6 @@ export async function findMemberStatus(
     .executeTakeFirst();
   return row?.status;
 }
+
+/** Sorts the enclosing query's rows of `team_members` in line-up order. */
+export const ROLE_ORDER = sql`array_position(${TEAM_ROLES}::text[], team_members.role)`;

@@ -1,5 +1,5 @@
-import { TEAM_ROLES, type TeamDetail } from '@cinque/core';
-import { type NotNull, sql } from 'kysely';
+import type { TeamDetail } from '@cinque/core';
+import type { NotNull } from 'kysely';
 import { jsonArrayFrom } from 'kysely/helpers/postgres';
 
 import type { ServiceContext } from '../../context';
@@ -7,6 +7,7 @@ import type { TransactionContext } from '../../database/transaction';
 import type { Topic } from '../../realtime/topic';
 import { syncTeamRegistrations } from '../tournaments/teamChanges';
 import { toUserSummary, USER_SUMMARY_COLUMNS } from '../users/userSummary';
+import { ROLE_ORDER } from './memberQueries';
 import { getTeamRow } from './teamAccess';
 import { incrementTeamVersion } from './teamQueries';
 
@@ -24,7 +25,7 @@ export async function getTeamDetail(context: ServiceContext, teamId: string): Pr
           .$narrowType<{ role: NotNull }>()
           .whereRef('teamId', '=', 'teams.id')
           .where('teamMembers.status', '=', 'active')
-          .orderBy(sql`array_position(${TEAM_ROLES}::text[], role)`)
+          .orderBy(ROLE_ORDER)
           .orderBy('shirtNumber')
           .orderBy('statusChangedAt'),
       ).as('members'),

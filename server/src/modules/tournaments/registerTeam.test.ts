@@ -139,6 +139,15 @@ describe('POST /tournaments/:id/registrations', () => {
 });
 
 describe('GET /tournaments/:id/registrations', () => {
+  it("lists a squad in the order of its team's roster", async () => {
+    const { tournament } = await createTestTournament(server);
+    const { team, captain } = await createTestRegistration(server, tournament, { memberCount: 5 });
+
+    const [{ squad }] = (await captain.api.get(`/tournaments/${tournament.id}/registrations`)).data;
+
+    expect(squad).toEqual(team.members);
+  });
+
   it('hides a pending registration from other users', async () => {
     const { tournament } = await createTestTournament(server, { teamNames: ['Borgo City'] });
     await createTestRegistration(server, tournament);

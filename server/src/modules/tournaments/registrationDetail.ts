@@ -4,6 +4,7 @@ import { jsonArrayFrom } from 'kysely/helpers/postgres';
 
 import type { ServiceContext } from '../../context';
 import type { DatabaseTables } from '../../database/tables';
+import { ROLE_ORDER } from '../teams/memberQueries';
 import { toUserSummary, USER_SUMMARY_COLUMNS } from '../users/userSummary';
 import { ACTIVE_REGISTRATION_STATUSES } from './registrationAccess';
 import { IS_EXISTING_TEAM } from './registrationQueries';
@@ -39,6 +40,7 @@ const SQUAD = jsonArrayFrom(
       DOCUMENT_STATUS.as('documentStatus'),
     ])
     .whereRef('squadMembers.registrationId', '=', 'registrations.id')
+    .orderBy(ROLE_ORDER)
     .orderBy('teamMembers.shirtNumber')
     .orderBy('users.displayName'),
 );
