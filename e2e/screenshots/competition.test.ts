@@ -47,7 +47,7 @@ test('a player follows the group stage', async ({ server, openPhone }) => {
   await captureWhenVisible(page, 'Winner SF2', 'bracket-open');
   await page.goto(`/tournaments/${tournament.id}?tab=schedule`);
   await getText(page, 'My team').waitFor();
-  await captureLoadingAndError(page, 'competition/schedule', /schedule$/);
+  await captureLoadingAndError(page, 'competition/schedule', '**/api/tournaments/*/schedule');
 });
 
 test('an organizer runs a knockout', async ({ server, openPhone }) => {

@@ -8,7 +8,7 @@ beforeEach(async () => {
 });
 
 it("opens the host's sheets of the weekly match", async () => {
-  fireEvent.press(await screen.findByText('Next match'));
+  fireEvent.press((await screen.findAllByText(/^The weekly five/))[0]);
 
   fireEvent.press(await screen.findByText('Who paid'));
   expect(await screen.findByText('€0 of €70 collected')).toBeOnTheScreen();

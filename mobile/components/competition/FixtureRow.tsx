@@ -1,4 +1,4 @@
-import { type Fixture, isFinal, isReadyToPlay } from '@cinque/core';
+import { type Fixture, isReadyToPlay } from '@cinque/core';
 import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -59,7 +59,7 @@ function FixtureState({
 }: Omit<FixtureRowProps, 'onEnterResult'>): ReactNode {
   const { t } = useTranslation();
   // A later round refers to a fixture by this code, as in "Winner SF2".
-  const code = fixture.stage === 'knockout' && !isFinal(fixture) ? getKnockoutText('code', fixture) : null;
+  const code = fixture.stage === 'knockout' ? getKnockoutText('code', fixture) : null;
   const stageName = code ?? getGroupName(view.plan, fixture.groupLabel);
 
   if (unsentResult) {
