@@ -1,7 +1,10 @@
+import { randomUUID } from 'node:crypto';
+
 import { setUpTestServer } from '@cinque/dev/testing/setUpTestServer';
 import { type RawBuilder, sql } from 'kysely';
 import { describe, expect, it } from 'vitest';
 
+import { getHome } from '../modules/home/homeService';
 import { MAX_PREPARED_PARAMETER_COUNT } from './preparedStatements';
 
 const server = await setUpTestServer();
@@ -21,6 +24,17 @@ function countPreparedStatements(query: RawBuilder<unknown>): Promise<number> {
 describe('enablePreparedStatements', () => {
   it('prepares a parameterized statement once per connection', async () => {
     expect(await countPreparedStatements(sql`SELECT ${1}::integer`)).toBe(1);
+  });
+
+  it('prepares the statement of Home, which has the most parameters of any frequent read', async () => {
+    const { rows } = await server.context.database.connection().execute(async (database) => {
+      await getHome({ ...server.context, database }, randomUUID());
+      return sql`SELECT name FROM pg_prepared_statements WHERE statement LIKE '%last_hosted_match%'`.execute(
+        database,
+      );
+    });
+
+    expect(rows).toHaveLength(1);
   });
 
   it('does not prepare a statement with a long list of values', async () => {

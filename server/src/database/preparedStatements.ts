@@ -4,7 +4,7 @@ import type { PostgresCursor, PostgresPool, PostgresPoolClient, PostgresQueryRes
 import type pg from 'pg';
 
 /** A list of values yields a different statement for each length. This bounds how many a connection keeps. */
-export const MAX_PREPARED_PARAMETER_COUNT = 40;
+export const MAX_PREPARED_PARAMETER_COUNT = 100;
 
 /** Wraps `pool` so that each connection parses a parameterized statement once, and can reuse its plan. */
 export function enablePreparedStatements(pool: pg.Pool): PostgresPool {

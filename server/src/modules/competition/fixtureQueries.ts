@@ -2,6 +2,7 @@ import type { Fixture } from '@cinque/core';
 import { sql } from 'kysely';
 
 import type { Database } from '../../database/database';
+import { selectIsoInstant } from '../../database/subqueries';
 
 /** Lists the fixtures of `tournamentId`, or only those of `fixtureIds`, in `sequence` order. */
 export async function listFixtures(
@@ -10,7 +11,6 @@ export async function listFixtures(
   fixtureIds?: string[],
 ): Promise<Fixture[]> {
   // The aliases replace CamelCasePlugin, which would copy each of up to 4,096 rows key by key.
-  // startsAt has the format of Date.toISOString.
   const { rows } = await sql<Fixture>`
     SELECT
       id, version, sequence, stage, round, group_label AS "groupLabel", round_team_count AS "roundTeamCount",
@@ -18,7 +18,7 @@ export async function listFixtures(
       seed_a AS "seedA", seed_b AS "seedB", feeder_a_id AS "feederAId", feeder_b_id AS "feederBId", status,
       score_a AS "scoreA", score_b AS "scoreB", penalties_a AS "penaltiesA", penalties_b AS "penaltiesB",
       is_automatic AS "isAutomatic", pitch_number AS "pitchNumber", duration_minutes AS "durationMinutes",
-      to_char(starts_at AT TIME ZONE 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"') AS "startsAt"
+      ${selectIsoInstant('starts_at')} AS "startsAt"
     FROM fixtures
     WHERE tournament_id = ${tournamentId} ${fixtureIds ? sql`AND id = ANY(${fixtureIds})` : sql``}
     ORDER BY sequence

@@ -1,18 +1,21 @@
 import type { UpcomingFixture } from '@cinque/core';
+import { expressionBuilder, type RawBuilder, sql } from 'kysely';
+import { jsonArrayFrom } from 'kysely/helpers/postgres';
 import { subHours } from 'date-fns/subHours';
-import { sql } from 'kysely';
 
-import type { ServiceContext } from '../../context';
-import { type BindValue, precompileQuery } from '../../database/precompileQuery';
+import { type ListScope, selectIsoInstant } from '../../database/subqueries';
+import type { DatabaseTables } from '../../database/tables';
 import { selectVenue } from '../venues/venueQueries';
 
 const MAX_FIXTURES_PER_TEAM = 3;
 /** How long after its kick-off a fixture without a result still counts as upcoming. */
 const KICK_OFF_GRACE_HOURS = 2;
 
-const fetchUpcomingFixtureRows = precompileQuery(
-  (database, bindValue: BindValue<{ userId: string; earliestKickOff: Date }>) =>
-    database
+/** Returns the next fixtures of each running tournament in which `userId` plays. */
+export function selectUpcomingFixtures({ userId, now }: ListScope): RawBuilder<UpcomingFixture[]> {
+  const earliestKickOff = sql<Date>`${now}::timestamptz - make_interval(hours => ${KICK_OFF_GRACE_HOURS})`;
+  return jsonArrayFrom(
+    expressionBuilder<DatabaseTables>()
       .selectFrom('squadMembers')
       .innerJoin('tournaments', 'tournaments.id', 'squadMembers.tournamentId')
       .crossJoinLateral((builder) =>
@@ -21,9 +24,7 @@ const fetchUpcomingFixtureRows = precompileQuery(
           .selectAll('fixtures')
           .where('squadMembers.registrationId', 'in', sql<string>`(team_a_id, team_b_id)`)
           .where('fixtures.status', '=', 'pending')
-          .where((fixture) =>
-            fixture('startsAt', 'is', null).or('startsAt', '>', bindValue('earliestKickOff')),
-          )
+          .where((fixture) => fixture('startsAt', 'is', null).or('startsAt', '>', earliestKickOff))
           .orderBy('startsAt')
           .orderBy('sequence')
           .limit(MAX_FIXTURES_PER_TEAM)
@@ -37,7 +38,7 @@ const fetchUpcomingFixtureRows = precompileQuery(
         'next.stage',
         'next.round',
         'next.roundTeamCount',
-        'next.startsAt',
+        selectIsoInstant<string | null>('next.startsAt').as('startsAt'),
         'next.pitchNumber',
         'next.durationMinutes',
         'tournaments.name as tournamentName',
@@ -46,18 +47,9 @@ const fetchUpcomingFixtureRows = precompileQuery(
         'teamB.name as teamBName',
         selectVenue(builder.ref('tournaments.venueId')).as('venue'),
       ])
-      .where('squadMembers.userId', '=', bindValue('userId'))
+      .where('squadMembers.userId', '=', userId)
       .where('tournaments.status', '=', 'running')
       .orderBy('next.startsAt')
       .orderBy('next.sequence'),
-);
-
-/** Returns the next fixtures of each running tournament in which `userId` plays. */
-export async function listUpcomingFixtures(
-  context: ServiceContext,
-  userId: string,
-): Promise<UpcomingFixture[]> {
-  const earliestKickOff = subHours(context.clock.now(), KICK_OFF_GRACE_HOURS);
-  const rows = await fetchUpcomingFixtureRows(context.database, { userId, earliestKickOff });
-  return rows.map((row) => ({ ...row, startsAt: row.startsAt?.toISOString() ?? null }));
+  );
 }

@@ -1,16 +1,16 @@
 import type { DocumentRequest } from '@cinque/core';
-import type { Expression } from 'kysely';
-import type { SelectQueryBuilder } from 'kysely';
+import type { RawBuilder, SelectQueryBuilder } from 'kysely';
+import { jsonArrayFrom } from 'kysely/helpers/postgres';
 
 import type { Database } from '../../database/database';
-import { type BindValue, precompileQuery } from '../../database/precompileQuery';
+import { executeSubquery, type ListScope } from '../../database/subqueries';
 import type { DatabaseTables } from '../../database/tables';
 import { DOCUMENT_STATUS, NEEDS_DOCUMENTS } from '../tournaments/registrationDetail';
 
 /** Starts a query over the squad memberships of `playerId` in active registrations of official tournaments. */
 export function selectOfficialEntries(
   database: Database,
-  playerId: Expression<string> | string,
+  playerId: ListScope['userId'],
 ): SelectQueryBuilder<DatabaseTables, 'squadMembers' | 'registrations' | 'tournaments', object> {
   return database
     .selectFrom('squadMembers')
@@ -20,18 +20,23 @@ export function selectOfficialEntries(
     .where(NEEDS_DOCUMENTS);
 }
 
-const fetchDocumentRequestRows = precompileQuery((database, bindValue: BindValue<{ userId: string }>) =>
-  selectOfficialEntries(database, bindValue('userId'))
-    .select([
-      'tournaments.id as tournamentId',
-      'tournaments.name as tournamentName',
-      'registrations.name as teamName',
-      DOCUMENT_STATUS.as('status'),
-    ])
-    .orderBy('tournaments.startDate')
-    .orderBy('tournaments.id'),
-);
+export function selectDocumentRequests(
+  database: Database,
+  userId: ListScope['userId'],
+): RawBuilder<DocumentRequest[]> {
+  return jsonArrayFrom(
+    selectOfficialEntries(database, userId)
+      .select([
+        'tournaments.id as tournamentId',
+        'tournaments.name as tournamentName',
+        'registrations.name as teamName',
+        DOCUMENT_STATUS.as('status'),
+      ])
+      .orderBy('tournaments.startDate')
+      .orderBy('tournaments.id'),
+  );
+}
 
 export function listDocumentRequests(database: Database, userId: string): Promise<DocumentRequest[]> {
-  return fetchDocumentRequestRows(database, { userId });
+  return executeSubquery(database, selectDocumentRequests(database, userId));
 }

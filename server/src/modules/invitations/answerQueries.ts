@@ -1,17 +1,19 @@
 import type { InvitedMatch, MatchInvitation } from '@cinque/core';
 import { expressionBuilder, type RawBuilder, sql } from 'kysely';
-import { jsonObjectFrom } from 'kysely/helpers/postgres';
+import { jsonArrayFrom, jsonObjectFrom } from 'kysely/helpers/postgres';
 
-import type { ServiceContext } from '../../context';
 import type { Database } from '../../database/database';
-import { type BindValue, precompileQuery } from '../../database/precompileQuery';
+import type { ListScope } from '../../database/subqueries';
 import type { DatabaseTables } from '../../database/tables';
 import { hasNotBlocked } from '../blocks/blockQueries';
-import { toMatchFacts } from '../matches/matchDetail';
+import { MATCH_FACT_COLUMNS, type MatchFactsRow, toMatchFacts } from '../matches/matchDetail';
 import { toUserSummary, USER_SUMMARY_COLUMNS } from '../users/userSummary';
 import { selectVenue } from '../venues/venueQueries';
 
 const MAX_INVITED_MATCHES = 5;
+
+type InviterRow = Parameters<typeof toUserSummary>[0];
+type InvitedMatchRow = MatchFactsRow & { inviter: InviterRow };
 
 /** The answer In is not stored: it is a spot or an entry in the waiting list. */
 const IS_NOT_ACCEPTED = sql<boolean>`
@@ -60,13 +62,13 @@ export async function markUnansweredAsReminded(
   return rows.filter((row) => row.isReachable).map((row) => row.userId);
 }
 
-const fetchInvitedMatchRows = precompileQuery(
-  (database, bindValue: BindValue<{ userId: string; now: Date }>) => {
-    const userId = bindValue('userId');
-    return database
+/** Selects the soonest future matches whose invitation `userId` has not answered. */
+export function selectInvitedMatches({ userId, now }: ListScope): RawBuilder<InvitedMatchRow[]> {
+  return jsonArrayFrom(
+    expressionBuilder<DatabaseTables>()
       .selectFrom('invitations')
       .innerJoin('matches', 'matches.id', 'invitations.targetId')
-      .selectAll('matches')
+      .select(MATCH_FACT_COLUMNS)
       .select((builder) => [
         selectVenue(builder.ref('matches.venueId')).as('venue'),
         selectInviter().as('inviter'),
@@ -77,24 +79,19 @@ const fetchInvitedMatchRows = precompileQuery(
       .where('invitations.userId', '=', userId)
       .where('isDeclined', '=', false)
       .where('status', '=', 'open')
-      .where('startsAt', '>', bindValue('now'))
+      .where('startsAt', '>', now)
       .where(IS_NOT_ACCEPTED)
       .where(hasNotBlocked(userId, sql.ref('invitations.inviterId')))
       .orderBy('startsAt')
-      .limit(MAX_INVITED_MATCHES);
-  },
-);
-
-/** Lists the soonest future matches whose invitation `userId` has not answered. */
-export async function listInvitedMatches(
-  { database, clock }: ServiceContext,
-  userId: string,
-): Promise<InvitedMatch[]> {
-  const rows = await fetchInvitedMatchRows(database, { userId, now: clock.now() });
-  return rows.map((row) => ({ ...toMatchFacts(row), inviter: toUserSummary(row.inviter) }));
+      .limit(MAX_INVITED_MATCHES),
+  );
 }
 
-function selectInviter(): RawBuilder<Parameters<typeof toUserSummary>[0]> {
+export function toInvitedMatch(row: InvitedMatchRow): InvitedMatch {
+  return { ...toMatchFacts(row), inviter: toUserSummary(row.inviter) };
+}
+
+function selectInviter(): RawBuilder<InviterRow> {
   const builder = expressionBuilder<DatabaseTables, 'invitations'>();
   return jsonObjectFrom(
     builder

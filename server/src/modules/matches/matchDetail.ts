@@ -1,4 +1,4 @@
-import type { MatchDetail, MatchFacts, Venue } from '@cinque/core';
+import type { MatchDetail, MatchFacts } from '@cinque/core';
 import { jsonArrayFrom, jsonObjectFrom } from 'kysely/helpers/postgres';
 
 import type { ServiceContext } from '../../context';
@@ -8,7 +8,7 @@ import { buildInvite } from '../invites/inviteService';
 import { toUserSummary, USER_SUMMARY_COLUMNS } from '../users/userSummary';
 import { selectVenue } from '../venues/venueQueries';
 import { assertCanViewMatch, canViewMatch, type MatchAction } from './matchAccess';
-import { incrementMatchVersion, type MatchRow } from './matchQueries';
+import { incrementMatchVersion } from './matchQueries';
 
 /** Reads the record in one statement, so its content agrees with its `version`. The caller checks access. */
 export async function getMatchDetail(context: ServiceContext, matchId: string): Promise<MatchDetail> {
@@ -69,12 +69,33 @@ export async function getMatchDetail(context: ServiceContext, matchId: string): 
   };
 }
 
-export function toMatchFacts(row: MatchRow & { venue: Venue; participantCount: number }): MatchFacts {
+/** The columns of `matches` that `toMatchFacts` reads. */
+export const MATCH_FACT_COLUMNS = [
+  'id',
+  'title',
+  'sport',
+  'startsAt',
+  'durationMinutes',
+  'capacity',
+  'level',
+  'visibility',
+  'status',
+  'scoreA',
+  'scoreB',
+] as const;
+
+export interface MatchFactsRow extends Omit<MatchFacts, 'startsAt'> {
+  /** A string if the row was read as JSON. */
+  startsAt: Date | string;
+  participantCount: number;
+}
+
+export function toMatchFacts(row: MatchFactsRow): MatchFacts {
   return {
     id: row.id,
     title: row.title,
     sport: row.sport,
-    startsAt: row.startsAt.toISOString(),
+    startsAt: new Date(row.startsAt).toISOString(),
     durationMinutes: row.durationMinutes,
     venue: row.venue,
     capacity: row.capacity,

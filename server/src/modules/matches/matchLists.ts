@@ -1,17 +1,16 @@
 import { idSchema, instantSchema, type MatchListQuery, type MatchSummary, type Page } from '@cinque/core';
+import { expressionBuilder, type RawBuilder, type SelectQueryBuilder, sql } from 'kysely';
+import { jsonArrayFrom, jsonObjectFrom } from 'kysely/helpers/postgres';
 import { subDays } from 'date-fns/subDays';
-import { type Compilable, type Expression, type SelectQueryBuilder, sql } from 'kysely';
-import { jsonArrayFrom } from 'kysely/helpers/postgres';
 import * as z from 'zod';
 
 import type { ServiceContext } from '../../context';
-import type { Database } from '../../database/database';
 import { buildPage, decodeCursor } from '../../database/pagination';
-import { type BindValue, type PrecompiledQuery, precompileQuery } from '../../database/precompileQuery';
+import { executeSubquery, type ListScope } from '../../database/subqueries';
 import type { DatabaseTables } from '../../database/tables';
 import { selectVenue } from '../venues/venueQueries';
-import { toMatchFacts } from './matchDetail';
-import { MATCH_END, type MatchRow } from './matchQueries';
+import { MATCH_FACT_COLUMNS, type MatchFactsRow, toMatchFacts } from './matchDetail';
+import { MATCH_END } from './matchQueries';
 
 const AVATAR_ROW_LENGTH = 4;
 const SCORE_PROMPT_DAYS = 7;
@@ -21,129 +20,92 @@ const sortKeySchema = z.tuple([instantSchema, idSchema]);
 
 type MatchQuery = SelectQueryBuilder<DatabaseTables, 'matches', object>;
 
-interface SummaryRow
-  extends MatchRow, Pick<MatchSummary, 'venue' | 'participantCount' | 'firstParticipants' | 'ownSide'> {
+interface OwnMatchQuery extends ListScope, Pick<MatchListQuery, 'period' | 'limit'> {
+  /** That of the last match of the previous page. */
+  sortKey?: z.infer<typeof sortKeySchema>;
+}
+
+interface MatchSummaryRow extends MatchFactsRow, Pick<MatchSummary, 'firstParticipants' | 'ownSide'> {
   waitlist: { userId: string }[];
 }
-
-interface OwnMatchValues {
-  userId: string;
-  now: Date;
-  limit: number;
-  /** With `lastId`, the sort key that ended the previous page. Null for the first page. */
-  lastStartsAt: Date | null;
-  lastId: string | null;
-}
-
-const OWN_MATCH_QUERIES = { upcoming: precompileOwnMatches('upcoming'), past: precompileOwnMatches('past') };
 
 /** Lists the matches of `userId`. A match is upcoming until it is finished, cancelled or past its scheduled end. */
 export async function listOwnMatches(
   { database, clock }: ServiceContext,
   { userId, period, cursor, limit }: MatchListQuery & { userId: string },
 ): Promise<Page<MatchSummary>> {
-  const [startsAt, lastId = null] = decodeCursor(sortKeySchema, cursor) ?? [];
-  const rows = await OWN_MATCH_QUERIES[period](database, {
-    userId,
-    now: clock.now(),
-    limit: limit + 1,
-    lastStartsAt: startsAt === undefined ? null : new Date(startsAt),
-    lastId,
-  });
+  const sortKey = decodeCursor(sortKeySchema, cursor);
+  const rows = await executeSubquery(
+    database,
+    selectOwnMatches({ userId, now: clock.now(), period, sortKey, limit: limit + 1 }),
+  );
   const matches = rows.map((row) => toMatchSummary(row, userId));
   return buildPage(matches, limit, (match) => [match.startsAt, match.id]);
 }
 
-const fetchUnscoredMatchRows = precompileQuery(
-  (database, bindValue: BindValue<{ userId: string; now: Date; cutoff: Date }>) => {
-    const query = database
-      .selectFrom('matches')
-      .where('hostId', '=', bindValue('userId'))
-      .where('status', '=', 'open')
-      .where('startsAt', '>', bindValue('cutoff'))
-      .where(MATCH_END, '<=', bindValue('now'))
-      .orderBy('startsAt', 'desc')
-      .limit(MAX_SCORE_PROMPTS);
-    return selectSummaries(query, bindValue('userId'));
-  },
-);
-
-export async function listMatchesAwaitingScore(
-  { database, clock }: ServiceContext,
-  userId: string,
-): Promise<MatchSummary[]> {
-  const now = clock.now();
-  const rows = await fetchUnscoredMatchRows(database, {
-    userId,
-    now,
-    cutoff: subDays(now, SCORE_PROMPT_DAYS),
-  });
-  return rows.map((row) => toMatchSummary(row, userId));
-}
-
-const fetchLastHostedMatchRows = precompileQuery((database, bindValue: BindValue<{ userId: string }>) => {
-  const query = database
-    .selectFrom('matches')
-    .where('hostId', '=', bindValue('userId'))
-    .orderBy('createdAt', 'desc')
-    .limit(1);
-  return selectSummaries(query, bindValue('userId'));
-});
-
-export async function findLastHostedMatch(
-  { database }: ServiceContext,
-  userId: string,
-): Promise<MatchSummary | null> {
-  const [row] = await fetchLastHostedMatchRows(database, { userId });
-  return row === undefined ? null : toMatchSummary(row, userId);
-}
-
-function precompileOwnMatches(
-  period: MatchListQuery['period'],
-): PrecompiledQuery<OwnMatchValues, SummaryRow> {
+export function selectOwnMatches({
+  userId,
+  now,
+  period,
+  sortKey,
+  limit,
+}: OwnMatchQuery): RawBuilder<MatchSummaryRow[]> {
+  const builder = expressionBuilder<DatabaseTables>();
   const isUpcoming = period === 'upcoming';
   const direction = isUpcoming ? 'asc' : 'desc';
-
-  return precompileQuery((database, bindValue: BindValue<OwnMatchValues>) => {
-    const userId = bindValue('userId');
-    const lastStartsAt = sql<Date>`${bindValue('lastStartsAt')}::timestamptz`;
-    const query = selectOwnMatches(database, { userId, includesWaitlists: isUpcoming })
-      .where(
-        sql<boolean>`(matches.status = 'open' AND ${MATCH_END} > ${bindValue('now')})`,
-        '=',
-        sql.lit(isUpcoming),
-      )
-      .where((builder) =>
-        builder(lastStartsAt, 'is', null).or(
-          sql`(starts_at, id)`,
-          isUpcoming ? '>' : '<',
-          sql`(${lastStartsAt}, ${bindValue('lastId')})`,
-        ),
-      )
-      .orderBy('startsAt', direction)
-      .orderBy('id', direction)
-      .limit(bindValue('limit'));
-    return selectSummaries(query, userId);
-  });
-}
-
-function selectOwnMatches(
-  database: Database,
-  { userId, includesWaitlists }: { userId: Expression<string>; includesWaitlists: boolean },
-): MatchQuery {
-  const matchIds = database
+  const matchIds = builder
     .selectFrom('matches')
     .select('id as matchId')
     .where('hostId', '=', userId)
-    .union(database.selectFrom('matchParticipants').select('matchId').where('userId', '=', userId))
-    .$if(includesWaitlists, (query) =>
-      query.union(database.selectFrom('matchWaitlistEntries').select('matchId').where('userId', '=', userId)),
+    .union(builder.selectFrom('matchParticipants').select('matchId').where('userId', '=', userId))
+    .$if(isUpcoming, (query) =>
+      query.union(builder.selectFrom('matchWaitlistEntries').select('matchId').where('userId', '=', userId)),
     );
-  return database.selectFrom('matches').where('id', 'in', matchIds);
+
+  let query = builder
+    .selectFrom('matches')
+    .where('id', 'in', matchIds)
+    .where(sql<boolean>`(matches.status = 'open' AND ${MATCH_END} > ${now})`, '=', sql.lit(isUpcoming))
+    .orderBy('startsAt', direction)
+    .orderBy('id', direction)
+    .limit(limit);
+  if (sortKey !== undefined) {
+    const [startsAt, matchId] = sortKey;
+    query = query.where(
+      sql`(starts_at, id)`,
+      isUpcoming ? '>' : '<',
+      sql`(${new Date(startsAt)}, ${matchId})`,
+    );
+  }
+  return jsonArrayFrom(selectSummaries(query, userId));
 }
 
-function selectSummaries(query: MatchQuery, userId: Expression<string>): Compilable<SummaryRow> {
-  return query.selectAll().select((builder) => {
+export function selectMatchesAwaitingScore({ userId, now }: ListScope): RawBuilder<MatchSummaryRow[]> {
+  const query = expressionBuilder<DatabaseTables>()
+    .selectFrom('matches')
+    .where('hostId', '=', userId)
+    .where('status', '=', 'open')
+    .where('startsAt', '>', sql<Date>`${now}::timestamptz - make_interval(days => ${SCORE_PROMPT_DAYS})`)
+    .where(MATCH_END, '<=', now)
+    .orderBy('startsAt', 'desc')
+    .limit(MAX_SCORE_PROMPTS);
+  return jsonArrayFrom(selectSummaries(query, userId));
+}
+
+export function selectLastHostedMatch(userId: ListScope['userId']): RawBuilder<MatchSummaryRow | null> {
+  const query = expressionBuilder<DatabaseTables>()
+    .selectFrom('matches')
+    .where('hostId', '=', userId)
+    .orderBy('createdAt', 'desc')
+    .limit(1);
+  return jsonObjectFrom(selectSummaries(query, userId));
+}
+
+function selectSummaries(
+  query: MatchQuery,
+  userId: ListScope['userId'],
+): SelectQueryBuilder<DatabaseTables, 'matches', MatchSummaryRow> {
+  return query.select(MATCH_FACT_COLUMNS).select((builder) => {
     const participants = builder.selectFrom('matchParticipants').whereRef('matchId', '=', 'matches.id');
     return [
       selectVenue(builder.ref('matches.venueId')).as('venue'),
@@ -175,7 +137,7 @@ function selectSummaries(query: MatchQuery, userId: Expression<string>): Compila
   });
 }
 
-function toMatchSummary(row: SummaryRow, userId: string): MatchSummary {
+export function toMatchSummary(row: MatchSummaryRow, userId: string): MatchSummary {
   const waitlistIndex = row.waitlist.findIndex((entry) => entry.userId === userId);
   return {
     ...toMatchFacts(row),

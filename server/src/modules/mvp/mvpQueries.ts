@@ -1,9 +1,10 @@
 import type { MvpCandidate, OpenMvpPoll } from '@cinque/core';
-import type { Selectable } from 'kysely';
+import { expressionBuilder, type RawBuilder, type Selectable } from 'kysely';
+import { jsonArrayFrom } from 'kysely/helpers/postgres';
 
-import type { ServiceContext } from '../../context';
 import type { Database } from '../../database/database';
-import { type BindValue, precompileQuery } from '../../database/precompileQuery';
+import { type ListScope, selectIsoInstant } from '../../database/subqueries';
+import type { DatabaseTables } from '../../database/tables';
 import { toUserSummary, USER_SUMMARY_COLUMNS } from '../users/userSummary';
 import type { MvpTables } from './mvpTables';
 
@@ -49,23 +50,21 @@ export async function listBallots(database: Database, tournamentId: string): Pro
   }));
 }
 
-const fetchOpenPollRows = precompileQuery((database, bindValue: BindValue<{ userId: string; now: Date }>) =>
-  database
-    .selectFrom('mvpBallots')
-    .innerJoin('mvpPolls', 'mvpPolls.tournamentId', 'mvpBallots.tournamentId')
-    .innerJoin('tournaments', 'tournaments.id', 'mvpPolls.tournamentId')
-    .select(['mvpPolls.tournamentId', 'tournaments.name as tournamentName', 'closesAt'])
-    .where('userId', '=', bindValue('userId'))
-    .where('candidateId', 'is', null)
-    .where('closesAt', '>', bindValue('now'))
-    .orderBy('closesAt'),
-);
-
 /** Returns the polls that await a vote by `userId`, earliest deadline first. */
-export async function listOpenMvpPolls(
-  { database, clock }: ServiceContext,
-  userId: string,
-): Promise<OpenMvpPoll[]> {
-  const rows = await fetchOpenPollRows(database, { userId, now: clock.now() });
-  return rows.map((row) => ({ ...row, closesAt: row.closesAt.toISOString() }));
+export function selectOpenMvpPolls({ userId, now }: ListScope): RawBuilder<OpenMvpPoll[]> {
+  return jsonArrayFrom(
+    expressionBuilder<DatabaseTables>()
+      .selectFrom('mvpBallots')
+      .innerJoin('mvpPolls', 'mvpPolls.tournamentId', 'mvpBallots.tournamentId')
+      .innerJoin('tournaments', 'tournaments.id', 'mvpPolls.tournamentId')
+      .select([
+        'mvpPolls.tournamentId',
+        'tournaments.name as tournamentName',
+        selectIsoInstant('closesAt').as('closesAt'),
+      ])
+      .where('userId', '=', userId)
+      .where('candidateId', 'is', null)
+      .where('closesAt', '>', now)
+      .orderBy('mvpPolls.closesAt'),
+  );
 }

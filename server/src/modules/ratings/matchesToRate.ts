@@ -1,29 +1,36 @@
-import { getRatingCutoff, type PlayedMatch } from '@cinque/core';
-import { sql } from 'kysely';
+import {
+  type Expression,
+  expressionBuilder,
+  type RawBuilder,
+  type ShallowDehydrateObject,
+  sql,
+} from 'kysely';
+import { jsonArrayFrom } from 'kysely/helpers/postgres';
 
-import type { ServiceContext } from '../../context';
-import { type BindValue, precompileQuery } from '../../database/precompileQuery';
+import type { DatabaseTables } from '../../database/tables';
 import { IS_VISIBLE_USER } from '../users/userQueries';
-import { toPlayedMatch } from './playedMatch';
+import type { AppearanceRow } from './playedMatch';
 
 const MATCHES_TO_RATE_LIMIT = 3;
 
-const fetchUnratedAppearances = precompileQuery(
-  (database, bindValue: BindValue<{ userId: string; cutoff: Date }>) => {
-    const userId = bindValue('userId');
-    // PostgreSQL would turn EXISTS into a join, and cannot push a join condition into the view's branches.
-    const rateeCount = sql<number>`(
+/** Selects the latest matches in which `userId` can rate someone and has rated nobody. */
+export function selectMatchesToRate(
+  userId: Expression<string>,
+  ratingCutoff: Expression<Date>,
+): RawBuilder<ShallowDehydrateObject<AppearanceRow>[]> {
+  // PostgreSQL would turn EXISTS into a join, and cannot push a join condition into the view's branches.
+  const rateeCount = sql<number>`(
     SELECT count(*) FROM appearances AS others JOIN users ON users.id = others.user_id
     WHERE others.match_id = appearances.match_id AND users.id <> ${userId} AND ${IS_VISIBLE_USER}
   )`;
-    const hasRatedNobody = sql<boolean>`NOT EXISTS (
+  const hasRatedNobody = sql<boolean>`NOT EXISTS (
     SELECT FROM ratings WHERE rater_id = ${userId} AND ratings.match_id = appearances.match_id
   )`;
+  // The subquery hides the value from the planner, which would otherwise plan every execution anew.
+  const cutoff = sql<Date>`(SELECT ${ratingCutoff}::timestamptz)`;
 
-    // The subquery hides the value from the planner, which would otherwise plan every execution anew.
-    const cutoff = sql<Date>`(SELECT ${bindValue('cutoff')}::timestamptz)`;
-
-    return database
+  return jsonArrayFrom(
+    expressionBuilder<DatabaseTables>()
       .selectFrom('appearances')
       .selectAll()
       .where('userId', '=', userId)
@@ -31,15 +38,6 @@ const fetchUnratedAppearances = precompileQuery(
       .where(hasRatedNobody)
       .where(rateeCount, '>', 0)
       .orderBy('finishedAt', 'desc')
-      .limit(MATCHES_TO_RATE_LIMIT);
-  },
-);
-
-/** Lists the latest matches in which `userId` can rate someone and has rated nobody. */
-export async function listMatchesToRate(
-  { database, clock }: ServiceContext,
-  userId: string,
-): Promise<PlayedMatch[]> {
-  const rows = await fetchUnratedAppearances(database, { userId, cutoff: getRatingCutoff(clock.now()) });
-  return rows.map(toPlayedMatch);
+      .limit(MATCHES_TO_RATE_LIMIT),
+  );
 }

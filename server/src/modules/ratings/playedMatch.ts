@@ -1,10 +1,11 @@
 import type { PlayedMatch } from '@cinque/core';
+import type { ShallowDehydrateObject } from 'kysely';
 
 import type { RatingTables } from './ratingTables';
 
 export type AppearanceRow = RatingTables['appearances'];
 
-export function toPlayedMatch(row: AppearanceRow): PlayedMatch {
+export function toPlayedMatch(row: AppearanceRow | ShallowDehydrateObject<AppearanceRow>): PlayedMatch {
   return {
     matchType: row.matchType,
     matchId: row.matchId,
@@ -16,6 +17,6 @@ export function toPlayedMatch(row: AppearanceRow): PlayedMatch {
     scoreB: row.scoreB,
     penaltiesA: row.penaltiesA,
     penaltiesB: row.penaltiesB,
-    finishedAt: row.finishedAt.toISOString(),
+    finishedAt: new Date(row.finishedAt).toISOString(),
   };
 }

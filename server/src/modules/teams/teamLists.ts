@@ -8,12 +8,14 @@ import {
   type TeamSearchQuery,
   type TeamSearchResult,
 } from '@cinque/core';
-import { sql } from 'kysely';
+import { expressionBuilder, type RawBuilder, sql } from 'kysely';
+import { jsonArrayFrom } from 'kysely/helpers/postgres';
 import * as z from 'zod';
 
 import type { ServiceContext } from '../../context';
 import { buildPage, decodeCursor } from '../../database/pagination';
-import { type BindValue, precompileQuery } from '../../database/precompileQuery';
+import { executeSubquery, type ListScope } from '../../database/subqueries';
+import type { DatabaseTables } from '../../database/tables';
 import { hasNotBlocked } from '../blocks/blockQueries';
 
 const SUMMARY_SELECTIONS = [
@@ -31,29 +33,30 @@ const SUMMARY_SELECTIONS = [
 
 const searchCursorSchema = z.tuple([createSingleLineSchema(MAX_NAME_LENGTH), idSchema]);
 
-const fetchMyTeamRows = precompileQuery((database, bindValue: BindValue<{ userId: string }>) => {
-  const userId = bindValue('userId');
+/** Returns the teams that `userId` plays in, and then those they asked to join. */
+export function selectMyTeams(userId: ListScope['userId']): RawBuilder<MyTeam[]> {
   const joinRequestCount = sql<number>`(
     SELECT count(*) FROM team_members AS requests
     WHERE requests.team_id = teams.id AND requests.status = 'requested' AND teams.captain_id = ${userId}
       AND ${hasNotBlocked(userId, sql.ref('requests.userId'))}
   )`;
 
-  return database
-    .selectFrom('teamMembers')
-    .innerJoin('teams', 'teams.id', 'teamMembers.teamId')
-    .select([...SUMMARY_SELECTIONS, 'teamMembers.status', joinRequestCount.as('joinRequestCount')])
-    .where('teamMembers.userId', '=', userId)
-    .where('teamMembers.status', 'in', ['active', 'requested'])
-    .where('teams.deletedAt', 'is', null)
-    .$narrowType<{ status: MyTeam['status'] }>()
-    .orderBy('teamMembers.status')
-    .orderBy('teams.searchName');
-});
+  return jsonArrayFrom(
+    expressionBuilder<DatabaseTables>()
+      .selectFrom('teamMembers')
+      .innerJoin('teams', 'teams.id', 'teamMembers.teamId')
+      .select([...SUMMARY_SELECTIONS, 'teamMembers.status', joinRequestCount.as('joinRequestCount')])
+      .where('teamMembers.userId', '=', userId)
+      .where('teamMembers.status', 'in', ['active', 'requested'])
+      .where('teams.deletedAt', 'is', null)
+      .$narrowType<{ status: MyTeam['status'] }>()
+      .orderBy('teamMembers.status')
+      .orderBy('teams.searchName'),
+  );
+}
 
-/** Returns the teams that `userId` plays in, and then those they asked to join. */
 export function listMyTeams({ database }: ServiceContext, userId: string): Promise<MyTeam[]> {
-  return fetchMyTeamRows(database, { userId });
+  return executeSubquery(database, selectMyTeams(userId));
 }
 
 /** Finds the teams whose name contains `name`, ignoring case, accents and punctuation. The shortest, and so the closest, come first. */
