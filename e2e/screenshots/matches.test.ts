@@ -91,6 +91,8 @@ test('Create match', async ({ server, openPhone }) => {
   await captureScreen(page, 'matches/create-invalid');
   await pickVenue(page);
   await captureScreen(page, 'matches/create');
+  await pressButton(page, 'Show every sport');
+  await captureScreen(page, 'matches/create-sports');
 
   await page.getByRole('switch', { name: 'Repeat every week' }).click();
   await pressButton(page, 'More options');

@@ -5,34 +5,56 @@ import { ScrollView, View } from 'react-native';
 
 import { Chip } from './Chip';
 import type { ControlProps } from './Field';
+import { IconButton } from './IconButton';
 
-/** Picks one sport from a row that scrolls to the edges of the page. */
+const WRAPPED_ROW_CLASS_NAME = '-my-1 flex-row flex-wrap gap-x-2';
+
+/** Picks one sport from a scrolling row. A button expands it, because at some widths no chip is cut off to suggest more. */
 export function SportPicker({ value, onChange, label }: ControlProps<Sport>): ReactNode {
   const { t } = useTranslation();
   // The initial choice comes first, so that it is in view.
   const [sports] = useState(() => [value, ...SPORTS.filter((sport) => sport !== value)]);
+  const [isExpanded, setIsExpanded] = useState(false);
 
+  const chips = sports.map((sport) => (
+    <Chip
+      key={sport}
+      role="radio"
+      label={t(`sports.${sport}`)}
+      icon={SPORT_DEFINITIONS[sport].icon}
+      isSelected={sport === value}
+      onPress={() => onChange(sport)}
+    />
+  ));
+
+  if (isExpanded) {
+    return (
+      <View role="radiogroup" aria-label={label} className={WRAPPED_ROW_CLASS_NAME}>
+        {chips}
+      </View>
+    );
+  }
   return (
-    <ScrollView
-      horizontal
-      role="radiogroup"
-      aria-label={label}
-      showsHorizontalScrollIndicator={false}
-      keyboardShouldPersistTaps="handled"
-      className="-mx-4 -my-1"
-      contentContainerClassName="gap-2 px-4"
-    >
-      {sports.map((sport) => (
-        <Chip
-          key={sport}
-          role="radio"
-          label={t(`sports.${sport}`)}
-          icon={SPORT_DEFINITIONS[sport].icon}
-          isSelected={sport === value}
-          onPress={() => onChange(sport)}
-        />
-      ))}
-    </ScrollView>
+    <View className="-mx-4 -my-1 flex-row items-center">
+      <ScrollView
+        horizontal
+        role="radiogroup"
+        aria-label={label}
+        showsHorizontalScrollIndicator={false}
+        keyboardShouldPersistTaps="handled"
+        className="flex-1"
+        contentContainerClassName="gap-2 px-4"
+      >
+        {chips}
+      </ScrollView>
+      <View className="h-9 w-px bg-foreground-muted/25" />
+      <IconButton
+        icon="chevron-down"
+        color="foreground-muted"
+        label={t('common.allSports')}
+        onPress={() => setIsExpanded(true)}
+      />
+    </View>
   );
 }
 
@@ -46,7 +68,7 @@ export function MultipleSportsPicker({ value, onChange, label }: ControlProps<Sp
   }
 
   return (
-    <View role="group" aria-label={label} className="-my-1 flex-row flex-wrap gap-x-2">
+    <View role="group" aria-label={label} className={WRAPPED_ROW_CLASS_NAME}>
       {SPORTS.map((sport) => (
         <Chip
           key={sport}
