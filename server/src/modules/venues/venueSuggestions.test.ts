@@ -111,6 +111,15 @@ describe('a typed venue', () => {
     expect(await listNearbyNames({ ...BOLOGNA, sport: 'handball' })).toContain(venue.name);
   });
 
+  it('that two hosts entered is listed once', async () => {
+    for (const name of ['Campo Salesiani', 'campo salesiani']) {
+      const { creator, venue } = await createTypedVenue(name);
+      await createTestMatch(server, { host: creator, venueId: venue.id, visibility: 'public' });
+    }
+
+    expect(await listNearbyNames({ text: 'salesiani' })).toHaveLength(1);
+  });
+
   it.each([
     { kind: 'public', options: {}, isListed: true },
     { kind: 'draft', options: { isDraft: true }, isListed: false },

@@ -1,4 +1,5 @@
 import {
+  computeDistanceKm,
   type Coordinates,
   foldSearchText,
   NEARBY_VENUE_RADIUS_KM,
@@ -17,6 +18,7 @@ import { VENUE_COLUMNS } from './venueQueries';
 
 const MAX_RECENT_VENUES = 5;
 const MAX_NEARBY_VENUES = 30;
+const DUPLICATE_RADIUS_KM = 0.15;
 
 export async function suggestVenues(
   { database }: ServiceContext,
@@ -32,7 +34,20 @@ export async function suggestVenues(
   } else if (center) {
     candidates = await listNearbyVenues(database, { userId, center, sport });
   }
-  return { recent, nearby: candidates.filter((venue) => !recent.some(({ id }) => id === venue.id)) };
+  const nearby = candidates.filter(
+    (venue, index) =>
+      ![...recent, ...candidates.slice(0, index)].some((listed) => isSameVenue(listed, venue)),
+  );
+  return { recent, nearby };
+}
+
+/** Several hosts may each have typed in one venue. */
+function isSameVenue(first: Venue, second: Venue): boolean {
+  return (
+    computeDistanceKm(first, second) <= DUPLICATE_RADIUS_KM &&
+    foldSearchText(first.name) === foldSearchText(second.name) &&
+    foldSearchText(first.address ?? '') === foldSearchText(second.address ?? '')
+  );
 }
 
 function listRecentVenues(database: Database, userId: string, words: string[]): Promise<Venue[]> {
