@@ -32,7 +32,7 @@ export function PhoneShell({ children }: { children: ReactNode }): ReactNode {
     <ColorSchemeContext value={colorScheme}>
       {children}
       <SystemLayers />
-      <View aria-hidden style={styles.statusBar}>
+      <View id="status-bar" aria-hidden style={styles.statusBar}>
         <Text weight="semibold" style={{ flex: 1 }}>
           {formatTime(now, getPhoneTimeZone())}
         </Text>

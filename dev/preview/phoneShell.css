@@ -17,3 +17,8 @@ textarea {
 textarea {
   field-sizing: content;
 }
+
+/* expo-status-bar does nothing in a browser; on a phone, an overlay makes the status bar light. */
+body:has([aria-modal]) #status-bar * {
+  color: white !important;
+}

@@ -1,5 +1,4 @@
 import { Image } from 'expo-image';
-import { StatusBar } from 'expo-status-bar';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
@@ -27,7 +26,6 @@ export function DocumentPhotoViewer({
   return (
     <Overlay isOpen={isOpen} onClose={onClose} label={t('documents.photo')} placement="fullScreen">
       <View className="flex-1 justify-center bg-overlay">
-        <StatusBar style="light" />
         <DocumentPhoto imageKey={imageKey} />
         <View
           className="absolute inset-x-0 top-0 flex-row items-center gap-1 bg-overlay/60 pl-1.5 pr-4"

@@ -1,5 +1,4 @@
 import { useMutation } from '@tanstack/react-query';
-import { StatusBar } from 'expo-status-bar';
 import { type ReactNode, type RefObject, useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -44,7 +43,6 @@ function ViewerContent(props: ImageViewerProps): ReactNode {
 
   return (
     <View className="flex-1 bg-overlay">
-      <StatusBar style="light" />
       <ImagePages
         galleryRef={galleryRef}
         images={images}

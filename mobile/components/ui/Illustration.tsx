@@ -55,7 +55,9 @@ export function Illustration({ icon }: { icon?: IconName }): ReactNode {
             <Icon name={icon} size={26} color="primary-text" />
           </View>
         ) : (
-          <Mark size={32} />
+          <View className="rounded-full bg-background">
+            <Mark size={32} />
+          </View>
         )}
       </View>
     </View>

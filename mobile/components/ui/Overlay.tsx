@@ -1,5 +1,6 @@
 import { Portal, PortalProvider } from '@gorhom/portal';
 import { useIsFocused } from 'expo-router';
+import { StatusBar } from 'expo-status-bar';
 import { createContext, type ReactNode, useEffect, useEffectEvent, useId, useState } from 'react';
 import { Animated, BackHandler, Keyboard, Pressable, StyleSheet, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
@@ -75,6 +76,7 @@ function OverlayLayer({ label, placement, onClose, children }: OverlayProps): Re
 
   return (
     <View aria-hidden={!isTopmost} collapsable={false} className="absolute inset-0">
+      <StatusBar style="light" />
       <Animated.View style={[StyleSheet.absoluteFill, { opacity: progress }]}>
         <KeyboardAvoidingView
           behavior="padding"

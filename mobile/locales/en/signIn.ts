@@ -6,7 +6,7 @@ export const signIn = {
   sessionExpired: 'Sign in again to continue. What you typed is saved.',
   title: 'Sign in',
   checkEmail: 'Check your email',
-  codeSent: 'We sent a 6-digit code to {{email}}. It works for {{minutes}} minutes.',
+  codeSent: 'We sent a 6-digit code to\n{{email}}.\nIt works for {{minutes}} minutes.',
   codeDigit: 'Code digit',
   continue: 'Continue',
   resend: 'Send a new code',
