@@ -10,7 +10,6 @@ import {
 import type * as z from 'zod';
 
 import { describeError, describeValidationIssue } from '../locales/errorTexts';
-import type { RequestError } from '../services/requestError';
 import { useAdapters } from './useAdapters';
 import type { SubmittedForm } from './useApiMutation';
 

@@ -36,9 +36,9 @@ export function HomeContent({ home }: { home: Home }): ReactNode {
     <>
       {nextCard}
       {!nextCard && laterRows.length === 0 && <NoMatchCard />}
+      <JoinByCodeField />
       <HomePrompts home={home} />
       <PushOffer />
-      <JoinByCodeField />
       <ComingUpSection rows={laterRows} />
       <OwnTournamentsSection tournaments={home.tournaments} />
       <MyTeamsSection teams={home.teams} />
