@@ -5,7 +5,7 @@ import { createTestTournament } from '@cinque/dev/testing/factories/tournaments'
 import type { Page } from '@playwright/test';
 
 import { getText, pressButton } from '../support/actions';
-import { test } from '../support/fixtures';
+import { expect, test } from '../support/fixtures';
 import { captureScreen, captureWebPage, WEB_OUTPUT_DIRECTORY } from '../support/screenshots';
 
 function printPage(page: Page, name: string) {
@@ -40,6 +40,9 @@ test('public tournament page', async ({ server, page, openPhone }) => {
   await page.goto(`${server.url}/live/${tournament.id}`);
   await captureWebPage(page, 'running');
   await printPage(page, 'running');
+  await page.getByRole('combobox').selectOption({ label: tournament.teams[0].name });
+  await expect(page.locator('.fixture')).toHaveCount(3);
+  await captureWebPage(page, 'one-team', [390]);
   await page.context().setOffline(true);
   await getText(page, 'Reconnecting…').waitFor();
   await page.screenshot({ path: `${WEB_OUTPUT_DIRECTORY}/offline-1280.dark.png` });

@@ -1,3 +1,17 @@
+#team-filter {
+  width: min(100%, 23rem);
+  margin-bottom: 0.75rem;
+  padding-right: 2.5rem;
+  appearance: none;
+  /* Two triangles form the arrow. */
+  background:
+    linear-gradient(45deg, transparent 50%, currentcolor 50%) right 22px center / 6px 6px no-repeat,
+    linear-gradient(-45deg, transparent 50%, currentcolor 50%) right 16px center / 6px 6px no-repeat,
+    var(--surface);
+  font-size: 1rem;
+  text-align: left;
+  text-overflow: ellipsis;
+}
 .round h3 {
   display: flex;
   align-items: center;

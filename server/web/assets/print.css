@@ -21,6 +21,7 @@
   .toolbar,
   .app-link,
   .crest.vacant,
+  #team-filter,
   nav {
     display: none;
   }

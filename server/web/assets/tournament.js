@@ -16,11 +16,14 @@ async function refreshPage() {
     location.reload();
     return;
   }
+  if (!versionResponse.ok) {
+    throw new Error(`version request failed with status ${versionResponse.status}`);
+  }
   if ((await versionResponse.json()).version === main.dataset.version) {
     return;
   }
 
-  const pageResponse = await fetchWithTimeout(location.pathname);
+  const pageResponse = await fetchWithTimeout(location.href);
   if (!pageResponse.ok) {
     throw new Error(`page request failed with status ${pageResponse.status}`);
   }
@@ -46,7 +49,13 @@ async function pollForChanges() {
 
 setTimeout(pollForChanges, POLL_INTERVAL_MS);
 
-// The listener is on the document because each refresh replaces the button.
+// The listeners are on the document because each refresh replaces the controls.
+document.addEventListener('change', (event) => {
+  if (event.target.id === 'team-filter') {
+    location.replace(`?team=${event.target.value}#schedule`);
+  }
+});
+
 document.addEventListener('click', (event) => {
   if (event.target.id === 'print') {
     window.print();

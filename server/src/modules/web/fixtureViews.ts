@@ -4,6 +4,7 @@ import {
   getInitials,
   getLoserId,
   type Language,
+  listFixtureTeamIds,
   type TournamentDetail,
   type TournamentTeam,
 } from '@cinque/core';
@@ -56,7 +57,8 @@ export function buildTeamViews(teams: TournamentTeam[]): TeamViewsById {
   );
 }
 
-export function buildScheduleRounds(source: PageSource): ScheduleRound[] {
+/** Lists the fixtures of `teamId`, or all fixtures if it has none. */
+export function buildScheduleRounds(source: PageSource, teamId: string | null): ScheduleRound[] {
   const { tournament, fixtures, language } = source;
   const { timeZone } = tournament.venue;
   const { localeTag, pitch } = EVENT_TEXTS[language];
@@ -69,11 +71,13 @@ export function buildScheduleRounds(source: PageSource): ScheduleRound[] {
   });
   const timeFormat = new Intl.DateTimeFormat(localeTag, { timeStyle: 'short', timeZone });
   const hasSeveralGroups = new Set(fixtures.flatMap(({ groupLabel }) => groupLabel ?? [])).size > 1;
+  const teamFixtures = fixtures.filter((fixture) => listFixtureTeamIds(fixture).some((id) => id === teamId));
+  const listedFixtures = teamFixtures.length > 0 ? teamFixtures : fixtures;
 
   const rowsByTitle = new Map<string, ScheduleRound['rows']>(
-    fixtures.map((fixture) => [getRoundTitle(fixture, language), []]),
+    listedFixtures.map((fixture) => [getRoundTitle(fixture, language), []]),
   );
-  for (const fixture of [...fixtures].sort(compareKickOffs)) {
+  for (const fixture of [...listedFixtures].sort(compareKickOffs)) {
     const { status, startsAt, pitchNumber, groupLabel } = fixture;
     const isUpcoming = status === 'pending' && startsAt !== null;
     rowsByTitle.get(getRoundTitle(fixture, language))?.push({

@@ -1,4 +1,4 @@
-import { idParamsSchema, legalDocumentNameSchema } from '@cinque/core';
+import { idParamsSchema, idSchema, legalDocumentNameSchema } from '@cinque/core';
 import { Router } from 'express';
 
 import type { ServiceContext } from '../../context';
@@ -7,6 +7,9 @@ import { getLegalDocument } from '../serviceInfo/legalDocuments';
 import { buildInvitePage } from './invitePage';
 import { buildTournamentPage, getPageVersion } from './tournamentPage';
 import { servePage } from './webPage';
+
+/** A truncated link still opens the page, with every team. */
+const teamFilterSchema = idSchema.nullable().catch(null);
 
 export function createPagePublicRouter(context: ServiceContext): Router {
   const router = Router();
@@ -25,7 +28,11 @@ export function createPagePublicRouter(context: ServiceContext): Router {
   router.get(
     '/live/:id',
     servePage(context, (request, language) =>
-      buildTournamentPage(context, { tournamentId: idParamsSchema.parse(request.params).id, language }),
+      buildTournamentPage(context, {
+        tournamentId: idParamsSchema.parse(request.params).id,
+        teamId: teamFilterSchema.parse(request.query.team),
+        language,
+      }),
     ),
   );
 

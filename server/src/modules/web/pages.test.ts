@@ -116,6 +116,25 @@ describe('GET /live/:id', () => {
     expect((await server.api.get(`/live/${tournament.id}`)).data).toContain('Group winners');
   });
 
+  it('limits the schedule to the selected team', async () => {
+    const { tournament } = await createDrawnTournament(server, { namedTeamCount: 4 });
+
+    const { data } = await server.api.get(`/live/${tournament.id}?team=${tournament.teams[0].id}`);
+
+    expect(data.match(/class="fixture"/g)).toHaveLength(3);
+  });
+
+  it.each(['', '1234', '00000000-0000-4000-8000-000000000000'])(
+    'shows the whole schedule for the team %j',
+    async (teamId) => {
+      const { tournament } = await createDrawnTournament(server, { namedTeamCount: 4 });
+
+      const { data } = await server.api.get(`/live/${tournament.id}?team=${teamId}`);
+
+      expect(data.match(/class="fixture"/g)).toHaveLength(6);
+    },
+  );
+
   it('shows the byes and open slots of a bracket', async () => {
     const { tournament } = await createDrawnTournament(server, { format: 'knockout', namedTeamCount: 6 });
 

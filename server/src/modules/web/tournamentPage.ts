@@ -16,6 +16,13 @@ import {
 import { TOURNAMENT_TEXTS } from './tournamentTexts';
 import type { WebPage } from './webPage';
 
+interface TournamentPageRequest {
+  tournamentId: string;
+  /** Limits the schedule to this team's fixtures. */
+  teamId: string | null;
+  language: Language;
+}
+
 interface StandingRowView {
   team: TeamView | undefined;
   isQualifying: boolean;
@@ -44,7 +51,7 @@ export async function getPageVersion({ database }: ServiceContext, tournamentId:
 
 export async function buildTournamentPage(
   context: ServiceContext,
-  { tournamentId, language }: { tournamentId: string; language: Language },
+  { tournamentId, teamId, language }: TournamentPageRequest,
 ): Promise<WebPage> {
   // The version is read first, so a write between these reads makes the browser fetch the page again.
   const version = await getPageVersion(context, tournamentId);
@@ -88,13 +95,18 @@ export async function buildTournamentPage(
         rows: rows.map((row) => toStandingRowView(source, row)),
       })),
       bracketRounds: buildBracketRounds(source),
-      scheduleRounds: buildScheduleRounds(source),
+      teamOptions: teams
+        .map(({ id, name }) => ({ id, name, isSelected: id === teamId }))
+        .sort((first, second) => first.name.localeCompare(second.name, language)),
+      scheduleRounds: buildScheduleRounds(source, teamId),
     },
   };
 }
 
 function toStandingRowView({ teamViews, language }: PageSource, row: GroupStandingRow): StandingRowView {
-  const goalDifference = getGoalDifference(row).toLocaleString(language, { signDisplay: 'exceptZero' });
+  const goalDifference = getGoalDifference(row)
+    .toLocaleString(language, { signDisplay: 'exceptZero' })
+    .replace('-', '−');
   return {
     team: teamViews.get(row.teamId),
     isQualifying: row.qualification !== null,
