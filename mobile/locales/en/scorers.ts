@@ -1,6 +1,9 @@
 export const scorers = {
   title: 'Scorers',
   top: 'Top scorers',
+  leader: 'Top scorer',
+  goalUnit_one: 'goal',
+  goalUnit_other: 'goals',
   add: 'Add scorers',
   goalsOf: 'goals by {{name}}',
   assigned: '{{assignedCount}} of {{score}}',

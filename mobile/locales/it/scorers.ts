@@ -1,6 +1,9 @@
 export const scorers = {
   title: 'Marcatori',
   top: 'Migliori marcatori',
+  leader: 'Bomber',
+  goalUnit_one: 'gol',
+  goalUnit_other: 'gol',
   add: 'Aggiungi i marcatori',
   goalsOf: 'gol di {{name}}',
   assigned: '{{assignedCount}} su {{score}}',

@@ -2,6 +2,7 @@ import type { TournamentDetail } from '@cinque/core';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { LeadingScorerCard } from '../../../../components/scorers/LeadingScorerCard';
 import { TopScorerList } from '../../../../components/scorers/TopScorers';
 import { TournamentScreenFrame } from '../../../../components/tournaments/TournamentScreenFrame';
 import { EmptyState } from '../../../../components/ui/EmptyState';
@@ -28,6 +29,7 @@ function TopScorersContent({ tournament }: { tournament: TournamentDetail }): Re
     <QueryState query={query} skeleton={<Skeleton rowCount={8} />}>
       {(scorers) => (
         <ScrollBody onRefresh={query.refetch}>
+          <LeadingScorerCard scorers={scorers} />
           {scorers.length === 0 ? (
             <EmptyState
               icon="football-outline"
