@@ -141,7 +141,7 @@ test('managing the match', async ({ server, openPhone }) => {
   const { page } = await openPhone({ user: host, path: `/matches/${match.id}` });
 
   await captureOverlay(page, 'More actions', 'Manage match', 'host-menu');
-  await pressButton(page, 'Edit match');
+  await captureOverlay(page, 'Edit match', 'Edit match', 'edit-weekly');
   await getField(page, 'Players').fill('6');
   await pressButton(page, 'Save');
   await expect(getText(page, /^8 players are already in/)).toBeVisible();
@@ -156,6 +156,10 @@ test('managing the match', async ({ server, openPhone }) => {
 
   await pressButton(page, 'More actions');
   await captureOverlay(page, 'Pitch cost', 'Pitch cost', 'cost');
+  await getField(page, 'Total').fill('$70');
+  await pressButton(page, 'Save');
+  await captureScreen(page, 'matches/cost-invalid');
+  await getField(page, 'Total').fill('70 euro');
   await pressButton(page, 'Save');
 
   await pressButton(page, 'More actions');
@@ -227,10 +231,17 @@ test('final score', async ({ server, openPhone }) => {
     repeatsWeekly: false,
     participantCount: 10,
   });
+  await host.api.put(`/matches/${match.id}/payments/${match.participants[1].id}`, { hasPaid: true });
+  await host.api.put(`/matches/${match.id}/cost`, { costCents: 8500 });
   server.clock.setTime(getMatchEnd(match));
   const { page } = await openPhone({ user: host, path: `/matches/${match.id}`, time: server.clock.now() });
   await expect(getText(page, 'No score yet')).toBeVisible();
   await captureScreen(page, 'matches/detail-ended');
+
+  await pressButton(page, 'Who paid');
+  await expect(getText(page, 'Paid €7, owes €1.50')).toBeVisible();
+  await captureScreen(page, 'matches/payments-remainder');
+  await pressButton(page, 'Close');
 
   await pressButton(page, 'Enter final score');
   await getField(page, 'Whites').fill('6');

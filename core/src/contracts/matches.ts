@@ -39,6 +39,12 @@ export const matchSettingsSchema = z.object({
 });
 export type MatchSettings = z.infer<typeof matchSettingsSchema>;
 
+export const editMatchSchema = matchSettingsSchema.extend({
+  /** In a weekly series, the following matches keep the usual settings. */
+  isOneOff: z.boolean().optional(),
+});
+export type EditMatchRequest = z.infer<typeof editMatchSchema>;
+
 const costCentsSchema = z.int().min(1).max(MAX_COST_CENTS).nullable();
 
 /** Parses a typed price into cents. Empty text and zero mean that the match has no cost. */
@@ -97,7 +103,8 @@ export const paymentSchema = z.object({ hasPaid: z.boolean() });
 
 /** Only the host reads it. */
 export interface MatchPayments {
-  paidParticipantIds: string[];
+  /** By participant id. A payment keeps its amount when the shares change afterwards. */
+  paidCentsById: Record<string, number>;
 }
 
 export type MatchStatus = 'open' | 'full' | 'finished' | 'cancelled';

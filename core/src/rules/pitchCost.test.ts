@@ -2,7 +2,7 @@ import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 
 import { costTextSchema } from '../contracts/matches';
-import { getCostShare, parseEuroAmount } from './pitchCost';
+import { getCostShare, isSharePaid, parseEuroAmount } from './pitchCost';
 
 describe('parseEuroAmount', () => {
   it.each([
@@ -50,6 +50,16 @@ describe('costTextSchema', () => {
     ['70,000', 'COST_TOO_HIGH'],
   ])('rejects %j with %s', (input, errorCode) => {
     expect(costTextSchema.safeParse(input).error.issues).toMatchObject([{ params: { errorCode } }]);
+  });
+});
+
+describe('isSharePaid', () => {
+  it('accepts a payment that lacks only the odd cent', () => {
+    expect(isSharePaid(5000, 3, 1666)).toBe(true);
+  });
+
+  it('rejects a share of ten payers when eight remain', () => {
+    expect(isSharePaid(7000, 8, 700)).toBe(false);
   });
 });
 

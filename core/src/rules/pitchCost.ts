@@ -21,6 +21,11 @@ export function getCostShare(totalCents: number, payerCount: number, payerIndex:
   return Math.floor(totalCents / payerCount) + (payerIndex < totalCents % payerCount ? 1 : 0);
 }
 
+/** True if `paidCents` covers the lowest share, so an odd cent that moves to another payer reopens no payment. */
+export function isSharePaid(totalCents: number, payerCount: number, paidCents: number): boolean {
+  return paidCents >= getCostShare(totalCents, payerCount, payerCount - 1);
+}
+
 /** The cost is split as if the match were full until kick-off, and among its participants from then on. */
 export function getPayerCount(match: MatchDetail, now: Date): number {
   return getMatchPhase(match, now) === 'upcoming' ? match.capacity : Math.max(1, match.participants.length);

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useEditMatch } from '../../hooks/matches/useMatchMutations';
@@ -7,14 +7,15 @@ import { matchFormSchema, showMatchRefusal, toMatchFormValues, toMatchSettings }
 import type { MatchSheetProps } from '../matches/matchProps';
 import { Button } from '../ui/Button';
 import { DraftNotice } from '../ui/DraftNotice';
+import { type ControlProps, Field } from '../ui/Field';
+import { SegmentedControl } from '../ui/SegmentedControl';
 import { Sheet, SheetBody, SheetFooter } from '../ui/Sheet';
 import { MatchFields, MatchTitleField } from './MatchFields';
 
 export function EditMatchSheet(props: MatchSheetProps): ReactNode {
   const { t } = useTranslation();
-  const subtitle = props.match.repeatsWeekly ? t('matchForm.editWeeklyHint') : t('matchForm.editHint');
   return (
-    <Sheet {...props} title={t('matchForm.editTitle')} subtitle={subtitle}>
+    <Sheet {...props} title={t('matchForm.editTitle')} subtitle={t('matchForm.editHint')}>
       <EditMatchForm {...props} />
     </Sheet>
   );
@@ -23,6 +24,7 @@ export function EditMatchSheet(props: MatchSheetProps): ReactNode {
 function EditMatchForm({ match, onClose }: MatchSheetProps): ReactNode {
   const { t } = useTranslation();
   const editMatch = useEditMatch(match.id);
+  const [isOneOff, setIsOneOff] = useState(true);
   const form = useDraftForm({
     draftKey: `edit-match:${match.id}`,
     schema: matchFormSchema,
@@ -31,11 +33,14 @@ function EditMatchForm({ match, onClose }: MatchSheetProps): ReactNode {
 
   function submitChanges(): void {
     form.submitForm((values) =>
-      editMatch.mutate(toMatchSettings(values), {
-        form,
-        onSuccess: onClose,
-        onRefusal: (error) => showMatchRefusal(form, error),
-      }),
+      editMatch.mutate(
+        { ...toMatchSettings(values), isOneOff },
+        {
+          form,
+          onSuccess: onClose,
+          onRefusal: (error) => showMatchRefusal(form, error),
+        },
+      ),
     );
   }
 
@@ -43,6 +48,7 @@ function EditMatchForm({ match, onClose }: MatchSheetProps): ReactNode {
     <>
       <SheetBody>
         <DraftNotice form={form} />
+        {match.repeatsWeekly && <ScopeField value={isOneOff} onChange={setIsOneOff} />}
         <MatchTitleField control={form.control} />
         <MatchFields control={form.control} />
       </SheetBody>
@@ -50,5 +56,21 @@ function EditMatchForm({ match, onClose }: MatchSheetProps): ReactNode {
         <Button label={t('common.save')} isLoading={editMatch.isPending} onPress={submitChanges} />
       </SheetFooter>
     </>
+  );
+}
+
+/** `value` is true for an edit of this week's match only. */
+function ScopeField(props: Pick<ControlProps<boolean>, 'value' | 'onChange'>): ReactNode {
+  const { t } = useTranslation();
+  const label = t('matchSeries.scope');
+  const options = [
+    { value: true, label: t('matchSeries.oneOff') },
+    { value: false, label: t('matchSeries.everyWeek') },
+  ];
+
+  return (
+    <Field label={label} hint={t(props.value ? 'matchSeries.oneOffHint' : 'matchSeries.everyWeekHint')}>
+      <SegmentedControl {...props} label={label} options={options} />
+    </Field>
   );
 }

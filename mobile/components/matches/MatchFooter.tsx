@@ -91,8 +91,9 @@ function PastMatchFooter({ match }: MatchProps): ReactNode {
   const { now, phase, isMember, waitlistPosition } = useMatchViewer(match);
   const { finishedAt } = match;
   const hasPlayed = findUserParticipant(match, userId)?.isNoShow === false;
-  const canOpenNextMatch =
-    match.nextMatchId !== null && (isMember || waitlistPosition !== null || match.visibility === 'public');
+  const invitation = useOwnInvitation(match);
+  const isInSeries = isMember || waitlistPosition !== null || invitation !== undefined;
+  const canOpenNextMatch = match.nextMatchId !== null && (isInSeries || match.visibility === 'public');
 
   if (hasPlayed && finishedAt !== null && isRatingOpen(finishedAt, now)) {
     return (

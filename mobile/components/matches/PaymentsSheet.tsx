@@ -1,4 +1,4 @@
-import { getCostShare, type MatchParticipant } from '@cinque/core';
+import { getCostShare, isSharePaid, type MatchParticipant, type MatchPayments } from '@cinque/core';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -22,6 +22,7 @@ interface PaymentsSheetProps extends MatchSheetProps {
 interface Payment {
   participant: MatchParticipant;
   shareCents: number;
+  paidCents: number;
   hasPaid: boolean;
 }
 
@@ -33,7 +34,7 @@ export function PaymentsSheet(props: PaymentsSheetProps): ReactNode {
   return (
     <Sheet {...props} title={t('matchCost.payments')} subtitle={t('matchCost.paymentsHint')}>
       <QueryState query={paymentsQuery} skeleton={<Skeleton rowCount={4} />}>
-        {({ paidParticipantIds }) => <PaymentList {...props} paidParticipantIds={paidParticipantIds} />}
+        {(payments) => <PaymentList {...props} {...payments} />}
       </QueryState>
     </Sheet>
   );
@@ -43,17 +44,21 @@ function PaymentList({
   match,
   costCents,
   payerCount,
-  paidParticipantIds,
-}: PaymentsSheetProps & { paidParticipantIds: string[] }): ReactNode {
+  paidCentsById,
+}: PaymentsSheetProps & MatchPayments): ReactNode {
   const { t } = useTranslation();
-  const payments = match.participants.map((participant, index) => ({
-    participant,
-    shareCents: getCostShare(costCents, payerCount, index),
-    hasPaid: paidParticipantIds.includes(participant.id),
-  }));
+  const payments = match.participants.map((participant, index) => {
+    const paidCents = paidCentsById[participant.id] ?? 0;
+    return {
+      participant,
+      shareCents: getCostShare(costCents, payerCount, index),
+      paidCents,
+      hasPaid: isSharePaid(costCents, payerCount, paidCents),
+    };
+  });
   const completedPayments = payments.filter(({ hasPaid }) => hasPaid);
   const summary = t('matchCost.collected', {
-    collected: formatEuros(completedPayments.reduce((sum, { shareCents }) => sum + shareCents, 0)),
+    collected: formatEuros(payments.reduce((sum, { paidCents }) => sum + paidCents, 0)),
     total: formatEuros(costCents),
   });
 
@@ -74,12 +79,25 @@ function PaymentList({
   );
 }
 
-function PaymentRow({ matchId, participant, shareCents, hasPaid }: Payment & { matchId: string }): ReactNode {
+function PaymentRow({
+  matchId,
+  participant,
+  shareCents,
+  paidCents,
+  hasPaid,
+}: Payment & { matchId: string }): ReactNode {
+  const { t } = useTranslation();
   const setPayment = useSetPayment(matchId, participant.id);
+  const remainder = t('matchCost.remainder', {
+    paid: formatEuros(paidCents),
+    owed: formatEuros(shareCents - paidCents),
+  });
+
   return (
     <ParticipantCheckRow
       participant={participant}
-      detail={formatEuros(shareCents)}
+      subtitle={paidCents > 0 && !hasPaid ? remainder : undefined}
+      detail={formatEuros(hasPaid ? paidCents : shareCents)}
       isChecked={hasPaid}
       isLoading={setPayment.isPending}
       onPress={() => setPayment.mutate(!hasPaid)}

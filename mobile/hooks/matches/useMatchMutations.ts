@@ -1,10 +1,10 @@
 import type {
   AddGuestRequest,
   CreateMatchRequest,
+  EditMatchRequest,
   JoinMatchRequest,
   MatchDetail,
   MatchScoreRequest,
-  MatchSettings,
   SideAssignment,
 } from '@cinque/core';
 
@@ -20,8 +20,8 @@ export function useCreateMatch(): MatchMutation<CreateMatchRequest> {
   return useMatchMutation((api, request) => api.post('/matches', request));
 }
 
-export function useEditMatch(matchId: string): MatchMutation<MatchSettings> {
-  return useMatchMutation((api, settings) => api.put(`/matches/${matchId}`, settings));
+export function useEditMatch(matchId: string): MatchMutation<EditMatchRequest> {
+  return useMatchMutation((api, request) => api.put(`/matches/${matchId}`, request));
 }
 
 export function useJoinMatch(matchId: string): MatchMutation<JoinMatchRequest> {

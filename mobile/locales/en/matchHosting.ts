@@ -3,7 +3,6 @@ export const matchForm = {
   create: 'Create match',
   editTitle: 'Edit match',
   editHint: 'Everyone is told about a new time or pitch.',
-  editWeeklyHint: 'Changes carry over to the following weeks.',
   playAgainNote: 'Everyone from last time gets an invite.',
   sport: 'Sport',
   date: 'Date',
@@ -93,6 +92,11 @@ export const matchSeries = {
   stopDone: 'This match no longer repeats',
   repeats: 'Repeats every week',
   repeatsHint: 'The link always opens the next match',
+  scope: 'Apply to',
+  oneOff: 'This match',
+  oneOffHint: 'The next match goes back to the usual settings.',
+  everyWeek: 'Every week',
+  everyWeekHint: 'The next matches use everything below.',
   skippedNotice: 'The host skipped this week. The game is back next week.',
   openNext: 'Go to the next match',
 };
@@ -108,6 +112,7 @@ export const matchCost = {
   split_other: '{{amount}} split {{count}} ways',
   payments: 'Who paid',
   paymentsHint: 'Only you see these ticks.',
+  remainder: 'Paid {{paid}}, owes {{owed}}',
   collected: '{{collected}} of {{total}} collected',
 };
 

@@ -22,7 +22,7 @@ export const invitations = {
   in: 'Ci sono',
   joinWaitlist: 'Lista d’attesa',
   out: 'Non ci sono',
-  answeredIn: 'Sei in lista',
+  answeredIn: 'Presenza confermata',
   answeredWaiting: 'La partita è al completo. Sei al numero {{position}} della lista d’attesa.',
   answeredOut: 'Hai detto che non ci sei.',
   stopInviting: 'Non invitarmi più',

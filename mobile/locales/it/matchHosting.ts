@@ -3,7 +3,6 @@ export const matchForm = {
   create: 'Crea partita',
   editTitle: 'Modifica partita',
   editHint: 'Se cambi orario o campo avvisiamo tutti.',
-  editWeeklyHint: 'Le modifiche valgono anche per le prossime settimane.',
   playAgainNote: "Chi c'era l'ultima volta riceve un invito.",
   sport: 'Sport',
   date: 'Data',
@@ -93,6 +92,11 @@ export const matchSeries = {
   stopDone: 'La partita non si ripete più',
   repeats: 'Si ripete ogni settimana',
   repeatsHint: 'Il link apre sempre la prossima partita',
+  scope: 'Vale per',
+  oneOff: 'Questa partita',
+  oneOffHint: 'Dalla prossima partita torna tutto come al solito.',
+  everyWeek: 'Ogni settimana',
+  everyWeekHint: 'Le prossime partite usano tutti i dati qui sotto.',
   skippedNotice: 'Questa settimana si salta. Si torna in campo la prossima.',
   openNext: 'Vai alla prossima partita',
 };
@@ -108,6 +112,7 @@ export const matchCost = {
   split_other: '{{amount}} divisi in {{count}}',
   payments: 'Quote',
   paymentsHint: 'Solo tu vedi chi ha pagato.',
+  remainder: 'Ha dato {{paid}}, deve {{owed}}',
   collected: 'Raccolti {{collected}} su {{total}}',
 };
 

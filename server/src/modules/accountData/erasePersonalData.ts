@@ -52,6 +52,7 @@ export async function erasePersonalData(
       DELETE FROM venues
       WHERE creator_id = ${userId}
         AND NOT EXISTS (SELECT FROM matches WHERE venue_id = venues.id)
+        AND NOT EXISTS (SELECT FROM matches WHERE repeats_weekly AND usual_settings ->> 'venueId' = venues.id::text)
         AND NOT EXISTS (SELECT FROM tournaments WHERE venue_id = venues.id)
     `,
   ]);

@@ -26,7 +26,7 @@ describe('GET /me/export', () => {
   });
 
   it('holds payments', () => {
-    expect(historyResponse.data.matches[0]).toMatchObject({ id: history.pastMatch.id, hasPaid: true });
+    expect(historyResponse.data.matches[0]).toMatchObject({ id: history.pastMatch.id, paidCents: 3000 });
   });
 
   it('holds a weekly series with its guests', () => {

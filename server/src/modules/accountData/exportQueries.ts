@@ -78,12 +78,13 @@ function buildMatchQueries(userId: string): QueriesBySection {
   `;
   return {
     matches: sql`
-      SELECT ${matchColumns}, side, is_no_show, has_paid, joined_at
+      SELECT ${matchColumns}, side, is_no_show, paid_cents, joined_at
       FROM match_participants JOIN matches ON matches.id = match_id
       WHERE user_id = ${userId} ORDER BY starts_at
     `,
     hostedMatches: sql`
-      SELECT ${matchColumns}, capacity, level, visibility, cost_cents, repeats_weekly, next_match_id, created_at,
+      SELECT ${matchColumns}, capacity, level, visibility, cost_cents, repeats_weekly, usual_settings,
+        next_match_id, created_at,
         ARRAY(
           SELECT guest_name FROM match_participants WHERE match_id = matches.id AND guest_name IS NOT NULL
         ) AS guest_names

@@ -4,6 +4,7 @@ import { ApiError } from '../../apiError';
 import type { ServiceContext } from '../../context';
 import type { TransactionContext } from '../../database/transaction';
 import { postSystemMessage } from '../chat/postSystemMessage';
+import { insertInvitations } from '../invitations/invitationQueries';
 import { declineInvitation, deleteInvitation } from '../invitations/matchInvitations';
 import { deleteRedemption } from '../invites/inviteQueries';
 import { notifyUsers } from '../notifications/notifyUsers';
@@ -18,9 +19,19 @@ import { deleteParticipant, deleteWaitlistEntry } from './participantQueries';
  * A host who steps out remains the host.
  */
 export function leaveMatch(context: ServiceContext, action: MatchAction): Promise<MatchDetail> {
-  return writeMatch(context, action, (transaction, match) =>
-    leaveLockedMatch(transaction, match, action.userId),
-  );
+  return writeMatch(context, action, async (transaction, match) => {
+    // A user who came by code has no invitation. Without one, missing a week would drop them from the series.
+    if (match.repeatsWeekly && match.visibility === 'private' && isPlayingOrWaiting(match, action.userId)) {
+      await insertInvitations(transaction.database, {
+        targetType: 'match',
+        targetId: match.id,
+        inviterId: match.host.id,
+        userIds: [action.userId],
+        createdAt: context.clock.now(),
+      });
+    }
+    return leaveLockedMatch(transaction, match, action.userId);
+  });
 }
 
 /** The caller holds the row lock of `match` and has checked access. */
@@ -31,12 +42,12 @@ export async function leaveLockedMatch(
 ): Promise<MatchDetail> {
   const matchId = match.id;
   const action = { userId, matchId };
-  const participant = findUserParticipant(match, userId);
-  if (participant === undefined && getWaitlistPosition(match, userId) === null) {
+  if (!isPlayingOrWaiting(match, userId)) {
     const wasUnanswered = await declineInvitation(transaction.database, action);
     return wasUnanswered ? publishMatchUpdate(transaction, matchId) : match;
   }
 
+  const participant = findUserParticipant(match, userId);
   if (participant === undefined) {
     await deleteWaitlistEntry(transaction.database, action);
   } else {
@@ -108,6 +119,10 @@ async function completeRemoval(
   await deleteInvitation(transaction.database, { targetId: match.id, userId });
   await notifyUsers(transaction, { type: 'match_removed', match, userIds: [userId], actorId: match.host.id });
   return publishMatchDeparture(transaction, { matchId: match.id, userId });
+}
+
+function isPlayingOrWaiting(match: MatchDetail, userId: string): boolean {
+  return findUserParticipant(match, userId) !== undefined || getWaitlistPosition(match, userId) !== null;
 }
 
 function assertMatchNotStarted(match: MatchDetail, now: Date): void {

@@ -33,8 +33,28 @@ describe('PUT /matches/:id/payments/:participantId', () => {
     await host.api.put(`/matches/${match.id}/payments/${first.id}`, { hasPaid: false });
 
     expect((await host.api.get(`/matches/${match.id}/payments`)).data).toEqual({
-      paidParticipantIds: [second.id],
+      paidCentsById: { [second.id]: 700 },
     });
+  });
+
+  it('keeps the paid amount when the shares rise at kick-off', async () => {
+    const { match, host } = await createTestMatch(server, { costCents: 7000, participantCount: 2 });
+    const [{ id }] = match.participants;
+    await host.api.put(`/matches/${match.id}/payments/${id}`, { hasPaid: true });
+
+    server.clock.setTime(match.startsAt);
+
+    expect((await host.api.get(`/matches/${match.id}/payments`)).data.paidCentsById).toEqual({ [id]: 700 });
+  });
+
+  it('records the share among the participants from kick-off', async () => {
+    const { match, host } = await createTestMatch(server, { costCents: 7000, participantCount: 2 });
+    const [{ id }] = match.participants;
+    server.clock.setTime(match.startsAt);
+
+    const response = await host.api.put(`/matches/${match.id}/payments/${id}`, { hasPaid: true });
+
+    expect(response.data.paidCentsById).toEqual({ [id]: 3500 });
   });
 
   it('changes nothing that players can read', async () => {

@@ -1,10 +1,10 @@
 import {
   createMatchSchema,
+  editMatchSchema,
   idParamsSchema,
   matchCostSchema,
   matchListQuerySchema,
   matchScoreSchema,
-  matchSettingsSchema,
   matchUserSchema,
   weeklyRepeatSchema,
 } from '@cinque/core';
@@ -39,8 +39,8 @@ export function createMatchRouter(context: ServiceContext): Router {
   });
 
   router.put('/matches/:id', async (request, response) => {
-    const settings = matchSettingsSchema.parse(request.body);
-    response.json(await editMatch(context, { ...parseMatchAction(request, response), settings }));
+    const { isOneOff, ...settings } = editMatchSchema.parse(request.body);
+    response.json(await editMatch(context, { ...parseMatchAction(request, response), settings, isOneOff }));
   });
 
   router.put('/matches/:id/host', async (request, response) => {

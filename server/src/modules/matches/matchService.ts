@@ -22,6 +22,7 @@ import { getMatchDetail, publishMatchReset, publishMatchUpdate } from './matchDe
 import { insertMatch, updateMatchRow } from './matchQueries';
 import { writeMatchAsHost } from './matchWrite';
 import { insertParticipant } from './participantQueries';
+import { getSeriesSettings } from './weeklySeries';
 
 export async function getMatch(context: ServiceContext, input: MatchAction): Promise<MatchDetail> {
   await assertCanViewMatch(context.database, input);
@@ -66,7 +67,7 @@ export function createMatch(
 
 export function editMatch(
   context: ServiceContext,
-  input: MatchAction & { settings: MatchSettings },
+  input: MatchAction & { settings: MatchSettings; isOneOff?: boolean },
 ): Promise<MatchDetail> {
   const { matchId, settings } = input;
   const startsAt = new Date(settings.startsAt);
@@ -80,7 +81,9 @@ export function editMatch(
     assertCapacityFits(settings.capacity, match.participants.length);
     await getVenue(transaction, settings.venueId);
 
-    await updateMatchRow(transaction.database, matchId, { ...settings, startsAt });
+    const usualSettings =
+      input.isOneOff && match.repeatsWeekly ? await getSeriesSettings(transaction.database, matchId) : null;
+    await updateMatchRow(transaction.database, matchId, { ...settings, startsAt, usualSettings });
     await promoteFromWaitlist(transaction, matchId);
     const editedMatch =
       match.visibility === 'public' && settings.visibility === 'private'

@@ -1,4 +1,4 @@
-import type { Level, MatchSide, MatchStatus, Sport, Visibility } from '@cinque/core';
+import type { Level, MatchSettings, MatchSide, MatchStatus, Sport, Visibility } from '@cinque/core';
 import type { Generated, GeneratedAlways } from 'kysely';
 
 export interface MatchTables {
@@ -16,6 +16,8 @@ export interface MatchTables {
     costCents: number | null;
     /** True only for the latest match of a weekly series. */
     repeatsWeekly: Generated<boolean>;
+    /** The settings of the series, while this match departs from them for one week. */
+    usualSettings: MatchSettings | null;
     /** The match that followed this one in its weekly series. */
     nextMatchId: string | null;
     inviteCode: string;
@@ -36,7 +38,7 @@ export interface MatchTables {
     guestName: string | null;
     side: Generated<MatchSide>;
     isNoShow: Generated<boolean>;
-    hasPaid: Generated<boolean>;
+    paidCents: Generated<number>;
     joinSequence: GeneratedAlways<number>;
     joinedAt: Date;
   };

@@ -1,3 +1,4 @@
+import type { MatchPayments } from '@cinque/core';
 import type { Insertable, Updateable } from 'kysely';
 
 import type { Database } from '../../database/database';
@@ -25,15 +26,14 @@ export async function deleteParticipant(database: Database, participantId: strin
   await database.deleteFrom('matchParticipants').where('id', '=', participantId).execute();
 }
 
-export async function listPaidParticipantIds(database: Database, matchId: string): Promise<string[]> {
+export async function loadPayments(database: Database, matchId: string): Promise<MatchPayments> {
   const rows = await database
     .selectFrom('matchParticipants')
-    .select('id')
+    .select(['id', 'paidCents'])
     .where('matchId', '=', matchId)
-    .where('hasPaid', '=', true)
-    .orderBy('joinSequence')
+    .where('paidCents', '>', 0)
     .execute();
-  return rows.map((row) => row.id);
+  return { paidCentsById: Object.fromEntries(rows.map(({ id, paidCents }) => [id, paidCents])) };
 }
 
 export async function insertWaitlistEntry(

@@ -2,11 +2,13 @@ import { getMatchEnd } from '@cinque/core';
 import { createTestMatch, finishTestMatch, reloadMatch } from '@cinque/dev/testing/factories/matches';
 import { createTestInvitations } from '@cinque/dev/testing/factories/notifications';
 import { createTestUser } from '@cinque/dev/testing/factories/users';
+import { buildVenueRequest, createTestVenue } from '@cinque/dev/testing/factories/venues';
 import { setUpTestServer } from '@cinque/dev/testing/setUpTestServer';
 import { addDays } from 'date-fns/addDays';
 import { addMinutes } from 'date-fns/addMinutes';
 import { describe, expect, it } from 'vitest';
 
+import { runModerationCommand } from '../safety/moderation';
 import { continueDueSeries } from './weeklySeries';
 
 const server = await setUpTestServer();
@@ -99,6 +101,30 @@ describe('continueDueSeries', () => {
     }
   });
 
+  it.each([
+    { visibility: 'private', expectedCount: 1 },
+    { visibility: 'public', expectedCount: 0 },
+  ])(
+    'sends $expectedCount invitations to a player who left a $visibility series',
+    async ({ visibility, expectedCount }) => {
+      const { match, players } = await createSeries({ visibility, participantCount: 2 });
+      await players[0].api.delete(`/matches/${match.id}/participants/me`);
+
+      await runJobAt(getMatchEnd(match));
+
+      expect((await players[0].api.get('/home')).data.invitedMatches).toHaveLength(expectedCount);
+    },
+  );
+
+  it('pauses the series of a suspended host', async () => {
+    const { match, host } = await createSeries();
+    await runModerationCommand(server.context, ['suspend', host.id]);
+
+    await runJobAt(getMatchEnd(match));
+
+    expect((await reloadMatch(server, match)).nextMatchId).toBeNull();
+  });
+
   it('gives a spot only to the host', async () => {
     const { match, host } = await createSeries({ participantCount: 2 });
 
@@ -114,6 +140,62 @@ describe('continueDueSeries', () => {
     await runJobAt(getMatchEnd(match));
 
     expect((await getNextMatch(match)).participants).toEqual([]);
+  });
+});
+
+describe('an edit of a weekly match', () => {
+  const WEDNESDAY_START = '2026-10-21T18:00:00.000Z';
+
+  function editMatch({ match, host }, changes) {
+    return host.api.put(`/matches/${match.id}`, { ...match, venueId: match.venue.id, ...changes });
+  }
+
+  it('carries over to the next match', async () => {
+    const series = await createSeries();
+    await editMatch(series, { startsAt: WEDNESDAY_START, capacity: 12 });
+
+    await runJobAt(getMatchEnd(series.match));
+
+    expect(await getNextMatch(series.match)).toMatchObject({
+      startsAt: '2026-10-28T19:00:00.000Z',
+      capacity: 12,
+    });
+  });
+
+  it('leaves the next match as usual after several one-off edits', async () => {
+    const series = await createSeries();
+    const { id: venueId } = await createTestVenue(server);
+    await editMatch(series, { startsAt: WEDNESDAY_START, isOneOff: true });
+    await editMatch(series, { startsAt: WEDNESDAY_START, venueId, capacity: 12, isOneOff: true });
+
+    await runJobAt(addMinutes(WEDNESDAY_START, 60));
+
+    expect(await getNextMatch(series.match)).toMatchObject({
+      startsAt: SECOND_START,
+      venue: series.match.venue,
+      capacity: 10,
+    });
+  });
+
+  it('continues after a match that was postponed by a week and then skipped', async () => {
+    const series = await createSeries();
+    await editMatch(series, { startsAt: SECOND_START, isOneOff: true });
+
+    await series.host.api.post(`/matches/${series.match.id}/skip`);
+
+    expect(await listUpcomingStarts(series.host)).toEqual(['2026-11-05T20:00:00.000Z']);
+  });
+
+  it('keeps the usual venue when its creator deletes their account', async () => {
+    const creator = await createTestUser(server);
+    const venueId = (await creator.api.post('/venues', buildVenueRequest())).data.id;
+    const series = await createSeries({ venueId });
+    await editMatch(series, { venueId: (await createTestVenue(server)).id, isOneOff: true });
+    await creator.api.delete('/me');
+
+    await runJobAt(getMatchEnd(series.match));
+
+    expect((await getNextMatch(series.match)).venue.id).toBe(venueId);
   });
 });
 
