@@ -37,6 +37,21 @@ describe('enablePreparedStatements', () => {
     expect(rows).toHaveLength(1);
   });
 
+  it('discards a connection whose statement a new column invalidated', async () => {
+    const { database } = server.context;
+    const query = sql`SELECT * FROM widened_table LIMIT ${1}`;
+    await database.connection().execute(async (connection) => {
+      await sql`CREATE TABLE widened_table AS SELECT 1 AS first`.execute(connection);
+      await query.execute(connection);
+      await sql`ALTER TABLE widened_table ADD second integer DEFAULT 2`.execute(connection);
+      await expect(query.execute(connection)).rejects.toMatchObject({ code: '0A000' });
+    });
+
+    const { rows } = await query.execute(database);
+
+    expect(rows).toEqual([{ first: 1, second: 2 }]);
+  });
+
   it('does not prepare a statement with a long list of values', async () => {
     const values = Array.from({ length: MAX_PREPARED_PARAMETER_COUNT + 1 }, (_, index) => index);
 

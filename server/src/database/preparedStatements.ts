@@ -1,10 +1,13 @@
 import { createHash } from 'node:crypto';
 
 import type { PostgresCursor, PostgresPool, PostgresPoolClient, PostgresQueryResult } from 'kysely';
-import type pg from 'pg';
+import pg from 'pg';
 
 /** A list of values yields a different statement for each length. This bounds how many a connection keeps. */
 export const MAX_PREPARED_PARAMETER_COUNT = 100;
+
+/** The SQLSTATE of a prepared statement whose result columns were changed by a migration. */
+const FEATURE_NOT_SUPPORTED = '0A000';
 
 /** Wraps `pool` so that each connection parses a parameterized statement once, and can reuse its plan. */
 export function enablePreparedStatements(pool: pg.Pool): PostgresPool {
@@ -12,6 +15,8 @@ export function enablePreparedStatements(pool: pg.Pool): PostgresPool {
 }
 
 function wrapClient(client: pg.PoolClient): PostgresPoolClient {
+  let hasStaleStatement = false;
+
   function runQuery<Row>(text: string, values: readonly unknown[]): Promise<PostgresQueryResult<Row>>;
   function runQuery<Row>(cursor: PostgresCursor<Row>): never;
   function runQuery(
@@ -24,8 +29,11 @@ function wrapClient(client: pg.PoolClient): PostgresPoolClient {
     const isPrepared = values.length > 0 && values.length <= MAX_PREPARED_PARAMETER_COUNT;
     // pg prepares a statement if it has a name.
     const name = isPrepared ? createHash('sha256').update(text).digest('base64url') : undefined;
-    return client.query({ name, text, values: [...values] });
+    return client.query({ name, text, values: [...values] }).catch((error: unknown) => {
+      hasStaleStatement ||= error instanceof pg.DatabaseError && error.code === FEATURE_NOT_SUPPORTED;
+      throw error;
+    });
   }
 
-  return { query: runQuery, release: (shouldDestroy) => client.release(shouldDestroy) };
+  return { query: runQuery, release: (shouldDestroy) => client.release(hasStaleStatement || shouldDestroy) };
 }
