@@ -1,7 +1,6 @@
 import type { UpcomingFixture } from '@cinque/core';
 import { expressionBuilder, type RawBuilder, sql } from 'kysely';
 import { jsonArrayFrom } from 'kysely/helpers/postgres';
-import { subHours } from 'date-fns/subHours';
 
 import { type ListScope, selectIsoInstant } from '../../database/subqueries';
 import type { DatabaseTables } from '../../database/tables';

@@ -1,7 +1,6 @@
 import { idSchema, instantSchema, type MatchListQuery, type MatchSummary, type Page } from '@cinque/core';
 import { expressionBuilder, type RawBuilder, type SelectQueryBuilder, sql } from 'kysely';
 import { jsonArrayFrom, jsonObjectFrom } from 'kysely/helpers/postgres';
-import { subDays } from 'date-fns/subDays';
 import * as z from 'zod';
 
 import type { ServiceContext } from '../../context';
