@@ -4,7 +4,7 @@ import type { InvitedMatch } from './invitations';
 import type { MatchSummary } from './matches';
 import type { OpenMvpPoll } from './mvp';
 import type { PlayedMatch } from './ratings';
-import type { MyTeam } from './teams';
+import type { OwnTeam } from './teams';
 import type { TournamentSummary } from './tournaments';
 
 /** Everything that Home shows, in one reply. */
@@ -21,7 +21,7 @@ export interface Home {
   matchesToRate: PlayedMatch[];
   invitedMatches: InvitedMatch[];
   openMvpPolls: OpenMvpPoll[];
-  teams: MyTeam[];
+  teams: OwnTeam[];
   /** Supplies the defaults of Create match. */
   lastHostedMatch: MatchSummary | null;
   /** The first page, active ones first. */

@@ -36,7 +36,7 @@ export const notificationEventSchema = z.discriminatedUnion('type', [
       'match_host_assigned',
       'match_promoted',
       'match_answer_reminder',
-      'match_kickoff_reminder',
+      'match_kick_off_reminder',
       'match_score_reminder',
       'match_finished',
     ]),
@@ -85,7 +85,7 @@ export const notificationEventSchema = z.discriminatedUnion('type', [
     timeZone: z.string(),
   }),
   tournamentEventSchema.extend({
-    type: z.literal('fixture_kickoff_reminder'),
+    type: z.literal('fixture_kick_off_reminder'),
     fixture: fixtureSnapshotSchema,
     startsAt: z.string(),
     venue: venueSnapshotSchema,

@@ -77,7 +77,7 @@ export interface JoinRequest {
   requestedAt: string;
 }
 
-export interface MyTeam extends TeamSummary {
+export interface OwnTeam extends TeamSummary {
   status: 'active' | 'requested';
   /** Zero for anyone but the captain. */
   joinRequestCount: number;

@@ -1,4 +1,4 @@
-import type { MyTeam, TournamentDetail } from '@cinque/core';
+import type { OwnTeam, TournamentDetail } from '@cinque/core';
 import { router } from 'expo-router';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -6,7 +6,7 @@ import { View } from 'react-native';
 
 import { useShareInvite } from '../../hooks/invites/useInvites';
 import { useSession } from '../../hooks/session/useSession';
-import { useMyTeams, useTeam } from '../../hooks/teams/useTeams';
+import { useOwnTeams, useTeam } from '../../hooks/teams/useTeams';
 import { getRegistrationHref, useRegisterTeam } from '../../hooks/tournaments/useRegistrations';
 import { describeError } from '../../locales/errorTexts';
 import type { RequestError } from '../../services/requestError';
@@ -30,7 +30,7 @@ const FORM_SKELETON = <Skeleton cardHeights={[68]} rowCount={6} />;
 
 export function RegisterTeamForm({ tournament }: { tournament: TournamentDetail }): ReactNode {
   const { userId } = useSession();
-  const teamsQuery = useMyTeams();
+  const teamsQuery = useOwnTeams();
   const [selectedTeamId, setSelectedTeamId] = useState<string>();
   const teams =
     teamsQuery.data?.filter(({ captainId, sport }) => captainId === userId && sport === tournament.sport) ??
@@ -134,7 +134,7 @@ function TeamPicker({
   value,
   onChange,
 }: {
-  teams: MyTeam[];
+  teams: OwnTeam[];
   value: string;
   onChange: (teamId: string) => void;
 }): ReactNode {

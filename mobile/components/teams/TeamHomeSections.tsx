@@ -1,4 +1,4 @@
-import type { MyTeam } from '@cinque/core';
+import type { OwnTeam } from '@cinque/core';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -12,7 +12,7 @@ import { ListRow } from '../ui/ListRow';
 import { Section } from '../ui/Section';
 import { describeTeam } from './teamTexts';
 
-export function MyTeamsSection({ teams }: { teams: MyTeam[] }): ReactNode {
+export function MyTeamsSection({ teams }: { teams: OwnTeam[] }): ReactNode {
   const { t } = useTranslation();
 
   return (
@@ -47,7 +47,7 @@ export function MyTeamsSection({ teams }: { teams: MyTeam[] }): ReactNode {
   );
 }
 
-export function JoinRequestPrompts({ teams }: { teams: MyTeam[] }): ReactNode {
+export function JoinRequestPrompts({ teams }: { teams: OwnTeam[] }): ReactNode {
   const { t } = useTranslation();
 
   return teams

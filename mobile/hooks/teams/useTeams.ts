@@ -1,4 +1,4 @@
-import type { Invite, JoinRequest, MyTeam, TeamDetail, TeamHistory, TeamSearchResult } from '@cinque/core';
+import type { Invite, JoinRequest, OwnTeam, TeamDetail, TeamHistory, TeamSearchResult } from '@cinque/core';
 import type { UseInfiniteQueryResult, UseQueryResult } from '@tanstack/react-query';
 
 import { useSession } from '../session/useSession';
@@ -15,11 +15,11 @@ export function useTeam(teamId: string): UseQueryResult<TeamDetail> {
   return useLiveRecord({ topic: 'team', id: teamId, path: `/teams/${teamId}` });
 }
 
-export function useMyTeams(): UseQueryResult<MyTeam[]> {
+export function useOwnTeams(): UseQueryResult<OwnTeam[]> {
   const { api } = useSession();
   return useApiQuery({
     queryKey: ['teams', 'mine'],
-    queryFn: () => api.get<MyTeam[]>('/me/teams'),
+    queryFn: () => api.get<OwnTeam[]>('/me/teams'),
     meta: { isPersisted: true },
   });
 }

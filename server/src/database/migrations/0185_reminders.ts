@@ -4,7 +4,7 @@ export async function up(database: Kysely<unknown>): Promise<void> {
   await sql`
     CREATE TABLE match_reminders (
       match_id uuid NOT NULL REFERENCES matches ON DELETE CASCADE,
-      type text NOT NULL CHECK (type IN ('match_kickoff_reminder', 'match_score_reminder')),
+      type text NOT NULL CHECK (type IN ('match_kick_off_reminder', 'match_score_reminder')),
       due_at timestamptz NOT NULL,
       PRIMARY KEY (match_id, type, due_at)
     );

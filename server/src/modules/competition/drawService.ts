@@ -25,7 +25,7 @@ import {
   type TournamentAction,
 } from '../tournaments/tournamentAccess';
 import { getTournamentDetail, publishTournamentUpdate } from '../tournaments/tournamentDetail';
-import { updateTournament } from '../tournaments/tournamentQueries';
+import { updateTournamentRow } from '../tournaments/tournamentQueries';
 import { saveSeeds } from './competitionQueries';
 import { lockCompetition, replaceCompetition, saveCompetition } from './competitionWrites';
 
@@ -70,7 +70,7 @@ export function drawTournament(context: ServiceContext, action: TournamentAction
       tournamentId,
       resolveCompetition({ ...EMPTY_STATE, plan, teamIds, fixtures }),
     );
-    await updateTournament(database, tournamentId, { status: 'running' });
+    await updateTournamentRow(database, tournamentId, { status: 'running' });
     await postSystemMessage(transaction, { threadId: tournamentId, event: { type: 'fixturesDrawn' } });
     return announceDraw(transaction, action, teamIds);
   });
@@ -113,7 +113,7 @@ export function undoDraw(context: ServiceContext, action: TournamentAction): Pro
 
     await replaceCompetition(transaction, tournamentId, EMPTY_STATE);
     await saveSeeds(database, tournamentId, { plan: competition.plan, teamIds: [] });
-    await updateTournament(database, tournamentId, { status: 'registration', acceptsReplacements: false });
+    await updateTournamentRow(database, tournamentId, { status: 'registration', acceptsReplacements: false });
     return publishTournamentUpdate(transaction, tournamentId);
   });
 }

@@ -23,7 +23,7 @@ import { getRegistrationRow, type RegistrationAction } from '../tournaments/regi
 import {
   deleteRegistration,
   insertRegistrations,
-  updateRegistration,
+  updateRegistrationRow,
 } from '../tournaments/registrationQueries';
 import { listSquadPlayerIds } from '../tournaments/squadQueries';
 import type { TournamentAction } from '../tournaments/tournamentAccess';
@@ -70,7 +70,7 @@ export function withdrawDrawnTeam(
       locked,
       resolveWithConsent(edited, input.clearedFixtureIds),
     );
-    await updateRegistration(database, teamId, { status: 'withdrawn' });
+    await updateRegistrationRow(database, teamId, { status: 'withdrawn' });
 
     const affectedTeamIds = changes.fixtures.flatMap((fixture) => [fixture.teamAId, fixture.teamBId]);
     const userIds = (await listSquads(database, [teamId, ...affectedTeamIds])).flatMap(

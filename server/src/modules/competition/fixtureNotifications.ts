@@ -5,7 +5,7 @@ import { notifyUsers } from '../notifications/notifyUsers';
 import { listSquads } from './competitionQueries';
 import type { LockedCompetition } from './competitionWrites';
 
-interface FixtureNews extends LockedCompetition {
+interface ChangedCompetition extends LockedCompetition {
   changedFixtures: Fixture[];
   actorId: string;
 }
@@ -13,7 +13,7 @@ interface FixtureNews extends LockedCompetition {
 /** Notifies the two squads of each changed fixture that has an entered score or a new pairing. */
 export async function notifySquads(
   transaction: TransactionContext,
-  { tournament, competition, changedFixtures, actorId }: FixtureNews,
+  { tournament, competition, changedFixtures, actorId }: ChangedCompetition,
 ): Promise<void> {
   for (const fixture of changedFixtures) {
     const { scoreA, scoreB } = fixture;

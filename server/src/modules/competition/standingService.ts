@@ -16,7 +16,7 @@ import {
   type TournamentAction,
 } from '../tournaments/tournamentAccess';
 import { getTournamentDetail, publishTournamentUpdate } from '../tournaments/tournamentDetail';
-import { listTournamentMemberIds, updateTournament } from '../tournaments/tournamentQueries';
+import { listTournamentMemberIds, updateTournamentRow } from '../tournaments/tournamentQueries';
 
 export async function getStandings(context: ServiceContext, action: TournamentAction): Promise<Standings> {
   await assertCanViewStandings(context.database, action);
@@ -56,7 +56,7 @@ export function publishStandings(
     }
 
     assertTournamentStatus(tournament, ['running', 'finished']);
-    await updateTournament(database, tournamentId, { areStandingsPublished: true });
+    await updateTournamentRow(database, tournamentId, { areStandingsPublished: true });
     const userIds = await listTournamentMemberIds(database, tournamentId);
     await notifyUsers(transaction, { type: 'standings_published', tournament, userIds, actorId: userId });
     return publishTournamentUpdate(transaction, tournamentId);

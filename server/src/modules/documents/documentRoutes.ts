@@ -31,12 +31,12 @@ export function createDocumentRouter(context: ServiceContext): Router {
   router.put('/me/documents', async (request, response) => {
     const body = saveDocumentsSchema.parse(request.body);
     await saveDocuments(context, { ...body, userId: response.locals.userId });
-    response.status(204).end();
+    response.sendStatus(204);
   });
 
   router.delete('/me/documents', async (_request, response) => {
     await runInTransaction(context, (transaction) => deleteDocuments(transaction, response.locals.userId));
-    response.status(204).end();
+    response.sendStatus(204);
   });
 
   router.get('/me/document-views', async (request, response) => {
@@ -46,12 +46,12 @@ export function createDocumentRouter(context: ServiceContext): Router {
 
   router.put('/tournaments/:id/document-consent', async (request, response) => {
     await setDocumentSharing(context, { ...parseTournamentAction(request, response), isShared: true });
-    response.status(204).end();
+    response.sendStatus(204);
   });
 
   router.delete('/tournaments/:id/document-consent', async (request, response) => {
     await setDocumentSharing(context, { ...parseTournamentAction(request, response), isShared: false });
-    response.status(204).end();
+    response.sendStatus(204);
   });
 
   router.get('/tournaments/:id/players/:playerId/documents', async (request, response) => {

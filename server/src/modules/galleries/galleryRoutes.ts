@@ -25,13 +25,13 @@ export function createGalleryRouter(context: ServiceContext): Router {
       const { id: ownerId } = idParamsSchema.parse(request.params);
       const { key } = mediaKeySchema.parse(request.body);
       await addPhoto(context, { key, ownerType, ownerId, userId: response.locals.userId });
-      response.status(204).end();
+      response.sendStatus(204);
     });
   }
 
   router.delete('/photos/:key', async (request, response) => {
     await deletePhoto(context, { ...mediaKeySchema.parse(request.params), userId: response.locals.userId });
-    response.status(204).end();
+    response.sendStatus(204);
   });
 
   return router;

@@ -16,7 +16,7 @@ import {
 import { selectOpenMvpPolls } from '../mvp/mvpQueries';
 import { selectMatchesToRate } from '../ratings/matchesToRate';
 import { toPlayedMatch } from '../ratings/playedMatch';
-import { selectMyTeams } from '../teams/teamLists';
+import { selectOwnTeams } from '../teams/teamLists';
 import { selectOwnTournaments, toTournamentSummary } from '../tournaments/ownTournaments';
 
 const UPCOMING_MATCH_LIMIT = 30;
@@ -36,7 +36,7 @@ const fetchHomeRows = precompileQuery(
       selectMatchesToRate(userId, bindValue('ratingCutoff')).as('matchesToRate'),
       selectInvitedMatches(scope).as('invitedMatches'),
       selectOpenMvpPolls(scope).as('openMvpPolls'),
-      selectMyTeams(userId).as('teams'),
+      selectOwnTeams(userId).as('teams'),
       selectLastHostedMatch(userId).as('lastHostedMatch'),
       selectOwnTournaments({ userId, limit: TOURNAMENT_LIMIT }).as('tournaments'),
       selectDocumentRequests(database, userId).as('documentRequests'),

@@ -17,7 +17,7 @@ export function createInvitationRouter(context: ServiceContext): Router {
   router.post('/invitations', async (request, response) => {
     const body = sendInvitationsSchema.parse(request.body);
     await sendInvitations(context, { ...body, inviterId: response.locals.userId });
-    response.status(204).end();
+    response.sendStatus(204);
   });
 
   router.get('/matches/:id/invitations', async (request, response) => {
@@ -26,13 +26,13 @@ export function createInvitationRouter(context: ServiceContext): Router {
 
   router.post('/matches/:id/invitation-reminders', async (request, response) => {
     await remindInvitees(context, parseMatchAction(request, response));
-    response.status(204).end();
+    response.sendStatus(204);
   });
 
   router.delete('/matches/:id/invitations/:userId', async (request, response) => {
     const inviteeId = matchUserSchema.parse(request.params).userId;
     await withdrawInvitation(context, { ...parseMatchAction(request, response), inviteeId });
-    response.status(204).end();
+    response.sendStatus(204);
   });
 
   return router;

@@ -61,7 +61,7 @@ export async function sendInvitations(
 
 /** A team has no end date, so its invitations expire; the same player can then be invited again. */
 export const teamInvitationCleanupJob: RecurringJob = {
-  name: 'team-invitation-cleanup',
+  name: 'delete-expired-team-invitations',
   cron: '25 3 * * *',
   run: ({ database, clock }) =>
     deleteTeamInvitationsBefore(database, subDays(clock.now(), TEAM_INVITATION_LIFETIME_DAYS)),

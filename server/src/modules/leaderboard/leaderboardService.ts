@@ -23,7 +23,7 @@ import { toUserSummary, USER_SUMMARY_COLUMNS } from '../users/userSummary';
 const SORT_KEY = sql`(users.reputation, users.rating_count, users.id)`;
 
 /** The cursor holds the last rank, so that a page needs no count of the players above it. */
-const cursorSchema = z.object({
+const sortKeySchema = z.object({
   rank: z.int32().positive(),
   reputation: z.number().min(1).max(MAX_STARS),
   ratingCount: z.int32(),
@@ -34,7 +34,7 @@ export async function listLeaderboard(
   context: ServiceContext,
   { cursor, limit, ...filter }: LeaderboardQuery,
 ): Promise<Page<LeaderboardEntry>> {
-  const lastEntry = decodeCursor(cursorSchema, cursor);
+  const lastEntry = decodeCursor(sortKeySchema, cursor);
   let query = context.database
     .selectFrom('users')
     .select(USER_SUMMARY_COLUMNS)

@@ -14,7 +14,7 @@ import {
   type TournamentAction,
 } from '../tournaments/tournamentAccess';
 import { getTournamentDetail, publishTournamentUpdate } from '../tournaments/tournamentDetail';
-import { updateTournament } from '../tournaments/tournamentQueries';
+import { updateTournamentRow } from '../tournaments/tournamentQueries';
 import { openMvpPoll } from './mvpService';
 
 /** Makes the results final, publishes the standings, names the champion and opens the MVP vote. */
@@ -45,7 +45,7 @@ export function closeTournament(
 
     const { groups } = await loadStandings(transaction, tournamentId);
     const finishedAt = clock.now();
-    await updateTournament(database, tournamentId, {
+    await updateTournamentRow(database, tournamentId, {
       status: 'finished',
       finishedAt,
       areStandingsPublished: true,

@@ -5,7 +5,11 @@ import { runInTransaction } from '../../database/transaction';
 import type { RecurringJob } from '../../jobs/jobTypes';
 import { notifyUsers } from '../notifications/notifyUsers';
 import { publishTournamentUpdate } from '../tournaments/tournamentDetail';
-import { listTournamentMemberIds, lockTournament, updateTournament } from '../tournaments/tournamentQueries';
+import {
+  listTournamentMemberIds,
+  lockTournament,
+  updateTournamentRow,
+} from '../tournaments/tournamentQueries';
 import { findPoll, listBallots } from './mvpQueries';
 
 export const mvpVoteClosingJob: RecurringJob = {
@@ -50,7 +54,7 @@ export function closePoll(context: ServiceContext, tournamentId: string): Promis
       .where('tournamentId', '=', tournamentId)
       .execute();
     const mvpUserId = selection?.winner.id ?? null;
-    await updateTournament(database, tournamentId, { mvpUserId });
+    await updateTournamentRow(database, tournamentId, { mvpUserId });
     const tournament = await publishTournamentUpdate(transaction, tournamentId);
 
     if (mvpUserId !== null) {

@@ -1,29 +1,29 @@
 import type { FixtureSnapshot, NotificationEvent } from '@cinque/core';
 
-import { formatKickoff, formatKickoffAndVenue } from './kickoffText';
+import { formatKickOff, formatKickOffAndVenue } from './kickOffText';
 
 const UNKNOWN_TEAM_NAME = 'To be decided';
 
 export function buildEnglishBody(event: NotificationEvent, actorName: string): string {
   switch (event.type) {
     case 'match_invited':
-      return `${actorName} invited you. In or out?\n${formatKickoffAndVenue(event.match, 'en')}`;
+      return `${actorName} invited you. In or out?\n${formatKickOffAndVenue(event.match, 'en')}`;
     case 'match_changed':
-      return `The match has moved.\n${formatKickoffAndVenue(event.match, 'en')}`;
+      return `The match has moved.\n${formatKickOffAndVenue(event.match, 'en')}`;
     case 'match_cancelled':
-      return `The match is cancelled.\n${formatKickoffAndVenue(event.match, 'en')}`;
+      return `The match is cancelled.\n${formatKickOffAndVenue(event.match, 'en')}`;
     case 'match_removed':
       return `${actorName} took you off the player list.`;
     case 'match_player_left':
-      return `${actorName} can no longer play.\n${formatKickoffAndVenue(event.match, 'en')}`;
+      return `${actorName} can no longer play.\n${formatKickOffAndVenue(event.match, 'en')}`;
     case 'match_host_assigned':
-      return `You are now the host.\n${formatKickoffAndVenue(event.match, 'en')}`;
+      return `You are now the host.\n${formatKickOffAndVenue(event.match, 'en')}`;
     case 'match_promoted':
-      return `A spot opened up and you’re in!\n${formatKickoffAndVenue(event.match, 'en')}`;
+      return `A spot opened up and you’re in!\n${formatKickOffAndVenue(event.match, 'en')}`;
     case 'match_answer_reminder':
-      return `${actorName} is waiting for your answer. In or out?\n${formatKickoffAndVenue(event.match, 'en')}`;
-    case 'match_kickoff_reminder':
-      return `You’re playing soon.\n${formatKickoffAndVenue(event.match, 'en')}`;
+      return `${actorName} is waiting for your answer. In or out?\n${formatKickOffAndVenue(event.match, 'en')}`;
+    case 'match_kick_off_reminder':
+      return `You’re playing soon.\n${formatKickOffAndVenue(event.match, 'en')}`;
     case 'match_score_reminder':
       return 'How did it end? Enter the score so everyone can rate their teammates.';
     case 'match_finished':
@@ -65,9 +65,9 @@ export function buildEnglishBody(event: NotificationEvent, actorName: string): s
     case 'fixtures_delayed':
       return `The remaining matches start ${event.delayMinutes} min later.`;
     case 'fixture_moved':
-      return `${formatPairing(event.fixture)} has a new time or pitch.\n${formatKickoff(event.startsAt, event.timeZone, 'en')}`;
-    case 'fixture_kickoff_reminder':
-      return `You’re playing soon: ${formatPairing(event.fixture)}\n${formatKickoffAndVenue(event, 'en')}`;
+      return `${formatPairing(event.fixture)} has a new time or pitch.\n${formatKickOff(event.startsAt, event.timeZone, 'en')}`;
+    case 'fixture_kick_off_reminder':
+      return `You’re playing soon: ${formatPairing(event.fixture)}\n${formatKickOffAndVenue(event, 'en')}`;
     case 'fixture_postponed':
       return `${formatPairing(event.fixture)} is postponed. A new date will follow.`;
     case 'fixture_paired':

@@ -1,29 +1,29 @@
 import type { FixtureSnapshot, NotificationEvent } from '@cinque/core';
 
-import { formatKickoff, formatKickoffAndVenue } from './kickoffText';
+import { formatKickOff, formatKickOffAndVenue } from './kickOffText';
 
 const UNKNOWN_TEAM_NAME = 'Da definire';
 
 export function buildItalianBody(event: NotificationEvent, actorName: string): string {
   switch (event.type) {
     case 'match_invited':
-      return `${actorName} ti invita a giocare. Ci sei?\n${formatKickoffAndVenue(event.match, 'it')}`;
+      return `${actorName} ti invita a giocare. Ci sei?\n${formatKickOffAndVenue(event.match, 'it')}`;
     case 'match_changed':
-      return `La partita è stata spostata.\n${formatKickoffAndVenue(event.match, 'it')}`;
+      return `La partita è stata spostata.\n${formatKickOffAndVenue(event.match, 'it')}`;
     case 'match_cancelled':
-      return `La partita è annullata.\n${formatKickoffAndVenue(event.match, 'it')}`;
+      return `La partita è annullata.\n${formatKickOffAndVenue(event.match, 'it')}`;
     case 'match_removed':
       return `${actorName} ha tolto il tuo nome dalla lista dei giocatori.`;
     case 'match_player_left':
-      return `${actorName} non può più giocare.\n${formatKickoffAndVenue(event.match, 'it')}`;
+      return `${actorName} non può più giocare.\n${formatKickOffAndVenue(event.match, 'it')}`;
     case 'match_host_assigned':
-      return `Ora organizzi tu la partita.\n${formatKickoffAndVenue(event.match, 'it')}`;
+      return `Ora organizzi tu la partita.\n${formatKickOffAndVenue(event.match, 'it')}`;
     case 'match_promoted':
-      return `Si è liberato un posto: giochi tu!\n${formatKickoffAndVenue(event.match, 'it')}`;
+      return `Si è liberato un posto: giochi tu!\n${formatKickOffAndVenue(event.match, 'it')}`;
     case 'match_answer_reminder':
-      return `${actorName} aspetta la tua risposta. Ci sei?\n${formatKickoffAndVenue(event.match, 'it')}`;
-    case 'match_kickoff_reminder':
-      return `Tra poco si gioca.\n${formatKickoffAndVenue(event.match, 'it')}`;
+      return `${actorName} aspetta la tua risposta. Ci sei?\n${formatKickOffAndVenue(event.match, 'it')}`;
+    case 'match_kick_off_reminder':
+      return `Tra poco si gioca.\n${formatKickOffAndVenue(event.match, 'it')}`;
     case 'match_score_reminder':
       return 'Com’è finita? Inserisci il risultato, così tutti possono valutare i compagni.';
     case 'match_finished':
@@ -65,9 +65,9 @@ export function buildItalianBody(event: NotificationEvent, actorName: string): s
     case 'fixtures_delayed':
       return `Le partite rimanenti iniziano ${event.delayMinutes} min più tardi.`;
     case 'fixture_moved':
-      return `${formatPairing(event.fixture)} cambia orario o campo.\n${formatKickoff(event.startsAt, event.timeZone, 'it')}`;
-    case 'fixture_kickoff_reminder':
-      return `Tra poco si gioca: ${formatPairing(event.fixture)}\n${formatKickoffAndVenue(event, 'it')}`;
+      return `${formatPairing(event.fixture)} cambia orario o campo.\n${formatKickOff(event.startsAt, event.timeZone, 'it')}`;
+    case 'fixture_kick_off_reminder':
+      return `Tra poco si gioca: ${formatPairing(event.fixture)}\n${formatKickOffAndVenue(event, 'it')}`;
     case 'fixture_postponed':
       return `${formatPairing(event.fixture)} è rinviata a data da destinarsi.`;
     case 'fixture_paired':

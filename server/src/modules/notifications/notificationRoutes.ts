@@ -21,7 +21,7 @@ export function createNotificationRouter(context: ServiceContext): Router {
   router.put('/notifications/read', async (request, response) => {
     const { lastId } = readNotificationsSchema.parse(request.body);
     await markNotificationsRead(context, { userId: response.locals.userId, lastId });
-    response.status(204).end();
+    response.sendStatus(204);
   });
 
   return router;

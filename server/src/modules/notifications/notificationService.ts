@@ -15,13 +15,13 @@ import { buildNotificationText } from './notificationText';
 
 const RETENTION_DAYS = 90;
 
-const cursorSchema = z.object({ createdAt: instantSchema.endsWith('Z'), id: z.int() });
+const sortKeySchema = z.object({ createdAt: instantSchema.endsWith('Z'), id: z.int() });
 
 export async function listNotifications(
   context: ServiceContext,
   { userId, language, cursor, limit }: NotificationQuery & { userId: string },
 ): Promise<Page<NotificationItem>> {
-  const before = decodeCursor(cursorSchema, cursor);
+  const before = decodeCursor(sortKeySchema, cursor);
   const rows = await listNotificationRows(context.database, { userId, before, limit: limit + 1 });
   const items = rows.map(({ id, event, actor, isRead, createdAt }) => ({
     id,
@@ -45,7 +45,7 @@ export async function markNotificationsRead(
 }
 
 export const notificationCleanupJob: RecurringJob = {
-  name: 'notification-cleanup',
+  name: 'delete-expired-notifications',
   cron: '20 3 * * *',
   run: ({ database, clock }) => deleteNotificationsBefore(database, subDays(clock.now(), RETENTION_DAYS)),
 };

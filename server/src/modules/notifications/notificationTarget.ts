@@ -9,7 +9,7 @@ interface NotificationTarget {
 }
 
 /** Invitations and reminders follow one toggle, whatever their record. */
-const INVITE_KIND_TOURNAMENT_TYPES: NotificationType[] = ['tournament_invited', 'fixture_kickoff_reminder'];
+const INVITE_KIND_TOURNAMENT_TYPES: NotificationType[] = ['tournament_invited', 'fixture_kick_off_reminder'];
 
 /** A tournament event that is not listed opens the Overview tab. */
 const TOURNAMENT_ROUTE_SUFFIXES: Partial<Record<NotificationType, string>> = {

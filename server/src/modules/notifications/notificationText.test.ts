@@ -64,7 +64,7 @@ describe('getNotificationTarget', () => {
     { type: 'tournament_invited', kind: 'invite', route: '/tournaments/t' },
     { type: 'registration_submitted', kind: 'tournament', route: '/tournaments/t/console' },
     { type: 'mvp_voting_opened', kind: 'tournament', route: '/tournaments/t?tab=mvp' },
-    { type: 'fixture_kickoff_reminder', kind: 'invite', route: '/fixtures/f' },
+    { type: 'fixture_kick_off_reminder', kind: 'invite', route: '/fixtures/f' },
     { type: 'result_entered', kind: 'tournament', route: '/fixtures/f' },
   ])('sends $type as $kind, opening $route', ({ type, ...expected }) => {
     expect(getNotificationTarget(buildEvent(type))).toMatchObject(expected);

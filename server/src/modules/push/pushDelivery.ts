@@ -18,7 +18,7 @@ const MAX_RETRY_COUNT = 5;
 
 /** One job per device, so a retry never repeats a push that another device received. */
 export const pushDeliveryJob: QueuedJob<PushDelivery> = {
-  name: 'push-delivery',
+  name: 'deliver-push',
   // Covers a database error or a crashed worker. `scheduleRetry` handles gateway failures.
   retryOptions: { retryLimit: MAX_RETRY_COUNT, retryDelay: FIRST_RETRY_DELAY_SECONDS },
   run: deliverPush,

@@ -10,7 +10,7 @@ export function createPushRouter({ database }: ServiceContext): Router {
 
   router.put('/me/push-device', async (request, response) => {
     await upsertDevice(database, response.locals.sessionId, pushDeviceSchema.parse(request.body));
-    response.status(204).end();
+    response.sendStatus(204);
   });
 
   router.get('/me/push-preferences', async (_request, response) => {

@@ -13,7 +13,7 @@ import { ApiError } from '../../apiError';
 import type { ServiceContext } from '../../context';
 import { buildPage, decodeCursor } from '../../database/pagination';
 
-const commentCursorSchema = z.tuple([instantSchema, idSchema]);
+const sortKeySchema = z.tuple([instantSchema, idSchema]);
 
 /**
  * Lists the comments about `userId` from closed rating windows, latest match first.
@@ -23,7 +23,7 @@ export async function listReceivedComments(
   { database, clock }: ServiceContext,
   { userId, cursor, limit }: PageQuery & { userId: string },
 ): Promise<Page<ReceivedComment>> {
-  const lastKey = decodeCursor(commentCursorSchema, cursor);
+  const lastKey = decodeCursor(sortKeySchema, cursor);
   let query = database
     .selectFrom('ratings')
     .select(['id', 'stars', 'comment', 'matchFinishedAt'])

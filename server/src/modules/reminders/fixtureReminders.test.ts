@@ -13,7 +13,8 @@ const server = await setUpTestServer();
 /** Creates a one-day round robin whose first kick-off is at 10:00. */
 async function setUpTournament(registeredTeamCount = 2) {
   const created = await createScheduledTournament(server, { registeredTeamCount });
-  const listReminders = ({ captain }) => listNotificationsOfType(server, captain, 'fixture_kickoff_reminder');
+  const listReminders = ({ captain }) =>
+    listNotificationsOfType(server, captain, 'fixture_kick_off_reminder');
   return {
     ...created,
     listReminders,

@@ -9,7 +9,7 @@ import { getFixtureAudience } from '../competition/fixtureNotifications';
 import { notifyUsers } from '../notifications/notifyUsers';
 import { lockTournament } from '../tournaments/tournamentQueries';
 import { getVenue } from '../venues/venueService';
-import { KICKOFF_LEAD_MINUTES } from './matchReminders';
+import { KICK_OFF_LEAD_MINUTES } from './matchReminders';
 
 const MATCH_DAY_GAP = sql`${MATCH_DAY_GAP_MS} * interval '1 millisecond'`;
 
@@ -55,7 +55,7 @@ async function remindSquads(transaction: TransactionContext, tournamentId: strin
     const { fixture } = await getFixtureAudience(transaction, reminder);
     await database.insertInto('fixtureReminders').values({ registrationId, startsAt }).execute();
     await notifyUsers(transaction, {
-      type: 'fixture_kickoff_reminder',
+      type: 'fixture_kick_off_reminder',
       tournament,
       fixture,
       venue,
@@ -75,7 +75,7 @@ function selectDueReminders(now: Date): AliasedRawBuilder<DueReminder, 'dueRemin
     JOIN tournaments ON tournaments.id = due.tournament_id AND tournaments.status = 'running'
     JOIN registrations AS squad ON squad.id IN (due.team_a_id, due.team_b_id)
     WHERE due.status = 'pending'
-      AND due.starts_at > ${now} AND due.starts_at <= ${addMinutes(now, KICKOFF_LEAD_MINUTES)}
+      AND due.starts_at > ${now} AND due.starts_at <= ${addMinutes(now, KICK_OFF_LEAD_MINUTES)}
       AND NOT EXISTS (
         SELECT FROM fixtures AS earlier
         WHERE squad.id IN (earlier.team_a_id, earlier.team_b_id) AND earlier.status IN ('pending', 'played')

@@ -5,14 +5,14 @@ import { startServerOnDatabase } from '@cinque/dev/testing/testServer';
 import { addMinutes } from 'date-fns/addMinutes';
 import { describe, expect, it, onTestFinished } from 'vitest';
 
-import { sendDueReminders } from './matchReminders';
+import { sendDueMatchReminders } from './matchReminders';
 
 const server = await setUpTestServer();
 
 /** Runs the job `minuteOffset` minutes after the kick-off of `match`. */
 function runJobAt(match, minuteOffset: number) {
   server.clock.setTime(addMinutes(match.startsAt, minuteOffset));
-  return sendDueReminders(server.context);
+  return sendDueMatchReminders(server.context);
 }
 
 function countNotifications(type, users) {
@@ -20,7 +20,7 @@ function countNotifications(type, users) {
 }
 
 describe('kick-off reminder', () => {
-  const countReminders = (...users) => countNotifications('match_kickoff_reminder', users);
+  const countReminders = (...users) => countNotifications('match_kick_off_reminder', users);
 
   it.each([
     { minuteOffset: -121, expectedCount: 0 },
@@ -50,7 +50,7 @@ describe('kick-off reminder', () => {
     const { match, host } = await createTestMatch(server);
     secondServer.clock.setTime(addMinutes(match.startsAt, -60));
 
-    await Promise.all([runJobAt(match, -60), sendDueReminders(secondServer.context)]);
+    await Promise.all([runJobAt(match, -60), sendDueMatchReminders(secondServer.context)]);
 
     expect(await countReminders(host)).toEqual([1]);
   });

@@ -1,4 +1,4 @@
-export type ReminderType = 'match_kickoff_reminder' | 'match_score_reminder';
+export type ReminderType = 'match_kick_off_reminder' | 'match_score_reminder';
 
 export interface ReminderTables {
   /** One row per sent reminder. `dueAt` is part of the key, so a match that moves is reminded again. */

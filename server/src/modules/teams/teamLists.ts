@@ -3,7 +3,7 @@ import {
   foldSearchText,
   idSchema,
   MAX_NAME_LENGTH,
-  type MyTeam,
+  type OwnTeam,
   type Page,
   type TeamSearchQuery,
   type TeamSearchResult,
@@ -31,10 +31,10 @@ const SUMMARY_SELECTIONS = [
   ),
 ] as const;
 
-const searchCursorSchema = z.tuple([createSingleLineSchema(MAX_NAME_LENGTH), idSchema]);
+const sortKeySchema = z.tuple([createSingleLineSchema(MAX_NAME_LENGTH), idSchema]);
 
 /** Returns the teams that `userId` plays in, and then those they asked to join. */
-export function selectMyTeams(userId: ListScope['userId']): RawBuilder<MyTeam[]> {
+export function selectOwnTeams(userId: ListScope['userId']): RawBuilder<OwnTeam[]> {
   const joinRequestCount = sql<number>`(
     SELECT count(*) FROM team_members AS requests
     WHERE requests.team_id = teams.id AND requests.status = 'requested' AND teams.captain_id = ${userId}
@@ -49,14 +49,14 @@ export function selectMyTeams(userId: ListScope['userId']): RawBuilder<MyTeam[]>
       .where('teamMembers.userId', '=', userId)
       .where('teamMembers.status', 'in', ['active', 'requested'])
       .where('teams.deletedAt', 'is', null)
-      .$narrowType<{ status: MyTeam['status'] }>()
+      .$narrowType<{ status: OwnTeam['status'] }>()
       .orderBy('teamMembers.status')
       .orderBy('teams.searchName'),
   );
 }
 
-export function listMyTeams({ database }: ServiceContext, userId: string): Promise<MyTeam[]> {
-  return executeSubquery(database, selectMyTeams(userId));
+export function listOwnTeams({ database }: ServiceContext, userId: string): Promise<OwnTeam[]> {
+  return executeSubquery(database, selectOwnTeams(userId));
 }
 
 /** Finds the teams whose name contains `name`, ignoring case, accents and punctuation. The shortest, and so the closest, come first. */
@@ -65,7 +65,7 @@ export async function searchTeams(
   { name, cursor, limit }: TeamSearchQuery,
 ): Promise<Page<TeamSearchResult>> {
   const pattern = `%${toSearchName(name).replace(/[\\%_]/g, '\\$&')}%`;
-  const [lastName, lastId] = decodeCursor(searchCursorSchema, cursor) ?? [];
+  const [lastName, lastId] = decodeCursor(sortKeySchema, cursor) ?? [];
   const sortKey = sql`(length(teams.name), teams.name, teams.id)`;
 
   const teams = await database

@@ -21,14 +21,14 @@ import {
 import { leaveTeam, removeMember, transferCaptaincy, updateMember } from './rosterService';
 import type { MemberAction, TeamAction } from './teamAccess';
 import { getTeamHistory } from './teamHistory';
-import { listMyTeams, searchTeams } from './teamLists';
+import { listOwnTeams, searchTeams } from './teamLists';
 import { createTeam, getTeam, getTeamInvite, replaceTeamInviteCode, updateTeam } from './teamService';
 
 export function createTeamRouter(context: ServiceContext): Router {
   const router = Router();
 
   router.get('/me/teams', async (_request, response) => {
-    response.json(await listMyTeams(context, response.locals.userId));
+    response.json(await listOwnTeams(context, response.locals.userId));
   });
 
   router.get('/teams', async (request, response) => {

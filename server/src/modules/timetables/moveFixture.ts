@@ -42,13 +42,13 @@ export function moveFixture(
     }
     assertMovable(competition.fixtures, fixture, input);
 
-    const news = { tournament, actorId: userId, ...(await getFixtureAudience(transaction, fixture)) };
+    const notification = { tournament, actorId: userId, ...(await getFixtureAudience(transaction, fixture)) };
     if (booking === null) {
-      await notifyUsers(transaction, { ...news, type: 'fixture_postponed' });
+      await notifyUsers(transaction, { ...notification, type: 'fixture_postponed' });
     } else {
       const { timeZone } = await getVenue(transaction, tournament.venueId);
       await notifyUsers(transaction, {
-        ...news,
+        ...notification,
         type: 'fixture_moved',
         startsAt: booking.startsAt,
         timeZone,

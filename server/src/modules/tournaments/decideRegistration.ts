@@ -10,7 +10,7 @@ import {
   getRegistrationRow,
   type RegistrationAction,
 } from './registrationAccess';
-import { type RegistrationRow, updateRegistration } from './registrationQueries';
+import { type RegistrationRow, updateRegistrationRow } from './registrationQueries';
 import { assertDocumentsOnFile, assertSquadSize } from './squadChecks';
 import { listSquadPlayerIds, replaceSquad } from './squadQueries';
 import { assertTournamentStatus, lockTournamentAsOrganizer } from './tournamentAccess';
@@ -60,7 +60,7 @@ export async function admitRegistration(
     await assertDocumentsOnFile(database, playerIds, 'SQUAD_DOCUMENTS_MISSING');
   }
 
-  await updateRegistration(database, registration.id, { status: 'approved' });
+  await updateRegistrationRow(database, registration.id, { status: 'approved' });
   const teamName = registration.name;
   const userIds = [...playerIds, registration.captainId].filter((id) => id !== null);
   await notifyUsers(transaction, {
@@ -96,7 +96,7 @@ export function refuseRegistration(
       tournament,
       registration.status === 'pending' ? ['registration', 'running'] : PRE_DRAW_STATUSES,
     );
-    await updateRegistration(database, registrationId, { status: 'refused', refusalReason: reason });
+    await updateRegistrationRow(database, registrationId, { status: 'refused', refusalReason: reason });
     await replaceSquad(database, input, []);
     await notifyUsers(transaction, {
       type: 'registration_refused',

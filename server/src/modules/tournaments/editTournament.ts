@@ -16,7 +16,7 @@ import { listRegistrationRows } from './registrationQueries';
 import { assertSettingsValid } from './settingsChecks';
 import { assertTournamentStatus, lockTournamentAsOrganizer, type TournamentAction } from './tournamentAccess';
 import { publishTournamentUpdate } from './tournamentDetail';
-import { listTournamentFollowerIds, type TournamentRow, updateTournament } from './tournamentQueries';
+import { listTournamentFollowerIds, type TournamentRow, updateTournamentRow } from './tournamentQueries';
 import { resetTournamentRooms } from './tournamentRooms';
 
 type SettingName = Exclude<keyof TournamentSettings, 'registrationDeadline'>;
@@ -56,7 +56,7 @@ export function editTournament(
     await assertFitsEnteredTeams(database, previous, settings);
     await assertSettingsValid(transaction, settings, previous);
 
-    await updateTournament(database, tournamentId, {
+    await updateTournamentRow(database, tournamentId, {
       ...settings,
       registrationDeadline: new Date(settings.registrationDeadline),
     });
@@ -90,7 +90,7 @@ export function setRulebook(
       purpose: 'rulebook',
       ownerId: tournamentId,
     });
-    await updateTournament(transaction.database, tournamentId, {
+    await updateTournamentRow(transaction.database, tournamentId, {
       rulebookKey: key,
       rulebookFileName: rulebook?.fileName ?? null,
       rulebookPageCount: rulebook?.pageCount ?? null,

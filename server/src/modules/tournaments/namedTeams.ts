@@ -1,10 +1,10 @@
 import {
+  ACTIVE_TOURNAMENT_STATUSES,
   MAX_TOURNAMENT_TEAMS,
   type NamedTeamsRequest,
   partitionTeamNames,
   PRE_DRAW_STATUSES,
   selectNamedTeamColors,
-  ACTIVE_TOURNAMENT_STATUSES,
   type TournamentDetail,
 } from '@cinque/core';
 
@@ -13,10 +13,10 @@ import type { ServiceContext } from '../../context';
 import type { Database } from '../../database/database';
 import { runInTransaction } from '../../database/transaction';
 import { getRegistrationRow, type RegistrationAction } from './registrationAccess';
-import { insertRegistrations, listRegistrationRows, updateRegistration } from './registrationQueries';
+import { insertRegistrations, listRegistrationRows, updateRegistrationRow } from './registrationQueries';
 import { assertTournamentStatus, lockTournamentAsOrganizer, type TournamentAction } from './tournamentAccess';
 import { getTournamentDetail, publishTournamentUpdate } from './tournamentDetail';
-import { type TournamentRow, updateTournament } from './tournamentQueries';
+import { type TournamentRow, updateTournamentRow } from './tournamentQueries';
 
 /** Enters approved teams that have no account. A name that is already entered is skipped, so a retry adds nothing. */
 export function addNamedTeams(
@@ -47,7 +47,7 @@ export function addNamedTeams(
       });
     }
 
-    await updateTournament(database, tournamentId, { maxTeams: Math.max(tournament.maxTeams, teamCount) });
+    await updateTournamentRow(database, tournamentId, { maxTeams: Math.max(tournament.maxTeams, teamCount) });
     await insertRegistrations(
       database,
       newNames.map((name, index) => ({
@@ -81,7 +81,7 @@ export function renameNamedTeam(
     }
 
     await assertTeamNameAvailable(database, input);
-    await updateRegistration(database, registrationId, { name });
+    await updateRegistrationRow(database, registrationId, { name });
     return publishTournamentUpdate(transaction, tournamentId);
   });
 }

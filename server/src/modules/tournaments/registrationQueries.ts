@@ -49,7 +49,7 @@ export async function insertRegistrations(
   await database.insertInto('registrations').values(registrations).execute();
 }
 
-export async function updateRegistration(
+export async function updateRegistrationRow(
   database: Database,
   registrationId: string,
   changes: Updateable<TournamentTables['registrations']>,

@@ -38,7 +38,7 @@ export function createRegistrationRouter(context: ServiceContext): Router {
 
   router.delete('/tournaments/:id/registrations/:registrationId', async (request, response) => {
     await withdrawRegistration(context, parseRegistrationAction(request, response));
-    response.status(204).end();
+    response.sendStatus(204);
   });
 
   router.post('/tournaments/:id/registrations/:registrationId/approval', async (request, response) => {

@@ -8,7 +8,7 @@ import { notifyUsers } from '../notifications/notifyUsers';
 import { assertDeadlineInFuture } from './settingsChecks';
 import { assertTournamentStatus, lockTournamentAsOrganizer, type TournamentAction } from './tournamentAccess';
 import { getTournamentDetail, publishTournamentUpdate } from './tournamentDetail';
-import { listTournamentFollowerIds, updateTournament } from './tournamentQueries';
+import { listTournamentFollowerIds, updateTournamentRow } from './tournamentQueries';
 import { resetTournamentRooms } from './tournamentRooms';
 
 export function openRegistration(
@@ -19,7 +19,7 @@ export function openRegistration(
     const tournament = await lockTournamentAsOrganizer(transaction.database, action);
     assertTournamentStatus(tournament, PRE_DRAW_STATUSES);
     assertDeadlineInFuture(tournament.registrationDeadline, transaction.clock.now());
-    await updateTournament(transaction.database, tournament.id, { status: 'registration' });
+    await updateTournamentRow(transaction.database, tournament.id, { status: 'registration' });
     return publishTournamentUpdate(transaction, tournament.id);
   });
 }
@@ -32,7 +32,7 @@ export function setReplacementRegistration(
   return runInTransaction(context, async (transaction) => {
     const tournament = await lockTournamentAsOrganizer(transaction.database, input);
     assertTournamentStatus(tournament, ['running']);
-    await updateTournament(transaction.database, tournament.id, { acceptsReplacements: input.isOpen });
+    await updateTournamentRow(transaction.database, tournament.id, { acceptsReplacements: input.isOpen });
     return publishTournamentUpdate(transaction, tournament.id);
   });
 }
@@ -52,7 +52,7 @@ export async function cancelTournament(
 
   // A draft was never public, and leaving that status must not make it so.
   const visibility = tournament.status === 'draft' ? 'private' : tournament.visibility;
-  await updateTournament(database, tournamentId, { status: 'cancelled', visibility });
+  await updateTournamentRow(database, tournamentId, { status: 'cancelled', visibility });
   await closeInviteCode(transaction, tournamentId);
   const userIds = await listTournamentFollowerIds(database, tournamentId);
   await notifyUsers(transaction, { type: 'tournament_cancelled', userIds, actorId: userId, tournament });
@@ -76,7 +76,7 @@ export function replaceTournamentCode(
       targetType: 'tournament',
       targetId: tournamentId,
     });
-    await updateTournament(transaction.database, tournamentId, { inviteCode });
+    await updateTournamentRow(transaction.database, tournamentId, { inviteCode });
     resetTournamentRooms(transaction, tournamentId);
     return publishTournamentUpdate(transaction, tournamentId);
   });

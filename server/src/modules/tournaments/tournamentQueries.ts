@@ -23,7 +23,7 @@ export function lockTournament(database: Database, tournamentId: string): Promis
     .executeTakeFirstOrThrow();
 }
 
-export async function updateTournament(
+export async function updateTournamentRow(
   database: Database,
   tournamentId: string,
   changes: Updateable<TournamentTables['tournaments']>,

@@ -9,7 +9,7 @@ import {
   type TournamentTeam,
 } from '@cinque/core';
 
-import { formatKickoff } from '../notifications/kickoffText';
+import { formatKickOff } from '../notifications/kickOffText';
 import { EVENT_TEXTS } from './eventTexts';
 import { TOURNAMENT_TEXTS } from './tournamentTexts';
 
@@ -114,7 +114,7 @@ export function buildBracketRounds(source: PageSource): BracketRound[] {
     const { status, startsAt } = fixture;
     const state =
       status === 'pending' && startsAt
-        ? formatKickoff(startsAt, tournament.venue.timeZone, language)
+        ? formatKickOff(startsAt, tournament.venue.timeZone, language)
         : fixtureStatuses[status];
     return {
       caption: [getKnockoutCode(fixture, language), state].filter(Boolean).join(' · '),

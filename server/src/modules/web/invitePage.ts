@@ -6,7 +6,7 @@ import type { RateLimit } from '../../http/rateLimiter';
 import { lockInviteCode } from '../invites/inviteQueries';
 import { getInviteTarget } from '../invites/inviteService';
 import { getMatchDetail } from '../matches/matchDetail';
-import { formatKickoff } from '../notifications/kickoffText';
+import { formatKickOff } from '../notifications/kickOffText';
 import { getTeamRow } from '../teams/teamAccess';
 import { getTournamentDetail } from '../tournaments/tournamentDetail';
 import { EVENT_TEXTS, formatDateRange } from './eventTexts';
@@ -63,7 +63,7 @@ async function summarizeTarget(
       return {
         name: title || sports[sport],
         facts: [
-          formatKickoff(startsAt, venue.timeZone, language),
+          formatKickOff(startsAt, venue.timeZone, language),
           `${venue.name}, ${venue.cityName}`,
           spotCount > 0 ? texts.formatSpotCount(spotCount) : texts.matchFull,
         ],
