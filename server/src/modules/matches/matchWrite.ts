@@ -3,6 +3,7 @@ import type { MatchDetail, MatchParticipant } from '@cinque/core';
 import { ApiError } from '../../apiError';
 import type { ServiceContext } from '../../context';
 import { runInTransaction, type TransactionContext } from '../../database/transaction';
+import { lockActiveUser } from '../users/userQueries';
 import { assertCanViewMatch, assertIsHost, type MatchAction } from './matchAccess';
 import { getMatchDetail } from './matchDetail';
 import { lockMatch } from './matchQueries';
@@ -16,6 +17,7 @@ export function writeMatch<Result>(
   write: MatchWrite<Result>,
 ): Promise<Result> {
   return runInTransaction(context, async (transaction) => {
+    await lockActiveUser(transaction.database, action.userId);
     await lockMatch(transaction.database, action.matchId);
     await assertCanViewMatch(transaction.database, action);
     return write(transaction, await getMatchDetail(transaction, action.matchId));

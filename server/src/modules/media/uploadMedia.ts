@@ -5,7 +5,7 @@ import type { MediaPurpose, UploadReply } from '@cinque/core';
 import { ApiError } from '../../apiError';
 import type { ServiceContext } from '../../context';
 import type { Database } from '../../database/database';
-import { lockUser } from '../users/userQueries';
+import { lockActiveUser } from '../users/userQueries';
 import { encodeUpload } from './encodeUpload';
 import { writeMediaFile } from './mediaFiles';
 import type { MediaRow } from './mediaTables';
@@ -32,7 +32,7 @@ export async function uploadMedia(
   // The row comes first, so that the cleanup job also finds the files of an interrupted upload.
   await context.database.transaction().execute(async (transaction) => {
     // The row lock serializes the uploads of one user, so concurrent ones cannot exceed the quota.
-    await lockUser(transaction, userId);
+    await lockActiveUser(transaction, userId);
     await transaction.insertInto('mediaFiles').values(media).execute();
     await assertWithinStorageQuota(transaction, userId);
   });

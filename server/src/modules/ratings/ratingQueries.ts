@@ -36,12 +36,12 @@ export async function listRatees(database: Database, raterAppearance: Appearance
   }));
 }
 
-/** Locks the rows in id order, so that two raters with ratees in common cannot deadlock. */
-export async function lockRatees(database: Database, rateeIds: string[]): Promise<void> {
+/** Locks the rows in id order, so that two requests with players in common cannot deadlock. */
+export async function lockPlayers(database: Database, userIds: string[]): Promise<void> {
   await database
     .selectFrom('users')
     .select('id')
-    .where('id', 'in', rateeIds)
+    .where('id', 'in', userIds)
     .orderBy('id')
     .forNoKeyUpdate()
     .execute();

@@ -11,9 +11,10 @@ import type { ServiceContext } from '../../context';
 import type { Database } from '../../database/database';
 import { runInTransaction, type TransactionContext } from '../../database/transaction';
 import { claimIdempotencyKey } from '../idempotency/idempotencyService';
+import { assertUserNotDeleted, getUserRow } from '../users/userQueries';
 import { type AppearanceRow, toPlayedMatch } from './playedMatch';
 import { getRaterAppearance, type RatingAction } from './ratingAccess';
-import { insertRatings, listRatees, lockRatees } from './ratingQueries';
+import { insertRatings, listRatees, lockPlayers } from './ratingQueries';
 
 export async function getMatchRatings(
   { database }: ServiceContext,
@@ -55,7 +56,8 @@ async function saveRatings(
 
   const rateeIds = ratings.map(({ rateeId }) => rateeId);
   // The earlier ratings are read under the locks, so a concurrent duplicate is refused as ALREADY_RATED.
-  await lockRatees(database, rateeIds);
+  await lockPlayers(database, [raterId, ...rateeIds]);
+  assertUserNotDeleted(await getUserRow(database, raterId));
   const ratees = await listRatees(database, raterAppearance);
   for (const rateeId of rateeIds) {
     assertCanRate(raterAppearance, ratees, rateeId);

@@ -9,6 +9,7 @@ import type { RateLimit } from '../../http/rateLimiter';
 import { hasNotBlocked } from '../blocks/blockQueries';
 import { postSystemMessage } from '../chat/postSystemMessage';
 import { notifyUsers } from '../notifications/notifyUsers';
+import { lockActiveUser } from '../users/userQueries';
 import { toUserSummary, USER_SUMMARY_COLUMNS } from '../users/userSummary';
 import { assertRoleInSport, assertShirtNumberFree } from './memberChecks';
 import { findMemberStatus, listTeamMembers, updateMemberRow, upsertMember } from './memberQueries';
@@ -44,6 +45,7 @@ export async function requestToJoin(
 
   return runInTransaction(context, async (transaction) => {
     const { database, clock } = transaction;
+    await lockActiveUser(database, userId);
     const team = await lockTeam(database, teamId);
     const status = await findMemberStatus(database, { teamId, userId });
     // A retried request succeeds without a write or a second notification.

@@ -4,6 +4,7 @@ import type { ServiceContext } from '../../context';
 import { runInTransaction } from '../../database/transaction';
 import { claimIdempotencyKey } from '../idempotency/idempotencyService';
 import { issueInviteCode } from '../invites/inviteService';
+import { lockActiveUser } from '../users/userQueries';
 import { assertSettingsValid } from './settingsChecks';
 import { getTournament, getTournamentDetail } from './tournamentDetail';
 import { insertOrganizer, insertTournament } from './tournamentQueries';
@@ -16,6 +17,7 @@ export function createTournament(
   const { userId, idempotencyKey, ...settings } = input;
 
   return runInTransaction(context, async (transaction) => {
+    await lockActiveUser(transaction.database, userId);
     const { recordId: tournamentId, isRetry } = await claimIdempotencyKey(transaction, {
       userId,
       idempotencyKey,

@@ -53,3 +53,18 @@ export function lockUser(database: Database, userId: string): Promise<UserRow> {
     .forNoKeyUpdate()
     .executeTakeFirstOrThrow();
 }
+
+/**
+ * Serializes a write with the deletion of its caller's account, and rejects it if the deletion came first.
+ * This lock precedes every match, team and tournament lock.
+ */
+export async function lockActiveUser(database: Database, userId: string): Promise<void> {
+  assertUserNotDeleted(await lockUser(database, userId));
+}
+
+/** A request that was authenticated before the deletion can still be in flight after it. */
+export function assertUserNotDeleted(row: UserRow): asserts row is UserRow & { email: string } {
+  if (row.email === null) {
+    throw new ApiError(401, 'UNAUTHENTICATED', `user ${row.id} is deleted`);
+  }
+}

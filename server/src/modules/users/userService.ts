@@ -1,12 +1,11 @@
 import type { Account, Language, ProfileRequest } from '@cinque/core';
 
-import { ApiError } from '../../apiError';
 import type { ServiceContext } from '../../context';
 import { runInTransaction } from '../../database/transaction';
 import { toCity } from '../cities/cityQueries';
 import { getCityRow } from '../cities/cityService';
 import { replaceMedia } from '../media/mediaAttachment';
-import { getUserRow, insertUserIfAbsent, lockUser, updateUserRow, type UserRow } from './userQueries';
+import { assertUserNotDeleted, getUserRow, insertUserIfAbsent, lockUser, updateUserRow, type UserRow } from './userQueries';
 import { toUserSummary } from './userSummary';
 
 export async function getAccount(context: ServiceContext, userId: string): Promise<Account> {
@@ -55,10 +54,8 @@ export async function saveLanguage(
 }
 
 async function buildAccount(context: ServiceContext, row: UserRow): Promise<Account> {
-  // A request can be in flight during the deletion. The refusal also rolls back its write to the profile.
-  if (row.email === null) {
-    throw new ApiError(401, 'UNAUTHENTICATED', `user ${row.id} is deleted`);
-  }
+  // The rejection also rolls back a write to the profile.
+  assertUserNotDeleted(row);
   return {
     ...toUserSummary(row),
     email: row.email,

@@ -13,6 +13,7 @@ import type { RateLimit } from '../../http/rateLimiter';
 import type { CityRow } from '../cities/cityQueries';
 import { getCityRow } from '../cities/cityService';
 import { claimIdempotencyKey } from '../idempotency/idempotencyService';
+import { lockActiveUser } from '../users/userQueries';
 import { getTimeZoneAt } from './timeZones';
 import { insertVenue } from './venueQueries';
 import { getVenue } from './venueService';
@@ -34,6 +35,7 @@ export async function createVenue(
   }
 
   return runInTransaction(context, async (transaction) => {
+    await lockActiveUser(transaction.database, userId);
     const { recordId, isRetry } = await claimIdempotencyKey(transaction, { userId, idempotencyKey });
     if (isRetry) {
       return getVenue(transaction, recordId);
