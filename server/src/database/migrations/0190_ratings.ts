@@ -26,6 +26,15 @@ export async function up(database: Kysely<unknown>): Promise<void> {
     );
     CREATE INDEX ON ratings (ratee_id, match_finished_at);
 
+    CREATE TABLE fixture_players (
+      fixture_id uuid NOT NULL REFERENCES fixtures ON DELETE CASCADE,
+      user_id uuid NOT NULL REFERENCES users,
+      registration_id uuid NOT NULL REFERENCES registrations ON DELETE CASCADE,
+      PRIMARY KEY (fixture_id, user_id)
+    );
+    CREATE INDEX ON fixture_players (user_id);
+    CREATE INDEX ON fixture_players (registration_id);
+
     CREATE VIEW appearances AS
       SELECT
         match_participants.user_id, match_participants.side, 'match' AS match_type, matches.id AS match_id,
@@ -38,15 +47,15 @@ export async function up(database: Kysely<unknown>): Promise<void> {
         AND NOT match_participants.is_no_show
     UNION ALL
       SELECT
-        squad_members.user_id, CASE squad_members.registration_id WHEN fixtures.team_a_id THEN 'A' ELSE 'B' END,
+        fixture_players.user_id, CASE fixture_players.registration_id WHEN fixtures.team_a_id THEN 'A' ELSE 'B' END,
         'fixture', fixtures.id, tournaments.name, tournaments.sport, tournaments.visibility,
         (SELECT name FROM registrations WHERE id = fixtures.team_a_id),
         (SELECT name FROM registrations WHERE id = fixtures.team_b_id),
         fixtures.score_a::integer, fixtures.score_b::integer, fixtures.penalties_a, fixtures.penalties_b,
         fixtures.first_result_at
-      FROM squad_members
-      JOIN fixtures ON squad_members.registration_id IN (fixtures.team_a_id, fixtures.team_b_id)
-      JOIN tournaments ON tournaments.id = squad_members.tournament_id
+      FROM fixture_players
+      JOIN fixtures ON fixtures.id = fixture_players.fixture_id
+      JOIN tournaments ON tournaments.id = fixtures.tournament_id
       WHERE fixtures.status = 'played';
   `.execute(database);
 

@@ -39,6 +39,10 @@ function buildTeamAndTournamentQueries(userId: string): QueriesBySection {
       JOIN tournaments ON tournaments.id = squad_members.tournament_id
       WHERE user_id = ${userId} ORDER BY start_date
     `,
+    fixtures: sql`
+      SELECT match_id AS id, title AS tournament_name, team_a_name, team_b_name, side, score_a, score_b, finished_at
+      FROM appearances WHERE user_id = ${userId} AND match_type = 'fixture' ORDER BY finished_at
+    `,
     goals: sql`
       SELECT tournament_id, fixture_id, name AS team_name, goal_count
       FROM fixture_scorers JOIN registrations ON registrations.id = registration_id

@@ -14,6 +14,7 @@ const USER_COLUMNS: [column: string, section: string | null, outcome: 'deleted' 
   ['content_reports.reporter_id', 'reportsFiled', 'anonymized'],
   ['document_views.owner_id', 'documentViewsByOrganizers', 'deleted'],
   ['document_views.viewer_id', 'documentViewsAsOrganizer', 'anonymized'],
+  ['fixture_players.user_id', 'fixtures', 'anonymized'],
   ['fixture_scorers.user_id', 'goals', 'anonymized'],
   // Its rows hold only random request ids.
   ['idempotency_keys.user_id', null, 'deleted'],

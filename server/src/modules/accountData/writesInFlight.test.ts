@@ -25,7 +25,8 @@ const { context } = server;
 const WRITES = {
   createMatch: async (userId) => createMatch(context, { ...(await buildMatchRequest(server)), userId }),
   createTeam: (userId) => createTeam(context, { ...buildTeamRequest(), userId }),
-  createTournament: async (userId) => createTournament(context, { ...(await buildTournamentRequest(server)), userId }),
+  createTournament: async (userId) =>
+    createTournament(context, { ...(await buildTournamentRequest(server)), userId }),
   createVenue: (userId) => createVenue(context, { ...buildVenueRequest(), userId }),
   async joinMatch(userId) {
     const { match } = await createTestMatch(server, { visibility: 'public' });
@@ -53,7 +54,12 @@ describe('a request that was authenticated before the deletion', () => {
     const { match, host, players } = await createFinishedMatch(server);
     await host.api.delete('/me');
 
-    const request = { ...buildRatingsRequest(players), matchType: 'match', matchId: match.id, userId: host.id };
+    const request = {
+      ...buildRatingsRequest(players),
+      matchType: 'match',
+      matchId: match.id,
+      userId: host.id,
+    };
 
     await expect(submitRatings(context, request)).rejects.toThrow('is deleted');
   });

@@ -18,7 +18,7 @@ export interface CompetitionTables {
     startsAt: Date | null;
     /** The idempotency key of the result request that wrote the current `version`, if one did. */
     resultKey: string | null;
-    /** When these two teams first got a played result. A correction leaves it. */
+    /** When the played result was first entered. A correction leaves it, and a removal clears it. */
     firstResultAt: Date | null;
   };
 }

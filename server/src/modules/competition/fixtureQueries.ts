@@ -54,11 +54,7 @@ export async function upsertFixtures(
       penalties_b = excluded.penalties_b,
       is_automatic = excluded.is_automatic,
       result_key = NULL,
-      first_result_at = CASE
-        WHEN excluded.status = 'played' THEN coalesce(fixtures.first_result_at, ${now})
-        WHEN (excluded.team_a_id, excluded.team_b_id) = (fixtures.team_a_id, fixtures.team_b_id)
-          THEN fixtures.first_result_at
-      END
+      first_result_at = CASE WHEN excluded.status = 'played' THEN coalesce(fixtures.first_result_at, ${now}) END
   `.execute(database);
 }
 

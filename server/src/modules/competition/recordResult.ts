@@ -14,6 +14,7 @@ import type { ServiceContext } from '../../context';
 import type { Database } from '../../database/database';
 import { runInTransaction } from '../../database/transaction';
 import { claimIdempotencyKey } from '../idempotency/idempotencyService';
+import { replaceFixturePlayers } from '../ratings/fixturePlayers';
 import { replaceScorers } from '../scorers/scorerWrites';
 import { lockCompetition, resolveWithConsent, saveCompetition } from './competitionWrites';
 import { notifySquads } from './fixtureNotifications';
@@ -58,6 +59,9 @@ export function recordResult(
     const fixtures = competition.fixtures.map((other) => (other === fixture ? editedFixture : other));
     const resolved = resolveWithConsent({ ...competition, fixtures }, input.clearedFixtureIds);
     const update = await saveCompetition(transaction, locked, resolved);
+    if (fixture.status !== 'played' && editedFixture.status === 'played') {
+      await replaceFixturePlayers(database, fixture);
+    }
     if (scorers) {
       await replaceScorers(database, { sport: locked.tournament.sport, fixture: editedFixture, scorers });
     }

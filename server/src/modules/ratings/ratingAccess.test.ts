@@ -7,6 +7,9 @@ import { createTestUser } from '@cinque/dev/testing/factories/users';
 import { setUpTestServer } from '@cinque/dev/testing/setUpTestServer';
 import { describe, expect, it } from 'vitest';
 
+import { runInTransaction } from '../../database/transaction';
+import { leaveTeam } from '../teams/rosterService';
+import { replaceSquad } from '../tournaments/squadQueries';
 import { updateUserRow } from '../users/userQueries';
 
 const server = await setUpTestServer();
@@ -81,6 +84,7 @@ describe('a fixture', () => {
     const fixture = await league.getFixture(...teamNames);
     return {
       fixture,
+      league,
       organizer: league.organizer,
       captains: league.registeredTeams.map(({ captain }) => captain),
       enterScore: (score) => league.playFixture(...teamNames, score),
@@ -120,6 +124,48 @@ describe('a fixture', () => {
 
     expect(status).toBe(200);
     expect((await ratePlayer(captains[0], captains[1])).data.code).toBe('RATING_NOT_OPEN');
+  });
+
+  it('refuses a player who joined the squad after the result, also after a correction', async () => {
+    const { league, captains, enterScore, ratePlayer } = await createLeague();
+    const newcomer = await createTestUser(server);
+    const registrationId = league.getTeamId(league.registeredTeams[0].team.name);
+    await enterScore([2, 1]);
+
+    await replaceSquad(server.database, { tournamentId: league.tournament.id, registrationId }, [
+      captains[0].id,
+      newcomer.id,
+    ]);
+    await enterScore([3, 1]);
+
+    expect((await ratePlayer(newcomer, captains[1])).data.code).toBe('NOT_RATER');
+  });
+
+  it('accepts a player who has since left the team, also in a private tournament', async () => {
+    const { league, captains, enterScore, ratePlayer } = await createLeague({ visibility: 'private' });
+    const { team, members } = league.registeredTeams[0];
+    await enterScore([2, 1]);
+
+    await runInTransaction(server.context, (transaction) =>
+      leaveTeam(transaction, { userId: members[0].id, teamId: team.id }),
+    );
+
+    expect((await ratePlayer(members[0], captains[1])).status).toBe(201);
+  });
+
+  it('starts its window at the real result, not at an earlier one that was removed', async () => {
+    const { league, fixture, organizer, captains, enterScore, ratePlayer } = await createLeague();
+    await enterScore([2, 1]);
+    const playedFixture = (await league.listFixtures()).find(({ id }) => id === fixture.id);
+    await organizer.api.put(
+      `/fixtures/${fixture.id}/result`,
+      buildResultRequest(playedFixture, { status: 'pending' }),
+    );
+    server.clock.advanceBy({ days: 14 });
+
+    await enterScore([3, 1]);
+
+    expect((await ratePlayer(captains[0], captains[1])).status).toBe(201);
   });
 
   it('keeps its window when the score is corrected', async () => {

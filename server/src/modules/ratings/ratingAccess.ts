@@ -16,23 +16,25 @@ export async function getRaterAppearance(
   database: Database,
   { userId, matchType, matchId }: RatingAction,
 ): Promise<AppearanceRow> {
+  const appearances = await database
+    .selectFrom('appearances')
+    .selectAll()
+    .where('matchType', '=', matchType)
+    .where('matchId', '=', matchId)
+    .execute();
+  // Having played is sufficient: a player who left the squad may no longer view a private tournament.
+  const ownAppearance = appearances.find((appearance) => appearance.userId === userId);
+  if (ownAppearance !== undefined) {
+    return ownAppearance;
+  }
+
   if (matchType === 'match') {
     await assertCanViewMatch(database, { userId, matchId });
   } else {
     await getFixtureReference(database, { userId, fixtureId: matchId });
   }
-
-  const appearances = await database
-    .selectFrom('appearances')
-    .selectAll()
-    .where('matchId', '=', matchId)
-    .execute();
   if (appearances.length === 0) {
     throw new ApiError(409, 'RATING_NOT_OPEN', `${matchType} ${matchId} has no played result or no players`);
   }
-  const ownAppearance = appearances.find((appearance) => appearance.userId === userId);
-  if (ownAppearance === undefined) {
-    throw new ApiError(403, 'NOT_RATER', `user ${userId} did not play in ${matchType} ${matchId}`);
-  }
-  return ownAppearance;
+  throw new ApiError(403, 'NOT_RATER', `user ${userId} did not play in ${matchType} ${matchId}`);
 }

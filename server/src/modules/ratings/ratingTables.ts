@@ -13,6 +13,8 @@ export interface RatingTables {
     matchFinishedAt: Date;
     createdAt: Date;
   };
+  /** The two squads of a fixture at its `firstResultAt`. Later squad changes leave them. */
+  fixturePlayers: { fixtureId: string; userId: string; registrationId: string };
   /** A view with one row per user who played in a finished match or a played fixture. */
   appearances: Omit<PlayedMatch, 'finishedAt'> & {
     userId: string;

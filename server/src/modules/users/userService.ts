@@ -5,7 +5,14 @@ import { runInTransaction } from '../../database/transaction';
 import { toCity } from '../cities/cityQueries';
 import { getCityRow } from '../cities/cityService';
 import { replaceMedia } from '../media/mediaAttachment';
-import { assertUserNotDeleted, getUserRow, insertUserIfAbsent, lockUser, updateUserRow, type UserRow } from './userQueries';
+import {
+  assertUserNotDeleted,
+  getUserRow,
+  insertUserIfAbsent,
+  lockUser,
+  updateUserRow,
+  type UserRow,
+} from './userQueries';
 import { toUserSummary } from './userSummary';
 
 export async function getAccount(context: ServiceContext, userId: string): Promise<Account> {
