@@ -14,7 +14,9 @@ import { LOOPBACK_ADDRESS } from '../network';
 import { DEMO_ACCOUNTS } from '../seed/demoAccounts';
 import { createDemoRulebook } from '../seed/demoRulebook';
 
-const PDFJS_DIRECTORY = dirname(createRequire(import.meta.url).resolve('pdfjs-dist/package.json'));
+const require = createRequire(import.meta.url);
+
+const PDFJS_DIRECTORY = dirname(require.resolve('pdfjs-dist/package.json'));
 const INBOX_SIZE = 6;
 
 interface PreviewServerOptions {

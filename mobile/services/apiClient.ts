@@ -2,7 +2,7 @@ import axios, { type AxiosRequestConfig } from 'axios';
 
 import { toRequestError } from './requestError';
 
-export const REQUEST_TIMEOUT_MS = 15_000;
+const REQUEST_TIMEOUT_MS = 15_000;
 
 type RequestWithoutBody = <Reply = void>(path: string, config?: AxiosRequestConfig) => Promise<Reply>;
 type RequestWithBody = <Reply = void>(
