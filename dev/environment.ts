@@ -22,6 +22,16 @@ export const devSettings = parseEnvironment(
   process.env,
 );
 
+/** Throws if `environment` holds a production key, because its `DATABASE_URL` may then name a production database. */
+export function assertNoProductionKeys(environment: Environment): void {
+  const variableName = ['SIGNING_SECRET', 'ENCRYPTION_KEY'].find((name) => environment[name]);
+  if (variableName !== undefined) {
+    throw new Error(
+      `${variableName} is set, so DATABASE_URL may name a production database. Remove the production configuration from .env and the environment.`,
+    );
+  }
+}
+
 /** Returns a server config whose secrets are public, and protect only demo and test data. */
 export function createDevConfig(environment: Environment): Config {
   return parseConfig({

@@ -1,12 +1,13 @@
 import concurrently from 'concurrently';
 
 import { createDatabaseIfAbsent, getDatabaseName } from './databaseAdministration';
-import { devSettings, ROOT_DIRECTORY } from './environment';
+import { assertNoProductionKeys, devSettings, ROOT_DIRECTORY } from './environment';
 import { assertPortFree } from './network';
 
 const { DATABASE_URL, ...ports } = devSettings;
 
 try {
+  assertNoProductionKeys(process.env);
   for (const [variableName, port] of Object.entries(ports)) {
     await assertPortFree(variableName, port);
   }
