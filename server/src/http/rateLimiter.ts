@@ -1,9 +1,8 @@
-import { createHmac } from 'node:crypto';
-
 import type pg from 'pg';
 import { RateLimiterPostgres, RateLimiterRes } from 'rate-limiter-flexible';
 
 import { ApiError } from '../apiError';
+import { signText } from '../signature';
 
 export interface RateLimit {
   name: string;
@@ -43,7 +42,7 @@ export function createRateLimiter(pool: pg.Pool, signingSecret: string): RateLim
       try {
         // The digest keeps emails and addresses out of the table.
         await getLimiter(limit).consume(
-          createHmac('sha256', signingSecret).update(subject).digest('base64url'),
+          signText(signingSecret, `rate-limit:${subject}`).toString('base64url'),
           cost,
         );
       } catch (rejection) {

@@ -1,7 +1,7 @@
-import { sql } from 'kysely';
 import PgBoss from 'pg-boss';
 
 import type { ServerDependencies, ServiceContext } from '../context';
+import { acquireAdvisoryLock } from '../database/advisoryLock';
 import { logError } from '../logger';
 import { queuedJobs, recurringJobs } from './jobs';
 
@@ -14,7 +14,7 @@ export async function startJobQueue({ config, database, logger }: ServerDependen
   jobQueue.on('error', (error) => logError(logger, 'job queue failed', error));
   await database.transaction().execute(async (transaction) => {
     // Concurrent `createQueue` calls deadlock, so processes start their queues one at a time.
-    await sql`SELECT pg_advisory_xact_lock(hashtext('job_queues'))`.execute(transaction);
+    await acquireAdvisoryLock(transaction, 'job_queues');
     await jobQueue.start();
     // pg-boss silently drops a job whose queue does not exist.
     for (const job of [...recurringJobs, ...queuedJobs]) {

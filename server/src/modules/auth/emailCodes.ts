@@ -1,4 +1,4 @@
-import { createHmac, randomInt, timingSafeEqual } from 'node:crypto';
+import { randomInt, timingSafeEqual } from 'node:crypto';
 
 import { type Language, SIGN_IN_CODE_LENGTH, SIGN_IN_CODE_LIFETIME_MINUTES } from '@cinque/core';
 import { addMinutes } from 'date-fns/addMinutes';
@@ -8,6 +8,7 @@ import type { ServiceContext } from '../../context';
 import type { RateLimit } from '../../http/rateLimiter';
 import type { RecurringJob } from '../../jobs/jobTypes';
 import { logError } from '../../logger';
+import { signText } from '../../signature';
 import type { EmailCodeKey } from './authTables';
 import { buildCodeMail } from './codeMail';
 import {
@@ -96,5 +97,5 @@ export const emailCodeCleanupJob: RecurringJob = {
 
 // An unkeyed hash of six digits could be reversed from a database dump.
 function hashCode(context: ServiceContext, { email, purpose }: EmailCodeKey, code: string): Buffer {
-  return createHmac('sha256', context.config.SIGNING_SECRET).update(`${purpose}:${email}:${code}`).digest();
+  return signText(context.config.SIGNING_SECRET, `${purpose}:${email}:${code}`);
 }

@@ -1,10 +1,11 @@
-import { createHmac, randomUUID } from 'node:crypto';
+import { randomUUID } from 'node:crypto';
 
 import type { CalendarFeed } from '@cinque/core';
 import createCalendar from 'ical-generator';
 
 import { ApiError } from '../../apiError';
 import type { ServiceContext } from '../../context';
+import { signText } from '../../signature';
 import { hashToken } from '../auth/sessionService';
 import { listCalendarEvents } from './calendarEvents';
 
@@ -62,5 +63,5 @@ export async function renderCalendarFeed(context: ServiceContext, token: string)
 }
 
 function deriveToken({ config }: ServiceContext, nonce: string): string {
-  return createHmac('sha256', config.SIGNING_SECRET).update(`calendar-feed:${nonce}`).digest('base64url');
+  return signText(config.SIGNING_SECRET, `calendar-feed:${nonce}`).toString('base64url');
 }

@@ -1,7 +1,7 @@
 import type { IdentityDocuments, SaveDocumentsRequest } from '@cinque/core';
-import { sql } from 'kysely';
 
 import type { ServiceContext } from '../../context';
+import { acquireAdvisoryLock } from '../../database/advisoryLock';
 import type { Database } from '../../database/database';
 import { runInTransaction, type TransactionContext } from '../../database/transaction';
 import { decryptBytes, encryptBytes } from '../../encryption';
@@ -108,7 +108,7 @@ async function lockDocuments(
   userId: string,
 ): Promise<{ previousImageKey?: string; tournamentIds: string[] }> {
   // The first save has no row to lock.
-  await sql`SELECT pg_advisory_xact_lock(hashtextextended(${`documents:${userId}`}, 0))`.execute(database);
+  await acquireAdvisoryLock(database, `documents:${userId}`);
   const tournaments = await selectOfficialEntries(database, userId)
     .select('tournaments.id')
     .orderBy('tournaments.id')

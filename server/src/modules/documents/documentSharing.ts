@@ -8,12 +8,11 @@ import { getRegistrationRow, type RegistrationAction } from '../tournaments/regi
 import { DOCUMENT_STATUS, NEEDS_DOCUMENTS } from '../tournaments/registrationDetail';
 import { updateDocumentConsent } from '../tournaments/squadQueries';
 import {
-  assertCanViewTournament,
   assertIsOrganizer,
+  lockViewableTournament,
   type TournamentAction,
 } from '../tournaments/tournamentAccess';
 import { publishTournamentUpdate } from '../tournaments/tournamentDetail';
-import { lockTournament } from '../tournaments/tournamentQueries';
 import { listDocumentRequests } from './documentQueries';
 
 const REMINDER_INTERVAL_MINUTES = 60;
@@ -27,8 +26,7 @@ export function setDocumentSharing(
 
   return runInTransaction(context, async (transaction) => {
     const { database } = transaction;
-    await assertCanViewTournament(database, input);
-    await lockTournament(database, tournamentId);
+    await lockViewableTournament(database, input);
 
     const request = (await listDocumentRequests(database, userId)).find(
       (entry) => entry.tournamentId === tournamentId,
@@ -59,8 +57,7 @@ export function remindSquad(
 
   return runInTransaction(context, async (transaction) => {
     const { database } = transaction;
-    await assertCanViewTournament(database, action);
-    const tournament = await lockTournament(database, tournamentId);
+    const tournament = await lockViewableTournament(database, action);
     if ((await getRegistrationRow(database, action)).captainId !== userId) {
       await assertIsOrganizer(database, action);
     }

@@ -1,10 +1,9 @@
 import type { DocumentView, Page, PageQuery } from '@cinque/core';
-import { jsonObjectFrom } from 'kysely/helpers/postgres';
 import * as z from 'zod';
 
 import type { ServiceContext } from '../../context';
 import { buildPage, decodeCursor } from '../../database/pagination';
-import { toUserSummary, USER_SUMMARY_COLUMNS } from '../users/userSummary';
+import { selectUserSummary, toUserSummary } from '../users/userSummary';
 
 /** Lists the organizers' reads of the documents of `userId`, latest first. */
 export async function listDocumentViews(
@@ -19,11 +18,7 @@ export async function listDocumentViews(
       'part',
       'viewedAt',
       'tournaments.name as tournamentName',
-      jsonObjectFrom(
-        builder.selectFrom('users').select(USER_SUMMARY_COLUMNS).whereRef('users.id', '=', 'viewerId'),
-      )
-        .$notNull()
-        .as('viewer'),
+      selectUserSummary(builder.ref('viewerId')).$notNull().as('viewer'),
     ])
     .where('ownerId', '=', userId)
     .where('documentViews.id', '<', decodeCursor(z.int(), cursor) ?? Number.MAX_SAFE_INTEGER)

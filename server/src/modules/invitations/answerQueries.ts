@@ -1,19 +1,23 @@
 import type { InvitedMatch, MatchInvitation } from '@cinque/core';
 import { expressionBuilder, type RawBuilder, sql } from 'kysely';
-import { jsonArrayFrom, jsonObjectFrom } from 'kysely/helpers/postgres';
+import { jsonArrayFrom } from 'kysely/helpers/postgres';
 
 import type { Database } from '../../database/database';
 import type { ListScope } from '../../database/subqueries';
 import type { DatabaseTables } from '../../database/tables';
 import { hasNotBlocked } from '../blocks/blockQueries';
 import { MATCH_FACT_COLUMNS, type MatchFactsRow, toMatchFacts } from '../matches/matchDetail';
-import { toUserSummary, USER_SUMMARY_COLUMNS } from '../users/userSummary';
+import {
+  selectUserSummary,
+  toUserSummary,
+  USER_SUMMARY_COLUMNS,
+  type UserSummaryRow,
+} from '../users/userSummary';
 import { selectVenue } from '../venues/venueQueries';
 
 const MAX_INVITED_MATCHES = 5;
 
-type InviterRow = Parameters<typeof toUserSummary>[0];
-type InvitedMatchRow = MatchFactsRow & { inviter: InviterRow };
+type InvitedMatchRow = MatchFactsRow & { inviter: UserSummaryRow };
 
 /** The answer In is not stored: it is a spot or an entry in the waiting list. */
 const IS_NOT_ACCEPTED = sql<boolean>`
@@ -91,12 +95,7 @@ export function toInvitedMatch(row: InvitedMatchRow): InvitedMatch {
   return { ...toMatchFacts(row), inviter: toUserSummary(row.inviter) };
 }
 
-function selectInviter(): RawBuilder<InviterRow> {
+function selectInviter(): RawBuilder<UserSummaryRow> {
   const builder = expressionBuilder<DatabaseTables, 'invitations'>();
-  return jsonObjectFrom(
-    builder
-      .selectFrom('users')
-      .select(USER_SUMMARY_COLUMNS)
-      .whereRef('users.id', '=', 'invitations.inviterId'),
-  ).$notNull();
+  return selectUserSummary(builder.ref('invitations.inviterId')).$notNull();
 }

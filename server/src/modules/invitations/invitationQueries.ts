@@ -3,17 +3,20 @@ import { type Expression, expressionBuilder, sql, type SqlBool } from 'kysely';
 
 import type { Database } from '../../database/database';
 import type { DatabaseTables } from '../../database/tables';
+import type { TransactionContext } from '../../database/transaction';
 import { hasNotBlocked } from '../blocks/blockQueries';
+
+export type InviterAction = InviteTarget & { inviterId: string };
 
 /** Returns the new invitees: those `userIds` who have a profile, no invitation yet and no block with the inviter. */
 export async function insertInvitations(
-  database: Database,
-  values: InviteTarget & { inviterId: string; userIds: string[]; createdAt: Date },
+  { database, clock }: TransactionContext,
+  { targetType, targetId, inviterId }: InviterAction,
+  userIds: string[],
 ): Promise<string[]> {
-  const { targetType, targetId, inviterId, userIds, createdAt } = values;
   const { rows } = await sql<{ userId: string }>`
     INSERT INTO invitations (target_type, target_id, user_id, inviter_id, created_at)
-    SELECT ${targetType}, ${targetId}, users.id, ${inviterId}, ${createdAt}
+    SELECT ${targetType}, ${targetId}, users.id, ${inviterId}, ${clock.now()}
     FROM users
     WHERE users.id = ANY(${userIds}) AND ${isInvitableBy(inviterId)}
     ORDER BY users.id

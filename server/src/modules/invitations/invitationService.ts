@@ -1,4 +1,4 @@
-import type { InvitationCandidate, InviteTarget, SendInvitationsRequest } from '@cinque/core';
+import type { InvitationCandidate, SendInvitationsRequest } from '@cinque/core';
 import { subDays } from 'date-fns/subDays';
 
 import { ApiError } from '../../apiError';
@@ -7,7 +7,7 @@ import { runInTransaction } from '../../database/transaction';
 import type { RateLimit } from '../../http/rateLimiter';
 import type { RecurringJob } from '../../jobs/jobTypes';
 import { filterContactIds, listInvitableContacts } from './contactQueries';
-import { deleteTeamInvitationsBefore } from './invitationQueries';
+import { deleteTeamInvitationsBefore, type InviterAction } from './invitationQueries';
 import { lockInvitationTarget } from './invitationTargets';
 import { listInviteeIds } from './matchInvitations';
 
@@ -20,7 +20,7 @@ const TEAM_INVITATION_LIFETIME_DAYS = 14;
 
 export function listInvitationCandidates(
   context: ServiceContext,
-  action: InviteTarget & { inviterId: string },
+  action: InviterAction,
 ): Promise<InvitationCandidate[]> {
   return runInTransaction(context, async (transaction) => {
     const { memberIds } = await lockInvitationTarget(transaction, action);

@@ -1,4 +1,4 @@
-import { type InviteTarget, isMatchMember } from '@cinque/core';
+import { isMatchMember } from '@cinque/core';
 
 import { ApiError } from '../../apiError';
 import type { TransactionContext } from '../../database/transaction';
@@ -10,12 +10,10 @@ import { lockMatch } from '../matches/matchQueries';
 import { notifyUsers } from '../notifications/notifyUsers';
 import { listTeamMembers } from '../teams/memberQueries';
 import { lockTeam } from '../teams/teamAccess';
-import { assertCanViewTournament, assertTournamentStatus } from '../tournaments/tournamentAccess';
-import { listTournamentMemberIds, lockTournament } from '../tournaments/tournamentQueries';
-import { insertInvitations } from './invitationQueries';
+import { assertTournamentStatus, lockViewableTournament } from '../tournaments/tournamentAccess';
+import { listTournamentMemberIds } from '../tournaments/tournamentQueries';
+import { insertInvitations, type InviterAction } from './invitationQueries';
 import { inviteToMatch } from './matchInvitations';
-
-type InviterAction = InviteTarget & { inviterId: string };
 
 interface InvitationTarget {
   /** The users who need no invitation. */
@@ -62,7 +60,7 @@ async function lockTeamTarget(
   transaction: TransactionContext,
   action: InviterAction,
 ): Promise<InvitationTarget> {
-  const { database, clock } = transaction;
+  const { database } = transaction;
   const team = await lockTeam(database, action.targetId);
   const memberIds = (await listTeamMembers(database, team.id)).map((member) => member.userId);
   assertIsMember(action, memberIds.includes(action.inviterId));
@@ -70,11 +68,7 @@ async function lockTeamTarget(
   return {
     memberIds,
     async inviteUsers(requestedIds) {
-      const userIds = await insertInvitations(database, {
-        ...action,
-        userIds: requestedIds,
-        createdAt: clock.now(),
-      });
+      const userIds = await insertInvitations(transaction, action, requestedIds);
       await notifyUsers(transaction, { type: 'team_invited', team, userIds, actorId: action.inviterId });
     },
   };
@@ -84,10 +78,9 @@ async function lockTournamentTarget(
   transaction: TransactionContext,
   action: InviterAction,
 ): Promise<InvitationTarget> {
-  const { database, clock } = transaction;
+  const { database } = transaction;
   const { targetId, inviterId } = action;
-  await assertCanViewTournament(database, { userId: inviterId, tournamentId: targetId });
-  const tournament = await lockTournament(database, targetId);
+  const tournament = await lockViewableTournament(database, { userId: inviterId, tournamentId: targetId });
   const memberIds = await listTournamentMemberIds(database, targetId);
   assertIsMember(action, memberIds.includes(inviterId));
   assertTournamentStatus(tournament, ['registration', 'running']);
@@ -95,11 +88,7 @@ async function lockTournamentTarget(
   return {
     memberIds,
     async inviteUsers(requestedIds) {
-      const userIds = await insertInvitations(database, {
-        ...action,
-        userIds: requestedIds,
-        createdAt: clock.now(),
-      });
+      const userIds = await insertInvitations(transaction, action, requestedIds);
       await grantViewAccess(transaction, { targetId, userIds });
       await notifyUsers(transaction, { type: 'tournament_invited', tournament, userIds, actorId: inviterId });
     },

@@ -11,13 +11,11 @@ export async function inviteToMatch(
   { match, inviterId, userIds }: { match: MatchDetail; inviterId: string; userIds: string[] },
 ): Promise<void> {
   const participantIds = new Set(match.participants.map((participant) => participant.user?.id));
-  const inviteeIds = await insertInvitations(transaction.database, {
-    targetType: 'match',
-    targetId: match.id,
-    inviterId,
-    userIds: userIds.filter((userId) => !participantIds.has(userId)),
-    createdAt: transaction.clock.now(),
-  });
+  const inviteeIds = await insertInvitations(
+    transaction,
+    { targetType: 'match', targetId: match.id, inviterId },
+    userIds.filter((userId) => !participantIds.has(userId)),
+  );
   await notifyUsers(transaction, { type: 'match_invited', match, userIds: inviteeIds, actorId: inviterId });
 }
 

@@ -22,13 +22,11 @@ export function leaveMatch(context: ServiceContext, action: MatchAction): Promis
   return writeMatch(context, action, async (transaction, match) => {
     // A user who came by code has no invitation. Without one, missing a week would drop them from the series.
     if (match.repeatsWeekly && match.visibility === 'private' && isPlayingOrWaiting(match, action.userId)) {
-      await insertInvitations(transaction.database, {
-        targetType: 'match',
-        targetId: match.id,
-        inviterId: match.host.id,
-        userIds: [action.userId],
-        createdAt: context.clock.now(),
-      });
+      await insertInvitations(
+        transaction,
+        { targetType: 'match', targetId: match.id, inviterId: match.host.id },
+        [action.userId],
+      );
     }
     return leaveLockedMatch(transaction, match, action.userId);
   });

@@ -1,11 +1,11 @@
 import type { MatchDetail, MatchFacts } from '@cinque/core';
-import { jsonArrayFrom, jsonObjectFrom } from 'kysely/helpers/postgres';
+import { jsonArrayFrom } from 'kysely/helpers/postgres';
 
 import type { ServiceContext } from '../../context';
 import type { TransactionContext } from '../../database/transaction';
 import type { Topic } from '../../realtime/topic';
 import { buildInvite } from '../invites/inviteService';
-import { toUserSummary, USER_SUMMARY_COLUMNS } from '../users/userSummary';
+import { selectUserSummary, toUserSummary, USER_SUMMARY_COLUMNS } from '../users/userSummary';
 import { selectVenue } from '../venues/venueQueries';
 import { assertCanViewMatch, canViewMatch, type MatchAction } from './matchAccess';
 import { incrementMatchVersion } from './matchQueries';
@@ -17,11 +17,7 @@ export async function getMatchDetail(context: ServiceContext, matchId: string): 
     .selectAll()
     .select((builder) => [
       selectVenue(builder.ref('matches.venueId')).as('venue'),
-      jsonObjectFrom(
-        builder.selectFrom('users').select(USER_SUMMARY_COLUMNS).whereRef('users.id', '=', 'matches.hostId'),
-      )
-        .$notNull()
-        .as('host'),
+      selectUserSummary(builder.ref('matches.hostId')).$notNull().as('host'),
       jsonArrayFrom(
         builder
           .selectFrom('matchParticipants')
@@ -30,12 +26,7 @@ export async function getMatchDetail(context: ServiceContext, matchId: string): 
             'guestName',
             'side',
             'isNoShow',
-            jsonObjectFrom(
-              participant
-                .selectFrom('users')
-                .select(USER_SUMMARY_COLUMNS)
-                .whereRef('users.id', '=', 'matchParticipants.userId'),
-            ).as('user'),
+            selectUserSummary(participant.ref('matchParticipants.userId')).as('user'),
           ])
           .whereRef('matchId', '=', 'matches.id')
           .orderBy('joinSequence'),

@@ -16,8 +16,7 @@ type ReadAccessCheck = (
 
 const allowAnyUser: ReadAccessCheck = () => Promise.resolve();
 
-/** Nobody can read an attached file whose purpose is absent here. */
-const READ_ACCESS_CHECKS: Partial<Record<MediaPurpose, ReadAccessCheck>> = {
+const READ_ACCESS_CHECKS: Record<MediaPurpose, ReadAccessCheck> = {
   profile_photo: allowAnyUser,
   crest: allowAnyUser,
   gallery_photo: ({ database }, { userId, key }) => getViewablePhoto(database, { userId, key }),
@@ -36,14 +35,11 @@ export async function assertCanReadMedia(
   media: MediaRow,
 ): Promise<void> {
   const { key, ownerId } = media;
-  if (ownerId === null && media.uploaderId === userId) {
-    return;
-  }
-  const assertAccess = READ_ACCESS_CHECKS[media.purpose];
-  if (ownerId === null || assertAccess === undefined) {
+  if (ownerId !== null) {
+    await READ_ACCESS_CHECKS[media.purpose](context, { userId, ownerId, key });
+  } else if (media.uploaderId !== userId) {
     throw createMediaNotFoundError(key);
   }
-  await assertAccess(context, { userId, ownerId, key });
 }
 
 export function createMediaNotFoundError(key: string): ApiError {

@@ -1,4 +1,4 @@
-import { createHmac, timingSafeEqual } from 'node:crypto';
+import { timingSafeEqual } from 'node:crypto';
 
 import { MEDIA_LINK_LIFETIME_SECONDS, type MediaLink, type MediaVariant } from '@cinque/core';
 import { addSeconds } from 'date-fns/addSeconds';
@@ -6,6 +6,7 @@ import * as z from 'zod';
 
 import { ApiError } from '../../apiError';
 import type { ServiceContext } from '../../context';
+import { signText } from '../../signature';
 import { assertCanReadMedia, createMediaNotFoundError } from './mediaAccess';
 import { readMediaFile } from './mediaFiles';
 import type { MediaRow } from './mediaTables';
@@ -76,7 +77,7 @@ export async function readLinkedMedia(
 }
 
 function signLink({ config }: ServiceContext, key: string, expiresAtMs: number): Buffer {
-  return createHmac('sha256', config.SIGNING_SECRET).update(`media-link:${key}:${expiresAtMs}`).digest();
+  return signText(config.SIGNING_SECRET, `media-link:${key}:${expiresAtMs}`);
 }
 
 export function getMediaRow({ database }: ServiceContext, key: string): Promise<MediaRow> {

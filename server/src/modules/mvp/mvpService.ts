@@ -11,8 +11,11 @@ import type { ServiceContext } from '../../context';
 import type { Database } from '../../database/database';
 import { runInTransaction, type TransactionContext } from '../../database/transaction';
 import { notifyUsers } from '../notifications/notifyUsers';
-import { assertCanViewTournament, type TournamentAction } from '../tournaments/tournamentAccess';
-import { lockTournament } from '../tournaments/tournamentQueries';
+import {
+  assertCanViewTournament,
+  lockViewableTournament,
+  type TournamentAction,
+} from '../tournaments/tournamentAccess';
 import { closePoll } from './closeVotes';
 import { type Ballot, findPoll, listBallots, type PollRow } from './mvpQueries';
 
@@ -68,9 +71,8 @@ export async function castMvpVote(
   const { userId, tournamentId, candidateId } = vote;
 
   await runInTransaction(context, async ({ database, clock }) => {
-    await assertCanViewTournament(database, vote);
     // The row lock serializes this vote with a second one by userId, and with the count at the deadline.
-    await lockTournament(database, tournamentId);
+    await lockViewableTournament(database, vote);
     const poll = await getPollRow(database, tournamentId);
     if (poll.isClosed || clock.now() >= poll.closesAt) {
       const closesAt = poll.closesAt.toISOString();

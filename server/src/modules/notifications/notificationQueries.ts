@@ -1,9 +1,8 @@
 import type { NotificationEvent, UserSummary } from '@cinque/core';
 import { sql } from 'kysely';
-import { jsonObjectFrom } from 'kysely/helpers/postgres';
 
 import type { Database } from '../../database/database';
-import { toUserSummary, USER_SUMMARY_COLUMNS } from '../users/userSummary';
+import { selectUserSummary, toUserSummary } from '../users/userSummary';
 
 interface NotificationRow {
   id: number;
@@ -39,12 +38,7 @@ export async function listNotificationRows(
       'event',
       'isRead',
       'createdAt',
-      jsonObjectFrom(
-        builder
-          .selectFrom('users')
-          .select(USER_SUMMARY_COLUMNS)
-          .whereRef('users.id', '=', 'notifications.actorId'),
-      ).as('actor'),
+      selectUserSummary(builder.ref('notifications.actorId')).as('actor'),
     ])
     .where('userId', '=', userId)
     .$if(before !== undefined, (select) =>

@@ -1,5 +1,6 @@
-import { type Insertable, sql } from 'kysely';
+import type { Insertable } from 'kysely';
 
+import { acquireAdvisoryLock } from '../../database/advisoryLock';
 import type { Database } from '../../database/database';
 import type { VenueTables } from '../venues/venueTables';
 import type { Site } from './mergePitches';
@@ -11,7 +12,7 @@ const UPSERT_BATCH_SIZE = 2000;
 
 /** Makes other processes wait with their load or import until `transaction` ends. */
 export async function lockPlaceData(transaction: Database): Promise<void> {
-  await sql`SELECT pg_advisory_xact_lock(hashtext('place_data'))`.execute(transaction);
+  await acquireAdvisoryLock(transaction, 'place_data');
 }
 
 export async function listStoredSites(database: Database): Promise<Site[]> {

@@ -101,13 +101,20 @@ export async function assertIsOrganizer(database: Database, action: TournamentAc
   }
 }
 
+export async function lockViewableTournament(
+  database: Database,
+  action: TournamentAction,
+): Promise<TournamentRow> {
+  await assertCanViewTournament(database, action);
+  return lockTournament(database, action.tournamentId);
+}
+
 /** Starts every write by an organizer. The role is read under the lock, so a concurrent removal takes effect. */
 export async function lockTournamentAsOrganizer(
   database: Database,
   action: TournamentAction,
 ): Promise<TournamentRow> {
-  await assertCanViewTournament(database, action);
-  const tournament = await lockTournament(database, action.tournamentId);
+  const tournament = await lockViewableTournament(database, action);
   await assertIsOrganizer(database, action);
   return tournament;
 }

@@ -1,13 +1,13 @@
 import type { TournamentDetail, TournamentTeam } from '@cinque/core';
 import { expressionBuilder, type RawBuilder, sql } from 'kysely';
-import { jsonArrayFrom, jsonObjectFrom } from 'kysely/helpers/postgres';
+import { jsonArrayFrom } from 'kysely/helpers/postgres';
 
 import type { ServiceContext } from '../../context';
 import type { DatabaseTables } from '../../database/tables';
 import type { TransactionContext } from '../../database/transaction';
 import type { Topic } from '../../realtime/topic';
 import { buildInvite } from '../invites/inviteService';
-import { toUserSummary, USER_SUMMARY_COLUMNS } from '../users/userSummary';
+import { selectUserSummary, toUserSummary, USER_SUMMARY_COLUMNS } from '../users/userSummary';
 import { selectVenue } from '../venues/venueQueries';
 import { IS_EXISTING_TEAM, selectRegistrationCount } from './registrationQueries';
 import { acceptsReplacements, assertCanViewTournament, type TournamentAction } from './tournamentAccess';
@@ -41,12 +41,7 @@ export async function getTournamentDetail(
           .where('tournamentId', '=', tournamentId)
           .orderBy('appointmentSequence'),
       ).as('organizers'),
-      jsonObjectFrom(
-        builder
-          .selectFrom('users')
-          .select(USER_SUMMARY_COLUMNS)
-          .whereRef('users.id', '=', 'tournaments.mvpUserId'),
-      ).as('mvp'),
+      selectUserSummary(builder.ref('tournaments.mvpUserId')).as('mvp'),
     ])
     .where('id', '=', tournamentId)
     .executeTakeFirstOrThrow();

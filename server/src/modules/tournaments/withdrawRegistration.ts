@@ -8,9 +8,9 @@ import { notifyUsers } from '../notifications/notifyUsers';
 import { getRegistrationRow, type RegistrationAction } from './registrationAccess';
 import { deleteRegistration, type RegistrationRow } from './registrationQueries';
 import { listSquadPlayerIds } from './squadQueries';
-import { assertCanViewTournament, assertIsOrganizer, assertTournamentStatus } from './tournamentAccess';
+import { assertIsOrganizer, assertTournamentStatus, lockViewableTournament } from './tournamentAccess';
 import { publishTournamentUpdate } from './tournamentDetail';
-import { listOrganizerIds, lockTournament, type TournamentRow } from './tournamentQueries';
+import { listOrganizerIds, type TournamentRow } from './tournamentQueries';
 import { resetTournamentRooms } from './tournamentRooms';
 
 /** Deletes a registration that is in no fixture. The caller is its captain, or an organizer for a team added by name. */
@@ -19,8 +19,7 @@ export function withdrawRegistration(context: ServiceContext, action: Registrati
 
   return runInTransaction(context, async (transaction) => {
     const { database } = transaction;
-    await assertCanViewTournament(database, action);
-    const tournament = await lockTournament(database, tournamentId);
+    const tournament = await lockViewableTournament(database, action);
     const registration = await getRegistrationRow(database, action);
     if (registration.captainId === null) {
       await assertIsOrganizer(database, action);
