@@ -34,7 +34,7 @@ export async function seedNotifications(context: SeedContext): Promise<void> {
   for (const { title, hostIndex, inviteeIndexes, declinerIndexes, ageMinutes } of DEMO_INVITATIONS) {
     context.clock.setTime(subMinutes(new Date(), ageMinutes));
     const inviterId = context.getUserId(hostIndex);
-    const matchId = await findUpcomingMatchId(context, inviterId, title);
+    const matchId = await getUpcomingMatchId(context, inviterId, title);
 
     await sendInvitations(context, {
       targetType: 'match',
@@ -49,7 +49,7 @@ export async function seedNotifications(context: SeedContext): Promise<void> {
   await markOlderNotificationsRead(context);
 }
 
-async function findUpcomingMatchId(context: SeedContext, userId: string, title: string): Promise<string> {
+async function getUpcomingMatchId(context: SeedContext, userId: string, title: string): Promise<string> {
   const { items } = await listOwnMatches(context, { userId, period: 'upcoming', limit: 30 });
   const match = items.find((item) => item.title === title);
   if (match === undefined) {

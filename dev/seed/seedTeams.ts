@@ -47,7 +47,7 @@ export const DEMO_TEAMS: DemoTeam[] = [
   { name: 'Virtus Reno', colors: ['grey', 'white'], memberIndexes: [52, 53, 54, 55, 56, 57] },
 ];
 
-const LINEUP: MemberSettings[] = [
+const LINE_UP: MemberSettings[] = [
   { role: 'goalkeeper', shirtNumber: 1 },
   { role: 'defender', shirtNumber: 4 },
   { role: 'forward', shirtNumber: 9 },
@@ -93,9 +93,9 @@ async function seedTeam(
     role: 'midfielder',
     shirtNumber: 10,
   });
-  for (const [lineupIndex, memberId] of playerIndexes.map(context.getUserId).entries()) {
+  for (const [lineUpIndex, memberId] of playerIndexes.map(context.getUserId).entries()) {
     await requestToJoin(context, { teamId, userId: memberId });
-    await acceptJoinRequest(context, { teamId, userId, memberId, ...(LINEUP[lineupIndex] ?? COACH) });
+    await acceptJoinRequest(context, { teamId, userId, memberId, ...(LINE_UP[lineUpIndex] ?? COACH) });
   }
   return teamId;
 }

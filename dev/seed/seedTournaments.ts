@@ -1,7 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
 import { DEFAULT_SPORT, type TournamentSettings, tournamentSettingsSchema } from '@cinque/core';
-import { runInTransaction } from '@cinque/server/database/transaction';
 import { readPlayerDocuments, saveDocuments } from '@cinque/server/modules/documents/documentService';
 import { redeemInviteCode } from '@cinque/server/modules/invites/inviteService';
 import { uploadMedia } from '@cinque/server/modules/media/uploadMedia';
@@ -145,9 +144,7 @@ export async function seedTournament(
   if (demo.coOrganizerIndex !== undefined) {
     const organizerId = context.getUserId(demo.coOrganizerIndex);
     await redeemInviteCode(context, { userId: organizerId, code: tournament.invite.code });
-    await runInTransaction(context, (transaction) =>
-      appointOrganizer(transaction, { ...action, organizerId }),
-    );
+    await appointOrganizer(context, { ...action, organizerId });
   }
 
   const registrationIds = new Map<string, string>();

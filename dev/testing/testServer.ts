@@ -31,10 +31,10 @@ export function createApiClient(url: string, token?: string): AxiosInstance {
   return axios.create({ baseURL: url, headers, validateStatus: null, proxy: false });
 }
 
-/** Creates a database with a unique name, from the template of the global setup if there is one. */
-export async function createTestDatabase(): Promise<string> {
+/** Creates a database with a unique name, by default from the template of the global setup if there is one. */
+export async function createTestDatabase(templateName = process.env.TEST_TEMPLATE_DATABASE): Promise<string> {
   const databaseName = `cinque_test_${randomBytes(6).toString('hex')}`;
-  await createDatabaseIfAbsent(databaseName, process.env.TEST_TEMPLATE_DATABASE);
+  await createDatabaseIfAbsent(databaseName, templateName);
   return databaseName;
 }
 

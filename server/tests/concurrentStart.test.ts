@@ -1,8 +1,6 @@
-import { randomBytes } from 'node:crypto';
-
-import { createDatabaseIfAbsent, dropDatabase } from '@cinque/dev/databaseAdministration';
+import { dropDatabase } from '@cinque/dev/databaseAdministration';
 import { setUpTestServer } from '@cinque/dev/testing/setUpTestServer';
-import { startServerOnDatabase, type TestServer } from '@cinque/dev/testing/testServer';
+import { createTestDatabase, startServerOnDatabase, type TestServer } from '@cinque/dev/testing/testServer';
 import { sql } from 'kysely';
 import { expect, it, onTestFinished } from 'vitest';
 
@@ -19,8 +17,7 @@ async function countInitialRows({ database }: TestServer) {
 }
 
 it('initializes an empty database once when four servers start together', async () => {
-  const databaseName = `cinque_test_${randomBytes(6).toString('hex')}`;
-  await createDatabaseIfAbsent(databaseName);
+  const databaseName = await createTestDatabase('template0');
 
   const starts = await Promise.allSettled(
     Array.from({ length: 4 }, () => startServerOnDatabase(databaseName)),

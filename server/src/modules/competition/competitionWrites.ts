@@ -5,8 +5,8 @@ import {
   hasEnteredResult,
   hasSameTeams,
   isSameResult,
-  type ResolvedCompetition,
   resolveCompetition,
+  type ResolvedCompetition,
   type Schedule,
   type Standings,
 } from '@cinque/core';
@@ -23,7 +23,12 @@ import {
 import type { TournamentRow } from '../tournaments/tournamentQueries';
 import { type CompetitionState, loadCompetition, upsertCompetition } from './competitionQueries';
 import { deleteFixtures, upsertFixtures } from './fixtureQueries';
-import { emitFixtureChanges } from './scheduleService';
+import {
+  createFixtureNotFoundError,
+  emitFixtureChanges,
+  type FixtureAction,
+  getFixtureReference,
+} from './scheduleService';
 
 export interface LockedCompetition {
   tournament: TournamentRow;
@@ -38,6 +43,22 @@ export async function lockCompetition(
   const tournament = await lockTournamentAsOrganizer(database, action);
   assertTournamentStatus(tournament, ['running']);
   return { tournament, competition: await loadCompetition(database, tournament) };
+}
+
+/** Starts an organizer's write to one fixture. */
+export async function lockFixture(
+  database: Database,
+  action: FixtureAction,
+): Promise<LockedCompetition & { fixture: Fixture }> {
+  const { userId, fixtureId } = action;
+  const { tournamentId } = await getFixtureReference(database, action);
+  const locked = await lockCompetition(database, { userId, tournamentId });
+  const fixture = locked.competition.fixtures.find(({ id }) => id === fixtureId);
+  // The draw can be undone before the lock is acquired.
+  if (fixture === undefined) {
+    throw createFixtureNotFoundError(fixtureId);
+  }
+  return { ...locked, fixture };
 }
 
 /** Resolves `edited`, and refuses if that clears an entered result that `clearedFixtureIds` does not list. */

@@ -16,10 +16,10 @@ import { runInTransaction } from '../../database/transaction';
 import { claimIdempotencyKey } from '../idempotency/idempotencyService';
 import { replaceFixturePlayers } from '../ratings/fixturePlayers';
 import { replaceScorers } from '../scorers/scorerWrites';
-import { lockCompetition, resolveWithConsent, saveCompetition } from './competitionWrites';
+import { lockFixture, resolveWithConsent, saveCompetition } from './competitionWrites';
 import { notifySquads } from './fixtureNotifications';
 import { getResultKey, setResultKey } from './fixtureQueries';
-import { createFixtureNotFoundError, type FixtureAction, getFixtureReference } from './scheduleService';
+import type { FixtureAction } from './scheduleService';
 import { loadStandings } from './standingService';
 
 /** Enters, corrects or removes the result of a fixture, and recomputes the tables and the bracket. */
@@ -31,14 +31,9 @@ export function recordResult(
 
   return runInTransaction(context, async (transaction) => {
     const { database } = transaction;
-    const { tournamentId } = await getFixtureReference(database, input);
-    const locked = await lockCompetition(database, { userId, tournamentId });
+    const { fixture, ...locked } = await lockFixture(database, input);
     const { competition } = locked;
-    const fixture = competition.fixtures.find(({ id }) => id === fixtureId);
-    // The draw can be undone before the lock is acquired.
-    if (fixture === undefined) {
-      throw createFixtureNotFoundError(fixtureId);
-    }
+    const tournamentId = locked.tournament.id;
 
     const { isRetry } = await claimIdempotencyKey(transaction, input);
     if (isRetry) {

@@ -7,11 +7,10 @@ import {
 import { Router } from 'express';
 
 import type { ServiceContext } from '../../context';
-import { runInTransaction } from '../../database/transaction';
 import { parseRegistrationAction, parseTournamentAction } from '../tournaments/tournamentParams';
 import { listDocumentRequests } from './documentQueries';
 import { deleteDocuments, findDocuments, readPlayerDocuments, saveDocuments } from './documentService';
-import { remindSquad, setDocumentSharing } from './documentSharing';
+import { remindSquad, setDocumentConsent } from './documentSharing';
 import { listDocumentViews } from './documentViews';
 
 // Without this header, the phone's HTTP cache may write the reply to disk.
@@ -35,7 +34,7 @@ export function createDocumentRouter(context: ServiceContext): Router {
   });
 
   router.delete('/me/documents', async (_request, response) => {
-    await runInTransaction(context, (transaction) => deleteDocuments(transaction, response.locals.userId));
+    await deleteDocuments(context, response.locals.userId);
     response.sendStatus(204);
   });
 
@@ -45,12 +44,12 @@ export function createDocumentRouter(context: ServiceContext): Router {
   });
 
   router.put('/tournaments/:id/document-consent', async (request, response) => {
-    await setDocumentSharing(context, { ...parseTournamentAction(request, response), isShared: true });
+    await setDocumentConsent(context, { ...parseTournamentAction(request, response), isShared: true });
     response.sendStatus(204);
   });
 
   router.delete('/tournaments/:id/document-consent', async (request, response) => {
-    await setDocumentSharing(context, { ...parseTournamentAction(request, response), isShared: false });
+    await setDocumentConsent(context, { ...parseTournamentAction(request, response), isShared: false });
     response.sendStatus(204);
   });
 

@@ -3,7 +3,7 @@ import type { IdentityDocuments, SaveDocumentsRequest } from '@cinque/core';
 import type { ServiceContext } from '../../context';
 import { acquireAdvisoryLock } from '../../database/advisoryLock';
 import type { Database } from '../../database/database';
-import { runInTransaction, type TransactionContext } from '../../database/transaction';
+import { runInTransaction } from '../../database/transaction';
 import { decryptBytes, encryptBytes } from '../../encryption';
 import { attachMedia, deleteMedia } from '../media/mediaAttachment';
 import { updateDocumentConsent } from '../tournaments/squadQueries';
@@ -86,20 +86,22 @@ export function saveDocuments(
   });
 }
 
-/** Erases the details and the image, and withdraws every consent. Runs in the caller's transaction. */
-export async function deleteDocuments(transaction: TransactionContext, userId: string): Promise<void> {
-  const { database } = transaction;
-  const { previousImageKey, tournamentIds } = await lockDocuments(database, userId);
-  if (previousImageKey === undefined) {
-    return;
-  }
+/** Erases the details and the image, and withdraws every consent. */
+export function deleteDocuments(context: ServiceContext, userId: string): Promise<void> {
+  return runInTransaction(context, async (transaction) => {
+    const { database } = transaction;
+    const { previousImageKey, tournamentIds } = await lockDocuments(database, userId);
+    if (previousImageKey === undefined) {
+      return;
+    }
 
-  await database.deleteFrom('identityDocuments').where('userId', '=', userId).execute();
-  await deleteMedia(transaction, [previousImageKey]);
-  for (const tournamentId of tournamentIds) {
-    await updateDocumentConsent(database, { tournamentId, userId }, false);
-    await publishTournamentUpdate(transaction, tournamentId);
-  }
+    await database.deleteFrom('identityDocuments').where('userId', '=', userId).execute();
+    await deleteMedia(transaction, [previousImageKey]);
+    for (const tournamentId of tournamentIds) {
+      await updateDocumentConsent(database, { tournamentId, userId }, false);
+      await publishTournamentUpdate(transaction, tournamentId);
+    }
+  });
 }
 
 /** Serializes writes to the documents of `userId`, and locks the tournaments that show their status. */

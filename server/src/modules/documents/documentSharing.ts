@@ -18,7 +18,7 @@ import { listDocumentRequests } from './documentQueries';
 const REMINDER_INTERVAL_MINUTES = 60;
 
 /** Gives or withdraws the caller's consent for the organizers of one tournament to read their documents. */
-export function setDocumentSharing(
+export function setDocumentConsent(
   context: ServiceContext,
   input: TournamentAction & { isShared: boolean },
 ): Promise<void> {

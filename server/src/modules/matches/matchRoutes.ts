@@ -17,7 +17,7 @@ import { handOverMatch } from './handOverMatch';
 import type { MatchAction } from './matchAccess';
 import { setMatchCost } from './matchCost';
 import { listOwnMatches } from './matchLists';
-import { createMatch, editMatch, getMatch, replaceMatchCode } from './matchService';
+import { createMatch, editMatch, getMatch, replaceMatchInviteCode } from './matchService';
 import { saveMatchScore } from './saveMatchScore';
 import { setWeeklyRepeat } from './weeklySeries';
 
@@ -49,7 +49,7 @@ export function createMatchRouter(context: ServiceContext): Router {
   });
 
   router.post('/matches/:id/invite-code', async (request, response) => {
-    response.json(await replaceMatchCode(context, parseMatchAction(request, response)));
+    response.json(await replaceMatchInviteCode(context, parseMatchAction(request, response)));
   });
 
   router.put('/matches/:id/cost', async (request, response) => {

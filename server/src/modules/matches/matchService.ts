@@ -15,7 +15,7 @@ import { inviteToMatch } from '../invitations/matchInvitations';
 import { issueInviteCode, replaceInviteCode } from '../invites/inviteService';
 import { notifyUsers } from '../notifications/notifyUsers';
 import { lockActiveUser } from '../users/userQueries';
-import { getVenue } from '../venues/venueService';
+import { getVenue } from '../venues/venueQueries';
 import { promoteFromWaitlist } from './joinMatch';
 import { assertCanViewMatch, assertMatchNotEnded, type MatchAction } from './matchAccess';
 import { listAudienceIds, listUserIds } from './matchAudience';
@@ -96,7 +96,7 @@ export function editMatch(
   });
 }
 
-export function replaceMatchCode(context: ServiceContext, action: MatchAction): Promise<MatchDetail> {
+export function replaceMatchInviteCode(context: ServiceContext, action: MatchAction): Promise<MatchDetail> {
   return writeMatchAsHost(context, action, async (transaction, match) => {
     assertMatchNotEnded(match, context.clock.now());
     const inviteCode = await replaceInviteCode(transaction, { targetType: 'match', targetId: match.id });

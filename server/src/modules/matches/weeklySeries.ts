@@ -16,7 +16,7 @@ import type { RecurringJob } from '../../jobs/jobTypes';
 import { inviteToMatch } from '../invitations/matchInvitations';
 import { moveInviteCode } from '../invites/inviteQueries';
 import { IS_VISIBLE_USER } from '../users/userQueries';
-import { getVenue } from '../venues/venueService';
+import { getVenue } from '../venues/venueQueries';
 import { assertMatchNotEnded, type MatchAction } from './matchAccess';
 import { listAudienceIds } from './matchAudience';
 import { getMatchDetail, publishMatchUpdate } from './matchDetail';

@@ -8,7 +8,7 @@ import type { RecurringJob } from '../../jobs/jobTypes';
 import { getFixtureAudience } from '../competition/fixtureNotifications';
 import { notifyUsers } from '../notifications/notifyUsers';
 import { lockTournament } from '../tournaments/tournamentQueries';
-import { getVenue } from '../venues/venueService';
+import { getVenue } from '../venues/venueQueries';
 import { KICK_OFF_LEAD_MINUTES } from './matchReminders';
 
 const MATCH_DAY_GAP = sql`${MATCH_DAY_GAP_MS} * interval '1 millisecond'`;

@@ -1,7 +1,8 @@
 import type { MemberSettings, TeamDetail } from '@cinque/core';
 
 import { ApiError } from '../../apiError';
-import type { TransactionContext } from '../../database/transaction';
+import type { ServiceContext } from '../../context';
+import { runInTransaction, type TransactionContext } from '../../database/transaction';
 import { postSystemMessage } from '../chat/postSystemMessage';
 import { closeInviteCode } from '../invites/inviteService';
 import { deleteMediaOfOwner } from '../media/mediaAttachment';
@@ -12,21 +13,24 @@ import { lockTeam, lockTeamAsCaptain, type MemberAction, type TeamAction, type T
 import { publishTeamUpdate, syncAndPublishTeam } from './teamDetail';
 import { updateTeamRow } from './teamQueries';
 
-export async function updateMember(
-  transaction: TransactionContext,
+export function editMember(
+  context: ServiceContext,
   { userId, teamId, memberId, role, shirtNumber }: MemberAction & MemberSettings,
 ): Promise<TeamDetail> {
-  const { database } = transaction;
-  const team = await lockTeamAsCaptain(database, { userId, teamId });
-  const members = await listTeamMembers(database, teamId);
-  const member = getMember(members, memberId);
-  assertRoleInSport(role, team.sport);
-  assertShirtNumberFree(members, memberId, shirtNumber);
+  return runInTransaction(context, async (transaction) => {
+    const { database } = transaction;
+    const team = await lockTeamAsCaptain(database, { userId, teamId });
+    const members = await listTeamMembers(database, teamId);
+    const member = getMember(members, memberId);
+    assertRoleInSport(role, team.sport);
+    assertShirtNumberFree(members, memberId, shirtNumber);
 
-  await updateMemberRow(database, member, { role, shirtNumber });
-  return publishTeamUpdate(transaction, teamId);
+    await updateMemberRow(database, member, { role, shirtNumber });
+    return publishTeamUpdate(transaction, teamId);
+  });
 }
 
+/** Runs in the caller's transaction, because account deletion calls it too. */
 export async function transferCaptaincy(
   transaction: TransactionContext,
   { userId, teamId, memberId }: MemberAction,
@@ -50,22 +54,24 @@ export async function transferCaptaincy(
   return syncAndPublishTeam(transaction, teamId);
 }
 
-export async function removeMember(
-  transaction: TransactionContext,
+export function removeMember(
+  context: ServiceContext,
   { userId, teamId, memberId }: MemberAction,
 ): Promise<TeamDetail> {
-  const { database, clock } = transaction;
-  const team = await lockTeamAsCaptain(database, { userId, teamId });
-  const member = getMember(await listTeamMembers(database, teamId), memberId);
-  assertNotCaptain(team, memberId);
+  return runInTransaction(context, async (transaction) => {
+    const { database, clock } = transaction;
+    const team = await lockTeamAsCaptain(database, { userId, teamId });
+    const member = getMember(await listTeamMembers(database, teamId), memberId);
+    assertNotCaptain(team, memberId);
 
-  await updateMemberRow(database, member, { status: 'removed', statusChangedAt: clock.now() });
-  await notifyUsers(transaction, { type: 'team_removed', userIds: [memberId], actorId: userId, team });
-  await postSystemMessage(transaction, { threadId: teamId, event: { type: 'removed' }, userId: memberId });
-  return syncAndPublishTeam(transaction, teamId);
+    await updateMemberRow(database, member, { status: 'removed', statusChangedAt: clock.now() });
+    await notifyUsers(transaction, { type: 'team_removed', userIds: [memberId], actorId: userId, team });
+    await postSystemMessage(transaction, { threadId: teamId, event: { type: 'removed' }, userId: memberId });
+    return syncAndPublishTeam(transaction, teamId);
+  });
 }
 
-/** The captain can leave only as the last member, which deletes the team. */
+/** The captain can leave only as the last member, which deletes the team. Runs in the caller's transaction. */
 export async function leaveTeam(
   transaction: TransactionContext,
   { userId, teamId }: TeamAction,

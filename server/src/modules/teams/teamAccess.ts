@@ -20,14 +20,14 @@ export interface MemberAction extends TeamAction {
 
 /** Any user with a profile may view a team, so this is the whole view check. */
 export function getTeamRow(database: Database, teamId: string): Promise<TeamRow> {
-  return selectTeam(database, teamId).executeTakeFirstOrThrow(() => createNotFoundError(teamId));
+  return selectTeam(database, teamId).executeTakeFirstOrThrow(() => createTeamNotFoundError(teamId));
 }
 
 /** Serializes the writes to a team and its roster. A transaction locks a team before any tournament. */
 export function lockTeam(database: Database, teamId: string): Promise<TeamRow> {
   return selectTeam(database, teamId)
     .forNoKeyUpdate()
-    .executeTakeFirstOrThrow(() => createNotFoundError(teamId));
+    .executeTakeFirstOrThrow(() => createTeamNotFoundError(teamId));
 }
 
 export async function lockTeamAsCaptain(
@@ -48,6 +48,6 @@ function selectTeam(
   return database.selectFrom('teams').selectAll().where('id', '=', teamId).where('deletedAt', 'is', null);
 }
 
-function createNotFoundError(teamId: string): ApiError {
+function createTeamNotFoundError(teamId: string): ApiError {
   return new ApiError(404, 'TEAM_NOT_FOUND', `team ${teamId} does not exist or is deleted`);
 }

@@ -18,11 +18,11 @@ import {
   requestToJoin,
   withdrawJoinRequest,
 } from './joinRequests';
-import { leaveTeam, removeMember, transferCaptaincy, updateMember } from './rosterService';
+import { editMember, leaveTeam, removeMember, transferCaptaincy } from './rosterService';
 import type { MemberAction, TeamAction } from './teamAccess';
 import { getTeamHistory } from './teamHistory';
 import { listOwnTeams, searchTeams } from './teamLists';
-import { createTeam, getTeam, getTeamInvite, replaceTeamInviteCode, updateTeam } from './teamService';
+import { createTeam, editTeam, getTeam, getTeamInvite, replaceTeamInviteCode } from './teamService';
 
 export function createTeamRouter(context: ServiceContext): Router {
   const router = Router();
@@ -54,7 +54,7 @@ export function createTeamRouter(context: ServiceContext): Router {
 
   router.put('/teams/:id', async (request, response) => {
     const body = teamSettingsSchema.parse(request.body);
-    response.json(await updateTeam(context, { ...body, ...parseTeamAction(request, response) }));
+    response.json(await editTeam(context, { ...body, ...parseTeamAction(request, response) }));
   });
 
   router.post('/teams/:id/invite-code', async (request, response) => {
@@ -101,12 +101,12 @@ export function createRosterRouter(context: ServiceContext): Router {
 
   router.put('/teams/:id/members/:memberId', async (request, response) => {
     const action = { ...memberSettingsSchema.parse(request.body), ...parseMemberAction(request, response) };
-    response.json(await runInTransaction(context, (transaction) => updateMember(transaction, action)));
+    response.json(await editMember(context, action));
   });
 
   router.delete('/teams/:id/members/:memberId', async (request, response) => {
     const action = parseMemberAction(request, response);
-    response.json(await runInTransaction(context, (transaction) => removeMember(transaction, action)));
+    response.json(await removeMember(context, action));
   });
 
   router.put('/teams/:id/captain', async (request, response) => {

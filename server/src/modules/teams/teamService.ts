@@ -1,4 +1,10 @@
-import type { CreateTeamRequest, Invite, TeamDetail, TeamSettings } from '@cinque/core';
+import {
+  ACTIVE_TOURNAMENT_STATUSES,
+  type CreateTeamRequest,
+  type Invite,
+  type TeamDetail,
+  type TeamSettings,
+} from '@cinque/core';
 
 import { ApiError } from '../../apiError';
 import type { ServiceContext } from '../../context';
@@ -7,6 +13,7 @@ import { runInTransaction } from '../../database/transaction';
 import { claimIdempotencyKey } from '../idempotency/idempotencyService';
 import { buildInvite, issueInviteCode, replaceInviteCode } from '../invites/inviteService';
 import { replaceMedia } from '../media/mediaAttachment';
+import { ACTIVE_REGISTRATION_STATUSES } from '../tournaments/registrationAccess';
 import { lockActiveUser } from '../users/userQueries';
 import { assertRoleInSport } from './memberChecks';
 import { findMemberStatus, replaceUnsupportedRoles, upsertMember } from './memberQueries';
@@ -74,7 +81,7 @@ export function createTeam(
   });
 }
 
-export function updateTeam(
+export function editTeam(
   context: ServiceContext,
   { userId, teamId, ...settings }: TeamAction & TeamSettings,
 ): Promise<TeamDetail> {
@@ -116,8 +123,8 @@ async function assertNoActiveRegistration(database: Database, teamId: string): P
     .innerJoin('tournaments', 'tournaments.id', 'registrations.tournamentId')
     .select('tournaments.id')
     .where('registrations.teamId', '=', teamId)
-    .where('registrations.status', 'in', ['pending', 'approved'])
-    .where('tournaments.status', 'not in', ['finished', 'cancelled'])
+    .where('registrations.status', 'in', ACTIVE_REGISTRATION_STATUSES)
+    .where('tournaments.status', 'in', ACTIVE_TOURNAMENT_STATUSES)
     .executeTakeFirst();
   if (tournament !== undefined) {
     throw new ApiError(

@@ -10,16 +10,11 @@ import { isEqual } from 'date-fns/isEqual';
 import { ApiError } from '../../apiError';
 import type { ServiceContext } from '../../context';
 import { runInTransaction } from '../../database/transaction';
-import { lockCompetition } from '../competition/competitionWrites';
+import { lockFixture } from '../competition/competitionWrites';
 import { getFixtureAudience } from '../competition/fixtureNotifications';
-import {
-  createFixtureNotFoundError,
-  type FixtureAction,
-  getFixtureReference,
-  loadSchedule,
-} from '../competition/scheduleService';
+import { type FixtureAction, loadSchedule } from '../competition/scheduleService';
 import { notifyUsers } from '../notifications/notifyUsers';
-import { getVenue } from '../venues/venueService';
+import { getVenue } from '../venues/venueQueries';
 import { storeBookings } from './bookingWrites';
 
 /** Gives one pending fixture another booking, or none, and notifies its squads. */
@@ -30,15 +25,10 @@ export function moveFixture(
   const { userId, fixtureId, booking } = input;
 
   return runInTransaction(context, async (transaction) => {
-    const { tournamentId } = await getFixtureReference(transaction.database, input);
-    const { tournament, competition } = await lockCompetition(transaction.database, { userId, tournamentId });
-    const fixture = competition.fixtures.find(({ id }) => id === fixtureId);
-    if (fixture === undefined) {
-      throw createFixtureNotFoundError(fixtureId);
-    }
+    const { tournament, competition, fixture } = await lockFixture(transaction.database, input);
     // A retried request finds the booking stored and succeeds without a second notification.
     if (hasBooking(fixture, booking)) {
-      return loadSchedule(transaction, tournamentId);
+      return loadSchedule(transaction, tournament.id);
     }
     assertMovable(competition.fixtures, fixture, input);
 
@@ -54,7 +44,7 @@ export function moveFixture(
         timeZone,
       });
     }
-    return storeBookings(transaction, tournamentId, [{ fixtureId, ...booking }]);
+    return storeBookings(transaction, tournament.id, [{ fixtureId, ...booking }]);
   });
 }
 

@@ -20,7 +20,7 @@ import { claimIdempotencyKey } from '../idempotency/idempotencyService';
 import { notifyUsers } from '../notifications/notifyUsers';
 import { assertIsOrganizer, type TournamentAction } from '../tournaments/tournamentAccess';
 import { listTournamentMemberIds } from '../tournaments/tournamentQueries';
-import { getVenue } from '../venues/venueService';
+import { getVenue } from '../venues/venueQueries';
 import { assertHasBookings, storeBookings } from './bookingWrites';
 
 export async function getSavedTimetable(

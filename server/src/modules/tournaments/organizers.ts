@@ -7,7 +7,7 @@ import {
 
 import { ApiError } from '../../apiError';
 import type { ServiceContext } from '../../context';
-import type { TransactionContext } from '../../database/transaction';
+import { runInTransaction } from '../../database/transaction';
 import { hasNotBlocked } from '../blocks/blockQueries';
 import { notifyUsers } from '../notifications/notifyUsers';
 import { toUserSummary, USER_SUMMARY_COLUMNS } from '../users/userSummary';
@@ -58,71 +58,73 @@ export async function listOrganizerCandidates(
   return rows.map(toUserSummary);
 }
 
-/** Runs in the caller's transaction. */
-export async function appointOrganizer(
-  transaction: TransactionContext,
+export function appointOrganizer(
+  context: ServiceContext,
   action: OrganizerAction,
 ): Promise<TournamentDetail> {
-  const { database } = transaction;
-  const { userId, tournamentId, organizerId } = action;
-  const tournament = await lockTournamentAsOrganizer(database, action);
-  const organizerIds = await listOrganizerIds(database, tournamentId);
-  if (organizerIds.includes(organizerId)) {
-    return getTournamentDetail(transaction, tournamentId);
-  }
+  return runInTransaction(context, async (transaction) => {
+    const { database } = transaction;
+    const { userId, tournamentId, organizerId } = action;
+    const tournament = await lockTournamentAsOrganizer(database, action);
+    const organizerIds = await listOrganizerIds(database, tournamentId);
+    if (organizerIds.includes(organizerId)) {
+      return getTournamentDetail(transaction, tournamentId);
+    }
 
-  assertTournamentStatus(tournament, ACTIVE_TOURNAMENT_STATUSES);
-  if (organizerIds.length >= MAX_ORGANIZER_COUNT) {
-    throw new ApiError(
-      409,
-      'TOO_MANY_ORGANIZERS',
-      `tournament ${tournamentId} has ${MAX_ORGANIZER_COUNT} organizers`,
-      {
-        maxCount: MAX_ORGANIZER_COUNT,
-      },
-    );
-  }
-  if (!(await listOrganizerCandidates(transaction, action)).some(({ id }) => id === organizerId)) {
-    throw new ApiError(
-      404,
-      'ORGANIZER_CANDIDATE_NOT_FOUND',
-      `user ${organizerId} is not a candidate of user ${userId}`,
-    );
-  }
+    assertTournamentStatus(tournament, ACTIVE_TOURNAMENT_STATUSES);
+    if (organizerIds.length >= MAX_ORGANIZER_COUNT) {
+      throw new ApiError(
+        409,
+        'TOO_MANY_ORGANIZERS',
+        `tournament ${tournamentId} has ${MAX_ORGANIZER_COUNT} organizers`,
+        {
+          maxCount: MAX_ORGANIZER_COUNT,
+        },
+      );
+    }
+    if (!(await listOrganizerCandidates(transaction, action)).some(({ id }) => id === organizerId)) {
+      throw new ApiError(
+        404,
+        'ORGANIZER_CANDIDATE_NOT_FOUND',
+        `user ${organizerId} is not a candidate of user ${userId}`,
+      );
+    }
 
-  await insertOrganizer(database, { tournamentId, userId: organizerId });
-  await notifyUsers(transaction, {
-    type: 'organizer_assigned',
-    userIds: [organizerId],
-    actorId: userId,
-    tournament,
+    await insertOrganizer(database, { tournamentId, userId: organizerId });
+    await notifyUsers(transaction, {
+      type: 'organizer_assigned',
+      userIds: [organizerId],
+      actorId: userId,
+      tournament,
+    });
+    return publishTournamentUpdate(transaction, tournamentId);
   });
-  return publishTournamentUpdate(transaction, tournamentId);
 }
 
-/** Removes another organizer, or the caller. The last one cannot leave an active tournament. Runs in the caller's transaction. */
-export async function removeOrganizer(
-  transaction: TransactionContext,
-  action: OrganizerAction,
-): Promise<TournamentDetail> {
-  const { database } = transaction;
-  const { tournamentId, organizerId } = action;
-  const { status } = await lockTournamentAsOrganizer(database, action);
+/** Removes another organizer, or the caller. The last one cannot leave an active tournament. */
+export function removeOrganizer(context: ServiceContext, action: OrganizerAction): Promise<TournamentDetail> {
+  return runInTransaction(context, async (transaction) => {
+    const { database } = transaction;
+    const { tournamentId, organizerId } = action;
+    const { status } = await lockTournamentAsOrganizer(database, action);
 
-  const isLastOrganizer = (await listOrganizerIds(database, tournamentId)).every((id) => id === organizerId);
-  if (isLastOrganizer && ACTIVE_TOURNAMENT_STATUSES.includes(status)) {
-    throw new ApiError(
-      409,
-      'LAST_ORGANIZER',
-      `user ${organizerId} is the only organizer of tournament ${tournamentId}`,
+    const isLastOrganizer = (await listOrganizerIds(database, tournamentId)).every(
+      (id) => id === organizerId,
     );
-  }
+    if (isLastOrganizer && ACTIVE_TOURNAMENT_STATUSES.includes(status)) {
+      throw new ApiError(
+        409,
+        'LAST_ORGANIZER',
+        `user ${organizerId} is the only organizer of tournament ${tournamentId}`,
+      );
+    }
 
-  await database
-    .deleteFrom('tournamentOrganizers')
-    .where('tournamentId', '=', tournamentId)
-    .where('userId', '=', organizerId)
-    .execute();
-  resetTournamentRooms(transaction, tournamentId);
-  return publishTournamentUpdate(transaction, tournamentId);
+    await database
+      .deleteFrom('tournamentOrganizers')
+      .where('tournamentId', '=', tournamentId)
+      .where('userId', '=', organizerId)
+      .execute();
+    resetTournamentRooms(transaction, tournamentId);
+    return publishTournamentUpdate(transaction, tournamentId);
+  });
 }

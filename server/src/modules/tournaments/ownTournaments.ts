@@ -1,4 +1,10 @@
-import type { GroupStanding, Page, PageQuery, TournamentSummary } from '@cinque/core';
+import {
+  type GroupStanding,
+  idSchema,
+  type Page,
+  type PageQuery,
+  type TournamentSummary,
+} from '@cinque/core';
 import { expressionBuilder, type RawBuilder, sql } from 'kysely';
 import { jsonArrayFrom } from 'kysely/helpers/postgres';
 import * as z from 'zod';
@@ -10,7 +16,7 @@ import type { DatabaseTables } from '../../database/tables';
 import { IS_EXISTING_TEAM, selectRegistrationCount } from './registrationQueries';
 import { isTournamentOrganizer } from './tournamentAccess';
 
-const sortKeySchema = z.tuple([z.boolean(), z.int32(), z.uuid()]);
+const sortKeySchema = z.tuple([z.boolean(), z.int32(), idSchema]);
 
 const IS_CLOSED = sql<boolean>`(tournaments.status IN ('finished', 'cancelled'))`;
 const DAY_ORDER = sql<number>`(start_date - DATE 'epoch') * CASE WHEN ${IS_CLOSED} THEN -1 ELSE 1 END`;

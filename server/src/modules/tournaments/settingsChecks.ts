@@ -3,7 +3,7 @@ import { formatInTimeZone } from 'date-fns-tz';
 
 import { ApiError } from '../../apiError';
 import type { ServiceContext } from '../../context';
-import { getVenue } from '../venues/venueService';
+import { getVenue } from '../venues/venueQueries';
 import type { TournamentRow } from './tournamentQueries';
 
 /** Checks the format and the dates. A date that equals the one in `previous` may be in the past. */

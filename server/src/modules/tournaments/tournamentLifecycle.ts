@@ -37,7 +37,7 @@ export function setReplacementRegistration(
   });
 }
 
-/** Runs in the caller's transaction. */
+/** Runs in the caller's transaction, because account deletion calls it too. */
 export async function cancelTournament(
   transaction: TransactionContext,
   action: TournamentAction,
@@ -61,7 +61,7 @@ export async function cancelTournament(
 }
 
 /** Ends the access of those who only held the old code. Organizers and entered teams keep theirs. */
-export function replaceTournamentCode(
+export function replaceTournamentInviteCode(
   context: ServiceContext,
   action: TournamentAction,
 ): Promise<TournamentDetail> {

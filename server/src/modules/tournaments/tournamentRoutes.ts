@@ -20,7 +20,7 @@ import {
 } from './organizers';
 import { listOwnTournaments } from './ownTournaments';
 import { getTournament } from './tournamentDetail';
-import { cancelTournament, openRegistration, replaceTournamentCode } from './tournamentLifecycle';
+import { cancelTournament, openRegistration, replaceTournamentInviteCode } from './tournamentLifecycle';
 import { parseTournamentAction } from './tournamentParams';
 
 export function createTournamentRouter(context: ServiceContext): Router {
@@ -55,7 +55,7 @@ export function createTournamentRouter(context: ServiceContext): Router {
   });
 
   router.post('/tournaments/:id/invite-code', async (request, response) => {
-    response.json(await replaceTournamentCode(context, parseTournamentAction(request, response)));
+    response.json(await replaceTournamentInviteCode(context, parseTournamentAction(request, response)));
   });
 
   router.put('/tournaments/:id/rulebook', async (request, response) => {
@@ -81,12 +81,12 @@ export function createOrganizerRouter(context: ServiceContext): Router {
 
   router.put('/tournaments/:id/organizers/:organizerId', async (request, response) => {
     const action = parseOrganizerAction(request, response);
-    response.json(await runInTransaction(context, (transaction) => appointOrganizer(transaction, action)));
+    response.json(await appointOrganizer(context, action));
   });
 
   router.delete('/tournaments/:id/organizers/:organizerId', async (request, response) => {
     const action = parseOrganizerAction(request, response);
-    response.json(await runInTransaction(context, (transaction) => removeOrganizer(transaction, action)));
+    response.json(await removeOrganizer(context, action));
   });
 
   return router;

@@ -15,12 +15,11 @@ import { getCityRow } from '../cities/cityService';
 import { claimIdempotencyKey } from '../idempotency/idempotencyService';
 import { lockActiveUser } from '../users/userQueries';
 import { getTimeZoneAt } from './timeZones';
-import { insertVenue } from './venueQueries';
-import { getVenue } from './venueService';
+import { getVenue, insertVenue } from './venueQueries';
 
 const MAX_PIN_DISTANCE_KM = 50;
 const COORDINATE_DECIMALS = 6;
-const VENUE_CREATION_LIMIT: RateLimit = { name: 'venue-creation', maxCount: 30, windowSeconds: 3600 };
+const VENUES_PER_USER: RateLimit = { name: 'venues-per-user', maxCount: 30, windowSeconds: 3600 };
 
 /** Creates a typed venue. Without a pin it takes the coordinates of its city and is marked approximate. */
 export async function createVenue(
@@ -28,7 +27,7 @@ export async function createVenue(
   input: CreateVenueRequest & { userId: string },
 ): Promise<Venue> {
   const { userId, idempotencyKey, name, address, cityId, pin } = input;
-  await context.rateLimiter.countAction(VENUE_CREATION_LIMIT, userId);
+  await context.rateLimiter.countAction(VENUES_PER_USER, userId);
   const city = await getCityRow(context, cityId);
   if (pin) {
     assertPinNearCity(pin, city);

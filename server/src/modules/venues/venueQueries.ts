@@ -2,6 +2,8 @@ import { foldSearchText, type Venue } from '@cinque/core';
 import { type Expression, expressionBuilder, type Insertable, type RawBuilder } from 'kysely';
 import { jsonObjectFrom } from 'kysely/helpers/postgres';
 
+import { ApiError } from '../../apiError';
+import type { ServiceContext } from '../../context';
 import type { Database } from '../../database/database';
 import type { DatabaseTables } from '../../database/tables';
 import type { VenueTables } from './venueTables';
@@ -17,8 +19,14 @@ export const VENUE_COLUMNS = [
   'venues.isApproximate',
 ] as const;
 
-export function findVenue(database: Database, venueId: string): Promise<Venue | undefined> {
-  return database.selectFrom('venues').select(VENUE_COLUMNS).where('id', '=', venueId).executeTakeFirst();
+export function getVenue({ database }: ServiceContext, venueId: string): Promise<Venue> {
+  return database
+    .selectFrom('venues')
+    .select(VENUE_COLUMNS)
+    .where('id', '=', venueId)
+    .executeTakeFirstOrThrow(
+      () => new ApiError(404, 'VENUE_NOT_FOUND', `venue ${venueId} does not exist`, { field: 'venueId' }),
+    );
 }
 
 /** Returns a subquery that embeds the venue of `venueId`, a foreign key, in the row of an event. */
