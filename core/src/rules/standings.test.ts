@@ -42,6 +42,14 @@ describe('computeStandings', () => {
     expect(computeTable('ABC', 'A-B 0-0')[2]).toMatchObject({ teamId: 'C', played: 0, points: 0 });
   });
 
+  it('ranks points above goal difference', () => {
+    expect(getRanking('ABCD', 'B-C 1-0, B-D 1-0, A-D 9-0')).toBe('BACD');
+  });
+
+  it('ranks goal difference above goals for', () => {
+    expect(getRanking('ABCD', 'A-C 5-4, B-D 2-0')).toBe('BACD');
+  });
+
   it('ranks goal difference above head-to-head', () => {
     expect(getRanking('ABC', 'A-B 1-0, B-C 5-0')).toBe('BAC');
   });

@@ -126,6 +126,18 @@ describe.each(STATES)('documents of a registration that is $name', ({ isActive, 
   });
 });
 
+describe('documents shared with one tournament', () => {
+  it('are refused through another tournament of the same organizer', async () => {
+    const { owner, organizer, captain, team } = await createScenario();
+    const { tournament } = await createTestTournament(server, { isOfficial: true, organizer });
+    await captain.api.post(`/tournaments/${tournament.id}/registrations`, { teamId: team.id });
+
+    const response = await organizer.api.get(`/tournaments/${tournament.id}/players/${owner.id}/documents`);
+
+    expect(response).toMatchObject({ status: 403, data: { code: 'DOCUMENTS_NOT_ACCESSIBLE' } });
+  });
+});
+
 describe('GET /me/document-views', () => {
   it('lists each read by an organizer and no other, latest first', async () => {
     const { owner, organizer, coOrganizer, captain, tournament, imageKey, path } = await createScenario();
