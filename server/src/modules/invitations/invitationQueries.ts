@@ -5,6 +5,7 @@ import type { Database } from '../../database/database';
 import type { DatabaseTables } from '../../database/tables';
 import type { TransactionContext } from '../../database/transaction';
 import { hasNotBlocked } from '../blocks/blockQueries';
+import { IS_VISIBLE_USER } from '../users/userQueries';
 
 export type InviterAction = InviteTarget & { inviterId: string };
 
@@ -26,11 +27,11 @@ export async function insertInvitations(
   return rows.map((row) => row.userId);
 }
 
-/** A condition on `users`: another user, not deleted, with no block in either direction. */
+/** A condition on `users`: another visible user, with no block in either direction. */
 export function isInvitableBy(inviterId: string): Expression<SqlBool> {
   const userId = sql.ref('users.id');
   return sql<boolean>`
-    users.id <> ${inviterId} AND users.display_name <> ''
+    users.id <> ${inviterId} AND ${IS_VISIBLE_USER}
     AND ${hasNotBlocked(userId, inviterId)} AND ${hasNotBlocked(inviterId, userId)}
   `;
 }

@@ -6,6 +6,7 @@ import { createTestUser } from '@cinque/dev/testing/factories/users';
 import { setUpTestServer } from '@cinque/dev/testing/setUpTestServer';
 import { describe, expect, it } from 'vitest';
 
+import { runModerationCommand } from '../safety/moderation';
 import { teamInvitationCleanupJob } from './invitationService';
 
 const server = await setUpTestServer();
@@ -61,6 +62,13 @@ describe('GET /invitation-candidates', () => {
     expect(await listCandidates(host, { targetType: 'match', targetId: match.id })).toMatchObject([
       { status: 'member' },
     ]);
+  });
+
+  it('omits a suspended contact', async () => {
+    const { host, contact, target } = await createMatchAndContact();
+    await runModerationCommand(server.context, ['suspend', contact.id]);
+
+    expect(await listCandidates(host, target)).toEqual([]);
   });
 
   it('omits a contact whom the caller blocked', async () => {

@@ -7,6 +7,8 @@ import { setUpTestServer } from '@cinque/dev/testing/setUpTestServer';
 import { collectEvents, subscribeToRoom } from '@cinque/dev/testing/sockets';
 import { describe, expect, it } from 'vitest';
 
+import { runModerationCommand } from '../safety/moderation';
+
 const server = await setUpTestServer();
 
 describe('PUT /tournaments/:id/organizers/:organizerId', () => {
@@ -34,6 +36,16 @@ describe('PUT /tournaments/:id/organizers/:organizerId', () => {
     const stranger = await createTestUser(server);
 
     const response = await organizer.api.put(`/tournaments/${tournament.id}/organizers/${stranger.id}`);
+
+    expect(response).toMatchObject({ status: 404, data: { code: 'ORGANIZER_CANDIDATE_NOT_FOUND' } });
+  });
+
+  it('rejects a suspended teammate', async () => {
+    const { captain, members } = await createTestTeam(server, { memberCount: 2 });
+    const { tournament } = await createTestTournament(server, { organizer: captain });
+    await runModerationCommand(server.context, ['suspend', members[0].id]);
+
+    const response = await captain.api.put(`/tournaments/${tournament.id}/organizers/${members[0].id}`);
 
     expect(response).toMatchObject({ status: 404, data: { code: 'ORGANIZER_CANDIDATE_NOT_FOUND' } });
   });

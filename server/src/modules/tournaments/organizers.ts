@@ -10,6 +10,7 @@ import type { ServiceContext } from '../../context';
 import { runInTransaction } from '../../database/transaction';
 import { hasNotBlocked } from '../blocks/blockQueries';
 import { notifyUsers } from '../notifications/notifyUsers';
+import { IS_VISIBLE_USER } from '../users/userQueries';
 import { toUserSummary, USER_SUMMARY_COLUMNS } from '../users/userSummary';
 import {
   assertIsOrganizer,
@@ -51,7 +52,7 @@ export async function listOrganizerCandidates(
     .select(USER_SUMMARY_COLUMNS)
     .where((builder) => builder('id', '=', builder.fn.any(builder.val(candidateIds))))
     .where('id', 'not in', await listOrganizerIds(database, tournamentId))
-    .where('displayName', '!=', '')
+    .where(IS_VISIBLE_USER)
     .where((builder) => hasNotBlocked(builder.ref('users.id'), userId))
     .orderBy('displayName')
     .execute();
