@@ -1,14 +1,14 @@
 import * as z from 'zod';
 
 import type { TeamRole } from '../rules/sports';
-import { createMultilineSchema, createSingleLineSchema, idSchema, MAX_NAME_LENGTH } from './common';
+import { createMultilineSchema, idSchema, publicNameSchema } from './common';
 import { MAX_ROSTER_SIZE } from './teams';
 import { MAX_TOURNAMENT_TEAMS, type TournamentTeam } from './tournaments';
 import type { UserSummary } from './users';
 
 export const MAX_REFUSAL_REASON_LENGTH = 200;
 
-const teamNameSchema = createSingleLineSchema(MAX_NAME_LENGTH).min(1);
+const teamNameSchema = publicNameSchema.min(1);
 
 export const registrationParamsSchema = z.object({ id: idSchema, registrationId: idSchema });
 

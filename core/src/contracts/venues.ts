@@ -1,7 +1,7 @@
 import * as z from 'zod';
 
 import { cityIdSchema, coordinatesQuerySchema, coordinatesSchema, MAX_PLACE_SEARCH_LENGTH } from './cities';
-import { createSingleLineSchema, idempotencyShape, idSchema, sportSchema } from './common';
+import { createSingleLineSchema, idempotencyShape, idSchema, rejectAbusiveText, sportSchema } from './common';
 
 export const MAX_VENUE_NAME_LENGTH = 60;
 export const MAX_VENUE_ADDRESS_LENGTH = 120;
@@ -23,8 +23,8 @@ export type Venue = z.infer<typeof venueSchema>;
 export const requiredVenueSchema = venueSchema.nullable().pipe(venueSchema);
 
 export const typedVenueSchema = z.object({
-  name: createSingleLineSchema(MAX_VENUE_NAME_LENGTH).min(1),
-  address: createSingleLineSchema(MAX_VENUE_ADDRESS_LENGTH),
+  name: createSingleLineSchema(MAX_VENUE_NAME_LENGTH).check(rejectAbusiveText).min(1),
+  address: createSingleLineSchema(MAX_VENUE_ADDRESS_LENGTH).check(rejectAbusiveText),
   cityId: cityIdSchema,
   pin: coordinatesSchema.nullable(),
 });

@@ -1,4 +1,5 @@
 import {
+  findAbusiveTerm,
   MAX_NAME_LENGTH,
   MAX_TOURNAMENT_TEAMS,
   parseTeamNameList,
@@ -148,6 +149,10 @@ function describeListError(names: string[], teamCount: number): string | null {
       name: longName.slice(0, MAX_NAME_LENGTH),
       limit: MAX_NAME_LENGTH,
     });
+  }
+  const term = names.map(findAbusiveTerm).find(Boolean);
+  if (term !== undefined) {
+    return i18n.t('errors.TEXT_ABUSIVE', { term });
   }
   if (teamCount > MAX_TOURNAMENT_TEAMS) {
     return i18n.t('namedTeams.tooMany', { teamCount, limit: MAX_TOURNAMENT_TEAMS });

@@ -16,6 +16,12 @@ function renameFirstTeam({ tournament, organizer }: TestTournament, name: string
 }
 
 describe('POST /tournaments/:id/named-teams', () => {
+  it('rejects an abusive name', async () => {
+    const response = await sendNames(await createTestTournament(server), ['Sieg Heil FC']);
+
+    expect(response.data.details.issues).toEqual([{ path: 'names.0', message: 'TEXT_ABUSIVE' }]);
+  });
+
   it('enters approved teams in a draft, in the given order', async () => {
     const response = await sendNames(await createTestTournament(server, { isDraft: true }), [
       'Virtus Reno',

@@ -12,6 +12,14 @@ function postVenue(overrides) {
 }
 
 describe('POST /venues', () => {
+  it.each(['name', 'address'])('rejects an abusive %s', async (field) => {
+    const { api } = await createTestUser(server);
+
+    const response = await api.post('/venues', buildVenueRequest({ [field]: 'Sieg Heil 1' }));
+
+    expect(response.data.details.issues).toEqual([{ path: field, message: 'TEXT_ABUSIVE' }]);
+  });
+
   it('places a venue without a pin at its city, marked approximate', async () => {
     const { data } = await postVenue({ cityId: CITY_IDS.london });
 
