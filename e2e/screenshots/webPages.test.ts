@@ -45,7 +45,7 @@ test('public tournament page', async ({ server, page, openPhone }) => {
   await captureWebPage(page, 'one-team', [390]);
   await page.context().setOffline(true);
   await getText(page, 'Reconnecting…').waitFor();
-  await page.screenshot({ path: `${WEB_OUTPUT_DIRECTORY}/offline-1280.dark.png` });
+  await page.screenshot({ path: `${WEB_OUTPUT_DIRECTORY}/offline-390.dark.png` });
   await page.context().setOffline(false);
 
   const finished = await createFinishedTournament(server, { namedTeamCount: 4 });

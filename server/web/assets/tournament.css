@@ -49,8 +49,16 @@
   display: none;
 }
 .disconnected .badge.reconnecting {
+  position: fixed;
+  z-index: 1;
+  bottom: 1rem;
+  left: 50%;
   display: block;
+  padding: 0.5rem 1rem;
+  border: 1px solid;
+  background: var(--surface);
   color: var(--warning-text);
+  translate: -50%;
 }
 .app-link {
   align-self: center;
