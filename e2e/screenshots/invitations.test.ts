@@ -106,6 +106,23 @@ test('an invitee answers Out and leaves a weekly series', async ({ server, openP
   await expect(getText(page, 'Next match')).toBeVisible();
 });
 
+test('an invitee goes from a skipped week to the next match', async ({ server, openPhone }) => {
+  const user = await createTestUser(server);
+  const { match, host } = await createTestMatch(server, {
+    title: 'Thursday five',
+    visibility: 'private',
+    repeatsWeekly: true,
+  });
+  await createTestInvitations(server, match, [user]);
+  await host.api.post(`/matches/${match.id}/skip`);
+  const { page } = await openPhone({ user, path: `/matches/${match.id}` });
+  await expect(getText(page, 'Next match')).toBeVisible();
+  await captureScreen(page, 'invitations/match-skipped');
+
+  await pressButton(page, 'Next match');
+  await expect(getText(page, /In or out\?/)).toBeVisible();
+});
+
 test('invitations on a small phone', async ({ server, openPhone }) => {
   const host = await createTestUser(server, { displayName: LONG_NAME });
   const [user, ...teammates] = await createTestUsers(server, 25);
@@ -133,6 +150,6 @@ test('invitations on a small phone', async ({ server, openPhone }) => {
 
   await page.getByRole('checkbox', { name: 'Tutti' }).click();
   await pressButton(page, 'Invita (25)');
-  await getText(page, 'Sollecita (25)').scrollIntoViewIfNeeded();
+  await getText(page, 'Sollecita (25)').evaluate((element) => element.scrollIntoView({ block: 'center' }));
   await captureScreen(page, 'invitations/answers-small');
 });

@@ -173,7 +173,7 @@ test('managing the match', async ({ server, openPhone }) => {
   await expect(getText(page, 'Cancelled')).toBeVisible();
   await captureScreen(page, 'matches/detail-skipped');
 
-  await pressButton(page, 'Go to the next match');
+  await pressButton(page, 'Next match');
   await pressButton(page, 'More actions');
   await captureOverlay(page, 'Cancel match', 'Cancel this match', 'cancel');
   await pressButton(page, 'Cancel all');

@@ -35,7 +35,7 @@ export function HomeContent({ home }: { home: Home }): ReactNode {
   return (
     <>
       {nextCard}
-      {!nextCard && laterRows.length === 0 && <NoMatchCard />}
+      {!nextCard && laterRows.length === 0 && home.invitedMatches.length === 0 && <NoMatchCard />}
       <JoinByCodeField />
       <HomePrompts home={home} />
       <PushOffer />

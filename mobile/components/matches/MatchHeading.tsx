@@ -42,7 +42,7 @@ export function MatchHeading({ match }: MatchProps): ReactNode {
       </View>
       {phase === 'cancelled' && (
         <Notice
-          tone="danger"
+          tone={match.nextMatchId === null ? 'danger' : 'warning'}
           message={match.nextMatchId === null ? t('matches.cancelledNotice') : t('matchSeries.skippedNotice')}
         />
       )}

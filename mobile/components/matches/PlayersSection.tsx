@@ -52,7 +52,7 @@ export function PlayersSection({ match }: MatchProps): ReactNode {
           ? t('matchPlayers.count', { playerCount: participants.length, capacity })
           : participants.length
       }
-      action={canManage && participants.length > 2 ? balanceAction : undefined}
+      action={isHost && isActive && participants.length > 2 ? balanceAction : undefined}
     >
       <ListCard>
         {participantsBySide.map((participant) => (

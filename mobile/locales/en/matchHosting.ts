@@ -98,7 +98,7 @@ export const matchSeries = {
   everyWeek: 'Every week',
   everyWeekHint: 'The next matches use everything below.',
   skippedNotice: 'The host skipped this week. The game is back next week.',
-  openNext: 'Go to the next match',
+  openNext: 'Next match',
 };
 
 export const matchCost = {

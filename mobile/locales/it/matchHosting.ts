@@ -98,7 +98,7 @@ export const matchSeries = {
   everyWeek: 'Ogni settimana',
   everyWeekHint: 'Le prossime partite usano tutti i dati qui sotto.',
   skippedNotice: 'Questa settimana si salta. Si torna in campo la prossima.',
-  openNext: 'Vai alla prossima partita',
+  openNext: 'Prossima partita',
 };
 
 export const matchCost = {

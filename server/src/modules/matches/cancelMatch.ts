@@ -30,8 +30,9 @@ export function skipWeek(context: ServiceContext, action: MatchAction): Promise<
     if (!match.repeatsWeekly) {
       throw new ApiError(409, 'MATCH_NOT_WEEKLY', `match ${match.id} is not the latest of a weekly series`);
     }
+    await recordCancellation(transaction, match);
     await createNextWeeklyMatch(transaction, match);
-    return cancelLockedMatch(transaction, match);
+    return publishMatchUpdate(transaction, match.id);
   });
 }
 
@@ -40,12 +41,16 @@ export async function cancelLockedMatch(
   transaction: TransactionContext,
   match: MatchDetail,
 ): Promise<MatchDetail> {
+  await recordCancellation(transaction, match);
+  await closeInviteCode(transaction, match.id);
+  return publishMatchUpdate(transaction, match.id);
+}
+
+async function recordCancellation(transaction: TransactionContext, match: MatchDetail): Promise<void> {
   assertMatchNotClosed(match);
   await updateMatchRow(transaction.database, match.id, { status: 'cancelled', repeatsWeekly: false });
-  await closeInviteCode(transaction, match.id);
 
   await postSystemMessage(transaction, { threadId: match.id, event: { type: 'cancelled' } });
   const userIds = await listAudienceIds(transaction.database, match);
   await notifyUsers(transaction, { type: 'match_cancelled', match, userIds, actorId: match.host.id });
-  return publishMatchUpdate(transaction, match.id);
 }

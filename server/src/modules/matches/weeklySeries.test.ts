@@ -240,6 +240,15 @@ describe('POST /matches/:id/skip', () => {
     expect(await listUpcomingStarts(host)).toEqual([SECOND_START]);
   });
 
+  it("lists next week's invitation above the cancellation", async () => {
+    const { match, host, players } = await createSeries({ participantCount: 2 });
+
+    await host.api.post(`/matches/${match.id}/skip`);
+
+    const response = await players[0].api.get('/notifications', { params: { language: 'en' } });
+    expect(response.data.items).toMatchObject([{ type: 'match_invited' }, { type: 'match_cancelled' }]);
+  });
+
   it('rejects a one-off match', async () => {
     const { match, host } = await createTestMatch(server);
 
