@@ -69,14 +69,18 @@ describe('continueDueSeries', () => {
     });
   });
 
-  it('creates one match in concurrent runs and a concurrent final score', async () => {
+  it('creates one match in concurrent runs', async () => {
     const { match, host } = await createSeries();
 
-    await Promise.all([
-      runJobAt(getMatchEnd(match)),
-      runJobAt(getMatchEnd(match)),
-      finishTestMatch(server, match),
-    ]);
+    await Promise.all([runJobAt(getMatchEnd(match)), runJobAt(getMatchEnd(match))]);
+
+    expect(await listUpcomingStarts(host)).toEqual([SECOND_START]);
+  });
+
+  it('creates one match despite a concurrent final score', async () => {
+    const { match, host } = await createSeries();
+
+    await Promise.all([runJobAt(getMatchEnd(match)), finishTestMatch(server, match)]);
 
     expect(await listUpcomingStarts(host)).toEqual([SECOND_START]);
   });
