@@ -3,6 +3,7 @@ import {
   type MatchDetail,
   type MatchParticipant,
   type MatchSide,
+  SIDES,
   type Sport,
 } from '@cinque/core';
 
@@ -58,7 +59,7 @@ type LineUpMatch = Pick<MatchDetail, 'sport' | 'capacity' | 'participants'>;
 
 /** Positions the players of both sides and the open spots on a pitch that is `width` points wide. */
 export function layOutLineUp(match: LineUpMatch, width: number): Pitch & { spots: LineUpSpot[] } {
-  const sides = (['A', 'B'] as const).map((side) => {
+  const sides = SIDES.map((side) => {
     const spotCount = countSpots(match, side);
     return { side, spotCount, formation: getFormation(match.sport, spotCount) };
   });

@@ -17,7 +17,8 @@ const scoreSchema = z.int().min(0).max(MAX_FIXTURE_SCORE);
 const penaltiesSchema = z.int().min(0).max(MAX_PENALTY_SCORE).nullable().default(null);
 const teamIdsSchema = z.array(idSchema).max(MAX_TOURNAMENT_TEAMS);
 
-export type FixtureSide = 'A' | 'B';
+export const SIDES = ['A', 'B'] as const;
+export type FixtureSide = (typeof SIDES)[number];
 export type FixtureStage = 'group' | 'knockout' | 'third_place';
 /** `bye` is a knockout fixture with a slot that no team will fill. */
 export type FixtureStatus = 'pending' | 'played' | 'forfeit' | 'double_forfeit' | 'void' | 'bye';
@@ -101,7 +102,7 @@ export const resultEntrySchema = z.discriminatedUnion('status', [
     penaltiesA: penaltiesSchema,
     penaltiesB: penaltiesSchema,
   }),
-  z.object({ status: z.literal('forfeit'), forfeitedBy: z.enum(['A', 'B']) }),
+  z.object({ status: z.literal('forfeit'), forfeitedBy: z.enum(SIDES) }),
   z.object({ status: z.literal(['double_forfeit', 'void', 'pending']) }),
 ]);
 export type ResultEntry = z.infer<typeof resultEntrySchema>;

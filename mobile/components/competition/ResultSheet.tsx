@@ -8,6 +8,7 @@ import {
   MAX_PENALTY_SCORE,
   needsPenalties,
   type ResultEntry,
+  SIDES,
   toFixtureResult,
 } from '@cinque/core';
 import { type ReactNode, useState } from 'react';
@@ -31,8 +32,6 @@ import type { FixtureProps } from './FixtureTeams';
 import { KnockoutOutcome } from './KnockoutOutcome';
 import { SlotCrest } from './SlotCrest';
 import { UnplayedOutcomes } from './UnplayedOutcomes';
-
-const SIDES = ['A', 'B'] as const;
 
 type Score = Record<FixtureSide, number>;
 

@@ -1,4 +1,4 @@
-import type { ResultEntry } from '@cinque/core';
+import { type ResultEntry, SIDES } from '@cinque/core';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -32,7 +32,7 @@ export function UnplayedOutcomes({
     <>
       <SheetBody>
         <ListCard>
-          {(['A', 'B'] as const).map((side) => (
+          {SIDES.map((side) => (
             <ListRow
               key={side}
               title={t('results.forfeit', { team: getSlotName(view, fixture, side) })}

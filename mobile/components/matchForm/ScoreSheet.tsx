@@ -1,4 +1,10 @@
-import { type MatchParticipant, matchScoreSchema, MAX_MATCH_SCORE, SPORT_DEFINITIONS } from '@cinque/core';
+import {
+  type MatchParticipant,
+  matchScoreSchema,
+  MAX_MATCH_SCORE,
+  SIDES,
+  SPORT_DEFINITIONS,
+} from '@cinque/core';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -58,7 +64,7 @@ function ScoreForm({ match, onClose }: MatchSheetProps): ReactNode {
       <SheetBody>
         <DraftNotice form={form} />
         <View className="flex-row">
-          {(['A', 'B'] as const).map((side) => (
+          {SIDES.map((side) => (
             <FormField
               key={side}
               control={form.control}

@@ -1,4 +1,4 @@
-import type { PlayerProfile, PlayerResult } from '@cinque/core';
+import { type PlayerProfile, type PlayerResult, SIDES } from '@cinque/core';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -75,7 +75,7 @@ function FormSection({ player: { recentResults } }: PlayerProps): ReactNode {
 function ResultRow({ result }: { result: PlayerResult }): ReactNode {
   const { t } = useTranslation();
   const now = useNow();
-  const [ownSide, otherSide] = result.side === 'B' ? (['B', 'A'] as const) : (['A', 'B'] as const);
+  const [ownSide, otherSide] = result.side === 'B' ? (['B', 'A'] as const) : SIDES;
   const opponentName = result[`team${otherSide}Name`];
   const penalties = {
     penaltiesA: result[`penalties${ownSide}`],

@@ -1,4 +1,10 @@
-import { countUnassignedGoals, type FixtureScorer, type FixtureSide, supportsScorers } from '@cinque/core';
+import {
+  countUnassignedGoals,
+  type FixtureScorer,
+  type FixtureSide,
+  SIDES,
+  supportsScorers,
+} from '@cinque/core';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -22,7 +28,7 @@ export function ScorersField(props: ScorersFieldProps): ReactNode {
   const { view, fixture, draft } = props;
   const { t } = useTranslation();
   const [isExpanded, setIsExpanded] = useState(false);
-  const sides = (['A', 'B'] as const).filter((side) => {
+  const sides = SIDES.filter((side) => {
     const squadSize = view.teams.get(fixture[`team${side}Id`])?.playerIds.length ?? 0;
     return (
       (squadSize > 0 && fixture[`score${side}`] !== 0) || draft.entries.some((entry) => entry.side === side)

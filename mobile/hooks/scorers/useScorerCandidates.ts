@@ -1,4 +1,4 @@
-import type { Fixture, FixtureScorer, TournamentDetail } from '@cinque/core';
+import { type Fixture, type FixtureScorer, SIDES, type TournamentDetail } from '@cinque/core';
 
 import type { CompetitionView } from '../competition/useCompetitionView';
 import { useRegistrations } from '../tournaments/useRegistrations';
@@ -20,7 +20,7 @@ export function useScorerCandidates(
     return undefined;
   }
 
-  const otherPlayers = (['A', 'B'] as const).flatMap((side) => {
+  const otherPlayers = SIDES.flatMap((side) => {
     const squad = registrations.find(({ id }) => id === fixture[`team${side}Id`])?.squad ?? [];
     return squad
       .filter(({ user }) => !recordedScorers.some((scorer) => scorer.user.id === user.id))

@@ -94,7 +94,7 @@ export const matchErrors = {
   MATCH_ENDED: 'This match is over.',
   MATCH_NOT_STARTED: 'You can enter the score after kick-off.',
   MATCH_NOT_WEEKLY: 'This match no longer repeats every week.',
-  HOST_ONLY: 'Only the host can do this.',
+  NOT_HOST: 'Only the host can do this.',
   CAPACITY_BELOW_PLAYER_COUNT: '{{playerCount}} players are already in. Remove someone first.',
   PARTICIPANT_NOT_FOUND: 'That player is no longer in the match.',
   WAITLIST_FULL: 'The waiting list is full too.',

@@ -99,7 +99,7 @@ export const matchErrors = {
   MATCH_ENDED: 'La partita è finita.',
   MATCH_NOT_STARTED: "Puoi inserire il risultato dopo l'inizio.",
   MATCH_NOT_WEEKLY: 'Questa partita non si ripete più ogni settimana.',
-  HOST_ONLY: 'Può farlo solo chi organizza.',
+  NOT_HOST: 'Può farlo solo chi organizza.',
   CAPACITY_BELOW_PLAYER_COUNT: 'Ci sono già {{playerCount}} giocatori. Prima togline qualcuno.',
   PARTICIPANT_NOT_FOUND: 'Questo giocatore non è più nella partita.',
   WAITLIST_FULL: "Anche la lista d'attesa è piena.",

@@ -132,7 +132,7 @@ describe('POST /matches/:id/invitation-reminders', () => {
   it('refuses anyone but the host', async () => {
     const { match, invitees } = await createInvitedMatch(1);
 
-    expect((await sendReminders(invitees[0], match)).data.code).toBe('HOST_ONLY');
+    expect((await sendReminders(invitees[0], match)).data.code).toBe('NOT_HOST');
   });
 });
 
@@ -159,6 +159,6 @@ describe('DELETE /matches/:id/invitations/:userId', () => {
   it("refuses to withdraw another user's invitation", async () => {
     const { match, invitees } = await createInvitedMatch(2);
 
-    expect((await withdrawInvitation(invitees[0], match, invitees[1])).data.code).toBe('HOST_ONLY');
+    expect((await withdrawInvitation(invitees[0], match, invitees[1])).data.code).toBe('NOT_HOST');
   });
 });

@@ -58,7 +58,7 @@ describe('host-only routes', async () => {
   ];
 
   it.each(requests)('refuses a participant: $name', async (request) => {
-    expect(await players[0].api.request(request)).toMatchObject({ status: 403, data: { code: 'HOST_ONLY' } });
+    expect(await players[0].api.request(request)).toMatchObject({ status: 403, data: { code: 'NOT_HOST' } });
   });
 
   it.each(requests)('hides the private match from a stranger: $name', async (request) => {

@@ -51,7 +51,7 @@ export async function assertCanViewMatch(database: Database, action: MatchAction
 
 export function assertIsHost(match: MatchDetail, userId: string): void {
   if (match.host.id !== userId) {
-    throw new ApiError(403, 'HOST_ONLY', `user ${userId} is not the host of match ${match.id}`);
+    throw new ApiError(403, 'NOT_HOST', `user ${userId} is not the host of match ${match.id}`);
   }
 }
 

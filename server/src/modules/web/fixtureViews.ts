@@ -5,6 +5,7 @@ import {
   getLoserId,
   type Language,
   listFixtureTeamIds,
+  SIDES,
   type TournamentDetail,
   type TournamentTeam,
 } from '@cinque/core';
@@ -45,8 +46,6 @@ interface BracketRound {
   title: string;
   cells: { caption: string; sides: SideView[] }[];
 }
-
-const SIDES = ['A', 'B'] as const;
 
 export function buildTeamViews(teams: TournamentTeam[]): TeamViewsById {
   return new Map(
