@@ -1,10 +1,10 @@
-import { setStringAsync } from 'expo-clipboard';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Linking, View } from 'react-native';
 
 import { useRevokeCalendarFeed } from '../../hooks/calendar/useCalendarFeed';
 import { useAdapters } from '../../hooks/useAdapters';
+import { useCopyText } from '../../hooks/useCopyText';
 import { useDisclosure } from '../../hooks/useDisclosure';
 import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
@@ -21,11 +21,7 @@ import { TextButton } from '../ui/TextButton';
 export function CalendarFeedDetails({ url }: { url: string }): ReactNode {
   const { t } = useTranslation();
   const { toast } = useAdapters();
-
-  async function copyUrl(): Promise<void> {
-    await setStringAsync(url);
-    toast.showToast({ text: t('calendar.copied') });
-  }
+  const copyText = useCopyText();
 
   function subscribeToFeed(): void {
     // A calendar app subscribes to a webcal address; an https one would be imported once.
@@ -56,7 +52,7 @@ export function CalendarFeedDetails({ url }: { url: string }): ReactNode {
               isOutlined
               icon="copy-outline"
               label={t('calendar.copy')}
-              onPress={() => void copyUrl()}
+              onPress={() => copyText(url, t('calendar.copied'))}
             />
           </View>
           <Notice icon="lock-closed" message={t('calendar.privacy')} />

@@ -1,5 +1,4 @@
 import type { ChatMessage } from '@cinque/core';
-import { setStringAsync } from 'expo-clipboard';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -7,7 +6,7 @@ import { findLinks, useOpenLink } from '../../hooks/chat/useLinks';
 import { useDeleteMessage } from '../../hooks/chat/useMessages';
 import { useMessageOutbox } from '../../hooks/chat/useUnsentMessages';
 import { useSession } from '../../hooks/session/useSession';
-import { useAdapters } from '../../hooks/useAdapters';
+import { useCopyText } from '../../hooks/useCopyText';
 import { type DisclosureProps, useDisclosure } from '../../hooks/useDisclosure';
 import type { UnsentMessage } from '../../services/chat/messageChannel';
 import { formatMessageExcerpt } from '../../utils/chatTexts';
@@ -130,21 +129,17 @@ function SentMessageActions({
 // A screen reader treats a bubble as one element, so the menu repeats its links.
 function useTextActions(text: string): SheetAction[] {
   const { t } = useTranslation();
-  const { toast } = useAdapters();
+  const copyText = useCopyText();
   const openLink = useOpenLink();
   if (text === '') {
     return [];
   }
 
-  async function copyText(): Promise<void> {
-    await setStringAsync(text);
-    toast.showToast({ text: t('chat.copied') });
-  }
   const hrefByLabel = new Map(
     findLinks(text).map(({ value, href }) => [t('chat.openLink', { link: value }), href]),
   );
   return [
-    { label: t('chat.copy'), icon: 'copy-outline', onPress: () => void copyText() },
+    { label: t('chat.copy'), icon: 'copy-outline', onPress: () => copyText(text, t('chat.copied')) },
     ...[...hrefByLabel]
       .slice(0, MAX_LINK_ACTIONS)
       .map(([label, href]): SheetAction => ({ label, icon: 'open-outline', onPress: () => openLink(href) })),

@@ -8,8 +8,7 @@ import { useNow } from '../../hooks/useNow';
 import { selectThreadStatus } from '../../services/chat/chatCache';
 import { getThreadTitle } from '../../utils/chatTexts';
 import { ActionSheet } from '../ui/ActionSheet';
-import { CardSegment } from '../ui/Card';
-import { VirtualList } from '../ui/VirtualList';
+import { VirtualCardList } from '../ui/VirtualCardList';
 import { ThreadRow } from './ThreadRow';
 
 interface ThreadListProps {
@@ -24,20 +23,18 @@ export function ThreadList({ threads, query }: ThreadListProps): ReactNode {
 
   return (
     <>
-      <VirtualList
+      <VirtualCardList
         data={threads}
         keyExtractor={(thread) => thread.id}
         paging={query}
         onRefresh={query.refetch}
-        renderItem={({ item: thread, index }) => (
-          <CardSegment isFirst={index === 0} isLast={index === threads.length - 1}>
-            <ThreadRow
-              thread={thread}
-              status={selectThreadStatus(statuses, thread.id)}
-              now={now}
-              onLongPress={() => setSelectedThread(thread)}
-            />
-          </CardSegment>
+        renderRow={(thread) => (
+          <ThreadRow
+            thread={thread}
+            status={selectThreadStatus(statuses, thread.id)}
+            now={now}
+            onLongPress={() => setSelectedThread(thread)}
+          />
         )}
       />
       {selectedThread && <ThreadActions thread={selectedThread} onClose={() => setSelectedThread(null)} />}

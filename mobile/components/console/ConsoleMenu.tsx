@@ -6,15 +6,13 @@ import { useReplaceTournamentCode } from '../../hooks/tournaments/useTournaments
 import { useAdapters } from '../../hooks/useAdapters';
 import { useDisclosure } from '../../hooks/useDisclosure';
 import { EditTournamentSheet } from '../tournamentForm/EditTournamentSheet';
-import { ActionSheet } from '../ui/ActionSheet';
 import { ConfirmDialog } from '../ui/ConfirmDialog';
-import { IconButton } from '../ui/IconButton';
+import { OverflowMenu } from '../ui/OverflowMenu';
 import { CancelTournamentDialog } from './CancelTournamentDialog';
 
 export function ConsoleMenu({ tournament }: { tournament: TournamentDetail }): ReactNode {
   const { t } = useTranslation();
   const { toast } = useAdapters();
-  const menu = useDisclosure();
   const editSheet = useDisclosure();
   const codeDialog = useDisclosure();
   const cancelDialog = useDisclosure();
@@ -30,9 +28,7 @@ export function ConsoleMenu({ tournament }: { tournament: TournamentDetail }): R
 
   return (
     <>
-      <IconButton icon="ellipsis-horizontal" label={t('common.moreActions')} onPress={menu.open} />
-      <ActionSheet
-        {...menu.props}
+      <OverflowMenu
         title={tournament.name}
         actions={[
           { icon: 'create-outline', label: t('tournamentForm.edit'), onPress: editSheet.open },

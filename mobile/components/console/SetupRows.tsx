@@ -6,7 +6,6 @@ import { useTranslation } from 'react-i18next';
 import { useSession } from '../../hooks/session/useSession';
 import { getDisplayName } from '../../utils/text';
 import { describeRulebook, joinNames } from '../../utils/tournamentTexts';
-import { Icon } from '../ui/Icon';
 import { ListRow } from '../ui/ListRow';
 
 export function DocumentsRow({ tournament }: { tournament: TournamentDetail }): ReactNode {
@@ -15,7 +14,7 @@ export function DocumentsRow({ tournament }: { tournament: TournamentDetail }): 
     <ListRow
       title={t('documents.review')}
       subtitle={t('documents.reviewHint')}
-      leading={<Icon name="id-card-outline" color="foreground-muted" />}
+      icon="id-card-outline"
       onPress={() => router.push(`/tournaments/${tournament.id}/documents`)}
     />
   );
@@ -27,7 +26,7 @@ export function RulebookRow({ tournament }: { tournament: TournamentDetail }): R
     <ListRow
       title={t('rulebook.title')}
       subtitle={tournament.rulebook ? describeRulebook(tournament.rulebook) : t('rulebook.none')}
-      leading={<Icon name="document-text-outline" color="foreground-muted" />}
+      icon="document-text-outline"
       onPress={() => router.push(`/tournaments/${tournament.id}/rulebook`)}
     />
   );
@@ -44,7 +43,7 @@ export function OrganizersRow({ tournament }: { tournament: TournamentDetail }):
       subtitle={
         otherNames.length === 0 ? t('organizers.onlyYou') : joinNames([t('organizers.you'), ...otherNames])
       }
-      leading={<Icon name="people-outline" color="foreground-muted" />}
+      icon="people-outline"
       onPress={() => router.push(`/tournaments/${tournament.id}/organizers`)}
     />
   );

@@ -7,10 +7,9 @@ import { View } from 'react-native';
 
 import type { Discover } from '../../hooks/places/useDiscover';
 import { useIsOnline } from '../../hooks/useIsOnline';
-import { CardSegment } from '../ui/Card';
-import { Notice } from '../ui/Notice';
+import { RetryNotice } from '../ui/RetryNotice';
 import { Section } from '../ui/Section';
-import { VirtualList } from '../ui/VirtualList';
+import { VirtualCardList } from '../ui/VirtualCardList';
 import { DiscoverRow } from './DiscoverRow';
 import { NoEventsState } from './NoEventsState';
 
@@ -50,7 +49,7 @@ export function DiscoverList({
   }
 
   return (
-    <VirtualList
+    <VirtualCardList
       ref={listRef}
       data={events}
       keyExtractor={(event) => event.id}
@@ -58,14 +57,8 @@ export function DiscoverList({
       viewabilityConfig={VIEWABILITY_CONFIG}
       ListHeaderComponent={<ListHeader title={title} discover={discover} eventCount={events.length} />}
       ListEmptyComponent={<NoEventsState filters={discover.filters} onChange={discover.changeFilters} />}
-      renderItem={({ item, index }) => (
-        <CardSegment isFirst={index === 0} isLast={index === events.length - 1}>
-          <DiscoverRow
-            event={item}
-            isSelected={item.id === selectedEventId}
-            onPress={() => openEvent(item)}
-          />
-        </CardSegment>
+      renderRow={(item) => (
+        <DiscoverRow event={item} isSelected={item.id === selectedEventId} onPress={() => openEvent(item)} />
       )}
       onRefresh={discover.query.refetch}
       onViewableItemsChanged={keepSelectionVisible}
@@ -96,15 +89,7 @@ function ListHeader({
   return (
     <View className="gap-3">
       {isOnline && query.isError && !query.isFetchNextPageError && (
-        <Notice
-          tone="warning"
-          message={t('discover.refreshFailed')}
-          action={{
-            label: t('common.retry'),
-            isLoading: query.isFetching,
-            onPress: () => void query.refetch(),
-          }}
-        />
+        <RetryNotice message={t('discover.refreshFailed')} query={query} />
       )}
       {eventCount > 0 && (
         <View className="-mt-2">

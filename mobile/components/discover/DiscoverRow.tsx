@@ -1,14 +1,12 @@
-import { type DiscoverEvent, type DiscoverTournament, getTournamentPhase } from '@cinque/core';
+import { type DiscoverEvent, getTournamentPhase } from '@cinque/core';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { useNow } from '../../hooks/useNow';
 import { describeEvent, getEventDate } from '../../utils/discoverEvents';
 import { getMatchTitle } from '../../utils/matchTexts';
 import { MatchStatusBadge } from '../matches/MatchStatusBadge';
-import { TournamentPhaseBadge } from '../tournaments/TournamentPhaseBadge';
-import { Badge } from '../ui/Badge';
+import { TournamentRowBadge } from '../tournaments/TournamentRowBadge';
 import { DateTile } from '../ui/DateTile';
 import { IconTile } from '../ui/IconTile';
 import { ListRow } from '../ui/ListRow';
@@ -33,23 +31,12 @@ export function DiscoverRow({ event, isSelected, onPress }: DiscoverRowProps): R
           isMatch ? (
             <MatchStatusBadge phase="upcoming" openSpotCount={event.openSpotCount} waitlistPosition={null} />
           ) : (
-            <TournamentBadge tournament={event} now={now} />
+            <TournamentRowBadge tournament={event} phase={getTournamentPhase(event, now)} />
           )
         }
         onPress={onPress}
       />
       {isSelected && <View className="absolute inset-y-4 left-0 w-1 rounded-r-full bg-primary" />}
     </View>
-  );
-}
-
-function TournamentBadge({ tournament, now }: { tournament: DiscoverTournament; now: Date }): ReactNode {
-  const { approvedTeamCount, maxTeams } = tournament;
-  const { t } = useTranslation();
-  const phase = getTournamentPhase(tournament, now);
-  return phase === 'open' ? (
-    <Badge tone="accent" label={t('discover.teamCount', { approvedTeamCount, maxTeams })} />
-  ) : (
-    <TournamentPhaseBadge phase={phase} />
   );
 }

@@ -8,7 +8,6 @@ import { useNow } from '../../hooks/useNow';
 import { formatRelativeTime } from '../../utils/dates';
 import { Badge } from '../ui/Badge';
 import { ListCard } from '../ui/Card';
-import { Icon } from '../ui/Icon';
 import { IconTile } from '../ui/IconTile';
 import { ListRow } from '../ui/ListRow';
 import { Text } from '../ui/Text';
@@ -33,11 +32,7 @@ export function DocumentCard({ documents }: { documents: IdentityDocuments }): R
           <DocumentValue label={t('documents.number')} value={documents.documentNumber} />
           <DocumentValue label={t('documents.taxCode')} value={documents.taxCode} />
         </View>
-        <ListRow
-          title={t('documents.showPhoto')}
-          leading={<Icon name="image-outline" color="foreground-muted" />}
-          onPress={photoViewer.open}
-        />
+        <ListRow title={t('documents.showPhoto')} icon="image-outline" onPress={photoViewer.open} />
       </ListCard>
       <DocumentPhotoViewer {...photoViewer.props} imageKey={documents.imageKey} />
     </>

@@ -5,13 +5,13 @@ import { View } from 'react-native';
 
 import { useRegistrations } from '../../hooks/tournaments/useRegistrations';
 import { RegistrationRow } from '../registrations/RegistrationRow';
-import { Card, CardSegment } from '../ui/Card';
+import { Card } from '../ui/Card';
 import { EmptyState } from '../ui/EmptyState';
 import { QueryState } from '../ui/QueryState';
 import { Section } from '../ui/Section';
 import { Skeleton } from '../ui/Skeleton';
-import { Text } from '../ui/Text';
-import { VirtualList } from '../ui/VirtualList';
+import { StatTile } from '../ui/StatTile';
+import { VirtualCardList } from '../ui/VirtualCardList';
 
 const TOTALS = [
   { status: 'shared', color: 'success-text' },
@@ -30,7 +30,7 @@ export function DocumentReview({ tournament }: { tournament: TournamentDetail })
   return (
     <QueryState query={query} skeleton={<Skeleton cardHeights={[84]} rowCount={6} />}>
       {() => (
-        <VirtualList
+        <VirtualCardList
           data={registrations}
           keyExtractor={(registration) => registration.id}
           onRefresh={query.refetch}
@@ -44,14 +44,12 @@ export function DocumentReview({ tournament }: { tournament: TournamentDetail })
               message={t('documents.reviewEmpty')}
             />
           }
-          renderItem={({ item, index }) => (
-            <CardSegment isFirst={index === 0} isLast={index === registrations.length - 1}>
-              <RegistrationRow
-                tournament={tournament}
-                registration={item}
-                hasStatus={item.status === 'pending'}
-              />
-            </CardSegment>
+          renderRow={(item) => (
+            <RegistrationRow
+              tournament={tournament}
+              registration={item}
+              hasStatus={item.status === 'pending'}
+            />
           )}
         />
       )}
@@ -67,14 +65,12 @@ function ReviewHeader({ registrations }: { registrations: Registration[] }): Rea
     <View className="gap-3">
       <Card className="flex-row gap-2">
         {TOTALS.map(({ status, color }) => (
-          <View key={status} accessible className="flex-1 items-center">
-            <Text variant="title" color={color} isTabular>
-              {members.filter((member) => member.documentStatus === status).length}
-            </Text>
-            <Text variant="meta" className="text-center">
-              {t(`documents.status.${status}`)}
-            </Text>
-          </View>
+          <StatTile
+            key={status}
+            label={t(`documents.status.${status}`)}
+            count={members.filter((member) => member.documentStatus === status).length}
+            countColor={color}
+          />
         ))}
       </Card>
       <Section title={t('tournamentTabs.teams')} detail={registrations.length} />

@@ -6,15 +6,13 @@ import { useTranslation } from 'react-i18next';
 import { useDeleteDocuments, useSetDocumentSharing } from '../../hooks/documents/useDocuments';
 import { useDisclosure } from '../../hooks/useDisclosure';
 import { joinFacts } from '../../utils/text';
-import { ActionSheet } from '../ui/ActionSheet';
 import { Button } from '../ui/Button';
 import { ListCard } from '../ui/Card';
 import { ConfirmDialog } from '../ui/ConfirmDialog';
 import { EmptyState } from '../ui/EmptyState';
-import { Icon } from '../ui/Icon';
-import { IconButton } from '../ui/IconButton';
 import { ListRow } from '../ui/ListRow';
 import { Notice } from '../ui/Notice';
+import { OverflowMenu } from '../ui/OverflowMenu';
 import { Section } from '../ui/Section';
 import { SwitchRow } from '../ui/SwitchRow';
 import { DocumentCard } from './DocumentCard';
@@ -52,7 +50,7 @@ export function OwnDocumentsContent({ documents, requests }: OwnDocuments): Reac
         <ListRow
           title={t('documents.views')}
           subtitle={t('documents.viewsHint')}
-          leading={<Icon name="eye-outline" color="foreground-muted" />}
+          icon="eye-outline"
           onPress={() => router.push('/settings/documents/views')}
         />
       </ListCard>
@@ -77,15 +75,12 @@ function SharingRow({ request }: { request: DocumentRequest }): ReactNode {
 
 export function OwnDocumentsMenu(): ReactNode {
   const { t } = useTranslation();
-  const menu = useDisclosure();
   const deletionDialog = useDisclosure();
   const deleteDocuments = useDeleteDocuments();
 
   return (
     <>
-      <IconButton icon="ellipsis-horizontal" label={t('common.moreActions')} onPress={menu.open} />
-      <ActionSheet
-        {...menu.props}
+      <OverflowMenu
         title={t('documents.title')}
         actions={[
           { icon: 'create-outline', label: t('documents.edit'), onPress: openDocumentForm },

@@ -3,7 +3,6 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Icon } from '../ui/Icon';
 import { ListRow } from '../ui/ListRow';
 
 export function DrawRow({ tournament }: { tournament: TournamentDetail }): ReactNode {
@@ -12,7 +11,7 @@ export function DrawRow({ tournament }: { tournament: TournamentDetail }): React
     <ListRow
       title={t('draw.row')}
       subtitle={t(PRE_DRAW_STATUSES.includes(tournament.status) ? 'draw.notDrawn' : 'draw.rowHint')}
-      leading={<Icon name="shuffle" color="foreground-muted" />}
+      icon="shuffle"
       onPress={() => router.push(`/tournaments/${tournament.id}/draw`)}
     />
   );

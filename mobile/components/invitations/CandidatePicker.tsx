@@ -5,7 +5,7 @@ import { ScrollView, View } from 'react-native';
 
 import { Chip } from '../ui/Chip';
 import { EmptyState } from '../ui/EmptyState';
-import { TextField } from '../ui/TextField';
+import { SearchField } from '../ui/SearchField';
 import { VirtualList } from '../ui/VirtualList';
 import { CandidateRow } from './CandidateRow';
 
@@ -34,15 +34,7 @@ export function CandidatePicker({ candidates, selectedIds, onChange }: Candidate
   return (
     <>
       <View className="px-4 py-2">
-        <TextField
-          icon="search"
-          label={t('invitations.search')}
-          placeholder={t('invitations.search')}
-          autoCorrect={false}
-          returnKeyType="search"
-          value={searchText}
-          onChange={setSearchText}
-        />
+        <SearchField label={t('invitations.search')} value={searchText} onChange={setSearchText} />
       </View>
       <VirtualList
         data={[...availableResults, ...results.filter(({ status }) => status !== 'available')]}

@@ -1,12 +1,11 @@
 import type { Invite } from '@cinque/core';
-import { setStringAsync } from 'expo-clipboard';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import QrCode from 'react-native-qrcode-svg';
 
 import { useShareInvite } from '../../hooks/invites/useInvites';
-import { useAdapters } from '../../hooks/useAdapters';
+import { useCopyText } from '../../hooks/useCopyText';
 import { useDisclosure } from '../../hooks/useDisclosure';
 import { useTheme } from '../../hooks/useTheme';
 import { Button } from '../ui/Button';
@@ -25,15 +24,10 @@ interface InviteCodeCardProps {
 
 export function InviteCodeCard({ invite, summary }: InviteCodeCardProps): ReactNode {
   const { t } = useTranslation();
-  const { toast } = useAdapters();
+  const copyText = useCopyText();
   const { colors } = useTheme();
   const qrSheet = useDisclosure();
   const shareInvite = useShareInvite();
-
-  async function copyCode(): Promise<void> {
-    await setStringAsync(invite.code);
-    toast.showToast({ text: t('invites.copied') });
-  }
 
   const codeText = (
     <Text
@@ -53,7 +47,12 @@ export function InviteCodeCard({ invite, summary }: InviteCodeCardProps): ReactN
         <Text variant="label">{t('invites.code')}</Text>
         {codeText}
       </View>
-      <IconButton isOutlined icon="copy-outline" label={t('invites.copy')} onPress={() => void copyCode()} />
+      <IconButton
+        isOutlined
+        icon="copy-outline"
+        label={t('invites.copy')}
+        onPress={() => copyText(invite.code, t('invites.copied'))}
+      />
       <IconButton isOutlined icon="qr-code-outline" label={t('invites.showQrCode')} onPress={qrSheet.open} />
 
       <Sheet {...qrSheet.props} title={t('invites.qrTitle')} subtitle={summary}>

@@ -8,10 +8,9 @@ import type { useLeaderboard } from '../../hooks/leaderboard/useLeaderboard';
 import { useSession } from '../../hooks/session/useSession';
 import { resetLeaderboardFilters, useLeaderboardStore } from '../../store/leaderboardStore';
 import { Button } from '../ui/Button';
-import { CardSegment } from '../ui/Card';
 import { EmptyState } from '../ui/EmptyState';
 import { ScrollBody } from '../ui/ScrollBody';
-import { VirtualList } from '../ui/VirtualList';
+import { VirtualCardList } from '../ui/VirtualCardList';
 import { Podium, PODIUM_SIZE } from './Podium';
 import { RankRow } from './RankRow';
 
@@ -33,19 +32,17 @@ export function LeaderboardList({ entries, paging, onRefresh }: LeaderboardListP
 
   const rows = entries.slice(PODIUM_SIZE);
   return (
-    <VirtualList
+    <VirtualCardList
       data={rows}
       // A player whose reputation falls between two page requests can be on both pages; a rank cannot.
       keyExtractor={({ rank }) => String(rank)}
       paging={paging}
       onRefresh={onRefresh}
       ListHeaderComponent={<Podium entries={entries} />}
-      renderItem={({ item, index }) => (
-        <CardSegment isFirst={index === 0} isLast={index === rows.length - 1}>
-          <View className={item.user.id === userId ? 'bg-surface-inset' : 'bg-surface'}>
-            <RankRow {...item} />
-          </View>
-        </CardSegment>
+      renderRow={(item) => (
+        <View className={item.user.id === userId ? 'bg-surface-inset' : 'bg-surface'}>
+          <RankRow {...item} />
+        </View>
       )}
     />
   );

@@ -12,6 +12,7 @@ import { View } from 'react-native';
 import { useSaveMatchScore } from '../../hooks/matches/useMatchMutations';
 import { useDraftForm } from '../../hooks/useDraftForm';
 import { playSuccessHaptic } from '../../utils/haptics';
+import { toggleItem } from '../../utils/selection';
 import type { MatchSheetProps } from '../matches/matchProps';
 import { ParticipantCheckRow } from '../matches/ParticipantCheckRow';
 import { SideShirt } from '../matches/SideShirt';
@@ -112,11 +113,7 @@ function AttendanceList({
               participant={participant}
               detail={isNoShow ? t('matchPlayers.noShow') : t(`matches.sides.${participant.side}`)}
               isChecked={!isNoShow}
-              onPress={() =>
-                onChange(
-                  isNoShow ? noShowIds.filter((id) => id !== participant.id) : [...noShowIds, participant.id],
-                )
-              }
+              onPress={() => onChange(toggleItem(noShowIds, participant.id))}
             />
           );
         })}

@@ -11,14 +11,14 @@ import {
 } from '../../hooks/matches/useMatchMutations';
 import { useMatchViewer } from '../../hooks/matches/useMatchViewer';
 import { useAdapters } from '../../hooks/useAdapters';
-import { type DisclosureProps, useDisclosure } from '../../hooks/useDisclosure';
+import type { DisclosureProps } from '../../hooks/useDisclosure';
 import { getMatchTitle } from '../../utils/matchTexts';
 import { ChatMenu } from '../chat/ChatMenu';
 import { CostSheet } from '../matchForm/CostSheet';
 import { EditMatchSheet } from '../matchForm/EditMatchSheet';
 import { ScoreSheet } from '../matchForm/ScoreSheet';
-import { ActionSheet, type SheetAction } from '../ui/ActionSheet';
-import { IconButton } from '../ui/IconButton';
+import type { SheetAction } from '../ui/ActionSheet';
+import { OverflowMenu } from '../ui/OverflowMenu';
 import { HandOverSheet, listHostCandidates } from './HandOverSheet';
 import { MatchConfirmation } from './MatchConfirmation';
 import type { MatchProps } from './matchProps';
@@ -36,7 +36,6 @@ export function MatchMenu({ match }: MatchProps): ReactNode {
 /** The host's overflow menu, with the sheets and dialogs that it opens. */
 function HostMenu({ match }: MatchProps): ReactNode {
   const { t } = useTranslation();
-  const menu = useDisclosure();
   const [overlayName, setOverlayName] = useState<OverlayName | null>(null);
   const actions = useHostActions(match, setOverlayName);
   const replaceCode = useReplaceMatchCode(match.id);
@@ -49,8 +48,7 @@ function HostMenu({ match }: MatchProps): ReactNode {
 
   return (
     <>
-      <IconButton icon="ellipsis-horizontal" label={t('common.moreActions')} onPress={menu.open} />
-      <ActionSheet {...menu.props} title={t('matchHost.menu')} actions={actions} />
+      <OverflowMenu title={t('matchHost.menu')} actions={actions} />
       <EditMatchSheet {...getOverlayProps('edit')} match={match} />
       <ScoreSheet {...getOverlayProps('score')} match={match} />
       <CostSheet {...getOverlayProps('cost')} match={match} />

@@ -7,12 +7,11 @@ import { useHome } from '../../hooks/home/useHome';
 import { useOwnMatches } from '../../hooks/matches/useMatches';
 import { listUpcomingRows } from '../home/upcomingRows';
 import { Button } from '../ui/Button';
-import { CardSegment } from '../ui/Card';
 import { EmptyState } from '../ui/EmptyState';
 import { QueryState } from '../ui/QueryState';
 import { ScrollBody } from '../ui/ScrollBody';
 import { Skeleton } from '../ui/Skeleton';
-import { VirtualList } from '../ui/VirtualList';
+import { VirtualCardList } from '../ui/VirtualCardList';
 import { MatchRow } from './MatchRow';
 
 export function OwnMatchList({ period }: Pick<MatchListQuery, 'period'>): ReactNode {
@@ -42,15 +41,11 @@ export function OwnMatchList({ period }: Pick<MatchListQuery, 'period'>): ReactN
       );
     }
     return (
-      <VirtualList
+      <VirtualCardList
         data={rows}
         paging={matchesQuery}
         keyExtractor={(row) => String(row.key)}
-        renderItem={({ item, index }) => (
-          <CardSegment isFirst={index === 0} isLast={index === rows.length - 1}>
-            {item}
-          </CardSegment>
-        )}
+        renderRow={(row) => row}
         onRefresh={matchesQuery.refetch}
       />
     );

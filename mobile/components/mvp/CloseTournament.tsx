@@ -19,7 +19,6 @@ import { type DisclosureProps, useDisclosure } from '../../hooks/useDisclosure';
 import { getTeamName, listTeamNames } from '../../utils/fixtureTexts';
 import { Button } from '../ui/Button';
 import { ConfirmDialog } from '../ui/ConfirmDialog';
-import { Icon } from '../ui/Icon';
 import { ListRow } from '../ui/ListRow';
 import { Notice } from '../ui/Notice';
 
@@ -31,7 +30,7 @@ export function CloseTournamentRow({ tournament }: { tournament: TournamentDetai
       <ListRow
         title={t('closing.title')}
         subtitle={t('closing.rowHint')}
-        leading={<Icon name="flag-outline" color="foreground-muted" />}
+        icon="flag-outline"
         onPress={dialog.open}
       />
       <CloseTournamentDialog {...dialog.props} tournament={tournament} />

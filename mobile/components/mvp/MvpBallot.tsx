@@ -7,12 +7,11 @@ import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useSession } from '../../hooks/session/useSession';
 import { getDisplayName, joinFacts } from '../../utils/text';
 import { Avatar } from '../ui/Avatar';
-import { CardSegment } from '../ui/Card';
 import { CheckRow } from '../ui/CheckRow';
 import { ListRow } from '../ui/ListRow';
 import { Notice } from '../ui/Notice';
-import { TextField } from '../ui/TextField';
-import { VirtualList } from '../ui/VirtualList';
+import { SearchField } from '../ui/SearchField';
+import { VirtualCardList } from '../ui/VirtualCardList';
 import { VoteFooter } from './VoteFooter';
 import { VotingCountdown } from './VotingCountdown';
 
@@ -49,7 +48,7 @@ export function MvpBallot({ tournament, poll, onRefresh }: MvpBallotProps): Reac
 
   return (
     <>
-      <VirtualList
+      <VirtualCardList
         data={rows}
         keyExtractor={({ user }) => user.id}
         onRefresh={onRefresh}
@@ -58,20 +57,18 @@ export function MvpBallot({ tournament, poll, onRefresh }: MvpBallotProps): Reac
             {!isTyping && <VotingCountdown poll={poll} />}
             {!isVoter && <Notice message={t('errors.NOT_MVP_VOTER')} />}
             {poll.candidates.length >= MIN_SEARCHABLE_CANDIDATE_COUNT && (
-              <CandidateSearch value={searchText} onChange={setSearchText} />
+              <SearchField label={t('mvp.search')} value={searchText} onChange={setSearchText} />
             )}
           </View>
         }
         ListEmptyComponent={<Notice icon="search" message={t('mvp.noMatch')} />}
-        renderItem={({ item, index }) => (
-          <CardSegment isFirst={index === 0} isLast={index === rows.length - 1}>
-            <Candidate
-              {...item}
-              isSelected={item.user.id === selectedUser?.id}
-              isOwnVote={item.user.id === poll.ownCandidateId}
-              onSelect={isVoter ? chooseUser : undefined}
-            />
-          </CardSegment>
+        renderRow={(item) => (
+          <Candidate
+            {...item}
+            isSelected={item.user.id === selectedUser?.id}
+            isOwnVote={item.user.id === poll.ownCandidateId}
+            onSelect={isVoter ? chooseUser : undefined}
+          />
         )}
       />
       {isVoter && !isTyping && (
@@ -101,20 +98,6 @@ function searchCandidates(
         .map(({ user }) => ({ user, teamName: team.name })),
     )
     .filter(({ user, teamName }) => foldSearchText(`${user.displayName} ${teamName}`).includes(searchKey));
-}
-
-function CandidateSearch(props: { value: string; onChange: (searchText: string) => void }): ReactNode {
-  const { t } = useTranslation();
-  return (
-    <TextField
-      {...props}
-      icon="search"
-      label={t('mvp.search')}
-      placeholder={t('mvp.search')}
-      returnKeyType="search"
-      autoCorrect={false}
-    />
-  );
 }
 
 interface CandidateProps extends CandidateRow {

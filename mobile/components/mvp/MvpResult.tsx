@@ -7,10 +7,9 @@ import { getDisplayName, joinFacts } from '../../utils/text';
 import { ProfileLink } from '../players/ProfileLink';
 import { PlayerCountRow } from '../tournaments/PlayerCountRow';
 import { Avatar } from '../ui/Avatar';
-import { CardSegment } from '../ui/Card';
 import { Notice } from '../ui/Notice';
 import { Section } from '../ui/Section';
-import { VirtualList } from '../ui/VirtualList';
+import { VirtualCardList } from '../ui/VirtualCardList';
 import { CelebrationCard } from './CelebrationCard';
 
 export function MvpResult({
@@ -26,7 +25,7 @@ export function MvpResult({
   const winnerTeam = tournament.teams.find(({ id }) => id === winner?.teamId);
 
   return (
-    <VirtualList
+    <VirtualCardList
       data={tally}
       keyExtractor={({ user }) => user.id}
       ListHeaderComponent={
@@ -50,15 +49,13 @@ export function MvpResult({
           <Section title={t('mvp.tally')} />
         </View>
       }
-      renderItem={({ item, index }) => (
-        <CardSegment isFirst={index === 0} isLast={index === tally.length - 1}>
-          <PlayerCountRow
-            tournament={tournament}
-            player={item}
-            count={item.voteCount}
-            isLeader={item === winner}
-          />
-        </CardSegment>
+      renderRow={(item) => (
+        <PlayerCountRow
+          tournament={tournament}
+          player={item}
+          count={item.voteCount}
+          isLeader={item === winner}
+        />
       )}
     />
   );

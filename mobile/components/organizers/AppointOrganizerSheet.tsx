@@ -9,15 +9,14 @@ import type { DisclosureProps } from '../../hooks/useDisclosure';
 import { getTournamentSummary } from '../../utils/tournamentTexts';
 import { Avatar } from '../ui/Avatar';
 import { Button } from '../ui/Button';
-import { CardSegment } from '../ui/Card';
 import { ConfirmDialog } from '../ui/ConfirmDialog';
 import { EmptyState } from '../ui/EmptyState';
 import { ListRow } from '../ui/ListRow';
 import { QueryState } from '../ui/QueryState';
+import { SearchField } from '../ui/SearchField';
 import { Sheet } from '../ui/Sheet';
 import { Skeleton } from '../ui/Skeleton';
-import { TextField } from '../ui/TextField';
-import { VirtualList } from '../ui/VirtualList';
+import { VirtualCardList } from '../ui/VirtualCardList';
 
 export function AppointOrganizerSheet({
   tournament,
@@ -75,30 +74,20 @@ function CandidateSearch({
   return (
     <>
       <View className="px-4 pt-2">
-        <TextField
-          icon="search"
-          label={t('organizers.search')}
-          placeholder={t('organizers.search')}
-          autoCorrect={false}
-          returnKeyType="search"
-          value={searchText}
-          onChange={setSearchText}
-        />
+        <SearchField label={t('organizers.search')} value={searchText} onChange={setSearchText} />
       </View>
       <QueryState query={query} skeleton={<Skeleton rowCount={5} />}>
         {() => (
-          <VirtualList
+          <VirtualCardList
             data={users}
             keyExtractor={(user) => user.id}
-            renderItem={({ item, index }) => (
-              <CardSegment isFirst={index === 0} isLast={index === users.length - 1}>
-                <ListRow
-                  title={item.displayName}
-                  subtitle={findUserTeam(tournament, item.id)?.name}
-                  leading={<Avatar user={item} />}
-                  onPress={() => onSelect(item)}
-                />
-              </CardSegment>
+            renderRow={(item) => (
+              <ListRow
+                title={item.displayName}
+                subtitle={findUserTeam(tournament, item.id)?.name}
+                leading={<Avatar user={item} />}
+                onPress={() => onSelect(item)}
+              />
             )}
             ListEmptyComponent={
               <EmptyState

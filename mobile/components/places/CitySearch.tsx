@@ -1,4 +1,4 @@
-import { type City, MIN_CITY_SEARCH_LENGTH } from '@cinque/core';
+import { type City, MAX_PLACE_SEARCH_LENGTH, MIN_CITY_SEARCH_LENGTH } from '@cinque/core';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, View } from 'react-native';
@@ -7,10 +7,10 @@ import { useBestCityMatch, useCitySuggestions } from '../../hooks/places/useCiti
 import { describeError } from '../../locales/errorTexts';
 import { formatCityRegion } from '../../utils/places';
 import { ListCard } from '../ui/Card';
-import { Icon } from '../ui/Icon';
 import { ListRow } from '../ui/ListRow';
 import { Notice } from '../ui/Notice';
-import { PlaceSearchField } from './PlaceSearchField';
+import { RetryNotice } from '../ui/RetryNotice';
+import { SearchField } from '../ui/SearchField';
 
 interface CitySearchProps {
   autoFocus?: boolean;
@@ -40,8 +40,7 @@ export function CitySearch({ autoFocus, onSelect, children }: CitySearchProps): 
 
   function renderSuggestions(): ReactNode {
     if (suggestions.error) {
-      const action = { label: t('common.retry'), onPress: () => void suggestions.refetch() };
-      return <Notice tone="warning" message={describeError(suggestions.error)} action={action} />;
+      return <RetryNotice message={describeError(suggestions.error)} query={suggestions} />;
     }
     if (suggestions.data?.length === 0) {
       return <Notice icon="search" message={t('cities.noMatch')} />;
@@ -53,7 +52,7 @@ export function CitySearch({ autoFocus, onSelect, children }: CitySearchProps): 
             key={city.id}
             title={city.name}
             subtitle={formatCityRegion(city)}
-            leading={<Icon name="location-outline" color="foreground-muted" />}
+            icon="location-outline"
             trailing={null}
             onPress={() => selectCity(city)}
           />
@@ -64,10 +63,11 @@ export function CitySearch({ autoFocus, onSelect, children }: CitySearchProps): 
 
   return (
     <View className="gap-3">
-      <PlaceSearchField
+      <SearchField
         label={t('cities.city')}
         placeholder={t('cities.searchPlaceholder')}
         value={text}
+        maxLength={MAX_PLACE_SEARCH_LENGTH}
         autoFocus={autoFocus}
         autoCapitalize="words"
         textContentType="addressCity"

@@ -1,4 +1,4 @@
-import { type Sport, type Venue } from '@cinque/core';
+import { MAX_PLACE_SEARCH_LENGTH, type Sport, type Venue } from '@cinque/core';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -8,9 +8,9 @@ import { useVenueSuggestions } from '../../hooks/places/useVenues';
 import { useDisclosure } from '../../hooks/useDisclosure';
 import { Button } from '../ui/Button';
 import { QueryState } from '../ui/QueryState';
+import { SearchField } from '../ui/SearchField';
 import { Sheet, SheetFooter } from '../ui/Sheet';
 import { Skeleton } from '../ui/Skeleton';
-import { PlaceSearchField } from './PlaceSearchField';
 import { TypedVenueForm } from './TypedVenueForm';
 import { VenueSuggestionList } from './VenueSuggestionList';
 
@@ -32,10 +32,11 @@ export function VenuePicker({ sport, ...listProps }: VenuePickerProps): ReactNod
   return (
     <>
       <View className="px-4 pb-1 pt-2">
-        <PlaceSearchField
+        <SearchField
           label={t('venues.search')}
-          placeholder={t('venues.search')}
+
           value={text}
+          maxLength={MAX_PLACE_SEARCH_LENGTH}
           isLoading={query.isPlaceholderData}
           onChange={setText}
         />

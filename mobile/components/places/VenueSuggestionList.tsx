@@ -99,7 +99,7 @@ function VenueRows(props: VenueSelectionProps & { venues: Venue[]; icon: IconNam
           key={venue.id}
           title={venue.name}
           subtitle={describeVenueLocation(venue, area)}
-          leading={<Icon name={icon} color="foreground-muted" />}
+          icon={icon}
           trailing={venue.id === selectedVenueId ? <Icon name="checkmark" color="primary-text" /> : null}
           onPress={() => onSelect(venue)}
         />

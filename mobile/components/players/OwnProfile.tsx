@@ -5,14 +5,14 @@ import { View } from 'react-native';
 
 import { useReceivedComments } from '../../hooks/ratings/useRatings';
 import { describeError } from '../../locales/errorTexts';
-import { CardSegment, ListCard } from '../ui/Card';
+import { ListCard } from '../ui/Card';
 import { IconTile } from '../ui/IconTile';
 import { ListRow } from '../ui/ListRow';
-import { Notice } from '../ui/Notice';
+import { RetryNotice } from '../ui/RetryNotice';
 import { Section } from '../ui/Section';
 import { SkeletonBlock } from '../ui/Skeleton';
 import { Text } from '../ui/Text';
-import { VirtualList } from '../ui/VirtualList';
+import { VirtualCardList } from '../ui/VirtualCardList';
 import { CommentRow } from './CommentRow';
 import { PlayerSections } from './PlayerSections';
 
@@ -28,7 +28,7 @@ export function OwnProfile({ player, onRefresh }: OwnProfileProps): ReactNode {
   const comments = query.data ?? [];
 
   return (
-    <VirtualList
+    <VirtualCardList
       data={comments}
       keyExtractor={({ id }) => id}
       paging={query}
@@ -42,11 +42,7 @@ export function OwnProfile({ player, onRefresh }: OwnProfileProps): ReactNode {
         </View>
       }
       ListEmptyComponent={<NoComments query={query} />}
-      renderItem={({ item, index }) => (
-        <CardSegment isFirst={index === 0} isLast={index === comments.length - 1}>
-          <CommentRow key={item.id} {...item} />
-        </CardSegment>
-      )}
+      renderRow={(item) => <CommentRow key={item.id} {...item} />}
     />
   );
 }
@@ -57,8 +53,7 @@ function NoComments({ query }: { query: ReturnType<typeof useReceivedComments> }
     return <SkeletonBlock className="h-20" />;
   }
   if (query.isLoadingError) {
-    const action = { label: t('common.retry'), onPress: () => void query.refetch() };
-    return <Notice tone="warning" message={describeError(query.error)} action={action} />;
+    return <RetryNotice message={describeError(query.error)} query={query} />;
   }
   return (
     <ListCard>

@@ -5,23 +5,19 @@ import { type NamedUser, useBlockedUsers, useUnblockUser } from '../../hooks/saf
 import { useDisclosure } from '../../hooks/useDisclosure';
 import { BlockDialog } from '../safety/BlockDialog';
 import { ReportSheet } from '../safety/ReportSheet';
-import { ActionSheet } from '../ui/ActionSheet';
-import { IconButton } from '../ui/IconButton';
+import { OverflowMenu } from '../ui/OverflowMenu';
 
 export function PlayerMenu({ player }: { player: NamedUser }): ReactNode {
   const { t } = useTranslation();
   const isBlocked = useBlockedUsers().data?.some(({ id }) => id === player.id);
   const unblockUser = useUnblockUser();
-  const menu = useDisclosure();
   const reportSheet = useDisclosure();
   const blockDialog = useDisclosure();
   const name = player.displayName;
 
   return (
     <>
-      <IconButton icon="ellipsis-horizontal" label={t('common.moreActions')} onPress={menu.open} />
-      <ActionSheet
-        {...menu.props}
+      <OverflowMenu
         title={name}
         actions={[
           { label: t('safety.reportTitle.user'), icon: 'flag-outline', onPress: reportSheet.open },

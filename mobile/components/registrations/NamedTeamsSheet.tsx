@@ -9,15 +9,15 @@ import {
 import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import * as z from 'zod';
 
 import { useAddNamedTeams } from '../../hooks/tournaments/useRegistrations';
 import type { DisclosureProps } from '../../hooks/useDisclosure';
 import { useDraftForm } from '../../hooks/useDraftForm';
 import { i18n } from '../../locales/i18n';
+import { toggleItem } from '../../utils/selection';
 import { Button } from '../ui/Button';
-import { Chip } from '../ui/Chip';
+import { Chip, ChipGroup } from '../ui/Chip';
 import { FormField } from '../ui/Field';
 import { Notice } from '../ui/Notice';
 import { Sheet, SheetBody, SheetFooter } from '../ui/Sheet';
@@ -168,27 +168,20 @@ interface NamePreviewProps {
 
 /** Shows how the text was split, and lets the user untick an entry that is not a team. */
 function NamePreview({ names, excludedNames, onChange }: NamePreviewProps): ReactNode {
-  function toggleName(name: string): void {
-    onChange(
-      excludedNames.includes(name)
-        ? excludedNames.filter((excludedName) => excludedName !== name)
-        : [...excludedNames, name],
-    );
-  }
+  const { t } = useTranslation();
 
   return (
-    <View className="flex-row flex-wrap gap-x-2">
+    <ChipGroup role="group" label={t('tournamentTabs.teams')}>
       {names.slice(0, MAX_PREVIEW_COUNT).map((name) => (
-        <View key={name} className="max-w-full">
-          <Chip
-            role="checkbox"
-            label={name}
-            icon={excludedNames.includes(name) ? 'ellipse-outline' : 'checkmark-circle'}
-            isSelected={!excludedNames.includes(name)}
-            onPress={() => toggleName(name)}
-          />
-        </View>
+        <Chip
+          key={name}
+          role="checkbox"
+          label={name}
+          icon={excludedNames.includes(name) ? 'ellipse-outline' : 'checkmark-circle'}
+          isSelected={!excludedNames.includes(name)}
+          onPress={() => onChange(toggleItem(excludedNames, name))}
+        />
       ))}
-    </View>
+    </ChipGroup>
   );
 }

@@ -13,7 +13,7 @@ import { getDisplayName } from '../../utils/text';
 import { joinNames } from '../../utils/tournamentTexts';
 import { TakeoverSheet } from '../draw/TakeoverSheet';
 import { Button } from '../ui/Button';
-import { Chip } from '../ui/Chip';
+import { Chip, ChipGroup } from '../ui/Chip';
 import { FormField } from '../ui/Field';
 import { Notice } from '../ui/Notice';
 import { Sheet, SheetBody, SheetFooter } from '../ui/Sheet';
@@ -119,7 +119,7 @@ function RefusalForm({ onSaved, ...props }: RegistrationProps & { onSaved: () =>
         <FormField control={form.control} name="reason" label={t('registrations.reason')}>
           {(field) => (
             <>
-              <View role="radiogroup" className="flex-row flex-wrap gap-x-2">
+              <ChipGroup role="radiogroup" label={field.label}>
                 {COMMON_REASONS.map((reasonKey) => t(`registrations.commonReasons.${reasonKey}`)).map(
                   (reason) => (
                     <Chip
@@ -131,7 +131,7 @@ function RefusalForm({ onSaved, ...props }: RegistrationProps & { onSaved: () =>
                     />
                   ),
                 )}
-              </View>
+              </ChipGroup>
               <TextField {...field} multiline placeholder={t('registrations.reasonPlaceholder')} />
             </>
           )}

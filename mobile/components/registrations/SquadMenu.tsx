@@ -11,9 +11,9 @@ import { useTranslation } from 'react-i18next';
 import { useSession } from '../../hooks/session/useSession';
 import { useRegistrations, useWithdrawRegistration } from '../../hooks/tournaments/useRegistrations';
 import { type DisclosureProps, useDisclosure } from '../../hooks/useDisclosure';
-import { ActionSheet, type SheetAction } from '../ui/ActionSheet';
+import type { SheetAction } from '../ui/ActionSheet';
 import { ConfirmDialog } from '../ui/ConfirmDialog';
-import { IconButton } from '../ui/IconButton';
+import { OverflowMenu } from '../ui/OverflowMenu';
 import { RefusalSheet } from './RegistrationDecision';
 import { getRegistrationKey, type RegistrationProps } from './RegistrationRow';
 import { RenameTeamSheet } from './RenameTeamSheet';
@@ -27,7 +27,6 @@ export function SquadMenu({
 }): ReactNode {
   const { t } = useTranslation();
   const { userId } = useSession();
-  const menu = useDisclosure();
   const renameSheet = useDisclosure();
   const refusalSheet = useDisclosure();
   const withdrawalDialog = useDisclosure();
@@ -72,8 +71,7 @@ export function SquadMenu({
   return (
     actions.some(Boolean) && (
       <>
-        <IconButton icon="ellipsis-horizontal" label={t('common.moreActions')} onPress={menu.open} />
-        <ActionSheet {...menu.props} title={registration.name} actions={actions} />
+        <OverflowMenu title={registration.name} actions={actions} />
         <RenameTeamSheet {...renameSheet.props} tournament={tournament} registration={registration} />
         <RefusalSheet {...refusalSheet.props} tournament={tournament} registration={registration} />
         <WithdrawalDialog {...withdrawalDialog.props} tournament={tournament} registration={registration} />

@@ -1,6 +1,7 @@
 import type { TeamMember } from '@cinque/core';
 import type { ReactNode } from 'react';
 
+import { toggleItem } from '../../utils/selection';
 import { getDisplayName } from '../../utils/text';
 import { describePlayerRole } from '../../utils/tournamentTexts';
 import { Avatar } from '../ui/Avatar';
@@ -16,10 +17,6 @@ interface SquadPickerProps {
 }
 
 export function SquadPicker({ members, value, lockedIds, onChange }: SquadPickerProps): ReactNode {
-  function togglePlayer(playerId: string): void {
-    onChange(value.includes(playerId) ? value.filter((id) => id !== playerId) : [...value, playerId]);
-  }
-
   return (
     <ListCard>
       {members.map((member) => (
@@ -30,7 +27,7 @@ export function SquadPicker({ members, value, lockedIds, onChange }: SquadPicker
           leading={<Avatar user={member.user} />}
           isChecked={value.includes(member.user.id)}
           isDisabled={lockedIds.includes(member.user.id)}
-          onPress={() => togglePlayer(member.user.id)}
+          onPress={() => onChange(toggleItem(value, member.user.id))}
         />
       ))}
     </ListCard>

@@ -7,12 +7,11 @@ import { useUnblockUser } from '../../hooks/safety/useSafety';
 import { getDisplayName } from '../../utils/text';
 import { Avatar } from '../ui/Avatar';
 import { Button } from '../ui/Button';
-import { CardSegment } from '../ui/Card';
 import { EmptyState } from '../ui/EmptyState';
 import { ListRow } from '../ui/ListRow';
 import { ScrollBody } from '../ui/ScrollBody';
 import { Text } from '../ui/Text';
-import { VirtualList } from '../ui/VirtualList';
+import { VirtualCardList } from '../ui/VirtualCardList';
 
 interface BlockedUserListProps {
   users: UserSummary[];
@@ -34,7 +33,7 @@ export function BlockedUserList({ users, onRefresh }: BlockedUserListProps): Rea
   }
 
   return (
-    <VirtualList
+    <VirtualCardList
       data={users}
       keyExtractor={(user) => user.id}
       onRefresh={onRefresh}
@@ -43,11 +42,7 @@ export function BlockedUserList({ users, onRefresh }: BlockedUserListProps): Rea
           {t('safety.blockedUsersHint')}
         </Text>
       }
-      renderItem={({ item: user, index }) => (
-        <CardSegment isFirst={index === 0} isLast={index === users.length - 1}>
-          <BlockedUserRow key={user.id} user={user} />
-        </CardSegment>
-      )}
+      renderRow={(user) => <BlockedUserRow key={user.id} user={user} />}
     />
   );
 }

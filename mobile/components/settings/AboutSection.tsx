@@ -5,8 +5,8 @@ import { useTranslation } from 'react-i18next';
 import { useOpenLink } from '../../hooks/chat/useLinks';
 import { useServiceInfo } from '../../hooks/useServiceInfo';
 import { ListCard } from '../ui/Card';
+import { ListRow } from '../ui/ListRow';
 import { Section } from '../ui/Section';
-import { SettingsRow } from './SettingsRow';
 
 export function AboutSection(): ReactNode {
   const { t } = useTranslation();
@@ -17,24 +17,24 @@ export function AboutSection(): ReactNode {
     <Section title={t('settings.about')}>
       <ListCard>
         {supportEmail !== undefined && (
-          <SettingsRow
+          <ListRow
             icon="help-buoy-outline"
             title={t('settings.support')}
             subtitle={supportEmail}
             onPress={() => openLink(`mailto:${supportEmail}`)}
           />
         )}
-        <SettingsRow
+        <ListRow
           icon="shield-checkmark-outline"
           title={t('legal.privacy')}
           onPress={() => router.push('/privacy')}
         />
-        <SettingsRow
+        <ListRow
           icon="document-text-outline"
           title={t('legal.terms')}
           onPress={() => router.push('/terms')}
         />
-        <SettingsRow
+        <ListRow
           icon="map-outline"
           title={t('credits.title')}
           onPress={() => router.push('/settings/credits')}

@@ -2,15 +2,15 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useExportAccount } from '../../hooks/account/useAccountData';
+import { ListRow } from '../ui/ListRow';
 import { Spinner } from '../ui/Spinner';
-import { SettingsRow } from './SettingsRow';
 
 export function ExportRow(): ReactNode {
   const { t } = useTranslation();
   const exportAccount = useExportAccount();
 
   return (
-    <SettingsRow
+    <ListRow
       icon="download-outline"
       title={t('settings.export')}
       subtitle={t(exportAccount.isPending ? 'settings.exportPending' : 'settings.exportHint')}

@@ -3,9 +3,9 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ListCard } from '../ui/Card';
+import { ListRow } from '../ui/ListRow';
 import { Section } from '../ui/Section';
 import { AppearanceSettings } from './AppearanceSettings';
-import { SettingsRow } from './SettingsRow';
 
 export function PreferencesSection(): ReactNode {
   const { t } = useTranslation();
@@ -13,12 +13,12 @@ export function PreferencesSection(): ReactNode {
   return (
     <Section title={t('settings.preferences')}>
       <ListCard>
-        <SettingsRow
+        <ListRow
           icon="notifications-outline"
           title={t('notifications.title')}
           onPress={() => router.push('/settings/notifications')}
         />
-        <SettingsRow
+        <ListRow
           icon="calendar-outline"
           title={t('calendar.title')}
           subtitle={t('calendar.rowHint')}

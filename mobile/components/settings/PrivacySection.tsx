@@ -3,9 +3,9 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ListCard } from '../ui/Card';
+import { ListRow } from '../ui/ListRow';
 import { Section } from '../ui/Section';
 import { ExportRow } from './ExportRow';
-import { SettingsRow } from './SettingsRow';
 
 export function PrivacySection(): ReactNode {
   const { t } = useTranslation();
@@ -13,13 +13,13 @@ export function PrivacySection(): ReactNode {
   return (
     <Section title={t('settings.privacy')}>
       <ListCard>
-        <SettingsRow
+        <ListRow
           icon="id-card-outline"
           title={t('documents.title')}
           subtitle={t('documents.settingsHint')}
           onPress={() => router.push('/settings/documents')}
         />
-        <SettingsRow
+        <ListRow
           icon="ban-outline"
           title={t('safety.blockedUsers')}
           onPress={() => router.push('/settings/blocked-users')}

@@ -6,7 +6,7 @@ import { useSession } from '../../hooks/session/useSession';
 import { useSignOut } from '../../hooks/session/useSignOut';
 import { useDisclosure } from '../../hooks/useDisclosure';
 import { ConfirmDialog } from '../ui/ConfirmDialog';
-import { SettingsRow } from './SettingsRow';
+import { ListRow } from '../ui/ListRow';
 
 export function SignOutRow(): ReactNode {
   const { t } = useTranslation();
@@ -16,12 +16,7 @@ export function SignOutRow(): ReactNode {
 
   return (
     <>
-      <SettingsRow
-        icon="log-out-outline"
-        title={t('settings.signOut')}
-        trailing={null}
-        onPress={dialog.open}
-      />
+      <ListRow icon="log-out-outline" title={t('settings.signOut')} trailing={null} onPress={dialog.open} />
       <ConfirmDialog
         {...dialog.props}
         title={t('settings.signOutTitle')}

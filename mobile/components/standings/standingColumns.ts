@@ -1,7 +1,7 @@
 import { getGoalDifference, type StandingRow } from '@cinque/core';
 import { useWindowDimensions } from 'react-native';
 
-const MIN_WIDTH_FOR_ALL_COLUMNS = 360;
+import { useIsNarrow } from '../../hooks/useIsNarrow';
 
 const COLUMN_WIDTHS = { played: 25, won: 25, drawn: 25, lost: 25, goalDifference: 34, points: 32 };
 
@@ -12,8 +12,8 @@ const ESSENTIAL_COLUMNS: StandingColumn[] = ['played', 'goalDifference', 'points
 
 /** Returns the columns that leave room for team names at the current window width and text size. */
 export function useStandingColumns(): { name: StandingColumn; width: number }[] {
-  const { width, fontScale } = useWindowDimensions();
-  const names = width / fontScale >= MIN_WIDTH_FOR_ALL_COLUMNS ? ALL_COLUMNS : ESSENTIAL_COLUMNS;
+  const { fontScale } = useWindowDimensions();
+  const names = useIsNarrow() ? ESSENTIAL_COLUMNS : ALL_COLUMNS;
   return names.map((name) => ({ name, width: COLUMN_WIDTHS[name] * fontScale }));
 }
 

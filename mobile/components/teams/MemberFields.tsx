@@ -12,7 +12,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type * as z from 'zod';
 
-import { Chip } from '../ui/Chip';
+import { Chip, ChipGroup } from '../ui/Chip';
 import { type ControlProps, FormField } from '../ui/Field';
 import { TextField } from '../ui/TextField';
 import { type Kit, Shirt } from './Shirt';
@@ -36,7 +36,7 @@ export function MemberFields({ control, team, members, roleLabel }: MemberFields
     <>
       <FormField control={control} name="role" label={roleLabel}>
         {({ value, onChange, label }) => (
-          <View role="radiogroup" aria-label={label} className="-my-1 flex-row flex-wrap gap-x-2">
+          <ChipGroup role="radiogroup" label={label}>
             {SPORT_DEFINITIONS[team.sport].roles.map((role) => (
               <Chip
                 key={role}
@@ -46,7 +46,7 @@ export function MemberFields({ control, team, members, roleLabel }: MemberFields
                 onPress={() => onChange(role)}
               />
             ))}
-          </View>
+          </ChipGroup>
         )}
       </FormField>
       <FormField control={control} name="shirtNumber" label={t('teams.shirtNumber')} hint={hint}>

@@ -15,7 +15,7 @@ import { InviteCodeCard } from '../invites/InviteCodeCard';
 import { Button } from '../ui/Button';
 import { ListCard } from '../ui/Card';
 import { Footer } from '../ui/Footer';
-import { Notice } from '../ui/Notice';
+import { RetryNotice } from '../ui/RetryNotice';
 import { ScrollBody } from '../ui/ScrollBody';
 import { Section } from '../ui/Section';
 import type { TextButtonProps } from '../ui/TextButton';
@@ -32,7 +32,8 @@ function MemberRoster({ team }: { team: TeamDetail }): ReactNode {
   const { userId, queryClient } = useSession();
   const shareInvite = useShareInvite();
   const inviteSheet = useDisclosure();
-  const { data: invite, isLoadingError, refetch } = useTeamInvite(team.id);
+  const inviteQuery = useTeamInvite(team.id);
+  const invite = inviteQuery.data;
   const requestsQuery = useJoinRequests(team.id);
   const summary = joinFacts(team.name, t(`sports.${team.sport}`));
 
@@ -45,12 +46,8 @@ function MemberRoster({ team }: { team: TeamDetail }): ReactNode {
           action={invite && { label: t('teams.invite'), onPress: inviteSheet.open }}
         />
         {invite && <InviteCodeCard invite={invite} summary={summary} />}
-        {isLoadingError && (
-          <Notice
-            tone="warning"
-            message={t('teams.inviteUnavailable')}
-            action={{ label: t('common.retry'), onPress: () => void refetch() }}
-          />
+        {inviteQuery.isLoadingError && (
+          <RetryNotice message={t('teams.inviteUnavailable')} query={inviteQuery} />
         )}
       </ScrollBody>
       {invite && (
@@ -99,13 +96,7 @@ function JoinRequestsSection({
   const { t } = useTranslation();
   const requests = query.data ?? [];
   if (query.isLoadingError) {
-    return (
-      <Notice
-        tone="warning"
-        message={t('teams.requestsUnavailable')}
-        action={{ label: t('common.retry'), onPress: () => void query.refetch() }}
-      />
-    );
+    return <RetryNotice message={t('teams.requestsUnavailable')} query={query} />;
   }
   return (
     requests.length > 0 && (

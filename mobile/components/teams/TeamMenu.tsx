@@ -6,9 +6,8 @@ import { useMuteAction } from '../../hooks/chat/useMuteAction';
 import { useSession } from '../../hooks/session/useSession';
 import { useLeaveTeam, useReplaceTeamCode } from '../../hooks/teams/useTeamMutations';
 import { type DisclosureProps, useDisclosure } from '../../hooks/useDisclosure';
-import { ActionSheet } from '../ui/ActionSheet';
 import { ConfirmDialog } from '../ui/ConfirmDialog';
-import { IconButton } from '../ui/IconButton';
+import { OverflowMenu } from '../ui/OverflowMenu';
 import { CaptaincySheet } from './CaptaincySheet';
 import { EditTeamSheet } from './EditTeamSheet';
 
@@ -19,7 +18,6 @@ export function TeamMenu({ team }: { team: TeamDetail }): ReactNode {
   const hasTeammates = team.members.length > 1;
   const replaceCode = useReplaceTeamCode(team.id);
   const muteAction = useMuteAction(team.id);
-  const menu = useDisclosure();
   const editSheet = useDisclosure();
   const captaincySheet = useDisclosure();
   const codeDialog = useDisclosure();
@@ -27,9 +25,7 @@ export function TeamMenu({ team }: { team: TeamDetail }): ReactNode {
 
   return (
     <>
-      <IconButton icon="ellipsis-horizontal" label={t('common.moreActions')} onPress={menu.open} />
-      <ActionSheet
-        {...menu.props}
+      <OverflowMenu
         title={team.name}
         actions={[
           isCaptain && { label: t('teams.edit'), icon: 'create-outline', onPress: editSheet.open },
@@ -39,7 +35,7 @@ export function TeamMenu({ team }: { team: TeamDetail }): ReactNode {
               icon: 'ribbon-outline',
               onPress: captaincySheet.open,
             },
-          isCaptain && { label: t('teams.replaceCode'), icon: 'refresh-outline', onPress: codeDialog.open },
+          isCaptain && { label: t('teams.replaceCode'), icon: 'sync-outline', onPress: codeDialog.open },
           muteAction,
           {
             label: t(hasTeammates ? 'teams.leave.action' : 'teams.delete.action'),

@@ -5,6 +5,7 @@ import { View } from 'react-native';
 
 import { FormGuide } from '../standings/FormGuide';
 import { Card } from '../ui/Card';
+import { StatTile } from '../ui/StatTile';
 import { Text } from '../ui/Text';
 
 const FORM_LENGTH = 5;
@@ -18,9 +19,9 @@ export function TeamRecordCard({ outcomes }: { outcomes: MatchOutcome[] }): Reac
   return (
     <Card className="gap-3">
       <View className="flex-row">
-        <Total label={t('teamRecord.played')} count={outcomes.length} />
+        <StatTile label={t('teamRecord.played')} count={outcomes.length} />
         {OUTCOMES.map((outcome) => (
-          <Total
+          <StatTile
             key={outcome}
             label={t(`teamRecord.${outcome}`)}
             count={outcomes.filter((other) => other === outcome).length}
@@ -34,18 +35,5 @@ export function TeamRecordCard({ outcomes }: { outcomes: MatchOutcome[] }): Reac
         <FormGuide form={recentOutcomes} />
       </View>
     </Card>
-  );
-}
-
-function Total({ label, count }: { label: string; count: number }): ReactNode {
-  return (
-    <View accessible className="flex-1 items-center">
-      <Text variant="title" isTabular>
-        {count}
-      </Text>
-      <Text variant="caption" numberOfLines={1}>
-        {label}
-      </Text>
-    </View>
   );
 }

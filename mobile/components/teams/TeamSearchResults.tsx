@@ -4,13 +4,12 @@ import { useTranslation } from 'react-i18next';
 
 import { useTeamSearch } from '../../hooks/teams/useTeams';
 import { Button } from '../ui/Button';
-import { CardSegment } from '../ui/Card';
 import { Crest } from '../ui/Crest';
 import { EmptyState } from '../ui/EmptyState';
 import { ListRow } from '../ui/ListRow';
 import { QueryState } from '../ui/QueryState';
 import { Skeleton } from '../ui/Skeleton';
-import { VirtualList } from '../ui/VirtualList';
+import { VirtualCardList } from '../ui/VirtualCardList';
 import { describeTeam } from './teamTexts';
 
 export function TeamSearchResults({ name }: { name: string }): ReactNode {
@@ -20,19 +19,17 @@ export function TeamSearchResults({ name }: { name: string }): ReactNode {
   return (
     <QueryState query={searchQuery} skeleton={<Skeleton rowCount={3} />}>
       {(teams) => (
-        <VirtualList
+        <VirtualCardList
           data={teams}
           paging={searchQuery}
           keyExtractor={(team) => team.id}
-          renderItem={({ item: team, index }) => (
-            <CardSegment isFirst={index === 0} isLast={index === teams.length - 1}>
-              <ListRow
-                title={team.name}
-                subtitle={`${describeTeam(team)}\n${t('teams.captainName', { name: team.captainName })}`}
-                leading={<Crest team={team} />}
-                onPress={() => router.push(`/teams/${team.id}`)}
-              />
-            </CardSegment>
+          renderRow={(team) => (
+            <ListRow
+              title={team.name}
+              subtitle={`${describeTeam(team)}\n${t('teams.captainName', { name: team.captainName })}`}
+              leading={<Crest team={team} />}
+              onPress={() => router.push(`/teams/${team.id}`)}
+            />
           )}
           ListEmptyComponent={
             <EmptyState icon="search-outline" title={t('teams.noResults')} message={t('teams.noResultsHint')}>

@@ -14,8 +14,9 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { formatDate, formatTime } from '../../utils/dates';
+import { toggleItem } from '../../utils/selection';
 import { Button } from '../ui/Button';
-import { Chip } from '../ui/Chip';
+import { Chip, ChipGroup } from '../ui/Chip';
 import { DateField, TimeField } from '../ui/DateTimeFields';
 import { type ControlProps, FormField } from '../ui/Field';
 import { IconButton } from '../ui/IconButton';
@@ -83,7 +84,7 @@ function WeekdayPicker({
   startDate,
 }: ControlProps<Weekday> & { startDate: string }): ReactNode {
   return (
-    <View role="radiogroup" aria-label={label} className="flex-row flex-wrap gap-x-2">
+    <ChipGroup role="radiogroup" label={label}>
       {WEEKDAYS.map((weekday) => (
         <Chip
           key={weekday}
@@ -93,7 +94,7 @@ function WeekdayPicker({
           onPress={() => onChange(weekday)}
         />
       ))}
-    </View>
+    </ChipGroup>
   );
 }
 
@@ -146,6 +147,7 @@ type SkippedDatesPickerProps = ControlProps<string[]> & { settings: LeagueSettin
 function SkippedDatesPicker({
   value: skippedDates,
   onChange,
+  label,
   settings,
   lastDate,
 }: SkippedDatesPickerProps): ReactNode {
@@ -154,7 +156,7 @@ function SkippedDatesPicker({
   ).filter((date) => date <= lastDate);
 
   return (
-    <View className="flex-row flex-wrap gap-x-2">
+    <ChipGroup role="group" label={label}>
       {dates.map((date) => {
         const isSkipped = skippedDates.includes(date);
         return (
@@ -164,12 +166,10 @@ function SkippedDatesPicker({
             icon={isSkipped ? 'close' : 'checkmark'}
             label={formatDate(date, 'd MMM')}
             isSelected={!isSkipped}
-            onPress={() =>
-              onChange(isSkipped ? skippedDates.filter((other) => other !== date) : [...skippedDates, date])
-            }
+            onPress={() => onChange(toggleItem(skippedDates, date))}
           />
         );
       })}
-    </View>
+    </ChipGroup>
   );
 }

@@ -7,7 +7,6 @@ import { useSchedule } from '../../hooks/competition/useSchedule';
 import { useSavedTimetable } from '../../hooks/timetable/useTimetable';
 import { useDisclosure } from '../../hooks/useDisclosure';
 import { joinFacts } from '../../utils/text';
-import { Icon } from '../ui/Icon';
 import { ListRow } from '../ui/ListRow';
 import { DelaySheet } from './DelaySheet';
 
@@ -25,7 +24,7 @@ export function TimetableRow({ tournament }: { tournament: TournamentDetail }): 
     <ListRow
       title={t('timetable.title')}
       subtitle={summary ?? t('timetable.notSet')}
-      leading={<Icon name="calendar-outline" color="foreground-muted" />}
+      icon="calendar-outline"
       onPress={() => router.push(`/tournaments/${tournament.id}/timetable`)}
     />
   );
@@ -41,7 +40,7 @@ export function DelayRow({ tournament }: { tournament: TournamentDetail }): Reac
       <ListRow
         title={t('fixtureDelays.title')}
         subtitle={t('fixtureDelays.rowHint')}
-        leading={<Icon name="timer-outline" color="foreground-muted" />}
+        icon="timer-outline"
         onPress={sheet.open}
       />
       <DelaySheet {...sheet.props} tournament={tournament} fixtures={fixtures} />

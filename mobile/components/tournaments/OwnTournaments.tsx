@@ -8,12 +8,11 @@ import { i18n } from '../../locales/i18n';
 import { formatDateRange } from '../../utils/dates';
 import { describeGroupPosition } from '../../utils/fixtureTexts';
 import { joinFacts } from '../../utils/text';
-import { Badge } from '../ui/Badge';
 import { ListCard } from '../ui/Card';
 import { IconTile } from '../ui/IconTile';
 import { ListRow } from '../ui/ListRow';
 import { Section } from '../ui/Section';
-import { TournamentPhaseBadge } from './TournamentPhaseBadge';
+import { TournamentRowBadge } from './TournamentRowBadge';
 
 const MAX_HOME_ROWS = 4;
 
@@ -45,9 +44,7 @@ export function OwnTournamentsSection({ tournaments }: { tournaments: Tournament
 }
 
 export function TournamentRow({ tournament }: { tournament: TournamentSummary }): ReactNode {
-  const { t } = useTranslation();
   const phase = getTournamentPhase(tournament, useNow());
-  const { approvedTeamCount, maxTeams } = tournament;
   const isClosed = phase === 'finished' || phase === 'cancelled';
 
   return (
@@ -55,13 +52,7 @@ export function TournamentRow({ tournament }: { tournament: TournamentSummary })
       title={tournament.name}
       subtitle={describeTournament(tournament)}
       leading={<IconTile icon="trophy" tone={isClosed ? 'neutral' : 'primary'} />}
-      trailing={
-        phase === 'open' ? (
-          <Badge tone="accent" label={t('tournaments.countOfMaximum', { approvedTeamCount, maxTeams })} />
-        ) : (
-          <TournamentPhaseBadge phase={phase} />
-        )
-      }
+      trailing={<TournamentRowBadge tournament={tournament} phase={phase} />}
       onPress={() => router.push(`/tournaments/${tournament.id}`)}
     />
   );

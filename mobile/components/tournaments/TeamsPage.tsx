@@ -17,12 +17,11 @@ import { joinFacts } from '../../utils/text';
 import { NamedTeamsSheet } from '../registrations/NamedTeamsSheet';
 import { OwnRegistrations, RegistrationOffer } from '../registrations/RegistrationEntry';
 import { Badge } from '../ui/Badge';
-import { CardSegment } from '../ui/Card';
 import { Crest } from '../ui/Crest';
 import { EmptyState } from '../ui/EmptyState';
 import { ListRow } from '../ui/ListRow';
 import { Section } from '../ui/Section';
-import { VirtualList } from '../ui/VirtualList';
+import { VirtualCardList } from '../ui/VirtualCardList';
 
 export function TeamsPage({ tournament }: { tournament: TournamentDetail }): ReactNode {
   const { t } = useTranslation();
@@ -37,7 +36,7 @@ export function TeamsPage({ tournament }: { tournament: TournamentDetail }): Rea
 
   return (
     <>
-      <VirtualList
+      <VirtualCardList
         data={teams}
         keyExtractor={(team) => team.id}
         onRefresh={refetch}
@@ -66,11 +65,7 @@ export function TeamsPage({ tournament }: { tournament: TournamentDetail }): Rea
             message={isBeforeDraw ? emptyMessage : undefined}
           />
         }
-        renderItem={({ item, index }) => (
-          <CardSegment isFirst={index === 0} isLast={index === teams.length - 1}>
-            <TeamRow tournament={tournament} team={item} />
-          </CardSegment>
-        )}
+        renderRow={(item) => <TeamRow tournament={tournament} team={item} />}
       />
       {hasRegistration && <RegistrationOffer tournament={tournament} />}
       <NamedTeamsSheet {...namedTeamsSheet.props} tournament={tournament} />

@@ -36,12 +36,12 @@ export function TournamentFacts({ tournament }: { tournament: TournamentDetail }
       <ListRow
         title={dates.join(' – ')}
         subtitle={isBeforeDraw ? t('tournaments.deadline', { deadline }) : undefined}
-        leading={<Icon name="calendar-outline" color="foreground-muted" />}
+        icon="calendar-outline"
       />
       <ListRow
         title={t(`tournamentFormats.${tournament.format}.label`)}
         subtitle={describeFormatPlan(buildFormatPlan(tournament, countPlannedTeams(tournament)))}
-        leading={<Icon name="git-network-outline" color="foreground-muted" />}
+        icon="git-network-outline"
       />
       <ListRow
         title={t(`sports.${sport}`)}
@@ -50,7 +50,7 @@ export function TournamentFacts({ tournament }: { tournament: TournamentDetail }
           level === null ? t('tournaments.anyLevel') : t('levels.number', { level }),
           t(`tournaments.visibility.${tournament.visibility}`),
         )}
-        leading={<Icon name={SPORT_DEFINITIONS[sport].icon} color="foreground-muted" />}
+        icon={SPORT_DEFINITIONS[sport].icon}
       />
       {tournament.isOfficial && (
         <ListRow
@@ -63,7 +63,7 @@ export function TournamentFacts({ tournament }: { tournament: TournamentDetail }
         <ListRow
           title={t('rulebook.title')}
           subtitle={describeRulebook(rulebook)}
-          leading={<Icon name="document-text-outline" color="foreground-muted" />}
+          icon="document-text-outline"
           onPress={() => router.push(`/tournaments/${id}/rulebook`)}
         />
       )}

@@ -23,7 +23,7 @@ interface ActionSheetProps extends DisclosureProps {
   actions: (SheetAction | false)[];
 }
 
-/** The overflow menu. Choosing an action closes it. */
+/** A menu of actions. Choosing an action closes it. */
 export function ActionSheet({ actions, ...sheetProps }: ActionSheetProps): ReactNode {
   return (
     <Sheet {...sheetProps}>

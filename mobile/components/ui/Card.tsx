@@ -6,7 +6,7 @@ export function Card({ className, ...props }: ViewProps): ReactNode {
   return <View className={clsx('rounded-card border border-border bg-surface p-4', className)} {...props} />;
 }
 
-/** A card of a few rows with dividers. A virtualized list wraps each row in `CardSegment` instead. */
+/** A card of a few rows with dividers. An unbounded list uses `VirtualCardList`. */
 export function ListCard({ children }: { children: ReactNode }): ReactNode {
   const rows = Children.toArray(children).filter(isValidElement);
   return (

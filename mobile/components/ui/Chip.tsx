@@ -16,7 +16,13 @@ interface ChipProps {
 
 export function Chip({ label, icon, role, isSelected, onPress }: ChipProps): ReactNode {
   return (
-    <Touchable role={role} aria-label={label} aria-checked={isSelected} className="py-1" onPress={onPress}>
+    <Touchable
+      role={role}
+      aria-label={label}
+      aria-checked={isSelected}
+      className="max-w-full py-1"
+      onPress={onPress}
+    >
       <View
         className={clsx(
           'min-h-9 flex-row items-center gap-1.5 rounded-full border px-3',
@@ -35,5 +41,21 @@ export function Chip({ label, icon, role, isSelected, onPress }: ChipProps): Rea
         </Text>
       </View>
     </Touchable>
+  );
+}
+
+interface ChipGroupProps {
+  role: 'radiogroup' | 'group';
+  /** Read by screen readers. */
+  label: string;
+  children: ReactNode;
+}
+
+/** Chips in rows that wrap. The negative margin offsets the padding of their touch targets. */
+export function ChipGroup({ role, label, children }: ChipGroupProps): ReactNode {
+  return (
+    <View role={role} aria-label={label} className="-my-1 flex-row flex-wrap gap-x-2">
+      {children}
+    </View>
   );
 }

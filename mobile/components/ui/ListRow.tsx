@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import type { ColorToken } from '../../constants/colors';
-import { Icon } from './Icon';
+import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
@@ -14,6 +14,9 @@ interface ListRowProps {
   /** A badge under the text. */
   footer?: ReactNode;
   titleColor?: ColorToken;
+  /** A plain glyph before the text. */
+  icon?: IconName;
+  /** An avatar, crest or tile before the text. */
   leading?: ReactNode;
   /** A badge or value. It replaces the chevron of a pressable row; null shows neither. */
   trailing?: ReactNode;
@@ -27,6 +30,7 @@ export function ListRow({
   subtitle,
   footer,
   titleColor,
+  icon,
   leading,
   trailing,
   action,
@@ -34,6 +38,7 @@ export function ListRow({
 }: ListRowProps): ReactNode {
   const content = (
     <>
+      {icon && <Icon name={icon} color={titleColor ?? 'foreground-muted'} />}
       {leading}
       <View className="flex-1 gap-0.5">
         <Text weight="semibold" color={titleColor} numberOfLines={2}>

@@ -3,11 +3,10 @@ import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 
-import { Chip } from './Chip';
+import { toggleItem } from '../../utils/selection';
+import { Chip, ChipGroup } from './Chip';
 import type { ControlProps } from './Field';
 import { IconButton } from './IconButton';
-
-const WRAPPED_ROW_CLASS_NAME = '-my-1 flex-row flex-wrap gap-x-2';
 
 /** Picks one sport from a scrolling row. A button expands it, because at some widths no chip is cut off to suggest more. */
 export function SportPicker({ value, onChange, label }: ControlProps<Sport>): ReactNode {
@@ -29,9 +28,9 @@ export function SportPicker({ value, onChange, label }: ControlProps<Sport>): Re
 
   if (isExpanded) {
     return (
-      <View role="radiogroup" aria-label={label} className={WRAPPED_ROW_CLASS_NAME}>
+      <ChipGroup role="radiogroup" label={label}>
         {chips}
-      </View>
+      </ChipGroup>
     );
   }
   return (
@@ -61,14 +60,8 @@ export function SportPicker({ value, onChange, label }: ControlProps<Sport>): Re
 export function MultipleSportsPicker({ value, onChange, label }: ControlProps<Sport[]>): ReactNode {
   const { t } = useTranslation();
 
-  function toggleSport(sport: Sport): void {
-    onChange(
-      value.includes(sport) ? value.filter((selectedSport) => selectedSport !== sport) : [...value, sport],
-    );
-  }
-
   return (
-    <View role="group" aria-label={label} className={WRAPPED_ROW_CLASS_NAME}>
+    <ChipGroup role="group" label={label}>
       {SPORTS.map((sport) => (
         <Chip
           key={sport}
@@ -76,9 +69,9 @@ export function MultipleSportsPicker({ value, onChange, label }: ControlProps<Sp
           label={t(`sports.${sport}`)}
           icon={value.includes(sport) ? 'checkmark-circle' : SPORT_DEFINITIONS[sport].icon}
           isSelected={value.includes(sport)}
-          onPress={() => toggleSport(sport)}
+          onPress={() => onChange(toggleItem(value, sport))}
         />
       ))}
-    </View>
+    </ChipGroup>
   );
 }

@@ -15,7 +15,7 @@ type Paging = Pick<UseInfiniteQueryResult, 'hasNextPage' | 'isFetchingNextPage' 
   fetchNextPage: () => Promise<unknown>;
 };
 
-interface VirtualListProps<Item> extends Omit<FlashListProps<Item>, 'onRefresh'> {
+export interface VirtualListProps<Item> extends Omit<FlashListProps<Item>, 'onRefresh'> {
   ref?: Ref<FlashListRef<Item>>;
   onRefresh?: () => Promise<unknown>;
   /** The result of `usePagedQuery`; the list loads its next page near the end. */

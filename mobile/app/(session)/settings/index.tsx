@@ -8,9 +8,9 @@ import { AboutSection } from '../../../components/settings/AboutSection';
 import { PreferencesSection } from '../../../components/settings/PreferencesSection';
 import { PrivacySection } from '../../../components/settings/PrivacySection';
 import { SettingsHeader } from '../../../components/settings/SettingsHeader';
-import { SettingsRow } from '../../../components/settings/SettingsRow';
 import { SignOutRow } from '../../../components/settings/SignOutRow';
 import { ListCard } from '../../../components/ui/Card';
+import { ListRow } from '../../../components/ui/ListRow';
 import { Mark } from '../../../components/ui/Mark';
 import { Screen } from '../../../components/ui/Screen';
 import { ScrollBody } from '../../../components/ui/ScrollBody';
@@ -31,7 +31,7 @@ export default function SettingsScreen(): ReactNode {
         <Section title={t('settings.account')}>
           <ListCard>
             <SignOutRow />
-            <SettingsRow
+            <ListRow
               icon="trash-outline"
               title={t('accountDeletion.title')}
               titleColor="danger-text"

@@ -6,7 +6,7 @@ import { View } from 'react-native';
 import { TeamSearchResults } from '../../../components/teams/TeamSearchResults';
 import { EmptyState } from '../../../components/ui/EmptyState';
 import { Screen } from '../../../components/ui/Screen';
-import { TextField } from '../../../components/ui/TextField';
+import { SearchField } from '../../../components/ui/SearchField';
 import { useDebouncedValue } from '../../../hooks/useDebouncedValue';
 
 export default function TeamSearchScreen(): ReactNode {
@@ -19,15 +19,14 @@ export default function TeamSearchScreen(): ReactNode {
       title={t('teams.find')}
       subheader={
         <View className="px-4 pb-3">
-          <TextField
+          <SearchField
             autoFocus
-            icon="search-outline"
+
             label={t('teams.name')}
-            placeholder={t('teams.name')}
+
             value={text}
             maxLength={MAX_NAME_LENGTH}
-            autoCorrect={false}
-            returnKeyType="search"
+
             onChange={setText}
           />
         </View>

@@ -4,12 +4,11 @@ import { useTranslation } from 'react-i18next';
 
 import { TournamentRow } from '../../../components/tournaments/OwnTournaments';
 import { Button } from '../../../components/ui/Button';
-import { CardSegment } from '../../../components/ui/Card';
 import { EmptyState } from '../../../components/ui/EmptyState';
 import { QueryState } from '../../../components/ui/QueryState';
 import { Screen } from '../../../components/ui/Screen';
 import { Skeleton } from '../../../components/ui/Skeleton';
-import { VirtualList } from '../../../components/ui/VirtualList';
+import { VirtualCardList } from '../../../components/ui/VirtualCardList';
 import { useOwnTournaments } from '../../../hooks/tournaments/useTournaments';
 
 export default function OwnTournamentsScreen(): ReactNode {
@@ -20,16 +19,12 @@ export default function OwnTournamentsScreen(): ReactNode {
     <Screen title={t('tournaments.mine')}>
       <QueryState query={query} skeleton={<Skeleton rowCount={6} />}>
         {(tournaments) => (
-          <VirtualList
+          <VirtualCardList
             data={tournaments}
             keyExtractor={(tournament) => tournament.id}
             paging={query}
             onRefresh={query.refetch}
-            renderItem={({ item, index }) => (
-              <CardSegment isFirst={index === 0} isLast={index === tournaments.length - 1}>
-                <TournamentRow tournament={item} />
-              </CardSegment>
-            )}
+            renderRow={(item) => <TournamentRow tournament={item} />}
             ListEmptyComponent={
               <EmptyState
                 icon="trophy-outline"

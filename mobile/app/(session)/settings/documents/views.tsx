@@ -4,13 +4,12 @@ import { useTranslation } from 'react-i18next';
 
 import { Avatar } from '../../../../components/ui/Avatar';
 import { Badge } from '../../../../components/ui/Badge';
-import { CardSegment } from '../../../../components/ui/Card';
 import { EmptyState } from '../../../../components/ui/EmptyState';
 import { ListRow } from '../../../../components/ui/ListRow';
 import { QueryState } from '../../../../components/ui/QueryState';
 import { Screen } from '../../../../components/ui/Screen';
 import { Skeleton } from '../../../../components/ui/Skeleton';
-import { VirtualList } from '../../../../components/ui/VirtualList';
+import { VirtualCardList } from '../../../../components/ui/VirtualCardList';
 import { useDocumentViews } from '../../../../hooks/documents/useDocuments';
 import { useNow } from '../../../../hooks/useNow';
 import { formatDateTime, getPhoneTimeZone } from '../../../../utils/dates';
@@ -25,7 +24,7 @@ export default function DocumentViewsScreen(): ReactNode {
     <Screen title={t('documents.views')}>
       <QueryState query={query} skeleton={<Skeleton rowCount={4} />}>
         {(views) => (
-          <VirtualList
+          <VirtualCardList
             data={views}
             keyExtractor={(view) => String(view.id)}
             paging={query}
@@ -37,19 +36,17 @@ export default function DocumentViewsScreen(): ReactNode {
                 message={t('documents.noViewsHint')}
               />
             }
-            renderItem={({ item, index }) => (
-              <CardSegment isFirst={index === 0} isLast={index === views.length - 1}>
-                <ListRow
-                  title={getDisplayName(item.viewer)}
-                  subtitle={joinFacts(
-                    formatDateTime(item.viewedAt, getPhoneTimeZone(), now),
-                    item.tournamentName,
-                  )}
-                  leading={<Avatar user={item.viewer} />}
-                  trailing={<Badge label={t(`documents.viewedPart.${item.part}`)} />}
-                  onPress={() => router.push(`/players/${item.viewer.id}`)}
-                />
-              </CardSegment>
+            renderRow={(item) => (
+              <ListRow
+                title={getDisplayName(item.viewer)}
+                subtitle={joinFacts(
+                  formatDateTime(item.viewedAt, getPhoneTimeZone(), now),
+                  item.tournamentName,
+                )}
+                leading={<Avatar user={item.viewer} />}
+                trailing={<Badge label={t(`documents.viewedPart.${item.part}`)} />}
+                onPress={() => router.push(`/players/${item.viewer.id}`)}
+              />
             )}
           />
         )}

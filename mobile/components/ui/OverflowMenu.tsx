@@ -1,0 +1,19 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useDisclosure } from '../../hooks/useDisclosure';
+import { ActionSheet, type SheetAction } from './ActionSheet';
+import { IconButton } from './IconButton';
+
+/** A header's button for rare and destructive actions, with the sheet that it opens. */
+export function OverflowMenu(props: { title: string; actions: (SheetAction | false)[] }): ReactNode {
+  const { t } = useTranslation();
+  const sheet = useDisclosure();
+
+  return (
+    <>
+      <IconButton icon="ellipsis-horizontal" label={t('common.moreActions')} onPress={sheet.open} />
+      <ActionSheet {...sheet.props} {...props} />
+    </>
+  );
+}
