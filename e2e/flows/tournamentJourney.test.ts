@@ -60,7 +60,7 @@ test('12 teams go from the draw to a champion and an MVP', async ({ server, open
   });
 
   await test.step('enter the final, then correct it to a shoot-out', async () => {
-    await pressButton(page, new RegExp(`^To play Final.*${champion.name}`));
+    await pressButton(page, new RegExp(`^To be played Final.*${champion.name}`));
     await pressButton(page, 'Enter result');
     await saveScores(page, { [champion.name]: 1 });
     await pressButton(page, 'Correct result');

@@ -93,14 +93,14 @@ test('an organizer runs a knockout', async ({ server, openPhone }) => {
   await selectRound(page, 'Final');
   await captureWhenVisible(page, 'Winner', 'bracket-final');
   await selectRound(page, 'Quarter-finals');
-  await pressButton(page, /^QF2/);
+  await pressButton(page, /^Quarter-final 2/);
   await captureWhenVisible(page, 'Full time', 'fixture-played');
   await pressButton(page, 'Correct result');
   await saveScores(page, { 'Virtus Reno': 4 });
   await captureWhenVisible(page, 'Save and clear 2 results', 'result-clears-others');
   await pressButton(page, 'Save and clear 2 results');
   await pressButton(page, 'Back');
-  await expect(page.getByRole('button', { name: /^SF1.*Virtus Reno$/ })).toBeVisible();
+  await expect(page.getByRole('button', { name: /^Semi-final 1.*Virtus Reno$/ })).toBeVisible();
 });
 
 test('an organizer draws and changes the teams', async ({ server, openPhone }) => {

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { formatDate, toLocalDateTime } from '../../utils/dates';
-import { getKnockoutText, getPitchName, getResultNote } from '../../utils/fixtureTexts';
+import { getFixtureName, getKnockoutText, getPitchName, getResultNote } from '../../utils/fixtureTexts';
 import { joinFacts } from '../../utils/text';
 import { type FixtureProps, FixtureTeam, FixtureTeams } from '../competition/FixtureTeams';
 import { openFixture } from '../competition/fixtureNavigation';
@@ -18,12 +18,12 @@ export function BracketCard({ view, fixture }: FixtureProps): ReactNode {
   const isPending = fixture.status === 'pending';
   const kickOff =
     isPending && fixture.startsAt !== null && toLocalDateTime(fixture.startsAt, tournament.venue.timeZone);
-  const caption = joinFacts(
-    fixture.roundTeamCount !== 2 && getKnockoutText('code', fixture),
+  const details = joinFacts(
     kickOff && `${formatDate(kickOff.date, 'd MMM')} ${kickOff.time}`,
     isPending && getPitchName(fixture),
     getResultNote(fixture),
   );
+  const caption = joinFacts(fixture.roundTeamCount !== 2 && getKnockoutText('code', fixture), details);
 
   return (
     <Touchable
@@ -35,7 +35,11 @@ export function BracketCard({ view, fixture }: FixtureProps): ReactNode {
       )}
       onPress={() => openFixture(fixture.id, tournament.id)}
     >
-      <Text variant="caption" numberOfLines={1}>
+      <Text
+        aria-label={joinFacts(getFixtureName(view.plan, fixture), details)}
+        variant="caption"
+        numberOfLines={1}
+      >
         {caption || t(`fixtures.statuses.${fixture.status}`)}
       </Text>
       <FixtureTeams view={view} fixture={fixture} />

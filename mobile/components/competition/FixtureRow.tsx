@@ -73,7 +73,13 @@ function FixtureState({
     return <StateLines title={t('fixtures.noDate')} details={[stageName]} />;
   }
   if (fixture.status !== 'pending' || fixture.startsAt === null) {
-    return <StateLines title={t(`fixtures.shortStatuses.${fixture.status}`)} details={[stageName]} />;
+    return (
+      <StateLines
+        title={t(`fixtures.shortStatuses.${fixture.status}`)}
+        spokenTitle={t(`fixtures.statuses.${fixture.status}`)}
+        details={[stageName]}
+      />
+    );
   }
   const { date, time } = toLocalDateTime(fixture.startsAt, view.tournament.venue.timeZone);
   return (
@@ -84,10 +90,24 @@ function FixtureState({
   );
 }
 
-function StateLines({ title, details }: { title: string; details: (string | null)[] }): ReactNode {
+interface StateLinesProps {
+  title: string;
+  /** Read by screen readers instead of an abbreviated `title`. */
+  spokenTitle?: string;
+  details: (string | null)[];
+}
+
+function StateLines({ title, spokenTitle, details }: StateLinesProps): ReactNode {
   return (
     <>
-      <Text variant="compact" weight="semibold" isTabular numberOfLines={1} adjustsFontSizeToFit>
+      <Text
+        aria-label={spokenTitle}
+        variant="compact"
+        weight="semibold"
+        isTabular
+        numberOfLines={1}
+        adjustsFontSizeToFit
+      >
         {title}
       </Text>
       {details.filter(Boolean).map((detail) => (

@@ -1,5 +1,6 @@
 import { type Fixture, type FixtureSide, getWinningSide } from '@cinque/core';
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import type { CompetitionView } from '../../hooks/competition/useCompetitionView';
@@ -23,6 +24,7 @@ export function FixtureTeams(props: FixtureProps): ReactNode {
 }
 
 export function FixtureTeam({ view, fixture, side }: FixtureProps & { side: FixtureSide }): ReactNode {
+  const { t } = useTranslation();
   const team = view.teams.get(fixture[`team${side}Id`]);
   const score = fixture[`score${side}`];
   const penalties = fixture[`penalties${side}`];
@@ -42,7 +44,12 @@ export function FixtureTeam({ view, fixture, side }: FixtureProps & { side: Fixt
         {getSlotName(view, fixture, side)}
       </Text>
       {score !== null && (
-        <Text weight="bold" color={color} isTabular>
+        <Text
+          aria-label={penalties === null ? undefined : t('fixtures.spokenPenalties', { score, penalties })}
+          weight="bold"
+          color={color}
+          isTabular
+        >
           {penalties === null ? score : `${score} (${penalties})`}
         </Text>
       )}

@@ -112,7 +112,7 @@ function PendingTeams({ tournament, selectedId, onSelect }: PendingTeamsProps): 
           );
         }
         return (
-          <ListCard>
+          <ListCard role="radiogroup" aria-label={t('draw.replacement.registered')}>
             {pendingTeams.map((team) => (
               <CheckRow
                 key={team.id}

@@ -5,11 +5,12 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { formatReputation } from '../../utils/text';
+import { formatReputation, joinFacts } from '../../utils/text';
 import { Avatar } from '../ui/Avatar';
 import { Icon } from '../ui/Icon';
 import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
+import { describeReputation } from './leaderboardTexts';
 
 /** From left to right. */
 const STEPS = [
@@ -39,7 +40,16 @@ export function Podium({ entries }: { entries: LeaderboardEntry[] }): ReactNode 
 function PlayerStep({ step, user }: { step: Step; user: UserSummary }): ReactNode {
   const { t } = useTranslation();
   return (
-    <Touchable className="flex-1 items-center gap-1.5" onPress={() => router.push(`/players/${user.id}`)}>
+    <Touchable
+      aria-label={joinFacts(
+        user.displayName,
+        t('leaderboard.rank', { rank: step.rank }),
+        describeReputation(user.reputation),
+        t('players.ratingCount', { count: user.ratingCount }),
+      )}
+      className="flex-1 items-center gap-1.5"
+      onPress={() => router.push(`/players/${user.id}`)}
+    >
       <Avatar user={user} size={step.avatarSize} ringColor={step.color} />
       <Text variant="compact" weight="semibold" numberOfLines={2} className="self-stretch text-center">
         {user.displayName}

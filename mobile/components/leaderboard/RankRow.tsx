@@ -7,6 +7,7 @@ import { formatReputation } from '../../utils/text';
 import { Avatar } from '../ui/Avatar';
 import { ListRow } from '../ui/ListRow';
 import { Text } from '../ui/Text';
+import { describeReputation } from './leaderboardTexts';
 
 interface RankRowProps extends OwnRank {
   /** The defaults are the player's name, rating count and profile. */
@@ -38,7 +39,7 @@ export function RankRow({ rank, user, ...overrides }: RankRowProps): ReactNode {
       }
       trailing={
         user.ratingCount > 0 && (
-          <Text isTabular weight="bold">
+          <Text isTabular weight="bold" aria-label={describeReputation(user.reputation)}>
             {formatReputation(user.reputation)}
           </Text>
         )

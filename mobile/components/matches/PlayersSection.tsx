@@ -104,11 +104,12 @@ function AddGuestRow({ match }: MatchProps): ReactNode {
     <>
       <ListRow
         title={t('matchPlayers.addGuest')}
-        titleColor={isFull ? 'foreground-muted' : 'primary-text'}
+        titleColor="primary-text"
         subtitle={isFull ? t('matchPlayers.noSpotForGuest') : t('matchPlayers.addGuestHint')}
         leading={<IconTile icon="person-add-outline" tone={isFull ? 'neutral' : 'primary'} />}
         trailing={null}
-        onPress={isFull ? undefined : guestSheet.open}
+        isDisabled={isFull}
+        onPress={guestSheet.open}
       />
       <GuestSheet {...guestSheet.props} match={match} />
     </>

@@ -10,7 +10,6 @@ import { useAdapters } from '../../hooks/useAdapters';
 import type { DisclosureProps } from '../../hooks/useDisclosure';
 import { Button } from '../ui/Button';
 import { ListCard } from '../ui/Card';
-import { Icon } from '../ui/Icon';
 import { ListRow } from '../ui/ListRow';
 import { Notice } from '../ui/Notice';
 import { PermissionDeniedState } from '../ui/PermissionDeniedState';
@@ -77,7 +76,7 @@ function ImageSourceOptions({
           <ListRow
             key={source}
             title={t(`media.source.${source}`)}
-            leading={<Icon name={SOURCE_ICONS[source]} />}
+            icon={SOURCE_ICONS[source]}
             trailing={picking.isPending && picking.variables === source ? <Spinner /> : null}
             onPress={picking.isPending ? undefined : () => picking.mutate(source)}
           />
@@ -86,7 +85,7 @@ function ImageSourceOptions({
           <ListRow
             title={t('common.remove')}
             titleColor="danger-text"
-            leading={<Icon name="trash-outline" color="danger-text" />}
+            icon="trash-outline"
             trailing={null}
             onPress={() => {
               onClose();

@@ -101,6 +101,7 @@ function VenueRows(props: VenueSelectionProps & { venues: Venue[]; icon: IconNam
           subtitle={describeVenueLocation(venue, area)}
           icon={icon}
           trailing={venue.id === selectedVenueId ? <Icon name="checkmark" color="primary-text" /> : null}
+          isSelected={venue.id === selectedVenueId}
           onPress={() => onSelect(venue)}
         />
       ))}

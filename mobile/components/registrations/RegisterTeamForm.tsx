@@ -140,7 +140,7 @@ function TeamPicker({
 }): ReactNode {
   const { t } = useTranslation();
   return (
-    <ListCard>
+    <ListCard role="radiogroup" aria-label={t('teams.title')}>
       {teams.map((team) => (
         <CheckRow
           key={team.id}

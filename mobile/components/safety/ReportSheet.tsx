@@ -84,10 +84,10 @@ function ReportForm({ target, user, onClose }: Omit<ReportSheetProps, 'isOpen'>)
   );
 }
 
-function ReasonPicker({ value, onChange }: ControlProps<ReportReason>): ReactNode {
+function ReasonPicker({ value, onChange, label }: ControlProps<ReportReason>): ReactNode {
   const { t } = useTranslation();
   return (
-    <ListCard>
+    <ListCard role="radiogroup" aria-label={label}>
       {REPORT_REASONS.map((reason) => (
         <CheckRow
           key={reason}

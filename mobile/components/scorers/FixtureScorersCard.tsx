@@ -5,7 +5,8 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { useFixtureScorers } from '../../hooks/scorers/useScorers';
-import { getDisplayName } from '../../utils/text';
+import { getSlotName } from '../../utils/fixtureTexts';
+import { getDisplayName, joinFacts } from '../../utils/text';
 import type { FixtureProps } from '../competition/FixtureTeams';
 import { Card } from '../ui/Card';
 import { Icon } from '../ui/Icon';
@@ -20,19 +21,32 @@ export function FixtureScorersCard({ view, fixture }: FixtureProps): ReactNode {
 
   return (
     <Card role="group" aria-label={t('scorers.title')} className="flex-row gap-3">
-      <ScorerNames scorers={scorers.filter(({ side }) => side === 'A')} />
+      <ScorerNames
+        teamName={getSlotName(view, fixture, 'A')}
+        scorers={scorers.filter(({ side }) => side === 'A')}
+      />
       <Icon name="football" size={18} color="foreground-muted" />
-      <ScorerNames scorers={scorers.filter(({ side }) => side === 'B')} />
+      <ScorerNames
+        teamName={getSlotName(view, fixture, 'B')}
+        scorers={scorers.filter(({ side }) => side === 'B')}
+      />
     </Card>
   );
 }
 
-function ScorerNames({ scorers }: { scorers: FixtureScorer[] }): ReactNode {
+function ScorerNames({ teamName, scorers }: { teamName: string; scorers: FixtureScorer[] }): ReactNode {
+  const { t } = useTranslation();
+
   return (
     <View className="flex-1 gap-1.5">
       {scorers.map(({ user, side, goalCount }) => (
         <Text
           key={user.id}
+          aria-label={joinFacts(
+            getDisplayName(user),
+            teamName,
+            `${goalCount} ${t('scorers.goalUnit', { count: goalCount })}`,
+          )}
           variant="compact"
           color="foreground-secondary"
           className={clsx(side === 'A' && 'text-right')}

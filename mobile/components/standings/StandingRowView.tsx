@@ -107,16 +107,21 @@ function StandingValues({ row }: { row: GroupStandingRow }): ReactNode {
 function StandingDetails({ view, row }: StandingRowProps): ReactNode {
   const { t } = useTranslation();
   const { scoreUnit } = SPORT_DEFINITIONS[view.tournament.sport];
+  const { won, drawn, lost } = row;
   const facts = [
     { label: t(`standings.scored.${scoreUnit}`), value: row.goalsFor },
     { label: t('standings.conceded'), value: row.goalsAgainst },
-    { label: t('standings.record'), value: `${row.won}-${row.drawn}-${row.lost}` },
+    {
+      label: t('standings.record'),
+      value: `${won}-${drawn}-${lost}`,
+      spokenText: t('standings.spokenOutcomes', { won, drawn, lost }),
+    },
   ];
 
   return (
     <View className="flex-row flex-wrap gap-x-5 gap-y-2 pb-3 pl-[30px] pr-3">
-      {facts.map(({ label, value }) => (
-        <View key={label} accessible className="gap-1">
+      {facts.map(({ label, value, spokenText }) => (
+        <View key={label} accessible aria-label={spokenText} className="gap-1">
           <Text variant="caption">{label}</Text>
           <Text variant="compact" weight="semibold" isTabular>
             {value}

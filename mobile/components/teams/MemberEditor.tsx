@@ -56,14 +56,14 @@ export function MemberEditor({
             <ListCard>
               <ListRow
                 title={t('teams.makeCaptain')}
-                leading={<Icon name="ribbon-outline" />}
+                icon="ribbon-outline"
                 trailing={null}
                 onPress={captaincyDialog.open}
               />
               <ListRow
                 title={t('teams.removeMember')}
                 titleColor="danger-text"
-                leading={<Icon name="person-remove-outline" color="danger-text" />}
+                icon="person-remove-outline"
                 trailing={null}
                 onPress={removeDialog.open}
               />

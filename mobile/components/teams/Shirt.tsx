@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 
@@ -22,6 +23,7 @@ interface ShirtProps {
 }
 
 export function Shirt({ kit, shirtNumber, size = 42 }: ShirtProps): ReactNode {
+  const { t } = useTranslation();
   const { colors } = useTheme();
   const fontSize = size * FONT_SIZE_RATIO;
 
@@ -41,6 +43,7 @@ export function Shirt({ kit, shirtNumber, size = 42 }: ShirtProps): ReactNode {
       </Svg>
       <View className="absolute inset-0 items-center justify-center" style={{ paddingTop: size / 12 }}>
         <Text
+          aria-label={shirtNumber === null ? undefined : `${t('teams.shirtNumber')} ${shirtNumber}`}
           weight="bold"
           color={selectTextToken(kit.primaryColor)}
           allowFontScaling={false}

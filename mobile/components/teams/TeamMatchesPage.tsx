@@ -62,6 +62,7 @@ function TeamMatches({ tournaments, outcomes, isCaptain }: TeamHistory & { isCap
         <ScrollView
           horizontal
           role="radiogroup"
+          aria-label={t('tournaments.title')}
           showsHorizontalScrollIndicator={false}
           className="-mx-4 -mb-2 grow-0"
           contentContainerClassName="gap-2 px-4"

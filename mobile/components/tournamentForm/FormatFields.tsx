@@ -113,21 +113,19 @@ export function PlanSummary({ control }: FieldsProps): ReactNode {
 function FormatPicker({ value, onChange, label }: ControlProps<TournamentSettings['format']>): ReactNode {
   const { t } = useTranslation();
   return (
-    <View role="radiogroup" aria-label={label}>
-      <ListCard>
-        {FORMATS.map((format) => (
-          <CheckRow
-            key={format}
-            role="radio"
-            title={t(`tournamentFormats.${format}.label`)}
-            subtitle={t(`tournamentFormats.${format}.description`)}
-            leading={<FormatDiagram format={format} isSelected={format === value} />}
-            isChecked={format === value}
-            onPress={() => onChange(format)}
-          />
-        ))}
-      </ListCard>
-    </View>
+    <ListCard role="radiogroup" aria-label={label}>
+      {FORMATS.map((format) => (
+        <CheckRow
+          key={format}
+          role="radio"
+          title={t(`tournamentFormats.${format}.label`)}
+          subtitle={t(`tournamentFormats.${format}.description`)}
+          leading={<FormatDiagram format={format} isSelected={format === value} />}
+          isChecked={format === value}
+          onPress={() => onChange(format)}
+        />
+      ))}
+    </ListCard>
   );
 }
 

@@ -95,7 +95,13 @@ function ConsoleLink({ tournament }: { tournament: TournamentDetail }): ReactNod
         title={t('organizerConsole.open')}
         subtitle={step ? t(`organizerConsole.next.${step}`) : undefined}
         leading={<IconTile icon="options" />}
-        trailing={pendingCount > 0 ? <CountBadge count={pendingCount} /> : undefined}
+        trailing={
+          pendingCount > 0 ? (
+            <View aria-label={t('tournaments.pendingCount', { count: pendingCount })}>
+              <CountBadge count={pendingCount} />
+            </View>
+          ) : undefined
+        }
         onPress={() => router.push(`/tournaments/${tournament.id}/console`)}
       />
     </ListCard>

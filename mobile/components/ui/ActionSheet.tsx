@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 
 import type { DisclosureProps } from '../../hooks/useDisclosure';
 import { ListCard } from './Card';
-import { Icon, type IconName } from './Icon';
+import type { IconName } from './Icon';
 import { ListRow } from './ListRow';
 import { Sheet, SheetBody } from './Sheet';
 
@@ -41,25 +41,14 @@ export function ActionSheet({ actions, ...sheetProps }: ActionSheetProps): React
 
 function ActionRow({ action, onClose }: { action: SheetAction; onClose: () => void }): ReactNode {
   const { label, icon, description, isDestructive, disabledReason } = action;
-  if (disabledReason !== undefined) {
-    return (
-      <ListRow
-        title={label}
-        subtitle={disabledReason}
-        titleColor="foreground-muted"
-        leading={<Icon name={icon} color="foreground-muted" />}
-      />
-    );
-  }
-
-  const color = isDestructive ? 'danger-text' : 'foreground';
   return (
     <ListRow
       title={label}
-      subtitle={description}
-      titleColor={color}
-      leading={<Icon name={icon} color={color} />}
+      subtitle={disabledReason ?? description}
+      titleColor={isDestructive ? 'danger-text' : 'foreground'}
+      icon={icon}
       trailing={null}
+      isDisabled={disabledReason !== undefined}
       onPress={() => {
         onClose();
         action.onPress();

@@ -7,10 +7,13 @@ export function Card({ className, ...props }: ViewProps): ReactNode {
 }
 
 /** A card of a few rows with dividers. An unbounded list uses `VirtualCardList`. */
-export function ListCard({ children }: { children: ReactNode }): ReactNode {
+export function ListCard({
+  children,
+  ...props
+}: Pick<ViewProps, 'children' | 'role' | 'aria-label'>): ReactNode {
   const rows = Children.toArray(children).filter(isValidElement);
   return (
-    <View>
+    <View {...props}>
       {rows.map((row, index) => (
         <CardSegment key={row.key} isFirst={index === 0} isLast={index === rows.length - 1}>
           {row}

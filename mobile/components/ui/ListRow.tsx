@@ -22,6 +22,9 @@ interface ListRowProps {
   trailing?: ReactNode;
   /** A control of its own, kept outside the pressable area so that screen readers reach it. */
   action?: ReactNode;
+  /** An unavailable action. `subtitle` gives the reason, and is never truncated. */
+  isDisabled?: boolean;
+  isSelected?: boolean;
   onPress?: () => void;
 }
 
@@ -34,18 +37,21 @@ export function ListRow({
   leading,
   trailing,
   action,
+  isDisabled,
+  isSelected,
   onPress,
 }: ListRowProps): ReactNode {
+  const color = isDisabled ? 'foreground-muted' : titleColor;
   const content = (
     <>
-      {icon && <Icon name={icon} color={titleColor ?? 'foreground-muted'} />}
+      {icon && <Icon name={icon} color={color ?? 'foreground-muted'} />}
       {leading}
       <View className="flex-1 gap-0.5">
-        <Text weight="semibold" color={titleColor} numberOfLines={2}>
+        <Text weight="semibold" color={color} numberOfLines={2}>
           {title}
         </Text>
         {subtitle ? (
-          <Text variant="meta" numberOfLines={2}>
+          <Text variant="meta" numberOfLines={isDisabled ? undefined : 2}>
             {subtitle}
           </Text>
         ) : null}
@@ -62,7 +68,12 @@ export function ListRow({
   return (
     <View className="flex-row items-center">
       {onPress ? (
-        <Touchable className={ROW_CLASS_NAME} onPress={() => onPress()}>
+        <Touchable
+          aria-selected={isSelected}
+          disabled={isDisabled}
+          className={ROW_CLASS_NAME}
+          onPress={() => onPress()}
+        >
           {content}
         </Touchable>
       ) : (

@@ -10,6 +10,7 @@ interface NumberInputProps extends ControlProps<number> {
   minimum: number;
   maximum: number;
   className: string;
+  maxFontScale?: number;
 }
 
 /** The typed number of a stepper. `onChange` always receives an integer within the range. */
@@ -20,6 +21,7 @@ export function NumberInput({
   minimum,
   maximum,
   className,
+  maxFontScale = MAX_FONT_SCALE,
 }: NumberInputProps): ReactNode {
   const { colorScheme, colors } = useTheme();
   // Holds digits that are out of range on the way to a valid number, such as the 1 of 16.
@@ -43,7 +45,7 @@ export function NumberInput({
       selectTextOnFocus
       cursorColor={colors.primary}
       keyboardAppearance={colorScheme}
-      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      maxFontSizeMultiplier={maxFontScale}
       className={clsx('p-0 text-foreground', className)}
       style={{ textAlign: 'center' }}
       onChangeText={changeText}

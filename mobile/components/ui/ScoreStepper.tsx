@@ -24,7 +24,8 @@ export function ScoreStepper({ emblem, ...props }: ScoreStepperProps): ReactNode
       <Text variant="compact" weight="semibold" numberOfLines={2} className="grow text-center">
         {label}
       </Text>
-      <NumberInput {...props} minimum={0} className="h-16 w-32 font-display text-[44px]" />
+      {/* Three digits fill the box at the default text size. */}
+      <NumberInput {...props} minimum={0} maxFontScale={1} className="h-16 w-32 font-display text-[44px]" />
       <View className="flex-row gap-2.5">
         <IconButton
           isOutlined

@@ -28,6 +28,7 @@ export const fixtures = {
   noKickOff: 'Kick-off to be set',
   noDate: 'No date',
   fullSchedule: 'Full schedule',
+  spokenPenalties: '{{score}}, and {{penalties}} on penalties',
   onPenalties: '{{penaltiesA}}–{{penaltiesB}} on penalties',
   position_ordinal_one: '{{count}}st',
   position_ordinal_two: '{{count}}nd',

@@ -14,6 +14,7 @@ export const standings = {
   form: 'Form',
   points_one: '1 point',
   points_other: '{{count}} points',
+  spokenOutcomes: 'won {{won}}, drawn {{drawn}}, lost {{lost}}',
   spokenRecord: 'played {{played}}, difference {{difference}}',
   qualifying: 'in a qualifying position',
   withdrawn: 'Withdrawn',

@@ -28,6 +28,7 @@ export const fixtures = {
   noKickOff: 'Orario da definire',
   noDate: 'In attesa',
   fullSchedule: 'Calendario completo',
+  spokenPenalties: '{{score}}, e {{penalties}} ai rigori',
   onPenalties: '{{penaltiesA}}–{{penaltiesB}} ai rigori',
   position_ordinal_one: '{{count}}ª',
   position_ordinal_two: '{{count}}ª',

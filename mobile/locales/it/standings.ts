@@ -14,6 +14,7 @@ export const standings = {
   form: 'Forma',
   points_one: '1 punto',
   points_other: '{{count}} punti',
+  spokenOutcomes: 'vinte {{won}}, pareggiate {{drawn}}, perse {{lost}}',
   spokenRecord: 'giocate {{played}}, differenza {{difference}}',
   qualifying: 'in zona qualificazione',
   withdrawn: 'Ritirata',
