@@ -29,7 +29,7 @@ test('a teammate with push denied gets an invitation live, and the host sees the
 
   await pressButton(inviteePage, 'Notifications, 1 new');
   await pressButton(inviteePage, /invited you/);
-  await pressButton(inviteePage, 'I’m out');
+  await pressButton(inviteePage, "I'm out");
   await expect(getText(hostPage, 'Out 1')).toBeVisible();
 
   await pressButton(inviteePage, 'Back');

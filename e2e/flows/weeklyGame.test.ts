@@ -99,7 +99,7 @@ test('journey: weekly game', async ({ server, openPhone }) => {
   await test.step("the same link joins next week's match in one tap", async () => {
     await friendPage.goto(invitePath);
     await expect(getText(friendPage, /^Thu 2 Apr, 21:00–22:00/)).toBeVisible();
-    await pressButton(friendPage, 'I’m in');
+    await pressButton(friendPage, "I'm in");
     await expect(getText(friendPage, "You're in")).toBeVisible();
   });
 });

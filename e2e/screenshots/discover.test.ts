@@ -95,7 +95,7 @@ test('Discover around my position', async ({ server, openPhone }) => {
   await pressButton(page, 'Level, Any level');
   await captureScreen(page, 'discover/level-filter');
   await page.getByRole('radio', { name: 'Level 5', exact: true }).click();
-  await expect(getText(page, /^No games within/)).toBeVisible();
+  await expect(getText(page, /^No matches within/)).toBeVisible();
   await captureScreen(page, 'discover/empty');
 
   await pressButton(page, 'Show all sports and levels');

@@ -89,14 +89,14 @@ test('an invitee answers Out and leaves a weekly series', async ({ server, openP
   });
   await createTestInvitations(server, match, [user]);
   const { page } = await openPhone({ user, permissions: { notifications: undefined } });
-  await expect(getText(page, 'I’m in')).toBeVisible();
+  await expect(getText(page, "I'm in")).toBeVisible();
   await captureScreen(page, 'invitations/home-prompt');
 
   await pressButton(page, /Invitation: Thursday five/);
   await expect(getText(page, /In or out\?/)).toBeVisible();
   await captureScreen(page, 'invitations/match-prompt');
 
-  await pressButton(page, 'I’m out');
+  await pressButton(page, "I'm out");
   await expect(getText(page, 'Stop inviting me')).toBeVisible();
   await captureScreen(page, 'invitations/match-declined');
 
@@ -135,7 +135,7 @@ test('invitations on a small phone', async ({ server, openPhone }) => {
   });
   await createTestInvitations(server, fullMatch, [user]);
   const { page } = await openPhone({ user, isSmallItalian: true });
-  await getText(page, 'Lista d’attesa').scrollIntoViewIfNeeded();
+  await getText(page, "Lista d'attesa").scrollIntoViewIfNeeded();
   await captureScreen(page, 'invitations/home-prompt-small');
 
   await pressButton(page, /Invito:/);

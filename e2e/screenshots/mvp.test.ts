@@ -11,7 +11,7 @@ test('closing a tournament', async ({ server, openPhone }) => {
     registeredTeamCount: 4,
   });
   const { page } = await openPhone({ user: organizer, path: `/tournaments/${tournament.id}?tab=mvp` });
-  await getText(page, 'Voting isn’t open yet').waitFor();
+  await getText(page, "Voting isn't open yet").waitFor();
   await captureScreen(page, 'mvp/not-open');
 
   await openTab(page, 'Overview');

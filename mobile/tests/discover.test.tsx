@@ -28,7 +28,7 @@ it('filters by the sport chosen in the dropdown', async () => {
   fireEvent.press(screen.getByRole('button', { name: 'Sport, All sports' }));
   fireEvent.press(await screen.findByRole('radio', { name: 'Handball' }));
 
-  expect(await screen.findByText(/^No games within 10/)).toBeOnTheScreen();
+  expect(await screen.findByText(/^No matches within 10/)).toBeOnTheScreen();
 });
 
 it('takes a typed city when the position is unavailable', async () => {

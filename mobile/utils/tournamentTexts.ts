@@ -22,7 +22,7 @@ export function describeTournamentPhase(
 
 /** Returns a line such as "6 players · 5 of 6 documents". */
 export function describeSquad({ squad }: Registration): string {
-  const playerCount = i18n.t('registrations.playerCount', { count: squad.length });
+  const playerCount = i18n.t('teams.playerCount', { count: squad.length });
   const statuses = squad.flatMap((member) => member.documentStatus ?? []);
   if (statuses.length === 0) {
     return playerCount;

@@ -70,7 +70,7 @@ export function MessageList(props: MessageListProps): ReactNode {
           history?.hasOlderMessages ? (
             <View className="h-14 justify-center">
               {hasFailed ? (
-                <TextButton label={t('chat.olderFailed')} onPress={loadOlderMessages} />
+                <TextButton label={t('chat.loadOlder')} onPress={loadOlderMessages} />
               ) : (
                 <Spinner />
               )}

@@ -70,7 +70,7 @@ export function PhotoViewer({
             <IconButton
               icon="flag-outline"
               color="on-dark"
-              label={t('galleries.report')}
+              label={t('safety.reportTitle.photo')}
               onPress={reportSheet.open}
             />
           )}

@@ -146,7 +146,7 @@ function TeamPicker({
           key={team.id}
           role="radio"
           title={team.name}
-          subtitle={t('registrations.playerCount', { count: team.memberCount })}
+          subtitle={t('teams.playerCount', { count: team.memberCount })}
           leading={<Crest team={team} />}
           isChecked={team.id === value}
           onPress={() => onChange(team.id)}

@@ -84,10 +84,8 @@ function TeamRow({ tournament, team }: { tournament: TournamentDetail; team: Tou
       titleColor={team.status === 'withdrawn' ? 'foreground-muted' : undefined}
       subtitle={joinFacts(
         team.status === 'withdrawn' && t('registrations.status.withdrawn'),
-        team.groupLabel &&
-          tournament.groupSize !== null &&
-          t('registrations.group', { label: team.groupLabel }),
-        team.playerIds.length > 0 && t('registrations.playerCount', { count: team.playerIds.length }),
+        team.groupLabel && tournament.groupSize !== null && t('fixtures.group', { label: team.groupLabel }),
+        team.playerIds.length > 0 && t('teams.playerCount', { count: team.playerIds.length }),
       )}
       leading={<Crest team={team} size={40} />}
       trailing={isOwnTeam ? <Badge tone="accent" label={t('registrations.ownTeam')} /> : undefined}

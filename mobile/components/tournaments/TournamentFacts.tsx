@@ -47,7 +47,7 @@ export function TournamentFacts({ tournament }: { tournament: TournamentDetail }
         title={t(`sports.${sport}`)}
         subtitle={joinFacts(
           t('tournaments.minimumSquad', { count: tournament.teamSize }),
-          level === null ? t('tournaments.anyLevel') : t('levels.number', { level }),
+          level === null ? t('filters.anyLevel') : t('levels.number', { level }),
           t(`tournaments.visibility.${tournament.visibility}`),
         )}
         icon={SPORT_DEFINITIONS[sport].icon}

@@ -3,7 +3,7 @@ export const calendar = {
   rowHint: 'Your matches in your calendar app',
   headline: 'Never miss a kick-off',
   intro:
-    'Subscribe once, and your matches and your team’s fixtures appear in your calendar. Moves and cancellations follow by themselves.',
+    "Subscribe once, and your matches and your team's fixtures appear in your calendar. Moves and cancellations follow by themselves.",
   enable: 'Create my calendar link',
   link: 'Your private link',
   privacy: 'Anyone who has this link can see when and where you play.',

@@ -4,7 +4,6 @@ export const common = {
   cancel: 'Cancel',
   done: 'Done',
   save: 'Save',
-  edit: 'Edit',
   delete: 'Delete',
   remove: 'Remove',
   retry: 'Retry',

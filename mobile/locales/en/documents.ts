@@ -10,7 +10,7 @@ export const documents = {
   typeNames: { id_card: 'Identity card', passport: 'Passport', licence: 'Driving licence' },
   number: 'Document number',
   taxCode: 'Tax code',
-  taxCodeHint: 'Your codice fiscale, or your own country’s tax number.',
+  taxCodeHint: "Your codice fiscale, or your own country's tax number.",
   photo: 'Document photo',
   photoRequired: 'Add a photo of the document.',
   addPhoto: 'Add a photo',
@@ -31,7 +31,7 @@ export const documents = {
   delete: 'Delete documents',
   deleteTitle: 'Delete your documents?',
   deleteMessage:
-    'The details and the photo are erased and no longer shared. Your team can’t be approved for an official tournament without them.',
+    "The details and the photo are erased and no longer shared. Your team can't be approved for an official tournament without them.",
   status: { missing: 'Missing', not_shared: 'Not shared', shared: 'Shared' },
   sharing: 'Tournaments that ask',
   notRequested: 'None right now, so only you can see your documents.',

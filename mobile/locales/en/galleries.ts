@@ -10,7 +10,6 @@ export const galleries = {
   uploadsFailed_one: "1 photo wasn't sent. {{reason}}",
   uploadsFailed_other: "{{count}} photos weren't sent. {{reason}}",
   discard: 'Discard',
-  report: 'Report photo',
   delete: 'Delete photo',
   deleteTitle: 'Delete this photo?',
   deleteMessage: "It disappears from the gallery for everyone. This can't be undone.",

@@ -19,15 +19,15 @@ export const invitations = {
   question: '{{name}} invited you. In or out?',
   promptTitle: 'Invitation: {{title}}',
   from: 'from {{name}}',
-  in: 'I’m in',
+  in: "I'm in",
   joinWaitlist: 'Join waiting list',
-  out: 'I’m out',
-  answeredIn: 'You’re in',
-  answeredWaiting: 'The match is full. You’re number {{position}} on the waiting list.',
-  answeredOut: 'You said you’re out.',
+  out: "I'm out",
+  answeredIn: "You're in",
+  answeredWaiting: "The match is full. You're number {{position}} on the waiting list.",
+  answeredOut: "You said you're out.",
   stopInviting: 'Stop inviting me',
   stopTitle: 'Stop these invitations?',
-  stopMessage: 'You won’t be invited to this weekly match again, unless someone invites you back.',
+  stopMessage: "You won't be invited to this weekly match again, unless someone invites you back.",
   noAnswer: 'No answer yet',
   reminded: 'Reminded',
   declined: 'Out',
@@ -43,5 +43,5 @@ export const invitations = {
 export const invitationErrors = {
   INVITER_NOT_MEMBER: 'Only those who take part can invite players. You can still share the link.',
   INVITEE_NOT_CONTACT:
-    'You can invite only teammates and people you’ve played with. Send the others the link.',
+    "You can invite only teammates and people you've played with. Send the others the link.",
 };

@@ -75,7 +75,7 @@ export const matchConfirmations = {
     dismiss: 'Keep match',
   },
   cancelSeries: {
-    title: 'Cancel this match and the weekly game?',
+    title: 'Cancel this match and the next ones?',
     message:
       'Everyone is told, no more matches follow and the link closes. To miss only this one, skip the week instead.',
     confirm: 'Cancel all',
@@ -97,7 +97,7 @@ export const matchSeries = {
   oneOffHint: 'The next match goes back to the usual settings.',
   everyWeek: 'Every week',
   everyWeekHint: 'The next matches use everything below.',
-  skippedNotice: 'The host skipped this week. The game is back next week.',
+  skippedNotice: 'The host skipped this week. The match is back next week.',
   openNext: 'Next match',
 };
 

@@ -9,13 +9,13 @@ export const notifications = {
   turnOn: 'Notify me',
   notNow: 'Not now',
   deniedTitle: 'Notifications are off on this phone',
-  deniedMessage: 'Allow them in the phone’s settings to hear about cancellations and new times.',
+  deniedMessage: "Allow them in the phone's settings to hear about cancellations and new times.",
   togglesTitle: 'Notify me about',
   togglesNote: 'The bell on Home and the unread counts in Chats always stay up to date.',
   kinds: { invite: 'Invites and match changes', tournament: 'Tournament updates', message: 'Chat messages' },
   kindHints: {
     invite: 'Invitations, reminders, new times, cancellations and team requests',
     tournament: 'Registrations, fixtures, results and the MVP vote',
-    message: 'Every chat that you haven’t muted',
+    message: "Every chat that you haven't muted",
   },
 };

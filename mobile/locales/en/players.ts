@@ -8,7 +8,6 @@ export const players = {
   totals: { matches: 'Played', wins: 'Won', goals: 'Goals', mvpAwards: 'MVP' },
   recentForm: 'Recent form',
   against: 'v {{team}}',
-  penalties: '{{score}} on penalties',
   noResults: 'No public matches yet',
   privacyNote: 'Private matches and tournaments never show on a profile.',
   teams: 'Teams',

@@ -5,13 +5,12 @@ export const registrations = {
   registerAgain: 'Register again',
   players: 'Players',
   ownTeam: 'My team',
-  group: 'Group {{label}}',
   emptyTitle: 'No teams yet',
   empty: 'Approved teams appear here.',
   emptyForOrganizer: 'Add teams by name, or let captains register with the invite code.',
   noTeamTitle: 'Only a captain can register',
   noTeamMessage:
-    'You don’t captain a team for {{sport}}. Send the invite to your captain, or start your own team.',
+    "You don't captain a team for {{sport}}. Send the invite to your captain, or start your own team.",
   createTeam: 'Create a team',
   sendToCaptain: 'Send to my captain',
   squad: 'Squad',
@@ -19,8 +18,6 @@ export const registrations = {
   editSquad: 'Edit squad',
   officialSquadHint:
     'Official tournament: the whole roster enters. Registering shares your own documents with the organizers; each player is asked for theirs.',
-  playerCount_one: '1 player',
-  playerCount_other: '{{count}} players',
   documentsOnFile: '{{onFileCount}} of {{totalCount}} documents',
   documentsShared: '{{sharedCount}} of {{totalCount}} shared',
   allDocumentsShared: 'all documents shared',
@@ -63,7 +60,7 @@ export const registrations = {
 
 export const namedTeams = {
   title: 'Add teams by name',
-  subtitle: 'Their players don’t need the app.',
+  subtitle: "Their players don't need the app.",
   rowHint: 'Type them, or paste a list',
   add: 'Add by name',
   names: 'Team names',

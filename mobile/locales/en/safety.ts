@@ -34,7 +34,7 @@ export const safety = {
 
 export const safetyErrors = {
   TARGET_IS_SELF: "You can't report or block yourself.",
-  TEXT_ABUSIVE: 'Hateful language isn’t allowed on Cinque. Remove “{{term}}”.',
+  TEXT_ABUSIVE: "Hateful language isn't allowed on Cinque. Remove “{{term}}”.",
   ACCOUNT_SUSPENDED:
     "This account is suspended for breaking Cinque's terms. To appeal, write to {{supportEmail}}.",
 };

@@ -7,7 +7,7 @@ export const scorers = {
   add: 'Add scorers',
   goalsOf: 'goals by {{name}}',
   assigned: '{{assignedCount}} of {{score}}',
-  unavailable: 'The squads can’t be loaded now. Save the result and add its scorers later.',
+  unavailable: "The squads can't be loaded now. Save the result and add its scorers later.",
   emptyTitle: 'No scorers yet',
   emptyMessage: 'Organizers add them when they enter a result.',
 };

@@ -16,7 +16,7 @@ export const timetable = {
   restBreaks: 'Breaks for rest',
   restBreaksHint: 'Pause every pitch when that is the only way to give teams their rest.',
   severalDays: 'Continue the next day',
-  severalDaysHint: 'For a weekend: matches that don’t fit start again the next morning.',
+  severalDaysHint: "For a weekend: matches that don't fit start again the next morning.",
   from: 'Starting from',
   weekday: 'Day of the week',
   kickOffTimes: 'Kick-off times',
@@ -41,7 +41,7 @@ export const timetable = {
   roundExceedsWeek:
     'A round has {{roundMatchCount}} matches and a week has room for {{weeklyMatchCount}}. Add a time or a pitch to play a full round each week.',
   addBreaks: 'Add breaks',
-  outsideDates: 'Some matches fall outside the tournament’s dates ({{dates}}).',
+  outsideDates: "Some matches fall outside the tournament's dates ({{dates}}).",
   replacesTimes: 'Saving replaces the times of the unplayed matches and notifies their squads.',
   save: 'Save timetable',
   saved: 'Timetable saved',
@@ -82,10 +82,10 @@ export const fixtureDelays = {
 };
 
 export const timetableErrors = {
-  LAST_KICK_OFF_TOO_EARLY: 'The last kick-off can’t be before the first.',
+  LAST_KICK_OFF_TOO_EARLY: "The last kick-off can't be before the first.",
   KICK_OFF_TIMES_OVERLAP: 'Leave at least one match length between kick-offs.',
   TIMETABLE_IN_PAST: 'Choose today or a later date.',
   NO_REMAINING_FIXTURES: 'There are no upcoming matches on the timetable.',
-  FIXTURE_NOT_MOVABLE: 'This match already has a result, so it can’t be moved.',
+  FIXTURE_NOT_MOVABLE: "This match already has a result, so it can't be moved.",
   FIXTURE_CLASH: 'That time now clashes with another match. Check it again.',
 };

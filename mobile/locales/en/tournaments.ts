@@ -17,7 +17,6 @@ export const tournaments = {
   deadline: 'Registration deadline: {{deadline}}',
   minimumSquad_one: '1+ player a team',
   minimumSquad_other: '{{count}}+ players a team',
-  anyLevel: 'Any level',
   visibility: { private: 'Private', public: 'Public' },
   nameList: '{{firstNames}} and {{lastName}}',
 };
@@ -81,7 +80,7 @@ export const tournamentForm = {
     public: 'Anyone nearby, in Discover, once it opens.',
   },
   isOfficial: 'Official tournament',
-  officialHint: 'Players share an identity document with you. Teams can’t be added by name.',
+  officialHint: "Players share an identity document with you. Teams can't be added by name.",
   anyLevel: 'Any',
   lockedAfterDraw: 'The draw is made, so the sport, format and teams are fixed.',
 };
@@ -117,7 +116,7 @@ export const organizerConsole = {
   cancel: 'Cancel tournament',
   cancelTitle: 'Cancel {{name}}?',
   cancelMessage:
-    'Everyone is notified, the code stops working and no more results can be entered. This can’t be undone.',
+    "Everyone is notified, the code stops working and no more results can be entered. This can't be undone.",
   keep: 'Keep tournament',
 };
 

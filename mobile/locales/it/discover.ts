@@ -7,7 +7,6 @@ export const discover = {
   },
   order: 'Ordine',
   orders: { soonest: 'Per data', nearest: 'Per distanza' },
-  teamCount: '{{approvedTeamCount}} su {{maxTeams}}',
   until: 'Fino al {{date}}',
   updated: 'aggiornato {{age}}',
   refreshFailed: 'Aggiornamento non riuscito. I risultati potrebbero essere vecchi.',
@@ -21,5 +20,5 @@ export const filters = {
   sport: 'Sport',
   allSports: 'Tutti gli sport',
   distance: 'Distanza',
-  anyLevel: 'Ogni livello',
+  anyLevel: 'Tutti i livelli',
 };

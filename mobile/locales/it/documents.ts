@@ -10,7 +10,7 @@ export const documents = {
   typeNames: { id_card: "Carta d'identità", passport: 'Passaporto', licence: 'Patente di guida' },
   number: 'Numero del documento',
   taxCode: 'Codice fiscale',
-  taxCodeHint: 'Il codice fiscale, o l’equivalente del tuo Paese.',
+  taxCodeHint: "Il codice fiscale, o l'equivalente del tuo Paese.",
   photo: 'Foto del documento',
   photoRequired: 'Aggiungi una foto del documento.',
   addPhoto: 'Aggiungi una foto',

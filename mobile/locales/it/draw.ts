@@ -30,7 +30,7 @@ export const draw = {
     moving: 'Da spostare',
   },
   withdrawal: {
-    action: 'Ritira squadra',
+    action: 'Ritira la squadra',
     title: 'Ritirare {{team}}?',
     mode: 'Le sue partite',
     modes: { forfeit: 'A tavolino', void: 'Annulla tutte' },
@@ -40,7 +40,7 @@ export const draw = {
     },
   },
   replacement: {
-    action: 'Sostituisci squadra',
+    action: 'Sostituisci la squadra',
     title: 'Sostituisci {{team}}',
     hint: 'La nuova squadra eredita partite e risultati. {{team}} lascia il torneo.',
     registered: 'Una squadra iscritta',

@@ -122,7 +122,7 @@ export const results = {
   winsTournament: '{{team}} vince il torneo.',
   winsThirdPlace: '{{team}} conquista il terzo posto.',
   notPlayed: 'Non giocata',
-  backToScore: 'Torna al punteggio',
+  backToScore: 'Torna al risultato',
   forfeit: '{{team}} dà forfait',
   forfeitHint: '{{team}} vince 3–0.',
   doubleForfeit: 'Entrambe danno forfait',

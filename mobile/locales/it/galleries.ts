@@ -10,7 +10,6 @@ export const galleries = {
   uploadsFailed_one: '1 foto non inviata. {{reason}}',
   uploadsFailed_other: '{{count}} foto non inviate. {{reason}}',
   discard: 'Scarta',
-  report: 'Segnala foto',
   delete: 'Elimina foto',
   deleteTitle: 'Eliminare questa foto?',
   deleteMessage: 'Sparisce dalla galleria per tutti. Non si può annullare.',

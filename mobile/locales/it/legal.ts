@@ -10,7 +10,7 @@ export const credits = {
   introduction: 'Cinque trova città e campi grazie a dati aperti, che abbiamo selezionato e adattato.',
   readLicense: 'Leggi la licenza',
   cities: 'Città, paesi e i loro nomi',
-  bolognaPitches: 'Campi da “Impianti sportivi comunali”',
+  bolognaPitches: 'Campi da «Impianti sportivi comunali»',
   pitches: 'Campi e centri sportivi',
   timeZones: 'Il fuso orario di ogni campo',
 };

@@ -70,7 +70,7 @@ export const matchConfirmations = {
   },
   cancel: {
     title: 'Annullare la partita?',
-    message: 'Avvisiamo tutti e nessuno potrà più entrare. Non si può tornare indietro.',
+    message: 'Avvisiamo tutti e nessuno potrà più entrare. Non si torna indietro.',
     confirm: 'Annulla partita',
     dismiss: 'Tieni la partita',
   },
@@ -126,6 +126,6 @@ export const matchScore = {
     sets: 'Set vinti da ogni squadra',
   },
   attendance: 'Chi ha giocato',
-  attendanceHint: 'Togli la spunta agli assenti: non daranno né riceveranno voti.',
+  attendanceHint: 'Togli la spunta agli assenti: non daranno né riceveranno valutazioni.',
   awaited: 'In attesa che chi organizza inserisca il risultato.',
 };

@@ -17,7 +17,7 @@ export const matches = {
   pickNewDate: 'Scegli una nuova data',
   players: 'Giocatori',
   youAreIn: 'Ci sei',
-  full: 'Completa',
+  full: 'Al completo',
   spots_one: '1 posto',
   spots_other: '{{count}} posti',
   spotsLeft_one: '1 posto libero',
@@ -51,7 +51,7 @@ export const matchList = {
 
 export const matchPlayers = {
   count: '{{playerCount}} su {{capacity}}',
-  host: 'Host',
+  host: 'Organizza',
   hostNotPlaying: 'Organizza · non gioca',
   guest: 'Ospite',
   noShow: 'Assente',
@@ -65,8 +65,8 @@ export const matchPlayers = {
   },
   swap: 'Scambia con…',
   swapTitle: 'Scambia {{name}} con',
-  remove: 'Togli dalla partita',
-  removeTitle: 'Togliere {{name}}?',
+  remove: 'Rimuovi dalla partita',
+  removeTitle: 'Rimuovere {{name}}?',
   removeMessage: 'Riceverà un avviso e uscirà dalla chat.',
   spotOpens: 'Il posto torna libero.',
   spotGoesToWaitlist: "Il posto va a chi è in testa alla lista d'attesa.",
@@ -74,7 +74,7 @@ export const matchPlayers = {
   addGuestHint: "Per chi non ha l'app",
   noSpotForGuest: 'Tutti i posti sono occupati',
   guestName: "Nome dell'ospite",
-  guestHint: 'Un ospite occupa un posto, ma non dà né riceve voti.',
+  guestHint: 'Un ospite occupa un posto, ma non dà né riceve valutazioni.',
   confirmGuest: 'Aggiungi ospite',
 };
 
@@ -88,7 +88,7 @@ export const matchWaitlist = {
   position_ordinal_other: '{{count}}º',
   badge: 'In attesa · {{position}}',
   note: 'Sei al {{position}} posto. Ti avvisiamo quando entri.',
-  remove: "Togli {{name}} dalla lista d'attesa",
+  remove: "Rimuovi {{name}} dalla lista d'attesa",
   removeMessage: 'Riceverà un avviso e perderà il posto in lista.',
 };
 
@@ -100,7 +100,7 @@ export const matchErrors = {
   MATCH_NOT_STARTED: "Puoi inserire il risultato dopo l'inizio.",
   MATCH_NOT_WEEKLY: 'Questa partita non si ripete più ogni settimana.',
   NOT_HOST: 'Può farlo solo chi organizza.',
-  CAPACITY_BELOW_PLAYER_COUNT: 'Ci sono già {{playerCount}} giocatori. Prima togline qualcuno.',
+  CAPACITY_BELOW_PLAYER_COUNT: 'Ci sono già {{playerCount}} giocatori. Prima rimuovine qualcuno.',
   PARTICIPANT_NOT_FOUND: 'Questo giocatore non è più nella partita.',
   WAITLIST_FULL: "Anche la lista d'attesa è piena.",
   COST_MALFORMED: 'Inserisci un importo in euro, come 70 o 72,50.',

@@ -5,7 +5,7 @@ export const notifications = {
   emptyTitle: 'Per ora tutto tranquillo',
   emptyMessage: 'Qui troverai inviti, cambi di programma e risultati.',
   offerTitle: 'Non perderti una partita',
-  offerMessage: 'Scopri subito se cambia l’orario, si libera un posto o un compagno ti scrive.',
+  offerMessage: "Scopri subito se cambia l'orario, si libera un posto o un compagno ti scrive.",
   turnOn: 'Avvisami',
   notNow: 'Non ora',
   deniedTitle: 'Le notifiche sono disattivate su questo telefono',
@@ -20,7 +20,7 @@ export const notifications = {
   },
   kindHints: {
     invite: 'Inviti, promemoria, nuovi orari, annullamenti e richieste per la squadra',
-    tournament: 'Iscrizioni, calendario, risultati e voto per l’MVP',
+    tournament: "Iscrizioni, calendario, risultati e voto per l'MVP",
     message: 'Tutte le chat che non hai silenziato',
   },
 };

@@ -8,7 +8,6 @@ export const players = {
   totals: { matches: 'Giocate', wins: 'Vinte', goals: 'Gol', mvpAwards: 'MVP' },
   recentForm: 'Ultime partite',
   against: 'contro {{team}}',
-  penalties: '{{score}} ai rigori',
   noResults: 'Ancora nessuna partita pubblica',
   privacyNote: 'Partite e tornei privati non compaiono mai in un profilo.',
   teams: 'Squadre',

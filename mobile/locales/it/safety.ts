@@ -34,7 +34,7 @@ export const safety = {
 
 export const safetyErrors = {
   TARGET_IS_SELF: 'Non puoi segnalare o bloccare il tuo account.',
-  TEXT_ABUSIVE: 'Su Cinque non sono ammesse parole d’odio. Togli «{{term}}».',
+  TEXT_ABUSIVE: "Su Cinque non sono ammesse parole d'odio. Togli «{{term}}».",
   ACCOUNT_SUSPENDED:
     'Questo account è sospeso per violazione dei termini di Cinque. Per contestare, scrivi a {{supportEmail}}.',
 };

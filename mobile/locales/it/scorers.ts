@@ -7,13 +7,13 @@ export const scorers = {
   add: 'Aggiungi i marcatori',
   goalsOf: 'gol di {{name}}',
   assigned: '{{assignedCount}} su {{score}}',
-  unavailable: 'Le rose ora non si caricano. Salva il risultato e aggiungi i marcatori più tardi.',
+  unavailable: 'Le liste giocatori ora non si caricano. Salva il risultato e aggiungi i marcatori più tardi.',
   emptyTitle: 'Ancora nessun marcatore',
   emptyMessage: 'Chi organizza li aggiunge insieme al risultato.',
 };
 
 export const scorerErrors = {
   SCORERS_EXCEED_SCORE: 'I marcatori hanno più gol del risultato.',
-  SCORER_NOT_IN_SQUAD: 'Uno dei marcatori non è più in rosa.',
+  SCORER_NOT_IN_SQUAD: 'Uno dei marcatori non è più in lista.',
   SCORERS_NOT_SUPPORTED: 'Questo sport non ha marcatori.',
 };

@@ -5,7 +5,7 @@ export const settings = {
   privacy: 'Privacy e dati',
   about: 'Informazioni',
   account: 'Account',
-  support: 'Contatta l’assistenza',
+  support: "Contatta l'assistenza",
   export: 'Esporta i miei dati',
   exportHint: 'Una copia per te, in un file JSON',
   exportPending: 'Prepariamo il file…',

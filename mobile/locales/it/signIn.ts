@@ -15,7 +15,7 @@ export const signIn = {
 };
 
 export const signInErrors = {
-  SIGN_IN_CODE_INCORRECT: 'Il codice non è corretto. Controlla l’ultima email.',
+  SIGN_IN_CODE_INCORRECT: "Il codice non è corretto. Controlla l'ultima email.",
   SIGN_IN_CODE_EXPIRED: 'Il codice non è più valido. Chiedine uno nuovo.',
-  MAIL_UNAVAILABLE: 'Non siamo riusciti a inviare l’email. Riprova tra poco.',
+  MAIL_UNAVAILABLE: "Non siamo riusciti a inviare l'email. Riprova tra poco.",
 };

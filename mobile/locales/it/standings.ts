@@ -1,6 +1,6 @@
 export const standings = {
   table: 'Classifica',
-  live: 'Live',
+  live: 'In diretta',
   final: 'Classifica finale',
   progress: '{{settledCount, number}} su {{fixtureCount, number}} giocate',
   updated: 'aggiornata {{time}}',
@@ -46,7 +46,7 @@ export const standings = {
   },
   qualifiers: {
     prompt: 'I gironi sono conclusi. Conferma chi passa.',
-    tie: '{{teams}} sono pari per l’ultimo posto utile. Fuori: {{eliminated}}.',
+    tie: "{{teams}} sono pari per l'ultimo posto utile. Fuori: {{eliminated}}.",
     review: 'Controlla',
     title: 'Qualificate',
     hint: 'In ordine di piazzamento, poi di media a partita',

@@ -26,7 +26,7 @@ export const teams = {
   invite: 'Invita',
   inviteHint: 'Manda il link ai compagni, poi accettali qui.',
   joinRequests: 'Richieste',
-  inviteUnavailable: 'Impossibile caricare il codice di invito.',
+  inviteUnavailable: 'Impossibile caricare il codice invito.',
   requestsUnavailable: 'Impossibile controllare le richieste.',
   accept: 'Accetta',
   acceptTitle: 'Accetta {{name}}',
@@ -49,7 +49,7 @@ export const teams = {
   makeCaptainMessage:
     'Gestirà la rosa e le iscrizioni ai tornei. Tu resti in squadra, e solo il nuovo capitano può ridarti la fascia.',
   replaceCode: 'Sostituisci il codice',
-  replaceCodeTitle: 'Sostituire il codice di invito?',
+  replaceCodeTitle: 'Sostituire il codice invito?',
   replaceCodeMessage:
     'Il codice, il link e il QR attuali smettono di funzionare. Membri e richieste restano.',
   leave: {

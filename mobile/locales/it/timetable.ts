@@ -14,7 +14,7 @@ export const timetable = {
   changeover: 'Cambio (min)',
   minRest: 'Riposo (min)',
   restBreaks: 'Pause per il riposo',
-  restBreaksHint: 'Ferma tutti i campi quando è l’unico modo per far riposare le squadre.',
+  restBreaksHint: "Ferma tutti i campi quando è l'unico modo per far riposare le squadre.",
   severalDays: 'Continua il giorno dopo',
   severalDaysHint: 'Per un weekend: le partite che restano riprendono la mattina dopo.',
   from: 'A partire da',
@@ -25,7 +25,7 @@ export const timetable = {
   removeTime: 'Rimuovi {{time}}',
   matchDays: 'Giornate',
   matchDaysHint: 'Tocca una data per saltarla.',
-  noPreview: 'Correggi l’impostazione segnalata per vedere quando finisce.',
+  noPreview: "Correggi l'impostazione segnalata per vedere quando finisce.",
   starts: 'Inizio',
   ends: 'Fine',
   finishNote: 'Fine: {{time}}',
@@ -39,7 +39,7 @@ export const timetable = {
   restShortfall_one: '1 partita inizia dopo un riposo di soli {{rest}}.',
   restShortfall_other: '{{count}} partite iniziano dopo un riposo troppo breve (minimo: {{rest}}).',
   roundExceedsWeek:
-    'Una giornata ha {{roundMatchCount}} partite, ma in una settimana c’è posto per {{weeklyMatchCount}}. Aggiungi un orario o un campo per giocarla tutta.',
+    "Una giornata ha {{roundMatchCount}} partite, ma in una settimana c'è posto per {{weeklyMatchCount}}. Aggiungi un orario o un campo per giocarla tutta.",
   addBreaks: 'Metti pause',
   outsideDates: 'Alcune partite cadono fuori dalle date del torneo ({{dates}}).',
   replacesTimes: 'Salvando sostituisci gli orari delle partite da giocare e avvisi le squadre.',
@@ -82,10 +82,10 @@ export const fixtureDelays = {
 };
 
 export const timetableErrors = {
-  LAST_KICK_OFF_TOO_EARLY: 'L’ultimo inizio non può precedere il primo.',
-  KICK_OFF_TIMES_OVERLAP: 'Lascia almeno la durata di una partita tra un inizio e l’altro.',
+  LAST_KICK_OFF_TOO_EARLY: "L'ultimo inizio non può precedere il primo.",
+  KICK_OFF_TIMES_OVERLAP: "Lascia almeno la durata di una partita tra un inizio e l'altro.",
   TIMETABLE_IN_PAST: 'Scegli oggi o una data successiva.',
   NO_REMAINING_FIXTURES: 'Non ci sono partite in programma.',
   FIXTURE_NOT_MOVABLE: 'Questa partita ha già un risultato e non si può spostare.',
-  FIXTURE_CLASH: 'Ora questo orario è in conflitto con un’altra partita. Ricontrolla.',
+  FIXTURE_CLASH: "Ora questo orario è in conflitto con un'altra partita. Ricontrolla.",
 };

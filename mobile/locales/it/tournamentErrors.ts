@@ -21,7 +21,7 @@ export const registrationErrors = {
   REGISTRATION_NOT_FOUND: 'Questa squadra non è più nel torneo.',
   REGISTRATION_DEADLINE_PASSED: 'Le iscrizioni sono chiuse.',
   REGISTRATION_NOT_ACTIVE: 'Questa iscrizione è stata rifiutata o ritirata.',
-  TOURNAMENT_FULL: 'In questo torneo c’è posto solo per {{maxTeams}} squadre.',
+  TOURNAMENT_FULL: "In questo torneo c'è posto solo per {{maxTeams}} squadre.",
   TEAM_SPORT_MISMATCH: 'Questa squadra pratica un altro sport.',
   SQUAD_TOO_SMALL: 'Servono almeno {{teamSize}} giocatori. Questa lista ne ha {{playerCount}}.',
   SQUAD_TRIM_NOT_ALLOWED: 'In un torneo ufficiale non si possono escludere giocatori dalla lista.',

@@ -17,7 +17,6 @@ export const tournaments = {
   deadline: 'Scadenza iscrizioni: {{deadline}}',
   minimumSquad_one: '1+ giocatore a squadra',
   minimumSquad_other: '{{count}}+ giocatori a squadra',
-  anyLevel: 'Ogni livello',
   visibility: { private: 'Privato', public: 'Pubblico' },
   nameList: '{{firstNames}} e {{lastName}}',
 };
@@ -38,7 +37,7 @@ export const tournamentPhases = {
   open: { label: 'Aperto', description: 'Le iscrizioni chiudono {{deadline}}' },
   full: { label: 'Completo', description: 'Tutti i posti sono occupati' },
   deadline_passed: { label: 'Chiuso', description: 'Le iscrizioni sono chiuse' },
-  running: { label: 'Live', description: 'Il torneo è in corso' },
+  running: { label: 'In corso', description: 'Il torneo è in corso' },
   finished: { label: 'Concluso', description: 'Il torneo è concluso' },
   cancelled: { label: 'Annullato', description: 'Questo torneo è stato annullato' },
 };
@@ -111,11 +110,11 @@ export const organizerConsole = {
   teamsIn_other: '{{count}} squadre iscritte',
   draftHint: 'I capitani potranno iscrivere le squadre quando apri le iscrizioni.',
   noRequests: "Ancora nessuna richiesta. Manda l'invito ai capitani e le squadre compariranno qui.",
-  replaceCode: 'Cambia il codice di invito',
-  replaceCodeTitle: 'Cambiare il codice di invito?',
+  replaceCode: 'Sostituisci il codice invito',
+  replaceCodeTitle: 'Sostituire il codice invito?',
   replaceCodeMessage:
     "Il vecchio codice e il link smettono di funzionare. Organizzatori e squadre iscritte mantengono l'accesso; agli altri serve il nuovo codice.",
-  replaceCodeConfirm: 'Cambia codice',
+  replaceCodeConfirm: 'Sostituisci codice',
   codeReplaced: 'Il nuovo codice è {{code}}',
   cancel: 'Annulla il torneo',
   cancelTitle: 'Annullare {{name}}?',
@@ -150,7 +149,7 @@ export const organizers = {
 
 export const rulebook = {
   title: 'Regolamento',
-  none: 'Non c’è ancora. Aggiungi un PDF.',
+  none: "Non c'è ancora. Aggiungi un PDF.",
   emptyTitle: 'Ancora nessun regolamento',
   emptyForOrganizer: 'Aggiungi un PDF fino a 10 MB e tutte le squadre leggeranno le stesse regole.',
   empty: 'Comparirà qui quando gli organizzatori lo aggiungono.',
