@@ -1,3 +1,5 @@
+import { roundReputation } from '@cinque/core';
+
 import { i18n } from '../locales/i18n';
 
 /** Returns the name to show for `user`. A deleted account has an empty `displayName`. */
@@ -11,5 +13,5 @@ export function joinFacts(...facts: (string | false | null | undefined)[]): stri
 }
 
 export function formatReputation(reputation: number): string {
-  return `★ ${reputation.toFixed(2)}`;
+  return `★ ${roundReputation(reputation).toFixed(2)}`;
 }

@@ -1,9 +1,17 @@
-import { DEFAULT_SPORT, LEVELS, type PlayerProfile, type Sport, SPORT_DEFINITIONS } from '@cinque/core';
+import {
+  DEFAULT_SPORT,
+  LEVELS,
+  type PlayerProfile,
+  roundReputation,
+  type Sport,
+  SPORT_DEFINITIONS,
+} from '@cinque/core';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import Svg from 'react-native-svg';
 
+import { useIsNarrow } from '../../hooks/useIsNarrow';
 import { useTheme } from '../../hooks/useTheme';
 import { joinFacts } from '../../utils/text';
 import { StarRow } from '../ratings/Stars';
@@ -19,6 +27,7 @@ const COURT_HEIGHT = 168;
 
 export function PlayerCard({ player }: { player: PlayerProfile }): ReactNode {
   const { t } = useTranslation();
+  const isNarrow = useIsNarrow();
   const { sports, mvpAwards } = player;
 
   return (
@@ -26,7 +35,11 @@ export function PlayerCard({ player }: { player: PlayerProfile }): ReactNode {
       <View className="m-2 flex-row items-center py-4" style={{ minHeight: COURT_HEIGHT }}>
         <Court sport={sports[0] ?? DEFAULT_SPORT} />
         <ReputationFigure player={player} />
-        <Avatar user={player} size={96} ringColor={mvpAwards.length > 0 ? 'gold' : 'on-dark'} />
+        <Avatar
+          user={player}
+          size={isNarrow ? 64 : 96}
+          ringColor={mvpAwards.length > 0 ? 'gold' : 'on-dark'}
+        />
         <LevelFigure player={player} />
       </View>
       <View className="gap-2 px-4 pb-4 pt-1">
@@ -82,7 +95,7 @@ function ReputationFigure({ player: { reputation, ratingCount } }: { player: Pla
   return (
     <Figure
       label={t('players.reputation')}
-      value={isRated ? reputation.toFixed(2) : '–'}
+      value={isRated ? roundReputation(reputation).toFixed(2) : '–'}
       detail={t('players.ratingCount', { count: ratingCount })}
     >
       <StarRow value={isRated ? reputation : 0} color="gold" />

@@ -18,9 +18,9 @@ export async function up(database: Kysely<unknown>): Promise<void> {
       language text NOT NULL CHECK (language IN ('en', 'it')),
       star_sum integer NOT NULL DEFAULT 0,
       rating_count integer NOT NULL DEFAULT 0,
-      -- The SQL counterpart of computeReputation, stored so that the leaderboard indexes can hold it.
-      reputation double precision NOT NULL
-        GENERATED ALWAYS AS ((star_sum + 15)::double precision / (rating_count + 5)) STORED,
+      -- The SQL counterpart of computeReputation and roundReputation, stored for the leaderboard indexes.
+      rounded_reputation double precision NOT NULL
+        GENERATED ALWAYS AS (floor((star_sum + 15)::double precision / (rating_count + 5) * 100 + 0.5) / 100) STORED,
       created_at timestamptz NOT NULL,
       suspended_at timestamptz
     );

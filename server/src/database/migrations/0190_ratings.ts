@@ -63,7 +63,7 @@ export async function up(database: Kysely<unknown>): Promise<void> {
   const sportConditions = LEADERBOARD_SPORTS.map((sport) => sql`${sql.lit(sport)} = ANY(sports)`);
   for (const condition of [sql`true`, ...sportConditions]) {
     await sql`
-      CREATE INDEX ON users (reputation, rating_count, id) INCLUDE (home_city_id)
+      CREATE INDEX ON users (rounded_reputation, rating_count, id) INCLUDE (home_city_id)
       WHERE rating_count >= 5 AND display_name <> '' AND suspended_at IS NULL AND ${condition}
     `.execute(database);
   }

@@ -1,4 +1,4 @@
-import { computeReputation } from '@cinque/core';
+import { computeReputation, roundReputation } from '@cinque/core';
 import { CITY_IDS } from '@cinque/dev/seed/demoCities';
 import { clearLeaderboard, createRatedUser } from '@cinque/dev/testing/factories/ratings';
 import { setUpTestServer } from '@cinque/dev/testing/setUpTestServer';
@@ -22,10 +22,16 @@ async function getRank(user, params = {}) {
   return (await user.api.get('/me/rank', { params })).data.rank;
 }
 
-it('stores the same reputation that computeReputation returns', async () => {
-  const user = await createRatedUser(server, { starSum: 487, ratingCount: 112 });
+it.each([
+  { starSum: 487, ratingCount: 112 },
+  { starSum: 18, ratingCount: 3 },
+  { starSum: 788, ratingCount: 195 },
+])('rounds the reputation of %j as roundReputation does', async (totals) => {
+  const user = await createRatedUser(server, totals);
 
-  expect((await getUserRow(server.database, user.id)).reputation).toBe(computeReputation(487, 112));
+  expect((await getUserRow(server.database, user.id)).roundedReputation).toBe(
+    roundReputation(computeReputation(totals.starSum, totals.ratingCount)),
+  );
 });
 
 describe('GET /leaderboard', () => {
@@ -41,6 +47,14 @@ describe('GET /leaderboard', () => {
     const regular = await createRatedUser(server, { starSum: 65, ratingCount: 15 });
 
     expect(await listRankedIds(regular)).toEqual([regular.id, newcomer.id]);
+  });
+
+  it('orders reputations that are equal to two decimals by rating count', async () => {
+    const newcomer = await createRatedUser(server, { starSum: 30, ratingCount: 6 });
+    const regular = await createRatedUser(server, { starSum: 169, ratingCount: 40 });
+
+    expect(await listRankedIds(regular)).toEqual([regular.id, newcomer.id]);
+    expect(await getRank(newcomer)).toBe(2);
   });
 
   it.each([

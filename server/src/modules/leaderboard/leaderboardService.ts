@@ -7,6 +7,7 @@ import {
   MIN_RANKED_RATING_COUNT,
   type OwnRank,
   type Page,
+  roundReputation,
   type UserSummary,
 } from '@cinque/core';
 import { type RawBuilder, sql } from 'kysely';
@@ -20,7 +21,7 @@ import { IS_VISIBLE_USER } from '../users/userQueries';
 import { toUserSummary, USER_SUMMARY_COLUMNS } from '../users/userSummary';
 
 /** The key of the leaderboard indexes. The highest key has rank 1. */
-const SORT_KEY = sql`(users.reputation, users.rating_count, users.id)`;
+const SORT_KEY = sql`(users.rounded_reputation, users.rating_count, users.id)`;
 
 /** The cursor holds the last rank, so that a page needs no count of the players above it. */
 const sortKeySchema = z.object({
@@ -39,7 +40,7 @@ export async function listLeaderboard(
     .selectFrom('users')
     .select(USER_SUMMARY_COLUMNS)
     .where(await buildRankedCondition(context, filter))
-    .orderBy('reputation', 'desc')
+    .orderBy('roundedReputation', 'desc')
     .orderBy('ratingCount', 'desc')
     .orderBy('id', 'desc')
     .limit(limit + 1);
@@ -83,7 +84,7 @@ export async function getOwnRank(
 }
 
 function toSortKey(user: Pick<UserSummary, 'reputation' | 'ratingCount' | 'id'>): RawBuilder<unknown> {
-  return sql`(${user.reputation}, ${user.ratingCount}, ${user.id})`;
+  return sql`(${roundReputation(user.reputation)}, ${user.ratingCount}, ${user.id})`;
 }
 
 /** Returns the condition that a row of `users` is on the leaderboard under the given filter. */

@@ -15,7 +15,7 @@ export interface UserTables {
     language: Language;
     starSum: Generated<number>;
     ratingCount: Generated<number>;
-    reputation: GeneratedAlways<number>;
+    roundedReputation: GeneratedAlways<number>;
     createdAt: Date;
     suspendedAt: Date | null;
   };
