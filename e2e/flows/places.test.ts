@@ -65,3 +65,14 @@ test('the home city from Profile setup is offered in Discover', async ({ server,
 
   await expect(page.getByRole('button', { name: 'Search area, Modena' })).toBeVisible();
 });
+
+test('a match created from an empty Discover starts as public', async ({ server, openPhone }) => {
+  const user = await createTestUser(server);
+  const { page } = await openPhone({ user, path: '/discover' });
+  await getField(page, 'City').fill('London');
+  await page.keyboard.press('Enter');
+
+  await pressButton(page, 'Create a match');
+
+  await expect(getText(page, 'Anyone nearby can find it and join.')).toBeVisible();
+});

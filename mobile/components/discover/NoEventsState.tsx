@@ -40,7 +40,7 @@ export function NoEventsState({ filters, onChange }: DiscoverFilterProps): React
         variant={widerRadiusKm === undefined ? 'primary' : 'secondary'}
         icon="add"
         label={t('home.createMatch')}
-        onPress={() => router.push('/matches/new')}
+        onPress={() => router.push('/matches/new?visibility=public')}
       />
       {isFiltered && isOnline && (
         <TextButton

@@ -27,6 +27,7 @@ export function RatingForm({ matchRatings, onRefresh }: RatingFormProps): ReactN
   const { match, ratees } = matchRatings;
   const isOpen = isRatingOpen(match.finishedAt, now);
   const canRate = isOpen && ratees.some(({ ownRating }) => ownRating === null);
+  const submitNote = t(ratingCount === 0 ? 'ratings.chooseStars' : 'ratings.finalNote');
 
   return (
     <>
@@ -55,7 +56,7 @@ export function RatingForm({ matchRatings, onRefresh }: RatingFormProps): ReactN
         )}
         {canRate && <Notice icon="eye-off-outline" message={t('ratings.hint')} />}
       </ScrollBody>
-      <Footer note={canRate && ratingCount === 0 ? t('ratings.chooseStars') : undefined}>
+      <Footer note={canRate ? submitNote : undefined}>
         {canRate ? (
           <Button
             label={t('ratings.submit', { count: ratingCount })}

@@ -43,7 +43,9 @@ function AccountIdentity({ account }: { account: Account }): ReactNode {
       <Avatar user={account} size={64} />
       <View className="flex-1 gap-0.5">
         <Text variant="section">{account.displayName}</Text>
-        <Text variant="meta">{account.email}</Text>
+        <Text variant="meta" numberOfLines={1} ellipsizeMode="middle">
+          {account.email}
+        </Text>
       </View>
     </View>
   );

@@ -1,8 +1,8 @@
 import type { TournamentDetail } from '@cinque/core';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Linking } from 'react-native';
 
+import { useOpenLink } from '../../hooks/chat/useLinks';
 import { useAdapters } from '../../hooks/useAdapters';
 import { ListCard } from '../ui/Card';
 import { IconButton } from '../ui/IconButton';
@@ -16,6 +16,7 @@ export function PublicPageCard({
   tournament: TournamentDetail;
 }): ReactNode {
   const { t } = useTranslation();
+  const openLink = useOpenLink();
   const { textSharing } = useAdapters();
   if (url === null) {
     return null;
@@ -35,7 +36,7 @@ export function PublicPageCard({
             onPress={() => void textSharing.shareText(t('publicPage.shareMessage', { name, url }))}
           />
         }
-        onPress={() => void Linking.openURL(url)}
+        onPress={() => openLink(url)}
       />
     </ListCard>
   );

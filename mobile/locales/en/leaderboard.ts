@@ -9,7 +9,7 @@ export const leaderboard = {
   otherSport: "This sport isn't in your profile",
   noHomeCity: 'Set your home city to be ranked here',
   otherArea: 'Your home city is outside this area',
-  emptyTitle: 'The podium is free',
+  emptyTitle: 'The podium is up for grabs',
   emptyMessage: 'Players appear here once they have {{count}} ratings. Play a match and rate each other.',
   emptyFilteredMessage: 'Nobody with these filters has {{count}} ratings yet.',
   clearFilters: 'Show everyone',

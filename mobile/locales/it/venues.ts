@@ -31,7 +31,7 @@ export const cities = {
   city: 'Città',
   choose: 'Scegli una città',
   remove: 'Togli la città',
-  searchPlaceholder: 'Cerca una città o un paese',
+  searchPlaceholder: 'Cerca una città o un comune',
   noMatch: 'Nessuna città ha questo nome. Controlla come è scritto o prova un comune vicino.',
   homeCity: 'La tua città',
   homeCityHint: 'Facoltativa. Ti fa entrare nella classifica della tua zona.',

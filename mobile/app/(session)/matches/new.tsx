@@ -26,6 +26,7 @@ export default function NewMatchScreen(): ReactNode {
 }
 
 function NewMatchForm(): ReactNode {
+  const { visibility } = useLocalSearchParams<{ visibility?: string }>();
   const homeQuery = useHome();
   const accountQuery = useAccount();
   const now = useNow();
@@ -34,7 +35,14 @@ function NewMatchForm(): ReactNode {
     <QueryState query={homeQuery} skeleton={FORM_SKELETON}>
       {(home) => (
         <QueryState query={accountQuery} skeleton={FORM_SKELETON}>
-          {(account) => <CreateMatchForm defaultValues={getNewMatchValues(home, account, now)} />}
+          {(account) => (
+            <CreateMatchForm
+              defaultValues={{
+                ...getNewMatchValues(home, account, now),
+                ...(visibility === 'public' && { visibility }),
+              }}
+            />
+          )}
         </QueryState>
       )}
     </QueryState>
