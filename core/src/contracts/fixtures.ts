@@ -94,7 +94,7 @@ export interface UpcomingFixture
 }
 
 /** What an organizer enters. `pending` removes a result. */
-export const resultEntrySchema = z.discriminatedUnion('status', [
+const resultEntrySchema = z.discriminatedUnion('status', [
   z.object({
     status: z.literal('played'),
     scoreA: scoreSchema,

@@ -6,7 +6,7 @@ import { MAX_ROSTER_SIZE } from './teams';
 import { MAX_TOURNAMENT_TEAMS, type TournamentTeam } from './tournaments';
 import type { UserSummary } from './users';
 
-export const MAX_REFUSAL_REASON_LENGTH = 200;
+const MAX_REFUSAL_REASON_LENGTH = 200;
 
 const teamNameSchema = publicNameSchema.min(1);
 

@@ -3,8 +3,8 @@ import * as z from 'zod';
 import { cityIdSchema, coordinatesQuerySchema, coordinatesSchema, MAX_PLACE_SEARCH_LENGTH } from './cities';
 import { createSingleLineSchema, idempotencyShape, idSchema, rejectAbusiveText, sportSchema } from './common';
 
-export const MAX_VENUE_NAME_LENGTH = 60;
-export const MAX_VENUE_ADDRESS_LENGTH = 120;
+const MAX_VENUE_NAME_LENGTH = 60;
+const MAX_VENUE_ADDRESS_LENGTH = 120;
 export const NEARBY_VENUE_RADIUS_KM = 25;
 
 export const venueSchema = coordinatesSchema.extend({

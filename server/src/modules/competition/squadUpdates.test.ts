@@ -1,11 +1,12 @@
 import { createDrawnTournament } from '@cinque/dev/testing/factories/competition';
+import { listNotificationsOfType } from '@cinque/dev/testing/factories/notifications';
 import { setUpTestServer } from '@cinque/dev/testing/setUpTestServer';
 import { describe, expect, it } from 'vitest';
 
 const server = await setUpTestServer();
 
-async function countNotifications(user, type: string) {
-  return (await user.api.get('/notifications')).data.items.filter((item) => item.type === type).length;
+async function countNotifications(user, type) {
+  return (await listNotificationsOfType(server, user, type)).length;
 }
 
 describe('notifications in a knockout where seed 2 beats seed 3 to meet seed 1', async () => {

@@ -27,10 +27,7 @@ async function listCandidates(inviter, target) {
 }
 
 function blockUser(blocker, blockedUser) {
-  return server.database
-    .insertInto('userBlocks')
-    .values({ blockerId: blocker.id, blockedId: blockedUser.id, createdAt: server.clock.now() })
-    .execute();
+  return blocker.api.put(`/me/blocks/${blockedUser.id}`);
 }
 
 describe('GET /invitation-candidates', () => {

@@ -2,6 +2,7 @@ import { getWinningSide, type MatchOutcome, type TeamHistory } from '@cinque/cor
 import { sql } from 'kysely';
 
 import type { ServiceContext } from '../../context';
+import { ENTERED_REGISTRATION_STATUSES } from '../tournaments/registrationAccess';
 import { canViewTournament } from '../tournaments/tournamentAccess';
 import { getTeamRow, type TeamAction } from './teamAccess';
 
@@ -15,7 +16,7 @@ export async function getTeamHistory(
     .selectFrom('registrations')
     .innerJoin('tournaments', 'tournaments.id', 'registrations.tournamentId')
     .where('registrations.teamId', '=', teamId)
-    .where('registrations.status', 'in', ['approved', 'withdrawn'])
+    .where('registrations.status', 'in', ENTERED_REGISTRATION_STATUSES)
     .where('tournaments.status', 'in', ['running', 'finished'])
     .where(canViewTournament(userId))
     .orderBy('tournaments.startDate', 'desc')

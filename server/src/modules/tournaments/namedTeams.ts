@@ -12,7 +12,11 @@ import { ApiError } from '../../apiError';
 import type { ServiceContext } from '../../context';
 import type { Database } from '../../database/database';
 import { runInTransaction } from '../../database/transaction';
-import { getRegistrationRow, type RegistrationAction } from './registrationAccess';
+import {
+  ENTERED_REGISTRATION_STATUSES,
+  getRegistrationRow,
+  type RegistrationAction,
+} from './registrationAccess';
 import { insertRegistrations, listRegistrationRows, updateRegistrationRow } from './registrationQueries';
 import { assertTournamentStatus, lockTournamentAsOrganizer, type TournamentAction } from './tournamentAccess';
 import { getTournamentDetail, publishTournamentUpdate } from './tournamentDetail';
@@ -97,7 +101,7 @@ export async function assertTeamNameAvailable(
   database: Database,
   { tournamentId, registrationId, name }: { tournamentId: string; registrationId: string; name: string },
 ): Promise<void> {
-  const otherNames = (await listRegistrationRows(database, tournamentId, ['approved', 'withdrawn']))
+  const otherNames = (await listRegistrationRows(database, tournamentId, ENTERED_REGISTRATION_STATUSES))
     .filter((registration) => registration.id !== registrationId)
     .map((registration) => registration.name);
   if (partitionTeamNames([name], otherNames).newNames.length === 0) {

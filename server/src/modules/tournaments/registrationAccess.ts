@@ -7,6 +7,8 @@ import type { TournamentAction } from './tournamentAccess';
 import type { TournamentRow } from './tournamentQueries';
 
 export const ACTIVE_REGISTRATION_STATUSES: readonly RegistrationStatus[] = ['pending', 'approved'];
+/** The teams of the tournament. One that withdrew after the draw stays among them. */
+export const ENTERED_REGISTRATION_STATUSES: readonly RegistrationStatus[] = ['approved', 'withdrawn'];
 
 export interface RegistrationAction extends TournamentAction {
   registrationId: string;

@@ -6,7 +6,7 @@ import type { ServiceContext } from '../../context';
 import type { DatabaseTables } from '../../database/tables';
 import { ROLE_ORDER } from '../teams/memberQueries';
 import { toUserSummary, USER_SUMMARY_COLUMNS } from '../users/userSummary';
-import { ACTIVE_REGISTRATION_STATUSES } from './registrationAccess';
+import { ACTIVE_REGISTRATION_STATUSES, ENTERED_REGISTRATION_STATUSES } from './registrationAccess';
 import { IS_EXISTING_TEAM } from './registrationQueries';
 import { assertCanViewTournament, isTournamentOrganizer, type TournamentAction } from './tournamentAccess';
 
@@ -73,7 +73,7 @@ export async function listRegistrations(
 
   return rows.flatMap((row): Registration[] => {
     const isManager = Boolean(row.isOrganizer) || row.captainId === userId;
-    const isEntered = row.status === 'approved' || row.status === 'withdrawn';
+    const isEntered = ENTERED_REGISTRATION_STATUSES.includes(row.status);
     if (!isManager && !isEntered && !row.squad.some((member) => member.id === userId)) {
       return [];
     }

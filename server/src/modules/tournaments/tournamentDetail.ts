@@ -9,6 +9,7 @@ import type { Topic } from '../../realtime/topic';
 import { buildInvite } from '../invites/inviteService';
 import { selectUserSummary, toUserSummary, USER_SUMMARY_COLUMNS } from '../users/userSummary';
 import { selectVenue } from '../venues/venueQueries';
+import { ENTERED_REGISTRATION_STATUSES } from './registrationAccess';
 import { IS_EXISTING_TEAM, selectRegistrationCount } from './registrationQueries';
 import { acceptsReplacements, assertCanViewTournament, type TournamentAction } from './tournamentAccess';
 import { incrementTournamentVersion } from './tournamentQueries';
@@ -112,7 +113,7 @@ function selectTeams(tournamentId: string): RawBuilder<TournamentTeam[]> {
         )`.as('playerIds'),
       ])
       .where('registrations.tournamentId', '=', tournamentId)
-      .where('registrations.status', 'in', ['approved', 'withdrawn'])
+      .where('registrations.status', 'in', ENTERED_REGISTRATION_STATUSES)
       .$narrowType<{ status: TournamentTeam['status'] }>()
       .orderBy('registrations.seed')
       .orderBy('registrations.entrySequence'),
