@@ -1,8 +1,8 @@
 import { createTestTournament } from '@cinque/dev/testing/factories/tournaments';
 
-import { getText, pressButton } from '../support/actions';
+import { getText, pressButton, pressRow } from '../support/actions';
 import { expect, test } from '../support/fixtures';
-import { createIncompleteRegistration, pressRow } from '../support/tournaments';
+import { createIncompleteRegistration } from '../support/tournaments';
 
 test('acceptance 6: approving an official team is blocked, and the member without documents is named', async ({
   server,

@@ -2,9 +2,9 @@ import { createTestTeam } from '@cinque/dev/testing/factories/teams';
 import { createTestTournament } from '@cinque/dev/testing/factories/tournaments';
 import { createTestUser } from '@cinque/dev/testing/factories/users';
 
-import { getField, getText, pressButton } from '../support/actions';
+import { getField, getText, pressButton, pressRow } from '../support/actions';
 import { expect, test } from '../support/fixtures';
-import { createIncompleteRegistration, fillDocumentForm, pressRow } from '../support/tournaments';
+import { createIncompleteRegistration, fillDocumentForm } from '../support/tournaments';
 import { pickVenue } from '../support/venues';
 
 test('an organizer goes from Create to the draw with a pasted list of names', async ({

@@ -4,15 +4,10 @@ import { createTestTeam } from '@cinque/dev/testing/factories/teams';
 import { createTestRegistration, createTestTournament } from '@cinque/dev/testing/factories/tournaments';
 import { createTestUser } from '@cinque/dev/testing/factories/users';
 
-import { getField, getText, openTab, pressButton } from '../support/actions';
+import { chooseMenuAction, getField, getText, openTab, pressButton, pressRow } from '../support/actions';
 import { expect, test } from '../support/fixtures';
 import { captureLoadingAndError, captureScreen } from '../support/screenshots';
-import {
-  chooseMenuAction,
-  createIncompleteRegistration,
-  fillDocumentForm,
-  pressRow,
-} from '../support/tournaments';
+import { createIncompleteRegistration, fillDocumentForm } from '../support/tournaments';
 
 test('register and withdraw a team', async ({ server, openPhone }) => {
   const { tournament } = await createTestTournament(server, {

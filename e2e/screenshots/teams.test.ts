@@ -1,9 +1,8 @@
 import { TEAM_COLORS } from '@cinque/core';
-import { createDrawnTournament } from '@cinque/dev/testing/factories/competition';
 import { createTestRequester, createTestTeam } from '@cinque/dev/testing/factories/teams';
 import { createTestUser } from '@cinque/dev/testing/factories/users';
 
-import { getField, getText, openTab, pressButton } from '../support/actions';
+import { chooseMenuAction, getField, getText, openTab, pressButton } from '../support/actions';
 import { expect, test } from '../support/fixtures';
 import { pickPicture } from '../support/pictures';
 import { captureLoadingAndError, captureScreen } from '../support/screenshots';
@@ -36,8 +35,7 @@ test('creating and deleting a team', async ({ server, openPhone }) => {
   await captureScreen(page, 'teams/matches-empty');
 
   const teamUrl = page.url();
-  await pressButton(page, 'More actions');
-  await pressButton(page, 'Leave and delete team');
+  await chooseMenuAction(page, 'Leave and delete team');
   await captureScreen(page, 'teams/delete');
   await pressButton(page, 'Leave and delete team');
   await expect(getText(page, 'No matches yet')).toBeVisible();
@@ -81,19 +79,16 @@ test('managing a team as its captain', async ({ server, openPhone }) => {
   await pressButton(page, 'Edit team');
   await captureScreen(page, 'teams/edit');
   await pressButton(page, 'Save');
-  await pressButton(page, 'More actions');
-  await pressButton(page, 'Replace invite code');
+  await chooseMenuAction(page, 'Replace invite code');
   await captureScreen(page, 'teams/replace-code');
   await pressButton(page, 'Replace invite code');
 
-  await pressButton(page, 'More actions');
-  await pressButton(page, 'Transfer captaincy');
+  await chooseMenuAction(page, 'Transfer captaincy');
   await captureScreen(page, 'teams/transfer');
   await pressButton(page, new RegExp(members[1].displayName));
   await captureScreen(page, 'teams/transfer-confirm');
   await pressButton(page, 'Make captain');
-  await pressButton(page, 'More actions');
-  await pressButton(page, 'Leave team');
+  await chooseMenuAction(page, 'Leave team');
   await captureScreen(page, 'teams/leave');
 });
 

@@ -3,10 +3,9 @@ import { createTestTeam } from '@cinque/dev/testing/factories/teams';
 import { createTestTournament } from '@cinque/dev/testing/factories/tournaments';
 import { createTestUser } from '@cinque/dev/testing/factories/users';
 
-import { getField, getText, openTab, pressButton } from '../support/actions';
+import { chooseMenuAction, getField, getText, pressButton, pressRow } from '../support/actions';
 import { expect, test } from '../support/fixtures';
 import { captureLoadingAndError, captureScreen } from '../support/screenshots';
-import { chooseMenuAction, pressRow } from '../support/tournaments';
 import { pickVenue } from '../support/venues';
 
 test('create a tournament and add teams by name', async ({ server, openPhone }) => {

@@ -6,6 +6,19 @@ export function pressButton(scope: Page | Locator, name: string | RegExp) {
   return scope.getByRole('button', { name, exact: true }).click();
 }
 
+/** Presses the list row whose text starts with `title`. */
+export function pressRow(page: Page, title: string) {
+  return page
+    .getByRole('button', { name: new RegExp(`^${title}`) })
+    .first()
+    .click();
+}
+
+export async function chooseMenuAction(page: Page, label: string) {
+  await pressButton(page, 'More actions');
+  await pressRow(page, label);
+}
+
 export function openTab(page: Page, name: string) {
   return page.getByRole('tab', { name: new RegExp(`^${name}(,|$)`) }).click();
 }

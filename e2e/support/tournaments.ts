@@ -28,19 +28,6 @@ export async function createIncompleteRegistration(server: TestServer, options: 
   return { ...registration, tournament, organizer, playerWithoutDocuments };
 }
 
-/** Presses the list row whose text starts with `title`. */
-export function pressRow(page: Page, title: string) {
-  return page
-    .getByRole('button', { name: new RegExp(`^${title}`) })
-    .first()
-    .click();
-}
-
-export async function chooseMenuAction(page: Page, label: string) {
-  await pressButton(page, 'More actions');
-  await pressRow(page, label);
-}
-
 export async function fillDocumentForm(
   page: Page,
   { documentNumber, taxCode }: { documentNumber: string; taxCode: string },

@@ -53,3 +53,8 @@ export function toRequestError(error: unknown): RequestError {
 export function isRefusal(error: unknown): boolean {
   return error instanceof RequestError && error.isRefusal;
 }
+
+/** Returns the data of `query`. Cached data outlasts a network error, but not a refusal. */
+export function getAccessibleData<Data>(query: { data: Data | undefined; error: unknown }): Data | undefined {
+  return isRefusal(query.error) ? undefined : query.data;
+}

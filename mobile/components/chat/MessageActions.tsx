@@ -2,15 +2,16 @@ import type { ChatMessage } from '@cinque/core';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { findLinks, useOpenLink } from '../../hooks/chat/useLinks';
 import { useDeleteMessage } from '../../hooks/chat/useMessages';
 import { useMessageOutbox } from '../../hooks/chat/useUnsentMessages';
 import { useSession } from '../../hooks/session/useSession';
 import { useCopyText } from '../../hooks/useCopyText';
 import { type DisclosureProps, useDisclosure } from '../../hooks/useDisclosure';
+import { useOpenLink } from '../../hooks/useOpenLink';
 import type { UnsentMessage } from '../../services/chat/messageChannel';
 import { formatMessageExcerpt } from '../../utils/chatTexts';
 import { formatDateTime, getPhoneTimeZone } from '../../utils/dates';
+import { findLinks } from '../../utils/links';
 import { getDisplayName, joinFacts } from '../../utils/text';
 import { BlockDialog } from '../safety/BlockDialog';
 import { ReportSheet } from '../safety/ReportSheet';

@@ -1,6 +1,7 @@
 import { Fragment, type ReactNode } from 'react';
 
-import { findLinks, useOpenLink } from '../../hooks/chat/useLinks';
+import { useOpenLink } from '../../hooks/useOpenLink';
+import { findLinks } from '../../utils/links';
 import { Text } from '../ui/Text';
 
 interface MessageTextProps {

@@ -1,7 +1,7 @@
 import { ACTIVE_TOURNAMENT_STATUSES, PRE_DRAW_STATUSES, type TournamentDetail } from '@cinque/core';
 import type { ReactNode } from 'react';
 
-import { useSession } from '../../hooks/session/useSession';
+import { useRefetchActiveQueries } from '../../hooks/useRefetchActiveQueries';
 import { NextResultsSection } from '../competition/NextResults';
 import { DrawRow } from '../draw/DrawRow';
 import { CloseTournamentRow } from '../mvp/CloseTournament';
@@ -15,7 +15,7 @@ import { RegistrationsSection } from './RegistrationsSection';
 import { DocumentsRow, OrganizersRow, RulebookRow } from './SetupRows';
 
 export function ConsoleContent({ tournament }: { tournament: TournamentDetail }): ReactNode {
-  const { queryClient } = useSession();
+  const refetchActiveQueries = useRefetchActiveQueries();
   const { status } = tournament;
   const hasRegistrations =
     PRE_DRAW_STATUSES.includes(status) || (status === 'running' && tournament.pendingRegistrationCount > 0);
@@ -23,7 +23,7 @@ export function ConsoleContent({ tournament }: { tournament: TournamentDetail })
 
   return (
     <>
-      <ScrollBody onRefresh={() => queryClient.refetchQueries({ type: 'active' })}>
+      <ScrollBody onRefresh={refetchActiveQueries}>
         <ProgressCard tournament={tournament} />
         {hasRegistrations && <RegistrationsSection tournament={tournament} />}
         {status === 'running' && <NextResultsSection tournament={tournament} />}

@@ -54,6 +54,7 @@ export function MvpResult({
           tournament={tournament}
           player={item}
           count={item.voteCount}
+          countLabel={t('mvp.voteCount', { count: item.voteCount })}
           isLeader={item === winner}
         />
       )}

@@ -20,6 +20,7 @@ import { Badge } from '../ui/Badge';
 import { CourtLines } from '../ui/CourtLines';
 import { PitchCard } from '../ui/PitchCard';
 import { ProgressSegments } from '../ui/ProgressSegments';
+import { StatTile } from '../ui/StatTile';
 import { Text } from '../ui/Text';
 
 const COURT_WIDTH = 340;
@@ -58,10 +59,10 @@ export function PlayerCard({ player }: { player: PlayerProfile }): ReactNode {
         </View>
       </View>
       <View className="flex-row border-t border-on-dark/10 bg-overlay/25 py-3">
-        <Total label={t('players.totals.matches')} count={player.matchCount} />
-        <Total label={t('players.totals.wins')} count={player.winCount} />
-        <Total label={t('players.totals.goals')} count={player.goalCount} />
-        <Total label={t('players.totals.mvpAwards')} count={mvpAwards.length} />
+        <StatTile isOnPitch label={t('players.totals.matches')} count={player.matchCount} />
+        <StatTile isOnPitch label={t('players.totals.wins')} count={player.winCount} />
+        <StatTile isOnPitch label={t('players.totals.goals')} count={player.goalCount} />
+        <StatTile isOnPitch label={t('players.totals.mvpAwards')} count={mvpAwards.length} />
       </View>
     </PitchCard>
   );
@@ -141,19 +142,6 @@ function Figure({ label, value, detail, children }: FigureProps): ReactNode {
       <View className="h-4 justify-center">{children}</View>
       <Text variant="caption" color="pitch-text" className="text-center">
         {detail}
-      </Text>
-    </View>
-  );
-}
-
-function Total({ label, count }: { label: string; count: number }): ReactNode {
-  return (
-    <View accessible className="flex-1 items-center">
-      <Text isTabular variant="title" color="on-dark">
-        {count}
-      </Text>
-      <Text variant="caption" color="pitch-text" numberOfLines={1}>
-        {label}
       </Text>
     </View>
   );

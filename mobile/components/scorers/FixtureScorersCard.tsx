@@ -42,11 +42,7 @@ function ScorerNames({ teamName, scorers }: { teamName: string; scorers: Fixture
       {scorers.map(({ user, side, goalCount }) => (
         <Text
           key={user.id}
-          aria-label={joinFacts(
-            getDisplayName(user),
-            teamName,
-            `${goalCount} ${t('scorers.goalUnit', { count: goalCount })}`,
-          )}
+          aria-label={joinFacts(getDisplayName(user), teamName, t('scorers.goalCount', { count: goalCount }))}
           variant="compact"
           color="foreground-secondary"
           className={clsx(side === 'A' && 'text-right')}

@@ -37,6 +37,8 @@ export function TopScorerList({
   tournament: TournamentDetail;
   scorers: TopScorer[];
 }): ReactNode {
+  const { t } = useTranslation();
+
   return (
     <ListCard>
       {scorers.map((scorer) => (
@@ -45,6 +47,7 @@ export function TopScorerList({
           tournament={tournament}
           player={scorer}
           count={scorer.goalCount}
+          countLabel={t('scorers.goalCount', { count: scorer.goalCount })}
           isLeader={scorer.goalCount === scorers[0]?.goalCount}
         />
       ))}

@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useOpenLink } from '../../hooks/chat/useLinks';
+import { useOpenLink } from '../../hooks/useOpenLink';
 import { useServiceInfo } from '../../hooks/useServiceInfo';
 import { ListCard } from '../ui/Card';
 import { ListRow } from '../ui/ListRow';

@@ -8,9 +8,9 @@ import { useAccount } from '../../hooks/account/useAccount';
 import { joinFacts } from '../../utils/text';
 import { Avatar } from '../ui/Avatar';
 import { ListCard } from '../ui/Card';
+import { ListRow } from '../ui/ListRow';
 import { SkeletonBlock } from '../ui/Skeleton';
 import { Text } from '../ui/Text';
-import { SettingsRow } from './SettingsRow';
 
 /** If the account cannot be loaded, only the row remains; the screen that it opens shows the error. */
 export function SettingsHeader(): ReactNode {
@@ -21,7 +21,7 @@ export function SettingsHeader(): ReactNode {
     <ListCard>
       {isPending && <SkeletonBlock className="m-4 h-16" />}
       {account && <AccountIdentity account={account} />}
-      <SettingsRow
+      <ListRow
         icon="create-outline"
         title={t('profile.editTitle')}
         subtitle={

@@ -8,6 +8,7 @@ import { useSession } from '../../hooks/session/useSession';
 import { useRequestToJoin, useWithdrawJoinRequest } from '../../hooks/teams/useTeamMutations';
 import { useJoinRequests, useTeamInvite } from '../../hooks/teams/useTeams';
 import { useDisclosure } from '../../hooks/useDisclosure';
+import { useRefetchActiveQueries } from '../../hooks/useRefetchActiveQueries';
 import { playSuccessHaptic } from '../../utils/haptics';
 import { joinFacts } from '../../utils/text';
 import { InviteSheet } from '../invitations/InviteSheet';
@@ -29,7 +30,8 @@ export function RosterPage({ team }: { team: TeamDetail }): ReactNode {
 
 function MemberRoster({ team }: { team: TeamDetail }): ReactNode {
   const { t } = useTranslation();
-  const { userId, queryClient } = useSession();
+  const { userId } = useSession();
+  const refetchActiveQueries = useRefetchActiveQueries();
   const shareInvite = useShareInvite();
   const inviteSheet = useDisclosure();
   const inviteQuery = useTeamInvite(team.id);
@@ -39,7 +41,7 @@ function MemberRoster({ team }: { team: TeamDetail }): ReactNode {
 
   return (
     <>
-      <ScrollBody onRefresh={() => queryClient.refetchQueries({ type: 'active' })}>
+      <ScrollBody onRefresh={refetchActiveQueries}>
         {userId === team.captainId && <JoinRequestsSection team={team} query={requestsQuery} />}
         <RosterSection
           team={team}
@@ -73,12 +75,12 @@ function MemberRoster({ team }: { team: TeamDetail }): ReactNode {
 }
 
 function VisitorRoster({ team }: { team: TeamDetail }): ReactNode {
-  const { queryClient } = useSession();
+  const refetchActiveQueries = useRefetchActiveQueries();
   const { data: requests = [], isPending } = useJoinRequests(team.id);
 
   return (
     <>
-      <ScrollBody onRefresh={() => queryClient.refetchQueries({ type: 'active' })}>
+      <ScrollBody onRefresh={refetchActiveQueries}>
         <RosterSection team={team} />
       </ScrollBody>
       {!isPending && <JoinFooter teamId={team.id} hasRequested={requests.length > 0} />}

@@ -9,6 +9,7 @@ import { useSchedule } from '../../hooks/competition/useSchedule';
 import { useSession } from '../../hooks/session/useSession';
 import { useTeamHistory } from '../../hooks/teams/useTeams';
 import { useTournament } from '../../hooks/tournaments/useTournaments';
+import { useRefetchActiveQueries } from '../../hooks/useRefetchActiveQueries';
 import { FixtureRow } from '../competition/FixtureRow';
 import { openFixture } from '../competition/fixtureNavigation';
 import { Button } from '../ui/Button';
@@ -24,11 +25,12 @@ import { TeamRecordCard } from './TeamRecordCard';
 const FIXTURES_SKELETON = <SkeletonBlock className="h-56" />;
 
 export function TeamMatchesPage({ team }: { team: TeamDetail }): ReactNode {
-  const { queryClient, userId } = useSession();
+  const { userId } = useSession();
+  const refetchActiveQueries = useRefetchActiveQueries();
   return (
     <QueryState query={useTeamHistory(team.id)} skeleton={<Skeleton cardHeights={[132]} rowCount={4} />}>
       {(history) => (
-        <ScrollBody onRefresh={() => queryClient.refetchQueries({ type: 'active' })}>
+        <ScrollBody onRefresh={refetchActiveQueries}>
           <TeamMatches {...history} isCaptain={userId === team.captainId} />
         </ScrollBody>
       )}

@@ -11,18 +11,31 @@ interface PlayerCountRowProps {
   tournament: TournamentDetail;
   player: { user: UserSummary; teamId: string };
   count: number;
+  /** `count` with its unit, for screen readers. */
+  countLabel: string;
   isLeader: boolean;
 }
 
 /** A player in a ranking by goals or votes. */
-export function PlayerCountRow({ tournament, player, count, isLeader }: PlayerCountRowProps): ReactNode {
+export function PlayerCountRow({
+  tournament,
+  player,
+  count,
+  countLabel,
+  isLeader,
+}: PlayerCountRowProps): ReactNode {
   return (
     <ListRow
       title={getDisplayName(player.user)}
       subtitle={tournament.teams.find(({ id }) => id === player.teamId)?.name}
       leading={<Avatar user={player.user} ringColor={isLeader ? 'gold' : undefined} />}
       trailing={
-        <Text variant="section" isTabular color={isLeader ? 'primary-text' : 'foreground'}>
+        <Text
+          aria-label={countLabel}
+          variant="section"
+          isTabular
+          color={isLeader ? 'primary-text' : 'foreground'}
+        >
           {count}
         </Text>
       }

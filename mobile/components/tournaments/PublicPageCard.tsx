@@ -2,8 +2,8 @@ import type { TournamentDetail } from '@cinque/core';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useOpenLink } from '../../hooks/chat/useLinks';
 import { useAdapters } from '../../hooks/useAdapters';
+import { useOpenLink } from '../../hooks/useOpenLink';
 import { ListCard } from '../ui/Card';
 import { IconButton } from '../ui/IconButton';
 import { IconTile } from '../ui/IconTile';

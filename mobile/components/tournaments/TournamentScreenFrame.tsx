@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useSession } from '../../hooks/session/useSession';
 import { useTournament } from '../../hooks/tournaments/useTournaments';
-import { isRefusal } from '../../services/requestError';
+import { getAccessibleData } from '../../services/requestError';
 import { Button } from '../ui/Button';
 import { EmptyState } from '../ui/EmptyState';
 import { QueryState } from '../ui/QueryState';
@@ -31,7 +31,7 @@ export function TournamentScreenFrame({
   const { id } = useLocalSearchParams<{ id: string }>();
   const { userId } = useSession();
   const query = useTournament(id);
-  const tournament = isRefusal(query.error) ? undefined : query.data;
+  const tournament = getAccessibleData(query);
   const isAllowed = tournament !== undefined && (!isForOrganizers || isOrganizer(tournament, userId));
 
   return (

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 
-import { isRefusal } from '../../services/requestError';
+import { getAccessibleData } from '../../services/requestError';
 import { ErrorState } from './ErrorState';
 
 interface QueryStateProps<Data> {
@@ -9,10 +9,11 @@ interface QueryStateProps<Data> {
   children: (data: Data) => ReactNode;
 }
 
-/** Renders a query's loading, error or loaded state. Cached data outlasts a network error, but not a refusal. */
+/** Renders a query's loading, error or loaded state. */
 export function QueryState<Data>({ query, skeleton, children }: QueryStateProps<Data>): ReactNode {
-  if (query.data !== undefined && !isRefusal(query.error)) {
-    return children(query.data);
+  const data = getAccessibleData(query);
+  if (data !== undefined) {
+    return children(data);
   }
   return query.error ? <ErrorState error={query.error} onRetry={() => void query.refetch()} /> : skeleton;
 }

@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { getLanguage } from '../../locales/i18n';
 import { saveSession } from '../../store/sessionStore';
 import { useSession } from '../session/useSession';
+import { useApi } from '../useApi';
 import { type ApiMutation, useApiMutation } from '../useApiMutation';
 import { useApiQuery } from '../useApiQuery';
 
@@ -13,7 +14,7 @@ const ACCOUNT_QUERY_KEY = ['account'];
 export const PROFILE_DRAFT_KEY = 'profile';
 
 export function useAccount(): UseQueryResult<Account> {
-  const { api } = useSession();
+  const api = useApi();
   return useApiQuery({
     queryKey: ACCOUNT_QUERY_KEY,
     queryFn: () => api.get<Account>('/me'),

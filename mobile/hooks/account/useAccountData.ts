@@ -5,6 +5,7 @@ import { useSessionStore } from '../../store/sessionStore';
 import { getPhoneTimeZone, toLocalDateTime } from '../../utils/dates';
 import { useSession } from '../session/useSession';
 import { removeAccountFromPhone } from '../session/useSignOut';
+import { useApi } from '../useApi';
 import { type ApiMutation, useApiMutation } from '../useApiMutation';
 import { useApiQuery } from '../useApiQuery';
 
@@ -29,7 +30,7 @@ export function useExportAccount(): ApiMutation<void> {
 }
 
 export function useDeletionPreview(): UseQueryResult<DeletionPreview> {
-  const { api } = useSession();
+  const api = useApi();
   return useApiQuery({
     queryKey: ['deletion-preview'],
     queryFn: () => api.get<DeletionPreview>('/me/deletion-preview'),

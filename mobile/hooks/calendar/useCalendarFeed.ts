@@ -1,6 +1,7 @@
 import type { CalendarFeed } from '@cinque/core';
-import { useQueryClient, type UseQueryResult } from '@tanstack/react-query';
+import type { UseQueryResult } from '@tanstack/react-query';
 
+import { useSession } from '../session/useSession';
 import { useApi } from '../useApi';
 import { type ApiMutation, useApiMutation } from '../useApiMutation';
 import { useApiQuery } from '../useApiQuery';
@@ -15,7 +16,7 @@ export function useCalendarFeed(): UseQueryResult<CalendarFeed> {
 }
 
 export function useEnableCalendarFeed(): ApiMutation<CalendarFeed> {
-  const queryClient = useQueryClient();
+  const { queryClient } = useSession();
   return useApiMutation({
     sendRequest: (api) => api.put<CalendarFeed>(FEED_PATH),
     onSuccess: (feed) => queryClient.setQueryData(FEED_QUERY_KEY, feed),
@@ -23,7 +24,7 @@ export function useEnableCalendarFeed(): ApiMutation<CalendarFeed> {
 }
 
 export function useRevokeCalendarFeed(): ApiMutation<unknown> {
-  const queryClient = useQueryClient();
+  const { queryClient } = useSession();
   return useApiMutation({
     sendRequest: (api) => api.delete(FEED_PATH),
     onSuccess: () => queryClient.setQueryData<CalendarFeed>(FEED_QUERY_KEY, { url: null }),

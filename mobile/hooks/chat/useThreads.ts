@@ -10,6 +10,7 @@ import {
   THREADS_QUERY_KEY,
 } from '../../services/chat/chatCache';
 import { useSession } from '../session/useSession';
+import { useApi } from '../useApi';
 import { useApiQuery, usePagedQuery } from '../useApiQuery';
 
 export function useThreads(): UseInfiniteQueryResult<ThreadSummary[]> {
@@ -17,7 +18,7 @@ export function useThreads(): UseInfiniteQueryResult<ThreadSummary[]> {
 }
 
 export function useThreadStatuses(): ThreadStatus[] | undefined {
-  const { api } = useSession();
+  const api = useApi();
   return useApiQuery({
     queryKey: THREAD_STATUSES_QUERY_KEY,
     queryFn: () => api.get<ThreadStatus[]>('/threads/statuses'),

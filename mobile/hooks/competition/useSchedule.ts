@@ -20,7 +20,7 @@ export function useFixtureReference(
 ): UseQueryResult<FixtureReference> {
   const api = useApi();
   return useApiQuery({
-    queryKey: ['fixtureReference', id],
+    queryKey: ['fixture-reference', id],
     queryFn: () => api.get<FixtureReference>(`/fixtures/${id}`),
     initialData: tournamentId === undefined ? undefined : { id, tournamentId },
     staleTime: Infinity,

@@ -4,6 +4,7 @@ import { type UseInfiniteQueryResult, useQuery, type UseQueryResult } from '@tan
 import { fetchMediaLink } from '../../services/media';
 import { HOME_QUERY_KEY } from '../home/useHome';
 import { useSession } from '../session/useSession';
+import { useApi } from '../useApi';
 import { type ApiMutation, useApiMutation } from '../useApiMutation';
 import { useApiQuery, usePagedQuery } from '../useApiQuery';
 
@@ -15,7 +16,7 @@ const SENSITIVE_QUERY_OPTIONS = { gcTime: 0 };
 const LOGGED_QUERY_OPTIONS = { ...SENSITIVE_QUERY_OPTIONS, staleTime: 'static' } as const;
 
 export function useOwnDocuments(): UseQueryResult<OwnDocuments> {
-  const { api } = useSession();
+  const api = useApi();
   return useApiQuery({
     ...SENSITIVE_QUERY_OPTIONS,
     queryKey: OWN_DOCUMENTS_QUERY_KEY,
@@ -27,7 +28,7 @@ export function usePlayerDocuments(
   tournamentId: string,
   playerId: string,
 ): UseQueryResult<IdentityDocuments> {
-  const { api } = useSession();
+  const api = useApi();
   return useQuery({
     ...LOGGED_QUERY_OPTIONS,
     queryKey: ['documents', tournamentId, playerId],

@@ -3,12 +3,13 @@ import type { UseQueryResult } from '@tanstack/react-query';
 import { useEffect } from 'react';
 
 import { useSession } from '../session/useSession';
+import { useApi } from '../useApi';
 import { useApiQuery } from '../useApiQuery';
 
 export const HOME_QUERY_KEY = ['home'];
 
 export function useHome(): UseQueryResult<Home> {
-  const { api } = useSession();
+  const api = useApi();
   return useApiQuery({
     queryKey: HOME_QUERY_KEY,
     queryFn: () => api.get<Home>('/home'),

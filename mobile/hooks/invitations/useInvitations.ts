@@ -2,13 +2,14 @@ import type { InvitationCandidate, InviteTarget, MatchDetail, MatchInvitation } 
 import { keepPreviousData, type UseQueryResult } from '@tanstack/react-query';
 
 import { useSession } from '../session/useSession';
+import { useApi } from '../useApi';
 import { type ApiMutation, useApiMutation } from '../useApiMutation';
 import { useApiQuery } from '../useApiQuery';
 
 export function useInvitationCandidates(target: InviteTarget): UseQueryResult<InvitationCandidate[]> {
-  const { api } = useSession();
+  const api = useApi();
   return useApiQuery({
-    queryKey: ['invitationCandidates', target.targetId],
+    queryKey: ['invitation-candidates', target.targetId],
     queryFn: () => api.get<InvitationCandidate[]>('/invitation-candidates', { params: target }),
     // The statuses are out of date as soon as the sheet has sent its invitations.
     gcTime: 0,
@@ -21,9 +22,9 @@ export function useSendInvitations(target: InviteTarget): ApiMutation<void, stri
 
 /** Every invitation, answer and reminder changes the version of the live `match`, so the list follows that version. */
 export function useMatchInvitations({ id, version }: MatchDetail): MatchInvitation[] {
-  const { api } = useSession();
+  const api = useApi();
   const { data = [] } = useApiQuery({
-    queryKey: ['matchInvitations', id, version],
+    queryKey: ['match-invitations', id, version],
     queryFn: () => api.get<MatchInvitation[]>(`/matches/${id}/invitations`),
     placeholderData: keepPreviousData,
     staleTime: Infinity,

@@ -2,6 +2,7 @@ import type { MatchDetail, MatchListQuery, MatchPayments, MatchSummary } from '@
 import type { QueryKey, UseInfiniteQueryResult, UseQueryResult } from '@tanstack/react-query';
 
 import { useSession } from '../session/useSession';
+import { useApi } from '../useApi';
 import { type ApiMutation, useApiMutation } from '../useApiMutation';
 import { useApiQuery, usePagedQuery } from '../useApiQuery';
 import { useLiveRecord } from '../useLiveRecord';
@@ -20,7 +21,7 @@ export function useOwnMatches(period: MatchListQuery['period']): UseInfiniteQuer
 }
 
 export function usePayments(matchId: string): UseQueryResult<MatchPayments> {
-  const { api } = useSession();
+  const api = useApi();
   return useApiQuery({
     queryKey: getPaymentsQueryKey(matchId),
     queryFn: () => api.get<MatchPayments>(`/matches/${matchId}/payments`),

@@ -1,11 +1,12 @@
 import type { ImagePurpose } from '@cinque/core';
-import { useGlobalSearchParams, usePathname, useSegments } from 'expo-router';
+import { usePathname } from 'expo-router';
 import { useEffect, useEffectEvent } from 'react';
 
 import type { ImageSource } from '../../adapters/imagePicker';
 import type { LocalImage } from '../../adapters/localFiles';
 import { activePickStore, useRecoveredPickStore } from '../../store/imagePickStore';
 import { useSession } from '../session/useSession';
+import { useQueryString } from '../useQueryString';
 
 /** Returns a function that opens the camera or library, and records the current screen while it is open. */
 export function usePickImages(
@@ -38,11 +39,4 @@ export function useRecoveredImages(purpose: ImagePurpose, onPicked: (image: Loca
       images.forEach((image) => deliverImage(image));
     }
   }, [images]);
-}
-
-/** Returns the current route's params, except those that are part of its pathname. */
-function useQueryString(): string {
-  const segments: string[] = useSegments();
-  const params = Object.entries(useGlobalSearchParams<Record<string, string>>());
-  return new URLSearchParams(params.filter(([name]) => !segments.includes(`[${name}]`))).toString();
 }

@@ -1,9 +1,10 @@
 import type { CloseTournamentRequest, MvpPoll, MvpVoteRequest, TournamentDetail } from '@cinque/core';
-import { type QueryKey, useQueryClient, type UseQueryResult } from '@tanstack/react-query';
+import type { QueryKey, UseQueryResult } from '@tanstack/react-query';
 import { router } from 'expo-router';
 
 import { cacheRecord } from '../../services/recordCache';
 import { playSuccessHaptic } from '../../utils/haptics';
+import { useSession } from '../session/useSession';
 import { useApi } from '../useApi';
 import { type ApiMutation, useApiMutation } from '../useApiMutation';
 import { useApiQuery } from '../useApiQuery';
@@ -22,7 +23,7 @@ export function useMvpPoll(tournamentId: string): UseQueryResult<MvpPoll> {
 }
 
 export function useCastMvpVote(tournamentId: string): ApiMutation<MvpPoll, MvpVoteRequest> {
-  const queryClient = useQueryClient();
+  const { queryClient } = useSession();
   const queryKey = getPollQueryKey(tournamentId);
   return useApiMutation({
     sendRequest: (api, vote) => api.post<MvpPoll>(`/tournaments/${tournamentId}/mvp/votes`, vote),
@@ -38,7 +39,7 @@ export function useCastMvpVote(tournamentId: string): ApiMutation<MvpPoll, MvpVo
 export function useCloseTournament(
   tournamentId: string,
 ): ApiMutation<TournamentDetail, CloseTournamentRequest> {
-  const queryClient = useQueryClient();
+  const { queryClient } = useSession();
   return useApiMutation({
     sendRequest: (api, request) =>
       api.post<TournamentDetail>(`/tournaments/${tournamentId}/closure`, request),

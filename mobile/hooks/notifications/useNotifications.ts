@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 
 import { HOME_QUERY_KEY } from '../home/useHome';
 import { useSession } from '../session/useSession';
+import { useApi } from '../useApi';
 import { useApiQuery, usePagedQuery } from '../useApiQuery';
 import { useIsOnline } from '../useIsOnline';
 
@@ -22,7 +23,7 @@ export function useNotifications(): UseInfiniteQueryResult<NotificationItem[]> {
 }
 
 export function useUnreadNotificationCount(): number | undefined {
-  const { api } = useSession();
+  const api = useApi();
   return useApiQuery({
     queryKey: [...NOTIFICATIONS_QUERY_KEY, 'unread'],
     queryFn: () => api.get<UnreadNotifications>('/notifications/unread'),

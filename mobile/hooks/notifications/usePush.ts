@@ -8,6 +8,7 @@ import { usePendingRouteStore } from '../../store/pendingRouteStore';
 import { useSettingsStore } from '../../store/settingsStore';
 import { useSession } from '../session/useSession';
 import { useAdapters } from '../useAdapters';
+import { useApi } from '../useApi';
 import { type ApiMutation, useApiMutation } from '../useApiMutation';
 import { useApiQuery } from '../useApiQuery';
 
@@ -70,7 +71,7 @@ export function usePushRouting(): void {
 }
 
 export function usePushPreferences(): UseQueryResult<PushPreferences> {
-  const { api } = useSession();
+  const api = useApi();
   return useApiQuery({
     queryKey: PREFERENCES_QUERY_KEY,
     queryFn: () => api.get<PushPreferences>('/me/push-preferences'),

@@ -7,6 +7,7 @@ import type { ThreadHistory } from '../../services/chat/threadHistory';
 import type { SessionServices } from '../../services/sessionServices';
 import { getDisplayName } from '../../utils/text';
 import { useSession } from '../session/useSession';
+import { useApi } from '../useApi';
 import { type ApiMutation, useApiMutation } from '../useApiMutation';
 import { useApiQuery } from '../useApiQuery';
 
@@ -15,7 +16,7 @@ const BLOCKS_QUERY_KEY = ['blocks'];
 export type NamedUser = Pick<UserSummary, 'id' | 'displayName'>;
 
 export function useBlockedUsers(): UseQueryResult<UserSummary[]> {
-  const { api } = useSession();
+  const api = useApi();
   return useApiQuery({
     queryKey: BLOCKS_QUERY_KEY,
     queryFn: () => api.get<UserSummary[]>('/me/blocks'),

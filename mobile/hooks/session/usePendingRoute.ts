@@ -1,8 +1,9 @@
-import { router, useGlobalSearchParams, usePathname, useSegments } from 'expo-router';
+import { router, usePathname } from 'expo-router';
 import { useEffect } from 'react';
 
 import { usePendingRouteStore } from '../../store/pendingRouteStore';
 import { useSessionStore } from '../../store/sessionStore';
+import { useQueryString } from '../useQueryString';
 import { useSession } from './useSession';
 
 /** Opens the screen that waited for sign-in, and records the current one when the session expires. */
@@ -35,9 +36,6 @@ export function usePendingRoute(): void {
 /** Returns the path with its query, which holds the selected page tab and the record that a form copies. */
 function useCurrentHref(): string {
   const pathname = usePathname();
-  const segments: string[] = useSegments();
-  const queryEntries = Object.entries(useGlobalSearchParams<Record<string, string>>()).filter(
-    ([name]) => !segments.includes(`[${name}]`),
-  );
-  return queryEntries.length === 0 ? pathname : `${pathname}?${new URLSearchParams(queryEntries).toString()}`;
+  const queryString = useQueryString();
+  return queryString === '' ? pathname : `${pathname}?${queryString}`;
 }

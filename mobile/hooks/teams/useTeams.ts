@@ -1,7 +1,7 @@
 import type { Invite, JoinRequest, OwnTeam, TeamDetail, TeamHistory, TeamSearchResult } from '@cinque/core';
 import type { UseInfiniteQueryResult, UseQueryResult } from '@tanstack/react-query';
 
-import { useSession } from '../session/useSession';
+import { useApi } from '../useApi';
 import { useApiQuery, usePagedQuery } from '../useApiQuery';
 import { useLiveRecord } from '../useLiveRecord';
 import { useRefetchOnEvent } from '../useRefetchOnEvent';
@@ -16,7 +16,7 @@ export function useTeam(teamId: string): UseQueryResult<TeamDetail> {
 }
 
 export function useOwnTeams(): UseQueryResult<OwnTeam[]> {
-  const { api } = useSession();
+  const api = useApi();
   return useApiQuery({
     queryKey: ['teams', 'mine'],
     queryFn: () => api.get<OwnTeam[]>('/me/teams'),
@@ -26,7 +26,7 @@ export function useOwnTeams(): UseQueryResult<OwnTeam[]> {
 
 /** Follows the results of whichever schedule the screen shows. */
 export function useTeamHistory(teamId: string): UseQueryResult<TeamHistory> {
-  const { api } = useSession();
+  const api = useApi();
   const query = useApiQuery({
     queryKey: [...getTeamQueryKey(teamId), 'history'],
     queryFn: () => api.get<TeamHistory>(`/teams/${teamId}/history`),
@@ -38,7 +38,7 @@ export function useTeamHistory(teamId: string): UseQueryResult<TeamHistory> {
 
 /** For members only. Replacing the code is a `team.updated` event. */
 export function useTeamInvite(teamId: string): UseQueryResult<Invite> {
-  const { api } = useSession();
+  const api = useApi();
   const query = useApiQuery({
     queryKey: [...getTeamQueryKey(teamId), 'invite'],
     queryFn: () => api.get<Invite>(`/teams/${teamId}/invite`),
@@ -58,7 +58,7 @@ export function useTeamSearch(name: string): UseInfiniteQueryResult<TeamSearchRe
 
 /** Reads all pending requests for the captain, and the user's own for anyone else. Each change to them is a `team.updated` event. */
 export function useJoinRequests(teamId: string): UseQueryResult<JoinRequest[]> {
-  const { api } = useSession();
+  const api = useApi();
   const query = useApiQuery({
     queryKey: [...getTeamQueryKey(teamId), 'join-requests'],
     queryFn: () => api.get<JoinRequest[]>(`/teams/${teamId}/join-requests`),

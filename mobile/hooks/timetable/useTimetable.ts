@@ -5,9 +5,10 @@ import type {
   SavedTimetable,
   TimetableSettings,
 } from '@cinque/core';
-import { type QueryKey, useQueryClient, type UseQueryResult } from '@tanstack/react-query';
+import type { QueryKey, UseQueryResult } from '@tanstack/react-query';
 
 import { cacheFixtureChanges } from '../../services/scheduleCache';
+import { useSession } from '../session/useSession';
 import { useApi } from '../useApi';
 import { type ApiMutation, useApiMutation } from '../useApiMutation';
 import { useApiQuery } from '../useApiQuery';
@@ -22,7 +23,7 @@ export function useSavedTimetable(tournamentId: string): UseQueryResult<SavedTim
 }
 
 export function useSaveTimetable(tournamentId: string): ApiMutation<FixtureChanges, TimetableSettings> {
-  const queryClient = useQueryClient();
+  const { queryClient } = useSession();
   return useApiMutation({
     sendRequest: (api, settings) =>
       api.put<FixtureChanges>(`/tournaments/${tournamentId}/timetable`, settings),
@@ -34,7 +35,7 @@ export function useSaveTimetable(tournamentId: string): ApiMutation<FixtureChang
 }
 
 export function useMoveFixture(fixtureId: string): ApiMutation<FixtureChanges, MoveFixtureRequest> {
-  const queryClient = useQueryClient();
+  const { queryClient } = useSession();
   return useApiMutation({
     sendRequest: (api, request) => api.put<FixtureChanges>(`/fixtures/${fixtureId}/booking`, request),
     onSuccess: (changes) => cacheFixtureChanges(queryClient, changes),
@@ -42,7 +43,7 @@ export function useMoveFixture(fixtureId: string): ApiMutation<FixtureChanges, M
 }
 
 export function useDelayFixtures(tournamentId: string): ApiMutation<FixtureChanges, DelayFixturesRequest> {
-  const queryClient = useQueryClient();
+  const { queryClient } = useSession();
   return useApiMutation({
     sendRequest: (api, request) => api.post<FixtureChanges>(`/tournaments/${tournamentId}/delays`, request),
     onSuccess: (changes) => cacheFixtureChanges(queryClient, changes),

@@ -2,6 +2,8 @@ export const scorers = {
   title: 'Scorers',
   top: 'Top scorers',
   leader: 'Top scorer',
+  goalCount_one: '1 goal',
+  goalCount_other: '{{count}} goals',
   goalUnit_one: 'goal',
   goalUnit_other: 'goals',
   add: 'Add scorers',

@@ -2,6 +2,8 @@ export const scorers = {
   title: 'Marcatori',
   top: 'Migliori marcatori',
   leader: 'Bomber',
+  goalCount_one: '1 gol',
+  goalCount_other: '{{count}} gol',
   goalUnit_one: 'gol',
   goalUnit_other: 'gol',
   add: 'Aggiungi i marcatori',

@@ -1,5 +1,5 @@
 import { buildMessageRows } from '../../components/chat/messageRows';
-import { findLinks } from '../../hooks/chat/useLinks';
+import { findLinks } from '../../utils/links';
 
 function buildMessage(sequence, senderId, localTime) {
   return {

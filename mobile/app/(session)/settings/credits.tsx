@@ -9,7 +9,7 @@ import { Screen } from '../../../components/ui/Screen';
 import { ScrollBody } from '../../../components/ui/ScrollBody';
 import { Section } from '../../../components/ui/Section';
 import { Text } from '../../../components/ui/Text';
-import { useOpenLink } from '../../../hooks/chat/useLinks';
+import { useOpenLink } from '../../../hooks/useOpenLink';
 
 const LICENSES = [
   {

@@ -8,13 +8,13 @@ import { QueryState } from '../../../../components/ui/QueryState';
 import { Screen } from '../../../../components/ui/Screen';
 import { Skeleton } from '../../../../components/ui/Skeleton';
 import { useMatch } from '../../../../hooks/matches/useMatches';
-import { isRefusal } from '../../../../services/requestError';
+import { getAccessibleData } from '../../../../services/requestError';
 
 export default function MatchScreen(): ReactNode {
   const { t } = useTranslation();
   const { id, tab } = useLocalSearchParams<{ id: string; tab?: string }>();
   const matchQuery = useMatch(id);
-  const visibleMatch = isRefusal(matchQuery.error) ? undefined : matchQuery.data;
+  const visibleMatch = getAccessibleData(matchQuery);
 
   return (
     <Screen

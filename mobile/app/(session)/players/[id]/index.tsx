@@ -7,14 +7,14 @@ import { ProfileContent } from '../../../../components/players/ProfileContent';
 import { Screen } from '../../../../components/ui/Screen';
 import { usePlayerProfile } from '../../../../hooks/players/usePlayerProfile';
 import { useSession } from '../../../../hooks/session/useSession';
-import { isRefusal } from '../../../../services/requestError';
+import { getAccessibleData } from '../../../../services/requestError';
 
 export default function PlayerScreen(): ReactNode {
   const { t } = useTranslation();
   const { id } = useLocalSearchParams<{ id: string }>();
   const { userId } = useSession();
   const query = usePlayerProfile(id);
-  const player = isRefusal(query.error) ? undefined : query.data;
+  const player = getAccessibleData(query);
 
   return (
     <Screen

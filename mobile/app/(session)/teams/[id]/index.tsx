@@ -10,14 +10,14 @@ import { Screen } from '../../../../components/ui/Screen';
 import { Skeleton } from '../../../../components/ui/Skeleton';
 import { useSession } from '../../../../hooks/session/useSession';
 import { useTeam } from '../../../../hooks/teams/useTeams';
-import { isRefusal } from '../../../../services/requestError';
+import { getAccessibleData } from '../../../../services/requestError';
 
 export default function TeamScreen(): ReactNode {
   const { t } = useTranslation();
   const { id, tab } = useLocalSearchParams<{ id: string; tab?: string }>();
   const { userId } = useSession();
   const teamQuery = useTeam(id);
-  const team = isRefusal(teamQuery.error) ? undefined : teamQuery.data;
+  const team = getAccessibleData(teamQuery);
 
   return (
     <Screen

@@ -16,7 +16,7 @@ import { useThreadStatus } from '../../../../hooks/chat/useThreads';
 import { useShareInvite } from '../../../../hooks/invites/useInvites';
 import { useSession } from '../../../../hooks/session/useSession';
 import { useTournament } from '../../../../hooks/tournaments/useTournaments';
-import { isRefusal } from '../../../../services/requestError';
+import { getAccessibleData } from '../../../../services/requestError';
 import { getTournamentSummary } from '../../../../utils/tournamentTexts';
 
 export default function TournamentScreen(): ReactNode {
@@ -27,7 +27,7 @@ export default function TournamentScreen(): ReactNode {
   const query = useTournament(id);
   const { unreadCount } = useThreadStatus(id);
 
-  const tournament = isRefusal(query.error) ? undefined : query.data;
+  const tournament = getAccessibleData(query);
   const pages = tournament ? listTournamentPages(tournament, userId) : [];
   const selectedPage = pages.find((page) => page.value === tab) ?? pages[0];
   const isChatOpen = tab === 'chat' && tournament !== undefined && isTournamentChatMember(tournament, userId);
