@@ -1,9 +1,9 @@
 export const accountDeletion = {
   title: 'Elimina account',
   heading: 'Prima di andare',
-  introduction: 'L’eliminazione dell’account è immediata e non si può annullare.',
+  introduction: "L'eliminazione dell'account è immediata e non si può annullare.",
   blockedTitle: 'Da sistemare prima',
-  blockedHint: 'Sei l’unico organizzatore',
+  blockedHint: "Sei l'unico organizzatore",
   blockedNote_one: 'Prima trasferisci o annulla il tuo torneo.',
   blockedNote_other: 'Prima trasferisci o annulla i tuoi {{count}} tornei.',
   transfer: 'Trasferisci',
@@ -15,13 +15,13 @@ export const accountDeletion = {
   teamDeleted: 'Sarà eliminata: non ha altri membri',
   erasedTitle: 'Cancellati per sempre',
   profile: 'Profilo, email e reputazione',
-  documents: 'Documento d’identità e codice fiscale',
+  documents: "Documento d'identità e codice fiscale",
   files_one: '1 foto o file che hai caricato',
   files_other: '{{count}} foto e file che hai caricato',
   spots_one: 'Il tuo posto in 1 partita in programma',
   spots_other: 'Il tuo posto in {{count}} partite in programma',
   keptTitle: 'Restano senza il tuo nome',
-  results: 'I risultati passati, dove compari come “$t(common.deletedUser)”',
+  results: 'I risultati passati, dove compari come «$t(common.deletedUser)»',
   messages_one: 'Il testo di 1 messaggio in chat',
   messages_other: 'Il testo di {{count}} messaggi in chat',
   ratings_one: '1 valutazione che hai dato, senza commento',
@@ -35,5 +35,5 @@ export const accountDeletion = {
 };
 
 export const accountDeletionErrors = {
-  SOLE_ORGANIZER: 'Sei l’unico organizzatore di {{tournamentNames}}. Prima trasferisci o annulla.',
+  SOLE_ORGANIZER: "Sei l'unico organizzatore di {{tournamentNames}}. Prima trasferisci o annulla.",
 };

@@ -2,7 +2,7 @@ export const ratings = {
   title: 'Valuta i compagni',
   daysLeft_one: 'Ultimo giorno per valutare',
   daysLeft_other: '{{count}} giorni per valutare',
-  anonymous: 'voti anonimi',
+  anonymous: 'valutazioni anonime',
   closed: 'Le valutazioni sono chiuse',
   stars_one: '1 stella',
   stars_other: '{{count}} stelle',
@@ -20,14 +20,14 @@ export const ratings = {
   saved_one: 'Valutazione salvata',
   saved_other: '{{count}} valutazioni salvate',
   rated: 'Inviata',
-  skipped: 'Nessun voto',
+  skipped: 'Non inviata',
   progress: '{{ratedCount}} su {{totalCount}} valutati',
   nobodyToRate: 'Nessuno da valutare',
   nobodyToRateHint: 'Gli ospiti e gli assenti non si possono valutare.',
 };
 
 export const ratingErrors = {
-  RATING_NOT_OPEN: 'Le valutazioni si aprono a partita giocata, quando c’è il risultato.',
+  RATING_NOT_OPEN: "Le valutazioni si aprono a partita giocata, quando c'è il risultato.",
   RATING_CLOSED: 'I 7 giorni per valutare questa partita sono finiti.',
   NOT_RATER: 'Può valutare solo chi ha giocato questa partita.',
   NOT_RATEE: 'Uno di questi giocatori non si può più valutare. Controlla la lista e invia di nuovo.',

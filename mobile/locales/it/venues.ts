@@ -20,7 +20,7 @@ export const venues = {
   placePinHint: 'Tocca la mappa dove si trova il campo.',
   pinPlaced: 'Punto indicato',
   confirmPin: 'Conferma il punto',
-  removePin: 'Togli il punto',
+  removePin: 'Rimuovi il punto',
   use: 'Usa questo campo',
   approximate: 'Posizione approssimativa',
   directionsTo: 'Indicazioni per {{name}}',
@@ -30,7 +30,7 @@ export const venues = {
 export const cities = {
   city: 'Città',
   choose: 'Scegli una città',
-  remove: 'Togli la città',
+  remove: 'Rimuovi la città',
   searchPlaceholder: 'Cerca una città o un comune',
   noMatch: 'Nessuna città ha questo nome. Controlla come è scritto o prova un comune vicino.',
   homeCity: 'La tua città',
@@ -44,7 +44,7 @@ export const searchArea = {
   change: 'Cambia',
   usePosition: 'Usa la mia posizione',
   positionStatus: {
-    pending: 'Cerco dove sei…',
+    pending: 'Cerchiamo dove sei…',
     found: 'Cerca intorno a dove sei ora',
     undetermined: 'Gli altri giocatori non vedono mai dove sei',
     denied: 'Consenti la posizione per cercare intorno a te',
