@@ -13,6 +13,11 @@ import { socketHandlerRegistrars } from '../src/realtime/socketHandlers';
 import type { ClientSocket } from '../src/realtime/socketTypes';
 import { registerSubscriptionHandlers } from '../src/realtime/subscriptions';
 
+// It matches the addresses of `generateEmail`, and the names of columns that no reply may hold.
+const PRIVATE_VALUE_PATTERN = /player\.\w+@cinque\.test|"(starSum|tokenHash|codeHash|suspendedAt|raterId)"/;
+// These routes answer with the caller's own email.
+const OWN_ACCOUNT_PATTERN = / \/(me(\/(profile|language|export))?$|auth\/|delete-account)/;
+
 const server = await setUpTestServer(ACCESS_MATRIX_ENVIRONMENT);
 
 function listRoutes(router: Partial<Router>): string[] {
@@ -40,7 +45,7 @@ it('has a row in dev/testing/accessMatrix for every route, socket event and topi
 });
 
 for (const { endpoint, scenarioName, statuses, buildRequest, discardScenario } of ACCESS_MATRIX) {
-  it(`${endpoint} answers ${statuses.join(', ')} for ${scenarioName}`, async () => {
+  it(`${endpoint} answers ${statuses.join(', ')} for ${scenarioName}, without private values`, async () => {
     for (const [index, role] of ROLES.entries()) {
       const { status, data } = await sendRequest(server, { endpoint, ...(await buildRequest(server, role)) });
       if (status < 400 && !isReadOnlyEndpoint(endpoint)) {
@@ -48,6 +53,7 @@ for (const { endpoint, scenarioName, statuses, buildRequest, discardScenario } o
       }
 
       expect.soft(status, `${role} received ${JSON.stringify(data).slice(0, 200)}`).toBe(statuses[index]);
+if (!OWN_ACCOUNT_PATTERN.test(endpoint)) { expect.soft(JSON.stringify(data)).not.toMatch(PRIVATE_VALUE_PATTERN); }
     }
   });
 }
