@@ -53,7 +53,9 @@ for (const { endpoint, scenarioName, statuses, buildRequest, discardScenario } o
       }
 
       expect.soft(status, `${role} received ${JSON.stringify(data).slice(0, 200)}`).toBe(statuses[index]);
-if (!OWN_ACCOUNT_PATTERN.test(endpoint)) { expect.soft(JSON.stringify(data)).not.toMatch(PRIVATE_VALUE_PATTERN); }
+      if (!OWN_ACCOUNT_PATTERN.test(endpoint)) {
+        expect.soft(JSON.stringify(data)).not.toMatch(PRIVATE_VALUE_PATTERN);
+      }
     }
   });
 }
