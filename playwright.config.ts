@@ -29,7 +29,8 @@ export default defineConfig({
     launchOptions: { executablePath: findChromium(), args: ['--disable-gpu', '--disable-quic'] },
   },
   projects: [
-    { name: 'e2e', testDir: 'e2e', testIgnore: 'screenshots/**' },
+    { name: 'e2e', testDir: 'e2e', testIgnore: ['screenshots/**', 'benchmarks/**'] },
     { name: 'screenshots', testDir: 'e2e/screenshots' },
+    { name: 'benchmarks', testDir: 'e2e/benchmarks', fullyParallel: false },
   ],
 });
