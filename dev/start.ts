@@ -3,6 +3,7 @@ import concurrently from 'concurrently';
 import { createDatabaseIfAbsent, getDatabaseName } from './databaseAdministration';
 import { assertNoProductionKeys, devSettings, ROOT_DIRECTORY } from './environment';
 import { assertPortFree } from './network';
+import { prebuildPreview } from './prebuildPreview';
 
 const { DATABASE_URL, ...ports } = devSettings;
 
@@ -41,6 +42,11 @@ const { result } = concurrently(
     },
   ],
   { killOthersOn: ['failure', 'success'], prefixColors: ['auto'] },
+);
+
+// The bundle builds while the server migrates and seeds the database.
+prebuildPreview(`http://localhost:${ports.PREVIEW_METRO_PORT}`).catch((error: unknown) =>
+  console.error(`Prebuilding the preview failed: ${String(error)}`),
 );
 
 // concurrently has already printed which command failed.
