@@ -28,7 +28,9 @@ export function getPhoneTimeZone(): string {
 }
 
 export function toLocalDateTime(instant: Instant, timeZone: string): LocalDateTime {
-  return { date: formatInTimeZone(instant, timeZone, 'yyyy-MM-dd'), time: formatTime(instant, timeZone) };
+  // The time zone conversion dominates the cost, so both fields share one.
+  const [date = '', time = ''] = formatInTimeZone(instant, timeZone, 'yyyy-MM-dd HH:mm').split(' ');
+  return { date, time };
 }
 
 export function toInstant({ date, time }: LocalDateTime, timeZone: string): string {
@@ -84,8 +86,10 @@ export function formatTimeZoneNote(
   instant: Instant,
   venue: { timeZone: string; cityName: string },
 ): string | null {
+  const phoneTimeZone = getPhoneTimeZone();
   const isSameOffset =
-    formatInTimeZone(instant, venue.timeZone, 'xxx') === formatInTimeZone(instant, getPhoneTimeZone(), 'xxx');
+    venue.timeZone === phoneTimeZone ||
+    formatInTimeZone(instant, venue.timeZone, 'xxx') === formatInTimeZone(instant, phoneTimeZone, 'xxx');
   return isSameOffset ? null : i18n.t('dates.cityTime', { city: venue.cityName });
 }
 

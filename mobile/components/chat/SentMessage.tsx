@@ -29,7 +29,6 @@ export function SentMessage({
   const { userId } = useSession();
   const { sender, image } = message;
   const isOwn = sender === null || sender.id === userId;
-  const time = formatTime(message.createdAt, getPhoneTimeZone());
 
   const bubble = message.isDeleted ? (
     <DeletedBubble />
@@ -53,7 +52,7 @@ export function SentMessage({
     return (
       <View className="items-end gap-1 pl-14">
         {bubble}
-        {isLastOfGroup && <Text variant="caption">{time}</Text>}
+        {isLastOfGroup && <MessageTime instant={message.createdAt} />}
       </View>
     );
   }
@@ -80,11 +79,15 @@ export function SentMessage({
             >
               {name}
             </Text>
-            <Text variant="caption">{time}</Text>
+            <MessageTime instant={message.createdAt} />
           </View>
         )}
         {bubble}
       </View>
     </View>
   );
+}
+
+function MessageTime({ instant }: { instant: string }): ReactNode {
+  return <Text variant="caption">{formatTime(instant, getPhoneTimeZone())}</Text>;
 }

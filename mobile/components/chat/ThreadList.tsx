@@ -31,9 +31,9 @@ export function ThreadList({ threads, query }: ThreadListProps): ReactNode {
         renderRow={(thread) => (
           <ThreadRow
             thread={thread}
-            status={selectThreadStatus(statuses, thread.id)}
+            {...selectThreadStatus(statuses, thread.id)}
             now={now}
-            onLongPress={() => setSelectedThread(thread)}
+            onLongPress={setSelectedThread}
           />
         )}
       />

@@ -1,6 +1,6 @@
 import { getThreadRoute, type ThreadOwner, type ThreadStatus, type ThreadSummary } from '@cinque/core';
 import { router } from 'expo-router';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -16,18 +16,22 @@ import { IconTile } from '../ui/IconTile';
 import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
 
-interface ThreadRowProps {
+interface ThreadRowProps extends Pick<ThreadStatus, 'unreadCount' | 'isMuted'> {
   thread: ThreadSummary;
-  status: ThreadStatus;
   now: Date;
-  onLongPress: () => void;
+  onLongPress: (thread: ThreadSummary) => void;
 }
 
-export function ThreadRow({ thread, status, now, onLongPress }: ThreadRowProps): ReactNode {
+export const ThreadRow = memo(function ThreadRow({
+  thread,
+  unreadCount,
+  isMuted,
+  now,
+  onLongPress,
+}: ThreadRowProps): ReactNode {
   const { t } = useTranslation();
   const { userId } = useSession();
   const { owner, lastMessage } = thread;
-  const { unreadCount, isMuted } = status;
   const title = getThreadTitle(owner);
   const preview = lastMessage ? formatMessagePreview(lastMessage, owner.type, userId) : t('chat.noMessages');
   const time = lastMessage && formatMessageTime(lastMessage.createdAt, now);
@@ -43,8 +47,8 @@ export function ThreadRow({ thread, status, now, onLongPress }: ThreadRowProps):
       accessibilityActions={[{ name: 'longpress', label: t('common.moreActions') }]}
       className="flex-row items-center gap-3 px-4 py-3.5"
       onPress={() => router.push(getThreadRoute(owner.type, thread.id))}
-      onLongPress={onLongPress}
-      onAccessibilityAction={onLongPress}
+      onLongPress={() => onLongPress(thread)}
+      onAccessibilityAction={() => onLongPress(thread)}
     >
       <OwnerTile owner={owner} />
       <View className="flex-1 gap-0.5">
@@ -71,7 +75,7 @@ export function ThreadRow({ thread, status, now, onLongPress }: ThreadRowProps):
       </View>
     </Touchable>
   );
-}
+});
 
 function OwnerTile({ owner }: { owner: ThreadOwner }): ReactNode {
   switch (owner.type) {

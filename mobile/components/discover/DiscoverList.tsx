@@ -1,6 +1,5 @@
 import type { DiscoverEvent } from '@cinque/core';
 import type { FlashListRef } from '@shopify/flash-list';
-import { router } from 'expo-router';
 import type { ReactNode, RefObject } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -43,11 +42,6 @@ export function DiscoverList({
     }
   }
 
-  function openEvent(event: DiscoverEvent): void {
-    onSelect(event.id);
-    router.push(event.type === 'match' ? `/matches/${event.id}` : `/tournaments/${event.id}`);
-  }
-
   return (
     <VirtualCardList
       ref={listRef}
@@ -58,7 +52,7 @@ export function DiscoverList({
       ListHeaderComponent={<ListHeader title={title} discover={discover} eventCount={events.length} />}
       ListEmptyComponent={<NoEventsState filters={discover.filters} onChange={discover.changeFilters} />}
       renderRow={(item) => (
-        <DiscoverRow event={item} isSelected={item.id === selectedEventId} onPress={() => openEvent(item)} />
+        <DiscoverRow event={item} isSelected={item.id === selectedEventId} onSelect={onSelect} />
       )}
       onRefresh={discover.query.refetch}
       onViewableItemsChanged={keepSelectionVisible}

@@ -1,8 +1,10 @@
 import { type DiscoverEvent, getTournamentPhase } from '@cinque/core';
-import type { ReactNode } from 'react';
+import { router } from 'expo-router';
+import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { useNow } from '../../hooks/useNow';
+import { useRenderOnLanguageChange } from '../../hooks/useRenderOnLanguageChange';
 import { describeEvent, getEventDate } from '../../utils/discoverEvents';
 import { getMatchTitle } from '../../utils/matchTexts';
 import { MatchStatusBadge } from '../matches/MatchStatusBadge';
@@ -14,12 +16,22 @@ import { ListRow } from '../ui/ListRow';
 interface DiscoverRowProps {
   event: DiscoverEvent;
   isSelected: boolean;
-  onPress: () => void;
+  onSelect: (eventId: string) => void;
 }
 
-export function DiscoverRow({ event, isSelected, onPress }: DiscoverRowProps): ReactNode {
+export const DiscoverRow = memo(function DiscoverRow({
+  event,
+  isSelected,
+  onSelect,
+}: DiscoverRowProps): ReactNode {
+  useRenderOnLanguageChange();
   const now = useNow();
   const isMatch = event.type === 'match';
+
+  function openEvent(): void {
+    onSelect(event.id);
+    router.push(isMatch ? `/matches/${event.id}` : `/tournaments/${event.id}`);
+  }
 
   return (
     <View testID={isSelected ? 'selected-event' : undefined}>
@@ -34,9 +46,9 @@ export function DiscoverRow({ event, isSelected, onPress }: DiscoverRowProps): R
             <TournamentRowBadge tournament={event} phase={getTournamentPhase(event, now)} />
           )
         }
-        onPress={onPress}
+        onPress={openEvent}
       />
       {isSelected && <View className="absolute inset-y-4 left-0 w-1 rounded-r-full bg-primary" />}
     </View>
   );
-}
+});

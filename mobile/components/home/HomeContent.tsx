@@ -1,11 +1,12 @@
 import { getMatchEnd, type Home, type UpcomingFixture } from '@cinque/core';
 import { isBefore } from 'date-fns/isBefore';
 import { router } from 'expo-router';
-import type { ReactElement, ReactNode } from 'react';
+import { memo, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { useNow } from '../../hooks/useNow';
+import { useRenderOnLanguageChange } from '../../hooks/useRenderOnLanguageChange';
 import { DocumentPrompts } from '../documents/DocumentPrompts';
 import { InvitationPrompts } from '../invitations/InvitationPrompts';
 import { JoinByCodeField } from '../invites/JoinByCodeField';
@@ -22,7 +23,8 @@ import { ComingUpSection, PastMatchesSection } from './MatchSections';
 import { NextFixtureCard, NextMatchCard, NoMatchCard, type TimedFixture } from './NextMatchCard';
 import { listUpcomingRows } from './upcomingRows';
 
-export function HomeContent({ home }: { home: Home }): ReactNode {
+export const HomeContent = memo(function HomeContent({ home }: { home: Home }): ReactNode {
+  useRenderOnLanguageChange();
   const now = useNow();
   const hasRecords = Object.values(home).some((value) => Array.isArray(value) && value.length > 0);
   if (!hasRecords) {
@@ -45,7 +47,7 @@ export function HomeContent({ home }: { home: Home }): ReactNode {
       <PastMatchesSection matches={home.pastMatches} />
     </>
   );
-}
+});
 
 /** Returns the card of the match or fixture that starts first. Its key is the id of that record. */
 function renderNextCard(home: Home, now: Date): ReactElement | undefined {

@@ -1,10 +1,11 @@
 import type { LeaderboardEntry, UserSummary } from '@cinque/core';
 import clsx from 'clsx';
 import { router } from 'expo-router';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { useRenderOnLanguageChange } from '../../hooks/useRenderOnLanguageChange';
 import { formatReputation, joinFacts } from '../../utils/text';
 import { Avatar } from '../ui/Avatar';
 import { Icon } from '../ui/Icon';
@@ -22,7 +23,8 @@ type Step = (typeof STEPS)[number];
 
 export const PODIUM_SIZE = STEPS.length;
 
-export function Podium({ entries }: { entries: LeaderboardEntry[] }): ReactNode {
+export const Podium = memo(function Podium({ entries }: { entries: LeaderboardEntry[] }): ReactNode {
+  useRenderOnLanguageChange();
   return (
     <View className="flex-row items-end gap-2 pb-3">
       {STEPS.map((step) => {
@@ -35,7 +37,7 @@ export function Podium({ entries }: { entries: LeaderboardEntry[] }): ReactNode 
       })}
     </View>
   );
-}
+});
 
 function PlayerStep({ step, user }: { step: Step; user: UserSummary }): ReactNode {
   const { t } = useTranslation();

@@ -1,6 +1,6 @@
 import type { OwnRank } from '@cinque/core';
 import { router } from 'expo-router';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { formatReputation } from '../../utils/text';
@@ -16,7 +16,7 @@ interface RankRowProps extends OwnRank {
   onPress?: () => void;
 }
 
-export function RankRow({ rank, user, ...overrides }: RankRowProps): ReactNode {
+export const RankRow = memo(function RankRow({ rank, user, ...overrides }: RankRowProps): ReactNode {
   const { t } = useTranslation();
   return (
     <ListRow
@@ -48,4 +48,4 @@ export function RankRow({ rank, user, ...overrides }: RankRowProps): ReactNode {
       {...overrides}
     />
   );
-}
+});

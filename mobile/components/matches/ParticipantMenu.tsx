@@ -19,7 +19,7 @@ interface ParticipantProps {
   participant: MatchParticipant;
 }
 
-/** What the host can do with one participant. */
+/** What the host can do with one participant. Every row has a menu, so its dialogs mount only while open. */
 export function ParticipantMenu({ match, participant }: MatchProps & ParticipantProps): ReactNode {
   const { t } = useTranslation();
   const { isActive } = useMatchViewer(match);
@@ -76,14 +76,20 @@ export function ParticipantMenu({ match, participant }: MatchProps & Participant
         onPress={menu.open}
       />
       <ActionSheet {...menu.props} title={name} subtitle={t(`matches.sides.${side}`)} actions={actions} />
-      <ParticipantPickerSheet
-        {...swapSheet.props}
-        title={t('matchPlayers.swapTitle', { name })}
-        participants={opponents}
-        onSelect={swapSides}
-      />
-      {user && <HandOverDialog {...handOverDialog.props} match={match} newHost={user} />}
-      <RemoveDialog {...removeDialog.props} match={match} participant={participant} />
+      {swapSheet.props.isOpen && (
+        <ParticipantPickerSheet
+          {...swapSheet.props}
+          title={t('matchPlayers.swapTitle', { name })}
+          participants={opponents}
+          onSelect={swapSides}
+        />
+      )}
+      {user && handOverDialog.props.isOpen && (
+        <HandOverDialog {...handOverDialog.props} match={match} newHost={user} />
+      )}
+      {removeDialog.props.isOpen && (
+        <RemoveDialog {...removeDialog.props} match={match} participant={participant} />
+      )}
     </>
   );
 }

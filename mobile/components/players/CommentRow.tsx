@@ -1,5 +1,5 @@
 import type { ReceivedComment } from '@cinque/core';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -11,7 +11,12 @@ import { ReportSheet } from '../safety/ReportSheet';
 import { IconButton } from '../ui/IconButton';
 import { Text } from '../ui/Text';
 
-export function CommentRow({ id, stars, comment, matchFinishedAt }: ReceivedComment): ReactNode {
+export const CommentRow = memo(function CommentRow({
+  id,
+  stars,
+  comment,
+  matchFinishedAt,
+}: ReceivedComment): ReactNode {
   const { t } = useTranslation();
   const now = useNow();
   const reportSheet = useDisclosure();
@@ -34,4 +39,4 @@ export function CommentRow({ id, stars, comment, matchFinishedAt }: ReceivedComm
       <ReportSheet {...reportSheet.props} target={{ targetType: 'comment', targetId: id }} user={null} />
     </View>
   );
-}
+});

@@ -1,10 +1,11 @@
 import { type PlayerProfile, type PlayerResult, SIDES } from '@cinque/core';
 import { router } from 'expo-router';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { useNow } from '../../hooks/useNow';
+import { useRenderOnLanguageChange } from '../../hooks/useRenderOnLanguageChange';
 import { formatDate, formatRelativeTime } from '../../utils/dates';
 import { getMatchTitle } from '../../utils/matchTexts';
 import { getPlayedMatchPath } from '../../utils/playedMatches';
@@ -24,7 +25,8 @@ interface PlayerProps {
 }
 
 /** The part of a profile that every user sees. */
-export function PlayerSections({ player }: PlayerProps): ReactNode {
+export const PlayerSections = memo(function PlayerSections({ player }: PlayerProps): ReactNode {
+  useRenderOnLanguageChange();
   return (
     <View className="gap-3">
       <PlayerCard player={player} />
@@ -33,7 +35,7 @@ export function PlayerSections({ player }: PlayerProps): ReactNode {
       {player.teams.length > 0 && <TeamsSection player={player} />}
     </View>
   );
-}
+});
 
 function AwardsSection({ player: { mvpAwards } }: PlayerProps): ReactNode {
   const { t } = useTranslation();

@@ -1,0 +1,6 @@
+import { useTranslation } from 'react-i18next';
+
+/** For a memoized component that stays mounted under Settings: the formatters in `utils` read the language without a hook. */
+export function useRenderOnLanguageChange(): void {
+  useTranslation();
+}
