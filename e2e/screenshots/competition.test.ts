@@ -208,7 +208,7 @@ test('64 long names on a small phone', async ({ server, openPhone }) => {
   await captureWhenVisible(page, 'Finita', 'small-schedule');
   await openTab(page, 'Tabellone');
   await captureWhenVisible(page, 'Trentaduesimi', 'small-bracket');
-  await pressButton(page, /^Trent\. 1 /);
+  await pressButton(page, /^Trentaduesimi, partita 1 /);
   await captureWhenVisible(page, '12–12', 'small-fixture');
   await pressButton(page, 'Correggi risultato');
   await captureWhenVisible(page, 'Salva risultato', 'small-result-sheet');
