@@ -8,17 +8,30 @@ import {
   type VenueSearchQuery,
   type VenueSuggestions,
 } from '@cinque/core';
-import { type Expression, type SelectQueryBuilder, sql, type SqlBool } from 'kysely';
+import { type Expression, type RawBuilder, sql, type SqlBool } from 'kysely';
 
 import type { ServiceContext } from '../../context';
 import type { Database } from '../../database/database';
 import { isWithinRadius, selectDistanceKm } from '../../database/distance';
-import type { DatabaseTables } from '../../database/tables';
 import { VENUE_COLUMNS } from './venueQueries';
 
 const MAX_RECENT_VENUES = 5;
 const MAX_NEARBY_VENUES = 30;
 const DUPLICATE_RADIUS_KM = 0.15;
+
+// With literals and a UNION, PostgreSQL looks each venue up in an index. Otherwise it may read every match.
+const HAS_PUBLIC_EVENT = sql<SqlBool>`EXISTS (
+  SELECT FROM matches WHERE venue_id = venues.id AND visibility = 'public' AND status <> 'cancelled'
+  UNION ALL
+  SELECT FROM tournaments
+  WHERE venue_id = venues.id AND visibility = 'public' AND status NOT IN ('draft', 'cancelled')
+)`;
+
+interface VenueSearch {
+  userId: string;
+  conditions: Expression<SqlBool>[];
+  sortValue: RawBuilder<unknown>;
+}
 
 export async function suggestVenues(
   { database }: ServiceContext,
@@ -76,12 +89,13 @@ function listRecentVenues(database: Database, userId: string, words: string[]): 
         .where('creatorId', '=', userId),
     );
 
+  // With the words in WHERE, PostgreSQL would start from every venue that has them instead of the user's few.
   return database
     .selectFrom(venueUses.as('venueUses'))
     .innerJoin('venues', 'venues.id', 'venueUses.venueId')
     .select(VENUE_COLUMNS)
-    .$if(words.length > 0, (query) => query.where(hasWordPrefixes(words)))
     .groupBy('venues.id')
+    .$if(words.length > 0, (query) => query.having(sql<SqlBool>`bool_or(${hasWordPrefixes(words)})`))
     .orderBy((builder) => builder.fn.max('usedAt'), 'desc')
     .limit(MAX_RECENT_VENUES)
     .execute();
@@ -91,56 +105,45 @@ function listVenuesByWords(
   database: Database,
   { userId, words, center }: { userId: string; words: string[]; center: Coordinates | null },
 ): Promise<Venue[]> {
-  return selectVisibleVenues(database, userId)
-    .where(hasWordPrefixes(words))
-    .orderBy(center ? selectDistanceKm('venues', center) : 'venues.name')
-    .execute();
+  return listVisibleVenues(database, {
+    userId,
+    conditions: [hasWordPrefixes(words)],
+    sortValue: center ? selectDistanceKm('venues', center) : sql.ref('venues.name'),
+  });
 }
 
 function listNearbyVenues(
   database: Database,
   { userId, center, sport }: { userId: string; center: Coordinates; sport?: Sport },
 ): Promise<Venue[]> {
-  return selectVisibleVenues(database, userId)
-    .where(isWithinRadius('venues', center, NEARBY_VENUE_RADIUS_KM))
-    .$if(sport !== undefined, (query) =>
-      query.where(sql<SqlBool>`(sports = '{}' OR ${sport} = ANY (sports))`),
-    )
-    .orderBy(selectDistanceKm('venues', center))
-    .execute();
+  const conditions = [isWithinRadius('venues', center, NEARBY_VENUE_RADIUS_KM)];
+  if (sport !== undefined) {
+    conditions.push(sql`(sports = '{}' OR ${sport} = ANY (sports))`);
+  }
+  return listVisibleVenues(database, { userId, conditions, sortValue: selectDistanceKm('venues', center) });
 }
 
 /** A typed venue can be someone's home, so it is listed only for its creator until it hosts a public event. */
-function selectVisibleVenues(
+function listVisibleVenues(
   database: Database,
-  userId: string,
-): SelectQueryBuilder<DatabaseTables, 'venues', Venue> {
-  return database
+  { userId, conditions, sortValue }: VenueSearch,
+): Promise<Venue[]> {
+  // OFFSET 0 keeps the visibility check out of this subquery, so it runs only until the list is full.
+  const sortedVenues = database
     .selectFrom('venues')
+    .select([...VENUE_COLUMNS, 'source', 'creatorId', sortValue.as('sortValue')])
+    .where((builder) => builder.and(conditions))
+    .orderBy('sortValue')
+    .offset(sql.lit(0));
+  return database
+    .selectFrom(sortedVenues.as('venues'))
     .select(VENUE_COLUMNS)
     .where((builder) =>
-      builder.or([
-        builder('source', '!=', 'manual'),
-        builder('creatorId', '=', userId),
-        builder.exists(
-          builder
-            .selectFrom('matches')
-            .select('matches.id')
-            .whereRef('venueId', '=', 'venues.id')
-            .where('visibility', '=', 'public')
-            .where('status', '!=', 'cancelled'),
-        ),
-        builder.exists(
-          builder
-            .selectFrom('tournaments')
-            .select('tournaments.id')
-            .whereRef('venueId', '=', 'venues.id')
-            .where('visibility', '=', 'public')
-            .where('status', 'not in', ['draft', 'cancelled']),
-        ),
-      ]),
+      builder.or([builder('source', '!=', 'manual'), builder('creatorId', '=', userId), HAS_PUBLIC_EVENT]),
     )
-    .limit(MAX_NEARBY_VENUES);
+    .orderBy('sortValue')
+    .limit(MAX_NEARBY_VENUES)
+    .execute();
 }
 
 function hasWordPrefixes(words: string[]): Expression<SqlBool> {
