@@ -21,6 +21,8 @@ export async function up(database: Kysely<unknown>): Promise<void> {
     );
     CREATE INDEX ON teams (captain_id);
     CREATE INDEX ON teams USING gin (search_name gin_trgm_ops) WHERE deleted_at IS NULL;
+    -- In the order of search results, so that a search for a common word stops after one page.
+    CREATE INDEX ON teams (length(name), name, id) WHERE deleted_at IS NULL;
 
     CREATE TABLE team_members (
       team_id uuid NOT NULL REFERENCES teams,

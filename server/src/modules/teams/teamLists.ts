@@ -66,18 +66,19 @@ export async function searchTeams(
 ): Promise<Page<TeamSearchResult>> {
   const pattern = `%${toSearchName(name).replace(/[\\%_]/g, '\\$&')}%`;
   const [lastName, lastId] = decodeCursor(sortKeySchema, cursor) ?? [];
-  const sortKey = sql`(length(teams.name), teams.name, teams.id)`;
+  const sortColumns = sql`length(teams.name), teams.name, teams.id`;
+  // A subquery runs only for the rows of the page, whereas a join runs for every matching team.
+  const captainName = sql<string>`(SELECT display_name FROM users WHERE users.id = teams.captain_id)`;
 
   const teams = await database
     .selectFrom('teams')
-    .innerJoin('users', 'users.id', 'teams.captainId')
-    .select([...SUMMARY_SELECTIONS, 'users.displayName as captainName'])
+    .select([...SUMMARY_SELECTIONS, captainName.as('captainName')])
     .where('teams.searchName', 'like', pattern)
     .where('teams.deletedAt', 'is', null)
     .$if(cursor !== undefined, (query) =>
-      query.where(sortKey, '>', sql`(length(${lastName}::text), ${lastName}, ${lastId})`),
+      query.where(sql`(${sortColumns})`, '>', sql`(length(${lastName}::text), ${lastName}, ${lastId})`),
     )
-    .orderBy(sortKey)
+    .orderBy(sortColumns)
     .limit(limit + 1)
     .execute();
   return buildPage(teams, limit, (team) => [team.name, team.id]);
