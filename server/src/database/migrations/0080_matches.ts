@@ -32,7 +32,7 @@ export async function up(database: Kysely<unknown>): Promise<void> {
     CREATE INDEX ON matches (host_id, starts_at);
     CREATE INDEX ON matches (venue_id) WHERE visibility = 'public';
     -- The included columns let Discover filter and rank the matches of a city from the index alone.
-    CREATE INDEX ON matches (venue_id, starts_at) INCLUDE (id, title, sport, level, capacity)
+    CREATE INDEX ON matches (venue_id, starts_at) INCLUDE (id, sport, level)
       WHERE visibility = 'public' AND status = 'open';
     CREATE INDEX ON matches (starts_at) WHERE repeats_weekly;
 

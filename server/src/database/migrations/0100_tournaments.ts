@@ -36,7 +36,8 @@ export async function up(database: Kysely<unknown>): Promise<void> {
       created_at timestamptz NOT NULL,
       CHECK ((status = 'finished') = (finished_at IS NOT NULL))
     );
-    CREATE INDEX ON tournaments (venue_id, end_date);
+    CREATE INDEX ON tournaments (venue_id);
+    CREATE INDEX ON tournaments (venue_id) WHERE visibility = 'public' AND status IN ('registration', 'running');
     CREATE INDEX ON tournaments (champion_id) WHERE champion_id IS NOT NULL;
     CREATE INDEX ON tournaments (mvp_user_id) WHERE mvp_user_id IS NOT NULL;
 

@@ -2,14 +2,17 @@ import {
   type BoundingBox,
   computeBoundingBox,
   type DiscoverEvent,
+  type DiscoverMatch,
   type DiscoverQuery,
   type DiscoverTournament,
 } from '@cinque/core';
-import { type Expression, expressionBuilder, type RawBuilder, sql, type SqlBool } from 'kysely';
+import { type Expression, expressionBuilder, type NotNull, type RawBuilder, sql, type SqlBool } from 'kysely';
+import { jsonObjectFrom } from 'kysely/helpers/postgres';
 
 import type { Database } from '../../database/database';
 import { isInBoundingBox, selectDistanceKm } from '../../database/distance';
 import { type BindValue, precompileQuery } from '../../database/precompileQuery';
+import { selectIsoInstant } from '../../database/subqueries';
 import type { DatabaseTables } from '../../database/tables';
 import { selectRegistrationCount } from '../tournaments/registrationQueries';
 import { selectVenue } from '../venues/venueQueries';
@@ -31,128 +34,101 @@ interface SearchValues extends Omit<EventSearch, 'after'>, BoundingBox {
   lastId: string | undefined;
 }
 
-const TOURNAMENT_START = sql`tournaments.start_date::timestamp AT TIME ZONE venues.time_zone`;
-const TOURNAMENT_END = sql`(tournaments.end_date + 1)::timestamp AT TIME ZONE venues.time_zone`;
+interface PageTables extends DatabaseTables {
+  page: { id: string; distanceKm: number };
+}
+
+const TOURNAMENT_START = sql`tournaments.start_date::timestamp AT TIME ZONE nearby_venues.time_zone`;
+const TOURNAMENT_END = sql`(tournaments.end_date + 1)::timestamp AT TIME ZONE nearby_venues.time_zone`;
 // Sorted by its start, a running tournament would stand above every match that a player can still join.
 const TOURNAMENT_SORT_INSTANT = sql`CASE tournaments.status WHEN 'running' THEN ${TOURNAMENT_END} ELSE ${TOURNAMENT_START} END`;
 
-const fetchNearbyMatchRows = precompileQuery((database, bindValue: BindValue<SearchValues>) => {
-  const sortValue = selectSortValue(bindValue, sql.ref('matches.startsAt'));
-  return database
-    .selectFrom('matches')
-    .innerJoin('venues', 'venues.id', 'matches.venueId')
-    .select((builder) => [
-      'matches.id',
-      'title',
-      'sport',
-      'level',
-      'startsAt',
-      sql<number>`capacity - (SELECT count(*) FROM match_participants WHERE match_id = matches.id)`.as(
-        'openSpotCount',
-      ),
-      selectVenue(builder.ref('matches.venueId')).as('venue'),
-      selectVenueDistanceKm(bindValue).as('distanceKm'),
-      sortValue.as('sortValue'),
-    ])
-    .where(passesFilters('matches', bindValue, sortValue))
-    .where('status', '=', sql.lit('open'))
-    .where('startsAt', '>', bindValue('now'))
-    .orderBy('sortValue')
-    .orderBy('matches.id')
-    .limit(bindValue('limit'));
-});
-
-/** Returns up to `search.limit + 1` public matches that have not started. */
-export async function listNearbyMatches(database: Database, search: EventSearch): Promise<RankedEvent[]> {
-  const rows = await fetchNearbyMatchRows(database, toSearchValues(search));
-
-  return rows.map(({ sortValue, startsAt, ...facts }) => ({
-    sortValue,
-    event: { ...facts, type: 'match', startsAt: startsAt.toISOString() },
-  }));
-}
-
-const fetchNearbyTournamentRows = precompileQuery((database, bindValue: BindValue<SearchValues>) => {
-  const sortValue = selectSortValue(bindValue, TOURNAMENT_SORT_INSTANT);
-  return database
-    .selectFrom('tournaments')
-    .innerJoin('venues', 'venues.id', 'tournaments.venueId')
-    .select((builder) => [
-      'tournaments.id',
-      'tournaments.name as title',
-      'sport',
-      'level',
-      'startDate',
-      'endDate',
-      'registrationDeadline',
-      'status',
-      'maxTeams',
-      selectRegistrationCount('approved').as('approvedTeamCount'),
-      selectVenue(builder.ref('tournaments.venueId')).as('venue'),
-      selectVenueDistanceKm(bindValue).as('distanceKm'),
-      sortValue.as('sortValue'),
-    ])
-    .where(passesFilters('tournaments', bindValue, sortValue))
-    .where('status', 'in', ['registration', 'running'])
-    .where(TOURNAMENT_END, '>', bindValue('now'))
-    .orderBy('sortValue')
-    .orderBy('tournaments.id')
-    .limit(bindValue('limit'))
-    .$narrowType<Pick<DiscoverTournament, 'status'>>();
-});
-
-/** Returns up to `search.limit + 1` public tournaments that are upcoming or running. */
-export async function listNearbyTournaments(database: Database, search: EventSearch): Promise<RankedEvent[]> {
-  const rows = await fetchNearbyTournamentRows(database, toSearchValues(search));
-
-  return rows.map(({ sortValue, registrationDeadline, ...facts }) => ({
-    sortValue,
-    event: {
-      ...facts,
-      type: 'tournament',
-      registrationDeadline: registrationDeadline.toISOString(),
-    },
-  }));
-}
-
-function toSearchValues({ after, ...search }: EventSearch): SearchValues {
+/** Returns up to `search.limit + 1` public events: matches that have not started, and unfinished tournaments. */
+export function listNearbyEvents(
+  database: Database,
+  { after, ...search }: EventSearch,
+): Promise<RankedEvent[]> {
   const [lastSortValue, lastId] = after ?? [];
-  return {
+  return fetchRankedEvents(database, {
     ...search,
     ...computeBoundingBox(search, search.radiusKm),
     limit: search.limit + 1,
     lastSortValue,
     lastId,
-  };
+  });
 }
 
-function selectVenueDistanceKm(bindValue: BindValue<SearchValues>): RawBuilder<number> {
-  return selectDistanceKm('venues', { latitude: bindValue('latitude'), longitude: bindValue('longitude') });
-}
+/** Ranks the ids of all events in the radius, and reads the other columns only for those on the page. */
+const fetchRankedEvents = precompileQuery((database, bindValue: BindValue<SearchValues>) =>
+  database
+    .with('nearbyVenues', () => selectNearbyVenues(bindValue))
+    .with('page', (query) => {
+      const matches = query
+        .selectFrom('matches')
+        .innerJoin('nearbyVenues', 'nearbyVenues.id', 'matches.venueId')
+        .select(['matches.id', 'distanceKm', selectSortValue(bindValue, sql.ref('startsAt')).as('sortValue')])
+        .where(passesFilters(bindValue))
+        .where('status', '=', sql.lit('open'))
+        .where('startsAt', '>', bindValue('now'));
+      const tournaments = query
+        .selectFrom('tournaments')
+        .innerJoin('nearbyVenues', 'nearbyVenues.id', 'tournaments.venueId')
+        .select([
+          'tournaments.id',
+          'distanceKm',
+          selectSortValue(bindValue, TOURNAMENT_SORT_INSTANT).as('sortValue'),
+        ])
+        .where(passesFilters(bindValue))
+        .where(sql<SqlBool>`status IN ('registration', 'running')`)
+        .where(TOURNAMENT_END, '>', bindValue('now'));
+      return query
+        .selectFrom(matches.unionAll(tournaments).as('events'))
+        .selectAll()
+        .where(followsCursor(bindValue))
+        .orderBy('sortValue')
+        .orderBy('id')
+        .limit(bindValue('limit'));
+    })
+    .selectFrom('page')
+    .select((builder) => [
+      'sortValue',
+      builder.fn.coalesce(selectPageMatch(), selectPageTournament()).as('event'),
+    ])
+    .orderBy('sortValue')
+    .orderBy('id')
+    .$narrowType<{ event: NotNull }>(),
+);
 
-function selectSortValue(
+function selectNearbyVenues(
   bindValue: BindValue<SearchValues>,
-  instant: Expression<unknown>,
-): RawBuilder<number> {
-  return sql`CASE ${bindValue('order')}::text
-    WHEN 'nearest' THEN ${selectVenueDistanceKm(bindValue)} ELSE date_part('epoch', ${instant})
-  END`;
-}
-
-function passesFilters(
-  table: 'matches' | 'tournaments',
-  bindValue: BindValue<SearchValues>,
-  sortValue: Expression<number>,
-): Expression<SqlBool> {
-  const builder = expressionBuilder<DatabaseTables, typeof table>();
+): Expression<{ id: string; timeZone: string; distanceKm: number }> {
+  const distanceKm = selectDistanceKm('venues', {
+    latitude: bindValue('latitude'),
+    longitude: bindValue('longitude'),
+  });
   const box = {
     south: bindValue('south'),
     north: bindValue('north'),
     west: bindValue('west'),
     east: bindValue('east'),
   };
+  return expressionBuilder<DatabaseTables>()
+    .selectFrom('venues')
+    .select(['id', 'timeZone', distanceKm.as('distanceKm')])
+    .where(isInBoundingBox('venues', box))
+    .where(distanceKm, '<=', bindValue('radiusKm'));
+}
+
+function selectSortValue(
+  bindValue: BindValue<SearchValues>,
+  instant: Expression<unknown>,
+): RawBuilder<number> {
+  return sql`CASE ${bindValue('order')}::text WHEN 'nearest' THEN distance_km ELSE date_part('epoch', ${instant}) END`;
+}
+
+function passesFilters(bindValue: BindValue<SearchValues>): Expression<SqlBool> {
+  const builder = expressionBuilder<DatabaseTables, 'matches' | 'tournaments'>();
   const sport = sql`${bindValue('sport')}::text`;
-  const lastId = sql`${bindValue('lastId')}::uuid`;
   return builder.and([
     // A reused plan can use a partial index only if the index's condition is a literal.
     builder('visibility', '=', sql.lit('public')),
@@ -160,10 +136,58 @@ function passesFilters(
       builder('level', 'is', null),
       builder.between('level', bindValue('minLevel'), bindValue('maxLevel')),
     ]),
-    isInBoundingBox('venues', box),
-    builder(selectVenueDistanceKm(bindValue), '<=', bindValue('radiusKm')),
     sql<boolean>`(${sport} IS NULL OR sport = ${sport})`,
-    sql<boolean>`(${lastId} IS NULL
-      OR (${sortValue}, ${builder.ref(`${table}.id`)}) > (${bindValue('lastSortValue')}, ${lastId}))`,
   ]);
+}
+
+function followsCursor(bindValue: BindValue<SearchValues>): Expression<SqlBool> {
+  const lastId = sql`${bindValue('lastId')}::uuid`;
+  return sql`(${lastId} IS NULL OR (sort_value, id) > (${bindValue('lastSortValue')}, ${lastId}))`;
+}
+
+/** Returns the match of a row of `page`, or null if the row is a tournament. */
+function selectPageMatch(): RawBuilder<DiscoverMatch | null> {
+  return jsonObjectFrom(
+    expressionBuilder<PageTables, 'page'>()
+      .selectFrom('matches')
+      .select((builder) => [
+        sql.lit('match' as const).as('type'),
+        'matches.id',
+        'title',
+        'sport',
+        'level',
+        selectIsoInstant('startsAt').as('startsAt'),
+        sql<number>`capacity - (SELECT count(*) FROM match_participants WHERE match_id = matches.id)`.as(
+          'openSpotCount',
+        ),
+        selectVenue(builder.ref('matches.venueId')).as('venue'),
+        'page.distanceKm',
+      ])
+      .whereRef('matches.id', '=', 'page.id'),
+  );
+}
+
+/** Returns the tournament of a row of `page`, or null if the row is a match. */
+function selectPageTournament(): RawBuilder<DiscoverTournament | null> {
+  return jsonObjectFrom(
+    expressionBuilder<PageTables, 'page'>()
+      .selectFrom('tournaments')
+      .select((builder) => [
+        sql.lit('tournament' as const).as('type'),
+        'tournaments.id',
+        'name as title',
+        'sport',
+        'level',
+        'startDate',
+        'endDate',
+        selectIsoInstant('registrationDeadline').as('registrationDeadline'),
+        'status',
+        'maxTeams',
+        selectRegistrationCount('approved').as('approvedTeamCount'),
+        selectVenue(builder.ref('tournaments.venueId')).as('venue'),
+        'page.distanceKm',
+      ])
+      .whereRef('tournaments.id', '=', 'page.id')
+      .$narrowType<Pick<DiscoverTournament, 'status'>>(),
+  );
 }

@@ -3,7 +3,7 @@ import * as z from 'zod';
 
 import type { ServiceContext } from '../../context';
 import { buildPage, decodeCursor } from '../../database/pagination';
-import { listNearbyMatches, listNearbyTournaments } from './discoverQueries';
+import { listNearbyEvents } from './discoverQueries';
 
 const sortKeySchema = z.tuple([z.number(), idSchema]);
 
@@ -13,13 +13,7 @@ export async function discoverEvents(
   query: DiscoverQuery,
 ): Promise<Page<DiscoverEvent>> {
   const search = { ...query, now: context.clock.now(), after: decodeCursor(sortKeySchema, query.cursor) };
-  const [matches, tournaments] = await Promise.all([
-    listNearbyMatches(context.database, search),
-    listNearbyTournaments(context.database, search),
-  ]);
-  const rankedEvents = [...matches, ...tournaments].sort(
-    (a, b) => a.sortValue - b.sortValue || (a.event.id < b.event.id ? -1 : 1),
-  );
+  const rankedEvents = await listNearbyEvents(context.database, search);
   const page = buildPage(rankedEvents, query.limit, ({ sortValue, event }) => [sortValue, event.id]);
   return { ...page, items: page.items.map(({ event }) => event) };
 }
