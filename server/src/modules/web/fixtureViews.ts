@@ -13,25 +13,27 @@ import {
 import { formatKickOff } from '../notifications/kickOffText';
 import { EVENT_TEXTS } from './eventTexts';
 import { TOURNAMENT_TEXTS } from './tournamentTexts';
+import { renderTemplate } from './webPage';
 
 export interface PageSource {
   tournament: TournamentDetail;
   fixtures: Fixture[];
-  teamViews: TeamViewsById;
+  teamHtmlById: TeamHtmlById;
   language: Language;
 }
 
 /** All that a template receives of a team, so no player data can reach the page. */
-export interface TeamView {
+interface TeamView {
   name: string;
   /** Null for a slot that no team fills yet. */
   crest: { initials: string; primaryColor: string; secondaryColor: string } | null;
 }
 
 /** Null, the id of an empty slot, has no entry. */
-type TeamViewsById = ReadonlyMap<string | null, TeamView>;
+type TeamHtmlById = ReadonlyMap<string | null, string>;
 
-interface SideView extends TeamView {
+interface SideView {
+  teamHtml: string;
   /** Empty for an unplayed fixture, which prints as a blank box. */
   score: string;
   isLoser: boolean;
@@ -47,28 +49,26 @@ interface BracketRound {
   cells: { caption: string; sides: SideView[] }[];
 }
 
-export function buildTeamViews(teams: TournamentTeam[]): TeamViewsById {
+/** Renders each team once, because a league's schedule shows it in every round. */
+export function renderTeams(teams: TournamentTeam[]): TeamHtmlById {
   return new Map(
     teams.map(({ id, name, primaryColor, secondaryColor }) => [
       id,
-      { name, crest: { initials: getInitials(name), primaryColor, secondaryColor } },
+      renderTeam({ name, crest: { initials: getInitials(name), primaryColor, secondaryColor } }),
     ]),
   );
 }
 
+function renderTeam(team: TeamView): string {
+  return renderTemplate('team', team);
+}
+
 /** Lists the fixtures of `teamId`, or all fixtures if it has none. */
 export function buildScheduleRounds(source: PageSource, teamId: string | null): ScheduleRound[] {
-  const { tournament, fixtures, language } = source;
-  const { timeZone } = tournament.venue;
-  const { localeTag, pitch } = EVENT_TEXTS[language];
+  const { fixtures, language } = source;
+  const { pitch } = EVENT_TEXTS[language];
   const texts = TOURNAMENT_TEXTS[language];
-  const dayFormat = new Intl.DateTimeFormat(localeTag, {
-    weekday: 'short',
-    day: 'numeric',
-    month: 'short',
-    timeZone,
-  });
-  const timeFormat = new Intl.DateTimeFormat(localeTag, { timeStyle: 'short', timeZone });
+  const kickOffs = formatKickOffs(source);
   const hasSeveralGroups = new Set(fixtures.flatMap(({ groupLabel }) => groupLabel ?? [])).size > 1;
   const teamFixtures = fixtures.filter((fixture) => listFixtureTeamIds(fixture).some((id) => id === teamId));
   const listedFixtures = teamFixtures.length > 0 ? teamFixtures : fixtures;
@@ -78,10 +78,11 @@ export function buildScheduleRounds(source: PageSource, teamId: string | null): 
   );
   for (const fixture of [...listedFixtures].sort(compareKickOffs)) {
     const { status, startsAt, pitchNumber, groupLabel } = fixture;
-    const isUpcoming = status === 'pending' && startsAt !== null;
+    const kickOff = kickOffs.get(startsAt);
+    const isUpcoming = status === 'pending' && kickOff !== undefined;
     rowsByTitle.get(getRoundTitle(fixture, language))?.push({
-      day: startsAt && dayFormat.format(new Date(startsAt)),
-      status: isUpcoming ? timeFormat.format(new Date(startsAt)) : texts.fixtureStatuses[status],
+      day: kickOff?.day ?? null,
+      status: isUpcoming ? kickOff.time : texts.fixtureStatuses[status],
       facts: [
         isUpcoming ? `${pitch} ${pitchNumber}` : null,
         hasSeveralGroups && groupLabel !== null ? `${texts.group} ${groupLabel}` : null,
@@ -91,6 +92,30 @@ export function buildScheduleRounds(source: PageSource, teamId: string | null): 
     });
   }
   return [...rowsByTitle].map(([title, rows]) => ({ title, rows }));
+}
+
+/** Formats each distinct `startsAt` once. Null has no entry. */
+function formatKickOffs({
+  tournament,
+  fixtures,
+  language,
+}: PageSource): Map<string | null, { day: string; time: string }> {
+  const { timeZone } = tournament.venue;
+  const { localeTag } = EVENT_TEXTS[language];
+  const dayFormat = new Intl.DateTimeFormat(localeTag, {
+    weekday: 'short',
+    day: 'numeric',
+    month: 'short',
+    timeZone,
+  });
+  const timeFormat = new Intl.DateTimeFormat(localeTag, { timeStyle: 'short', timeZone });
+  const instants = new Set(fixtures.map(({ startsAt }) => startsAt).filter((startsAt) => startsAt !== null));
+  return new Map(
+    [...instants].map((instant) => [
+      instant,
+      { day: dayFormat.format(new Date(instant)), time: timeFormat.format(new Date(instant)) },
+    ]),
+  );
 }
 
 /** Returns one column per knockout round, with a cell for each position, first-round byes included. */
@@ -132,15 +157,12 @@ export function buildBracketRounds(source: PageSource): BracketRound[] {
 
 function toSideView(source: PageSource, fixture: Fixture, side: FixtureSide): SideView {
   const teamId = fixture[`team${side}Id`];
-  const team = source.teamViews.get(teamId) ?? {
-    name: describeSlot(source, fixture, side),
-    crest: null,
-  };
   const penalties = fixture[`penalties${side}`];
   const score = `${fixture[`score${side}`] ?? '–'}${penalties === null ? '' : ` (${penalties})`}`;
   return {
-    name: team.name,
-    crest: team.crest,
+    teamHtml:
+      source.teamHtmlById.get(teamId) ??
+      renderTeam({ name: describeSlot(source, fixture, side), crest: null }),
     score: fixture.status === 'pending' ? '' : score,
     isLoser: teamId !== null && teamId === getLoserId(fixture),
   };

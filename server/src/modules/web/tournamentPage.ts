@@ -6,15 +6,11 @@ import { loadSchedule } from '../competition/scheduleService';
 import { loadStandings } from '../competition/standingService';
 import { getTournamentDetail, hasPublicPage } from '../tournaments/tournamentDetail';
 import { EVENT_TEXTS, formatDateRange } from './eventTexts';
-import {
-  buildBracketRounds,
-  buildScheduleRounds,
-  buildTeamViews,
-  type PageSource,
-  type TeamView,
-} from './fixtureViews';
+import { buildBracketRounds, buildScheduleRounds, type PageSource, renderTeams } from './fixtureViews';
 import { TOURNAMENT_TEXTS } from './tournamentTexts';
 import type { WebPage } from './webPage';
+
+const GOAL_DIFFERENCE_FORMAT = new Intl.NumberFormat('en', { signDisplay: 'exceptZero', useGrouping: false });
 
 interface TournamentPageRequest {
   tournamentId: string;
@@ -24,7 +20,7 @@ interface TournamentPageRequest {
 }
 
 interface StandingRowView {
-  team: TeamView | undefined;
+  teamHtml: string | undefined;
   isQualifying: boolean;
   tieBreakNote: string | null;
   /** In the order of `columns` in the texts. */
@@ -60,8 +56,8 @@ export async function buildTournamentPage(
   const groups = tournament.areStandingsPublished ? (await loadStandings(context, tournamentId)).groups : [];
 
   const { name, sport, status, venue, teams } = tournament;
-  const teamViews = buildTeamViews(teams);
-  const source = { tournament, fixtures, teamViews, language };
+  const teamHtmlById = renderTeams(teams);
+  const source = { tournament, fixtures, teamHtmlById, language };
   const texts = TOURNAMENT_TEXTS[language];
   const settledCount = fixtures.filter((fixture) => fixture.status !== 'pending').length;
   const groupWinners = status === 'finished' ? listGroupWinners(tournament.format, groups) : [];
@@ -87,9 +83,9 @@ export async function buildTournamentPage(
       url: tournament.publicPageUrl,
       progress: fixtures.length > 0 ? texts.formatProgress(settledCount, fixtures.length) : '',
       isGroupStage: fixtures.some((fixture) => fixture.stage === 'group' && fixture.status === 'pending'),
-      champion: teamViews.get(tournament.championId),
-      groupWinners: groupWinners.map(({ teamId }) => teamViews.get(teamId)),
-      teams: [...teamViews.values()],
+      championHtml: teamHtmlById.get(tournament.championId),
+      groupWinners: groupWinners.map(({ teamId }) => teamHtmlById.get(teamId)),
+      teams: [...teamHtmlById.values()],
       groups: groups.map(({ label, rows }) => ({
         title: groups.length > 1 ? `${texts.group} ${label}` : texts.teams,
         rows: rows.map((row) => toStandingRowView(source, row)),
@@ -103,12 +99,10 @@ export async function buildTournamentPage(
   };
 }
 
-function toStandingRowView({ teamViews, language }: PageSource, row: GroupStandingRow): StandingRowView {
-  const goalDifference = getGoalDifference(row)
-    .toLocaleString(language, { signDisplay: 'exceptZero' })
-    .replace('-', '−');
+function toStandingRowView({ teamHtmlById, language }: PageSource, row: GroupStandingRow): StandingRowView {
+  const goalDifference = GOAL_DIFFERENCE_FORMAT.format(getGoalDifference(row)).replace('-', '−');
   return {
-    team: teamViews.get(row.teamId),
+    teamHtml: teamHtmlById.get(row.teamId),
     isQualifying: row.qualification !== null,
     tieBreakNote: row.tieBreak ? TOURNAMENT_TEXTS[language].tieBreaks[row.tieBreak.rule] : null,
     cells: [row.played, row.won, row.drawn, row.lost, goalDifference, row.points],

@@ -27,6 +27,11 @@ export interface WebPage {
 
 const eta = new Eta({ views: join(PACKAGE_DIRECTORY, 'web/templates'), cache: true, rmWhitespace: true });
 
+/** Renders a file of `web/templates`, which escapes the `values` that it prints. */
+export function renderTemplate(template: string, values: object): string {
+  return eta.render(template, values);
+}
+
 /** Returns a handler that renders the result of `buildPage` in the layout, or an error page if it throws. */
 export function servePage(
   context: ServiceContext,
@@ -41,13 +46,13 @@ export function servePage(
       page = buildErrorPage(convertToApiError(error, context.logger), language);
     }
 
-    const html = eta.render('layout', {
+    const html = renderTemplate('layout', {
       ...page,
       language,
       texts: LAYOUT_TEXTS[language],
       publicUrl: context.config.PUBLIC_URL,
       path: request.path,
-      bodyHtml: eta.render(page.template, page.values),
+      bodyHtml: renderTemplate(page.template, page.values),
     });
     response
       .status(page.status ?? 200)
