@@ -141,6 +141,9 @@ export function assignTeamsToSeeds(competition: Competition, teamIds: string[]):
 
 function resolveGroupFixture(fixture: Fixture, withdrawals: Withdrawal[]): Fixture {
   const ownWithdrawals = withdrawals.filter(({ teamId }) => isTeamFixture(fixture, teamId));
+  if (ownWithdrawals.length === 0 && !fixture.isAutomatic) {
+    return fixture;
+  }
   if (ownWithdrawals.some(({ mode }) => mode === 'void')) {
     return applyAutomaticResult(fixture, toFixtureResult({ status: 'void' }));
   }

@@ -91,6 +91,12 @@ export async function saveCompetition(
     .map((fixture) => ({ ...fixture, version: fixture.version + 1 }));
 
   const standings = await storeState(transaction, tournament.id, { ...state, fixtures });
+  const correctedIds = fixtures
+    .map(({ id }) => id)
+    .filter((id) => storedFixtures.get(id)?.status === 'played');
+  if (correctedIds.length > 0) {
+    await deleteOutdatedScorers(transaction.database, correctedIds);
+  }
   const changes = { id: tournament.id, version: standings.version, fixtures };
   emitFixtureChanges(transaction, changes);
   return { changes, standings };
@@ -131,10 +137,6 @@ async function storeState(
   const { database, clock, realtime } = transaction;
   const now = clock.now();
   await upsertFixtures(database, { tournamentId, fixtures: state.fixtures, now });
-  await deleteOutdatedScorers(
-    database,
-    state.fixtures.map(({ id }) => id),
-  );
   const version = await upsertCompetition(database, { tournamentId, state, now });
 
   const { groups, unconfirmedQualifiers } = state;
