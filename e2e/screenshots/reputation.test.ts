@@ -74,7 +74,7 @@ test('the leaderboard', async ({ server, openPhone }) => {
   await pressButton(page, 'Area, Everywhere');
   await captureScreen(page, 'leaderboard/area-menu');
   await page.getByRole('radio', { name: 'Bologna · 25 km' }).click();
-  await getText(page, '36 ratings').waitFor();
+  await page.getByRole('button', { name: /^Rank 12 You/ }).waitFor();
   await captureScreen(page, 'leaderboard/ranked');
 
   await pressButton(page, /^Area/);
