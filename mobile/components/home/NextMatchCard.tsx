@@ -1,19 +1,11 @@
-import {
-  type Booking,
-  DEFAULT_SPORT,
-  type MatchSummary,
-  type Sport,
-  type UpcomingFixture,
-} from '@cinque/core';
+import { type Booking, DEFAULT_SPORT, type MatchSummary, type UpcomingFixture } from '@cinque/core';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import Svg, { G } from 'react-native-svg';
 
 import { useHomeMatchUpdates } from '../../hooks/home/useHome';
 import { useNow } from '../../hooks/useNow';
-import { useTheme } from '../../hooks/useTheme';
 import { formatDateTime, formatTimeZoneNote } from '../../utils/dates';
 import { getPitchName, getRoundName, getUpcomingPairingName } from '../../utils/fixtureTexts';
 import { formatCountdown, getMatchTitle } from '../../utils/matchTexts';
@@ -22,14 +14,12 @@ import { openFixture } from '../competition/fixtureNavigation';
 import { Avatar } from '../ui/Avatar';
 import { Badge } from '../ui/Badge';
 import { Button } from '../ui/Button';
-import { CourtLines } from '../ui/CourtLines';
+import { CourtBackdrop } from '../ui/CourtBackdrop';
 import { Icon } from '../ui/Icon';
 import { PitchCard } from '../ui/PitchCard';
 import { ProgressSegments } from '../ui/ProgressSegments';
 import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
-
-const BACKDROP_SIZE = 260;
 
 export type TimedFixture = UpcomingFixture & Pick<Booking, 'startsAt' | 'durationMinutes'>;
 
@@ -147,18 +137,5 @@ export function NoMatchCard(): ReactNode {
         onPress={() => router.push('/matches/new')}
       />
     </PitchCard>
-  );
-}
-
-function CourtBackdrop({ sport }: { sport: Sport }): ReactNode {
-  const { colors } = useTheme();
-  return (
-    <View className="absolute right-0 top-0">
-      <Svg width={BACKDROP_SIZE} height={BACKDROP_SIZE}>
-        <G transform="translate(118 -62) rotate(24)">
-          <CourtLines sport={sport} width={300} height={180} color={colors['on-dark']} opacity={0.14} />
-        </G>
-      </Svg>
-    </View>
   );
 }
