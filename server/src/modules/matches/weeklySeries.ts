@@ -13,6 +13,7 @@ import type { ServiceContext } from '../../context';
 import type { Database } from '../../database/database';
 import { runInTransaction, type TransactionContext } from '../../database/transaction';
 import type { RecurringJob } from '../../jobs/jobTypes';
+import { processRecords } from '../../jobs/processRecords';
 import { inviteToMatch } from '../invitations/matchInvitations';
 import { moveInviteCode } from '../invites/inviteQueries';
 import { IS_VISIBLE_USER } from '../users/userQueries';
@@ -61,8 +62,8 @@ export async function continueDueSeries(context: ServiceContext): Promise<void> 
     .where(MATCH_END, '<=', now)
     .execute();
 
-  for (const { id: matchId } of dueMatches) {
-    await runInTransaction(context, async (transaction) => {
+  await processRecords(context.logger, dueMatches, ({ id: matchId }) =>
+    runInTransaction(context, async (transaction) => {
       await lockMatch(transaction.database, matchId);
       const match = await getMatchDetail(transaction, matchId);
       // Another process may have continued the series while this one waited for the lock.
@@ -70,8 +71,8 @@ export async function continueDueSeries(context: ServiceContext): Promise<void> 
         await createNextWeeklyMatch(transaction, match);
         await publishMatchUpdate(transaction, matchId);
       }
-    });
-  }
+    }),
+  );
 }
 
 /** Returns the settings that the successor of `matchId` inherits: its own, apart from one-off edits. */

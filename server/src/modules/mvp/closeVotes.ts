@@ -3,6 +3,7 @@ import { selectMvp } from '@cinque/core';
 import type { ServiceContext } from '../../context';
 import { runInTransaction } from '../../database/transaction';
 import type { RecurringJob } from '../../jobs/jobTypes';
+import { processRecords } from '../../jobs/processRecords';
 import { notifyUsers } from '../notifications/notifyUsers';
 import { publishTournamentUpdate } from '../tournaments/tournamentDetail';
 import {
@@ -26,9 +27,7 @@ export async function closeDueVotes(context: ServiceContext): Promise<void> {
     .where('isClosed', '=', false)
     .where('closesAt', '<=', context.clock.now())
     .execute();
-  for (const { tournamentId } of duePolls) {
-    await closePoll(context, tournamentId);
-  }
+  await processRecords(context.logger, duePolls, ({ tournamentId }) => closePoll(context, tournamentId));
 }
 
 /** Stores and announces the MVP of a poll that is due. Does nothing if another process has done so. */

@@ -5,6 +5,7 @@ import { type AliasedRawBuilder, sql } from 'kysely';
 import type { ServiceContext } from '../../context';
 import { runInTransaction, type TransactionContext } from '../../database/transaction';
 import type { RecurringJob } from '../../jobs/jobTypes';
+import { processRecords } from '../../jobs/processRecords';
 import { getFixtureAudience } from '../competition/fixtureNotifications';
 import { notifyUsers } from '../notifications/notifyUsers';
 import { lockTournament } from '../tournaments/tournamentQueries';
@@ -34,9 +35,7 @@ export async function sendDueFixtureReminders(context: ServiceContext): Promise<
     .select('tournamentId')
     .distinct()
     .execute();
-  for (const { tournamentId } of dueTournaments) {
-    await runInTransaction(context, (transaction) => remindSquads(transaction, tournamentId));
-  }
+  await processRecords(context.logger, dueTournaments, ({ tournamentId }) => runInTransaction(context, (transaction) => remindSquads(transaction, tournamentId)));
 }
 
 async function remindSquads(transaction: TransactionContext, tournamentId: string): Promise<void> {

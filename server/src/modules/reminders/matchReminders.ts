@@ -6,6 +6,7 @@ import { type RawBuilder, sql } from 'kysely';
 import type { ServiceContext } from '../../context';
 import { runInTransaction } from '../../database/transaction';
 import type { RecurringJob } from '../../jobs/jobTypes';
+import { processRecords } from '../../jobs/processRecords';
 import { listUserIds } from '../matches/matchAudience';
 import { getMatchDetail } from '../matches/matchDetail';
 import { lockMatch, MATCH_END } from '../matches/matchQueries';
@@ -59,9 +60,7 @@ export async function sendDueMatchReminders(context: ServiceContext): Promise<vo
       .select('id')
       .where(isDue(reminder, now))
       .execute();
-    for (const { id: matchId } of dueMatches) {
-      await sendReminder(context, reminder, matchId);
-    }
+    await processRecords(context.logger, dueMatches, ({ id }) => sendReminder(context, reminder, id));
   }
 }
 
