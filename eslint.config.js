@@ -74,7 +74,10 @@ export default defineConfig(
     files: ['{mobile,dev/*}/*.js', 'mobile/tests/**'],
     rules: { '@typescript-eslint/no-require-imports': 'off' },
   },
+  // Tests are not type-checked, so only this rule reports a missing import.
+  { files: TEST_FILES, rules: { 'no-undef': 'error' } },
   { files: ['mobile/tests/**'], languageOptions: { globals: globals.jest } },
+  { files: ['e2e/**', 'bench/**/*.test.ts'], languageOptions: { globals: globals.browser } },
   restrictImports('core', ['server', 'mobile', ...TOOLING_DIRECTORIES], [NODE_MODULE]),
   restrictImports('server', ['mobile', ...TOOLING_DIRECTORIES]),
   restrictImports('mobile', ['server', ...TOOLING_DIRECTORIES], [NODE_MODULE, '^react-(dom|native-web)']),

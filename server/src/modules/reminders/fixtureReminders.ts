@@ -35,7 +35,9 @@ export async function sendDueFixtureReminders(context: ServiceContext): Promise<
     .select('tournamentId')
     .distinct()
     .execute();
-  await processRecords(context.logger, dueTournaments, ({ tournamentId }) => runInTransaction(context, (transaction) => remindSquads(transaction, tournamentId)));
+  await processRecords(context.logger, dueTournaments, ({ tournamentId }) =>
+    runInTransaction(context, (transaction) => remindSquads(transaction, tournamentId)),
+  );
 }
 
 async function remindSquads(transaction: TransactionContext, tournamentId: string): Promise<void> {
