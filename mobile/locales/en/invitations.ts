@@ -22,7 +22,7 @@ export const invitations = {
   in: "I'm in",
   joinWaitlist: 'Join waiting list',
   out: "I'm out",
-  answeredIn: "You're in",
+  answeredIn: 'Your spot is confirmed',
   answeredWaiting: "The match is full. You're number {{position}} on the waiting list.",
   answeredOut: "You said you're out.",
   stopInviting: 'Stop inviting me',
