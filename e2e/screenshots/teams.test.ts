@@ -1,5 +1,4 @@
 import { TEAM_COLORS } from '@cinque/core';
-import { createDrawnTournament } from '@cinque/dev/testing/factories/competition';
 import { createTestRequester, createTestTeam } from '@cinque/dev/testing/factories/teams';
 import { createTestUser } from '@cinque/dev/testing/factories/users';
 
@@ -95,7 +94,7 @@ test('managing a team as its captain', async ({ server, openPhone }) => {
 
 test('finding a team and asking to join', async ({ server, openPhone }) => {
   await createTestTeam(server, {
-    name: 'Savena United',
+    name: 'Savena Rovers',
     memberCount: 7,
     primaryColor: TEAM_COLORS.green,
     secondaryColor: TEAM_COLORS.white,
@@ -115,10 +114,10 @@ test('finding a team and asking to join', async ({ server, openPhone }) => {
   await expect(getText(page, 'No team by that name')).toBeVisible();
   await captureScreen(page, 'teams/search-empty');
   await getField(page, 'Team name').fill('savena');
-  await expect(getText(page, 'Savena United')).toBeVisible();
+  await expect(getText(page, 'Savena Rovers')).toBeVisible();
   await captureScreen(page, 'teams/search-results');
 
-  await pressButton(page, /Savena United/);
+  await pressButton(page, /Savena Rovers/);
   await expect(getText(page, 'Request to join')).toBeVisible();
   await captureScreen(page, 'teams/roster-visitor');
   await pressButton(page, 'Request to join');
