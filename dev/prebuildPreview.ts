@@ -14,7 +14,7 @@ export async function prebuildPreview(metroUrl: string): Promise<void> {
   await axios.get(`${metroUrl}${bundlePath}`, { proxy: false });
 }
 
-async function fetchWhenListening(url: string): Promise<string> {
+export async function fetchWhenListening(url: string): Promise<string> {
   try {
     return (await axios.get<string>(url, { proxy: false, headers: { Accept: 'text/html' } })).data;
   } catch (error) {

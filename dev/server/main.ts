@@ -7,12 +7,14 @@ import { getDatabaseName } from '../databaseAdministration';
 import { createDevConfig, devSettings, ROOT_DIRECTORY } from '../environment';
 import { createFakeDependencies } from '../fakes/server/fakeDependencies';
 import { getLanAddress, LOOPBACK_ADDRESS } from '../network';
+import { fetchWhenListening } from '../prebuildPreview';
 import { DEMO_ACCOUNTS } from '../seed/demoAccounts';
 import { discardInterruptedSeed, seedEmptyDatabase } from '../seed/seedDatabase';
 import { seedDemoData } from '../seed/seedDemoData';
 import { startPreviewServer } from './previewServer';
 
 const { DATABASE_URL, PORT, PREVIEW_PORT, PREVIEW_METRO_PORT, PHONE_METRO_PORT } = devSettings;
+const metroUrl = `http://localhost:${PREVIEW_METRO_PORT}`;
 
 const config = createDevConfig({
   DATABASE_URL,
@@ -36,12 +38,14 @@ await startPreviewServer({
   mailer: dependencies.mailer,
   pushTransport: dependencies.pushTransport,
   appHandler: createProxyMiddleware({
-    target: `http://localhost:${PREVIEW_METRO_PORT}`,
+    target: metroUrl,
     pathFilter: (path) => !path.startsWith('/api/'),
     ws: true,
   }),
 });
 
+// A preview that is opened before Metro listens shows a proxy error.
+await fetchWhenListening(metroUrl);
 console.log(`
 Cinque is running.
   Preview  http://localhost:${PREVIEW_PORT}/preview/
