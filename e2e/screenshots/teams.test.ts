@@ -1,4 +1,5 @@
 import { TEAM_COLORS } from '@cinque/core';
+import { createDrawnTournament } from '@cinque/dev/testing/factories/competition';
 import { createTestRequester, createTestTeam } from '@cinque/dev/testing/factories/teams';
 import { createTestUser } from '@cinque/dev/testing/factories/users';
 
