@@ -3,7 +3,7 @@ import { createTestTeam } from '@cinque/dev/testing/factories/teams';
 import { createTestTournament } from '@cinque/dev/testing/factories/tournaments';
 import { createTestUser } from '@cinque/dev/testing/factories/users';
 
-import { chooseMenuAction, getField, getText, pressButton, pressRow } from '../support/actions';
+import { chooseMenuAction, getField, getText, openTab, pressButton, pressRow } from '../support/actions';
 import { expect, test } from '../support/fixtures';
 import { captureLoadingAndError, captureScreen } from '../support/screenshots';
 import { pickVenue } from '../support/venues';
