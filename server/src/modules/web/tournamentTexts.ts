@@ -83,7 +83,7 @@ export const TOURNAMENT_TEXTS: Record<Language, TournamentTexts> = {
       seed: null,
     },
     knockoutRounds: ['Finale', 'Semifinali', 'Quarti', 'Ottavi', 'Sedicesimi', 'Trentaduesimi'],
-    knockoutCodes: [null, 'SF', 'QF', 'R16-', 'R32-', 'R64-'],
+    knockoutCodes: [null, 'SF', 'QF', 'Ott. ', 'Sed. ', 'Trent. '],
     thirdPlace: 'Terzo posto',
     winner: 'Vincente',
     loser: 'Perdente',
