@@ -13,12 +13,13 @@ import { useDelayFixtures } from '../../hooks/timetable/useTimetable';
 import { useAdapters } from '../../hooks/useAdapters';
 import type { DisclosureProps } from '../../hooks/useDisclosure';
 import { useNow } from '../../hooks/useNow';
-import { formatDateTime, formatDuration } from '../../utils/dates';
+import { formatDuration } from '../../utils/dates';
 import { Button } from '../ui/Button';
 import { Field } from '../ui/Field';
 import { Notice } from '../ui/Notice';
 import { Sheet, SheetBody, SheetFooter } from '../ui/Sheet';
 import { SwitchRow } from '../ui/SwitchRow';
+import { TimeRangeCard } from './TimeRangeCard';
 import { MinutesStepper } from './TimetableSteppers';
 
 const DEFAULT_DELAY_MINUTES = 10;
@@ -115,18 +116,20 @@ function DelayPreview({
   timeZone: string;
 }): ReactNode {
   const { t } = useTranslation();
-  const now = useNow();
-  const [first, last] = [bookings[0], bookings.at(-1)].map(
-    (booking) => booking && formatDateTime(booking.startsAt, timeZone, now),
-  );
+  const firstBooking = bookings[0];
+  const lastBooking = bookings.at(-1);
+  if (firstBooking === undefined || lastBooking === undefined) {
+    return <Notice message={t('errors.NO_REMAINING_FIXTURES')} />;
+  }
 
-  return bookings.length === 0 ? (
-    <Notice message={t('errors.NO_REMAINING_FIXTURES')} />
-  ) : (
-    <Notice
-      tone="accent"
-      icon="time"
-      message={t('fixtureDelays.preview', { count: bookings.length, first, last })}
+  return (
+    <TimeRangeCard
+      range={{
+        start: { label: t('fixtureDelays.nextMatch'), instant: firstBooking.startsAt },
+        end: { label: t('fixtureDelays.lastMatch'), instant: lastBooking.startsAt },
+      }}
+      timeZone={timeZone}
+      caption={t('fixtureDelays.preview', { count: bookings.length })}
     />
   );
 }

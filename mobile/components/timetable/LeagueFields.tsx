@@ -21,6 +21,7 @@ import { DateField, TimeField } from '../ui/DateTimeFields';
 import { type ControlProps, FormField } from '../ui/Field';
 import { IconButton } from '../ui/IconButton';
 import { Notice } from '../ui/Notice';
+import { MatchDayTile } from './MatchDayTile';
 import { PitchAndLengthFields } from './TimetableSteppers';
 
 /** A suggested kick-off follows the previous one by the match length, rounded up to this step. */
@@ -156,20 +157,15 @@ function SkippedDatesPicker({
   ).filter((date) => date <= lastDate);
 
   return (
-    <ChipGroup role="group" label={label}>
-      {dates.map((date) => {
-        const isSkipped = skippedDates.includes(date);
-        return (
-          <Chip
-            key={date}
-            role="checkbox"
-            icon={isSkipped ? 'close' : 'checkmark'}
-            label={formatDate(date, 'd MMM')}
-            isSelected={!isSkipped}
-            onPress={() => onChange(toggleItem(skippedDates, date))}
-          />
-        );
-      })}
-    </ChipGroup>
+    <View role="group" aria-label={label} className="-m-1 flex-row flex-wrap">
+      {dates.map((date) => (
+        <MatchDayTile
+          key={date}
+          date={date}
+          isSkipped={skippedDates.includes(date)}
+          onPress={() => onChange(toggleItem(skippedDates, date))}
+        />
+      ))}
+    </View>
   );
 }

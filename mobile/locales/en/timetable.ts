@@ -75,8 +75,10 @@ export const fixtureDelays = {
   minutes: 'Delay in minutes',
   onlyMatchDay: 'Only this match day',
   onlyMatchDayHint: 'Later days keep their times.',
-  preview_one: '1 match moves. It kicks off: {{first}}.',
-  preview_other: '{{count}} matches move. Next kick-off: {{first}}. Last: {{last}}.',
+  nextMatch: 'Next',
+  lastMatch: 'Last',
+  preview_one: '1 match moves',
+  preview_other: '{{count}} matches move',
   confirm: 'Delay by {{duration}}',
   delayed: 'Remaining matches delayed by {{duration}}',
 };

@@ -75,8 +75,10 @@ export const fixtureDelays = {
   minutes: 'Ritardo in minuti',
   onlyMatchDay: 'Solo questa giornata',
   onlyMatchDayHint: 'I giorni successivi mantengono i loro orari.',
-  preview_one: 'Si sposta 1 partita. Inizio: {{first}}.',
-  preview_other: 'Si spostano {{count}} partite. Prossimo inizio: {{first}}. Ultimo: {{last}}.',
+  nextMatch: 'Prossima',
+  lastMatch: 'Ultima',
+  preview_one: 'Si sposta 1 partita',
+  preview_other: 'Si spostano {{count}} partite',
   confirm: 'Posticipa di {{duration}}',
   delayed: 'Partite rimanenti posticipate di {{duration}}',
 };
