@@ -11,7 +11,7 @@ export function getTournamentSummary({ name, startDate, endDate, venue }: Tourna
 
 /** Returns a line such as "Registration closes in 2 days". */
 export function describeTournamentPhase(
-  tournament: TournamentDetail,
+  tournament: Pick<TournamentDetail, 'registrationDeadline'>,
   phase: TournamentPhase,
   now: Date,
 ): string {

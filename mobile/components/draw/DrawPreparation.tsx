@@ -1,25 +1,26 @@
-import { planFormat, type TournamentDetail } from '@cinque/core';
+import { drawGroups, planFormat, type TournamentDetail, type TournamentTeam } from '@cinque/core';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
 import { useDrawTournament } from '../../hooks/competition/useCompetitionMutations';
 import { describeFormatPlan } from '../../utils/formatPlanText';
 import { Button } from '../ui/Button';
-import { ListCard } from '../ui/Card';
 import { Crest } from '../ui/Crest';
 import { Footer } from '../ui/Footer';
-import { ListRow } from '../ui/ListRow';
 import { Notice } from '../ui/Notice';
 import { PitchCard } from '../ui/PitchCard';
 import { ScrollBody } from '../ui/ScrollBody';
 import { Section } from '../ui/Section';
 import { Text } from '../ui/Text';
+import { GroupSlotsDiagram } from './GroupSlotsDiagram';
 
 export function DrawPreparation({ tournament }: { tournament: TournamentDetail }): ReactNode {
   const { t } = useTranslation();
   const { teams, pendingRegistrationCount } = tournament;
   const drawTournament = useDrawTournament(tournament.id);
   const planResult = planFormat(tournament, teams.length);
+  const teamIds = teams.map((team) => team.id);
 
   return (
     <>
@@ -32,6 +33,9 @@ export function DrawPreparation({ tournament }: { tournament: TournamentDetail }
             <Text variant="section" color="on-dark">
               {describeFormatPlan(planResult.plan)}
             </Text>
+            {planResult.plan.groupSizes.length > 1 && (
+              <GroupSlotsDiagram groups={drawGroups(planResult.plan, teamIds)} />
+            )}
             <Text variant="compact" color="pitch-text">
               {t('draw.planHint')}
             </Text>
@@ -43,11 +47,7 @@ export function DrawPreparation({ tournament }: { tournament: TournamentDetail }
           <Notice tone="warning" message={t('draw.pendingTeams', { count: pendingRegistrationCount })} />
         )}
         <Section title={t('draw.teams')} detail={teams.length}>
-          <ListCard>
-            {teams.map((team) => (
-              <ListRow key={team.id} title={team.name} leading={<Crest team={team} size={32} />} />
-            ))}
-          </ListCard>
+          <TeamGrid teams={teams} />
         </Section>
       </ScrollBody>
       <Footer note={planResult.isValid ? undefined : t('draw.invalidHint')}>
@@ -60,5 +60,22 @@ export function DrawPreparation({ tournament }: { tournament: TournamentDetail }
         />
       </Footer>
     </>
+  );
+}
+
+function TeamGrid({ teams }: { teams: TournamentTeam[] }): ReactNode {
+  return (
+    <View className="-m-1 flex-row flex-wrap">
+      {teams.map((team) => (
+        <View key={team.id} className="w-1/3 p-1">
+          <View className="grow items-center gap-2 rounded-card border border-border bg-surface px-1 py-3">
+            <Crest team={team} />
+            <Text variant="caption" weight="semibold" color="foreground" className="text-center">
+              {team.name}
+            </Text>
+          </View>
+        </View>
+      ))}
+    </View>
   );
 }

@@ -7,16 +7,17 @@ import { useSession } from '../../hooks/session/useSession';
 import { useRemoveOrganizer } from '../../hooks/tournaments/useOrganizers';
 import { useDisclosure } from '../../hooks/useDisclosure';
 import { getDisplayName } from '../../utils/text';
+import { TrophyBanner } from '../tournaments/TrophyBanner';
 import { Avatar } from '../ui/Avatar';
 import { Button } from '../ui/Button';
 import { ListCard } from '../ui/Card';
 import { ConfirmDialog } from '../ui/ConfirmDialog';
 import { Footer } from '../ui/Footer';
 import { ListRow } from '../ui/ListRow';
-import { Notice } from '../ui/Notice';
 import { ScrollBody } from '../ui/ScrollBody';
 import { TextButton } from '../ui/TextButton';
 import { AppointOrganizerSheet } from './AppointOrganizerSheet';
+import { OrganizerRights } from './OrganizerRights';
 
 export function OrganizerList({ tournament }: { tournament: TournamentDetail }): ReactNode {
   const { t } = useTranslation();
@@ -25,12 +26,16 @@ export function OrganizerList({ tournament }: { tournament: TournamentDetail }):
   return (
     <>
       <ScrollBody>
+        <TrophyBanner
+          title={tournament.name}
+          subtitle={t('organizers.count', { count: tournament.organizers.length })}
+        />
         <ListCard>
           {tournament.organizers.map((organizer) => (
             <OrganizerRow key={organizer.id} tournament={tournament} organizer={organizer} />
           ))}
         </ListCard>
-        <Notice message={t(tournament.isOfficial ? 'organizers.officialRights' : 'organizers.rights')} />
+        <OrganizerRights isOfficial={tournament.isOfficial} />
       </ScrollBody>
       {ACTIVE_TOURNAMENT_STATUSES.includes(tournament.status) && (
         <Footer>

@@ -12,9 +12,8 @@ import { View } from 'react-native';
 
 import { useSession } from '../../hooks/session/useSession';
 import { useTournament, useTournamentProgress } from '../../hooks/tournaments/useTournaments';
-import { useNow } from '../../hooks/useNow';
 import { getDisplayName } from '../../utils/text';
-import { describeTournamentPhase, getTournamentSummary } from '../../utils/tournamentTexts';
+import { getTournamentSummary } from '../../utils/tournamentTexts';
 import { TournamentDocumentPrompt } from '../documents/DocumentPrompts';
 import { InvitePlayersCard } from '../invitations/InvitePlayersCard';
 import { InviteCodeCard } from '../invites/InviteCodeCard';
@@ -27,13 +26,11 @@ import { Card, ListCard } from '../ui/Card';
 import { CountBadge } from '../ui/CountBadge';
 import { IconTile } from '../ui/IconTile';
 import { ListRow } from '../ui/ListRow';
-import { ProgressSegments } from '../ui/ProgressSegments';
 import { ScrollBody } from '../ui/ScrollBody';
 import { Section } from '../ui/Section';
-import { Text } from '../ui/Text';
 import { PublicPageCard } from './PublicPageCard';
 import { TournamentFacts } from './TournamentFacts';
-import { TournamentPhaseBadge } from './TournamentPhaseBadge';
+import { TournamentPhaseSummary } from './TournamentPhaseSummary';
 
 export function OverviewPage({ tournament }: { tournament: TournamentDetail }): ReactNode {
   const { t } = useTranslation();
@@ -109,27 +106,11 @@ function ConsoleLink({ tournament }: { tournament: TournamentDetail }): ReactNod
 }
 
 function StatusCard({ tournament }: { tournament: TournamentDetail }): ReactNode {
-  const { t } = useTranslation();
-  const now = useNow();
   const { phase, approvedTeamCount } = useTournamentProgress(tournament);
-  const { maxTeams, status } = tournament;
-  const isBeforeDraw = PRE_DRAW_STATUSES.includes(status);
-  const teamCountText = isBeforeDraw
-    ? t('tournaments.teamsEntered', { approvedTeamCount, maxTeams })
-    : t('tournaments.teamCount', { count: approvedTeamCount });
 
   return (
-    <Card className="gap-3">
-      <View className="flex-row items-center gap-3">
-        <View className="flex-1 gap-0.5">
-          <Text weight="semibold">{describeTournamentPhase(tournament, phase, now)}</Text>
-          <Text variant="meta">{teamCountText}</Text>
-        </View>
-        <TournamentPhaseBadge phase={phase} />
-      </View>
-      {isBeforeDraw && (
-        <ProgressSegments filledCount={approvedTeamCount} totalCount={maxTeams} label={teamCountText} />
-      )}
+    <Card>
+      <TournamentPhaseSummary tournament={tournament} phase={phase} approvedTeamCount={approvedTeamCount} />
     </Card>
   );
 }

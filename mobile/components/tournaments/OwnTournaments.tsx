@@ -2,6 +2,7 @@ import { getTournamentPhase, type TournamentSummary } from '@cinque/core';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
 import { useNow } from '../../hooks/useNow';
 import { i18n } from '../../locales/i18n';
@@ -12,7 +13,10 @@ import { ListCard } from '../ui/Card';
 import { IconTile } from '../ui/IconTile';
 import { ListRow } from '../ui/ListRow';
 import { Section } from '../ui/Section';
+import { Touchable } from '../ui/Touchable';
+import { TournamentPhaseSummary } from './TournamentPhaseSummary';
 import { TournamentRowBadge } from './TournamentRowBadge';
+import { TrophyBanner } from './TrophyBanner';
 
 const MAX_HOME_ROWS = 4;
 
@@ -43,7 +47,27 @@ export function OwnTournamentsSection({ tournaments }: { tournaments: Tournament
   );
 }
 
-export function TournamentRow({ tournament }: { tournament: TournamentSummary }): ReactNode {
+export function TournamentCard({ tournament }: { tournament: TournamentSummary }): ReactNode {
+  const phase = getTournamentPhase(tournament, useNow());
+
+  return (
+    <Touchable
+      className="mb-3 rounded-sheet border border-border bg-surface p-2"
+      onPress={() => router.push(`/tournaments/${tournament.id}`)}
+    >
+      <TrophyBanner title={tournament.name} subtitle={describeTournament(tournament)} />
+      <View className="px-2 py-3">
+        <TournamentPhaseSummary
+          tournament={tournament}
+          phase={phase}
+          approvedTeamCount={tournament.approvedTeamCount}
+        />
+      </View>
+    </Touchable>
+  );
+}
+
+function TournamentRow({ tournament }: { tournament: TournamentSummary }): ReactNode {
   const phase = getTournamentPhase(tournament, useNow());
   const isClosed = phase === 'finished' || phase === 'cancelled';
 

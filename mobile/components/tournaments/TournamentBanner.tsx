@@ -4,15 +4,12 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 
-import { useTheme } from '../../hooks/useTheme';
 import { formatDateRange } from '../../utils/dates';
 import { joinFacts } from '../../utils/text';
-import { Banner } from '../ui/Banner';
-import { Icon } from '../ui/Icon';
+import { TrophyBanner } from './TrophyBanner';
 
 export function TournamentBanner({ tournament }: { tournament: TournamentDetail }): ReactNode {
   const { t } = useTranslation();
-  const { colors } = useTheme();
   const { name, startDate, endDate, venue } = tournament;
   // With the keyboard open, the chat needs the height on a small phone.
   if (useKeyboardState((keyboard) => keyboard.isVisible)) {
@@ -21,21 +18,13 @@ export function TournamentBanner({ tournament }: { tournament: TournamentDetail 
 
   return (
     <View className="px-4 pb-1">
-      <Banner
+      <TrophyBanner
         title={name}
         subtitle={joinFacts(
           formatDateRange(startDate, endDate),
           t('tournaments.teamCount', { count: countPlannedTeams(tournament) }),
           venue.cityName,
         )}
-        backgroundColor={colors['tournament-banner']}
-        wideBandColor={colors.primary}
-        narrowBandColor={colors.accent}
-        emblem={
-          <View className="size-12 items-center justify-center rounded-control border border-on-dark/15 bg-on-bright">
-            <Icon name="trophy" size={24} color="gold" />
-          </View>
-        }
       />
     </View>
   );

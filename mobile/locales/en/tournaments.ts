@@ -125,7 +125,16 @@ export const organizers = {
   coOrganizers: 'Co-organizers',
   you: 'You',
   onlyYou: 'Just you. Share the work with someone.',
+  count_one: '1 organizer',
+  count_other: '{{count}} organizers',
+  rightsTitle: 'Every organizer can',
   rights: 'Every organizer can approve teams, enter results and change the tournament.',
+  rightNames: {
+    readDocuments: 'Read the documents that players share',
+    approveTeams: 'Approve teams',
+    enterResults: 'Enter results',
+    editTournament: 'Edit details',
+  },
   officialRights:
     'Every organizer can approve teams, enter results, change the tournament and read the documents that players share.',
   appoint: 'Appoint a co-organizer',

@@ -128,7 +128,16 @@ export const organizers = {
   coOrganizers: 'Co-organizzatori',
   you: 'Tu',
   onlyYou: 'Solo tu. Dividi il lavoro con qualcuno.',
+  count_one: '1 organizzatore',
+  count_other: '{{count}} organizzatori',
+  rightsTitle: 'Ogni organizzatore può',
   rights: 'Ogni organizzatore può approvare squadre, inserire risultati e modificare il torneo.',
+  rightNames: {
+    readDocuments: 'Leggere i documenti condivisi dai giocatori',
+    approveTeams: 'Approvare squadre',
+    enterResults: 'Inserire risultati',
+    editTournament: 'Modificare il torneo',
+  },
   officialRights:
     'Ogni organizzatore può approvare squadre, inserire risultati, modificare il torneo e leggere i documenti condivisi dai giocatori.',
   appoint: 'Nomina un co-organizzatore',

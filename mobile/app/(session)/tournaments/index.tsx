@@ -2,13 +2,13 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { TournamentRow } from '../../../components/tournaments/OwnTournaments';
+import { TournamentCard } from '../../../components/tournaments/OwnTournaments';
 import { Button } from '../../../components/ui/Button';
 import { EmptyState } from '../../../components/ui/EmptyState';
 import { QueryState } from '../../../components/ui/QueryState';
 import { Screen } from '../../../components/ui/Screen';
 import { Skeleton } from '../../../components/ui/Skeleton';
-import { VirtualCardList } from '../../../components/ui/VirtualCardList';
+import { VirtualList } from '../../../components/ui/VirtualList';
 import { useOwnTournaments } from '../../../hooks/tournaments/useTournaments';
 
 export default function OwnTournamentsScreen(): ReactNode {
@@ -17,14 +17,14 @@ export default function OwnTournamentsScreen(): ReactNode {
 
   return (
     <Screen title={t('tournaments.mine')}>
-      <QueryState query={query} skeleton={<Skeleton rowCount={6} />}>
+      <QueryState query={query} skeleton={<Skeleton cardHeights={[168, 168, 168]} />}>
         {(tournaments) => (
-          <VirtualCardList
+          <VirtualList
             data={tournaments}
             keyExtractor={(tournament) => tournament.id}
             paging={query}
             onRefresh={query.refetch}
-            renderRow={(item) => <TournamentRow tournament={item} />}
+            renderItem={({ item }) => <TournamentCard tournament={item} />}
             ListEmptyComponent={
               <EmptyState
                 icon="trophy-outline"
