@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useExportAccount } from '../../hooks/account/useAccountData';
+import { IconTile } from '../ui/IconTile';
 import { ListRow } from '../ui/ListRow';
 import { Spinner } from '../ui/Spinner';
 
@@ -11,7 +12,7 @@ export function ExportRow(): ReactNode {
 
   return (
     <ListRow
-      icon="download-outline"
+      leading={<IconTile icon="download" tone="accent" />}
       title={t('settings.export')}
       subtitle={t(exportAccount.isPending ? 'settings.exportPending' : 'settings.exportHint')}
       trailing={exportAccount.isPending ? <Spinner /> : null}

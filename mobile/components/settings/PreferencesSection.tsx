@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ListCard } from '../ui/Card';
+import { IconTile } from '../ui/IconTile';
 import { ListRow } from '../ui/ListRow';
 import { Section } from '../ui/Section';
 import { AppearanceSettings } from './AppearanceSettings';
@@ -14,12 +15,12 @@ export function PreferencesSection(): ReactNode {
     <Section title={t('settings.preferences')}>
       <ListCard>
         <ListRow
-          icon="notifications-outline"
+          leading={<IconTile icon="notifications" tone="warning" />}
           title={t('notifications.title')}
           onPress={() => router.push('/settings/notifications')}
         />
         <ListRow
-          icon="calendar-outline"
+          leading={<IconTile icon="calendar" tone="accent" />}
           title={t('calendar.title')}
           subtitle={t('calendar.rowHint')}
           onPress={() => router.push('/settings/calendar')}

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ListCard } from '../ui/Card';
+import { IconTile } from '../ui/IconTile';
 import { ListRow } from '../ui/ListRow';
 import { Section } from '../ui/Section';
 import { ExportRow } from './ExportRow';
@@ -14,13 +15,13 @@ export function PrivacySection(): ReactNode {
     <Section title={t('settings.privacy')}>
       <ListCard>
         <ListRow
-          icon="id-card-outline"
+          leading={<IconTile icon="id-card" tone="success" />}
           title={t('documents.title')}
           subtitle={t('documents.settingsHint')}
           onPress={() => router.push('/settings/documents')}
         />
         <ListRow
-          icon="ban-outline"
+          leading={<IconTile icon="ban" tone="neutral" />}
           title={t('safety.blockedUsers')}
           onPress={() => router.push('/settings/blocked-users')}
         />

@@ -1,4 +1,4 @@
-import type { Account } from '@cinque/core';
+import { type Account, DEFAULT_SPORT } from '@cinque/core';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -7,8 +7,9 @@ import { View } from 'react-native';
 import { useAccount } from '../../hooks/account/useAccount';
 import { joinFacts } from '../../utils/text';
 import { Avatar } from '../ui/Avatar';
-import { ListCard } from '../ui/Card';
-import { ListRow } from '../ui/ListRow';
+import { CourtBackdrop } from '../ui/CourtBackdrop';
+import { PitchCard } from '../ui/PitchCard';
+import { PitchCardAction } from '../ui/PitchCardAction';
 import { SkeletonBlock } from '../ui/Skeleton';
 import { Text } from '../ui/Text';
 
@@ -18,10 +19,11 @@ export function SettingsHeader(): ReactNode {
   const { data: account, isPending } = useAccount();
 
   return (
-    <ListCard>
+    <PitchCard>
+      <CourtBackdrop sport={account?.sports[0] ?? DEFAULT_SPORT} />
       {isPending && <SkeletonBlock className="m-4 h-16" />}
       {account && <AccountIdentity account={account} />}
-      <ListRow
+      <PitchCardAction
         icon="create-outline"
         title={t('profile.editTitle')}
         subtitle={
@@ -33,17 +35,19 @@ export function SettingsHeader(): ReactNode {
         }
         onPress={() => router.push('/settings/profile')}
       />
-    </ListCard>
+    </PitchCard>
   );
 }
 
 function AccountIdentity({ account }: { account: Account }): ReactNode {
   return (
     <View accessible className="flex-row items-center gap-4 p-4">
-      <Avatar user={account} size={64} />
+      <Avatar user={account} size={64} ringColor="on-dark" />
       <View className="flex-1 gap-0.5">
-        <Text variant="section">{account.displayName}</Text>
-        <Text variant="meta" numberOfLines={1} ellipsizeMode="middle">
+        <Text variant="section" color="on-dark">
+          {account.displayName}
+        </Text>
+        <Text variant="meta" color="pitch-text" numberOfLines={1} ellipsizeMode="middle">
           {account.email}
         </Text>
       </View>
