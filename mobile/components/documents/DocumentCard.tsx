@@ -1,4 +1,4 @@
-import type { IdentityDocuments } from '@cinque/core';
+import { DEFAULT_SPORT, type IdentityDocuments } from '@cinque/core';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -7,9 +7,10 @@ import { useDisclosure } from '../../hooks/useDisclosure';
 import { useNow } from '../../hooks/useNow';
 import { formatRelativeTime } from '../../utils/dates';
 import { Badge } from '../ui/Badge';
-import { ListCard } from '../ui/Card';
+import { CourtBackdrop } from '../ui/CourtBackdrop';
 import { IconTile } from '../ui/IconTile';
-import { ListRow } from '../ui/ListRow';
+import { PitchCard } from '../ui/PitchCard';
+import { PitchCardAction } from '../ui/PitchCardAction';
 import { Text } from '../ui/Text';
 import { DocumentPhotoViewer } from './DocumentPhotoViewer';
 
@@ -21,19 +22,26 @@ export function DocumentCard({ documents }: { documents: IdentityDocuments }): R
 
   return (
     <>
-      <ListCard>
-        <ListRow
-          title={t(`documents.typeNames.${documents.documentType}`)}
-          subtitle={t('documents.updated', { time: formatRelativeTime(documents.updatedAt, now) })}
-          leading={<IconTile icon="id-card" tone="accent" />}
-          trailing={<Badge tone="success" icon="lock-closed" label={t('documents.encrypted')} />}
-        />
+      <PitchCard>
+        <CourtBackdrop sport={DEFAULT_SPORT} />
         <View className="gap-4 p-4">
+          <View className="flex-row items-start justify-between">
+            <IconTile icon="id-card" tone="onDark" />
+            <Badge tone="onDark" icon="lock-closed" label={t('documents.encrypted')} />
+          </View>
+          <View>
+            <Text variant="title" color="on-dark">
+              {t(`documents.typeNames.${documents.documentType}`)}
+            </Text>
+            <Text variant="meta" color="pitch-text">
+              {t('documents.updated', { time: formatRelativeTime(documents.updatedAt, now) })}
+            </Text>
+          </View>
           <DocumentValue label={t('documents.number')} value={documents.documentNumber} />
           <DocumentValue label={t('documents.taxCode')} value={documents.taxCode} />
         </View>
-        <ListRow title={t('documents.showPhoto')} icon="image-outline" onPress={photoViewer.open} />
-      </ListCard>
+        <PitchCardAction icon="image-outline" title={t('documents.showPhoto')} onPress={photoViewer.open} />
+      </PitchCard>
       <DocumentPhotoViewer {...photoViewer.props} imageKey={documents.imageKey} />
     </>
   );
@@ -42,8 +50,10 @@ export function DocumentCard({ documents }: { documents: IdentityDocuments }): R
 function DocumentValue({ label, value }: { label: string; value: string }): ReactNode {
   return (
     <View className="gap-1">
-      <Text variant="label">{label}</Text>
-      <Text variant="section" isTabular style={{ letterSpacing: 1.5 }}>
+      <Text variant="label" color="pitch-text">
+        {label}
+      </Text>
+      <Text variant="section" color="on-dark" isTabular style={{ letterSpacing: 1.5 }}>
         {value}
       </Text>
     </View>

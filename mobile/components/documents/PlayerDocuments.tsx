@@ -18,7 +18,7 @@ import { Skeleton } from '../ui/Skeleton';
 import { Text } from '../ui/Text';
 import { DocumentCard } from './DocumentCard';
 
-const SKELETON = <Skeleton cardHeights={[64, 260]} />;
+const SKELETON = <Skeleton cardHeights={[64, 320]} />;
 
 /** An organizer's view of one player's documents. They leave the screen as soon as the player stops sharing. */
 export function PlayerDocuments({

@@ -42,6 +42,8 @@ export const documents = {
   shared: 'Shared with the organizers of {{tournamentName}}',
   views: 'Who viewed my documents',
   viewsHint: 'Every read by an organizer',
+  viewsTitle: 'Every view is on record',
+  viewsMessage: 'Only the organizers you share with can open your documents.',
   noViews: 'Nobody has viewed them',
   noViewsHint: 'When an organizer opens your documents, you see who and when.',
   viewedPart: { details: 'Details', image: 'Photo' },

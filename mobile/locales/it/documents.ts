@@ -42,6 +42,8 @@ export const documents = {
   shared: 'Condivisi con gli organizzatori di {{tournamentName}}',
   views: 'Chi ha visto i miei documenti',
   viewsHint: 'Ogni lettura di un organizzatore',
+  viewsTitle: 'Ogni accesso è registrato',
+  viewsMessage: 'I tuoi documenti sono visibili solo agli organizzatori con cui li condividi.',
   noViews: 'Nessuno li ha visti',
   noViewsHint: 'Quando un organizzatore apre i tuoi documenti, vedi chi e quando.',
   viewedPart: { details: 'Dati', image: 'Foto' },

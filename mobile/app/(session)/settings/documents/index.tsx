@@ -14,7 +14,7 @@ export default function OwnDocumentsScreen(): ReactNode {
 
   return (
     <Screen title={t('documents.title')} action={query.data?.documents && <OwnDocumentsMenu />}>
-      <QueryState query={query} skeleton={<Skeleton cardHeights={[260]} rowCount={2} />}>
+      <QueryState query={query} skeleton={<Skeleton cardHeights={[320]} rowCount={2} />}>
         {(ownDocuments) => (
           <ScrollBody onRefresh={query.refetch}>
             <OwnDocumentsContent {...ownDocuments} />
