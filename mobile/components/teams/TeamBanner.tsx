@@ -12,12 +12,15 @@ const MIN_LARGE_WINDOW_HEIGHT = 640;
 interface TeamBannerProps {
   team: ComponentProps<typeof Crest>['team'];
   subtitle: string;
+  /** Keeps the small size whatever the name and window, so that banners in a list match. */
+  isCompact?: boolean;
 }
 
-export function TeamBanner({ team, subtitle }: TeamBannerProps): ReactNode {
+export function TeamBanner({ team, subtitle, isCompact }: TeamBannerProps): ReactNode {
   const { colors } = useTheme();
   const { height } = useWindowDimensions();
-  const isLarge = height >= MIN_LARGE_WINDOW_HEIGHT && team.name.length <= MAX_LARGE_NAME_LENGTH;
+  const isLarge =
+    !isCompact && height >= MIN_LARGE_WINDOW_HEIGHT && team.name.length <= MAX_LARGE_NAME_LENGTH;
   // A white trim would merge with a white background or band.
   const hasWhite = [team.primaryColor, team.secondaryColor].includes(TEAM_COLORS.white);
   const trimColor = colors[hasWhite ? 'on-bright' : 'on-dark'];

@@ -1,15 +1,19 @@
+import type { TeamSearchResult } from '@cinque/core';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
 import { useTeamSearch } from '../../hooks/teams/useTeams';
 import { Button } from '../ui/Button';
-import { Crest } from '../ui/Crest';
 import { EmptyState } from '../ui/EmptyState';
-import { ListRow } from '../ui/ListRow';
+import { Icon } from '../ui/Icon';
 import { QueryState } from '../ui/QueryState';
 import { Skeleton } from '../ui/Skeleton';
-import { VirtualCardList } from '../ui/VirtualCardList';
+import { Text } from '../ui/Text';
+import { Touchable } from '../ui/Touchable';
+import { VirtualList } from '../ui/VirtualList';
+import { TeamBanner } from './TeamBanner';
 import { describeTeam } from './teamTexts';
 
 export function TeamSearchResults({ name }: { name: string }): ReactNode {
@@ -17,20 +21,13 @@ export function TeamSearchResults({ name }: { name: string }): ReactNode {
   const searchQuery = useTeamSearch(name);
 
   return (
-    <QueryState query={searchQuery} skeleton={<Skeleton rowCount={3} />}>
+    <QueryState query={searchQuery} skeleton={<Skeleton cardHeights={[128, 128, 128]} />}>
       {(teams) => (
-        <VirtualCardList
+        <VirtualList
           data={teams}
           paging={searchQuery}
           keyExtractor={(team) => team.id}
-          renderRow={(team) => (
-            <ListRow
-              title={team.name}
-              subtitle={`${describeTeam(team)}\n${t('teams.captainName', { name: team.captainName })}`}
-              leading={<Crest team={team} />}
-              onPress={() => router.push(`/teams/${team.id}`)}
-            />
-          )}
+          renderItem={({ item }) => <TeamCard team={item} />}
           ListEmptyComponent={
             <EmptyState icon="search-outline" title={t('teams.noResults')} message={t('teams.noResultsHint')}>
               <Button
@@ -44,5 +41,27 @@ export function TeamSearchResults({ name }: { name: string }): ReactNode {
         />
       )}
     </QueryState>
+  );
+}
+
+function TeamCard({ team }: { team: TeamSearchResult }): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <Touchable
+      className="mb-3 rounded-card border border-border bg-surface"
+      onPress={() => router.push(`/teams/${team.id}`)}
+    >
+      {/* The negative margin lays the banner's border over the card's. */}
+      <View className="-m-px">
+        <TeamBanner isCompact team={team} subtitle={describeTeam(team)} />
+      </View>
+      <View className="flex-row items-center gap-2 px-4 py-3">
+        <Icon name="ribbon-outline" size={18} color="foreground-muted" />
+        <Text variant="compact" color="foreground-secondary" numberOfLines={1} className="flex-1">
+          {t('teams.captainName', { name: team.captainName })}
+        </Text>
+        <Icon name="chevron-forward" size={18} color="foreground-muted" />
+      </View>
+    </Touchable>
   );
 }
