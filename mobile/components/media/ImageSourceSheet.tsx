@@ -2,6 +2,7 @@ import type { ImagePurpose } from '@cinque/core';
 import { useMutation } from '@tanstack/react-query';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
 import type { ImageSource } from '../../adapters/imagePicker';
 import type { LocalImage } from '../../adapters/localFiles';
@@ -10,11 +11,14 @@ import { useAdapters } from '../../hooks/useAdapters';
 import type { DisclosureProps } from '../../hooks/useDisclosure';
 import { Button } from '../ui/Button';
 import { ListCard } from '../ui/Card';
+import { IconTile } from '../ui/IconTile';
 import { ListRow } from '../ui/ListRow';
 import { Notice } from '../ui/Notice';
 import { PermissionDeniedState } from '../ui/PermissionDeniedState';
 import { Sheet, SheetBody } from '../ui/Sheet';
 import { Spinner } from '../ui/Spinner';
+import { Text } from '../ui/Text';
+import { Touchable } from '../ui/Touchable';
 
 const SOURCES = ['library', 'camera'] as const;
 const SOURCE_ICONS = { library: 'images-outline', camera: 'camera-outline' } as const;
@@ -71,17 +75,19 @@ function ImageSourceOptions({
   return (
     <>
       {picking.isError && <Notice tone="danger" message={t('media.pickFailed')} />}
-      <ListCard>
+      <View className="flex-row gap-3">
         {SOURCES.map((source) => (
-          <ListRow
+          <SourceTile
             key={source}
-            title={t(`media.source.${source}`)}
-            icon={SOURCE_ICONS[source]}
-            trailing={picking.isPending && picking.variables === source ? <Spinner /> : null}
-            onPress={picking.isPending ? undefined : () => picking.mutate(source)}
+            source={source}
+            isLoading={picking.isPending && picking.variables === source}
+            isDisabled={picking.isPending}
+            onPress={() => picking.mutate(source)}
           />
         ))}
-        {onRemove && (
+      </View>
+      {onRemove && (
+        <ListCard>
           <ListRow
             title={t('common.remove')}
             titleColor="danger-text"
@@ -92,9 +98,35 @@ function ImageSourceOptions({
               onRemove();
             }}
           />
-        )}
-      </ListCard>
+        </ListCard>
+      )}
     </>
+  );
+}
+
+interface SourceTileProps {
+  source: ImageSource;
+  isLoading: boolean;
+  isDisabled: boolean;
+  onPress: () => void;
+}
+
+function SourceTile({ source, isLoading, isDisabled, onPress }: SourceTileProps): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <Touchable
+      aria-busy={isLoading}
+      disabled={isDisabled}
+      className="flex-1 items-center gap-3 rounded-card border border-border bg-surface px-2 py-6"
+      onPress={onPress}
+    >
+      <View className="h-11 justify-center">
+        {isLoading ? <Spinner /> : <IconTile icon={SOURCE_ICONS[source]} />}
+      </View>
+      <Text weight="semibold" className="text-center">
+        {t(`media.source.${source}`)}
+      </Text>
+    </Touchable>
   );
 }
 
