@@ -18,7 +18,8 @@ textarea {
   field-sizing: content;
 }
 
-/* expo-status-bar does nothing in a browser; on a phone, an overlay makes the status bar light. */
-body:has([aria-modal]) #status-bar * {
+/* expo-status-bar does nothing in a browser; on a phone, an overlay makes the status bar light.
+   The label excludes a filter menu, whose modal does not dim the screen. */
+body:has([aria-modal][aria-label]) #status-bar * {
   color: white !important;
 }
