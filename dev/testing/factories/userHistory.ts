@@ -1,8 +1,10 @@
 import { randomUUID } from 'node:crypto';
 
-import type { MatchDetail } from '@cinque/core';
+import { type MatchDetail, TEAM_COLORS } from '@cinque/core';
 import { closeDueVotes } from '@cinque/server/modules/mvp/closeVotes';
 
+import { drawCrest } from '../../pictures/emblems';
+import { uploadPicture } from '../../pictures/uploadPicture';
 import { CITY_IDS } from '../../seed/demoCities';
 import type { TestServer } from '../testServer';
 import { sendTestMessage } from './chat';
@@ -121,7 +123,12 @@ async function organizeTeamAndTournament(server: TestServer, { user, opponent }:
     captain: user,
     name: 'Borgo City',
     members: [opponent],
-    crestKey: await createTestMedia(server, user, 'crest'),
+    crestKey: await uploadPicture(
+      server.context,
+      user.id,
+      'crest',
+      drawCrest(TEAM_COLORS.blue, TEAM_COLORS.white),
+    ),
   });
   const { team } = await createTestTeam(server, { captain: opponent });
   await user.api.post(`/teams/${team.id}/join-requests`);
