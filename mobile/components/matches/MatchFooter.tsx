@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { useOwnInvitation } from '../../hooks/invitations/useInvitations';
+import { useIsLoadingInvitations, useOwnInvitation } from '../../hooks/invitations/useInvitations';
 import { useShareInvite } from '../../hooks/invites/useInvites';
 import { useJoinMatch, useJoinWaitlist, useLeaveMatch } from '../../hooks/matches/useMatchMutations';
 import { useMatchViewer } from '../../hooks/matches/useMatchViewer';
@@ -16,6 +16,7 @@ import { ScoreSheet } from '../matchForm/ScoreSheet';
 import { RatingFooter } from '../ratings/RatingFooter';
 import { Button } from '../ui/Button';
 import { Footer } from '../ui/Footer';
+import { SkeletonBlock } from '../ui/Skeleton';
 import { Text } from '../ui/Text';
 import { MatchConfirmation } from './MatchConfirmation';
 import type { MatchProps } from './matchProps';
@@ -47,12 +48,21 @@ function ActiveMatchFooter({ match }: MatchProps): ReactNode {
   const { phase, isMember, isPlaying, waitlistPosition } = useMatchViewer(match);
   const shareInvite = useShareInvite();
   const invitation = useOwnInvitation(match);
+  const isLoadingInvitations = useIsLoadingInvitations(match);
 
   if (waitlistPosition !== null) {
     const position = t('matchWaitlist.position', { count: waitlistPosition, ordinal: true });
     return (
       <Footer note={t('matchWaitlist.note', { position })}>
         <LeaveButton match={match} />
+      </Footer>
+    );
+  }
+  // An invitation replaces the Join button with Out and In, so no button is pressable until it is known.
+  if (!isMember && isLoadingInvitations) {
+    return (
+      <Footer>
+        <SkeletonBlock className="h-12" />
       </Footer>
     );
   }

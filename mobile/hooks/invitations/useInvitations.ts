@@ -5,6 +5,7 @@ import { useSession } from '../session/useSession';
 import { useApi } from '../useApi';
 import { type ApiMutation, useApiMutation } from '../useApiMutation';
 import { useApiQuery } from '../useApiQuery';
+import { useIsOnline } from '../useIsOnline';
 
 export function useInvitationCandidates(target: InviteTarget): UseQueryResult<InvitationCandidate[]> {
   const api = useApi();
@@ -21,15 +22,25 @@ export function useSendInvitations(target: InviteTarget): ApiMutation<void, stri
 }
 
 /** Every invitation, answer and reminder changes the version of the live `match`, so the list follows that version. */
-export function useMatchInvitations({ id, version }: MatchDetail): MatchInvitation[] {
+function useMatchInvitationsQuery({ id, version }: MatchDetail): UseQueryResult<MatchInvitation[]> {
   const api = useApi();
-  const { data = [] } = useApiQuery({
+  return useApiQuery({
     queryKey: ['match-invitations', id, version],
     queryFn: () => api.get<MatchInvitation[]>(`/matches/${id}/invitations`),
     placeholderData: keepPreviousData,
     staleTime: Infinity,
   });
-  return data;
+}
+
+export function useMatchInvitations(match: MatchDetail): MatchInvitation[] {
+  return useMatchInvitationsQuery(match).data ?? [];
+}
+
+/** True during the first request only: false offline, after a failed attempt and during a refetch. */
+export function useIsLoadingInvitations(match: MatchDetail): boolean {
+  const { isPending, failureCount, errorUpdateCount } = useMatchInvitationsQuery(match);
+  const isOnline = useIsOnline();
+  return isOnline && isPending && failureCount === 0 && errorUpdateCount === 0;
 }
 
 /** Returns the user's invitation to `match`, unless they have answered In. */
