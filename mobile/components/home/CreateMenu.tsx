@@ -1,31 +1,72 @@
-import { router } from 'expo-router';
+import { DEFAULT_SPORT } from '@cinque/core';
+import { type Href, router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
 import { useDisclosure } from '../../hooks/useDisclosure';
-import { ActionSheet, type SheetAction } from '../ui/ActionSheet';
 import { Button } from '../ui/Button';
+import { Card } from '../ui/Card';
+import { CourtBackdrop } from '../ui/CourtBackdrop';
+import { IconTile } from '../ui/IconTile';
+import { PitchCard } from '../ui/PitchCard';
+import { Sheet, SheetBody } from '../ui/Sheet';
+import { Text } from '../ui/Text';
+import { Touchable } from '../ui/Touchable';
 
-const ENTRIES = [
-  { name: 'match', icon: 'football-outline', href: '/matches/new' },
-  { name: 'tournament', icon: 'trophy-outline', href: '/tournaments/new' },
-  { name: 'team', icon: 'shirt-outline', href: '/teams/new' },
+const SECONDARY_ENTRIES = [
+  { name: 'tournament', icon: 'trophy', tone: 'primary', href: '/tournaments/new' },
+  { name: 'team', icon: 'shirt', tone: 'accent', href: '/teams/new' },
 ] as const;
 
 export function CreateMenu(): ReactNode {
   const { t } = useTranslation();
   const menu = useDisclosure();
-  const actions = ENTRIES.map(({ name, icon, href }): SheetAction => ({
-    icon,
-    label: t(`home.createMenu.${name}`),
-    description: t(`home.createMenu.${name}Hint`),
-    onPress: () => router.push(href),
-  }));
+
+  function openForm(href: Href): void {
+    menu.close();
+    router.push(href);
+  }
 
   return (
     <>
       <Button isCompact icon="add" label={t('home.create')} onPress={menu.open} />
-      <ActionSheet {...menu.props} title={t('home.create')} actions={actions} />
+      <Sheet {...menu.props} title={t('home.create')}>
+        <SheetBody>
+          <MatchEntry onPress={() => openForm('/matches/new')} />
+          <View className="flex-row gap-4">
+            {SECONDARY_ENTRIES.map(({ name, icon, tone, href }) => (
+              <Touchable key={name} className="flex-1" onPress={() => openForm(href)}>
+                <Card className="grow gap-1">
+                  <IconTile icon={icon} tone={tone} />
+                  <Text weight="bold" numberOfLines={1} adjustsFontSizeToFit className="pt-2">
+                    {t(`home.createMenu.${name}`)}
+                  </Text>
+                  <Text variant="meta">{t(`home.createMenu.${name}Hint`)}</Text>
+                </Card>
+              </Touchable>
+            ))}
+          </View>
+        </SheetBody>
+      </Sheet>
     </>
+  );
+}
+
+function MatchEntry({ onPress }: { onPress: () => void }): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <Touchable onPress={onPress}>
+      <PitchCard className="gap-1 p-4">
+        <CourtBackdrop sport={DEFAULT_SPORT} />
+        <IconTile icon="football" tone="onDark" />
+        <Text variant="title" color="on-dark" className="pt-2">
+          {t('home.createMenu.match')}
+        </Text>
+        <Text variant="compact" color="pitch-text">
+          {t('home.createMenu.matchHint')}
+        </Text>
+      </PitchCard>
+    </Touchable>
   );
 }

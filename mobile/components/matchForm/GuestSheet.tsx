@@ -46,6 +46,8 @@ function GuestForm({ match, onClose }: MatchSheetProps): ReactNode {
           {(field) => (
             <TextField
               {...field}
+              icon="person-outline"
+              placeholder={t('matchPlayers.guestPlaceholder')}
               autoCapitalize="words"
               autoComplete="off"
               returnKeyType="done"

@@ -6,6 +6,9 @@ import { View } from 'react-native';
 import { usePayments, useSetPayment } from '../../hooks/matches/useMatches';
 import { formatEuros } from '../../utils/matchTexts';
 import { ListCard } from '../ui/Card';
+import { CourtBackdrop } from '../ui/CourtBackdrop';
+import { IconTile } from '../ui/IconTile';
+import { PitchCard } from '../ui/PitchCard';
 import { ProgressSegments } from '../ui/ProgressSegments';
 import { QueryState } from '../ui/QueryState';
 import { Sheet, SheetBody } from '../ui/Sheet';
@@ -64,12 +67,21 @@ function PaymentList({
 
   return (
     <SheetBody>
-      <View className="gap-2">
-        <Text weight="semibold" aria-live="polite">
-          {summary}
-        </Text>
-        <ProgressSegments filledCount={completedPayments.length} totalCount={payerCount} label={summary} />
-      </View>
+      <PitchCard className="gap-4 p-4">
+        <CourtBackdrop sport={match.sport} />
+        <View className="flex-row items-center gap-3">
+          <IconTile icon="wallet" tone="onDark" />
+          <Text variant="title" color="on-dark" aria-live="polite" className="flex-1">
+            {summary}
+          </Text>
+        </View>
+        <ProgressSegments
+          isOnPitch
+          filledCount={completedPayments.length}
+          totalCount={payerCount}
+          label={summary}
+        />
+      </PitchCard>
       <ListCard>
         {payments.map((payment) => (
           <PaymentRow key={payment.participant.id} matchId={match.id} {...payment} />

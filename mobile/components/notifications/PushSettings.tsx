@@ -1,4 +1,4 @@
-import { PUSH_KINDS, type PushKind, type PushPreferences } from '@cinque/core';
+import { DEFAULT_SPORT, PUSH_KINDS, type PushKind, type PushPreferences } from '@cinque/core';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -10,18 +10,27 @@ import {
 } from '../../hooks/notifications/usePush';
 import { Button } from '../ui/Button';
 import { ListCard } from '../ui/Card';
+import { CourtBackdrop } from '../ui/CourtBackdrop';
 import { EmptyState } from '../ui/EmptyState';
+import { IconTile } from '../ui/IconTile';
 import { Notice } from '../ui/Notice';
 import { PermissionDeniedState } from '../ui/PermissionDeniedState';
+import { PitchCard } from '../ui/PitchCard';
 import { SwitchRow } from '../ui/SwitchRow';
 import { Text } from '../ui/Text';
+
+const KIND_TILES = {
+  invite: { icon: 'football', tone: 'success' },
+  tournament: { icon: 'trophy', tone: 'primary' },
+  message: { icon: 'chatbubbles', tone: 'accent' },
+} as const;
 
 /** The toggles belong to the account, so they stay editable on a phone without the permission. */
 export function PushSettings({ preferences }: { preferences: PushPreferences }): ReactNode {
   const { t } = useTranslation();
   return (
     <>
-      <MissingPermission />
+      <PermissionStatus />
       <Text role="heading" variant="label">
         {t('notifications.togglesTitle')}
       </Text>
@@ -35,12 +44,26 @@ export function PushSettings({ preferences }: { preferences: PushPreferences }):
   );
 }
 
-function MissingPermission(): ReactNode {
+function PermissionStatus(): ReactNode {
   const { t } = useTranslation();
   const permission = usePushPermission();
   const requestPermission = useRequestPushPermission();
-  if (permission === undefined || permission === 'granted') {
+  if (permission === undefined) {
     return null;
+  }
+  if (permission === 'granted') {
+    return (
+      <PitchCard className="mb-2 gap-1 p-4">
+        <CourtBackdrop sport={DEFAULT_SPORT} />
+        <IconTile icon="notifications" tone="onDark" />
+        <Text variant="section" color="on-dark" className="pt-2">
+          {t('notifications.grantedTitle')}
+        </Text>
+        <Text variant="compact" color="pitch-text">
+          {t('notifications.grantedMessage')}
+        </Text>
+      </PitchCard>
+    );
   }
 
   return (
@@ -73,6 +96,7 @@ function PushToggle({ kind, isEnabled }: { kind: PushKind; isEnabled: boolean })
     <SwitchRow
       label={t(`notifications.kinds.${kind}`)}
       description={t(`notifications.kindHints.${kind}`)}
+      leading={<IconTile {...KIND_TILES[kind]} />}
       value={pendingValue ?? isEnabled}
       className="px-4 py-3"
       onChange={(value) => mutate({ [kind]: value })}

@@ -22,8 +22,8 @@ interface VenuePickerProps {
 }
 
 /** The content of the venue sheet: a search, the suggestions, and the way to a typed venue. */
-export function VenuePicker({ sport, ...listProps }: VenuePickerProps): ReactNode {
-  const { area, onSelect } = listProps;
+export function VenuePicker(props: VenuePickerProps): ReactNode {
+  const { area, sport, onSelect } = props;
   const { t } = useTranslation();
   const [text, setText] = useState('');
   const query = useVenueSuggestions({ text, center: area.center, sport });
@@ -44,7 +44,7 @@ export function VenuePicker({ sport, ...listProps }: VenuePickerProps): ReactNod
       <View className="flex-1 overflow-hidden">
         <QueryState query={query} skeleton={<Skeleton rowCount={6} />}>
           {(suggestions) => (
-            <VenueSuggestionList {...listProps} suggestions={suggestions} isSearching={text.trim() !== ''} />
+            <VenueSuggestionList {...props} suggestions={suggestions} isSearching={text.trim() !== ''} />
           )}
         </QueryState>
       </View>

@@ -1,4 +1,4 @@
-import type { Venue, VenueSuggestions } from '@cinque/core';
+import type { Sport, Venue, VenueSuggestions } from '@cinque/core';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -7,17 +7,19 @@ import { useDisclosure } from '../../hooks/useDisclosure';
 import { describeSearchArea, describeVenueLocation } from '../../utils/places';
 import { ListCard } from '../ui/Card';
 import { EmptyState } from '../ui/EmptyState';
-import { Icon, type IconName } from '../ui/Icon';
+import { Icon } from '../ui/Icon';
 import { IconTile } from '../ui/IconTile';
 import { ListRow } from '../ui/ListRow';
 import { Section } from '../ui/Section';
 import { SheetBody } from '../ui/Sheet';
 import { Text } from '../ui/Text';
+import { CourtTile } from './CourtTile';
 import { SearchAreaChoices } from './SearchAreaChoices';
 import { SearchAreaSheet } from './SearchAreaSheet';
 
 interface VenueSelectionProps {
   area: SearchArea;
+  sport?: Sport;
   selectedVenueId?: string;
   onSelect: (venue: Venue) => void;
 }
@@ -41,7 +43,7 @@ export function VenueSuggestionList({
     const venues = [...recent, ...nearby];
     return (
       <SheetBody>
-        <VenueRows {...selection} venues={venues} icon="location-outline" />
+        <VenueRows {...selection} venues={venues} />
         {venues.length === 0 && (
           <EmptyState icon="search" title={t('venues.noMatch')} message={t('venues.noMatchHint')} />
         )}
@@ -53,7 +55,7 @@ export function VenueSuggestionList({
     <SheetBody>
       {recent.length > 0 && (
         <Section title={t('venues.recent')}>
-          <VenueRows {...selection} venues={recent} icon="time-outline" />
+          <VenueRows {...selection} venues={recent} />
         </Section>
       )}
       {area.center ? (
@@ -61,7 +63,7 @@ export function VenueSuggestionList({
           title={describeSearchArea(area)}
           action={{ label: t('searchArea.change'), onPress: areaSheet.open }}
         >
-          <VenueRows {...selection} venues={nearby} icon="location-outline" />
+          <VenueRows {...selection} venues={nearby} />
           {nearby.length === 0 ? (
             <EmptyState
               icon="map-outline"
@@ -90,8 +92,8 @@ export function VenueSuggestionList({
   );
 }
 
-function VenueRows(props: VenueSelectionProps & { venues: Venue[]; icon: IconName }): ReactNode {
-  const { venues, icon, area, selectedVenueId, onSelect } = props;
+function VenueRows(props: VenueSelectionProps & { venues: Venue[] }): ReactNode {
+  const { venues, sport, area, selectedVenueId, onSelect } = props;
   return (
     <ListCard>
       {venues.map((venue) => (
@@ -99,8 +101,10 @@ function VenueRows(props: VenueSelectionProps & { venues: Venue[]; icon: IconNam
           key={venue.id}
           title={venue.name}
           subtitle={describeVenueLocation(venue, area)}
-          icon={icon}
-          trailing={venue.id === selectedVenueId ? <Icon name="checkmark" color="primary-text" /> : null}
+          leading={<CourtTile sport={sport} />}
+          trailing={
+            venue.id === selectedVenueId ? <Icon name="checkmark-circle" size={26} color="success" /> : null
+          }
           isSelected={venue.id === selectedVenueId}
           onPress={() => onSelect(venue)}
         />

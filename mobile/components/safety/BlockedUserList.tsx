@@ -2,6 +2,7 @@ import type { UserSummary } from '@cinque/core';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
 import { useUnblockUser } from '../../hooks/safety/useSafety';
 import { getDisplayName } from '../../utils/text';
@@ -9,8 +10,8 @@ import { Avatar } from '../ui/Avatar';
 import { Button } from '../ui/Button';
 import { EmptyState } from '../ui/EmptyState';
 import { ListRow } from '../ui/ListRow';
+import { Notice } from '../ui/Notice';
 import { ScrollBody } from '../ui/ScrollBody';
-import { Text } from '../ui/Text';
 import { VirtualCardList } from '../ui/VirtualCardList';
 
 interface BlockedUserListProps {
@@ -38,9 +39,9 @@ export function BlockedUserList({ users, onRefresh }: BlockedUserListProps): Rea
       keyExtractor={(user) => user.id}
       onRefresh={onRefresh}
       ListHeaderComponent={
-        <Text variant="meta" className="pb-3">
-          {t('safety.blockedUsersHint')}
-        </Text>
+        <View className="pb-3">
+          <Notice tone="accent" icon="shield-checkmark" message={t('safety.blockedUsersHint')} />
+        </View>
       }
       renderRow={(user) => <BlockedUserRow key={user.id} user={user} />}
     />

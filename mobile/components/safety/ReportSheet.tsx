@@ -11,9 +11,17 @@ import { Button } from '../ui/Button';
 import { ListCard } from '../ui/Card';
 import { CheckRow } from '../ui/CheckRow';
 import { type ControlProps, FormField } from '../ui/Field';
+import { Icon, type IconName } from '../ui/Icon';
 import { Sheet, SheetBody, SheetFooter } from '../ui/Sheet';
 import { SwitchRow } from '../ui/SwitchRow';
 import { TextField } from '../ui/TextField';
+
+const REASON_ICONS: Record<ReportReason, IconName> = {
+  harassment: 'hand-left-outline',
+  inappropriate: 'eye-off-outline',
+  spam: 'megaphone-outline',
+  other: 'flag-outline',
+};
 
 const reportFormSchema = reportDetailsSchema.extend({ shouldBlock: z.boolean() });
 
@@ -60,7 +68,7 @@ function ReportForm({ target, user, onClose }: Omit<ReportSheetProps, 'isOpen'>)
           {(field) => <ReasonPicker {...field} />}
         </FormField>
         <FormField control={control} name="note" label={t('safety.note')}>
-          {(field) => <TextField {...field} multiline />}
+          {(field) => <TextField {...field} multiline placeholder={t('safety.notePlaceholder')} />}
         </FormField>
         {user && (
           <FormField
@@ -93,7 +101,7 @@ function ReasonPicker({ value, onChange, label }: ControlProps<ReportReason>): R
           key={reason}
           role="radio"
           title={t(`safety.reasons.${reason}`)}
-          leading={null}
+          leading={<Icon name={REASON_ICONS[reason]} color="foreground-muted" />}
           isChecked={reason === value}
           onPress={() => onChange(reason)}
         />

@@ -8,6 +8,8 @@ import { Touchable } from './Touchable';
 
 interface SwitchRowProps extends ControlProps<boolean> {
   description?: string;
+  /** A tile before the text. */
+  leading?: ReactNode;
   isDisabled?: boolean;
   className?: string;
 }
@@ -18,6 +20,7 @@ export function SwitchRow({
   onChange,
   label,
   description,
+  leading,
   isDisabled,
   className,
 }: SwitchRowProps): ReactNode {
@@ -28,9 +31,10 @@ export function SwitchRow({
       aria-checked={value}
       accessibilityHint={description}
       disabled={isDisabled}
-      className={clsx('min-h-11 flex-row items-center gap-4', className)}
+      className={clsx('min-h-11 flex-row items-center gap-3', className)}
       onPress={() => onChange(!value)}
     >
+      {leading}
       <View className="flex-1 gap-0.5">
         <Text weight="semibold" color={isDisabled ? 'foreground-muted' : 'foreground'}>
           {label}

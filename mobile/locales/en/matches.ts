@@ -68,6 +68,7 @@ export const matchPlayers = {
   addGuest: 'Add a guest',
   addGuestHint: "A friend who doesn't have the app",
   noSpotForGuest: 'Every spot is taken',
+  guestPlaceholder: 'What everyone calls them',
   guestName: "Guest's name",
   guestHint: 'A guest takes a spot, and neither rates nor is rated.',
   confirmGuest: 'Add guest',

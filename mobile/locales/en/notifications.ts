@@ -10,6 +10,8 @@ export const notifications = {
   notNow: 'Not now',
   deniedTitle: 'Notifications are off on this phone',
   deniedMessage: "Allow them in the phone's settings to hear about cancellations and new times.",
+  grantedTitle: 'Notifications are on',
+  grantedMessage: 'Choose which ones reach your phone.',
   togglesTitle: 'Notify me about',
   togglesNote: 'The bell on Home and the unread counts in Chats always stay up to date.',
   kinds: { invite: 'Invites and match changes', tournament: 'Tournament updates', message: 'Chat messages' },

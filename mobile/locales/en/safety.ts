@@ -14,6 +14,7 @@ export const safety = {
     other: 'Something else',
   },
   note: 'Details (optional)',
+  notePlaceholder: 'Tell us what happened',
   alsoBlock: 'Also block {{name}}',
   sendReport: 'Send report',
   reportSent: "Thanks. We'll look at your report.",

@@ -73,6 +73,7 @@ export const matchPlayers = {
   addGuest: 'Aggiungi un ospite',
   addGuestHint: "Per chi non ha l'app",
   noSpotForGuest: 'Tutti i posti sono occupati',
+  guestPlaceholder: 'Nome o soprannome',
   guestName: "Nome dell'ospite",
   guestHint: 'Un ospite occupa un posto, ma non dà né riceve valutazioni.',
   confirmGuest: 'Aggiungi ospite',

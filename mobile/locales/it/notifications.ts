@@ -11,6 +11,8 @@ export const notifications = {
   deniedTitle: 'Le notifiche sono disattivate su questo telefono',
   deniedMessage:
     'Consentile nelle impostazioni del telefono per sapere subito di annullamenti e nuovi orari.',
+  grantedTitle: 'Le notifiche sono attive',
+  grantedMessage: 'Scegli quali ricevere sul telefono.',
   togglesTitle: 'Avvisami per',
   togglesNote: 'La campanella in Home e i messaggi non letti in Chat restano sempre aggiornati.',
   kinds: {

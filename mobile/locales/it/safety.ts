@@ -14,6 +14,7 @@ export const safety = {
     other: 'Altro',
   },
   note: 'Dettagli (facoltativi)',
+  notePlaceholder: 'Raccontaci cosa è successo',
   alsoBlock: 'Blocca anche {{name}}',
   sendReport: 'Invia segnalazione',
   reportSent: 'Grazie. Esamineremo la segnalazione.',

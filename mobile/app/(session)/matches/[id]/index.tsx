@@ -22,7 +22,10 @@ export default function MatchScreen(): ReactNode {
       action={visibleMatch && <MatchMenu match={visibleMatch} />}
       subheader={visibleMatch && <MatchTabs match={visibleMatch} tab={tab} />}
     >
-      <QueryState query={matchQuery} skeleton={<Skeleton cardHeights={[32, 56, 216, 72, 160]} rowCount={1} />}>
+      <QueryState
+        query={matchQuery}
+        skeleton={<Skeleton cardHeights={[32, 56, 216, 72, 160]} rowCount={1} />}
+      >
         {(match) => <MatchPage match={match} tab={tab} />}
       </QueryState>
     </Screen>
