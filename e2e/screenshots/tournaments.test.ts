@@ -223,6 +223,16 @@ test('the largest tournament on a small phone', async ({ server, openPhone }) =>
   await getField(page, 'Nomi delle squadre').fill('Polisportiva Dilettantistica San Ruffill\nBar Ciccio');
   await captureScreen(page, 'tournaments/named-teams-small');
 
+  await page.goto(`/tournaments/${tournament.id}/draw`);
+  await expect(getText(page, 'La formula')).toBeVisible();
+  await captureScreen(page, 'tournaments/draw-plan-small');
+  await page.goto(`/tournaments/${tournament.id}/organizers`);
+  await expect(getText(page, '1 organizzatore')).toBeVisible();
+  await captureScreen(page, 'tournaments/organizers-small');
+  await page.goto('/tournaments');
+  await expect(getText(page, '60 su 64 squadre')).toBeVisible();
+  await captureScreen(page, 'tournaments/list-small');
+
   await page.goto('/tournaments/new');
   await expect(getField(page, 'Nome')).toBeVisible();
   await captureScreen(page, 'tournaments/create-small');
