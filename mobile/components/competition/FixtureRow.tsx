@@ -34,7 +34,7 @@ export const FixtureRow = memo(function FixtureRow({ onEnterResult, ...props }: 
           <FixtureState {...props} />
         </View>
         <View className="flex-1">
-          <FixtureTeams view={view} fixture={applyUnsentResult(fixture, unsentResult)} />
+          <FixtureTeams view={view} fixture={applyUnsentResult(fixture, unsentResult)} maxNameLineCount={2} />
         </View>
       </Touchable>
       {view.canManage && isReadyToPlay(fixture) && (

@@ -13,8 +13,13 @@ export interface FixtureProps {
   fixture: Fixture;
 }
 
+interface FixtureTeamsProps extends FixtureProps {
+  /** Defaults to 1, for cards of a fixed height. */
+  maxNameLineCount?: number;
+}
+
 /** The two teams of a fixture, one above the other, each with its score. */
-export function FixtureTeams(props: FixtureProps): ReactNode {
+export function FixtureTeams(props: FixtureTeamsProps): ReactNode {
   return (
     <View className="gap-1.5">
       <FixtureTeam {...props} side="A" />
@@ -23,7 +28,12 @@ export function FixtureTeams(props: FixtureProps): ReactNode {
   );
 }
 
-export function FixtureTeam({ view, fixture, side }: FixtureProps & { side: FixtureSide }): ReactNode {
+export function FixtureTeam({
+  view,
+  fixture,
+  side,
+  maxNameLineCount = 1,
+}: FixtureTeamsProps & { side: FixtureSide }): ReactNode {
   const { t } = useTranslation();
   const team = view.teams.get(fixture[`team${side}Id`]);
   const score = fixture[`score${side}`];
@@ -38,8 +48,8 @@ export function FixtureTeam({ view, fixture, side }: FixtureProps & { side: Fixt
         variant="compact"
         weight={team ? 'semibold' : 'regular'}
         color={color}
-        numberOfLines={1}
-        className="flex-1"
+        numberOfLines={maxNameLineCount}
+        className="min-w-0 flex-1"
       >
         {getSlotName(view, fixture, side)}
       </Text>
