@@ -5,6 +5,7 @@ import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { useIsNarrow } from '../../hooks/useIsNarrow';
 import { useRenderOnLanguageChange } from '../../hooks/useRenderOnLanguageChange';
 import { formatReputation, joinFacts } from '../../utils/text';
 import { Avatar } from '../ui/Avatar';
@@ -41,6 +42,7 @@ export const Podium = memo(function Podium({ entries }: { entries: LeaderboardEn
 
 function PlayerStep({ step, user }: { step: Step; user: UserSummary }): ReactNode {
   const { t } = useTranslation();
+  const isNarrow = useIsNarrow();
   return (
     <Touchable
       aria-label={joinFacts(
@@ -53,7 +55,13 @@ function PlayerStep({ step, user }: { step: Step; user: UserSummary }): ReactNod
       onPress={() => router.push(`/players/${user.id}`)}
     >
       <Avatar user={user} size={step.avatarSize} ringColor={step.color} />
-      <Text variant="compact" weight="semibold" numberOfLines={2} className="self-stretch text-center">
+      <Text
+        variant={isNarrow ? 'caption' : 'compact'}
+        weight="semibold"
+        color="foreground"
+        numberOfLines={2}
+        className="self-stretch text-center"
+      >
         {user.displayName}
       </Text>
       <StepBase step={step}>
