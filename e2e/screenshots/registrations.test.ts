@@ -205,7 +205,7 @@ test('an official squad with long names on a small phone', async ({ server, open
   const player = await createTestUser(server, { displayName: 'Massimiliano Della Rovere Montefeltro Jr' });
   const teamName = 'Polisportiva Dilettantistica San Ruffill';
   const { captain } = await createTestRegistration(server, tournament, { name: teamName, members: [player] });
-  await createTestDocuments(server, player);
+  await createTestDocuments(server, player, { shareWithTournamentId: tournament.id });
   const { page } = await openPhone({
     user: organizer,
     path: `/tournaments/${tournament.id}/console`,
@@ -221,4 +221,15 @@ test('an official squad with long names on a small phone', async ({ server, open
   await page.goto('/settings/documents/edit');
   await expect(getField(page, 'Codice fiscale')).toBeVisible();
   await captureScreen(page, 'documents/form-small');
+  await page.goto(`/tournaments/${tournament.id}/documents/${player.id}`);
+  await expect(getText(page, 'Codice fiscale')).toBeVisible();
+  await captureScreen(page, 'documents/player-small');
+
+  const playerPhone = await openPhone({
+    user: player,
+    path: '/settings/documents/views',
+    isSmallItalian: true,
+  });
+  await expect(getText(playerPhone.page, tournament.name)).toBeVisible();
+  await captureScreen(playerPhone.page, 'documents/views-small');
 });

@@ -165,4 +165,8 @@ test('a large team on a small phone', async ({ server, openPhone }) => {
   await page.goto('/teams/new');
   await expect(getText(page, 'Crea squadra')).toBeVisible();
   await captureScreen(page, 'teams/new-small');
+  await page.goto('/teams/search');
+  await getField(page, 'Nome della squadra').fill(team.name);
+  await expect(page.getByRole('button', { name: team.name })).toBeVisible();
+  await captureScreen(page, 'teams/search-small');
 });

@@ -21,12 +21,9 @@ export default function TeamSearchScreen(): ReactNode {
         <View className="px-4 pb-3">
           <SearchField
             autoFocus
-
             label={t('teams.name')}
-
             value={text}
             maxLength={MAX_NAME_LENGTH}
-
             onChange={setText}
           />
         </View>
