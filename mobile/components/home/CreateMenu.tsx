@@ -1,4 +1,3 @@
-import { DEFAULT_SPORT } from '@cinque/core';
 import { type Href, router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -7,9 +6,8 @@ import { View } from 'react-native';
 import { useDisclosure } from '../../hooks/useDisclosure';
 import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
-import { CourtBackdrop } from '../ui/CourtBackdrop';
+import { FeatureCard } from '../ui/FeatureCard';
 import { IconTile } from '../ui/IconTile';
-import { PitchCard } from '../ui/PitchCard';
 import { Sheet, SheetBody } from '../ui/Sheet';
 import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
@@ -33,7 +31,13 @@ export function CreateMenu(): ReactNode {
       <Button isCompact icon="add" label={t('home.create')} onPress={menu.open} />
       <Sheet {...menu.props} title={t('home.create')}>
         <SheetBody>
-          <MatchEntry onPress={() => openForm('/matches/new')} />
+          <Touchable onPress={() => openForm('/matches/new')}>
+            <FeatureCard
+              icon="football"
+              title={t('home.createMenu.match')}
+              message={t('home.createMenu.matchHint')}
+            />
+          </Touchable>
           <View className="flex-row gap-4">
             {SECONDARY_ENTRIES.map(({ name, icon, tone, href }) => (
               <Touchable key={name} className="flex-1" onPress={() => openForm(href)}>
@@ -50,23 +54,5 @@ export function CreateMenu(): ReactNode {
         </SheetBody>
       </Sheet>
     </>
-  );
-}
-
-function MatchEntry({ onPress }: { onPress: () => void }): ReactNode {
-  const { t } = useTranslation();
-  return (
-    <Touchable onPress={onPress}>
-      <PitchCard className="gap-1 p-4">
-        <CourtBackdrop sport={DEFAULT_SPORT} />
-        <IconTile icon="football" tone="onDark" />
-        <Text variant="title" color="on-dark" className="pt-2">
-          {t('home.createMenu.match')}
-        </Text>
-        <Text variant="compact" color="pitch-text">
-          {t('home.createMenu.matchHint')}
-        </Text>
-      </PitchCard>
-    </Touchable>
   );
 }

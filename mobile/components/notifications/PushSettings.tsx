@@ -1,4 +1,4 @@
-import { DEFAULT_SPORT, PUSH_KINDS, type PushKind, type PushPreferences } from '@cinque/core';
+import { PUSH_KINDS, type PushKind, type PushPreferences } from '@cinque/core';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -10,12 +10,11 @@ import {
 } from '../../hooks/notifications/usePush';
 import { Button } from '../ui/Button';
 import { ListCard } from '../ui/Card';
-import { CourtBackdrop } from '../ui/CourtBackdrop';
 import { EmptyState } from '../ui/EmptyState';
+import { FeatureCard } from '../ui/FeatureCard';
 import { IconTile } from '../ui/IconTile';
 import { Notice } from '../ui/Notice';
 import { PermissionDeniedState } from '../ui/PermissionDeniedState';
-import { PitchCard } from '../ui/PitchCard';
 import { SwitchRow } from '../ui/SwitchRow';
 import { Text } from '../ui/Text';
 
@@ -53,16 +52,13 @@ function PermissionStatus(): ReactNode {
   }
   if (permission === 'granted') {
     return (
-      <PitchCard className="mb-2 gap-1 p-4">
-        <CourtBackdrop sport={DEFAULT_SPORT} />
-        <IconTile icon="notifications" tone="onDark" />
-        <Text variant="section" color="on-dark" className="pt-2">
-          {t('notifications.grantedTitle')}
-        </Text>
-        <Text variant="compact" color="pitch-text">
-          {t('notifications.grantedMessage')}
-        </Text>
-      </PitchCard>
+      <View className="pb-2">
+        <FeatureCard
+          icon="notifications"
+          title={t('notifications.grantedTitle')}
+          message={t('notifications.grantedMessage')}
+        />
+      </View>
     );
   }
 
