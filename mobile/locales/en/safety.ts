@@ -13,7 +13,7 @@ export const safety = {
     spam: 'Spam or scam',
     other: 'Something else',
   },
-  note: 'Details (optional)',
+  note: 'Details · optional',
   notePlaceholder: 'Tell us what happened',
   alsoBlock: 'Also block {{name}}',
   sendReport: 'Send report',

@@ -13,7 +13,7 @@ export const safety = {
     spam: 'Spam o truffa',
     other: 'Altro',
   },
-  note: 'Dettagli (facoltativi)',
+  note: 'Dettagli · facoltativi',
   notePlaceholder: 'Raccontaci cosa è successo',
   alsoBlock: 'Blocca anche {{name}}',
   sendReport: 'Invia segnalazione',
