@@ -3,6 +3,7 @@ import { delimiter, join } from 'node:path';
 
 // Loads .env, which may set CHROMIUM_PATH.
 import '@cinque/dev/environment';
+import { TEST_WORKER_COUNT } from '@cinque/dev/testing/workerCount';
 import { defineConfig } from '@playwright/test';
 
 function findChromium() {
@@ -20,7 +21,7 @@ export default defineConfig({
   globalSetup: './dev/testing/globalSetup.ts',
   fullyParallel: true,
   forbidOnly: true,
-  workers: '100%',
+  workers: TEST_WORKER_COUNT,
   reporter: 'list',
   timeout: 120_000,
   expect: { timeout: 15_000 },

@@ -1,10 +1,9 @@
 import type { ExpoConfig } from 'expo/config';
 import { withAndroidManifest, withInfoPlist } from 'expo/config-plugins';
 
-/* eslint-disable no-restricted-syntax -- Expo compiles only this file, so it cannot import constants/colors.ts. */
+// Expo compiles only this file, so it cannot import constants/colors.ts.
 const BACKGROUND_COLOR = '#020617';
 const PRIMARY_COLOR = '#FF3E00';
-/* eslint-enable no-restricted-syntax */
 
 // A release build without one of these would install, and then crash at launch or on the first map.
 const REQUIRED_VARIABLES = ['PUBLIC_URL', 'GOOGLE_MAPS_ANDROID_API_KEY', 'GOOGLE_MAPS_IOS_API_KEY'];

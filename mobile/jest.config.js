@@ -35,5 +35,7 @@ module.exports = {
   projects: [createProject('ios', ['**/*.test.{ts,tsx}']), createProject('android', ANDROID_TESTS)],
   globalSetup: '<rootDir>/tests/support/globalSetup.js',
   globalTeardown: '<rootDir>/tests/support/stopServer.js',
+  // The default leaves one core idle, which doubles the run time on two cores.
+  maxWorkers: '100%',
   testTimeout: 120_000,
 };
