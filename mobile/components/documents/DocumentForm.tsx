@@ -61,7 +61,7 @@ export function DocumentForm({ documents, request }: DocumentFormProps): ReactNo
   function replacePhoto(image: LocalImage): void {
     // If this upload fails, the form must not save the previous photo in its place.
     form.setValue('imageKey', null);
-    upload.start(image);
+    upload.startUpload(image);
   }
 
   function closeForm(): void {

@@ -47,10 +47,10 @@ function ReplacementForm({ view, team, defaultRegistrationId, onClose }: Replace
   const [registrationId, setRegistrationId] = useState(defaultRegistrationId ?? null);
   const form = useSchemaForm({ schema: renameNamedTeamSchema, defaultValues: { name: '' } });
   const replaceTeam = useReplaceDrawnTeam(tournament.id);
-  const { submit, consent, refusal } = useClearingConsent(replaceTeam, onClose);
+  const { submitRequest, consent, refusal } = useClearingConsent(replaceTeam, onClose);
 
   function submitReplacement(replacement: TeamReplacementRequest['replacement']): void {
-    submit({ teamId: team.id, replacement, clearedFixtureIds: [] });
+    submitRequest({ teamId: team.id, replacement, clearedFixtureIds: [] });
   }
 
   return (

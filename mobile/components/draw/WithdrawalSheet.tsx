@@ -23,7 +23,7 @@ export function WithdrawalSheet({
   const { t } = useTranslation();
   const [mode, setMode] = useState<TeamWithdrawalRequest['mode']>('forfeit');
   const withdrawTeam = useWithdrawDrawnTeam(view.tournament.id);
-  const { submit, consent, refusal } = useClearingConsent(withdrawTeam, onClose);
+  const { submitRequest, consent, refusal } = useClearingConsent(withdrawTeam, onClose);
   const modeOptions = teamWithdrawalSchema.shape.mode.options.map((value) => ({
     value,
     label: t(`draw.withdrawal.modes.${value}`),
@@ -51,7 +51,7 @@ export function WithdrawalSheet({
             variant="danger"
             label={t('draw.withdrawal.action')}
             isLoading={withdrawTeam.isPending}
-            onPress={() => submit({ teamId: team.id, mode, clearedFixtureIds: [] })}
+            onPress={() => submitRequest({ teamId: team.id, mode, clearedFixtureIds: [] })}
           />
         </SheetFooter>
       </Sheet>

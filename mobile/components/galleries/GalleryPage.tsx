@@ -103,7 +103,7 @@ function GalleryFooter({
             variant="secondary"
             label={t('galleries.discard')}
             className="flex-1"
-            onPress={() => failedUploads.forEach(photoUploads.discard)}
+            onPress={() => failedUploads.forEach(photoUploads.discardUpload)}
           />
           <Button
             icon="refresh"
@@ -128,7 +128,7 @@ function GalleryFooter({
         title={t('galleries.add')}
         purpose="gallery_photo"
         selectionLimit={SELECTION_LIMIT}
-        onPicked={photoUploads.start}
+        onPicked={photoUploads.startUpload}
       />
     </Footer>
   );

@@ -43,7 +43,7 @@ export function PictureButton({
         {...sourceSheet.props}
         title={label}
         purpose={purpose}
-        onPicked={upload.start}
+        onPicked={upload.startUpload}
         onRemove={hasPicture ? removePicture : undefined}
       />
     </>

@@ -23,7 +23,7 @@ export function RulebookUploadFooter({ tournament }: { tournament: TournamentDet
   );
   const picking = useMutation({
     mutationFn: pdfPicker.pickPdf,
-    onSuccess: (file) => file && upload.start(file),
+    onSuccess: (file) => file && upload.startUpload(file),
   });
 
   return (

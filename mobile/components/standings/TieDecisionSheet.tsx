@@ -27,7 +27,7 @@ export function TieDecisionSheet({ view, tie, onClose }: TieDecisionSheetProps):
   const { t } = useTranslation();
   const [teamIds, setTeamIds] = useState(tie.teamIds);
   const decideTie = useDecideTie(view.tournament.id);
-  const { submit, consent, refusal } = useClearingConsent(decideTie, onClose);
+  const { submitRequest, consent, refusal } = useClearingConsent(decideTie, onClose);
 
   return (
     <>
@@ -58,7 +58,7 @@ export function TieDecisionSheet({ view, tie, onClose }: TieDecisionSheetProps):
           <Button
             label={t('standings.ties.save')}
             isLoading={decideTie.isPending}
-            onPress={() => submit({ teamIds, clearedFixtureIds: [] })}
+            onPress={() => submitRequest({ teamIds, clearedFixtureIds: [] })}
           />
         </SheetFooter>
       </Sheet>

@@ -12,7 +12,7 @@ export interface ClearingConsent {
 }
 
 interface ConsentingMutation<Request> {
-  submit: (request: Request) => void;
+  submitRequest: (request: Request) => void;
   /** Set while the organizer is asked about the results that the request would clear. */
   consent: ClearingConsent | null;
   /** Any other refusal of the latest request. */
@@ -33,19 +33,19 @@ export function useClearingConsent<Reply, Request extends { clearedFixtureIds: s
 ): ConsentingMutation<Request> {
   const [refused, setRefused] = useState<{ request: Request; refusal: RequestError } | null>(null);
 
-  function submit(request: Request): void {
+  function submitRequest(request: Request): void {
     mutation.mutate(request, { onSuccess, onRefusal: (refusal) => setRefused({ request, refusal }) });
   }
 
   if (refused?.refusal.code !== 'RESULTS_WOULD_BE_CLEARED') {
-    return { submit, consent: null, refusal: refused?.refusal ?? null };
+    return { submitRequest, consent: null, refusal: refused?.refusal ?? null };
   }
   const fixtureIds = getClearedFixtureIds(refused.refusal);
   const consent: ClearingConsent = {
     fixtureIds,
     isLoading: mutation.isPending,
-    onConfirm: () => submit({ ...refused.request, clearedFixtureIds: fixtureIds }),
+    onConfirm: () => submitRequest({ ...refused.request, clearedFixtureIds: fixtureIds }),
     onClose: () => setRefused(null),
   };
-  return { submit, consent, refusal: null };
+  return { submitRequest, consent, refusal: null };
 }

@@ -18,9 +18,9 @@ export interface PhotoUpload {
 export interface PhotoUploads {
   /** The unfinished uploads, latest first. */
   uploads: PhotoUpload[];
-  start: (image: LocalImage) => void;
+  startUpload: (image: LocalImage) => void;
   retry: (upload: PhotoUpload) => void;
-  discard: (upload: PhotoUpload) => void;
+  discardUpload: (upload: PhotoUpload) => void;
 }
 
 /** Adds photos to a gallery. The state is in the query cache, so uploads outlast the screen and end with the session. */
@@ -36,7 +36,7 @@ export function usePhotoUploads(owner: GalleryOwner): PhotoUploads {
     );
   }
 
-  function discard({ image }: PhotoUpload): void {
+  function discardUpload({ image }: PhotoUpload): void {
     queryClient.setQueryData<PhotoUpload[]>(queryKey, (entries) =>
       entries?.filter((entry) => entry.image.name !== image.name),
     );
@@ -57,15 +57,15 @@ export function usePhotoUploads(owner: GalleryOwner): PhotoUploads {
       updateUpload(upload, { key, progress: 1 });
       await api.post(getPhotosPath(owner), { key });
       await queryClient.invalidateQueries({ queryKey: getPhotosQueryKey(owner.ownerId) });
-      discard(upload);
+      discardUpload(upload);
     },
     onError: (error, upload) => updateUpload(upload, { error }),
   });
 
   return {
     uploads,
-    discard,
-    start(image) {
+    discardUpload,
+    startUpload(image) {
       const upload = { image, progress: 0, key: null, error: null };
       queryClient.setQueryData<PhotoUpload[]>(queryKey, (entries = []) => [upload, ...entries]);
       sendPhoto(upload);

@@ -13,7 +13,7 @@ export interface Upload {
   /** From 0 to 1. */
   progress: number;
   error: Error | null;
-  start: (file: LocalFile) => void;
+  startUpload: (file: LocalFile) => void;
   /** Sends the same file again. */
   retry: () => void;
   reset: () => void;
@@ -36,10 +36,10 @@ export function useUpload(purpose: MediaPurpose, onUploaded: (key: string, file:
 
   useEffect(() => (file ? () => services.adapters.localFiles.deleteFile(file) : undefined), [services, file]);
 
-  function start(newFile: LocalFile): void {
+  function startUpload(newFile: LocalFile): void {
     setProgress(0);
     mutate(newFile, { onSuccess: (key) => onUploaded(key, newFile) });
   }
 
-  return { file, status, progress, error, start, reset, retry: () => file && start(file) };
+  return { file, status, progress, error, startUpload, reset, retry: () => file && startUpload(file) };
 }
