@@ -2,7 +2,7 @@ import { Portal, PortalProvider } from '@gorhom/portal';
 import { useIsFocused } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import { createContext, type ReactNode, useEffect, useEffectEvent, useId, useState } from 'react';
-import { Animated, BackHandler, Keyboard, Pressable, StyleSheet, View } from 'react-native';
+import { Animated, BackHandler, Keyboard, Platform, Pressable, StyleSheet, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -120,16 +120,20 @@ function useOverlayStack(onClose: () => void): boolean {
 
   useEffect(() => {
     stack.setState(({ ids }) => ({ ids: [...ids, id] }));
+    return () => stack.setState(({ ids }) => ({ ids: ids.filter((openId) => openId !== id) }));
+  }, [stack, id]);
+
+  useEffect(() => {
+    if (Platform.OS !== 'android') {
+      return;
+    }
     // Android calls the latest listener first, which belongs to the topmost overlay.
     const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
       closeOverlay();
       return true;
     });
-    return () => {
-      subscription.remove();
-      stack.setState(({ ids }) => ({ ids: ids.filter((openId) => openId !== id) }));
-    };
-  }, [stack, id]);
+    return () => subscription.remove();
+  }, []);
 
   return useStore(stack, ({ ids }) => ids.at(-1) === id);
 }
