@@ -40,8 +40,8 @@ export const HomeContent = memo(function HomeContent({ home }: { home: Home }): 
       {!nextCard && laterRows.length === 0 && home.invitedMatches.length === 0 && <NoMatchCard />}
       <JoinByCodeField />
       <HomePrompts home={home} />
-      <PushOffer />
       <ComingUpSection rows={laterRows} />
+      <PushOffer />
       <OwnTournamentsSection tournaments={home.tournaments} />
       <MyTeamsSection teams={home.teams} />
       <PastMatchesSection matches={home.pastMatches} />
