@@ -1,6 +1,11 @@
-#team-filter {
-  width: min(100%, 23rem);
+.filters {
+  display: flex;
+  flex-wrap: wrap;
+  gap: 0.5rem;
   margin-bottom: 0.75rem;
+}
+.filters select {
+  width: min(100%, 23rem);
   padding-right: 2.5rem;
   appearance: none;
   /* Two triangles form the arrow. */

@@ -21,7 +21,7 @@
   .toolbar,
   .app-link,
   .crest.vacant,
-  #team-filter,
+  .filters,
   nav {
     display: none;
   }

@@ -51,8 +51,8 @@ setTimeout(pollForChanges, POLL_INTERVAL_MS);
 
 // The listeners are on the document because each refresh replaces the controls.
 document.addEventListener('change', (event) => {
-  if (event.target.id === 'team-filter') {
-    location.replace(`?team=${event.target.value}#schedule`);
+  if (event.target.matches('.filters select')) {
+    location.replace(`?${event.target.name}=${event.target.value}#schedule`);
   }
 });
 

@@ -1,14 +1,14 @@
 import type { Fixture } from '@cinque/core';
-import { sql } from 'kysely';
+import { type Expression, sql, type SqlBool } from 'kysely';
 
 import type { Database } from '../../database/database';
 import { selectIsoInstant } from '../../database/subqueries';
 
-/** Lists the fixtures of `tournamentId`, or only those of `fixtureIds`, in `sequence` order. */
+/** Lists the fixtures of `tournamentId` that meet `condition`, in `sequence` order. */
 export async function listFixtures(
   database: Database,
   tournamentId: string,
-  fixtureIds?: string[],
+  condition: Expression<SqlBool> = sql.lit(true),
 ): Promise<Fixture[]> {
   // The aliases replace CamelCasePlugin, which would copy each of up to 4,096 rows key by key.
   const { rows } = await sql<Fixture>`
@@ -20,7 +20,7 @@ export async function listFixtures(
       is_automatic AS "isAutomatic", pitch_number AS "pitchNumber", duration_minutes AS "durationMinutes",
       ${selectIsoInstant('starts_at')} AS "startsAt"
     FROM fixtures
-    WHERE tournament_id = ${tournamentId} ${fixtureIds ? sql`AND id = ANY(${fixtureIds})` : sql``}
+    WHERE tournament_id = ${tournamentId} AND ${condition}
     ORDER BY sequence
   `.execute(database.withoutPlugins());
   return rows;

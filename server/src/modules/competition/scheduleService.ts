@@ -1,4 +1,5 @@
 import type { FixtureChanges, FixtureReference, Schedule } from '@cinque/core';
+import { sql } from 'kysely';
 
 import { ApiError } from '../../apiError';
 import type { ServiceContext } from '../../context';
@@ -64,7 +65,7 @@ export async function publishFixtureChanges(
     .where('tournamentId', '=', tournamentId)
     .returning('version')
     .executeTakeFirstOrThrow();
-  const fixtures = await listFixtures(transaction.database, tournamentId, fixtureIds);
+  const fixtures = await listFixtures(transaction.database, tournamentId, sql`id = ANY(${fixtureIds})`);
   const changes = { id: tournamentId, version, fixtures };
   emitFixtureChanges(transaction, changes);
   return changes;

@@ -4,7 +4,6 @@ import {
   getInitials,
   getLoserId,
   type Language,
-  listFixtureTeamIds,
   SIDES,
   type TournamentDetail,
   type TournamentTeam,
@@ -12,12 +11,13 @@ import {
 
 import { formatKickOff } from '../notifications/kickOffText';
 import { EVENT_TEXTS } from './eventTexts';
+import type { SchedulePage } from './schedulePages';
 import { TOURNAMENT_TEXTS } from './tournamentTexts';
 import { renderTemplate } from './webPage';
 
 export interface PageSource {
   tournament: TournamentDetail;
-  fixtures: Fixture[];
+  bracketFixtures: Fixture[];
   teamHtmlById: TeamHtmlById;
   language: Language;
 }
@@ -63,24 +63,21 @@ function renderTeam(team: TeamView): string {
   return renderTemplate('team', team);
 }
 
-/** Lists the fixtures of `teamId`, or all fixtures if it has none. */
-export function buildScheduleRounds(source: PageSource, teamId: string | null): ScheduleRound[] {
-  const { fixtures, language } = source;
+export function buildScheduleRounds(source: PageSource, fixtures: Fixture[]): ScheduleRound[] {
+  const { tournament, language } = source;
   const { pitch } = EVENT_TEXTS[language];
   const texts = TOURNAMENT_TEXTS[language];
-  const kickOffs = formatKickOffs(source);
-  const hasSeveralGroups = new Set(fixtures.flatMap(({ groupLabel }) => groupLabel ?? [])).size > 1;
-  const teamFixtures = fixtures.filter((fixture) => listFixtureTeamIds(fixture).some((id) => id === teamId));
-  const listedFixtures = teamFixtures.length > 0 ? teamFixtures : fixtures;
+  const kickOffs = formatKickOffs(source, fixtures);
+  const hasSeveralGroups = new Set(tournament.teams.flatMap(({ groupLabel }) => groupLabel ?? [])).size > 1;
 
   const rowsByTitle = new Map<string, ScheduleRound['rows']>(
-    listedFixtures.map((fixture) => [getRoundTitle(fixture, language), []]),
+    fixtures.map((fixture) => [getFixtureHeading(fixture, language), []]),
   );
-  for (const fixture of [...listedFixtures].sort(compareKickOffs)) {
+  for (const fixture of [...fixtures].sort(compareKickOffs)) {
     const { status, startsAt, pitchNumber, groupLabel } = fixture;
     const kickOff = kickOffs.get(startsAt);
     const isUpcoming = status === 'pending' && kickOff !== undefined;
-    rowsByTitle.get(getRoundTitle(fixture, language))?.push({
+    rowsByTitle.get(getFixtureHeading(fixture, language))?.push({
       day: kickOff?.day ?? null,
       status: isUpcoming ? kickOff.time : texts.fixtureStatuses[status],
       facts: [
@@ -95,11 +92,10 @@ export function buildScheduleRounds(source: PageSource, teamId: string | null): 
 }
 
 /** Formats each distinct `startsAt` once. Null has no entry. */
-function formatKickOffs({
-  tournament,
-  fixtures,
-  language,
-}: PageSource): Map<string | null, { day: string; time: string }> {
+function formatKickOffs(
+  { tournament, language }: PageSource,
+  fixtures: Fixture[],
+): Map<string | null, { day: string; time: string }> {
   const { timeZone } = tournament.venue;
   const { localeTag } = EVENT_TEXTS[language];
   const dayFormat = new Intl.DateTimeFormat(localeTag, {
@@ -120,12 +116,11 @@ function formatKickOffs({
 
 /** Returns one column per knockout round, with a cell for each position, first-round byes included. */
 export function buildBracketRounds(source: PageSource): BracketRound[] {
-  const { tournament, language } = source;
+  const { tournament, bracketFixtures, language } = source;
   const { fixtureStatuses } = TOURNAMENT_TEXTS[language];
-  const fixtures = source.fixtures.filter(({ stage }) => stage === 'knockout');
 
   function findFixture(round: number, position: number): Fixture | undefined {
-    return fixtures.find((fixture) => fixture.round === round && fixture.bracketPosition === position);
+    return bracketFixtures.find((fixture) => fixture.round === round && fixture.bracketPosition === position);
   }
 
   function buildCell(round: number, position: number): BracketRound['cells'][number] {
@@ -146,10 +141,10 @@ export function buildBracketRounds(source: PageSource): BracketRound[] {
     };
   }
 
-  const oneFixturePerRound = new Map(fixtures.map((fixture) => [fixture.round, fixture])).values();
+  const oneFixturePerRound = new Map(bracketFixtures.map((fixture) => [fixture.round, fixture])).values();
   return [...oneFixturePerRound].map((fixture) => ({
     title: getRoundTitle(fixture, language),
-    cells: Array.from({ length: 2 ** countRoundsToFinal(fixture) }, (_, index) =>
+    cells: Array.from({ length: 2 ** countRoundsToFinal(fixture.roundTeamCount) }, (_, index) =>
       buildCell(fixture.round, index + 1),
     ),
   }));
@@ -169,9 +164,13 @@ function toSideView(source: PageSource, fixture: Fixture, side: FixtureSide): Si
 }
 
 /** Returns "Winner SF2", "Loser SF1" or "Qualifier 3". */
-function describeSlot({ fixtures, language }: PageSource, fixture: Fixture, side: FixtureSide): string {
+function describeSlot(
+  { bracketFixtures, language }: PageSource,
+  fixture: Fixture,
+  side: FixtureSide,
+): string {
   const texts = TOURNAMENT_TEXTS[language];
-  const feeder = fixtures.find(({ id }) => id === fixture[`feeder${side}Id`]);
+  const feeder = bracketFixtures.find(({ id }) => id === fixture[`feeder${side}Id`]);
   if (feeder === undefined) {
     return `${texts.qualifier} ${fixture[`seed${side}`]}`;
   }
@@ -181,21 +180,33 @@ function describeSlot({ fixtures, language }: PageSource, fixture: Fixture, side
 
 /** Returns the name, such as "SF2", by which later slots refer to `fixture`. Null if none does. */
 function getKnockoutCode(fixture: Fixture, language: Language): string | null {
-  const prefix = TOURNAMENT_TEXTS[language].knockoutCodes[countRoundsToFinal(fixture)];
+  const prefix = TOURNAMENT_TEXTS[language].knockoutCodes[countRoundsToFinal(fixture.roundTeamCount)];
   return prefix ? `${prefix}${fixture.bracketPosition}` : null;
 }
 
-function getRoundTitle(fixture: Fixture, language: Language): string {
-  const texts = TOURNAMENT_TEXTS[language];
-  if (fixture.stage === 'third_place') {
-    return texts.thirdPlace;
-  }
-  const knockoutTitle =
-    fixture.stage === 'knockout' ? texts.knockoutRounds[countRoundsToFinal(fixture)] : undefined;
-  return knockoutTitle ?? `${texts.round} ${fixture.round}`;
+/** Returns "Round 5 – Round 8", or "Round 29 – Final". */
+export function getPageTitle({ first, last }: SchedulePage, language: Language): string {
+  const rounds = first === last ? [first] : [first, last];
+  return rounds.map((round) => getRoundTitle(round, language)).join(' – ');
 }
 
-function countRoundsToFinal({ roundTeamCount }: Fixture): number {
+function getFixtureHeading(fixture: Fixture, language: Language): string {
+  return fixture.stage === 'third_place'
+    ? TOURNAMENT_TEXTS[language].thirdPlace
+    : getRoundTitle(fixture, language);
+}
+
+function getRoundTitle(
+  { round, roundTeamCount }: Pick<Fixture, 'round' | 'roundTeamCount'>,
+  language: Language,
+): string {
+  const texts = TOURNAMENT_TEXTS[language];
+  const knockoutTitle =
+    roundTeamCount === null ? undefined : texts.knockoutRounds[countRoundsToFinal(roundTeamCount)];
+  return knockoutTitle ?? `${texts.round} ${round}`;
+}
+
+function countRoundsToFinal(roundTeamCount: number | null): number {
   return Math.log2(roundTeamCount ?? 2) - 1;
 }
 

@@ -1,5 +1,6 @@
 import { idParamsSchema, idSchema, legalDocumentNameSchema } from '@cinque/core';
 import { Router } from 'express';
+import * as z from 'zod';
 
 import type { ServiceContext } from '../../context';
 import { getClientAddress } from '../../http/clientAddress';
@@ -8,8 +9,9 @@ import { buildInvitePage } from './invitePage';
 import { buildTournamentPage, getPageVersion } from './tournamentPage';
 import { servePage } from './webPage';
 
-/** A truncated link still opens the page, with every team. */
+// A truncated link still opens the page, with every team and the current round.
 const teamFilterSchema = idSchema.nullable().catch(null);
+const roundFilterSchema = z.coerce.number().int().positive().nullable().catch(null);
 
 export function createPagePublicRouter(context: ServiceContext): Router {
   const router = Router();
@@ -31,6 +33,7 @@ export function createPagePublicRouter(context: ServiceContext): Router {
       buildTournamentPage(context, {
         tournamentId: idParamsSchema.parse(request.params).id,
         teamId: teamFilterSchema.parse(request.query.team),
+        round: roundFilterSchema.parse(request.query.round),
         language,
       }),
     ),

@@ -1,4 +1,4 @@
-import { createDrawnTournament } from '@cinque/dev/testing/factories/competition';
+import { buildResultRequest, createDrawnTournament } from '@cinque/dev/testing/factories/competition';
 import { createTestMatch } from '@cinque/dev/testing/factories/matches';
 import { createFinishedTournament } from '@cinque/dev/testing/factories/mvp';
 import { createTestTeam } from '@cinque/dev/testing/factories/teams';
@@ -156,6 +156,65 @@ describe('GET /live/:id', () => {
 
   it('answers a truncated link with a page', async () => {
     expect((await server.api.get('/live/1234')).data).toContain('The link may be incomplete');
+  });
+});
+
+describe('GET /live/:id of a league with more than 128 fixtures', () => {
+  // 19 rounds of 10 fixtures.
+  const options = { namedTeamCount: 20 };
+
+  async function listShownRounds(path: string): Promise<number[]> {
+    const { data } = await server.api.get(path);
+    return [...data.matchAll(/class="label">Round (\d+)</g)].map(([, round]) => Number(round));
+  }
+
+  it.each(['', '?round=', '?round=abc', '?round=-1'])(
+    'starts with the first rounds for the query %j',
+    async (query) => {
+      const { tournament } = await createDrawnTournament(server, options);
+
+      expect(await listShownRounds(`/live/${tournament.id}${query}`)).toEqual([
+        1, 2, 3, 4, 5, 6, 7, 8, 9, 10, 11, 12,
+      ]);
+    },
+  );
+
+  it('shows the page of the latest round with a played fixture', async () => {
+    const { tournament, organizer, fixtures } = await createDrawnTournament(server, options);
+    const fixture = fixtures.find(({ round }) => round === 14);
+    await organizer.api.put(`/fixtures/${fixture.id}/result`, buildResultRequest(fixture, [1, 0]));
+
+    expect(await listShownRounds(`/live/${tournament.id}`)).toEqual([13, 14, 15, 16, 17, 18, 19]);
+  });
+
+  it.each([13, 19, 99_999])('shows the last page for round %i', async (round) => {
+    const { tournament } = await createDrawnTournament(server, options);
+
+    expect(await listShownRounds(`/live/${tournament.id}?round=${round}`)).toEqual([
+      13, 14, 15, 16, 17, 18, 19,
+    ]);
+  });
+
+  it('offers each page in the round filter', async () => {
+    const { tournament } = await createDrawnTournament(server, options);
+
+    const { data } = await server.api.get(`/live/${tournament.id}`);
+
+    expect(data).toContain('<option value="1" selected>Round 1 – Round 12</option>');
+    expect(data).toContain('<option value="13" >Round 13 – Round 19</option>');
+  });
+
+  it('counts the fixtures of all pages in the progress', async () => {
+    const { tournament, playFixtures } = await createDrawnTournament(server, options);
+    await playFixtures(1);
+
+    expect((await server.api.get(`/live/${tournament.id}?round=13`)).data).toContain('1 of 190 played');
+  });
+
+  it('shows every round of the selected team', async () => {
+    const { tournament } = await createDrawnTournament(server, options);
+
+    expect(await listShownRounds(`/live/${tournament.id}?team=${tournament.teams[0].id}`)).toHaveLength(19);
   });
 });
 

@@ -2,11 +2,24 @@ import { getGoalDifference, type GroupStandingRow, type Language, listGroupWinne
 
 import { ApiError } from '../../apiError';
 import type { ServiceContext } from '../../context';
-import { loadSchedule } from '../competition/scheduleService';
 import { loadStandings } from '../competition/standingService';
 import { getTournamentDetail, hasPublicPage } from '../tournaments/tournamentDetail';
 import { EVENT_TEXTS, formatDateRange } from './eventTexts';
-import { buildBracketRounds, buildScheduleRounds, type PageSource, renderTeams } from './fixtureViews';
+import {
+  buildBracketRounds,
+  buildScheduleRounds,
+  getPageTitle,
+  type PageSource,
+  renderTeams,
+} from './fixtureViews';
+import {
+  findCurrentRound,
+  listBracketFixtures,
+  listRoundSummaries,
+  listScheduleFixtures,
+  type RoundSummary,
+  splitIntoPages,
+} from './schedulePages';
 import { TOURNAMENT_TEXTS } from './tournamentTexts';
 import type { WebPage } from './webPage';
 
@@ -16,6 +29,8 @@ interface TournamentPageRequest {
   tournamentId: string;
   /** Limits the schedule to this team's fixtures. */
   teamId: string | null;
+  /** Selects the page of a long schedule that holds this round, instead of the current round. */
+  round: number | null;
   language: Language;
 }
 
@@ -47,19 +62,23 @@ export async function getPageVersion({ database }: ServiceContext, tournamentId:
 
 export async function buildTournamentPage(
   context: ServiceContext,
-  { tournamentId, teamId, language }: TournamentPageRequest,
+  request: TournamentPageRequest,
 ): Promise<WebPage> {
+  const { tournamentId, language } = request;
   // The version is read first, so a write between these reads makes the browser fetch the page again.
   const version = await getPageVersion(context, tournamentId);
   const tournament = await getTournamentDetail(context, tournamentId);
-  const { fixtures } = await loadSchedule(context, tournamentId);
+  const rounds = await listRoundSummaries(context.database, tournamentId);
+  const bracketFixtures =
+    tournament.format === 'groups' ? [] : await listBracketFixtures(context.database, tournamentId);
   const groups = tournament.areStandingsPublished ? (await loadStandings(context, tournamentId)).groups : [];
 
   const { name, sport, status, venue, teams } = tournament;
   const teamHtmlById = renderTeams(teams);
-  const source = { tournament, fixtures, teamHtmlById, language };
+  const source = { tournament, bracketFixtures, teamHtmlById, language };
   const texts = TOURNAMENT_TEXTS[language];
-  const settledCount = fixtures.filter((fixture) => fixture.status !== 'pending').length;
+  const fixtureCount = rounds.reduce((sum, round) => sum + round.fixtureCount, 0);
+  const settledCount = rounds.reduce((sum, round) => sum + round.settledCount, 0);
   const groupWinners = status === 'finished' ? listGroupWinners(tournament.format, groups) : [];
   const facts = [
     `${formatDateRange(tournament, language)} · ${texts.formatTeamCount(teams.length)}`,
@@ -81,8 +100,10 @@ export async function buildTournamentPage(
       facts,
       texts,
       url: tournament.publicPageUrl,
-      progress: fixtures.length > 0 ? texts.formatProgress(settledCount, fixtures.length) : '',
-      isGroupStage: fixtures.some((fixture) => fixture.stage === 'group' && fixture.status === 'pending'),
+      progress: fixtureCount > 0 ? texts.formatProgress(settledCount, fixtureCount) : '',
+      isGroupStage: rounds.some(
+        (round) => round.roundTeamCount === null && round.settledCount < round.fixtureCount,
+      ),
       championHtml: teamHtmlById.get(tournament.championId),
       groupWinners: groupWinners.map(({ teamId }) => teamHtmlById.get(teamId)),
       teams: [...teamHtmlById.values()],
@@ -91,11 +112,35 @@ export async function buildTournamentPage(
         rows: rows.map((row) => toStandingRowView(source, row)),
       })),
       bracketRounds: buildBracketRounds(source),
-      teamOptions: teams
-        .map(({ id, name }) => ({ id, name, isSelected: id === teamId }))
-        .sort((first, second) => first.name.localeCompare(second.name, language)),
-      scheduleRounds: buildScheduleRounds(source, teamId),
+      ...(await buildScheduleValues(context, source, { ...request, rounds })),
     },
+  };
+}
+
+/** Returns what `schedule.eta` reads. An unknown team selects all teams, and a round past the end the last page. */
+async function buildScheduleValues(
+  { database }: ServiceContext,
+  source: PageSource,
+  { tournamentId, rounds, language, ...filter }: TournamentPageRequest & { rounds: RoundSummary[] },
+): Promise<object> {
+  const teams = source.tournament.teams.filter(({ seed }) => seed !== null);
+  const teamId = teams.find(({ id }) => id === filter.teamId)?.id;
+  const round = filter.round ?? findCurrentRound(rounds);
+  const pages = splitIntoPages(rounds);
+  const page = pages.findLast(({ first }) => first.round <= round);
+  const fixtures = page ? await listScheduleFixtures(database, { tournamentId, teamId, page }) : [];
+
+  return {
+    teamOptions: teams
+      .map(({ id, name }) => ({ id, name, isSelected: id === teamId }))
+      .sort((first, second) => first.name.localeCompare(second.name, language)),
+    hasRoundFilter: pages.length > 1 && teamId === undefined,
+    roundOptions: pages.map((option) => ({
+      round: option.first.round,
+      title: getPageTitle(option, language),
+      isSelected: option === page,
+    })),
+    scheduleRounds: buildScheduleRounds(source, fixtures),
   };
 }
 
