@@ -6,6 +6,8 @@ import { addHours } from 'date-fns/addHours';
 import ICAL from 'ical.js';
 import { describe, expect, it } from 'vitest';
 
+import { runModerationCommand } from '../safety/moderation';
+
 const server = await setUpTestServer();
 
 async function enableFeed(user: TestUser) {
@@ -104,6 +106,15 @@ describe('GET /calendar/:token.ics', () => {
     expect(await readEvents(registeredTeams[0].captain)).toMatchObject([
       { status: 'CANCELLED', sequence: sequence + 1 },
     ]);
+  });
+
+  it('is refused while its owner is suspended', async () => {
+    const user = await createTestUser(server);
+    const path = await enableFeed(user);
+
+    await runModerationCommand(server.context, ['suspend', user.id]);
+
+    expect((await server.api.get(path)).status).toBe(404);
   });
 
   it("uses its owner's language", async () => {

@@ -7,6 +7,7 @@ import { ApiError } from '../../apiError';
 import type { ServiceContext } from '../../context';
 import { signText } from '../../signature';
 import { hashToken } from '../auth/sessionService';
+import { IS_VISIBLE_USER } from '../users/userQueries';
 import { listCalendarEvents } from './calendarEvents';
 
 const REFRESH_INTERVAL_SECONDS = 3600;
@@ -49,9 +50,10 @@ export async function renderCalendarFeed(context: ServiceContext, token: string)
     .innerJoin('users', 'users.id', 'calendarFeeds.userId')
     .select(['userId', 'language'])
     .where('tokenHash', '=', hashToken(token))
+    .where(IS_VISIBLE_USER)
     .executeTakeFirst();
   if (owner === undefined) {
-    throw new ApiError(404, 'NOT_FOUND', 'calendar token is unknown or revoked');
+    throw new ApiError(404, 'NOT_FOUND', 'calendar token is unknown or revoked, or its user is suspended');
   }
 
   return createCalendar({
