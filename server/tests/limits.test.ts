@@ -7,8 +7,10 @@ import { buildTournamentRequest } from '@cinque/dev/testing/factories/tournament
 import { createTestUser, generateEmail } from '@cinque/dev/testing/factories/users';
 import { setUpTestServer } from '@cinque/dev/testing/setUpTestServer';
 import { connectSocket, waitForDisconnect } from '@cinque/dev/testing/sockets';
+import { createApiClient } from '@cinque/dev/testing/testServer';
 import { sql } from 'kysely';
-import { describe, expect, it } from 'vitest';
+import { RateLimiterMemory } from 'rate-limiter-flexible';
+import { describe, expect, it, vi } from 'vitest';
 
 import { CREATIONS_PER_USER, WRITES_PER_USER } from '../src/http/requestLimits';
 import { idempotencyKeyCleanupJob } from '../src/modules/idempotency/idempotencyService';
@@ -62,6 +64,49 @@ describe('after too many guesses on the invite page', () => {
     await runConcurrently(61, () => getInvitePageStatus('AAAAAA', guessingAddress));
 
     expect(await getInvitePageStatus(match.invite.code, address)).toBe(status);
+  });
+});
+
+describe('the limit on all requests', () => {
+  /** Sends one request, and raises the counter that it used to `requestCount`, because thousands would take seconds. */
+  async function simulateRequests(requestCount: number, sendRequest: () => Promise<unknown>) {
+    const consume = vi.spyOn(RateLimiterMemory.prototype, 'consume');
+    await sendRequest();
+    const [limiter] = consume.mock.contexts;
+    const [[subject]] = consume.mock.calls;
+    consume.mockRestore();
+    await limiter.penalty(subject, requestCount - 1);
+  }
+
+  it("refuses a user's 3,001st read in a minute", async () => {
+    const { api } = await createTestUser(server);
+    await simulateRequests(2999, () => api.get('/me'));
+
+    expect((await api.get('/home')).status).toBe(200);
+    expect(await api.get('/home')).toMatchObject({ status: 429, data: { code: 'RATE_LIMITED' } });
+  });
+
+  it("refuses an address's 12,001st signed-out read in a minute", async () => {
+    const sendRequest = () => server.api.get('/privacy', buildProxyOptions('192.0.2.10'));
+    await simulateRequests(11_999, sendRequest);
+
+    expect((await sendRequest()).status).toBe(200);
+    expect((await sendRequest()).status).toBe(429);
+  });
+
+  it('counts a request with an unknown token against its address', async () => {
+    const options = buildProxyOptions('192.0.2.11');
+    await simulateRequests(12_000, () => server.api.get('/privacy', options));
+
+    expect((await createApiClient(server.url, 'unknown').get('/privacy', options)).status).toBe(429);
+  });
+
+  it('serves a signed-in user at an address that is past its limit', async () => {
+    const { api } = await createTestUser(server);
+    const options = buildProxyOptions('192.0.2.12');
+    await simulateRequests(12_000, () => server.api.get('/privacy', options));
+
+    expect((await api.get('/home', options)).status).toBe(200);
   });
 });
 

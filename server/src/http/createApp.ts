@@ -4,8 +4,8 @@ import helmet from 'helmet';
 import { ApiError, convertToApiError } from '../apiError';
 import type { ServiceContext } from '../context';
 import type { Logger } from '../logger';
-import { requireProfile, requireSession } from './authentication';
-import { limitUserWrites } from './requestLimits';
+import { loadSession, requireProfile, requireSession } from './authentication';
+import { limitAllRequests, limitUserWrites } from './requestLimits';
 import { logRequests } from './requestLog';
 import { profileRouterFactories, publicRouterFactories, sessionRouterFactories } from './routers';
 
@@ -20,12 +20,14 @@ export function createApp(context: ServiceContext): Express {
   app.use(
     logRequests(context.logger),
     helmet({ contentSecurityPolicy: { directives: { upgradeInsecureRequests } } }),
+    loadSession(context),
+    limitAllRequests(),
     express.json({ limit: MAX_JSON_BODY_BYTES }),
   );
 
   app.use(publicRouterFactories.map((createRouter) => createRouter(context)));
   app.use(
-    requireSession(context),
+    requireSession,
     sessionRouterFactories.map((createRouter) => createRouter(context)),
   );
   app.use(

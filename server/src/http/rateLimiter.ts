@@ -1,5 +1,5 @@
 import type pg from 'pg';
-import { RateLimiterPostgres, RateLimiterRes } from 'rate-limiter-flexible';
+import { RateLimiterMemory, RateLimiterPostgres, RateLimiterRes } from 'rate-limiter-flexible';
 
 import { ApiError } from '../apiError';
 import { signText } from '../signature';
@@ -38,26 +38,32 @@ export function createRateLimiter(pool: pg.Pool, signingSecret: string): RateLim
   }
 
   return {
-    async countAction(limit, subject, cost = 1) {
-      try {
-        // The digest keeps emails and addresses out of the table.
-        await getLimiter(limit).consume(
-          signText(signingSecret, `rate-limit:${subject}`).toString('base64url'),
-          cost,
-        );
-      } catch (rejection) {
-        if (!(rejection instanceof RateLimiterRes)) {
-          throw rejection;
-        }
-        throw new ApiError(
-          429,
-          'RATE_LIMITED',
-          `${limit.name} is limited to ${limit.maxCount} per ${limit.windowSeconds} s`,
-          {
-            retryAfterMinutes: Math.ceil(rejection.msBeforeNext / 60_000),
-          },
-        );
-      }
+    countAction(limit, subject, cost = 1) {
+      // The digest keeps emails and addresses out of the table.
+      const key = signText(signingSecret, `rate-limit:${subject}`).toString('base64url');
+      return assertWithinLimit(limit, getLimiter(limit).consume(key, cost));
     },
   };
+}
+
+/** Returns a function that counts one action of `subject` in the memory of this process, without a query. */
+export function createMemoryCounter(limit: RateLimit): (subject: string) => Promise<void> {
+  const limiter = new RateLimiterMemory({ points: limit.maxCount, duration: limit.windowSeconds });
+  return (subject) => assertWithinLimit(limit, limiter.consume(subject));
+}
+
+async function assertWithinLimit(limit: RateLimit, consumption: Promise<RateLimiterRes>): Promise<void> {
+  try {
+    await consumption;
+  } catch (rejection) {
+    if (!(rejection instanceof RateLimiterRes)) {
+      throw rejection;
+    }
+    throw new ApiError(
+      429,
+      'RATE_LIMITED',
+      `${limit.name} is limited to ${limit.maxCount} per ${limit.windowSeconds} s`,
+      { retryAfterMinutes: Math.ceil(rejection.msBeforeNext / 60_000) },
+    );
+  }
 }

@@ -1,7 +1,13 @@
 import type { RequestHandler } from 'express';
 
 import type { ServiceContext } from '../context';
-import type { RateLimit } from './rateLimiter';
+import { hasSession } from './authentication';
+import { getClientAddress } from './clientAddress';
+import { createMemoryCounter, type RateLimit } from './rateLimiter';
+
+const REQUESTS_PER_USER: RateLimit = { name: 'requests-per-user', maxCount: 3000, windowSeconds: 60 };
+// An open tournament page polls 20 times a minute, so 600 spectators fit behind one address.
+const REQUESTS_PER_ADDRESS: RateLimit = { name: 'requests-per-address', maxCount: 12_000, windowSeconds: 60 };
 
 export const WRITES_PER_USER: RateLimit = { name: 'writes-per-user', maxCount: 5000, windowSeconds: 3600 };
 
@@ -11,6 +17,18 @@ export const CREATIONS_PER_USER: RateLimit = {
   maxCount: 100,
   windowSeconds: 3600,
 };
+
+/** Bounds the load that one client puts on this process. Only a request without a session counts against its address. */
+export function limitAllRequests(): RequestHandler {
+  const countUserRequest = createMemoryCounter(REQUESTS_PER_USER);
+  const countAddressRequest = createMemoryCounter(REQUESTS_PER_ADDRESS);
+  return async (request, response, next) => {
+    await (hasSession(response)
+      ? countUserRequest(response.locals.userId)
+      : countAddressRequest(getClientAddress(request)));
+    next();
+  };
+}
 
 /** Counts each request against `limit`, for the signed-in user. */
 export function limitUserRequests(context: ServiceContext, limit: RateLimit): RequestHandler {

@@ -31,15 +31,27 @@ export async function createSession(context: ServiceContext, userId: string): Pr
   return token;
 }
 
+export async function findTokenSession(
+  context: ServiceContext,
+  token: string | undefined,
+): Promise<Session | undefined> {
+  const row = token === undefined ? undefined : await findSession(context.database, hashToken(token));
+  return row && { sessionId: row.id, userId: row.userId, hasProfile: row.displayName !== '' };
+}
+
 export async function authenticateToken(
   context: ServiceContext,
   token: string | undefined,
 ): Promise<Session> {
-  const row = token === undefined ? undefined : await findSession(context.database, hashToken(token));
-  if (row === undefined) {
-    throw new ApiError(401, 'UNAUTHENTICATED', 'bearer token is missing, unknown or revoked');
+  const session = await findTokenSession(context, token);
+  if (session === undefined) {
+    throw createUnauthenticatedError();
   }
-  return { sessionId: row.id, userId: row.userId, hasProfile: row.displayName !== '' };
+  return session;
+}
+
+export function createUnauthenticatedError(): ApiError {
+  return new ApiError(401, 'UNAUTHENTICATED', 'bearer token is missing, unknown or revoked');
 }
 
 export function assertHasProfile(session: Session): void {
