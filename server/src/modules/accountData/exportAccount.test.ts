@@ -3,6 +3,7 @@ import { createFinishedMatch, ratePlayers } from '@cinque/dev/testing/factories/
 import { createUserWithHistory } from '@cinque/dev/testing/factories/userHistory';
 import { createTestUser } from '@cinque/dev/testing/factories/users';
 import { setUpTestServer } from '@cinque/dev/testing/setUpTestServer';
+import { addDays } from 'date-fns';
 import sharp from 'sharp';
 import { describe, expect, it } from 'vitest';
 
@@ -10,7 +11,7 @@ const server = await setUpTestServer();
 const history = await createUserWithHistory(server);
 const historyResponse = await history.user.api.get('/me/export');
 
-async function createRatedUser() {
+async function createRaterAndRatee() {
   const { match, host, players } = await createFinishedMatch(server);
   const [rater, ratee] = players;
   await ratePlayers(rater, match, [ratee, host], { stars: 2, comment: 'Pass the ball' });
@@ -66,7 +67,7 @@ describe('GET /me/export', () => {
   });
 
   it('does not identify a rater', async () => {
-    const { rater, ratee } = await createRatedUser();
+    const { rater, ratee } = await createRaterAndRatee();
     server.clock.advanceBy({ days: 8 });
 
     const { data } = await ratee.api.get('/me/export');
@@ -76,7 +77,7 @@ describe('GET /me/export', () => {
   });
 
   it('withholds a received comment while its rating window is open', async () => {
-    const { ratee } = await createRatedUser();
+    const { ratee } = await createRaterAndRatee();
 
     expect((await ratee.api.get('/me/export')).data.ratingsReceived).toEqual([{ stars: 2, comment: null }]);
   });
@@ -96,5 +97,39 @@ describe('GET /me/export', () => {
     await Promise.all(Array.from({ length: 10 }, () => user.api.get('/me/export')));
 
     expect((await user.api.get('/me/export')).data.code).toBe('RATE_LIMITED');
+  });
+});
+
+describe('a file in the export', () => {
+  function findFile(purpose: string) {
+    return historyResponse.data.files.find((file) => file.purpose === purpose);
+  }
+
+  function downloadFile({ download }) {
+    return server.api.get(download.url.replace(server.config.PUBLIC_URL, ''), {
+      responseType: 'arraybuffer',
+    });
+  }
+
+  it.each(['chat_image', 'crest', 'gallery_photo', 'rulebook'])(
+    'can be downloaded if it is a %s',
+    async (purpose) => {
+      const file = findFile(purpose);
+
+      expect((await downloadFile(file)).data).toHaveLength(file.byteCount);
+    },
+  );
+
+  it.each([
+    { days: 6, expectedStatus: 200 },
+    { days: 8, expectedStatus: 403 },
+  ])('answers $expectedStatus after $days days', async ({ days, expectedStatus }) => {
+    server.clock.setTime(addDays(historyResponse.data.exportedAt, days));
+
+    expect((await downloadFile(findFile('gallery_photo'))).status).toBe(expectedStatus);
+  });
+
+  it('has no link if it is a document', () => {
+    expect(findFile('document').download).toBeNull();
   });
 });

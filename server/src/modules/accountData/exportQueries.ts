@@ -161,10 +161,6 @@ function buildSafetyQueries(userId: string): QueriesBySection {
 
 function buildAccountQueries(userId: string): QueriesBySection {
   return {
-    files: sql`
-      SELECT key, purpose, owner_id AS attached_to, content_type, byte_count, created_at
-      FROM media_files WHERE uploader_id = ${userId} ORDER BY created_at
-    `,
     sessions: sql`
       SELECT created_at, gateway AS push_gateway
       FROM sessions LEFT JOIN push_devices ON session_id = sessions.id

@@ -1,4 +1,4 @@
-import { createTestDocuments } from '@cinque/dev/testing/factories/documents';
+import { createTestDocuments, fetchImagePath } from '@cinque/dev/testing/factories/documents';
 import { createTestRegistration, createTestTournament } from '@cinque/dev/testing/factories/tournaments';
 import { createTestUser, createTestUsers } from '@cinque/dev/testing/factories/users';
 import { setUpTestServer } from '@cinque/dev/testing/setUpTestServer';
@@ -102,12 +102,22 @@ const STATES = [
 describe.each(STATES)('documents of a registration that is $name', ({ isActive, steps }) => {
   const allowedReaders = isActive ? ['owner', 'organizer', 'coOrganizer'] : ['owner'];
   let scenario: Scenario;
+  let earlierImagePath: string;
 
   beforeAll(async () => {
     scenario = await createScenario();
+    earlierImagePath = await fetchImagePath(scenario.organizer, scenario.imageKey);
     for (const runStep of steps) {
       expect((await runStep(scenario)).status).toBeLessThan(300);
     }
+  });
+
+  it(`are ${isActive ? 'served' : 'refused'} through a link that the organizer received earlier`, async () => {
+    const response = await server.api.get(earlierImagePath);
+
+    expect(response).toMatchObject(
+      isActive ? { status: 200 } : { data: { code: 'DOCUMENTS_NOT_ACCESSIBLE' } },
+    );
   });
 
   it.each(

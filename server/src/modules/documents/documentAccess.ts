@@ -2,27 +2,27 @@ import type { DocumentView } from '@cinque/core';
 
 import { ApiError } from '../../apiError';
 import type { ServiceContext } from '../../context';
+import type { Database } from '../../database/database';
 import { isTournamentOrganizer } from '../tournaments/tournamentAccess';
 import { selectOfficialEntries } from './documentQueries';
 
-interface DocumentRead {
+interface DocumentReader {
   userId: string;
   ownerId: string;
-  part: DocumentView['part'];
   /** Without it, any tournament that `userId` organizes can grant the read. */
   tournamentId?: string;
 }
 
 /**
  * The one gate to identity documents. It admits the owner, and an organizer of an official tournament in which
- * the owner has an active registration and has shared them. An organizer's read is logged before it is served.
+ * the owner has an active registration and has shared them. Returns that tournament's id, or null for the owner.
  */
-export async function authorizeDocumentRead(
-  { database, clock }: ServiceContext,
-  { userId, ownerId, part, tournamentId }: DocumentRead,
-): Promise<void> {
+export async function requireDocumentGrant(
+  database: Database,
+  { userId, ownerId, tournamentId }: DocumentReader,
+): Promise<string | null> {
   if (userId === ownerId) {
-    return;
+    return null;
   }
 
   const grants = await selectOfficialEntries(database, ownerId)
@@ -39,9 +39,20 @@ export async function authorizeDocumentRead(
       `documents of user ${ownerId} are not readable by user ${userId}`,
     );
   }
+  return grant.id;
+}
 
-  await database
-    .insertInto('documentViews')
-    .values({ ownerId, viewerId: userId, tournamentId: grant.id, part, viewedAt: clock.now() })
-    .execute();
+/** Checks access, and logs an organizer's read before it is served. */
+export async function authorizeDocumentRead(
+  { database, clock }: ServiceContext,
+  read: DocumentReader & Pick<DocumentView, 'part'>,
+): Promise<void> {
+  const { userId: viewerId, ownerId, part } = read;
+  const tournamentId = await requireDocumentGrant(database, read);
+  if (tournamentId !== null) {
+    await database
+      .insertInto('documentViews')
+      .values({ ownerId, viewerId, tournamentId, part, viewedAt: clock.now() })
+      .execute();
+  }
 }

@@ -33,6 +33,6 @@ export const mediaFileDeletionJob: QueuedJob<{ key: string }> = {
   },
 };
 
-function getFileName(key: string, variant: MediaVariant): string {
+export function getFileName(key: string, variant: MediaVariant): string {
   return `${key}.${variant}`;
 }

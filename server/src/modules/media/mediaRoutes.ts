@@ -12,7 +12,8 @@ import { ApiError } from '../../apiError';
 import type { ServiceContext } from '../../context';
 import type { RateLimit } from '../../http/rateLimiter';
 import { limitUserRequests } from '../../http/requestLimits';
-import { createMediaLink, readLinkedMedia, readMedia } from './readMedia';
+import { createMediaLink, readLinkedMedia } from './mediaLinks';
+import { readMedia } from './readMedia';
 import { uploadMedia } from './uploadMedia';
 
 const UPLOADS_PER_USER: RateLimit = { name: 'uploads-per-user', maxCount: 300, windowSeconds: 3600 };

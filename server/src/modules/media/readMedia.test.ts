@@ -83,6 +83,7 @@ describe('a media link', () => {
 
   it.each([
     ['a later expiry', /expires=\d/, 'expires=9'],
+    ['another user', /userId=[^&]+/, `userId=${stranger.id}`],
     ['another signature', /signature=.*/, `signature=${'0'.repeat(64)}`],
     ['a truncated signature', /.$/, ''],
     ['no query', /\?.*/, ''],
