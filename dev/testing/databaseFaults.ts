@@ -16,6 +16,8 @@ export async function dropDatabaseConnections(server: TestServer): Promise<void>
 
 interface DatabaseLock {
   waitForBlockedQuery: () => Promise<void>;
+  /** Ends only the connections that wait for a lock. */
+  dropBlockedConnections: () => Promise<unknown>;
   /** Like `dropDatabaseConnections`, but the lock stays held. */
   dropOtherConnections: () => Promise<void>;
   release: () => Promise<void>;
@@ -25,7 +27,7 @@ interface DatabaseLock {
 export async function acquireDatabaseLock(server: TestServer, statement: string): Promise<DatabaseLock> {
   const client = await connectClient(server);
   await client.query(`BEGIN; ${statement}`);
-  const blockedQueries = sql`SELECT FROM pg_stat_activity WHERE datname = current_database() AND wait_event_type = 'Lock'`;
+  const blockedQueries = sql`SELECT pid FROM pg_stat_activity WHERE datname = current_database() AND wait_event_type = 'Lock'`;
 
   return {
     waitForBlockedQuery: async () => {
@@ -33,6 +35,8 @@ export async function acquireDatabaseLock(server: TestServer, statement: string)
         await setTimeout(POLL_INTERVAL_MS);
       }
     },
+    dropBlockedConnections: () =>
+      sql`SELECT pg_terminate_backend(pid) FROM (${blockedQueries}) AS blocked`.execute(server.database),
     dropOtherConnections: () => terminateOtherBackends(client),
     release: () => client.end(),
   };

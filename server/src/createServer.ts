@@ -49,7 +49,8 @@ export async function createServer(dependencies: ServerDependencies): Promise<Se
     httpServer,
     async listen() {
       await once(httpServer.listen(config.PORT, config.HOST), 'listening');
-      socketServer.serverSideEmit('process.started');
+      // This process may replace one that was killed between a commit and its event.
+      socketServer.serverSideEmit('events.lost');
     },
     async close() {
       // A connection whose request finishes during the shutdown would otherwise stay open for more requests.

@@ -139,6 +139,22 @@ describe('dropping every database connection', () => {
   });
 });
 
+describe('losing the connection that is publishing an event', () => {
+  it('makes the clients of every process reconnect', async () => {
+    const { threadId, host } = await createTestThread(server);
+    const recovery = await observeAdapterRecovery();
+    // The adapter stores an event of more than 8,000 bytes in this table.
+    const lock = await acquireDatabaseLock(server, 'LOCK TABLE socket_io_attachments');
+    await sendTestMessage(server, { threadId, sender: host, text: '⚽'.repeat(3000) });
+    await lock.waitForBlockedQuery();
+
+    await lock.dropBlockedConnections();
+    await lock.release();
+
+    expect(await Promise.all(recovery)).toEqual(['transport close', 'transport close']);
+  });
+});
+
 describe('an SMTP outage', () => {
   it('refuses sign-in only while it lasts', async () => {
     const requestCode = () =>

@@ -3,7 +3,8 @@ import type { Server, Socket } from 'socket.io';
 
 interface InterServerEvents {
   'room.reset': (room: Room) => void;
-  'process.started': () => void;
+  /** The sender may have committed a write whose event reached no other process. */
+  'events.lost': () => void;
 }
 
 interface SocketData {
