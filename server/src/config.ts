@@ -2,6 +2,9 @@ import * as z from 'zod';
 
 const MIN_SECRET_LENGTH = 32;
 
+/** An AES-256 key, as 64 hexadecimal digits. */
+export const encryptionKeySchema = z.hex().length(64);
+
 const configSchema = z.object({
   DATABASE_URL: z.url({ protocol: /^postgres(ql)?$/ }),
   /** The address at which phones and browsers reach this server. */
@@ -10,8 +13,8 @@ const configSchema = z.object({
   PORT: z.coerce.number().int().min(0).max(65_535).default(3000),
   /** The HMAC key for sign-in codes and signed links. */
   SIGNING_SECRET: z.string().min(MIN_SECRET_LENGTH),
-  /** The AES-256-GCM key for identity documents, as 64 hexadecimal digits. */
-  ENCRYPTION_KEY: z.hex().length(64),
+  /** Protects identity documents and Apple's refresh tokens. */
+  ENCRYPTION_KEY: encryptionKeySchema,
   SUPPORT_EMAIL: z.email(),
   /** The app that opens universal links, as `<team id>.<bundle id>`. */
   IOS_APP_ID: z

@@ -4,6 +4,9 @@ const ALGORITHM = 'aes-256-gcm';
 const NONCE_BYTES = 12;
 const TAG_BYTES = 16;
 
+/** `rotateEncryptionKey` must cover each of these. */
+export type EncryptedFieldName = 'documentNumber' | 'taxCode' | 'refreshToken';
+
 /**
  * Returns nonce, ciphertext and authentication tag, concatenated. `associatedData` identifies the record
  * that holds the result, so that a ciphertext copied to another record fails to decrypt.
@@ -24,4 +27,9 @@ export function decryptBytes(hexKey: string, encrypted: Buffer, associatedData: 
   decipher.setAAD(Buffer.from(associatedData));
   decipher.setAuthTag(encrypted.subarray(-TAG_BYTES));
   return Buffer.concat([decipher.update(encrypted.subarray(NONCE_BYTES, -TAG_BYTES)), decipher.final()]);
+}
+
+/** Returns the `associatedData` of a column that holds a secret of `userId`. */
+export function buildAssociatedData(userId: string, fieldName: EncryptedFieldName): string {
+  return `${userId}:${fieldName}`;
 }

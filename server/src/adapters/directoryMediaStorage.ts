@@ -1,4 +1,4 @@
-import { mkdir, readFile, rm, writeFile } from 'node:fs/promises';
+import { mkdir, readFile, rename, rm, writeFile } from 'node:fs/promises';
 import { dirname, join } from 'node:path';
 
 import * as z from 'zod';
@@ -8,6 +8,8 @@ import type { MediaStorage } from './mediaStorage';
 
 // Names start with a random UUID, so two characters spread the files over 256 subdirectories.
 const SUBDIRECTORY_NAME_LENGTH = 2;
+
+const PARTIAL_FILE_SUFFIX = '.partial';
 
 const storageConfigSchema = z.object({ MEDIA_DIRECTORY: z.string() });
 
@@ -20,10 +22,15 @@ export function createDirectoryMediaStorage(environment: Environment): MediaStor
 
   return {
     async writeFile(name, content) {
-      await mkdir(dirname(getPath(name)), { recursive: true, mode: 0o700 });
-      await writeFile(getPath(name), content, { mode: 0o600, flush: true });
+      const path = getPath(name);
+      await mkdir(dirname(path), { recursive: true, mode: 0o700 });
+      await writeFile(path + PARTIAL_FILE_SUFFIX, content, { mode: 0o600, flush: true });
+      await rename(path + PARTIAL_FILE_SUFFIX, path);
     },
     readFile: (name) => readFile(getPath(name)),
-    deleteFile: (name) => rm(getPath(name), { force: true }),
+    async deleteFile(name) {
+      await rm(getPath(name), { force: true });
+      await rm(getPath(name) + PARTIAL_FILE_SUFFIX, { force: true });
+    },
   };
 }

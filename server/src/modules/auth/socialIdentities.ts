@@ -3,7 +3,7 @@ import type { SocialProvider } from '@cinque/core';
 import type { ServiceContext } from '../../context';
 import type { Database } from '../../database/database';
 import type { TransactionContext } from '../../database/transaction';
-import { decryptBytes, encryptBytes } from '../../encryption';
+import { buildAssociatedData, decryptBytes, encryptBytes } from '../../encryption';
 import { enqueueJobs } from '../../jobs/enqueueJobs';
 import type { QueuedJob } from '../../jobs/jobTypes';
 
@@ -33,7 +33,11 @@ export async function saveSocialIdentity(
   const encryptedRefreshToken =
     refreshToken === undefined
       ? null
-      : encryptBytes(config.ENCRYPTION_KEY, Buffer.from(refreshToken), getAssociatedData(userId));
+      : encryptBytes(
+          config.ENCRYPTION_KEY,
+          Buffer.from(refreshToken),
+          buildAssociatedData(userId, 'refreshToken'),
+        );
   await database
     .insertInto('socialIdentities')
     .values({ provider, subject, userId, encryptedRefreshToken, createdAt: clock.now() })
@@ -68,12 +72,8 @@ export const appleTokenRevocationJob: QueuedJob<{ userId: string; encryptedToken
     const refreshToken = decryptBytes(
       config.ENCRYPTION_KEY,
       Buffer.from(encryptedToken, 'base64'),
-      getAssociatedData(userId),
+      buildAssociatedData(userId, 'refreshToken'),
     );
     await identityVerifier.apple.revokeRefreshToken(refreshToken.toString());
   },
 };
-
-function getAssociatedData(userId: string): string {
-  return `${userId}:refreshToken`;
-}

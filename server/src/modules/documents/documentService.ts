@@ -4,7 +4,7 @@ import type { ServiceContext } from '../../context';
 import { acquireAdvisoryLock } from '../../database/advisoryLock';
 import type { Database } from '../../database/database';
 import { runInTransaction } from '../../database/transaction';
-import { decryptBytes, encryptBytes } from '../../encryption';
+import { buildAssociatedData, decryptBytes, encryptBytes, type EncryptedFieldName } from '../../encryption';
 import { attachMedia, deleteMedia } from '../media/mediaAttachment';
 import { updateDocumentConsent } from '../tournaments/squadQueries';
 import type { TournamentAction } from '../tournaments/tournamentAccess';
@@ -26,8 +26,8 @@ export async function findDocuments(
     return null;
   }
 
-  const decryptField = (name: string, value: Buffer): string =>
-    decryptBytes(config.ENCRYPTION_KEY, value, `${ownerId}:${name}`).toString();
+  const decryptField = (name: EncryptedFieldName, value: Buffer): string =>
+    decryptBytes(config.ENCRYPTION_KEY, value, buildAssociatedData(ownerId, name)).toString();
   return {
     documentType: row.documentType,
     documentNumber: decryptField('documentNumber', row.encryptedDocumentNumber),
@@ -50,8 +50,8 @@ export function saveDocuments(
   input: SaveDocumentsRequest & { userId: string },
 ): Promise<void> {
   const { userId, documentType, documentNumber, taxCode, imageKey } = input;
-  const encryptField = (name: string, value: string): Buffer =>
-    encryptBytes(context.config.ENCRYPTION_KEY, Buffer.from(value), `${userId}:${name}`);
+  const encryptField = (name: EncryptedFieldName, value: string): Buffer =>
+    encryptBytes(context.config.ENCRYPTION_KEY, Buffer.from(value), buildAssociatedData(userId, name));
   const columns = {
     documentType,
     encryptedDocumentNumber: encryptField('documentNumber', documentNumber),
