@@ -39,6 +39,7 @@ export const notificationEventSchema = z.discriminatedUnion('type', [
       'match_kick_off_reminder',
       'match_score_reminder',
       'match_finished',
+      'match_series_ended',
     ]),
     match: matchSnapshotSchema,
   }),

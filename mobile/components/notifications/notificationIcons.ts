@@ -16,6 +16,7 @@ export const NOTIFICATION_ICONS: Record<NotificationType, { icon: IconName; tone
   match_kick_off_reminder: { icon: 'alarm', tone: 'accent' },
   match_score_reminder: { icon: 'create', tone: 'primary' },
   match_finished: { icon: 'star', tone: 'primary' },
+  match_series_ended: { icon: 'repeat', tone: 'neutral' },
   team_invited: { icon: 'shirt', tone: 'primary' },
   team_join_requested: { icon: 'person-add', tone: 'primary' },
   team_join_accepted: { icon: 'shirt', tone: 'success' },

@@ -1,12 +1,12 @@
 import { getMatchEnd } from '@cinque/core';
 import { createTestMatch, finishTestMatch, reloadMatch } from '@cinque/dev/testing/factories/matches';
-import { createTestInvitations } from '@cinque/dev/testing/factories/notifications';
+import { createTestInvitations, listNotificationsOfType } from '@cinque/dev/testing/factories/notifications';
 import { createTestUser } from '@cinque/dev/testing/factories/users';
 import { buildVenueRequest, createTestVenue } from '@cinque/dev/testing/factories/venues';
 import { setUpTestServer } from '@cinque/dev/testing/setUpTestServer';
 import { addDays } from 'date-fns/addDays';
 import { addMinutes } from 'date-fns/addMinutes';
-import { describe, expect, it } from 'vitest';
+import { beforeEach, describe, expect, it } from 'vitest';
 
 import { runModerationCommand } from '../safety/moderation';
 import { continueDueSeries } from './weeklySeries';
@@ -144,6 +144,60 @@ describe('continueDueSeries', () => {
     await runJobAt(getMatchEnd(match));
 
     expect((await getNextMatch(match)).participants).toEqual([]);
+  });
+});
+
+describe('a series that nobody joins', () => {
+  /** Runs the job at the end of `weekCount` successive matches, and returns the latest match of the series. */
+  async function advanceWeeks(firstMatch, weekCount: number) {
+    let match = firstMatch;
+    for (let weekIndex = 0; weekIndex < weekCount; weekIndex++) {
+      await runJobAt(getMatchEnd(match));
+      const { id, nextMatchId } = await reloadMatch(server, match);
+      match = await reloadMatch(server, { id: nextMatchId ?? id });
+    }
+    return match;
+  }
+
+  // The job would otherwise also continue the series of earlier tests, week after week.
+  beforeEach(() => server.database.updateTable('matches').set({ repeatsWeekly: false }).execute());
+
+  it.each([
+    { weekCount: 7, repeatsWeekly: true },
+    { weekCount: 8, repeatsWeekly: false },
+  ])('has repeatsWeekly $repeatsWeekly after $weekCount weeks', async ({ weekCount, repeatsWeekly }) => {
+    const { match } = await createSeries();
+
+    expect(await advanceWeeks(match, weekCount)).toMatchObject({ repeatsWeekly, nextMatchId: null });
+  });
+
+  it('notifies its host when it ends', async () => {
+    const { match, host } = await createSeries();
+
+    await advanceWeeks(match, 8);
+
+    expect(await listNotificationsOfType(server, host, 'match_series_ended')).toHaveLength(1);
+  });
+
+  it('closes its code when it ends', async () => {
+    const { match, host } = await createSeries();
+
+    await advanceWeeks(match, 8);
+
+    expect((await host.api.post('/invite-redemptions', match.invite)).data.code).toBe('EVENT_CLOSED');
+  });
+
+  it('continues if one of the 8 matches had another player', async () => {
+    const { match } = await createSeries({ participantCount: 2 });
+
+    expect((await advanceWeeks(match, 8)).repeatsWeekly).toBe(true);
+  });
+
+  it('continues if one of the 8 matches has a score', async () => {
+    const { match } = await createSeries();
+    await finishTestMatch(server, match);
+
+    expect((await advanceWeeks(match, 8)).repeatsWeekly).toBe(true);
   });
 });
 

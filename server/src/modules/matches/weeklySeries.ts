@@ -8,6 +8,7 @@ import {
   type MatchSettings,
 } from '@cinque/core';
 import { max } from 'date-fns/max';
+import { sql } from 'kysely';
 
 import type { ServiceContext } from '../../context';
 import type { Database } from '../../database/database';
@@ -16,6 +17,8 @@ import type { RecurringJob } from '../../jobs/jobTypes';
 import { processRecords } from '../../jobs/processRecords';
 import { inviteToMatch } from '../invitations/matchInvitations';
 import { moveInviteCode } from '../invites/inviteQueries';
+import { closeInviteCode } from '../invites/inviteService';
+import { notifyUsers } from '../notifications/notifyUsers';
 import { IS_VISIBLE_USER } from '../users/userQueries';
 import { getVenue } from '../venues/venueQueries';
 import { assertMatchNotEnded, type MatchAction } from './matchAccess';
@@ -24,6 +27,9 @@ import { getMatchDetail, publishMatchUpdate } from './matchDetail';
 import { insertMatch, lockMatch, MATCH_END, updateMatchRow } from './matchQueries';
 import { writeMatchAsHost } from './matchWrite';
 import { insertParticipant } from './participantQueries';
+
+// Longer than a summer break.
+const MAX_UNPLAYED_MATCH_COUNT = 8;
 
 export const weeklySeriesJob: RecurringJob = {
   name: 'continue-weekly-series',
@@ -47,7 +53,7 @@ export function setWeeklyRepeat(
 }
 
 /**
- * Creates the next match of every series whose latest match is past its scheduled end.
+ * Creates the next match of every series whose latest match is past its scheduled end, unless it is abandoned.
  * A series pauses while its host is suspended, so no invitation goes out in their name.
  */
 export async function continueDueSeries(context: ServiceContext): Promise<void> {
@@ -68,11 +74,37 @@ export async function continueDueSeries(context: ServiceContext): Promise<void> 
       const match = await getMatchDetail(transaction, matchId);
       // Another process may have continued the series while this one waited for the lock.
       if (match.repeatsWeekly && getMatchPhase(match, now) === 'ended') {
-        await createNextWeeklyMatch(transaction, match);
+        const isAbandoned = await isSeriesAbandoned(transaction.database, match);
+        await (isAbandoned
+          ? endAbandonedSeries(transaction, match)
+          : createNextWeeklyMatch(transaction, match));
         await publishMatchUpdate(transaction, matchId);
       }
     }),
   );
+}
+
+/** True if none of the latest matches was scored, skipped, or joined by anyone but the host. */
+async function isSeriesAbandoned(database: Database, match: MatchDetail): Promise<boolean> {
+  const isUnplayed = sql<boolean>`status = 'open' AND NOT EXISTS (
+    SELECT FROM match_participants WHERE match_id = matches.id AND user_id IS DISTINCT FROM host_id
+  )`;
+  // The matches of a series share their invite code.
+  const latestMatches = await database
+    .selectFrom('matches')
+    .select(isUnplayed.as('isUnplayed'))
+    .where('hostId', '=', match.host.id)
+    .where('inviteCode', '=', match.invite.code)
+    .orderBy('startsAt', 'desc')
+    .limit(MAX_UNPLAYED_MATCH_COUNT)
+    .execute();
+  return latestMatches.filter((row) => row.isUnplayed).length === MAX_UNPLAYED_MATCH_COUNT;
+}
+
+async function endAbandonedSeries(transaction: TransactionContext, match: MatchDetail): Promise<void> {
+  await updateMatchRow(transaction.database, match.id, { repeatsWeekly: false });
+  await closeInviteCode(transaction, match.id);
+  await notifyUsers(transaction, { type: 'match_series_ended', match, userIds: [match.host.id] });
 }
 
 /** Returns the settings that the successor of `matchId` inherits: its own, apart from one-off edits. */

@@ -1,4 +1,9 @@
-import type { FixtureSnapshot, NotificationEvent } from '@cinque/core';
+import {
+  type FixtureSnapshot,
+  MVP_VOTING_HOURS,
+  type NotificationEvent,
+  RATING_WINDOW_DAYS,
+} from '@cinque/core';
 
 import { formatKickOff, formatKickOffAndVenue } from './kickOffText';
 
@@ -27,7 +32,9 @@ export function buildEnglishBody(event: NotificationEvent, actorName: string): s
     case 'match_score_reminder':
       return 'How did it end? Enter the score so everyone can rate their teammates.';
     case 'match_finished':
-      return 'The score is in. You have 7 days to rate your teammates.';
+      return `The score is in. You have ${RATING_WINDOW_DAYS} days to rate your teammates.`;
+    case 'match_series_ended':
+      return 'Nobody has joined for weeks, so this match no longer repeats. Create a new one when you’re back.';
     case 'team_invited':
       return `${actorName} invited you to join the team.`;
     case 'team_join_requested':
@@ -77,7 +84,7 @@ export function buildEnglishBody(event: NotificationEvent, actorName: string): s
     case 'standings_published':
       return 'The standings are live.';
     case 'mvp_voting_opened':
-      return 'The tournament is over. You have 72 hours to vote for the MVP.';
+      return `The tournament is over. You have ${MVP_VOTING_HOURS} hours to vote for the MVP.`;
     case 'mvp_decided':
       return 'The votes are counted. See who the MVP is.';
     case 'mvp_won':

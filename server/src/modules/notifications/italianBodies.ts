@@ -1,4 +1,9 @@
-import type { FixtureSnapshot, NotificationEvent } from '@cinque/core';
+import {
+  type FixtureSnapshot,
+  MVP_VOTING_HOURS,
+  type NotificationEvent,
+  RATING_WINDOW_DAYS,
+} from '@cinque/core';
 
 import { formatKickOff, formatKickOffAndVenue } from './kickOffText';
 
@@ -27,7 +32,9 @@ export function buildItalianBody(event: NotificationEvent, actorName: string): s
     case 'match_score_reminder':
       return 'Com’è finita? Inserisci il risultato, così tutti possono valutare i compagni.';
     case 'match_finished':
-      return 'C’è il risultato. Hai 7 giorni per valutare i compagni.';
+      return `C’è il risultato. Hai ${RATING_WINDOW_DAYS} giorni per valutare i compagni.`;
+    case 'match_series_ended':
+      return 'Non si iscrive nessuno da settimane, quindi la partita non si ripete più. Creane una nuova quando ripartite.';
     case 'team_invited':
       return `${actorName} ti invita a entrare in squadra.`;
     case 'team_join_requested':
@@ -77,7 +84,7 @@ export function buildItalianBody(event: NotificationEvent, actorName: string): s
     case 'standings_published':
       return 'La classifica è online.';
     case 'mvp_voting_opened':
-      return 'Il torneo è finito. Hai 72 ore per votare l’MVP.';
+      return `Il torneo è finito. Hai ${MVP_VOTING_HOURS} ore per votare l’MVP.`;
     case 'mvp_decided':
       return 'I voti sono stati contati. Scopri chi è l’MVP.';
     case 'mvp_won':
