@@ -29,7 +29,7 @@ export const instantSchema = z.iso
 /** A calendar date (yyyy-MM-dd) in the years 2000 to 2099. */
 export const localDateSchema = z.iso.date().startsWith('20');
 
-/** Spread into the schema of a create request; a repeated `idempotencyKey` returns the first result. */
+/** Spread into the schema of a write that the app may retry; a repeated `idempotencyKey` creates no second record. */
 export const idempotencyShape = { idempotencyKey: idSchema };
 
 /** Returns a schema that normalizes one line of user text. Chain `.min(1)` to require it. */

@@ -5,6 +5,7 @@ import type {
   FixtureSide,
   ResultEntry,
 } from '../contracts/fixtures';
+import type { MatchOutcome } from './standings';
 
 const FORFEIT_SCORE = 3;
 
@@ -80,6 +81,15 @@ export function getWinningSide({
   penaltiesB,
 }: FixtureResult): FixtureSide | null {
   return getLeadingSide(scoreA, scoreB) ?? getLeadingSide(penaltiesA, penaltiesB);
+}
+
+/** Returns the outcome of a played or forfeited fixture for `side`. A double forfeit is a loss for both. */
+export function getSideOutcome(result: FixtureResult, side: FixtureSide): MatchOutcome {
+  const winningSide = getWinningSide(result);
+  if (winningSide === null && result.status === 'played') {
+    return 'drawn';
+  }
+  return winningSide === side ? 'won' : 'lost';
 }
 
 function getLeadingSide(scoreA: number | null, scoreB: number | null): FixtureSide | null {

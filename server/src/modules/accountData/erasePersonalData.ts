@@ -5,6 +5,7 @@ import type { Database } from '../../database/database';
 import type { TransactionContext } from '../../database/transaction';
 import { deleteMedia } from '../media/mediaAttachment';
 import { pushDeliveryJob } from '../push/pushDelivery';
+import { IS_UNUSED_VENUE } from '../venues/venueQueries';
 
 /** The rows that concern one user only, by the column that identifies that user. */
 const PRIVATE_ROW_COLUMNS = [
@@ -48,13 +49,7 @@ export async function erasePersonalData(
     // A reported message stays in its chat, so its report stays too. A note may name either party.
     sql`DELETE FROM content_reports WHERE author_id = ${userId} AND target_type <> 'message'`,
     sql`UPDATE content_reports SET note = '' WHERE ${userId} IN (reporter_id, author_id)`,
-    sql`
-      DELETE FROM venues
-      WHERE creator_id = ${userId}
-        AND NOT EXISTS (SELECT FROM matches WHERE venue_id = venues.id)
-        AND NOT EXISTS (SELECT FROM matches WHERE repeats_weekly AND usual_settings ->> 'venueId' = venues.id::text)
-        AND NOT EXISTS (SELECT FROM tournaments WHERE venue_id = venues.id)
-    `,
+    sql`DELETE FROM venues WHERE creator_id = ${userId} AND ${IS_UNUSED_VENUE}`,
   ]);
   await eraseUploads(transaction, userId);
 }

@@ -2,6 +2,7 @@ import type { UserSummary } from '@cinque/core';
 import { type Expression, type RawBuilder, sql } from 'kysely';
 
 import type { Database } from '../../database/database';
+import { executeSubquery } from '../../database/subqueries';
 import { toUserSummary, USER_SUMMARY_COLUMNS } from '../users/userSummary';
 import type { BlockTables } from './blockTables';
 
@@ -13,6 +14,10 @@ export function hasNotBlocked(blockerId: UserIdOperand, blockedId: UserIdOperand
   return sql<boolean>`NOT EXISTS (
     SELECT FROM user_blocks WHERE blocker_id = ${blockerId} AND blocked_id = ${blockedId}
   )`;
+}
+
+export async function hasBlocked(database: Database, blockerId: string, blockedId: string): Promise<boolean> {
+  return !(await executeSubquery(database, hasNotBlocked(blockerId, blockedId)));
 }
 
 /** Lists the users whom `blockerId` has blocked, latest first. */

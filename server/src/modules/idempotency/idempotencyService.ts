@@ -10,7 +10,10 @@ const KEY_RETENTION_DAYS = 30;
 interface IdempotencyClaim {
   /** The id for the record that the request creates; the same for every request with this key. */
   recordId: string;
-  /** True if an earlier request with this key committed, so the caller must not write again. */
+  /**
+   * True if an earlier request with this key committed. A form can be edited after a lost reply, so a create
+   * then saves its values to `recordId`. Any other write does nothing.
+   */
   isRetry: boolean;
 }
 

@@ -3,10 +3,10 @@ import { isMatchMember } from '@cinque/core';
 import { ApiError } from '../../apiError';
 import type { TransactionContext } from '../../database/transaction';
 import { grantViewAccess } from '../invites/inviteService';
-import { assertCanViewMatch, assertMatchNotEnded } from '../matches/matchAccess';
+import { assertMatchNotEnded } from '../matches/matchAccess';
 import { listUserIds } from '../matches/matchAudience';
-import { getMatchDetail, publishMatchUpdate } from '../matches/matchDetail';
-import { lockMatch } from '../matches/matchQueries';
+import { publishMatchUpdate } from '../matches/matchDetail';
+import { lockViewableMatch } from '../matches/matchWrite';
 import { notifyUsers } from '../notifications/notifyUsers';
 import { listTeamMembers } from '../teams/memberQueries';
 import { lockTeam } from '../teams/teamAccess';
@@ -41,9 +41,7 @@ async function lockMatchTarget(
   action: InviterAction,
 ): Promise<InvitationTarget> {
   const { targetId: matchId, inviterId } = action;
-  await lockMatch(transaction.database, matchId);
-  await assertCanViewMatch(transaction.database, { userId: inviterId, matchId });
-  const match = await getMatchDetail(transaction, matchId);
+  const match = await lockViewableMatch(transaction, { userId: inviterId, matchId });
   assertIsMember(action, isMatchMember(match, inviterId));
   assertMatchNotEnded(match, transaction.clock.now());
 

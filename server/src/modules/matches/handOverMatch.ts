@@ -5,6 +5,7 @@ import type { ServiceContext } from '../../context';
 import type { TransactionContext } from '../../database/transaction';
 import { postSystemMessage } from '../chat/postSystemMessage';
 import { notifyUsers } from '../notifications/notifyUsers';
+import { getVisibleUserRow } from '../users/userQueries';
 import { assertMatchNotClosed, type MatchAction } from './matchAccess';
 import { publishMatchDeparture } from './matchDetail';
 import { updateMatchRow } from './matchQueries';
@@ -25,6 +26,8 @@ export function handOverMatch(
         `user ${newHostId} does not play in match ${match.id}`,
       );
     }
+    // A match whose host cannot sign in could never be edited, scored or handed back.
+    await getVisibleUserRow(transaction.database, newHostId);
     return newHostId === userId ? match : handOverLockedMatch(transaction, match, newHostId);
   });
 }

@@ -107,6 +107,16 @@ describe('POST /matches/:id/guests', () => {
     expect(response.data.participants).toHaveLength(2);
   });
 
+  it('saves the edited name of a retried request', async () => {
+    const { match, host } = await createTestMatch(server);
+    const request = buildGuestRequest();
+    await host.api.post(`/matches/${match.id}/guests`, request);
+
+    const response = await host.api.post(`/matches/${match.id}/guests`, { ...request, name: 'Gigi' });
+
+    expect(response.data.participants[1].guestName).toBe('Gigi');
+  });
+
   it('rejects a guest when the match is at capacity', async () => {
     const { match, host } = await createTestMatch(server, { capacity: 2, participantCount: 2 });
 

@@ -13,11 +13,12 @@ import { type Request, type Response, Router } from 'express';
 import type { ServiceContext } from '../../context';
 import { CREATIONS_PER_USER, limitUserRequests } from '../../http/requestLimits';
 import { cancelMatch, skipWeek } from './cancelMatch';
+import { editMatch } from './editMatch';
 import { handOverMatch } from './handOverMatch';
 import type { MatchAction } from './matchAccess';
 import { setMatchCost } from './matchCost';
 import { listOwnMatches } from './matchLists';
-import { createMatch, editMatch, getMatch, replaceMatchInviteCode } from './matchService';
+import { createMatch, getMatch, replaceMatchInviteCode } from './matchService';
 import { saveMatchScore } from './saveMatchScore';
 import { setWeeklyRepeat } from './weeklySeries';
 

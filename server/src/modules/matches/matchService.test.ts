@@ -1,17 +1,10 @@
-import { getMatchEnd } from '@cinque/core';
-import {
-  buildMatchRequest,
-  createTestMatch,
-  finishTestMatch,
-  listSystemEvents,
-} from '@cinque/dev/testing/factories/matches';
+import { buildMatchRequest, createTestMatch, finishTestMatch } from '@cinque/dev/testing/factories/matches';
 import { listNotificationsOfType } from '@cinque/dev/testing/factories/notifications';
 import { createTestUser } from '@cinque/dev/testing/factories/users';
-import { createTestVenue } from '@cinque/dev/testing/factories/venues';
 import { setUpTestServer } from '@cinque/dev/testing/setUpTestServer';
-import { addHours } from 'date-fns/addHours';
-import { addMinutes } from 'date-fns/addMinutes';
 import { describe, expect, it } from 'vitest';
+
+import { runModerationCommand } from '../safety/moderation';
 
 const server = await setUpTestServer();
 
@@ -38,6 +31,25 @@ describe('POST /matches', () => {
     ]);
 
     expect(second).toMatchObject({ status: 201, data: { id: first.data.id } });
+  });
+
+  it('saves the edits of a repeated request to the first match', async () => {
+    const host = await createTestUser(server);
+    const request = await buildMatchRequest(server);
+    const { id } = (await host.api.post('/matches', request)).data;
+    const edits = { title: 'Derby', capacity: 12, costCents: 6000, repeatsWeekly: true };
+
+    const response = await host.api.post('/matches', { ...request, ...edits });
+
+    expect(response.data).toMatchObject({ id, ...edits });
+  });
+
+  it('rejects a repeated request after the match was handed over', async () => {
+    const request = await buildMatchRequest(server);
+    const { match, host, players } = await createTestMatch(server, { ...request, participantCount: 2 });
+    await host.api.put(`/matches/${match.id}/host`, { userId: players[0].id });
+
+    expect((await host.api.post('/matches', { ...request, title: 'Derby' })).data.code).toBe('NOT_HOST');
   });
 
   it('rejects a start in the past', async () => {
@@ -86,81 +98,6 @@ describe('Play again', () => {
   });
 });
 
-describe('PUT /matches/:id', () => {
-  function sendEdit(host, match, changes) {
-    return host.api.put(`/matches/${match.id}`, { ...match, venueId: match.venue.id, ...changes });
-  }
-
-  it('notifies players and waiting users of a new time', async () => {
-    const { match, host, players } = await createTestMatch(server, { capacity: 2, participantCount: 3 });
-
-    await sendEdit(host, match, { startsAt: addHours(match.startsAt, 1) });
-
-    for (const player of players) {
-      expect(await listNotificationsOfType(server, player, 'match_changed')).toHaveLength(1);
-    }
-  });
-
-  it('notifies nobody of a new title', async () => {
-    const { match, host, players } = await createTestMatch(server, { participantCount: 2 });
-
-    const response = await sendEdit(host, match, { title: 'Derby' });
-
-    expect(response.data.title).toBe('Derby');
-    expect(await listNotificationsOfType(server, players[0], 'match_changed')).toEqual([]);
-  });
-
-  it('reports a new time and venue in the chat', async () => {
-    const { match, host } = await createTestMatch(server);
-    const venue = await createTestVenue(server, { name: 'Campo Nuovo' });
-    const startsAt = addHours(match.startsAt, 1).toISOString();
-
-    await sendEdit(host, match, { startsAt, venueId: venue.id });
-
-    expect(await listSystemEvents(host, match)).toEqual([
-      { type: 'timeChanged', startsAt, timeZone: 'Europe/Rome' },
-      { type: 'venueChanged', venueName: 'Campo Nuovo' },
-    ]);
-  });
-
-  it('rejects a capacity below the participant count', async () => {
-    const { match, host } = await createTestMatch(server, { participantCount: 3 });
-
-    const response = await sendEdit(host, match, { capacity: 2 });
-
-    expect(response.data).toMatchObject({
-      code: 'CAPACITY_BELOW_PLAYER_COUNT',
-      details: { field: 'capacity', playerCount: 3 },
-    });
-  });
-
-  it('rejects a move into the past', async () => {
-    const { match, host } = await createTestMatch(server);
-
-    const response = await sendEdit(host, match, { startsAt: '2020-01-01T20:00:00Z' });
-
-    expect(response.data.code).toBe('START_IN_PAST');
-  });
-
-  it('accepts an unchanged start after kick-off', async () => {
-    const { match, host } = await createTestMatch(server);
-    server.clock.setTime(addMinutes(match.startsAt, 5));
-
-    const response = await sendEdit(host, match, { capacity: 11 });
-
-    expect(response.data.capacity).toBe(11);
-  });
-
-  it('rejects an edit after the scheduled end', async () => {
-    const { match, host } = await createTestMatch(server);
-    server.clock.setTime(getMatchEnd(match));
-
-    const response = await sendEdit(host, match, { capacity: 11 });
-
-    expect(response.data.code).toBe('MATCH_ENDED');
-  });
-});
-
 describe('POST /matches/:id/invite-code', () => {
   it('retires the previous code', async () => {
     const { match, host } = await createTestMatch(server);
@@ -186,6 +123,15 @@ describe('PUT /matches/:id/host', () => {
     const response = await host.api.put(`/matches/${match.id}/host`, { userId: players[0].id });
 
     expect(response.data).toMatchObject({ host: { id: players[0].id }, participants: match.participants });
+  });
+
+  it('rejects a suspended participant', async () => {
+    const { match, host, players } = await createTestMatch(server, { participantCount: 2 });
+    await runModerationCommand(server.context, ['suspend', players[0].id]);
+
+    const response = await host.api.put(`/matches/${match.id}/host`, { userId: players[0].id });
+
+    expect(response.data.code).toBe('PLAYER_NOT_FOUND');
   });
 
   it('notifies the new host', async () => {

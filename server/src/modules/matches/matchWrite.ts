@@ -18,10 +18,17 @@ export function writeMatch<Result>(
 ): Promise<Result> {
   return runInTransaction(context, async (transaction) => {
     await lockActiveUser(transaction.database, action.userId);
-    await lockMatch(transaction.database, action.matchId);
-    await assertCanViewMatch(transaction.database, action);
-    return write(transaction, await getMatchDetail(transaction, action.matchId));
+    return write(transaction, await lockViewableMatch(transaction, action));
   });
+}
+
+export async function lockViewableMatch(
+  transaction: TransactionContext,
+  action: MatchAction,
+): Promise<MatchDetail> {
+  await lockMatch(transaction.database, action.matchId);
+  await assertCanViewMatch(transaction.database, action);
+  return getMatchDetail(transaction, action.matchId);
 }
 
 export function writeMatchAsHost<Result>(

@@ -1,10 +1,9 @@
-import { getWinningSide, type MatchOutcome, type PlayerProfile } from '@cinque/core';
+import { getSideOutcome, type MatchOutcome, type PlayerProfile } from '@cinque/core';
 
-import { ApiError } from '../../apiError';
 import type { ServiceContext } from '../../context';
 import { type AppearanceRow, toPlayedMatch } from '../ratings/playedMatch';
-import { IS_VISIBLE_USER } from '../users/userQueries';
-import { toUserSummary, USER_SUMMARY_COLUMNS } from '../users/userSummary';
+import { getVisibleUserRow } from '../users/userQueries';
+import { toUserSummary } from '../users/userSummary';
 import {
   countPublicGoals,
   listPlayerTeams,
@@ -18,15 +17,7 @@ export async function getPlayerProfile(
   { database }: ServiceContext,
   playerId: string,
 ): Promise<PlayerProfile> {
-  const user = await database
-    .selectFrom('users')
-    .select([...USER_SUMMARY_COLUMNS, 'sports'])
-    .where('id', '=', playerId)
-    .where(IS_VISIBLE_USER)
-    .executeTakeFirstOrThrow(
-      () =>
-        new ApiError(404, 'PLAYER_NOT_FOUND', `user ${playerId} does not exist or has no visible profile`),
-    );
+  const user = await getVisibleUserRow(database, playerId);
   const appearances = await listPublicAppearances(database, playerId);
   const results = appearances.map((appearance) => ({
     ...toPlayedMatch(appearance),
@@ -47,12 +38,7 @@ export async function getPlayerProfile(
 }
 
 function getPlayerOutcome(appearance: AppearanceRow): MatchOutcome | null {
-  if (appearance.side === 'none') {
-    return null;
-  }
-  const winningSide = getWinningSide({ ...appearance, status: 'played' });
-  if (winningSide === null) {
-    return 'drawn';
-  }
-  return winningSide === appearance.side ? 'won' : 'lost';
+  return appearance.side === 'none'
+    ? null
+    : getSideOutcome({ ...appearance, status: 'played' }, appearance.side);
 }

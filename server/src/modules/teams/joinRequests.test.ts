@@ -1,6 +1,7 @@
 import { MAX_ROSTER_SIZE } from '@cinque/core';
 import { listNotificationsOfType } from '@cinque/dev/testing/factories/notifications';
 import { createTestRequester, createTestTeam } from '@cinque/dev/testing/factories/teams';
+import { createTestUser } from '@cinque/dev/testing/factories/users';
 import { setUpTestServer } from '@cinque/dev/testing/setUpTestServer';
 import { describe, expect, it } from 'vitest';
 
@@ -46,6 +47,17 @@ describe('requesting to join', () => {
     await createTestRequester(server, team);
 
     expect((await requester.api.get(path)).data).toMatchObject([{ user: { id: requester.id } }]);
+  });
+
+  it('does not notify a captain who blocked the requester', async () => {
+    const { team, captain } = await createTestTeam(server);
+    const requester = await createTestUser(server);
+    await captain.api.put(`/me/blocks/${requester.id}`);
+
+    const response = await requester.api.post(`/teams/${team.id}/join-requests`);
+
+    expect(response.status).toBe(200);
+    expect(await listNotificationsOfType(server, captain, 'team_join_requested')).toEqual([]);
   });
 
   it('hides the request of a user whom the captain blocked', async () => {

@@ -6,7 +6,7 @@ import type { ServiceContext } from '../../context';
 import type { Database } from '../../database/database';
 import { runInTransaction } from '../../database/transaction';
 import type { RateLimit } from '../../http/rateLimiter';
-import { hasNotBlocked } from '../blocks/blockQueries';
+import { hasBlocked, hasNotBlocked } from '../blocks/blockQueries';
 import { postSystemMessage } from '../chat/postSystemMessage';
 import { notifyUsers } from '../notifications/notifyUsers';
 import { lockActiveUser } from '../users/userQueries';
@@ -61,12 +61,15 @@ export async function requestToJoin(
       shirtNumber: null,
       statusChangedAt: clock.now(),
     });
-    await notifyUsers(transaction, {
-      type: 'team_join_requested',
-      userIds: [team.captainId],
-      actorId: userId,
-      team,
-    });
+    // The captain's list hides the request of a blocked user too.
+    if (!(await hasBlocked(database, team.captainId, userId))) {
+      await notifyUsers(transaction, {
+        type: 'team_join_requested',
+        userIds: [team.captainId],
+        actorId: userId,
+        team,
+      });
+    }
     return publishTeamUpdate(transaction, teamId);
   });
 }

@@ -6,6 +6,8 @@ import { createTestUser } from '@cinque/dev/testing/factories/users';
 import { setUpTestServer } from '@cinque/dev/testing/setUpTestServer';
 import { describe, expect, it } from 'vitest';
 
+import { runModerationCommand } from '../safety/moderation';
+
 const server = await setUpTestServer();
 
 /** Creates a team whose captain wears number 1 and whose other member wears number 2. */
@@ -103,6 +105,15 @@ describe('transferring the captaincy', () => {
     const { data } = await captain.api.delete(`${path}/members/me`);
 
     expect(data).toMatchObject({ captainId: member.id, members: [{ user: { id: member.id } }] });
+  });
+
+  it('rejects a suspended member', async () => {
+    const { captain, member, path } = await createTeamOfTwo();
+    await runModerationCommand(server.context, ['suspend', member.id]);
+
+    expect((await captain.api.put(`${path}/captain`, { memberId: member.id })).data.code).toBe(
+      'PLAYER_NOT_FOUND',
+    );
   });
 
   it('rejects a user whose request is pending', async () => {

@@ -7,6 +7,7 @@ import { postSystemMessage } from '../chat/postSystemMessage';
 import { closeInviteCode } from '../invites/inviteService';
 import { deleteMediaOfOwner } from '../media/mediaAttachment';
 import { notifyUsers } from '../notifications/notifyUsers';
+import { getVisibleUserRow } from '../users/userQueries';
 import { assertRoleInSport, assertShirtNumberFree, getMember } from './memberChecks';
 import { listTeamMembers, updateMemberRow } from './memberQueries';
 import { lockTeam, lockTeamAsCaptain, type MemberAction, type TeamAction, type TeamRow } from './teamAccess';
@@ -27,6 +28,14 @@ export function editMember(
 
     await updateMemberRow(database, member, { role, shirtNumber });
     return publishTeamUpdate(transaction, teamId);
+  });
+}
+
+/** Refuses a suspended member, who could never manage the team or pass the captaincy on. */
+export function appointCaptain(context: ServiceContext, action: MemberAction): Promise<TeamDetail> {
+  return runInTransaction(context, async (transaction) => {
+    await getVisibleUserRow(transaction.database, action.memberId);
+    return transferCaptaincy(transaction, action);
   });
 }
 

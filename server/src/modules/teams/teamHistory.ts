@@ -1,4 +1,4 @@
-import { getWinningSide, type MatchOutcome, type TeamHistory } from '@cinque/core';
+import { getSideOutcome, type TeamHistory } from '@cinque/core';
 import { sql } from 'kysely';
 
 import type { ServiceContext } from '../../context';
@@ -41,12 +41,8 @@ export async function getTeamHistory(
     .orderBy('fixtures.sequence', 'desc')
     .execute();
 
-  const outcomes = results.map((result): MatchOutcome => {
-    const winningSide = getWinningSide(result);
-    if (winningSide === null && result.status === 'played') {
-      return 'drawn';
-    }
-    return winningSide === (result.teamAId === result.registrationId ? 'A' : 'B') ? 'won' : 'lost';
-  });
+  const outcomes = results.map((result) =>
+    getSideOutcome(result, result.teamAId === result.registrationId ? 'A' : 'B'),
+  );
   return { tournaments, outcomes };
 }

@@ -18,7 +18,7 @@ import {
   requestToJoin,
   withdrawJoinRequest,
 } from './joinRequests';
-import { editMember, leaveTeam, removeMember, transferCaptaincy } from './rosterService';
+import { appointCaptain, editMember, leaveTeam, removeMember } from './rosterService';
 import type { MemberAction, TeamAction } from './teamAccess';
 import { getTeamHistory } from './teamHistory';
 import { listOwnTeams, searchTeams } from './teamLists';
@@ -111,7 +111,7 @@ export function createRosterRouter(context: ServiceContext): Router {
 
   router.put('/teams/:id/captain', async (request, response) => {
     const action = { ...memberIdSchema.parse(request.body), ...parseTeamAction(request, response) };
-    response.json(await runInTransaction(context, (transaction) => transferCaptaincy(transaction, action)));
+    response.json(await appointCaptain(context, action));
   });
 
   return router;

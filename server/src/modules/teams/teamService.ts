@@ -2,6 +2,7 @@ import {
   ACTIVE_TOURNAMENT_STATUSES,
   type CreateTeamRequest,
   type Invite,
+  type MemberSettings,
   type TeamDetail,
   type TeamSettings,
 } from '@cinque/core';
@@ -9,15 +10,21 @@ import {
 import { ApiError } from '../../apiError';
 import type { ServiceContext } from '../../context';
 import type { Database } from '../../database/database';
-import { runInTransaction } from '../../database/transaction';
+import { runInTransaction, type TransactionContext } from '../../database/transaction';
 import { claimIdempotencyKey } from '../idempotency/idempotencyService';
 import { buildInvite, issueInviteCode, replaceInviteCode } from '../invites/inviteService';
 import { replaceMedia } from '../media/mediaAttachment';
 import { ACTIVE_REGISTRATION_STATUSES } from '../tournaments/registrationAccess';
 import { lockActiveUser } from '../users/userQueries';
-import { assertRoleInSport } from './memberChecks';
-import { findMemberStatus, replaceUnsupportedRoles, upsertMember } from './memberQueries';
-import { getTeamRow, lockTeamAsCaptain, type TeamAction } from './teamAccess';
+import { assertRoleInSport, assertShirtNumberFree } from './memberChecks';
+import {
+  findMemberStatus,
+  listTeamMembers,
+  replaceUnsupportedRoles,
+  updateMemberRow,
+  upsertMember,
+} from './memberQueries';
+import { getTeamRow, lockTeamAsCaptain, type TeamAction, type TeamRow } from './teamAccess';
 import { getTeamDetail, publishTeamUpdate, syncAndPublishTeam } from './teamDetail';
 import { toSearchName } from './teamLists';
 import { insertTeam, updateTeamRow } from './teamQueries';
@@ -50,7 +57,7 @@ export function createTeam(
     await lockActiveUser(transaction.database, userId);
     const { recordId: teamId, isRetry } = await claimIdempotencyKey(transaction, { userId, idempotencyKey });
     if (isRetry) {
-      return getTeam(transaction, teamId);
+      return updateCreatedTeam(transaction, { userId, teamId }, { ...settings, role, shirtNumber });
     }
 
     assertRoleInSport(role, settings.sport);
@@ -86,22 +93,8 @@ export function editTeam(
   { userId, teamId, ...settings }: TeamAction & TeamSettings,
 ): Promise<TeamDetail> {
   return runInTransaction(context, async (transaction) => {
-    const { database } = transaction;
-    const team = await lockTeamAsCaptain(database, { userId, teamId });
-
-    if (settings.sport !== team.sport) {
-      await assertNoActiveRegistration(database, teamId);
-      await replaceUnsupportedRoles(database, teamId, settings.sport);
-    }
-    await replaceMedia(transaction, {
-      previousKey: team.crestKey,
-      key: settings.crestKey,
-      userId,
-      purpose: 'crest',
-      ownerId: teamId,
-    });
-    await updateTeamRow(database, teamId, { ...settings, searchName: toSearchName(settings.name) });
-    return syncAndPublishTeam(transaction, teamId);
+    const team = await lockTeamAsCaptain(transaction.database, { userId, teamId });
+    return editLockedTeam(transaction, team, settings);
   });
 }
 
@@ -115,6 +108,42 @@ export function replaceTeamInviteCode(
     await updateTeamRow(transaction.database, teamId, { inviteCode });
     return publishTeamUpdate(transaction, teamId);
   });
+}
+
+/** Saves the values of a repeated create request to the team that the first one created. */
+async function updateCreatedTeam(
+  transaction: TransactionContext,
+  action: TeamAction,
+  { role, shirtNumber, ...settings }: TeamSettings & MemberSettings,
+): Promise<TeamDetail> {
+  const { database } = transaction;
+  const team = await lockTeamAsCaptain(database, action);
+  assertRoleInSport(role, settings.sport);
+  assertShirtNumberFree(await listTeamMembers(database, team.id), action.userId, shirtNumber);
+  await updateMemberRow(database, action, { role, shirtNumber });
+  return editLockedTeam(transaction, team, settings);
+}
+
+async function editLockedTeam(
+  transaction: TransactionContext,
+  team: TeamRow,
+  settings: TeamSettings,
+): Promise<TeamDetail> {
+  const { database } = transaction;
+  if (settings.sport !== team.sport) {
+    await assertNoActiveRegistration(database, team.id);
+    await replaceUnsupportedRoles(database, team.id, settings.sport);
+  }
+
+  await replaceMedia(transaction, {
+    previousKey: team.crestKey,
+    key: settings.crestKey,
+    userId: team.captainId,
+    purpose: 'crest',
+    ownerId: team.id,
+  });
+  await updateTeamRow(database, team.id, { ...settings, searchName: toSearchName(settings.name) });
+  return syncAndPublishTeam(transaction, team.id);
 }
 
 async function assertNoActiveRegistration(database: Database, teamId: string): Promise<void> {

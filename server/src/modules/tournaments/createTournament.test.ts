@@ -33,6 +33,17 @@ describe('POST /tournaments', () => {
     expect((await user.api.get('/me/tournaments')).data.items).toHaveLength(1);
   });
 
+  it('saves the edits of a repeated request to the first tournament', async () => {
+    const user = await createTestUser(server);
+    const request = await buildTournamentRequest(server);
+    const { id } = (await user.api.post('/tournaments', request)).data;
+    const edits = { name: 'Coppa del Reno', format: 'knockout' };
+
+    const response = await user.api.post('/tournaments', { ...request, ...edits });
+
+    expect(response.data).toMatchObject({ id, ...edits });
+  });
+
   it.each([
     [{ name: '  ' }, 'VALIDATION_FAILED', 'name'],
     [{ maxTeams: 65 }, 'VALIDATION_FAILED', 'maxTeams'],

@@ -5,8 +5,9 @@ import { runInTransaction } from '../../database/transaction';
 import { claimIdempotencyKey } from '../idempotency/idempotencyService';
 import { issueInviteCode } from '../invites/inviteService';
 import { lockActiveUser } from '../users/userQueries';
+import { saveTournamentSettings } from './editTournament';
 import { assertSettingsValid } from './settingsChecks';
-import { getTournament, getTournamentDetail } from './tournamentDetail';
+import { getTournamentDetail } from './tournamentDetail';
 import { insertOrganizer, insertTournament } from './tournamentQueries';
 
 /** Creates a draft whose only organizer is `userId`. */
@@ -23,7 +24,7 @@ export function createTournament(
       idempotencyKey,
     });
     if (isRetry) {
-      return getTournament(transaction, { userId, tournamentId });
+      return saveTournamentSettings(transaction, { ...settings, userId, tournamentId });
     }
 
     await assertSettingsValid(transaction, settings);

@@ -8,7 +8,7 @@ import {
 import { ApiError } from '../../apiError';
 import type { ServiceContext } from '../../context';
 import type { Database } from '../../database/database';
-import { runInTransaction } from '../../database/transaction';
+import { runInTransaction, type TransactionContext } from '../../database/transaction';
 import { replaceMedia } from '../media/mediaAttachment';
 import { notifyUsers } from '../notifications/notifyUsers';
 import { ACTIVE_REGISTRATION_STATUSES } from './registrationAccess';
@@ -39,37 +39,42 @@ export function editTournament(
   context: ServiceContext,
   input: TournamentAction & TournamentSettings,
 ): Promise<TournamentDetail> {
+  return runInTransaction(context, (transaction) => saveTournamentSettings(transaction, input));
+}
+
+/** Runs in the caller's transaction, because a repeated create request calls it too. */
+export async function saveTournamentSettings(
+  transaction: TransactionContext,
+  input: TournamentAction & TournamentSettings,
+): Promise<TournamentDetail> {
   const { userId, tournamentId, ...settings } = input;
+  const { database } = transaction;
+  const previous = await lockTournamentAsOrganizer(database, input);
+  assertTournamentStatus(previous, ACTIVE_TOURNAMENT_STATUSES);
+  const isChanged = (name: SettingName): boolean => settings[name] !== previous[name];
 
-  return runInTransaction(context, async (transaction) => {
-    const { database } = transaction;
-    const previous = await lockTournamentAsOrganizer(database, input);
-    assertTournamentStatus(previous, ACTIVE_TOURNAMENT_STATUSES);
-    const isChanged = (name: SettingName): boolean => settings[name] !== previous[name];
-
-    const lockedField = previous.status === 'running' && SETTINGS_LOCKED_BY_DRAW.find(isChanged);
-    if (lockedField) {
-      throw new ApiError(409, 'SETTING_LOCKED_BY_DRAW', `${lockedField} cannot change after the draw`, {
-        field: lockedField,
-      });
-    }
-    await assertFitsEnteredTeams(database, previous, settings);
-    await assertSettingsValid(transaction, settings, previous);
-
-    await updateTournamentRow(database, tournamentId, {
-      ...settings,
-      registrationDeadline: new Date(settings.registrationDeadline),
+  const lockedField = previous.status === 'running' && SETTINGS_LOCKED_BY_DRAW.find(isChanged);
+  if (lockedField) {
+    throw new ApiError(409, 'SETTING_LOCKED_BY_DRAW', `${lockedField} cannot change after the draw`, {
+      field: lockedField,
     });
-    if (isChanged('visibility')) {
-      resetTournamentRooms(transaction, tournamentId);
-    }
-    const tournament = await publishTournamentUpdate(transaction, tournamentId);
-    if (NOTIFIED_SETTINGS.some(isChanged)) {
-      const userIds = await listTournamentFollowerIds(database, tournamentId);
-      await notifyUsers(transaction, { type: 'tournament_changed', userIds, actorId: userId, tournament });
-    }
-    return tournament;
+  }
+  await assertFitsEnteredTeams(database, previous, settings);
+  await assertSettingsValid(transaction, settings, previous);
+
+  await updateTournamentRow(database, tournamentId, {
+    ...settings,
+    registrationDeadline: new Date(settings.registrationDeadline),
   });
+  if (isChanged('visibility')) {
+    resetTournamentRooms(transaction, tournamentId);
+  }
+  const tournament = await publishTournamentUpdate(transaction, tournamentId);
+  if (NOTIFIED_SETTINGS.some(isChanged)) {
+    const userIds = await listTournamentFollowerIds(database, tournamentId);
+    await notifyUsers(transaction, { type: 'tournament_changed', userIds, actorId: userId, tournament });
+  }
+  return tournament;
 }
 
 /** A null `rulebook` removes the current one. */

@@ -17,6 +17,18 @@ export function getUserRow(database: Database, userId: string): Promise<UserRow>
     .executeTakeFirstOrThrow(() => new ApiError(404, 'NOT_FOUND', `user ${userId} does not exist`));
 }
 
+/** A suspended or deleted account, or one without a profile, is reported as missing. */
+export function getVisibleUserRow(database: Database, userId: string): Promise<UserRow> {
+  return database
+    .selectFrom('users')
+    .selectAll()
+    .where('id', '=', userId)
+    .where(IS_VISIBLE_USER)
+    .executeTakeFirstOrThrow(
+      () => new ApiError(404, 'PLAYER_NOT_FOUND', `user ${userId} does not exist or has no visible profile`),
+    );
+}
+
 /** Inserts `user`, or returns the unchanged row that already has its email. */
 export function insertUserIfAbsent(
   database: Database,

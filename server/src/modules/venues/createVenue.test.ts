@@ -1,4 +1,5 @@
 import { CITY_IDS } from '@cinque/dev/seed/demoCities';
+import { createTestMatch } from '@cinque/dev/testing/factories/matches';
 import { createTestUser } from '@cinque/dev/testing/factories/users';
 import { buildVenueRequest } from '@cinque/dev/testing/factories/venues';
 import { setUpTestServer } from '@cinque/dev/testing/setUpTestServer';
@@ -47,6 +48,23 @@ describe('POST /venues', () => {
     const [first, second] = await Promise.all([postVenue(request), postVenue(request)]);
 
     expect(second).toMatchObject({ status: 201, data: { id: first.data.id } });
+  });
+
+  it('saves the edits of a repeated request to the first venue', async () => {
+    const request = buildVenueRequest();
+    const { id } = (await postVenue(request)).data;
+
+    const response = await postVenue({ ...request, name: 'Oratorio', cityId: CITY_IDS.modena });
+
+    expect(response.data).toMatchObject({ id, name: 'Oratorio', cityName: 'Modena' });
+  });
+
+  it('does not change a venue that a match uses', async () => {
+    const request = buildVenueRequest();
+    const { data: venue } = await postVenue(request);
+    await createTestMatch(server, { venueId: venue.id });
+
+    expect((await postVenue({ ...request, cityId: CITY_IDS.modena })).data).toEqual(venue);
   });
 
   it('rejects a pin far from the city', async () => {

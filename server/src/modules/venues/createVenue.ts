@@ -15,7 +15,7 @@ import { getCityRow } from '../cities/cityService';
 import { claimIdempotencyKey } from '../idempotency/idempotencyService';
 import { lockActiveUser } from '../users/userQueries';
 import { getTimeZoneAt } from './timeZones';
-import { getVenue, insertVenue } from './venueQueries';
+import { getVenue, insertVenue, updateUnusedVenue } from './venueQueries';
 
 const MAX_PIN_DISTANCE_KM = 50;
 const COORDINATE_DECIMALS = 6;
@@ -33,24 +33,26 @@ export async function createVenue(
     assertPinNearCity(pin, city);
   }
 
+  const venue = {
+    name,
+    address: address === '' ? null : address,
+    cityName: city.name,
+    ...roundCoordinates(pin ?? city, COORDINATE_DECIMALS),
+    timeZone: pin ? getTimeZoneAt(pin) : city.timeZone,
+    isApproximate: pin === null,
+    source: 'manual',
+    creatorId: userId,
+    createdAt: context.clock.now(),
+  } as const;
+
   return runInTransaction(context, async (transaction) => {
     await lockActiveUser(transaction.database, userId);
     const { recordId, isRetry } = await claimIdempotencyKey(transaction, { userId, idempotencyKey });
     if (isRetry) {
+      await updateUnusedVenue(transaction.database, recordId, venue);
       return getVenue(transaction, recordId);
     }
-    return insertVenue(transaction.database, {
-      id: recordId,
-      name,
-      address: address === '' ? null : address,
-      cityName: city.name,
-      ...roundCoordinates(pin ?? city, COORDINATE_DECIMALS),
-      timeZone: pin ? getTimeZoneAt(pin) : city.timeZone,
-      isApproximate: pin === null,
-      source: 'manual',
-      creatorId: userId,
-      createdAt: context.clock.now(),
-    });
+    return insertVenue(transaction.database, { ...venue, id: recordId });
   });
 }
 
