@@ -17,6 +17,7 @@ export const ENGLISH_DOCUMENTS: Record<LegalDocumentName, LegalDocument> = {
         heading: 'Who sees it',
         paragraphs: [
           'Other players see your profile, reputation and teams, and the public events you join. They never see your email or who gave a rating. Only a chat’s members read it; our moderators see what is reported.',
+          'Stars change a reputation at once, so a player with few raters may guess who gave them. If you set a home city and are on the leaderboard, its area filter lets others tell which city it is.',
           'The team names and results of a public tournament are also on a web page that anyone can open.',
         ],
       },

@@ -17,6 +17,7 @@ export const ITALIAN_DOCUMENTS: Record<LegalDocumentName, LegalDocument> = {
         heading: 'Chi li vede',
         paragraphs: [
           'Gli altri giocatori vedono profilo, reputazione, squadre e gli eventi pubblici a cui partecipi. Non vedono mai la tua email né chi ha dato una valutazione. Una chat è letta solo dai suoi membri; i nostri moderatori vedono ciò che viene segnalato.',
+          'Le stelle cambiano subito la reputazione, quindi chi riceve poche valutazioni può intuire chi le ha date. Se imposti la tua città e sei in classifica, il filtro per zona permette agli altri di capire qual è.',
           'I nomi delle squadre e i risultati di un torneo pubblico sono anche su una pagina web aperta a tutti.',
         ],
       },
