@@ -5,6 +5,7 @@ import { Orbitron_700Bold } from '@expo-google-fonts/orbitron/700Bold';
 import Ionicons from '@expo/vector-icons/Ionicons';
 import { focusManager, onlineManager } from '@tanstack/react-query';
 import { loadAsync as loadFonts } from 'expo-font';
+import { useLocales } from 'expo-localization';
 import { colorScheme } from 'nativewind';
 import { useEffect, useState } from 'react';
 import { AppState } from 'react-native';
@@ -19,9 +20,10 @@ import { restoreSession } from '../store/sessionStore';
 import { useSettingsStore } from '../store/settingsStore';
 import { useAdapters } from './useAdapters';
 
-/** Loads fonts and stored state, and follows the phone's network and foreground state. Returns true when screens can render. */
+/** Loads fonts and stored state, and follows the phone's language, network and foreground state. Returns true when screens can render. */
 export function useAppStartup(): boolean {
   const { network, secureStorage, imagePicker, toast } = useAdapters();
+  const phoneLocales = useLocales();
   const [isReady, setIsReady] = useState(false);
 
   useEffect(() => onlineManager.setEventListener(network.watchConnection), [network]);
@@ -32,6 +34,7 @@ export function useAppStartup(): boolean {
     return () => subscription.remove();
   }, []);
   useEffect(() => useSettingsStore.subscribe(applySettings), []);
+  useEffect(applySettings, [phoneLocales]);
 
   useEffect(() => {
     // A step that fails leaves its default in place: the system font, or no session.

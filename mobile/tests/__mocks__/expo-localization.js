@@ -1,4 +1,7 @@
+const LOCALES = [{ languageCode: 'en', regionCode: 'IT' }];
+
 module.exports = {
-  getLocales: () => [{ languageCode: 'en', regionCode: 'IT' }],
+  getLocales: () => LOCALES,
+  useLocales: () => LOCALES,
   getCalendars: () => [{ timeZone: 'Europe/Rome' }],
 };
