@@ -23,3 +23,13 @@ textarea {
 body:has([aria-modal][aria-label]) #status-bar * {
   color: white !important;
 }
+
+/* Tailwind's reset would override `placeholderTextColor`. */
+#root ::placeholder {
+  color: var(--placeholderTextColor);
+}
+
+/* The status bar ignores the text size. */
+#status-bar {
+  text-size-adjust: 100%;
+}

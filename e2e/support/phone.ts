@@ -1,6 +1,8 @@
 import type { TestUser } from '@cinque/dev/testing/factories/users';
 import type { Browser, Page, WebSocketRoute } from '@playwright/test';
 
+import { REGULAR_PHONE, SMALL_ITALIAN_PHONE } from './systemSettings';
+
 export interface PhoneOptions {
   /** Signs this user in before the app starts. */
   user?: Pick<TestUser, 'id' | 'token' | 'hasProfile'>;
@@ -36,12 +38,15 @@ export async function createPhone(
     value: JSON.stringify(value),
   }));
 
+  const { viewport, locale, colorScheme } = isSmallItalian ? SMALL_ITALIAN_PHONE : REGULAR_PHONE;
   const context = await browser.newContext({
     baseURL: previewUrl,
-    viewport: isSmallItalian ? { width: 320, height: 568 } : { width: 390, height: 844 },
-    locale: isSmallItalian ? 'it-IT' : 'en-GB',
+    viewport,
+    locale,
+    colorScheme,
+    // Desktop Chromium ignores `text-size-adjust`, which stands in for the phone's text size.
+    isMobile: true,
     timezoneId: 'Europe/Rome',
-    colorScheme: 'dark',
     reducedMotion: 'reduce',
     permissions: ['clipboard-read', 'clipboard-write'],
     storageState: { cookies: [], origins: [{ origin: previewUrl, localStorage }] },
