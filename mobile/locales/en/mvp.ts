@@ -1,28 +1,3 @@
-export const closing = {
-  title: 'Close tournament',
-  rowHint: 'Crown the champion and open the MVP vote',
-  question: 'Close the tournament?',
-  message:
-    "Results become final, and the squads get {{hours}} hours to vote for the MVP. This can't be undone.",
-  messageWithoutVote: "Results become final. This can't be undone.",
-  unsent_one: "1 result on this phone isn't saved yet and would be lost.",
-  unsent_other: "{{count}} results on this phone aren't saved yet and would be lost.",
-  leadTie: '{{teams}} are level at the top. Unless you settle that first, the draw order decides.',
-  groupWinners: 'Group winners',
-  groupWinnerNames: 'Group winners: {{names}}',
-  standingsPublished: 'The standings will be published.',
-  documentsEnd: "Organizers lose access to the players' documents.",
-  champion: 'Champion: {{name}}',
-  noChampion: 'No champion will be named.',
-  unplayed_one: '1 match has no result and will be voided.',
-  unplayed_other: '{{count}} matches have no result and will be voided.',
-  voidAndClose_one: 'Void 1 match and close',
-  voidAndClose_other: 'Void {{count}} matches and close',
-  keepOpen: 'Keep it open',
-  champions: 'Champions',
-  winnersOf: 'Winners of {{tournament}}',
-};
-
 export const mvp = {
   title: 'Tournament MVP',
   notOpenTitle: "Voting isn't open yet",

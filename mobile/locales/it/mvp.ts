@@ -1,28 +1,3 @@
-export const closing = {
-  title: 'Chiudi il torneo',
-  rowHint: 'Proclama chi ha vinto e apri il voto MVP',
-  question: 'Chiudere il torneo?',
-  message:
-    "I risultati diventano definitivi e le squadre hanno {{hours}} ore per votare l'MVP. Non si può annullare.",
-  messageWithoutVote: 'I risultati diventano definitivi. Non si può annullare.',
-  unsent_one: '1 risultato su questo telefono non è ancora salvato e andrebbe perso.',
-  unsent_other: '{{count}} risultati su questo telefono non sono ancora salvati e andrebbero persi.',
-  leadTie: "{{teams}} sono prime a pari merito. Se non risolvi la parità, decide l'ordine del sorteggio.",
-  groupWinners: 'Prime nei gironi',
-  groupWinnerNames: 'Prime nei gironi: {{names}}',
-  standingsPublished: 'La classifica sarà pubblicata.',
-  documentsEnd: "Chi organizza perde l'accesso ai documenti dei giocatori.",
-  champion: 'Vince: {{name}}',
-  noChampion: 'Non sarà proclamata una squadra vincitrice.',
-  unplayed_one: '1 partita è senza risultato e sarà annullata.',
-  unplayed_other: '{{count}} partite sono senza risultato e saranno annullate.',
-  voidAndClose_one: 'Annulla 1 partita e chiudi',
-  voidAndClose_other: 'Annulla {{count}} partite e chiudi',
-  keepOpen: 'Lascialo aperto',
-  champions: 'Campioni',
-  winnersOf: 'Vincitori di {{tournament}}',
-};
-
 export const mvp = {
   title: 'MVP del torneo',
   notOpenTitle: 'Il voto non è ancora aperto',
