@@ -16,9 +16,9 @@ export interface BadgeProps {
 export function Badge({ label, tone = 'neutral', icon }: BadgeProps): ReactNode {
   const { className, color } = TONES[tone];
   return (
-    <View className={clsx('flex-row items-center gap-1 rounded-full px-2.5 py-1', className)}>
+    <View className={clsx('max-w-full flex-row items-center gap-1 rounded-card px-2.5 py-1', className)}>
       {icon && <Icon name={icon} size={10} color={color} />}
-      <Text variant="caption" weight="semibold" color={color} numberOfLines={1}>
+      <Text variant="caption" weight="semibold" color={color} className="shrink">
         {label}
       </Text>
     </View>

@@ -1,6 +1,8 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { useIsNarrow } from '../../hooks/useIsNarrow';
+import { joinFacts } from '../../utils/text';
 import { Icon } from './Icon';
 import { ListRow } from './ListRow';
 import { Spinner } from './Spinner';
@@ -14,8 +16,10 @@ interface CheckRowProps {
   role?: 'checkbox' | 'radio';
   title: string;
   subtitle?: string;
+  /** A badge under the text. */
+  footer?: ReactNode;
   leading: ReactNode;
-  /** A short value beside the mark. */
+  /** A short value beside the mark, or after `subtitle` where the row is narrow. */
   detail?: string;
   isChecked: boolean;
   isLoading?: boolean;
@@ -26,6 +30,7 @@ interface CheckRowProps {
 /** A list row that is a checkbox or a radio button. */
 export function CheckRow({
   role = 'checkbox',
+  subtitle,
   detail,
   isChecked,
   isLoading,
@@ -33,6 +38,7 @@ export function CheckRow({
   onPress,
   ...rowProps
 }: CheckRowProps): ReactNode {
+  const isNarrow = useIsNarrow();
   const mark = (
     <Icon
       name={isChecked ? CHECKED_ICONS[role] : 'ellipse-outline'}
@@ -51,9 +57,10 @@ export function CheckRow({
     >
       <ListRow
         {...rowProps}
+        subtitle={isNarrow ? joinFacts(subtitle, detail) : subtitle}
         trailing={
           <>
-            {detail ? (
+            {detail && !isNarrow ? (
               <Text variant="meta" isTabular>
                 {detail}
               </Text>

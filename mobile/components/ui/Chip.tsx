@@ -25,13 +25,12 @@ export function Chip({ label, icon, role, isSelected, onPress }: ChipProps): Rea
     >
       <View
         className={clsx(
-          'min-h-9 flex-row items-center gap-1.5 rounded-full border px-3',
+          'min-h-9 flex-row items-center gap-1.5 rounded-sheet border px-3 py-1',
           isSelected ? 'border-foreground-secondary bg-surface-selected' : 'border-border bg-surface',
         )}
       >
         {icon && <Icon name={icon} size={16} color={isSelected ? 'foreground' : 'foreground-muted'} />}
         <Text
-          numberOfLines={1}
           className="shrink"
           variant="meta"
           weight="semibold"

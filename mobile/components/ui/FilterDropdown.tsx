@@ -48,12 +48,14 @@ export function FilterBar({ children }: { children: ReactNode }): ReactNode {
 
 /** A pill that shows the selected option and opens a menu. */
 export function FilterDropdown<Value extends string | number>(props: FilterDropdownProps<Value>): ReactNode {
-  const { label, options, value, isDisabled, onChange } = props;
+  const { label, options, value, isActive, isDisabled, onChange } = props;
   const { colors } = useTheme();
   const { width: windowWidth } = useWindowDimensions();
   const anchorRef = useRef<View>(null);
   const dropdownRef = useRef<IDropdownRef>(null);
   const [anchorLeft, setAnchorLeft] = useState(0);
+  const { label: text = '', icon } = options.find((option) => option.value === value) ?? {};
+  const pillProps = { label, text, icon, isActive, isDisabled, onPress: openMenu };
 
   function openMenu(): void {
     anchorRef.current?.measureInWindow((left) => {
@@ -94,7 +96,7 @@ export function FilterDropdown<Value extends string | number>(props: FilterDropd
           borderColor: colors['border-strong'],
           backgroundColor: colors['surface-modal'],
         }}
-        renderRightIcon={(isOpen = false) => <FilterPill {...props} isOpen={isOpen} onPress={openMenu} />}
+        renderRightIcon={(isOpen = false) => <FilterPill {...pillProps} isOpen={isOpen} />}
         renderItem={(option: FilterOption<Value>) => (
           <OptionRow
             option={option}
@@ -108,17 +110,27 @@ export function FilterDropdown<Value extends string | number>(props: FilterDropd
   );
 }
 
-function FilterPill<Value>(
-  props: FilterDropdownProps<Value> & { isOpen: boolean; onPress: () => void },
-): ReactNode {
-  const { label, options, value, isActive, isDisabled, isOpen, onPress } = props;
-  const option = options.find((candidate) => candidate.value === value);
+interface FilterPillProps {
+  /** Read by screen readers, before `text`. */
+  label: string;
+  /** The filter's current value. */
+  text: string;
+  icon?: IconName;
+  isActive: boolean;
+  isOpen: boolean;
+  isDisabled?: boolean;
+  onPress: () => void;
+}
+
+/** The button of a filter that opens a menu or a sheet. */
+export function FilterPill(props: FilterPillProps): ReactNode {
+  const { label, text, icon, isActive, isDisabled, isOpen, onPress } = props;
   const enabledColor = isActive ? 'primary-text' : 'foreground';
   const color = isDisabled ? 'foreground-muted' : enabledColor;
 
   return (
     <Touchable
-      aria-label={`${label}, ${option?.label}`}
+      aria-label={`${label}, ${text}`}
       aria-expanded={isOpen}
       disabled={isDisabled}
       className="py-1"
@@ -131,9 +143,9 @@ function FilterPill<Value>(
             isActive ? 'border-primary/50 bg-primary/15' : 'border-border bg-transparent',
           )}
         >
-          {option?.icon && <Icon name={option.icon} size={16} color={color} />}
+          {icon && <Icon name={icon} size={16} color={color} />}
           <Text variant="meta" weight="semibold" color={color}>
-            {option?.label}
+            {text}
           </Text>
           <Icon name={isOpen ? 'chevron-up' : 'chevron-down'} size={14} color={color} />
         </View>

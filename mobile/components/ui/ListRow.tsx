@@ -1,12 +1,15 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import type { ColorToken } from '../../constants/colors';
+import { useIsNarrow } from '../../hooks/useIsNarrow';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
 const ROW_CLASS_NAME = 'min-h-14 flex-1 flex-row items-center gap-3 px-4 py-3';
+// Holds a word of about 13 letters at the default text size.
+const MIN_TEXT_WIDTH = 110;
 
 interface ListRowProps {
   title: string;
@@ -22,12 +25,13 @@ interface ListRowProps {
   trailing?: ReactNode;
   /** A control of its own, kept outside the pressable area so that screen readers reach it. */
   action?: ReactNode;
-  /** An unavailable action. `subtitle` gives the reason, and is never truncated. */
+  /** An unavailable action. `subtitle` gives the reason. */
   isDisabled?: boolean;
   isSelected?: boolean;
   onPress?: () => void;
 }
 
+/** A row whose text wraps and is never truncated. */
 export function ListRow({
   title,
   subtitle,
@@ -41,26 +45,31 @@ export function ListRow({
   isSelected,
   onPress,
 }: ListRowProps): ReactNode {
+  const isNarrow = useIsNarrow();
   const color = isDisabled ? 'foreground-muted' : titleColor;
+  const texts = (
+    <>
+      <Text weight="semibold" color={color}>
+        {title}
+      </Text>
+      {subtitle ? <Text variant="meta">{subtitle}</Text> : null}
+      {footer ? <View className="flex-row flex-wrap gap-1 pt-0.5">{footer}</View> : null}
+    </>
+  );
   const content = (
     <>
       {icon && <Icon name={icon} color={color ?? 'foreground-muted'} />}
       {leading}
-      <View className="flex-1 gap-0.5">
-        <Text weight="semibold" color={color} numberOfLines={2}>
-          {title}
-        </Text>
-        {subtitle ? (
-          <Text variant="meta" numberOfLines={isDisabled ? undefined : 2}>
-            {subtitle}
-          </Text>
-        ) : null}
-        {footer ? <View className="flex-row pt-0.5">{footer}</View> : null}
-      </View>
-      {trailing === undefined && onPress && !action ? (
-        <Icon name="chevron-forward" size={18} color="foreground-muted" />
+      {isNarrow && trailing ? (
+        <WrappingColumns texts={texts} trailing={trailing} />
       ) : (
-        trailing
+        <>
+          <View className="flex-1 gap-0.5">{texts}</View>
+          {trailing}
+        </>
+      )}
+      {trailing === undefined && onPress && !action && (
+        <Icon name="chevron-forward" size={18} color="foreground-muted" />
       )}
     </>
   );
@@ -80,6 +89,19 @@ export function ListRow({
         <View className={ROW_CLASS_NAME}>{content}</View>
       )}
       {action ? <View className="-ml-2 pr-3">{action}</View> : null}
+    </View>
+  );
+}
+
+/** Moves `trailing` under `texts` if it would leave them less than `MIN_TEXT_WIDTH`. */
+function WrappingColumns({ texts, trailing }: { texts: ReactNode; trailing: ReactNode }): ReactNode {
+  const { fontScale } = useWindowDimensions();
+  return (
+    <View className="flex-1 flex-row flex-wrap items-center gap-x-2 gap-y-1">
+      <View className="shrink grow gap-0.5" style={{ flexBasis: MIN_TEXT_WIDTH * fontScale }}>
+        {texts}
+      </View>
+      <View className="max-w-full flex-row items-center gap-2">{trailing}</View>
     </View>
   );
 }

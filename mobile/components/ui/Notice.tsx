@@ -2,6 +2,7 @@ import clsx from 'clsx';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { useIsNarrow } from '../../hooks/useIsNarrow';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 import { TextButton, type TextButtonProps } from './TextButton';
@@ -25,16 +26,19 @@ interface NoticeProps {
 /** A message in place: a refusal, a warning or an explanation. */
 export function Notice({ message, tone = 'neutral', icon, action }: NoticeProps): ReactNode {
   const { className, color } = TONES[tone];
+  const button = action && <TextButton isUnderlined color={color} {...action} />;
+  const isStacked = useIsNarrow() && action !== undefined;
+
   return (
-    <View
-      aria-live="polite"
-      className={clsx('flex-row items-center gap-2.5 rounded-control px-3', className)}
-    >
-      <Icon name={icon ?? TONE_ICONS[tone]} size={18} color={color} />
-      <Text variant="compact" color={color} className="flex-1 py-3">
-        {message}
-      </Text>
-      {action && <TextButton isUnderlined color={color} {...action} />}
+    <View aria-live="polite" className={clsx('rounded-control px-3', className)}>
+      <View className="flex-row items-center gap-2.5">
+        <Icon name={icon ?? TONE_ICONS[tone]} size={18} color={color} />
+        <Text variant="compact" color={color} className="flex-1 py-3">
+          {message}
+        </Text>
+        {!isStacked && button}
+      </View>
+      {isStacked && <View className="-mt-3 items-end">{button}</View>}
     </View>
   );
 }

@@ -2,11 +2,11 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useDisclosure } from '../../hooks/useDisclosure';
-import { ActionSheet, type SheetAction } from './ActionSheet';
+import { type ActionMenuProps, ActionSheet } from './ActionSheet';
 import { IconButton } from './IconButton';
 
 /** A header's button for rare and destructive actions, with the sheet that it opens. */
-export function OverflowMenu(props: { title: string; actions: (SheetAction | false)[] }): ReactNode {
+export function OverflowMenu(props: ActionMenuProps): ReactNode {
   const { t } = useTranslation();
   const sheet = useDisclosure();
 

@@ -30,16 +30,11 @@ export function PickerButton({
   return (
     <Touchable
       aria-label={`${label}, ${text}`}
-      className={clsx(getControlClassName({ hasError }), 'gap-2.5 px-3.5')}
+      className={clsx(getControlClassName({ hasError }), 'gap-2.5 px-3.5 py-1')}
       onPress={onPress}
     >
       {!isNarrow && <Icon name={icon} color="foreground-muted" />}
-      <Text
-        variant="input"
-        color={isEmpty ? 'foreground-muted' : 'foreground'}
-        numberOfLines={2}
-        className="flex-1"
-      >
+      <Text variant="input" color={isEmpty ? 'foreground-muted' : 'foreground'} className="flex-1">
         {text}
       </Text>
     </Touchable>

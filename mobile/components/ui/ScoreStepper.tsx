@@ -21,7 +21,7 @@ export function ScoreStepper({ emblem, ...props }: ScoreStepperProps): ReactNode
   return (
     <View className="grow items-center gap-2">
       {emblem}
-      <Text variant="compact" weight="semibold" numberOfLines={2} className="grow text-center">
+      <Text variant="compact" weight="semibold" className="grow text-center">
         {label}
       </Text>
       {/* Three digits fill the box at the default text size. */}

@@ -16,8 +16,8 @@ interface SectionProps {
 export function Section({ title, detail, action, children }: SectionProps): ReactNode {
   return (
     <View>
-      <View className="min-h-11 flex-row items-center gap-3">
-        <Text role="heading" variant="section" className="flex-1">
+      <View className="min-h-11 flex-row flex-wrap content-center items-center justify-between gap-x-3">
+        <Text role="heading" variant="section" className="shrink py-1">
           {title}
           {detail !== undefined && <Text variant="input" color="foreground-muted">{` ${detail}`}</Text>}
         </Text>

@@ -8,6 +8,7 @@ import type { DisclosureProps } from '../../hooks/useDisclosure';
 import { IconButton } from './IconButton';
 import { Overlay } from './Overlay';
 import { Text } from './Text';
+import { useFooterLayout } from './useFooterLayout';
 import { ScrollToViewContext, useScrollTarget } from './useScrollTarget';
 
 const CLOSING_SWIPE_DISTANCE = 40;
@@ -56,7 +57,7 @@ function SheetHeader({
         <View className="h-1 w-10 self-center rounded-full bg-foreground-muted" />
         <View className="flex-row items-center gap-2 pt-2">
           <View className="flex-1">
-            <Text role="heading" variant="section" numberOfLines={2}>
+            <Text role="heading" variant="section">
               {title}
             </Text>
             {subtitle ? <Text variant="meta">{subtitle}</Text> : null}
@@ -94,5 +95,10 @@ export function SheetBody({ children }: { children: ReactNode }): ReactNode {
 }
 
 export function SheetFooter({ children }: { children: ReactNode }): ReactNode {
-  return <View className="gap-2 px-4 pb-3 pt-2">{children}</View>;
+  const recordLayout = useFooterLayout();
+  return (
+    <View className="gap-2 px-4 pb-3 pt-2" onLayout={recordLayout}>
+      {children}
+    </View>
+  );
 }

@@ -28,7 +28,13 @@ export function Stepper({ step = 1, formatValue, ...props }: StepperProps): Reac
         onPress={() => onChange(Math.max(minimum, value - step))}
       />
       {formatValue ? (
-        <Text aria-live="polite" variant="input" weight="semibold" isTabular className="flex-1 text-center">
+        <Text
+          aria-live="polite"
+          variant="input"
+          weight="semibold"
+          isTabular
+          className="pointer-events-none -mx-2 flex-1 text-center"
+        >
           {formatValue(value)}
         </Text>
       ) : (

@@ -33,7 +33,7 @@ export function TextButton({
       aria-label={accessibilityLabel ?? label}
       aria-busy={isLoading}
       disabled={isLoading}
-      className="min-h-11 min-w-11 flex-row items-center justify-center gap-1.5"
+      className="min-h-11 min-w-11 max-w-full flex-row items-center justify-center gap-1.5"
       onPress={() => onPress()}
     >
       {isLoading ? <Spinner color={color} /> : icon && <Icon name={icon} size={16} color={color} />}
@@ -41,7 +41,6 @@ export function TextButton({
         variant="compact"
         weight="semibold"
         color={color}
-        numberOfLines={1}
         className={clsx('shrink', isUnderlined && 'underline')}
       >
         {label}

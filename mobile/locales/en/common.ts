@@ -11,7 +11,6 @@ export const common = {
   seeAll: 'See all',
   moreActions: 'More actions',
   moreOptions: 'More options',
-  allSports: 'Show every sport',
   loading: 'Loading',
   goHome: 'Go to Home',
   openSettings: 'Open settings',

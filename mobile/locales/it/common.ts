@@ -11,7 +11,6 @@ export const common = {
   seeAll: 'Vedi tutto',
   moreActions: 'Altre azioni',
   moreOptions: 'Altre opzioni',
-  allSports: 'Mostra tutti gli sport',
   loading: 'Caricamento',
   goHome: 'Vai alla Home',
   openSettings: 'Apri le impostazioni',

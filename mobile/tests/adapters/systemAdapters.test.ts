@@ -1,6 +1,6 @@
 import NetInfo from '@react-native-community/netinfo';
 import { toFormData } from 'axios';
-import { AppState, Keyboard, Linking, Platform, Share } from 'react-native';
+import { AccessibilityInfo, AppState, Keyboard, Linking, Platform, Share } from 'react-native';
 import NativeFormData from 'react-native/Libraries/Network/FormData';
 import { Snackbar } from 'react-native-snackbar';
 
@@ -11,6 +11,7 @@ import { nativeSecureStorage } from '../../adapters/native/nativeSecureStorage';
 import { nativeSystemSettings } from '../../adapters/native/nativeSystemSettings';
 import { nativeTextSharing } from '../../adapters/native/nativeTextSharing';
 import { nativeToast } from '../../adapters/native/nativeToast';
+import { removeFooter, setFooterHeight } from '../../store/footerStore';
 
 jest.mock('react-native-safe-area-context', () => ({ initialWindowMetrics: { insets: { bottom: 34 } } }));
 
@@ -70,6 +71,16 @@ describe('nativeNetwork', () => {
 });
 
 describe('nativeToast', () => {
+  beforeEach(() => {
+    jest.useFakeTimers();
+    jest.clearAllMocks();
+  });
+
+  afterEach(() => {
+    jest.useRealTimers();
+    removeFooter('footer');
+  });
+
   it('closes the keyboard, which would cover the toast', () => {
     const dismissKeyboard = jest.spyOn(Keyboard, 'dismiss').mockClear();
 
@@ -80,14 +91,41 @@ describe('nativeToast', () => {
 
   it('adds the bottom inset to its margin on iOS only', () => {
     nativeToast.showToast({ text: 'Saved' });
+    jest.runAllTimers();
 
     expect(Snackbar.show.mock.lastCall[0].marginBottom).toBe(Platform.select({ ios: 114, android: 80 }));
+  });
+
+  it('stays above a footer that grows with the same action', () => {
+    nativeToast.showToast({ text: 'Saved' });
+    setFooterHeight('footer', 132);
+    jest.runAllTimers();
+
+    expect(Snackbar.show.mock.lastCall[0].marginBottom).toBe(Platform.select({ ios: 174, android: 140 }));
+  });
+
+  it('never shows a toast that was dismissed during the layout delay', () => {
+    nativeToast.showToast({ text: 'Saved' });
+    nativeToast.dismissToast();
+    jest.runAllTimers();
+
+    expect(Snackbar.show).not.toHaveBeenCalled();
+  });
+
+  it('announces its text on iOS only', () => {
+    nativeToast.showToast({ text: 'Saved' });
+    jest.runAllTimers();
+
+    expect(AccessibilityInfo.announceForAccessibilityWithOptions.mock.calls).toEqual(
+      Platform.select({ ios: [['Saved', { queue: true }]], android: [] }),
+    );
   });
 
   it('passes its action to the snackbar', () => {
     const onPress = jest.fn();
 
     nativeToast.showToast({ text: 'Not saved', action: { label: 'Retry', onPress } });
+    jest.runAllTimers();
 
     expect(Snackbar.show.mock.lastCall[0].action).toMatchObject({ text: 'Retry', onPress });
   });
