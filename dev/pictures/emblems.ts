@@ -1,6 +1,12 @@
-import { drawGlow, drawGradient, drawPerson, drawSvg, repeatShape } from './shapes';
+import { drawPerson } from './people';
+import { drawGlow, drawGradient, drawSvg, drawVignette, repeatShape } from './shapes';
 
 const EDGE_PIXELS = 512;
+const CARD_FIELDS = [
+  { label: 'PLACE OF BIRTH', value: 'BOLOGNA (BO)' },
+  { label: 'NATIONALITY', value: 'ITALIAN' },
+  { label: 'VALID UNTIL', value: '10.12.2034' },
+];
 
 export function drawPortrait(personIndex: number): string {
   const hue = (200 + personIndex * 67) % 360;
@@ -34,7 +40,7 @@ export function drawIdentityCard(): string {
     ${repeatShape(12, (index) => `<path d="M122 ${300 + index * 34}q239-70 478 0t478 0" fill="none" stroke="#BAE6FD" stroke-width="3"/>`)}
     <text x="170" y="240" font-size="48" fill="#0C4A6E">IDENTITY CARD</text>
     <svg x="170" y="300" width="290" height="380" viewBox="-110 -110 220 288"><rect x="-110" y="-110" width="220" height="288" fill="#FFF"/>${drawPerson(2, '#334155')}</svg>
-    ${repeatShape(3, (index) => `<path d="M520 ${320 + index * 92}h110" stroke="#7DA5BF" stroke-width="12"/><path d="M524 ${354 + index * 92}h${380 - index * 70}" stroke="#0C4A6E" stroke-width="22"/>`)}
-    <text x="510" y="670" font-size="80" fill="#DC2626" opacity=".7">SPECIMEN</text></g>`,
+    ${CARD_FIELDS.map(({ label, value }, index) => `<text x="510" y="${326 + index * 98}" font-size="22" fill="#47748F">${label}</text><text x="510" y="${370 + index * 98}" font-size="40" fill="#0C4A6E">${value}</text>`).join('')}
+    <text x="510" y="670" font-size="56" fill="#DC2626" opacity=".6">SPECIMEN</text></g>${drawVignette()}`,
   );
 }
