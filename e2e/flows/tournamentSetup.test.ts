@@ -16,8 +16,10 @@ test('an organizer goes from Create to the draw with a pasted list of names', as
   await pressButton(page, 'Create');
   await pressRow(page, 'Tournament');
   await getField(page, 'Name').fill('Coppa del Bar');
-  await page.getByRole('radio', { name: /^Knockout/ }).click();
   await pickVenue(page);
+  await pressButton(page, 'Continue');
+  await page.getByRole('radio', { name: /^Knockout/ }).click();
+  await pressButton(page, 'Continue');
   await pressButton(page, 'Create tournament');
 
   await pressRow(page, 'Add teams by name');

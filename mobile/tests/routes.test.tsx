@@ -39,7 +39,7 @@ const ROUTE_CASES: [string, string, string | RegExp][] = [
   ['/teams/[teamId]?tab=chat', 'captain', /Ankle is fine again/],
 
   ['/tournaments', 'organizer', 'Coppa dei Portici'],
-  ['/tournaments/new', 'host', 'Max teams'],
+  ['/tournaments/new', 'host', 'First day'],
   ['/tournaments/[cupId]', 'captain', 'Top scorers'],
   ['/tournaments/[cupId]?tab=teams', 'captain', 'My team'],
   ['/tournaments/[cupId]?tab=schedule', 'captain', 'FT'],

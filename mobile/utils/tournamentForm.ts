@@ -1,7 +1,11 @@
 import {
+  buildFormatPlan,
   DEFAULT_SPORT,
+  type FormatPlan,
   type FormatSettings,
   levelSchema,
+  MIN_TOURNAMENT_TEAMS,
+  planFormat,
   requiredVenueSchema,
   SPORT_DEFINITIONS,
   type TournamentDetail,
@@ -102,6 +106,43 @@ export function toFormatSettings(values: TournamentFormValues): FormatSettings {
   };
 }
 
+/** Returns the plan that the form draws. For impossible `values`, its bracket is limited to a possible size. */
+export function buildPreviewPlan(values: TournamentFormValues): FormatPlan {
+  const plan = buildFormatPlan(toFormatSettings(values), values.maxTeams);
+  if (values.format !== 'mixed') {
+    return plan;
+  }
+  const knockoutTeamCount = Math.min(Math.max(plan.knockoutTeamCount, MIN_TOURNAMENT_TEAMS), values.maxTeams);
+  return { ...plan, knockoutTeamCount };
+}
+
+/** Returns the `bestNextPlacedCount` that removes the bracket's byes, or null if it has none or no count does. */
+export function findBracketFillingCount(values: TournamentFormValues): number | null {
+  const settings = toFormatSettings(values);
+  const { byeCount } = buildFormatPlan(settings, values.maxTeams);
+  if (values.format !== 'mixed' || byeCount === 0) {
+    return null;
+  }
+  const bestNextPlacedCount = settings.bestNextPlacedCount + byeCount;
+  return planFormat({ ...settings, bestNextPlacedCount }, values.maxTeams).isValid
+    ? bestNextPlacedCount
+    : null;
+}
+
+/** Returns the time zone of `venue`, or the phone's until a venue is chosen. */
+export function getFormTimeZone(venue: TournamentFormValues['venue']): string {
+  return venue?.timeZone ?? getPhoneTimeZone();
+}
+
+/** Counts calendar days at the venue. Returns 0 for a deadline that has passed. */
+export function countDaysToDeadline(
+  { registrationDeadline, venue }: Pick<TournamentFormValues, 'registrationDeadline' | 'venue'>,
+  now: Date,
+): number {
+  const today = toLocalDateTime(now, getFormTimeZone(venue)).date;
+  return Math.max(0, differenceInCalendarDays(parseISO(registrationDeadline.date), parseISO(today)));
+}
+
 /** The deadline is read in the venue's time zone. */
 export function toTournamentSettings(values: ParsedTournamentForm): TournamentSettings {
   const { name, sport, maxTeams, teamSize, isOfficial, level, visibility, startDate, endDate, venue } =
@@ -145,7 +186,7 @@ export function shiftTournamentDates(
   startDate: string,
   now: Date,
 ): Pick<TournamentFormValues, 'endDate' | 'registrationDeadline'> {
-  const timeZone = values.venue?.timeZone ?? getPhoneTimeZone();
+  const timeZone = getFormTimeZone(values.venue);
   const extraDayCount = Math.max(
     0,
     differenceInCalendarDays(parseISO(values.endDate), parseISO(values.startDate)),

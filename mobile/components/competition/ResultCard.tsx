@@ -6,7 +6,7 @@ import { joinFacts } from '../../utils/text';
 import { Text } from '../ui/Text';
 import { type FixtureProps, FixtureTeams } from './FixtureTeams';
 
-/** A result that a sheet or dialog asks about. */
+/** A fixture that a sheet or dialog asks about, with its result. */
 export function ResultCard({ caption, ...props }: FixtureProps & { caption: string }): ReactNode {
   return (
     <View
@@ -15,7 +15,7 @@ export function ResultCard({ caption, ...props }: FixtureProps & { caption: stri
       className="gap-2 rounded-card border border-border bg-surface p-3"
     >
       <Text variant="caption">{joinFacts(caption, getResultNote(props.fixture))}</Text>
-      <FixtureTeams {...props} />
+      <FixtureTeams {...props} maxNameLineCount={4} />
     </View>
   );
 }

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { getSlotName } from '../../utils/fixtureTexts';
 import { Button } from '../ui/Button';
 import { ListCard } from '../ui/Card';
-import { Icon } from '../ui/Icon';
+import { IconTile } from '../ui/IconTile';
 import { ListRow } from '../ui/ListRow';
 import { SheetBody, SheetFooter } from '../ui/Sheet';
 import type { FixtureProps } from './FixtureTeams';
@@ -39,7 +39,7 @@ export function UnplayedOutcomes({
               subtitle={t('results.forfeitHint', {
                 team: getSlotName(view, fixture, side === 'A' ? 'B' : 'A'),
               })}
-              leading={<SlotCrest team={view.teams.get(fixture[`team${side}Id`])} />}
+              leading={<SlotCrest team={view.teams.get(fixture[`team${side}Id`])} size={44} />}
               trailing={null}
               onPress={() => onSave({ status: 'forfeit', forfeitedBy: side })}
             />
@@ -47,14 +47,14 @@ export function UnplayedOutcomes({
           <ListRow
             title={t('results.doubleForfeit')}
             subtitle={t(isGroupFixture ? 'results.doubleForfeitHint' : 'results.nobodyAdvances')}
-            leading={<Icon name="flag-outline" size={24} />}
+            leading={<IconTile icon="flag" tone="warning" />}
             trailing={null}
             onPress={() => onSave({ status: 'double_forfeit' })}
           />
           <ListRow
             title={t('results.void')}
             subtitle={t(isGroupFixture ? 'results.voidHint' : 'results.nobodyAdvances')}
-            leading={<Icon name="ban-outline" size={24} />}
+            leading={<IconTile icon="ban" tone="neutral" />}
             trailing={null}
             onPress={() => onSave({ status: 'void' })}
           />
@@ -63,7 +63,7 @@ export function UnplayedOutcomes({
               title={t('results.remove')}
               subtitle={t('results.removeHint')}
               titleColor="danger-text"
-              leading={<Icon name="arrow-undo-outline" size={24} color="danger-text" />}
+              leading={<IconTile icon="arrow-undo" tone="danger" />}
               trailing={null}
               onPress={() => onSave({ status: 'pending' })}
             />

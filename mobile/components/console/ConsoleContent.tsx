@@ -2,13 +2,13 @@ import { ACTIVE_TOURNAMENT_STATUSES, PRE_DRAW_STATUSES, type TournamentDetail } 
 import type { ReactNode } from 'react';
 
 import { useRefetchActiveQueries } from '../../hooks/useRefetchActiveQueries';
-import { NextResultsSection } from '../competition/NextResults';
 import { DrawRow } from '../draw/DrawRow';
-import { CloseTournamentRow } from '../mvp/CloseTournament';
 import { ReplacementsCard } from '../registrations/ReplacementsCard';
 import { DelayRow, TimetableRow } from '../timetable/TimetableRows';
 import { ListCard } from '../ui/Card';
 import { ScrollBody } from '../ui/ScrollBody';
+import { CloseTournamentRow } from './CloseTournament';
+import { NextResultsSection } from './NextResults';
 import { NextStepFooter } from './NextStepFooter';
 import { ProgressCard } from './ProgressCard';
 import { RegistrationsSection } from './RegistrationsSection';
@@ -17,6 +17,7 @@ import { DocumentsRow, OrganizersRow, RulebookRow } from './SetupRows';
 export function ConsoleContent({ tournament }: { tournament: TournamentDetail }): ReactNode {
   const refetchActiveQueries = useRefetchActiveQueries();
   const { status } = tournament;
+  const isActive = ACTIVE_TOURNAMENT_STATUSES.includes(status);
   const hasRegistrations =
     PRE_DRAW_STATUSES.includes(status) || (status === 'running' && tournament.pendingRegistrationCount > 0);
   const hasDocuments = tournament.isOfficial && (status === 'registration' || status === 'running');
@@ -28,11 +29,11 @@ export function ConsoleContent({ tournament }: { tournament: TournamentDetail })
         {hasRegistrations && <RegistrationsSection tournament={tournament} />}
         {status === 'running' && <NextResultsSection tournament={tournament} />}
         <ListCard>
-          {ACTIVE_TOURNAMENT_STATUSES.includes(status) && <DrawRow tournament={tournament} />}
+          {isActive && <DrawRow tournament={tournament} />}
           {status === 'running' && <TimetableRow tournament={tournament} />}
           {status === 'running' && <DelayRow tournament={tournament} />}
           {hasDocuments && <DocumentsRow tournament={tournament} />}
-          <RulebookRow tournament={tournament} />
+          {(isActive || tournament.rulebook) && <RulebookRow tournament={tournament} />}
           <OrganizersRow tournament={tournament} />
           {status === 'running' && <CloseTournamentRow tournament={tournament} />}
         </ListCard>

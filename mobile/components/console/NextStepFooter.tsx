@@ -1,4 +1,4 @@
-import type { TournamentDetail } from '@cinque/core';
+import type { OrganizerStep, TournamentDetail } from '@cinque/core';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -6,71 +6,89 @@ import { useTranslation } from 'react-i18next';
 import { useShareInvite } from '../../hooks/invites/useInvites';
 import { useOpenRegistration, useTournamentProgress } from '../../hooks/tournaments/useTournaments';
 import { useDisclosure } from '../../hooks/useDisclosure';
+import { useNow } from '../../hooks/useNow';
 import { getTournamentSummary } from '../../utils/tournamentTexts';
-import { NextResultFooter } from '../competition/NextResults';
 import { EditTournamentSheet } from '../tournamentForm/EditTournamentSheet';
 import { Button } from '../ui/Button';
 import { Footer } from '../ui/Footer';
+import { NextResultFooter } from './NextResults';
 
 /** The button for the organizer's next step. Pending registrations carry their own buttons instead. */
 export function NextStepFooter({ tournament }: { tournament: TournamentDetail }): ReactNode {
-  const { t } = useTranslation();
-  const { id } = tournament;
   const { step } = useTournamentProgress(tournament);
-  const openRegistration = useOpenRegistration(id);
-
-  switch (step) {
-    case 'enter_teams':
-      return (
-        <Footer>
-          <Button
-            label={t('organizerConsole.openRegistration')}
-            isLoading={openRegistration.isPending}
-            onPress={openRegistration.mutate}
-          />
-        </Footer>
-      );
-    case 'approve_teams':
-      return tournament.pendingRegistrationCount === 0 && <NoRequestsFooter tournament={tournament} />;
-    case 'draw':
-      return (
-        <Footer>
-          <Button
-            icon="shuffle"
-            label={t('organizerConsole.makeDraw')}
-            onPress={() => router.push(`/tournaments/${id}/draw`)}
-          />
-        </Footer>
-      );
-    case 'play':
-      return <NextResultFooter tournament={tournament} />;
-    case null:
-      return null;
+  if (step === 'play') {
+    return <NextResultFooter tournament={tournament} />;
   }
+  if (step === 'approve_teams' && tournament.pendingRegistrationCount > 0) {
+    return null;
+  }
+  return (
+    <Footer>
+      <NextStepButton tournament={tournament} step={step} />
+    </Footer>
+  );
 }
 
-function NoRequestsFooter({ tournament }: { tournament: TournamentDetail }): ReactNode {
+function NextStepButton({
+  tournament,
+  step,
+}: {
+  tournament: TournamentDetail;
+  step: Exclude<OrganizerStep, 'play'> | null;
+}): ReactNode {
   const { t } = useTranslation();
-  const { phase } = useTournamentProgress(tournament);
+  const { id } = tournament;
   const shareInvite = useShareInvite();
+  const openRegistration = useOpenRegistration(id);
+  const hasDeadlinePassed = useNow() >= new Date(tournament.registrationDeadline);
+
+  if (step === null) {
+    return (
+      <Button
+        variant="secondary"
+        label={t('tournaments.view')}
+        onPress={() => router.dismissTo(`/tournaments/${id}`)}
+      />
+    );
+  }
+  if (step === 'draw') {
+    return (
+      <Button
+        icon="shuffle"
+        label={t('organizerConsole.makeDraw')}
+        onPress={() => router.push(`/tournaments/${id}/draw`)}
+      />
+    );
+  }
+  if (hasDeadlinePassed) {
+    return <ExtendDeadlineButton tournament={tournament} />;
+  }
+  if (step === 'enter_teams') {
+    return (
+      <Button
+        label={t('organizerConsole.openRegistration')}
+        isLoading={openRegistration.isPending}
+        onPress={openRegistration.mutate}
+      />
+    );
+  }
+  return (
+    <Button
+      icon="share-outline"
+      label={t('organizerConsole.inviteCaptains')}
+      onPress={() => shareInvite(tournament.invite, getTournamentSummary(tournament))}
+    />
+  );
+}
+
+function ExtendDeadlineButton({ tournament }: { tournament: TournamentDetail }): ReactNode {
+  const { t } = useTranslation();
   const editSheet = useDisclosure();
 
   return (
-    <Footer>
-      {phase === 'open' ? (
-        <Button
-          icon="share-outline"
-          label={t('organizerConsole.inviteCaptains')}
-          onPress={() => shareInvite(tournament.invite, getTournamentSummary(tournament))}
-        />
-      ) : (
-        <Button
-          icon="calendar-outline"
-          label={t('organizerConsole.extendDeadline')}
-          onPress={editSheet.open}
-        />
-      )}
-      <EditTournamentSheet {...editSheet.props} tournament={tournament} />
-    </Footer>
+    <>
+      <Button icon="calendar-outline" label={t('organizerConsole.extendDeadline')} onPress={editSheet.open} />
+      <EditTournamentSheet {...editSheet.props} tournament={tournament} initialPage="registration" />
+    </>
   );
 }

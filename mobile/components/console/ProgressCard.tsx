@@ -27,7 +27,7 @@ export function ProgressCard({ tournament }: { tournament: TournamentDetail }): 
       <View className="flex-row items-center gap-3">
         <IconTile icon="trophy" />
         <View className="flex-1 items-start gap-0.5">
-          <Text weight="semibold" numberOfLines={2}>
+          <Text role="heading" weight="semibold">
             {tournament.name}
           </Text>
           <Text variant="meta">{describeTournamentPhase(tournament, phase, now)}</Text>

@@ -7,6 +7,8 @@ import { View } from 'react-native';
 import { useRegistrations } from '../../hooks/tournaments/useRegistrations';
 import { useOpenRegistration, useTournamentProgress } from '../../hooks/tournaments/useTournaments';
 import { useDisclosure } from '../../hooks/useDisclosure';
+import { getTournamentSummary } from '../../utils/tournamentTexts';
+import { InviteCodeCard } from '../invites/InviteCodeCard';
 import { NamedTeamsSheet } from '../registrations/NamedTeamsSheet';
 import { RegistrationDecision } from '../registrations/RegistrationDecision';
 import { RegistrationRow } from '../registrations/RegistrationRow';
@@ -18,11 +20,12 @@ import { QueryState } from '../ui/QueryState';
 import { Section } from '../ui/Section';
 import { SkeletonBlock } from '../ui/Skeleton';
 import { Spinner } from '../ui/Spinner';
+import { TeamSpotsRow } from './TeamSpotsRow';
 
 export function RegistrationsSection({ tournament }: { tournament: TournamentDetail }): ReactNode {
   const { t } = useTranslation();
   const namedTeamsSheet = useDisclosure();
-  const { step, approvedTeamCount } = useTournamentProgress(tournament);
+  const { phase, step, approvedTeamCount } = useTournamentProgress(tournament);
   const { id, teams, maxTeams, status, pendingRegistrationCount } = tournament;
 
   if (status === 'running') {
@@ -38,31 +41,26 @@ export function RegistrationsSection({ tournament }: { tournament: TournamentDet
       detail={t('organizerConsole.approvedCount', { approvedTeamCount, maxTeams })}
     >
       {pendingRegistrationCount > 0 && <PendingRegistrations tournament={tournament} />}
-      {pendingRegistrationCount === 0 && teams.length === 0 && (
-        <Notice
-          message={t(status === 'draft' ? 'organizerConsole.draftHint' : 'organizerConsole.noRequests')}
-        />
-      )}
-      {(teams.length > 0 || !tournament.isOfficial) && (
-        <ListCard>
-          {teams.length > 0 && (
-            <ListRow
-              title={t('organizerConsole.teamsIn', { count: teams.length })}
-              subtitle={teams.map((team) => team.name).join(', ')}
-              leading={<IconTile icon="shirt" tone="success" />}
-              onPress={() => router.dismissTo(`/tournaments/${id}?tab=teams`)}
-            />
-          )}
-          {!tournament.isOfficial && (
-            <ListRow
-              title={t('namedTeams.title')}
-              subtitle={t('namedTeams.rowHint')}
-              leading={<IconTile icon="add" />}
-              onPress={namedTeamsSheet.open}
-            />
-          )}
-          {step === 'draw' && status === 'draft' && <OpenRegistrationRow tournamentId={id} />}
-        </ListCard>
+      <ListCard>
+        <TeamSpotsRow tournament={tournament} />
+        {!tournament.isOfficial && (
+          <ListRow
+            title={t('namedTeams.title')}
+            subtitle={t('namedTeams.rowHint')}
+            leading={<IconTile icon="add" />}
+            onPress={namedTeamsSheet.open}
+          />
+        )}
+        {step === 'draw' && status === 'draft' && teams.length < maxTeams && (
+          <OpenRegistrationRow tournamentId={id} />
+        )}
+      </ListCard>
+      {step === 'enter_teams' && <Notice message={t('organizerConsole.draftHint')} />}
+      {phase === 'open' && pendingRegistrationCount === 0 && (
+        <>
+          <InviteCodeCard invite={tournament.invite} summary={getTournamentSummary(tournament)} />
+          {teams.length === 0 && <Notice message={t('organizerConsole.noRequests')} />}
+        </>
       )}
       <NamedTeamsSheet {...namedTeamsSheet.props} tournament={tournament} />
     </Section>

@@ -1,4 +1,5 @@
 import { drawGroups, type FormatPlan, pairKnockoutSeeds, type TournamentTeam } from '@cinque/core';
+import clsx from 'clsx';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -6,59 +7,90 @@ import { View } from 'react-native';
 import type { CompetitionView } from '../../hooks/competition/useCompetitionView';
 import { i18n } from '../../locales/i18n';
 import { getFirstRoundName, getGroupName } from '../../utils/fixtureTexts';
-import { Badge } from '../ui/Badge';
-import { ListCard } from '../ui/Card';
+import { joinFacts } from '../../utils/text';
+import { CourtBackdrop } from '../ui/CourtBackdrop';
 import { Crest } from '../ui/Crest';
-import { Field } from '../ui/Field';
-import { ListRow } from '../ui/ListRow';
+import { PitchCard } from '../ui/PitchCard';
+import { Spinner } from '../ui/Spinner';
 import { Text } from '../ui/Text';
+import { Touchable } from '../ui/Touchable';
 
-interface DrawSectionsProps {
-  view: CompetitionView;
+interface TeamSelection {
   /** Marked, and not pressable. */
   selectedTeamId?: string;
+  /** Shows the progress of the request that pressing this team started. */
+  pendingTeamId?: string;
   onSelect?: (team: TournamentTeam) => void;
 }
 
-/** The drawn teams with their seeds, by group or by first-round pair. */
-export function DrawSections({ view, ...rowProps }: DrawSectionsProps): ReactNode {
-  const { teams } = view.tournament;
+/** The drawn teams with their seeds, on one pitch per group or first-round pair. */
+export function DrawSections({ view, ...selection }: TeamSelection & { view: CompetitionView }): ReactNode {
+  const { teams, sport } = view.tournament;
   const teamIds = teams.map((team) => team.id);
+
   return listSections(view.plan, teamIds).map((section) => (
-    <Field key={section.teamIds[0]} label={section.title}>
-      <ListCard>
+    <PitchCard key={section.teamIds[0]} role="group" aria-label={section.title} className="p-1">
+      <CourtBackdrop sport={sport} />
+      <Text role="heading" variant="header" color="on-dark" className="px-3 pb-1.5 pt-2.5">
+        {section.title}
+      </Text>
+      <View className="flex-row flex-wrap justify-center">
         {teams
           .filter((team) => section.teamIds.includes(team.id))
           .map((team) => (
-            <SeedRow key={team.id} team={team} {...rowProps} />
+            <SeedTile key={team.id} team={team} {...selection} />
           ))}
-      </ListCard>
-    </Field>
+      </View>
+    </PitchCard>
   ));
 }
 
-function SeedRow({
+function SeedTile({
   team,
   selectedTeamId,
+  pendingTeamId,
   onSelect,
-}: Omit<DrawSectionsProps, 'view'> & { team: TournamentTeam }): ReactNode {
+}: TeamSelection & { team: TournamentTeam }): ReactNode {
   const { t } = useTranslation();
   const isSelected = team.id === selectedTeamId;
+  const note = joinFacts(
+    isSelected && t('draw.swap.moving'),
+    team.status === 'withdrawn' && t('standings.withdrawn'),
+  );
+
   return (
-    <ListRow
-      title={team.name}
-      subtitle={team.status === 'withdrawn' ? t('standings.withdrawn') : undefined}
-      leading={
-        <View className="flex-row items-center gap-2">
-          <Text variant="meta" isTabular className="min-w-[18px]">
-            {team.seed}
+    <Touchable
+      aria-label={joinFacts(team.name, t('draw.seed', { seed: team.seed }), note)}
+      aria-busy={team.id === pendingTeamId}
+      disabled={isSelected || !onSelect}
+      className="w-1/2 p-1"
+      onPress={() => onSelect?.(team)}
+    >
+      <View
+        className={clsx(
+          'grow items-center gap-1 rounded-control border bg-overlay/30 px-0.5 pb-2 pt-2.5',
+          isSelected ? 'border-gold' : 'border-on-dark/10',
+        )}
+      >
+        <Crest team={team} size={40} />
+        <Text variant="meta" weight="semibold" color="on-dark" className="text-center">
+          {team.name}
+        </Text>
+        {note ? (
+          <Text variant="caption" weight="semibold" color="gold">
+            {note}
           </Text>
-          <Crest team={team} size={32} />
-        </View>
-      }
-      trailing={isSelected ? <Badge tone="accent" label={t('draw.swap.moving')} /> : undefined}
-      onPress={onSelect && !isSelected ? () => onSelect(team) : undefined}
-    />
+        ) : null}
+        <Text variant="caption" color="pitch-text" isTabular className="absolute left-2.5 top-2">
+          {team.seed}
+        </Text>
+        {team.id === pendingTeamId && (
+          <View className="absolute right-2 top-2">
+            <Spinner color="on-dark" />
+          </View>
+        )}
+      </View>
+    </Touchable>
   );
 }
 

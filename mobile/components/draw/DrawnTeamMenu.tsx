@@ -1,14 +1,12 @@
-import { type Fixture, hasKnockoutStarted, isEliminated, swapItems } from '@cinque/core';
+import { type Fixture, hasKnockoutStarted, isEliminated } from '@cinque/core';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useReorderDraw } from '../../hooks/competition/useCompetitionMutations';
 import { ActionSheet } from '../ui/ActionSheet';
-import { Sheet, SheetBody, SheetFooter } from '../ui/Sheet';
-import { Spinner } from '../ui/Spinner';
+import { DrawnTeamBanner } from './DrawnTeamBanner';
 import type { DrawnTeamProps } from './drawnTeamProps';
-import { DrawSections } from './DrawSections';
 import { ReplacementSheet } from './ReplacementSheet';
+import { SwapSheet } from './SwapSheet';
 import { WithdrawalSheet } from './WithdrawalSheet';
 
 interface DrawnTeamMenuProps extends DrawnTeamProps {
@@ -32,7 +30,7 @@ export function DrawnTeamMenu({
     <>
       <ActionSheet
         {...menuProps}
-        title={team.name}
+        title={t('draw.teamMenu')}
         actions={[
           {
             label: t('draw.swap.action'),
@@ -49,39 +47,12 @@ export function DrawnTeamMenu({
             onPress: () => setAction('withdraw'),
           },
         ]}
-      />
+      >
+        <DrawnTeamBanner view={view} team={team} />
+      </ActionSheet>
       {action === 'swap' && <SwapSheet {...sheetProps} />}
       {action === 'replace' && <ReplacementSheet {...sheetProps} />}
       {action === 'withdraw' && <WithdrawalSheet {...sheetProps} canVoid={!hasKnockoutStarted(fixtures)} />}
     </>
-  );
-}
-
-function SwapSheet({ view, team, onClose }: DrawnTeamProps): ReactNode {
-  const { t } = useTranslation();
-  const reorderDraw = useReorderDraw(view.tournament.id);
-  const teamIds = view.tournament.teams.map(({ id }) => id);
-  return (
-    <Sheet
-      isOpen
-      title={t('draw.swap.title', { team: team.name })}
-      subtitle={t('draw.swap.hint')}
-      onClose={onClose}
-    >
-      <SheetBody>
-        <DrawSections
-          view={view}
-          selectedTeamId={team.id}
-          onSelect={(other) =>
-            reorderDraw.mutate({ teamIds: swapItems(teamIds, team.id, other.id) }, { onSuccess: onClose })
-          }
-        />
-      </SheetBody>
-      {reorderDraw.isPending && (
-        <SheetFooter>
-          <Spinner />
-        </SheetFooter>
-      )}
-    </Sheet>
   );
 }

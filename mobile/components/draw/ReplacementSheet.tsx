@@ -10,7 +10,7 @@ import { useTranslation } from 'react-i18next';
 import { useClearingConsent } from '../../hooks/competition/useClearingConsent';
 import { useReplaceDrawnTeam } from '../../hooks/competition/useCompetitionMutations';
 import { useRegistrations } from '../../hooks/tournaments/useRegistrations';
-import { useSchemaForm } from '../../hooks/useSchemaForm';
+import { useDraftForm } from '../../hooks/useDraftForm';
 import { describeError } from '../../locales/errorTexts';
 import { ClearedResultsDialog } from '../competition/ClearedResults';
 import { ReplacementsCard } from '../registrations/ReplacementsCard';
@@ -25,6 +25,7 @@ import { Sheet, SheetBody, SheetFooter } from '../ui/Sheet';
 import { SkeletonBlock } from '../ui/Skeleton';
 import { Text } from '../ui/Text';
 import { TextField } from '../ui/TextField';
+import { DrawnTeamBanner } from './DrawnTeamBanner';
 import type { DrawnTeamProps } from './drawnTeamProps';
 
 interface ReplacementProps extends DrawnTeamProps {
@@ -35,7 +36,7 @@ interface ReplacementProps extends DrawnTeamProps {
 export function ReplacementSheet(props: ReplacementProps): ReactNode {
   const { t } = useTranslation();
   return (
-    <Sheet isOpen title={t('draw.replacement.title', { team: props.team.name })} onClose={props.onClose}>
+    <Sheet isOpen title={t('draw.replacement.title')} onClose={props.onClose}>
       <ReplacementForm {...props} />
     </Sheet>
   );
@@ -45,9 +46,16 @@ function ReplacementForm({ view, team, defaultRegistrationId, onClose }: Replace
   const { t } = useTranslation();
   const { tournament } = view;
   const [registrationId, setRegistrationId] = useState(defaultRegistrationId ?? null);
-  const form = useSchemaForm({ schema: renameNamedTeamSchema, defaultValues: { name: '' } });
+  const form = useDraftForm({
+    draftKey: `replace-team:${team.id}`,
+    schema: renameNamedTeamSchema,
+    defaultValues: { name: '' },
+  });
   const replaceTeam = useReplaceDrawnTeam(tournament.id);
-  const { submitRequest, consent, refusal } = useClearingConsent(replaceTeam, onClose);
+  const { submitRequest, consent, refusal } = useClearingConsent(replaceTeam, () => {
+    form.discardDraft();
+    onClose();
+  });
 
   function submitReplacement(replacement: TeamReplacementRequest['replacement']): void {
     submitRequest({ teamId: team.id, replacement, clearedFixtureIds: [] });
@@ -56,7 +64,8 @@ function ReplacementForm({ view, team, defaultRegistrationId, onClose }: Replace
   return (
     <>
       <SheetBody>
-        <Text color="foreground-secondary">{t('draw.replacement.hint', { team: team.name })}</Text>
+        <DrawnTeamBanner view={view} team={team} />
+        <Text color="foreground-secondary">{t('draw.replacement.hint')}</Text>
         <Field label={t('draw.replacement.registered')}>
           <PendingTeams tournament={tournament} selectedId={registrationId} onSelect={setRegistrationId} />
         </Field>

@@ -8,11 +8,15 @@ import { describeError } from '../../locales/errorTexts';
 import { ClearedResultsDialog } from '../competition/ClearedResults';
 import { Button } from '../ui/Button';
 import { Field } from '../ui/Field';
+import { Icon } from '../ui/Icon';
 import { Notice } from '../ui/Notice';
-import { SegmentedControl } from '../ui/SegmentedControl';
+import { OptionTiles } from '../ui/OptionTiles';
 import { Sheet, SheetBody, SheetFooter } from '../ui/Sheet';
 import { Text } from '../ui/Text';
+import { DrawnTeamBanner } from './DrawnTeamBanner';
 import type { DrawnTeamProps } from './drawnTeamProps';
+
+const MODE_ICONS = { forfeit: 'flag-outline', void: 'ban-outline' } as const;
 
 export function WithdrawalSheet({
   view,
@@ -31,22 +35,24 @@ export function WithdrawalSheet({
 
   return (
     <>
-      <Sheet isOpen title={t('draw.withdrawal.title', { team: team.name })} onClose={onClose}>
+      <Sheet isOpen title={t('draw.withdrawal.title')} onClose={onClose}>
         <SheetBody>
+          <DrawnTeamBanner view={view} team={team} />
           {canVoid && (
             <Field label={t('draw.withdrawal.mode')}>
-              <SegmentedControl
+              <OptionTiles
                 label={t('draw.withdrawal.mode')}
                 options={modeOptions}
+                renderSymbol={(value, color) => <Icon name={MODE_ICONS[value]} size={24} color={color} />}
                 value={mode}
                 onChange={setMode}
               />
             </Field>
           )}
           <Text color="foreground-secondary">{t(`draw.withdrawal.hints.${mode}`)}</Text>
-          {refusal && <Notice tone="danger" message={describeError(refusal)} />}
         </SheetBody>
         <SheetFooter>
+          {refusal && <Notice tone="danger" message={describeError(refusal)} />}
           <Button
             variant="danger"
             label={t('draw.withdrawal.action')}

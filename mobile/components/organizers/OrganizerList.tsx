@@ -13,9 +13,9 @@ import { Button } from '../ui/Button';
 import { ListCard } from '../ui/Card';
 import { ConfirmDialog } from '../ui/ConfirmDialog';
 import { Footer } from '../ui/Footer';
+import { IconButton } from '../ui/IconButton';
 import { ListRow } from '../ui/ListRow';
 import { ScrollBody } from '../ui/ScrollBody';
-import { TextButton } from '../ui/TextButton';
 import { AppointOrganizerSheet } from './AppointOrganizerSheet';
 import { OrganizerRights } from './OrganizerRights';
 
@@ -76,10 +76,10 @@ function OrganizerRow({
         {...rowProps}
         subtitle={organizer.id === userId ? t('organizers.you') : undefined}
         action={
-          <TextButton
+          <IconButton
+            icon={actionName === 'leave' ? 'exit-outline' : 'person-remove-outline'}
             color="danger-text"
-            label={label}
-            accessibilityLabel={`${label}, ${name}`}
+            label={`${label}, ${name}`}
             onPress={dialog.open}
           />
         }

@@ -13,6 +13,7 @@ import type { ScorerDraft } from '../../hooks/scorers/useScorerDraft';
 import { getSlotName } from '../../utils/fixtureTexts';
 import { getDisplayName } from '../../utils/text';
 import type { FixtureProps } from '../competition/FixtureTeams';
+import { SlotCrest } from '../competition/SlotCrest';
 import { Avatar } from '../ui/Avatar';
 import { Badge } from '../ui/Badge';
 import { ListCard } from '../ui/Card';
@@ -54,8 +55,9 @@ function SideScorers({ view, fixture, draft, side }: ScorersFieldProps & { side:
 
   return (
     <View className="gap-2">
-      <View className="flex-row items-center gap-3">
-        <Text variant="label" numberOfLines={1} className="flex-1">
+      <View className="flex-row items-center gap-2">
+        <SlotCrest team={view.teams.get(fixture[`team${side}Id`])} />
+        <Text role="heading" variant="compact" weight="bold" className="flex-1">
           {getSlotName(view, fixture, side)}
         </Text>
         <Badge
@@ -94,7 +96,7 @@ function ScorerRow({ player: { user, goalCount }, canAddGoal, onChange }: Scorer
   return (
     <View className="flex-row items-center py-0.5 pl-3">
       <Avatar user={user} size={28} />
-      <Text variant="compact" weight="semibold" numberOfLines={2} className="ml-2.5 flex-1">
+      <Text variant="compact" weight="semibold" className="ml-2.5 flex-1">
         {name}
       </Text>
       <IconButton

@@ -1,10 +1,12 @@
 import {
+  type Booking,
   delayBookings,
   type DelayFixturesRequest,
   type Fixture,
   MAX_DELAY_MINUTES,
   type TournamentDetail,
 } from '@cinque/core';
+import { subMinutes } from 'date-fns/subMinutes';
 import { randomUUID } from 'expo-crypto';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -13,16 +15,16 @@ import { useDelayFixtures } from '../../hooks/timetable/useTimetable';
 import { useAdapters } from '../../hooks/useAdapters';
 import type { DisclosureProps } from '../../hooks/useDisclosure';
 import { useNow } from '../../hooks/useNow';
-import { formatDuration } from '../../utils/dates';
+import { formatDuration, formatTime } from '../../utils/dates';
 import { Button } from '../ui/Button';
 import { Field } from '../ui/Field';
 import { Notice } from '../ui/Notice';
 import { Sheet, SheetBody, SheetFooter } from '../ui/Sheet';
 import { SwitchRow } from '../ui/SwitchRow';
-import { TimeRangeCard } from './TimeRangeCard';
+import { type LabelledInstant, TimeRangeCard } from './TimeRangeCard';
 import { MinutesStepper } from './TimetableSteppers';
 
-const DEFAULT_DELAY_MINUTES = 10;
+const DEFAULT_DELAY = { minutes: 10, scope: 'match_day' } as const;
 
 interface DelayFormProps {
   tournament: TournamentDetail;
@@ -49,72 +51,68 @@ function DelayForm({ tournament, fixtures, onClose }: DelayFormProps): ReactNode
   const { toast } = useAdapters();
   const now = useNow();
   const delayFixtures = useDelayFixtures(tournament.id);
-  const [idempotencyKey] = useState(() => randomUUID());
-  const [minutes, setMinutes] = useState(DEFAULT_DELAY_MINUTES);
-  const [isOnlyMatchDay, setIsOnlyMatchDay] = useState(true);
+  const [request, setRequest] = useState<DelayFixturesRequest>(() => ({
+    ...DEFAULT_DELAY,
+    idempotencyKey: randomUUID(),
+  }));
+  const bookings = delayBookings(fixtures, request, now);
+  const hasLaterDays =
+    delayBookings(fixtures, { ...request, scope: 'all' }, now).length >
+    delayBookings(fixtures, { ...request, scope: 'match_day' }, now).length;
+  const duration = formatDuration(request.minutes);
 
-  const allBookings = delayBookings(fixtures, { minutes, scope: 'all' }, now);
-  const dayBookings = delayBookings(fixtures, { minutes, scope: 'match_day' }, now);
-  const duration = formatDuration(minutes);
+  // The server ignores a repeated idempotencyKey, so a different delay needs a new one.
+  function changeRequest(changes: Partial<DelayFixturesRequest>): void {
+    setRequest({ ...request, ...changes, idempotencyKey: randomUUID() });
+  }
 
-  function submitDelay(): void {
-    const request: DelayFixturesRequest = {
-      idempotencyKey,
-      minutes,
-      scope: isOnlyMatchDay ? 'match_day' : 'all',
-    };
-    delayFixtures.mutate(request, {
-      onSuccess() {
-        onClose();
-        toast.showToast({ text: t('fixtureDelays.delayed', { duration }) });
-      },
-    });
+  function announceDelay(): void {
+    onClose();
+    toast.showToast({ text: t('fixtureDelays.delayed', { duration }) });
   }
 
   return (
     <>
       <SheetBody>
+        <DelayPreview bookings={bookings} minutes={request.minutes} timeZone={tournament.venue.timeZone} />
         <Field label={t('fixtureDelays.minutes')}>
           <MinutesStepper
             label={t('fixtureDelays.minutes')}
             minimum={0}
             maximum={MAX_DELAY_MINUTES}
-            value={minutes}
-            onChange={setMinutes}
+            value={request.minutes}
+            onChange={(minutes) => changeRequest({ minutes })}
           />
         </Field>
-        {allBookings.length > dayBookings.length && (
+        {hasLaterDays && (
           <SwitchRow
             label={t('fixtureDelays.onlyMatchDay')}
             description={t('fixtureDelays.onlyMatchDayHint')}
-            value={isOnlyMatchDay}
-            onChange={setIsOnlyMatchDay}
+            value={request.scope === 'match_day'}
+            onChange={(isOnlyMatchDay) => changeRequest({ scope: isOnlyMatchDay ? 'match_day' : 'all' })}
           />
         )}
-        <DelayPreview
-          bookings={isOnlyMatchDay ? dayBookings : allBookings}
-          timeZone={tournament.venue.timeZone}
-        />
       </SheetBody>
       <SheetFooter>
         <Button
           label={t('fixtureDelays.confirm', { duration })}
-          isDisabled={minutes === 0 || allBookings.length === 0}
+          isDisabled={request.minutes === 0 || bookings.length === 0}
           isLoading={delayFixtures.isPending}
-          onPress={submitDelay}
+          onPress={() => delayFixtures.mutate(request, { onSuccess: announceDelay })}
         />
       </SheetFooter>
     </>
   );
 }
 
-function DelayPreview({
-  bookings,
-  timeZone,
-}: {
-  bookings: { startsAt: string }[];
+interface DelayPreviewProps {
+  /** Already delayed by `minutes`. */
+  bookings: Booking[];
+  minutes: number;
   timeZone: string;
-}): ReactNode {
+}
+
+function DelayPreview({ bookings, minutes, timeZone }: DelayPreviewProps): ReactNode {
   const { t } = useTranslation();
   const firstBooking = bookings[0];
   const lastBooking = bookings.at(-1);
@@ -122,11 +120,16 @@ function DelayPreview({
     return <Notice message={t('errors.NO_REMAINING_FIXTURES')} />;
   }
 
+  function describeKickOff(label: string, { startsAt }: Booking): LabelledInstant {
+    const time = formatTime(subMinutes(startsAt, minutes), timeZone);
+    return { label, instant: startsAt, note: t('fixtureDelays.previousTime', { time }) };
+  }
+
   return (
     <TimeRangeCard
       range={{
-        start: { label: t('fixtureDelays.nextMatch'), instant: firstBooking.startsAt },
-        end: { label: t('fixtureDelays.lastMatch'), instant: lastBooking.startsAt },
+        start: describeKickOff(t('fixtureDelays.nextMatch'), firstBooking),
+        end: describeKickOff(t('fixtureDelays.lastMatch'), lastBooking),
       }}
       timeZone={timeZone}
       caption={t('fixtureDelays.preview', { count: bookings.length })}

@@ -18,7 +18,7 @@ export function MatchDayTile({ date, isSkipped, onPress }: MatchDayTileProps): R
   return (
     <Touchable
       role="checkbox"
-      aria-label={formatDate(date, 'd MMM')}
+      aria-label={formatDate(date, 'EEEE d MMMM')}
       aria-checked={!isSkipped}
       className="w-1/5 p-1"
       onPress={onPress}

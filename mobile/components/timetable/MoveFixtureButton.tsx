@@ -16,8 +16,9 @@ import { useAdapters } from '../../hooks/useAdapters';
 import { useDisclosure } from '../../hooks/useDisclosure';
 import { useNow } from '../../hooks/useNow';
 import { formatDateTime, toInstant, toLocalDateTime } from '../../utils/dates';
-import { getPairingName } from '../../utils/fixtureTexts';
+import { getFixtureName, getPairingName } from '../../utils/fixtureTexts';
 import type { FixtureProps } from '../competition/FixtureTeams';
+import { ResultCard } from '../competition/ResultCard';
 import { Button } from '../ui/Button';
 import { DateField, TimeField } from '../ui/DateTimeFields';
 import { Field } from '../ui/Field';
@@ -42,7 +43,7 @@ export function MoveFixtureButton({ view, fixture }: FixtureProps): ReactNode {
         label={t(fixture.startsAt === null ? 'fixtureMoves.set' : 'fixtureMoves.move')}
         onPress={sheet.open}
       />
-      <Sheet {...sheet.props} title={t('fixtureMoves.title')} subtitle={getPairingName(view, fixture)}>
+      <Sheet {...sheet.props} title={t('fixtureMoves.title')}>
         <MoveForm view={view} fixture={fixture} fixtures={fixtures} onClose={sheet.close} />
       </Sheet>
     </>
@@ -78,6 +79,7 @@ function MoveForm({
   return (
     <>
       <SheetBody>
+        <ResultCard view={view} fixture={fixture} caption={getFixtureName(view.plan, fixture)} />
         <BookingFields booking={booking} timeZone={view.tournament.venue.timeZone} onChange={setBooking} />
         <ClashNotice view={view} clashes={clashes} />
       </SheetBody>

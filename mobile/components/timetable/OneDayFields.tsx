@@ -4,6 +4,7 @@ import type { Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { Card } from '../ui/Card';
 import { DateField, TimeField } from '../ui/DateTimeFields';
 import { type ControlProps, Field, FormField } from '../ui/Field';
 import { SwitchRow } from '../ui/SwitchRow';
@@ -56,14 +57,14 @@ export function OneDayOptions({ control }: { control: Control<TimetableSettings>
   const { t } = useTranslation();
 
   return (
-    <>
+    <Card className="gap-4">
       <FormField control={control} name="hasRestBreaks" label={t('timetable.restBreaks')} isLabelHidden>
         {(field) => <SwitchRow {...field} description={t('timetable.restBreaksHint')} />}
       </FormField>
       <FormField control={control} name="lastKickOffTime" label={t('timetable.lastKickOff')} isLabelHidden>
         {(field) => <LastKickOffField {...field} />}
       </FormField>
-    </>
+    </Card>
   );
 }
 

@@ -1,3 +1,4 @@
+import clsx from 'clsx';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
@@ -7,9 +8,10 @@ import { Icon } from '../ui/Icon';
 import { PitchCard } from '../ui/PitchCard';
 import { Text } from '../ui/Text';
 
-interface LabelledInstant {
+export interface LabelledInstant {
   label: string;
   instant: Date | string;
+  note?: string;
 }
 
 interface TimeRangeCardProps {
@@ -17,12 +19,19 @@ interface TimeRangeCardProps {
   range: { start: LabelledInstant; end: LabelledInstant } | undefined;
   timeZone: string;
   caption: string;
+  className?: string;
+  children?: ReactNode;
 }
 
-export function TimeRangeCard({ range, timeZone, caption }: TimeRangeCardProps): ReactNode {
+export function TimeRangeCard({
+  range,
+  timeZone,
+  caption,
+  className,
+  children,
+}: TimeRangeCardProps): ReactNode {
   return (
-    // The minimum height keeps the content below in place while range is undefined.
-    <PitchCard accessible aria-live="polite" className="min-h-32 justify-center gap-2 px-4 py-3">
+    <PitchCard accessible aria-live="polite" className={clsx('justify-center gap-2 p-3', className)}>
       {range && (
         <View className="flex-row items-center">
           <Endpoint {...range.start} timeZone={timeZone} />
@@ -33,11 +42,12 @@ export function TimeRangeCard({ range, timeZone, caption }: TimeRangeCardProps):
       <Text variant="meta" color="pitch-text" className="text-center">
         {caption}
       </Text>
+      {children}
     </PitchCard>
   );
 }
 
-function Endpoint({ label, instant, timeZone }: LabelledInstant & { timeZone: string }): ReactNode {
+function Endpoint({ label, instant, note, timeZone }: LabelledInstant & { timeZone: string }): ReactNode {
   const now = useNow();
   const { date, time } = toLocalDateTime(instant, timeZone);
   return (
@@ -51,6 +61,11 @@ function Endpoint({ label, instant, timeZone }: LabelledInstant & { timeZone: st
       <Text variant="compact" weight="semibold" color="on-dark">
         {formatRelativeDate(date, timeZone, now)}
       </Text>
+      {note ? (
+        <Text variant="meta" color="pitch-text">
+          {note}
+        </Text>
+      ) : null}
     </View>
   );
 }

@@ -3,9 +3,11 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { TimetableSummary } from '../../hooks/timetable/useTimetablePreview';
+import { useIsNarrow } from '../../hooks/useIsNarrow';
 import { formatDateRange, formatDuration, formatTimeZoneNote, toLocalDateTime } from '../../utils/dates';
 import { joinFacts } from '../../utils/text';
 import { Notice } from '../ui/Notice';
+import { PitchUsageDiagram } from './PitchUsageDiagram';
 import { TimeRangeCard } from './TimeRangeCard';
 
 interface TimetablePreviewProps {
@@ -15,19 +17,30 @@ interface TimetablePreviewProps {
 
 export function TimetablePreview({ tournament: { venue }, summary }: TimetablePreviewProps): ReactNode {
   const { t } = useTranslation();
+  const isNarrow = useIsNarrow();
   const range = summary && {
     start: { label: t('timetable.starts'), instant: summary.startsAt },
     end: { label: t('timetable.ends'), instant: summary.endsAt },
   };
   const caption = summary
     ? joinFacts(
-        t('timetable.matchCount', { count: summary.matchCount }),
+        t('timetable.matchCount', { count: summary.cells.length }),
         t('timetable.slotCount', { count: summary.slotCount }),
         formatTimeZoneNote(summary.startsAt, venue),
       )
     : t('timetable.noPreview');
 
-  return <TimeRangeCard range={range} timeZone={venue.timeZone} caption={caption} />;
+  return (
+    // The minimum height keeps the fields below in place while summary is undefined.
+    <TimeRangeCard
+      range={range}
+      timeZone={venue.timeZone}
+      caption={caption}
+      className={isNarrow ? 'min-h-32' : 'min-h-48'}
+    >
+      {summary && !isNarrow && <PitchUsageDiagram summary={summary} />}
+    </TimeRangeCard>
+  );
 }
 
 interface TimetableWarningsProps {

@@ -1,4 +1,4 @@
-import type { TournamentDetail } from '@cinque/core';
+import { delayBookings, type TournamentDetail } from '@cinque/core';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { useSchedule } from '../../hooks/competition/useSchedule';
 import { useSavedTimetable } from '../../hooks/timetable/useTimetable';
 import { useDisclosure } from '../../hooks/useDisclosure';
+import { useNow } from '../../hooks/useNow';
 import { joinFacts } from '../../utils/text';
 import { ListRow } from '../ui/ListRow';
 import { DelaySheet } from './DelaySheet';
@@ -34,13 +35,17 @@ export function DelayRow({ tournament }: { tournament: TournamentDetail }): Reac
   const { t } = useTranslation();
   const sheet = useDisclosure();
   const fixtures = useSchedule(tournament.id).data?.fixtures ?? [];
+  const hasRemainingFixtures =
+    delayBookings(fixtures, { minutes: 0, scope: 'match_day' }, useNow()).length > 0;
 
   return (
     <>
       <ListRow
         title={t('fixtureDelays.title')}
-        subtitle={t('fixtureDelays.rowHint')}
+        subtitle={t(hasRemainingFixtures ? 'fixtureDelays.rowHint' : 'errors.NO_REMAINING_FIXTURES')}
         icon="timer-outline"
+        trailing={hasRemainingFixtures ? undefined : null}
+        isDisabled={!hasRemainingFixtures}
         onPress={sheet.open}
       />
       <DelaySheet {...sheet.props} tournament={tournament} fixtures={fixtures} />

@@ -1,7 +1,10 @@
 import type { TournamentDetail } from '@cinque/core';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
+import { useFormatPlan } from '../../hooks/tournaments/useFormatPlan';
+import { useTournamentFormPage } from '../../hooks/tournaments/useTournamentFormPage';
 import { useEditTournament } from '../../hooks/tournaments/useTournaments';
 import type { DisclosureProps } from '../../hooks/useDisclosure';
 import { useDraftForm } from '../../hooks/useDraftForm';
@@ -11,32 +14,30 @@ import {
   toTournamentFormValues,
   toTournamentSettings,
 } from '../../utils/tournamentForm';
+import type { TournamentFormPage } from '../../utils/tournamentFormPages';
 import { Button } from '../ui/Button';
 import { DraftNotice } from '../ui/DraftNotice';
+import { Notice } from '../ui/Notice';
 import { Sheet, SheetBody, SheetFooter } from '../ui/Sheet';
-import { PlanSummary } from './FormatFields';
-import { TournamentFields } from './TournamentFields';
-import { useFormatPlan } from './useFormatPlan';
+import { PlanSummary } from './PlanSummary';
+import { TournamentFormFields, TournamentFormTabs } from './TournamentFormPages';
 
-export function EditTournamentSheet({
-  tournament,
-  ...sheetProps
-}: DisclosureProps & { tournament: TournamentDetail }): ReactNode {
+interface EditTournamentProps {
+  tournament: TournamentDetail;
+  initialPage?: TournamentFormPage;
+  onClose: () => void;
+}
+
+export function EditTournamentSheet({ isOpen, ...props }: EditTournamentProps & DisclosureProps): ReactNode {
   const { t } = useTranslation();
   return (
-    <Sheet {...sheetProps} title={t('tournamentForm.edit')} subtitle={t('tournamentForm.editHint')}>
-      <EditTournamentForm tournament={tournament} onSaved={sheetProps.onClose} />
+    <Sheet isFullHeight isOpen={isOpen} title={t('tournamentForm.edit')} onClose={props.onClose}>
+      <EditTournamentForm {...props} />
     </Sheet>
   );
 }
 
-function EditTournamentForm({
-  tournament,
-  onSaved,
-}: {
-  tournament: TournamentDetail;
-  onSaved: () => void;
-}): ReactNode {
+function EditTournamentForm({ tournament, initialPage, onClose }: EditTournamentProps): ReactNode {
   const { t } = useTranslation();
   const editTournament = useEditTournament(tournament.id);
   const [defaultValues] = useState(() => toTournamentFormValues(tournament));
@@ -46,25 +47,30 @@ function EditTournamentForm({
     defaultValues,
   });
   const planResult = useFormatPlan(form.control);
+  const [page, setPage] = useTournamentFormPage(form, initialPage);
   const isDrawn = tournament.status === 'running';
 
   function submitChanges(): void {
     form.submitForm((values) =>
       editTournament.mutate(
         isDrawn ? toDrawnTournamentSettings(values, tournament) : toTournamentSettings(values),
-        { form, onSuccess: onSaved },
+        { form, onSuccess: onClose },
       ),
     );
   }
 
   return (
     <>
-      <SheetBody>
+      <View className="mb-2 border-b border-foreground-muted/25">
+        <TournamentFormTabs page={page} isDrawn={isDrawn} onChange={setPage} />
+      </View>
+      <SheetBody key={page}>
         <DraftNotice form={form} />
-        <TournamentFields form={form} isDrawn={isDrawn} />
+        <TournamentFormFields form={form} page={page} isDrawn={isDrawn} />
+        {page === 'details' && <Notice icon="notifications-outline" message={t('tournamentForm.editHint')} />}
       </SheetBody>
       <SheetFooter>
-        {!isDrawn && <PlanSummary control={form.control} />}
+        {!isDrawn && <PlanSummary result={planResult} page={page} />}
         <Button
           label={t('common.save')}
           isDisabled={!isDrawn && !planResult.isValid}

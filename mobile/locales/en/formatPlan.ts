@@ -2,6 +2,8 @@ export const formatPlan = {
   oneTable: 'One table of {{count}}',
   equalGroups: '{{count}} groups of {{size}}',
   unequalGroups: '{{count}} groups of {{smallestSize}} or {{size}}',
+  groupCount_one: '1 table',
+  groupCount_other: '{{count}} groups',
   twoLegs: 'two legs',
   knockout: 'Knockout with {{count}} teams',
   advancing: 'top {{advancing}}',

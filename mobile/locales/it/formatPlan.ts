@@ -2,6 +2,8 @@ export const formatPlan = {
   oneTable: 'Girone unico da {{count}}',
   equalGroups: '{{count}} gironi da {{size}}',
   unequalGroups: '{{count}} gironi da {{smallestSize}} o {{size}}',
+  groupCount_one: '1 girone',
+  groupCount_other: '{{count}} gironi',
   twoLegs: 'andata e ritorno',
   knockout: 'Eliminazione diretta a {{count}} squadre',
   advancing: '{{advancing}} per girone alla fase finale',

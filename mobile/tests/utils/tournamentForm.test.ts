@@ -1,4 +1,11 @@
-import { getNewTournamentValues, shiftTournamentDates, toFormatSettings } from '../../utils/tournamentForm';
+import {
+  buildPreviewPlan,
+  countDaysToDeadline,
+  findBracketFillingCount,
+  getNewTournamentValues,
+  shiftTournamentDates,
+  toFormatSettings,
+} from '../../utils/tournamentForm';
 
 const THURSDAY_NOON = new Date('2027-01-14T11:00:00Z');
 const DEFAULT_VALUES = getNewTournamentValues(THURSDAY_NOON);
@@ -31,6 +38,36 @@ describe('toFormatSettings', () => {
 
   it('gives the groups format one table by default', () => {
     expect(toFormatSettings({ ...DEFAULT_VALUES, format: 'groups' }).groupSize).toBeNull();
+  });
+});
+
+describe('buildPreviewPlan', () => {
+  it('limits the bracket to maxTeams when too many teams advance', () => {
+    expect(buildPreviewPlan({ ...DEFAULT_VALUES, advancePerGroup: 64 }).knockoutTeamCount).toBe(8);
+  });
+});
+
+describe('findBracketFillingCount', () => {
+  it('adds 2 best thirds to the top 2 of 3 groups', () => {
+    expect(findBracketFillingCount({ ...DEFAULT_VALUES, maxTeams: 12 })).toBe(2);
+  });
+
+  it.each([
+    ['the bracket has no byes', { maxTeams: 8 }],
+    ['the groups have too few next-placed teams', { maxTeams: 20 }],
+    ['the format has no groups', { maxTeams: 12, format: 'knockout' }],
+  ] as const)('returns null if %s', (_description, overrides) => {
+    expect(findBracketFillingCount({ ...DEFAULT_VALUES, ...overrides })).toBeNull();
+  });
+});
+
+describe('countDaysToDeadline', () => {
+  it('counts calendar days', () => {
+    expect(countDaysToDeadline(DEFAULT_VALUES, THURSDAY_NOON)).toBe(8);
+  });
+
+  it('returns 0 after the deadline', () => {
+    expect(countDaysToDeadline(DEFAULT_VALUES, new Date('2027-02-01T11:00:00Z'))).toBe(0);
   });
 });
 

@@ -2,14 +2,18 @@ import { router } from 'expo-router';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { PlanSummary } from '../../../components/tournamentForm/FormatFields';
-import { TournamentFields } from '../../../components/tournamentForm/TournamentFields';
-import { useFormatPlan } from '../../../components/tournamentForm/useFormatPlan';
+import { PlanSummary } from '../../../components/tournamentForm/PlanSummary';
+import {
+  TournamentFormFields,
+  TournamentFormTabs,
+} from '../../../components/tournamentForm/TournamentFormPages';
 import { Button } from '../../../components/ui/Button';
 import { DraftNotice } from '../../../components/ui/DraftNotice';
 import { Footer } from '../../../components/ui/Footer';
 import { Screen } from '../../../components/ui/Screen';
 import { ScrollBody } from '../../../components/ui/ScrollBody';
+import { useFormatPlan } from '../../../hooks/tournaments/useFormatPlan';
+import { useTournamentFormPage } from '../../../hooks/tournaments/useTournamentFormPage';
 import { useCreateTournament } from '../../../hooks/tournaments/useTournaments';
 import { useDraftForm } from '../../../hooks/useDraftForm';
 import {
@@ -17,6 +21,7 @@ import {
   tournamentFormSchema,
   toTournamentSettings,
 } from '../../../utils/tournamentForm';
+import { TOURNAMENT_FORM_PAGES } from '../../../utils/tournamentFormPages';
 
 // The plan makes this footer taller than the usual one, which the focused field must clear.
 const PLAN_SUMMARY_HEIGHT = 72;
@@ -27,6 +32,8 @@ export default function NewTournamentScreen(): ReactNode {
   const [defaultValues] = useState(() => getNewTournamentValues(new Date()));
   const form = useDraftForm({ draftKey: 'create-tournament', schema: tournamentFormSchema, defaultValues });
   const planResult = useFormatPlan(form.control);
+  const [page, setPage] = useTournamentFormPage(form);
+  const nextPage = TOURNAMENT_FORM_PAGES[TOURNAMENT_FORM_PAGES.indexOf(page) + 1];
 
   function submitTournament(): void {
     form.submitForm((values) =>
@@ -45,19 +52,34 @@ export default function NewTournamentScreen(): ReactNode {
   }
 
   return (
-    <Screen title={t('tournamentForm.createTitle')}>
-      <ScrollBody layout="form" extraKeyboardClearance={PLAN_SUMMARY_HEIGHT}>
+    <Screen
+      title={t('tournamentForm.createTitle')}
+      subheader={<TournamentFormTabs page={page} onChange={setPage} />}
+    >
+      <ScrollBody
+        key={page}
+        layout="form"
+        extraKeyboardClearance={page === 'format' ? PLAN_SUMMARY_HEIGHT : 0}
+      >
         <DraftNotice form={form} />
-        <TournamentFields form={form} />
+        <TournamentFormFields form={form} page={page} />
       </ScrollBody>
       <Footer>
-        <PlanSummary control={form.control} />
-        <Button
-          label={t('tournamentForm.create')}
-          isDisabled={!planResult.isValid}
-          isLoading={createTournament.isPending}
-          onPress={submitTournament}
-        />
+        <PlanSummary result={planResult} page={page} />
+        {nextPage ? (
+          <Button
+            label={t('tournamentForm.continue')}
+            isDisabled={page === 'format' && !planResult.isValid}
+            onPress={() => void form.handleSubmit(() => setPage(nextPage))()}
+          />
+        ) : (
+          <Button
+            label={t('tournamentForm.create')}
+            isDisabled={!planResult.isValid}
+            isLoading={createTournament.isPending}
+            onPress={submitTournament}
+          />
+        )}
       </Footer>
     </Screen>
   );

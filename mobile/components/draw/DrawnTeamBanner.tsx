@@ -1,0 +1,28 @@
+import { isTeamFixture } from '@cinque/core';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useSchedule } from '../../hooks/competition/useSchedule';
+import { getGroupName } from '../../utils/fixtureTexts';
+import { joinFacts } from '../../utils/text';
+import { TeamBanner } from '../teams/TeamBanner';
+import type { DrawnTeamProps } from './drawnTeamProps';
+
+/** The team that a sheet acts on, with the counts of the fixtures that the action affects. */
+export function DrawnTeamBanner({ view, team }: Omit<DrawnTeamProps, 'onClose'>): ReactNode {
+  const { t } = useTranslation();
+  const fixtures = useSchedule(view.tournament.id).data?.fixtures ?? [];
+  const teamFixtures = fixtures.filter((fixture) => isTeamFixture(fixture, team.id));
+  const counts = t('draw.fixtureCounts', {
+    playedCount: teamFixtures.filter(({ status }) => status === 'played').length,
+    pendingCount: teamFixtures.filter(({ status }) => status === 'pending').length,
+  });
+
+  return (
+    <TeamBanner
+      isCompact
+      team={team}
+      subtitle={joinFacts(getGroupName(view.plan, team.groupLabel), counts)}
+    />
+  );
+}
