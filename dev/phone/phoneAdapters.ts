@@ -8,6 +8,7 @@ import { nativeLocalFiles } from '@cinque/mobile/adapters/native/nativeLocalFile
 import { nativeNetwork } from '@cinque/mobile/adapters/native/nativeNetwork';
 import { nativePdfPicker } from '@cinque/mobile/adapters/native/nativePdfPicker';
 import { nativePdfViewer } from '@cinque/mobile/adapters/native/nativePdfViewer';
+import { nativeScreenReader } from '@cinque/mobile/adapters/native/nativeScreenReader';
 import { nativeSecureStorage } from '@cinque/mobile/adapters/native/nativeSecureStorage';
 import { nativeSystemSettings } from '@cinque/mobile/adapters/native/nativeSystemSettings';
 import { nativeTextSharing } from '@cinque/mobile/adapters/native/nativeTextSharing';
@@ -29,6 +30,7 @@ export const phoneAdapters: DeviceAdapters = {
   network: nativeNetwork,
   pdfPicker: nativePdfPicker,
   pdfViewer: nativePdfViewer,
+  screenReader: nativeScreenReader,
   secureStorage: nativeSecureStorage,
   systemSettings: nativeSystemSettings,
   textSharing: nativeTextSharing,

@@ -12,6 +12,7 @@ import { fakeNetwork } from './fakes/fakeNetwork';
 import { fakePdfPicker } from './fakes/fakePdfPicker';
 import { fakePdfViewer } from './fakes/fakePdfViewer';
 import { fakePush } from './fakes/fakePush';
+import { fakeScreenReader } from './fakes/fakeScreenReader';
 import { fakeSecureStorage, fakeCacheStorage } from './fakes/fakeStorage';
 import { fakeSystemSettings } from './fakes/fakeSystemSettings';
 import { fakeTextSharing } from './fakes/fakeTextSharing';
@@ -30,6 +31,7 @@ export const previewAdapters: DeviceAdapters = {
   pdfPicker: fakePdfPicker,
   pdfViewer: fakePdfViewer,
   push: fakePush,
+  screenReader: fakeScreenReader,
   secureStorage: fakeSecureStorage,
   cacheStorage: fakeCacheStorage,
   systemSettings: fakeSystemSettings,

@@ -10,6 +10,7 @@ import type { NetworkAdapter } from './network';
 import type { PdfPickerAdapter } from './pdfPicker';
 import type { PdfViewerAdapter } from './pdfViewer';
 import type { PushAdapter } from './push';
+import type { ScreenReaderAdapter } from './screenReader';
 import type { SecureStorageAdapter } from './secureStorage';
 import type { SocialSignInAdapter } from './socialSignIn';
 import type { SystemSettingsAdapter } from './systemSettings';
@@ -30,6 +31,7 @@ export interface DeviceAdapters {
   pdfPicker: PdfPickerAdapter;
   pdfViewer: PdfViewerAdapter;
   push: PushAdapter;
+  screenReader: ScreenReaderAdapter;
   secureStorage: SecureStorageAdapter;
   socialSignIn: SocialSignInAdapter;
   systemSettings: SystemSettingsAdapter;

@@ -11,6 +11,7 @@ import { nativeNetwork } from './nativeNetwork';
 import { nativePdfPicker } from './nativePdfPicker';
 import { nativePdfViewer } from './nativePdfViewer';
 import { nativePush } from './nativePush';
+import { nativeScreenReader } from './nativeScreenReader';
 import { nativeSecureStorage } from './nativeSecureStorage';
 import { nativeSocialSignIn } from './nativeSocialSignIn';
 import { nativeSystemSettings } from './nativeSystemSettings';
@@ -30,6 +31,7 @@ export const nativeAdapters: DeviceAdapters = {
   pdfPicker: nativePdfPicker,
   pdfViewer: nativePdfViewer,
   push: nativePush,
+  screenReader: nativeScreenReader,
   secureStorage: nativeSecureStorage,
   socialSignIn: nativeSocialSignIn,
   systemSettings: nativeSystemSettings,

@@ -1,10 +1,11 @@
-import { AccessibilityInfo, Keyboard, Platform } from 'react-native';
+import { Keyboard, Platform } from 'react-native';
 import { initialWindowMetrics } from 'react-native-safe-area-context';
 import { Snackbar } from 'react-native-snackbar';
 
 import { THEME_COLORS } from '../../constants/colors';
 import { selectToastMargin, useFooterStore } from '../../store/footerStore';
 import { getToastDurationMs, type Toast, type ToastAdapter } from '../toast';
+import { nativeScreenReader } from './nativeScreenReader';
 
 // A toast is dark in both themes.
 const colors = THEME_COLORS.dark;
@@ -43,6 +44,6 @@ function showSnackbar(toast: Toast): void {
   });
   // Android's Snackbar is a live region; the library's iOS view announces nothing.
   if (Platform.OS === 'ios') {
-    AccessibilityInfo.announceForAccessibilityWithOptions(text, { queue: true });
+    nativeScreenReader.announceText(text);
   }
 }

@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { useIsNarrow } from '../../hooks/useIsNarrow';
 import { joinFacts } from '../../utils/text';
 import { Icon } from './Icon';
-import { ListRow } from './ListRow';
+import { LIST_ROW_CLASS_NAME, ListRowContent } from './ListRow';
 import { Spinner } from './Spinner';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
@@ -53,9 +53,10 @@ export function CheckRow({
       aria-checked={isChecked}
       aria-busy={isLoading}
       disabled={isDisabled}
+      className={LIST_ROW_CLASS_NAME}
       onPress={onPress}
     >
-      <ListRow
+      <ListRowContent
         {...rowProps}
         subtitle={isNarrow ? joinFacts(subtitle, detail) : subtitle}
         trailing={

@@ -5,6 +5,7 @@ import { ScrollView, View } from 'react-native';
 import type { DisclosureProps } from '../../hooks/useDisclosure';
 import { Button } from './Button';
 import { Overlay } from './Overlay';
+import { OverlayTitle } from './OverlayTitle';
 import { Text } from './Text';
 
 interface ConfirmDialogProps extends DisclosureProps {
@@ -30,9 +31,7 @@ export function ConfirmDialog(props: ConfirmDialogProps): ReactNode {
     <Overlay isOpen={isOpen} label={title} placement="center" onClose={onClose}>
       <View className="mx-6 mb-12 shrink gap-5 rounded-sheet bg-surface-modal p-5">
         <ScrollView alwaysBounceVertical={false} contentContainerClassName="gap-2">
-          <Text role="heading" variant="section">
-            {title}
-          </Text>
+          <OverlayTitle title={title} />
           <Text color="foreground-secondary">{message}</Text>
           {props.children}
         </ScrollView>

@@ -9,6 +9,7 @@ import {
 } from 'react-hook-form';
 import { View } from 'react-native';
 
+import { ErrorText } from './ErrorText';
 import { Text } from './Text';
 import { ScrollToViewContext } from './useScrollTarget';
 
@@ -58,11 +59,7 @@ export function Field({
     <View ref={ref} collapsable={false} className={clsx('gap-2', className)}>
       {!isLabelHidden && <Text variant="label">{label}</Text>}
       {children}
-      {error ? (
-        <Text role="alert" variant="meta" color="danger-text">
-          {error}
-        </Text>
-      ) : null}
+      {error ? <ErrorText label={label} message={error} /> : null}
       {hint && !error ? <Text variant="meta">{hint}</Text> : null}
     </View>
   );

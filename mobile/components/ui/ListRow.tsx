@@ -7,7 +7,7 @@ import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
-const ROW_CLASS_NAME = 'min-h-14 flex-1 flex-row items-center gap-3 px-4 py-3';
+export const LIST_ROW_CLASS_NAME = 'min-h-14 flex-row items-center gap-3 px-4 py-3';
 // Holds a word of about 13 letters at the default text size.
 const MIN_TEXT_WIDTH = 110;
 
@@ -21,7 +21,7 @@ interface ListRowProps {
   icon?: IconName;
   /** An avatar, crest or tile before the text. */
   leading?: ReactNode;
-  /** A badge or value. It replaces the chevron of a pressable row; null shows neither. */
+  /** A badge or value, never a control. It replaces the chevron of a pressable row; null shows neither. */
   trailing?: ReactNode;
   /** A control of its own, kept outside the pressable area so that screen readers reach it. */
   action?: ReactNode;
@@ -31,20 +31,40 @@ interface ListRowProps {
   onPress?: () => void;
 }
 
-/** A row whose text wraps and is never truncated. */
-export function ListRow({
-  title,
-  subtitle,
-  footer,
-  titleColor,
-  icon,
-  leading,
-  trailing,
-  action,
-  isDisabled,
-  isSelected,
-  onPress,
-}: ListRowProps): ReactNode {
+/** A row whose text wraps and is never truncated. A screen reader speaks it as one element, then `action`. */
+export function ListRow({ action, isSelected, onPress, ...contentProps }: ListRowProps): ReactNode {
+  const row = onPress ? (
+    <Touchable
+      aria-selected={isSelected}
+      disabled={contentProps.isDisabled}
+      className={LIST_ROW_CLASS_NAME}
+      onPress={() => onPress()}
+    >
+      <ListRowContent {...contentProps} />
+      {contentProps.trailing === undefined && !action && (
+        <Icon name="chevron-forward" size={18} color="foreground-muted" />
+      )}
+    </Touchable>
+  ) : (
+    <View accessible className={LIST_ROW_CLASS_NAME}>
+      <ListRowContent {...contentProps} />
+    </View>
+  );
+
+  if (!action) {
+    return row;
+  }
+  return (
+    <View className="flex-row items-center">
+      <View className="flex-1">{row}</View>
+      <View className="-ml-2 pr-3">{action}</View>
+    </View>
+  );
+}
+
+/** The children of a view with `LIST_ROW_CLASS_NAME`. */
+export function ListRowContent(props: Omit<ListRowProps, 'action' | 'isSelected' | 'onPress'>): ReactNode {
+  const { title, subtitle, footer, titleColor, icon, leading, trailing, isDisabled } = props;
   const isNarrow = useIsNarrow();
   const color = isDisabled ? 'foreground-muted' : titleColor;
   const texts = (
@@ -56,7 +76,8 @@ export function ListRow({
       {footer ? <View className="flex-row flex-wrap gap-1 pt-0.5">{footer}</View> : null}
     </>
   );
-  const content = (
+
+  return (
     <>
       {icon && <Icon name={icon} color={color ?? 'foreground-muted'} />}
       {leading}
@@ -68,28 +89,7 @@ export function ListRow({
           {trailing}
         </>
       )}
-      {trailing === undefined && onPress && !action && (
-        <Icon name="chevron-forward" size={18} color="foreground-muted" />
-      )}
     </>
-  );
-
-  return (
-    <View className="flex-row items-center">
-      {onPress ? (
-        <Touchable
-          aria-selected={isSelected}
-          disabled={isDisabled}
-          className={ROW_CLASS_NAME}
-          onPress={() => onPress()}
-        >
-          {content}
-        </Touchable>
-      ) : (
-        <View className={ROW_CLASS_NAME}>{content}</View>
-      )}
-      {action ? <View className="-ml-2 pr-3">{action}</View> : null}
-    </View>
   );
 }
 

@@ -2,6 +2,7 @@ import clsx from 'clsx';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useIsNarrow } from '../../hooks/useIsNarrow';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
@@ -23,14 +24,15 @@ interface NoticeProps {
   action?: TextButtonProps;
 }
 
-/** A message in place: a refusal, a warning or an explanation. */
+/** A message in place: a refusal, a warning or an explanation. A screen reader announces all but explanations. */
 export function Notice({ message, tone = 'neutral', icon, action }: NoticeProps): ReactNode {
   const { className, color } = TONES[tone];
   const button = action && <TextButton isUnderlined color={color} {...action} />;
   const isStacked = useIsNarrow() && action !== undefined;
+  useAnnouncement(tone === 'neutral' || tone === 'accent' ? undefined : message);
 
   return (
-    <View aria-live="polite" className={clsx('rounded-control px-3', className)}>
+    <View className={clsx('rounded-control px-3', className)}>
       <View className="flex-row items-center gap-2.5">
         <Icon name={icon ?? TONE_ICONS[tone]} size={18} color={color} />
         <Text variant="compact" color={color} className="flex-1 py-3">

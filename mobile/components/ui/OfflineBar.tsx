@@ -1,9 +1,11 @@
+import { useIsFocused } from 'expo-router';
 import { type ReactNode, use } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
 
 import { SessionContext } from '../../hooks/session/useSession';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { type Outbox, OUTBOX_KINDS } from '../../services/outbox';
 import { joinFacts } from '../../utils/text';
@@ -11,11 +13,14 @@ import { Icon } from './Icon';
 import { Text } from './Text';
 
 export function OfflineBar({ detail }: { detail?: string }): ReactNode {
+  return useIsOnline() ? null : <OfflineMessage detail={detail} />;
+}
+
+function OfflineMessage({ detail }: { detail?: string }): ReactNode {
   const { t } = useTranslation();
   const session = use(SessionContext);
-  if (useIsOnline()) {
-    return null;
-  }
+  // Each screen in the stack has a bar; only the visible one speaks.
+  useAnnouncement(useIsFocused() ? t('offline.title') : undefined);
 
   return (
     <View accessible role="alert" className="flex-row items-center justify-center gap-2 bg-warning px-4 py-2">

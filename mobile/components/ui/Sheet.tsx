@@ -7,6 +7,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { DisclosureProps } from '../../hooks/useDisclosure';
 import { IconButton } from './IconButton';
 import { Overlay } from './Overlay';
+import { OverlayTitle } from './OverlayTitle';
 import { Text } from './Text';
 import { useFooterLayout } from './useFooterLayout';
 import { ScrollToViewContext, useScrollTarget } from './useScrollTarget';
@@ -57,9 +58,7 @@ function SheetHeader({
         <View className="h-1 w-10 self-center rounded-full bg-foreground-muted" />
         <View className="flex-row items-center gap-2 pt-2">
           <View className="flex-1">
-            <Text role="heading" variant="section">
-              {title}
-            </Text>
+            <OverlayTitle title={title} />
             {subtitle ? <Text variant="meta">{subtitle}</Text> : null}
           </View>
           <IconButton icon="close" label={t('common.close')} onPress={onClose} />

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { ActivityIndicator } from 'react-native';
+import { ActivityIndicator, View } from 'react-native';
 
 import type { ColorToken } from '../../constants/colors';
 import { useTheme } from '../../hooks/useTheme';
@@ -7,5 +7,10 @@ import { useTheme } from '../../hooks/useTheme';
 /** Progress inside a control, which announces it with `aria-busy`. */
 export function Spinner({ color = 'foreground-muted' }: { color?: ColorToken }): ReactNode {
   const { colors } = useTheme();
-  return <ActivityIndicator color={colors[color]} aria-hidden />;
+  // `ActivityIndicator` ignores `aria-hidden` on a phone.
+  return (
+    <View aria-hidden>
+      <ActivityIndicator color={colors[color]} />
+    </View>
+  );
 }

@@ -6,6 +6,7 @@ import { type ControlProps, getControlClassName } from './Field';
 import { IconButton } from './IconButton';
 import { NumberInput } from './NumberInput';
 import { Text } from './Text';
+import { useAdjustableProps } from './useAdjustableProps';
 
 interface StepperProps extends ControlProps<number> {
   minimum: number;
@@ -18,24 +19,29 @@ interface StepperProps extends ControlProps<number> {
 export function Stepper({ step = 1, formatValue, ...props }: StepperProps): ReactNode {
   const { value, onChange, label, hasError, minimum, maximum } = props;
   const { t } = useTranslation();
+  const valueText = formatValue?.(value) ?? String(value);
+  const adjustableProps = useAdjustableProps({ label, valueText, onStep: stepValue });
+
+  function stepValue(direction: 1 | -1): void {
+    onChange(Math.min(maximum, Math.max(minimum, value + direction * step)));
+  }
 
   return (
-    <View className={getControlClassName({ hasError })}>
+    <View {...adjustableProps} className={getControlClassName({ hasError })}>
       <IconButton
         icon="remove-outline"
         label={t('common.decrease', { label })}
         isDisabled={value <= minimum}
-        onPress={() => onChange(Math.max(minimum, value - step))}
+        onPress={() => stepValue(-1)}
       />
       {formatValue ? (
         <Text
-          aria-live="polite"
           variant="input"
           weight="semibold"
           isTabular
           className="pointer-events-none -mx-2 flex-1 text-center"
         >
-          {formatValue(value)}
+          {valueText}
         </Text>
       ) : (
         <NumberInput {...props} className="min-h-11 min-w-0 flex-1 font-semibold text-input" />
@@ -44,7 +50,7 @@ export function Stepper({ step = 1, formatValue, ...props }: StepperProps): Reac
         icon="add-outline"
         label={t('common.increase', { label })}
         isDisabled={value >= maximum}
-        onPress={() => onChange(Math.min(maximum, value + step))}
+        onPress={() => stepValue(1)}
       />
     </View>
   );

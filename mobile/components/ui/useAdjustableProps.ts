@@ -1,0 +1,36 @@
+import { useEffect, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { ViewProps } from 'react-native';
+
+import { useAdapters } from '../../hooks/useAdapters';
+
+interface AdjustableOptions {
+  label: string;
+  valueText: string;
+  onStep: (direction: 1 | -1) => void;
+}
+
+/** Returns the props that make a stepper one control, adjusted by swiping, while a screen reader is on. */
+export function useAdjustableProps({ label, valueText, onStep }: AdjustableOptions): ViewProps {
+  const { t } = useTranslation();
+  const { screenReader } = useAdapters();
+  const [isScreenReaderEnabled, setIsScreenReaderEnabled] = useState(false);
+  useEffect(() => screenReader.watchStatus(setIsScreenReaderEnabled), [screenReader]);
+
+  // Voice and switch control need the separate buttons.
+  if (!isScreenReaderEnabled) {
+    return {};
+  }
+  return {
+    accessible: true,
+    // iOS maps `role="slider"` to no trait.
+    accessibilityRole: 'adjustable',
+    'aria-label': label,
+    'aria-valuetext': valueText,
+    accessibilityActions: [
+      { name: 'increment', label: t('common.increase', { label }) },
+      { name: 'decrement', label: t('common.decrease', { label }) },
+    ],
+    onAccessibilityAction: ({ nativeEvent }) => onStep(nativeEvent.actionName === 'increment' ? 1 : -1),
+  };
+}
