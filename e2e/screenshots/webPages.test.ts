@@ -1,3 +1,4 @@
+import { createDrawnTournament } from '@cinque/dev/testing/factories/competition';
 import { createTestMatch } from '@cinque/dev/testing/factories/matches';
 import { createFinishedTournament } from '@cinque/dev/testing/factories/mvp';
 import { createScheduledTournament } from '@cinque/dev/testing/factories/timetables';
@@ -5,6 +6,7 @@ import { createTestTournament } from '@cinque/dev/testing/factories/tournaments'
 import type { Page } from '@playwright/test';
 
 import { getText, pressButton } from '../support/actions';
+import { LONG_TEAM_NAMES } from '../support/competition';
 import { expect, test } from '../support/fixtures';
 import { captureScreen, captureWebPage, WEB_OUTPUT_DIRECTORY } from '../support/screenshots';
 
@@ -53,23 +55,31 @@ test('public tournament page', async ({ server, page, openPhone }) => {
   await captureWebPage(page, 'finished');
 
   const phone = await openPhone({ user: organizer, path: `/tournaments/${tournament.id}` });
-  await getText(phone.page, 'Live web page').scrollIntoViewIfNeeded();
-  await captureScreen(phone.page, 'web/app-link');
   await pressButton(phone.page, 'Share the web page');
   await getText(phone.page, `Follow ${tournament.name} live: ${tournament.publicPageUrl}`).waitFor();
+  await captureScreen(phone.page, 'web/app-link');
+});
+
+test('public page of a league whose schedule has several pages', async ({ server, page }) => {
+  const { tournament, playFixtures } = await createDrawnTournament(server, {
+    namedTeamCount: 20,
+    isPublished: true,
+  });
+  await playFixtures(12);
+  await page.setViewportSize({ width: 390, height: 844 });
+  await page.goto(`${server.url}/live/${tournament.id}`);
+  await page.getByRole('combobox', { name: 'Show the rounds' }).selectOption({ index: 1 });
+  await page.getByRole('heading', { name: 'Round 19' }).waitFor();
+  await page.screenshot({ path: `${WEB_OUTPUT_DIRECTORY}/later-rounds-390.png` });
 });
 
 test.describe('in Italian', () => {
   test.use({ locale: 'it-IT' });
 
   test('public page of 64 teams with long names', async ({ server, page }) => {
-    const teamNames = Array.from(
-      { length: 64 },
-      (_, index) => `Polisportiva Dilettantistica Bolognin ${index + 10}`,
-    );
     const { tournament, playFixtures } = await createScheduledTournament(server, {
       format: 'knockout',
-      teamNames,
+      teamNames: LONG_TEAM_NAMES,
     });
     await playFixtures(5);
     await page.goto(`${server.url}/live/${tournament.id}`);
@@ -77,7 +87,7 @@ test.describe('in Italian', () => {
     await printPage(page, 'cup');
 
     const league = await createScheduledTournament(server, {
-      teamNames: teamNames.slice(0, 3),
+      teamNames: LONG_TEAM_NAMES.slice(0, 3),
       isPublished: true,
     });
     await page.goto(`${server.url}/live/${league.tournament.id}`);

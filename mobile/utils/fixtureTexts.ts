@@ -18,7 +18,7 @@ type RoundTextKind = keyof typeof knockoutRounds.final;
 type KnockoutLocation = Pick<Fixture, 'roundTeamCount'> & Partial<Pick<Fixture, 'bracketPosition'>>;
 type FixtureLocation = Pick<Fixture, 'stage' | 'round' | 'roundTeamCount'>;
 
-/** Returns, by `kind`: "Semi-finals", "Semi-final 2", "SF2" or "to the semi-finals". */
+/** Returns, by `kind`: "Semi-finals", "Semi-final 2", "SF2", "to the semi-finals" and so on. */
 export function getKnockoutText(
   kind: RoundTextKind,
   { roundTeamCount, bracketPosition }: KnockoutLocation,
@@ -55,8 +55,13 @@ export function getTeamName(view: CompetitionView, teamId: string | null): strin
   return view.teams.get(teamId)?.name ?? i18n.t('fixtures.slots.unknown');
 }
 
-/** Returns the name of the team on `side`, or what will fill the slot, such as "Winner SF2". */
-export function getSlotName(view: CompetitionView, fixture: Fixture, side: FixtureSide): string {
+/** Returns the name of the team on `side`, or what will fill the slot: "Winner SF2" or "Winner Semi-final 2". */
+export function getSlotName(
+  view: CompetitionView,
+  fixture: Fixture,
+  side: FixtureSide,
+  feederTextKind: 'code' | 'fixture' = 'code',
+): string {
   const { roundTeamCount, bracketPosition } = fixture;
   const teamId = fixture[`team${side}Id`];
   const seed = fixture[`seed${side}`];
@@ -69,7 +74,7 @@ export function getSlotName(view: CompetitionView, fixture: Fixture, side: Fixtu
   if (seed !== null) {
     return getSeedName(view.plan, seed);
   }
-  const code = getKnockoutText('code', {
+  const code = getKnockoutText(feederTextKind, {
     roundTeamCount: roundTeamCount * 2,
     bracketPosition: bracketPosition * 2 - (side === 'A' ? 1 : 0),
   });

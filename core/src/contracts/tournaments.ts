@@ -57,6 +57,9 @@ export const rulebookSchema = z.object({
 });
 export type Rulebook = z.infer<typeof rulebookSchema>;
 
+export const tournamentFollowingSchema = z.object({ isFollowing: z.boolean() });
+export type TournamentFollowing = z.infer<typeof tournamentFollowingSchema>;
+
 export const organizerParamsSchema = z.object({ id: idSchema, organizerId: idSchema });
 
 export type TournamentStatus = 'draft' | 'registration' | 'running' | 'finished' | 'cancelled';

@@ -90,6 +90,8 @@ export const TOURNAMENT_ROWS = [
   ...defineRows('a private tournament that is open for registration', createRegistration, [
     ['GET /tournaments/:id', [401, 404, 200, 200]],
     ['GET /tournaments/:id/registrations', [401, 404, 200, 200]],
+    ['GET /tournaments/:id/following', [401, 404, 200, 200]],
+    ['PUT /tournaments/:id/following', [401, 404, 200, 200], () => ({ body: { isFollowing: true } })],
     defineSubscriptionRow('tournament', [401, 404, 200, 200]),
     // Only approved squads read the chat.
     ['GET /threads/:id/messages', [401, 404, 404, 200]],

@@ -18,9 +18,13 @@ export function BracketCard({ view, fixture }: FixtureProps): ReactNode {
   const isPending = fixture.status === 'pending';
   const kickOff =
     isPending && fixture.startsAt !== null && toLocalDateTime(fixture.startsAt, tournament.venue.timeZone);
+  // The caption has room for either the date or the pitch.
+  const isDateImplied =
+    kickOff && kickOff.date === tournament.startDate && kickOff.date === tournament.endDate;
   const details = joinFacts(
-    kickOff && `${formatDate(kickOff.date, 'd MMM')} ${kickOff.time}`,
-    isPending && getPitchName(fixture),
+    kickOff && !isDateImplied && formatDate(kickOff.date, 'd MMM'),
+    kickOff && kickOff.time,
+    isDateImplied && getPitchName(fixture),
     getResultNote(fixture),
   );
   const caption = joinFacts(fixture.roundTeamCount !== 2 && getKnockoutText('code', fixture), details);
@@ -42,7 +46,7 @@ export function BracketCard({ view, fixture }: FixtureProps): ReactNode {
       >
         {caption || t(`fixtures.statuses.${fixture.status}`)}
       </Text>
-      <FixtureTeams view={view} fixture={fixture} />
+      <FixtureTeams view={view} fixture={fixture} maxNameLineCount={1} />
     </Touchable>
   );
 }
@@ -58,7 +62,7 @@ export function ByeCard(props: FixtureProps & { side: FixtureSide }): ReactNode 
       <Text variant="caption" numberOfLines={1}>
         {t('bracket.seededBye', { seed: props.fixture[`seed${props.side}`] })}
       </Text>
-      <FixtureTeam {...props} />
+      <FixtureTeam {...props} maxNameLineCount={1} />
     </View>
   );
 }

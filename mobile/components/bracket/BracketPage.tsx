@@ -3,10 +3,10 @@ import { type ReactNode, useState } from 'react';
 import { ScrollView, useWindowDimensions, View } from 'react-native';
 
 import { getKnockoutText, getRoundName } from '../../utils/fixtureTexts';
+import { FixtureList } from '../competition/FixtureList';
 import { type LoadedSchedule, ScheduleQueryState } from '../competition/ScheduleQueryState';
 import { Scoreboard } from '../competition/Scoreboard';
 import { openFixture } from '../competition/fixtureNavigation';
-import { QualifiersPrompt } from '../standings/QualifiersPrompt';
 import { Field } from '../ui/Field';
 import { ScrollBody } from '../ui/ScrollBody';
 import { Text } from '../ui/Text';
@@ -14,11 +14,13 @@ import { Touchable } from '../ui/Touchable';
 import { VirtualList } from '../ui/VirtualList';
 import { BracketBranch, BracketColumns } from './BracketBranch';
 import { BracketCard } from './BracketCard';
+import { QualifiersNotice } from './QualifiersNotice';
 import { RoundSwitch } from './RoundSwitch';
 
 /** Two cards, their connector and the page margins, at the default text size. */
 const TWO_COLUMN_WIDTH = 484;
 const FINAL_TEAM_COUNT = 2;
+const SEMI_FINAL_TEAM_COUNT = 4;
 
 export function BracketPage({ tournament }: { tournament: TournamentDetail }): ReactNode {
   return (
@@ -40,7 +42,7 @@ function Bracket(props: LoadedSchedule): ReactNode {
 
   return (
     <View className="flex-1">
-      <QualifiersPrompt view={view} className="px-4 pt-4" />
+      <QualifiersNotice view={view} />
       {roundTeamCounts.length > 1 && (
         <RoundSwitch roundTeamCounts={roundTeamCounts} value={roundTeamCount} onChange={setRoundTeamCount} />
       )}
@@ -76,7 +78,8 @@ function EarlierRound({
   return (
     <ScrollView horizontal showsHorizontalScrollIndicator={false} bounces={false}>
       <View className="pt-5" style={{ width: Math.max(width, TWO_COLUMN_WIDTH * fontScale) }}>
-        <View className="px-4 pb-2.5">
+        {/* Each card names its own round to a screen reader. */}
+        <View aria-hidden className="px-4 pb-2.5">
           <BracketColumns
             left={<Text variant="label">{getKnockoutText('round', { roundTeamCount })}</Text>}
             right={
@@ -117,6 +120,7 @@ function EarlierRound({
 function FinalRound({ view, fixtures, onRefresh }: LoadedSchedule): ReactNode {
   const final = fixtures.find(isFinal);
   const thirdPlace = fixtures.find((fixture) => fixture.stage === 'third_place');
+  const semiFinals = fixtures.filter((fixture) => fixture.roundTeamCount === SEMI_FINAL_TEAM_COUNT);
   return (
     <ScrollBody layout="form" onRefresh={onRefresh}>
       {final && (
@@ -126,7 +130,12 @@ function FinalRound({ view, fixtures, onRefresh }: LoadedSchedule): ReactNode {
       )}
       {thirdPlace && (
         <Field label={getRoundName(thirdPlace)}>
-          <BracketCard view={view} fixture={thirdPlace} />
+          <FixtureList view={view} fixtures={[thirdPlace]} />
+        </Field>
+      )}
+      {semiFinals.length > 0 && (
+        <Field label={getKnockoutText('round', { roundTeamCount: SEMI_FINAL_TEAM_COUNT })}>
+          <FixtureList view={view} fixtures={semiFinals} />
         </Field>
       )}
     </ScrollBody>

@@ -1,16 +1,14 @@
 import { findResultBlocker, type Fixture, type TournamentTeam } from '@cinque/core';
-import { router } from 'expo-router';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import type { CompetitionView } from '../../hooks/competition/useCompetitionView';
 import { useStandings } from '../../hooks/competition/useStandings';
+import { useTeamProgress } from '../../hooks/competition/useTeamProgress';
 import { applyUnsentResult, useUnsentResults } from '../../hooks/competition/useUnsentResults';
-import { getRegistrationHref } from '../../hooks/tournaments/useRegistrations';
 import { useNow } from '../../hooks/useNow';
 import { describeError } from '../../locales/errorTexts';
 import { formatDateTime, formatDuration, formatTimeZoneNote } from '../../utils/dates';
-import { describeGroupPosition, getPitchName } from '../../utils/fixtureTexts';
+import { getPitchName } from '../../utils/fixtureTexts';
 import { joinFacts } from '../../utils/text';
 import { VenueCard } from '../places/VenueCard';
 import { FixtureRatingPrompt } from '../ratings/RatingPrompts';
@@ -25,7 +23,7 @@ import { IconTile } from '../ui/IconTile';
 import { ListRow } from '../ui/ListRow';
 import { Notice } from '../ui/Notice';
 import { ScrollBody } from '../ui/ScrollBody';
-import { returnToSchedule } from './fixtureNavigation';
+import { openTournamentTeam, returnToSchedule } from './fixtureNavigation';
 import type { FixtureProps } from './FixtureTeams';
 import { ResultSheet } from './ResultSheet';
 import { Scoreboard } from './Scoreboard';
@@ -57,7 +55,7 @@ export function FixtureDetail({
         {teams.length > 0 && (
           <ListCard>
             {teams.map((team) => (
-              <TeamRecordRow key={team.id} view={view} team={team} />
+              <TeamRecordRow key={team.id} {...props} team={team} />
             ))}
           </ListCard>
         )}
@@ -101,25 +99,18 @@ function FixtureFacts({ view, fixture }: FixtureProps): ReactNode {
   );
 }
 
-function TeamRecordRow({ view, team }: { view: CompetitionView; team: TournamentTeam }): ReactNode {
-  const { t } = useTranslation();
+function TeamRecordRow({ view, fixture, team }: FixtureProps & { team: TournamentTeam }): ReactNode {
+  const describeProgress = useTeamProgress(view.tournament);
   const groups = useStandings(view.tournament)?.data?.groups ?? [];
-  const rows = groups.find((group) => group.label === team.groupLabel)?.rows ?? [];
-  const row = rows.find(({ teamId, played }) => teamId === team.id && played > 0);
+  const form = groups.flatMap(({ rows }) => rows).find(({ teamId }) => teamId === team.id)?.form ?? [];
 
   return (
     <ListRow
       title={team.name}
-      subtitle={joinFacts(
-        team.status === 'withdrawn' && t('standings.withdrawn'),
-        row && describeGroupPosition(rows.indexOf(row) + 1, groups.length > 1 ? team.groupLabel : null),
-        row && t('standings.points', { count: row.points }),
-      )}
+      subtitle={describeProgress(team) ?? undefined}
       leading={<Crest team={team} />}
-      trailing={row && <FormGuide form={row.form} />}
-      onPress={() =>
-        router.push(getRegistrationHref({ tournamentId: view.tournament.id, registrationId: team.id }))
-      }
+      footer={fixture.stage === 'group' && form.length > 0 && <FormGuide form={form} />}
+      onPress={() => openTournamentTeam(team.id, view.tournament.id)}
     />
   );
 }

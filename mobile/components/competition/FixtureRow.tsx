@@ -1,9 +1,12 @@
 import { type Fixture, isReadyToPlay } from '@cinque/core';
+import clsx from 'clsx';
 import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { applyUnsentResult, type UnsentResult } from '../../hooks/competition/useUnsentResults';
+import { useIsNarrow } from '../../hooks/useIsNarrow';
+import { i18n } from '../../locales/i18n';
 import { formatDate, toLocalDateTime } from '../../utils/dates';
 import { getGroupName, getKnockoutText, getPairingName, getPitchName } from '../../utils/fixtureTexts';
 import { IconButton } from '../ui/IconButton';
@@ -12,32 +15,47 @@ import { Touchable } from '../ui/Touchable';
 import { type FixtureProps, FixtureTeams } from './FixtureTeams';
 import { openFixture } from './fixtureNavigation';
 
-interface FixtureRowProps extends FixtureProps {
+/** At the default text size. */
+const STATE_COLUMN_WIDTH = 68;
+
+interface FixtureStateProps extends FixtureProps {
   /** Shown instead of the stored result. */
   unsentResult?: UnsentResult;
   /** The date that a heading above the row shows; the row shows its own only if that differs. */
   headingDate?: string;
-  onEnterResult: (fixture: Fixture) => void;
 }
 
+interface FixtureRowProps extends FixtureStateProps {
+  /** Gives an organizer a button for the result. */
+  onEnterResult?: (fixture: Fixture) => void;
+}
+
+/** The state of a fixture beside its teams, or above them where the names need the width. */
 export const FixtureRow = memo(function FixtureRow({ onEnterResult, ...props }: FixtureRowProps): ReactNode {
   const { view, fixture, unsentResult } = props;
   const { t } = useTranslation();
+  const { fontScale } = useWindowDimensions();
+  const isNarrow = useIsNarrow();
 
   return (
     <View className="flex-row items-center">
       <Touchable
-        className="flex-1 flex-row items-center py-3 pl-3 pr-4"
+        className={clsx('flex-1 px-4 py-3', isNarrow ? 'gap-2' : 'flex-row items-center gap-3')}
         onPress={() => openFixture(fixture.id, view.tournament.id)}
       >
-        <View className="mr-3 w-[70px] gap-0.5 border-r border-border py-0.5 pl-1">
+        <View
+          className={
+            isNarrow ? 'flex-row flex-wrap items-baseline gap-x-2' : 'gap-0.5 border-r border-border'
+          }
+          style={isNarrow ? undefined : { width: STATE_COLUMN_WIDTH * fontScale }}
+        >
           <FixtureState {...props} />
         </View>
-        <View className="flex-1">
-          <FixtureTeams view={view} fixture={applyUnsentResult(fixture, unsentResult)} maxNameLineCount={2} />
+        <View className={clsx(!isNarrow && 'flex-1')}>
+          <FixtureTeams view={view} fixture={applyUnsentResult(fixture, unsentResult)} />
         </View>
       </Touchable>
-      {view.canManage && isReadyToPlay(fixture) && (
+      {onEnterResult && view.canManage && isReadyToPlay(fixture) && (
         <View className="-ml-3 pr-1.5">
           <IconButton
             icon="create-outline"
@@ -51,17 +69,9 @@ export const FixtureRow = memo(function FixtureRow({ onEnterResult, ...props }: 
   );
 });
 
-function FixtureState({
-  view,
-  fixture,
-  unsentResult,
-  headingDate,
-}: Omit<FixtureRowProps, 'onEnterResult'>): ReactNode {
+function FixtureState(props: FixtureStateProps): ReactNode {
   const { t } = useTranslation();
-  // A later round refers to a fixture by this code, as in "Winner SF2".
-  const code = fixture.stage === 'knockout' ? getKnockoutText('code', fixture) : null;
-  const stageName = code ?? getGroupName(view.plan, fixture.groupLabel);
-
+  const { fixture, unsentResult } = props;
   if (unsentResult) {
     return (
       <Text variant="caption" weight="semibold" color={unsentResult.refusal ? 'danger-text' : 'warning-text'}>
@@ -69,52 +79,52 @@ function FixtureState({
       </Text>
     );
   }
-  if (fixture.status === 'pending' && fixture.startsAt === null && headingDate !== undefined) {
-    return <StateLines title={t('fixtures.noDate')} details={[stageName]} />;
-  }
-  if (fixture.status !== 'pending' || fixture.startsAt === null) {
-    return (
-      <StateLines
-        title={t(`fixtures.shortStatuses.${fixture.status}`)}
-        spokenTitle={t(`fixtures.statuses.${fixture.status}`)}
-        details={[stageName]}
-      />
-    );
-  }
-  const { date, time } = toLocalDateTime(fixture.startsAt, view.tournament.venue.timeZone);
+
+  const { title, spokenTitle, details } = describeState(props);
   return (
-    <StateLines
-      title={time}
-      details={[date === headingDate ? null : formatDate(date, 'd MMM'), getPitchName(fixture), code]}
-    />
+    <>
+      <Text aria-label={spokenTitle} variant="compact" weight="semibold" isTabular>
+        {title}
+      </Text>
+      {details.filter(Boolean).map((detail) => (
+        <Text key={detail} variant="caption">
+          {detail}
+        </Text>
+      ))}
+      {/* A later round refers to a fixture by this code, as in "Winner SF2". */}
+      {fixture.stage === 'knockout' && (
+        <Text aria-label={getKnockoutText('fixture', fixture)} variant="caption">
+          {getKnockoutText('code', fixture)}
+        </Text>
+      )}
+    </>
   );
 }
 
-interface StateLinesProps {
+interface StateTexts {
   title: string;
   /** Read by screen readers instead of an abbreviated `title`. */
   spokenTitle?: string;
   details: (string | null)[];
 }
 
-function StateLines({ title, spokenTitle, details }: StateLinesProps): ReactNode {
-  return (
-    <>
-      <Text
-        aria-label={spokenTitle}
-        variant="compact"
-        weight="semibold"
-        isTabular
-        numberOfLines={1}
-        adjustsFontSizeToFit
-      >
-        {title}
-      </Text>
-      {details.filter(Boolean).map((detail) => (
-        <Text key={detail} variant="caption" numberOfLines={1} adjustsFontSizeToFit>
-          {detail}
-        </Text>
-      ))}
-    </>
-  );
+function describeState({ view, fixture, headingDate }: FixtureStateProps): StateTexts {
+  const { status, startsAt } = fixture;
+  if (status === 'pending' && startsAt !== null) {
+    const { date, time } = toLocalDateTime(startsAt, view.tournament.venue.timeZone);
+    return {
+      title: time,
+      details: [date === headingDate ? null : formatDate(date, 'd MMM'), getPitchName(fixture)],
+    };
+  }
+
+  const details = [getGroupName(view.plan, fixture.groupLabel)];
+  if (status === 'pending' && headingDate !== undefined) {
+    return { title: i18n.t('fixtures.noDate'), details };
+  }
+  return {
+    title: i18n.t(`fixtures.shortStatuses.${status}`),
+    spokenTitle: i18n.t(`fixtures.statuses.${status}`),
+    details,
+  };
 }

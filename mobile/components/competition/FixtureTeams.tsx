@@ -14,7 +14,7 @@ export interface FixtureProps {
 }
 
 interface FixtureTeamsProps extends FixtureProps {
-  /** Defaults to 1, for cards of a fixed height. */
+  /** For cards of a fixed height. Without it, names are shown whole. */
   maxNameLineCount?: number;
 }
 
@@ -32,7 +32,7 @@ export function FixtureTeam({
   view,
   fixture,
   side,
-  maxNameLineCount = 1,
+  maxNameLineCount,
 }: FixtureTeamsProps & { side: FixtureSide }): ReactNode {
   const { t } = useTranslation();
   const team = view.teams.get(fixture[`team${side}Id`]);
@@ -45,6 +45,7 @@ export function FixtureTeam({
     <View className="flex-row items-center gap-2">
       <SlotCrest team={team} />
       <Text
+        aria-label={team ? undefined : getSlotName(view, fixture, side, 'fixture')}
         variant="compact"
         weight={team ? 'semibold' : 'regular'}
         color={color}

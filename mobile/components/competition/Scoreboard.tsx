@@ -1,8 +1,10 @@
-import { type FixtureSide, getWinnerId, isFinal } from '@cinque/core';
+import { type FixtureSide, getWinnerId, isFinal, SIDES } from '@cinque/core';
+import clsx from 'clsx';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { useIsNarrow } from '../../hooks/useIsNarrow';
 import { useNow } from '../../hooks/useNow';
 import { formatDateTime } from '../../utils/dates';
 import { formatScore, getFixtureName, getResultNote, getSlotName } from '../../utils/fixtureTexts';
@@ -20,7 +22,7 @@ export function Scoreboard(props: FixtureProps): ReactNode {
   const { view, fixture } = props;
   const { t } = useTranslation();
   const now = useNow();
-  const score = formatScore(fixture);
+  const isNarrow = useIsNarrow();
   const kickOff =
     fixture.status === 'pending' &&
     fixture.startsAt &&
@@ -33,21 +35,10 @@ export function Scoreboard(props: FixtureProps): ReactNode {
         <View className="size-32 rounded-full border border-on-dark/10" />
         <View className="w-px flex-1 bg-on-dark/10" />
       </View>
-      <Text variant="label" color="pitch-text" className="text-center">
+      <Text role="heading" variant="label" color="pitch-text" className="text-center">
         {getFixtureName(view.plan, fixture)}
       </Text>
-      <View className="flex-row gap-1 self-stretch">
-        <ScoreboardTeam {...props} side="A" />
-        <Text
-          variant={score?.length === MAX_LARGE_SCORE_LENGTH ? 'score' : 'title'}
-          weight="display"
-          color="on-dark"
-          className="min-w-20 self-center text-center"
-        >
-          {score ?? t('fixtures.versus')}
-        </Text>
-        <ScoreboardTeam {...props} side="B" />
-      </View>
+      {isNarrow ? <TeamRows {...props} /> : <TeamColumns {...props} />}
       <Badge
         tone="onDark"
         label={kickOff || (getResultNote(fixture) ?? t(`fixtures.statuses.${fixture.status}`))}
@@ -56,16 +47,65 @@ export function Scoreboard(props: FixtureProps): ReactNode {
   );
 }
 
-function ScoreboardTeam({ view, fixture, side }: FixtureProps & { side: FixtureSide }): ReactNode {
+/** The teams on either side of the score. */
+function TeamColumns(props: FixtureProps): ReactNode {
+  const { view, fixture } = props;
   const { t } = useTranslation();
-  const team = view.teams.get(fixture[`team${side}Id`]);
+  const score = formatScore(fixture);
+  const [columnA, columnB] = SIDES.map((side) => (
+    <View key={side} className="flex-1 items-center gap-2">
+      <SlotCrest team={view.teams.get(fixture[`team${side}Id`])} size={60} />
+      <TeamName {...props} side={side} isCentered />
+    </View>
+  ));
+
   return (
-    <View className="flex-1 items-center gap-2">
-      <SlotCrest team={team} size={60} />
-      <Text variant="compact" weight="semibold" color="on-dark" numberOfLines={3} className="text-center">
-        {getSlotName(view, fixture, side)}
+    <View className="flex-row gap-1 self-stretch">
+      {columnA}
+      <View className="min-h-[60px] min-w-20 items-center justify-center self-start">
+        <Text
+          variant={score?.length === MAX_LARGE_SCORE_LENGTH ? 'score' : 'title'}
+          weight="display"
+          color="on-dark"
+        >
+          {score ?? t('fixtures.versus')}
+        </Text>
+      </View>
+      {columnB}
+    </View>
+  );
+}
+
+/** One row per team, which leaves a long name the whole width. */
+function TeamRows(props: FixtureProps): ReactNode {
+  const { view, fixture } = props;
+  return SIDES.map((side) => (
+    <View key={side} className="flex-row items-center gap-3 self-stretch px-2">
+      <SlotCrest team={view.teams.get(fixture[`team${side}Id`])} size={44} />
+      <View className="flex-1">
+        <TeamName {...props} side={side} />
+      </View>
+      <Text variant="title" weight="display" color="on-dark">
+        {fixture[`score${side}`]}
       </Text>
-      {isFinal(fixture) && team?.id === getWinnerId(fixture) && (
+    </View>
+  ));
+}
+
+function TeamName({
+  view,
+  fixture,
+  side,
+  isCentered,
+}: FixtureProps & { side: FixtureSide; isCentered?: boolean }): ReactNode {
+  const { t } = useTranslation();
+  const teamId = fixture[`team${side}Id`];
+  return (
+    <>
+      <Text variant="compact" weight="semibold" color="on-dark" className={clsx(isCentered && 'text-center')}>
+        {getSlotName(view, fixture, side, 'fixture')}
+      </Text>
+      {isFinal(fixture) && teamId !== null && teamId === getWinnerId(fixture) && (
         <View className="flex-row items-center gap-1">
           <Icon name="trophy" size={14} color="gold" />
           <Text variant="caption" weight="bold" color="gold">
@@ -73,6 +113,6 @@ function ScoreboardTeam({ view, fixture, side }: FixtureProps & { side: FixtureS
           </Text>
         </View>
       )}
-    </View>
+    </>
   );
 }

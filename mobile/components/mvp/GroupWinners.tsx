@@ -1,10 +1,12 @@
 import { listGroupWinners, type TournamentDetail } from '@cinque/core';
+import clsx from 'clsx';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { useCompetitionView } from '../../hooks/competition/useCompetitionView';
 import { useStandings } from '../../hooks/competition/useStandings';
+import { useIsNarrow } from '../../hooks/useIsNarrow';
 import { getTeamName } from '../../utils/fixtureTexts';
 import { SlotCrest } from '../competition/SlotCrest';
 import { Icon } from '../ui/Icon';
@@ -14,6 +16,7 @@ import { Text } from '../ui/Text';
 export function GroupWinners({ tournament }: { tournament: TournamentDetail }): ReactNode {
   const { t } = useTranslation();
   const view = useCompetitionView(tournament);
+  const isNarrow = useIsNarrow();
   const winners = listGroupWinners(tournament.format, useStandings(tournament)?.data?.groups ?? []);
   if (winners.length === 0) {
     return null;
@@ -27,9 +30,9 @@ export function GroupWinners({ tournament }: { tournament: TournamentDetail }): 
       </Text>
       <View className="mt-2 flex-row flex-wrap justify-center gap-y-5 self-stretch">
         {winners.map(({ groupLabel, teamId }) => (
-          <View key={teamId} accessible className="w-1/2 items-center px-2">
+          <View key={teamId} accessible className={clsx('items-center px-2', isNarrow ? 'w-full' : 'w-1/2')}>
             <SlotCrest team={view.teams.get(teamId)} size={60} />
-            <Text weight="semibold" color="on-dark" numberOfLines={3} className="mt-2 text-center">
+            <Text weight="semibold" color="on-dark" className="mt-2 text-center">
               {getTeamName(view, teamId)}
             </Text>
             <Text variant="meta" color="silver">

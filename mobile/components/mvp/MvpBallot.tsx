@@ -1,4 +1,11 @@
-import { foldSearchText, type MvpPoll, type TournamentDetail, type UserSummary } from '@cinque/core';
+import {
+  foldSearchText,
+  type MvpPoll,
+  type TournamentDetail,
+  type TournamentTeam,
+  type UserSummary,
+} from '@cinque/core';
+import { router } from 'expo-router';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, View } from 'react-native';
@@ -25,7 +32,7 @@ interface MvpBallotProps {
 
 interface CandidateRow {
   user: UserSummary;
-  teamName: string;
+  team: TournamentTeam;
 }
 
 export function MvpBallot({ tournament, poll, onRefresh }: MvpBallotProps): ReactNode {
@@ -93,11 +100,9 @@ function searchCandidates(
   const searchKey = foldSearchText(searchText);
   return teams
     .flatMap((team) =>
-      candidates
-        .filter(({ teamId }) => teamId === team.id)
-        .map(({ user }) => ({ user, teamName: team.name })),
+      candidates.filter(({ teamId }) => teamId === team.id).map(({ user }) => ({ user, team })),
     )
-    .filter(({ user, teamName }) => foldSearchText(`${user.displayName} ${teamName}`).includes(searchKey));
+    .filter(({ user, team }) => foldSearchText(`${user.displayName} ${team.name}`).includes(searchKey));
 }
 
 interface CandidateProps extends CandidateRow {
@@ -107,17 +112,25 @@ interface CandidateProps extends CandidateRow {
   onSelect: ((user: UserSummary) => void) | undefined;
 }
 
-function Candidate({ user, teamName, isSelected, isOwnVote, onSelect }: CandidateProps): ReactNode {
+function Candidate({ user, team, isSelected, isOwnVote, onSelect }: CandidateProps): ReactNode {
   const { t } = useTranslation();
   const rowProps = {
     title: getDisplayName(user),
-    subtitle: joinFacts(isOwnVote && t('mvp.yourVote'), teamName),
-    leading: <Avatar user={user} ringColor={isOwnVote ? 'gold' : undefined} />,
+    subtitle: joinFacts(isOwnVote && t('mvp.yourVote'), team.name),
+    leading: (
+      <View>
+        <Avatar user={user} ringColor={isOwnVote ? 'gold' : undefined} />
+        <View
+          className="absolute -bottom-0.5 -right-1 size-[18px] rounded-md border-2 border-surface"
+          style={{ backgroundColor: team.primaryColor }}
+        />
+      </View>
+    ),
   };
 
   return onSelect ? (
     <CheckRow {...rowProps} role="radio" isChecked={isSelected} onPress={() => onSelect(user)} />
   ) : (
-    <ListRow {...rowProps} />
+    <ListRow {...rowProps} onPress={() => router.push(`/players/${user.id}`)} />
   );
 }

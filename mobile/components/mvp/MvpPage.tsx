@@ -33,7 +33,7 @@ function PollContent({ tournament }: { tournament: TournamentDetail }): ReactNod
   const pollQuery = useMvpPoll(tournament.id);
 
   return (
-    <QueryState query={pollQuery} skeleton={<Skeleton cardHeights={[120]} rowCount={5} />}>
+    <QueryState query={pollQuery} skeleton={<Skeleton cardHeights={[96, 48]} rowCount={5} />}>
       {(poll) => {
         if (poll.candidates.length === 0) {
           return <PollMessage title={t('mvp.noWinnerTitle')} message={t('mvp.noPlayersMessage')} />;

@@ -24,6 +24,11 @@ export function MvpResult({
   const winner = tally.find(({ user }) => user.id === winnerId);
   const winnerTeam = tournament.teams.find(({ id }) => id === winner?.teamId);
 
+  /** The winner ranks first alone, even when level on votes. */
+  function getRunnerUpRank(voteCount: number): number {
+    return tally.findIndex((entry) => entry !== winner && entry.voteCount === voteCount) + 1;
+  }
+
   return (
     <VirtualCardList
       data={tally}
@@ -53,6 +58,7 @@ export function MvpResult({
         <PlayerCountRow
           tournament={tournament}
           player={item}
+          rank={item === winner ? 1 : getRunnerUpRank(item.voteCount)}
           count={item.voteCount}
           countLabel={t('mvp.voteCount', { count: item.voteCount })}
           isLeader={item === winner}

@@ -1,43 +1,40 @@
 import type { MvpPoll } from '@cinque/core';
-import { minutesInHour } from 'date-fns/constants';
 import { differenceInMinutes } from 'date-fns/differenceInMinutes';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { useNow } from '../../hooks/useNow';
+import { formatDuration } from '../../utils/dates';
 import { PitchCard } from '../ui/PitchCard';
+import { ProgressSegments } from '../ui/ProgressSegments';
 import { Text } from '../ui/Text';
 
 export function VotingCountdown({ poll }: { poll: MvpPoll }): ReactNode {
   const { t } = useTranslation();
-  const minutesLeft = Math.max(0, differenceInMinutes(poll.closesAt, useNow(), { roundingMethod: 'ceil' }));
+  const { closesAt, castVoteCount, candidates } = poll;
+  const minutesLeft = Math.max(0, differenceInMinutes(closesAt, useNow(), { roundingMethod: 'ceil' }));
+  const turnout = t('mvp.turnout', { voteCount: castVoteCount, voterCount: candidates.length });
 
   return (
-    <PitchCard accessible className="items-center gap-1 p-4">
-      <Text variant="label" color="pitch-highlight">
-        {t('mvp.closesIn')}
-      </Text>
-      <View className="flex-row gap-4">
-        <CountdownPart value={Math.floor(minutesLeft / minutesInHour)} unit={t('mvp.hoursUnit')} />
-        <CountdownPart value={minutesLeft % minutesInHour} unit={t('mvp.minutesUnit')} />
+    <PitchCard className="gap-2 px-4 py-3">
+      <View accessible className="flex-row flex-wrap items-baseline justify-between gap-x-3">
+        <Text variant="label" color="pitch-highlight">
+          {t('mvp.closesIn')}
+        </Text>
+        <Text variant="title" color="on-dark" isTabular>
+          {formatDuration(minutesLeft)}
+        </Text>
       </View>
-      <Text variant="meta" color="pitch-text" className="text-center">
-        {t('mvp.turnout', { voteCount: poll.castVoteCount, voterCount: poll.candidates.length })}
+      <ProgressSegments
+        isOnPitch
+        filledCount={castVoteCount}
+        totalCount={candidates.length}
+        label={turnout}
+      />
+      <Text aria-hidden variant="meta" color="pitch-text">
+        {turnout}
       </Text>
     </PitchCard>
-  );
-}
-
-function CountdownPart({ value, unit }: { value: number; unit: string }): ReactNode {
-  return (
-    <View className="flex-row items-baseline gap-1">
-      <Text variant="headline" color="on-dark" isTabular>
-        {String(value).padStart(2, '0')}
-      </Text>
-      <Text weight="semibold" color="pitch-text">
-        {unit}
-      </Text>
-    </View>
   );
 }

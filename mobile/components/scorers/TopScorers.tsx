@@ -22,6 +22,7 @@ export function TopScorersSection({ tournament }: { tournament: TournamentDetail
       title={t('scorers.top')}
       action={{
         label: t('common.seeAll'),
+        accessibilityLabel: t('scorers.seeAll'),
         onPress: () => router.push(`/tournaments/${tournament.id}/scorers`),
       }}
     >
@@ -46,6 +47,7 @@ export function TopScorerList({
           key={`${scorer.teamId}:${scorer.user.id}`}
           tournament={tournament}
           player={scorer}
+          rank={scorers.findIndex(({ goalCount }) => goalCount === scorer.goalCount) + 1}
           count={scorer.goalCount}
           countLabel={t('scorers.goalCount', { count: scorer.goalCount })}
           isLeader={scorer.goalCount === scorers[0]?.goalCount}

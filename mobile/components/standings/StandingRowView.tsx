@@ -6,8 +6,10 @@ import { View } from 'react-native';
 
 import type { CompetitionView } from '../../hooks/competition/useCompetitionView';
 import { formatOrdinal, getTeamName } from '../../utils/fixtureTexts';
+import { openTournamentTeam } from '../competition/fixtureNavigation';
 import { SlotCrest } from '../competition/SlotCrest';
 import { Text } from '../ui/Text';
+import { TextButton } from '../ui/TextButton';
 import { Touchable } from '../ui/Touchable';
 import { FormGuide } from './FormGuide';
 import { formatStandingValue, useStandingColumns } from './standingColumns';
@@ -64,12 +66,7 @@ export const StandingRowView = memo(function StandingRowView({
         </Text>
         <SlotCrest team={team} size={26} />
         <View className="flex-1 py-1 pl-2">
-          <Text
-            variant="compact"
-            weight="semibold"
-            color={isWithdrawn ? 'foreground-muted' : 'foreground'}
-            numberOfLines={2}
-          >
+          <Text variant="compact" weight="semibold" color={isWithdrawn ? 'foreground-muted' : 'foreground'}>
             {getTeamName(view, row.teamId)}
           </Text>
           {isWithdrawn && <Text variant="caption">{t('standings.withdrawn')}</Text>}
@@ -119,7 +116,7 @@ function StandingDetails({ view, row }: StandingRowProps): ReactNode {
   ];
 
   return (
-    <View className="flex-row flex-wrap gap-x-5 gap-y-2 pb-3 pl-[30px] pr-3">
+    <View className="flex-row flex-wrap gap-x-5 gap-y-1 pl-[30px] pr-3">
       {facts.map(({ label, value, spokenText }) => (
         <View key={label} accessible aria-label={spokenText} className="gap-1">
           <Text variant="caption">{label}</Text>
@@ -134,6 +131,13 @@ function StandingDetails({ view, row }: StandingRowProps): ReactNode {
           <FormGuide form={row.form} />
         </View>
       )}
+      <View className="w-full items-start">
+        <TextButton
+          icon="shirt-outline"
+          label={t('standings.viewTeam')}
+          onPress={() => openTournamentTeam(row.teamId, view.tournament.id)}
+        />
+      </View>
     </View>
   );
 }

@@ -16,8 +16,9 @@ import { QueryState } from '../ui/QueryState';
 import { ScrollBody } from '../ui/ScrollBody';
 import { Skeleton } from '../ui/Skeleton';
 import { Text } from '../ui/Text';
+import { GroupDecisionCard } from './GroupDecisionCard';
 import { GroupTable } from './GroupTable';
-import { OrganizerPrompts } from './OrganizerPrompts';
+import { PublishRow } from './PublishRow';
 import { QUALIFICATION_CLASS_NAMES } from './StandingRowView';
 import { TieNotes } from './TieNotes';
 
@@ -44,8 +45,12 @@ export function StandingsPage({ tournament }: { tournament: TournamentDetail }):
           <NotDrawnState tournament={tournament} />
         ) : (
           <ScrollBody onRefresh={query.refetch}>
-            <OrganizerPrompts view={view} />
-            <StandingsStatus tournament={tournament} standings={standings} />
+            {view.canManage && !tournament.areStandingsPublished ? (
+              <PublishRow tournamentId={tournament.id} />
+            ) : (
+              <StandingsStatus tournament={tournament} standings={standings} />
+            )}
+            {view.canManage && <GroupDecisionCard view={view} />}
             {standings.groups.map((group) => (
               <View key={group.label} className="gap-2">
                 <GroupTable view={view} group={group} />
@@ -76,10 +81,11 @@ function StandingsStatus({
 
   return (
     <View className="flex-row items-center gap-3">
-      {isLive && tournament.areStandingsPublished && (
+      {isLive ? (
         <Badge tone="danger" icon="ellipse" label={t('standings.live')} />
+      ) : (
+        <Badge label={t('standings.final')} />
       )}
-      {!isLive && <Badge label={t('standings.final')} />}
       <Text variant="meta" className="flex-1 text-right">
         {joinFacts(
           t('standings.progress', { settledCount, fixtureCount }),

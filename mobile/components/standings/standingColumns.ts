@@ -1,20 +1,24 @@
 import { getGoalDifference, type StandingRow } from '@cinque/core';
 import { useWindowDimensions } from 'react-native';
 
-import { useIsNarrow } from '../../hooks/useIsNarrow';
+/** Both widths are for the default text size. A column shows from `minWindowWidth`, so team names keep their room. */
+const COLUMNS = [
+  { name: 'played', width: 25, minWindowWidth: 280 },
+  { name: 'won', width: 25, minWindowWidth: 360 },
+  { name: 'drawn', width: 25, minWindowWidth: 360 },
+  { name: 'lost', width: 25, minWindowWidth: 360 },
+  { name: 'goalDifference', width: 32, minWindowWidth: 0 },
+  { name: 'points', width: 30, minWindowWidth: 0 },
+] as const;
 
-const COLUMN_WIDTHS = { played: 25, won: 25, drawn: 25, lost: 25, goalDifference: 34, points: 32 };
+type StandingColumn = (typeof COLUMNS)[number]['name'];
 
-export type StandingColumn = keyof typeof COLUMN_WIDTHS;
-
-const ALL_COLUMNS: StandingColumn[] = ['played', 'won', 'drawn', 'lost', 'goalDifference', 'points'];
-const ESSENTIAL_COLUMNS: StandingColumn[] = ['played', 'goalDifference', 'points'];
-
-/** Returns the columns that leave room for team names at the current window width and text size. */
+/** Returns the columns for the current window width and text size. */
 export function useStandingColumns(): { name: StandingColumn; width: number }[] {
-  const { fontScale } = useWindowDimensions();
-  const names = useIsNarrow() ? ESSENTIAL_COLUMNS : ALL_COLUMNS;
-  return names.map((name) => ({ name, width: COLUMN_WIDTHS[name] * fontScale }));
+  const { width: windowWidth, fontScale } = useWindowDimensions();
+  return COLUMNS.filter(({ minWindowWidth }) => windowWidth / fontScale >= minWindowWidth).map(
+    ({ name, width }) => ({ name, width: width * fontScale }),
+  );
 }
 
 export function formatStandingValue(row: StandingRow, column: StandingColumn): string {

@@ -28,7 +28,10 @@ import { IconTile } from '../ui/IconTile';
 import { ListRow } from '../ui/ListRow';
 import { ScrollBody } from '../ui/ScrollBody';
 import { Section } from '../ui/Section';
+import { CompetitionSummary } from './CompetitionSummary';
+import { FollowCard } from './FollowCard';
 import { PublicPageCard } from './PublicPageCard';
+import { OverviewBanner } from './TournamentBanner';
 import { TournamentFacts } from './TournamentFacts';
 import { TournamentPhaseSummary } from './TournamentPhaseSummary';
 
@@ -43,10 +46,11 @@ export function OverviewPage({ tournament }: { tournament: TournamentDetail }): 
   return (
     <>
       <ScrollBody onRefresh={refetch}>
+        <OverviewBanner tournament={tournament} />
         <TournamentHonours tournament={tournament} />
         {isOrganizer(tournament, userId) && <ConsoleLink tournament={tournament} />}
         {tournament.isOfficial && <TournamentDocumentPrompt tournamentId={tournament.id} />}
-        <StatusCard tournament={tournament} />
+        <StatusCards tournament={tournament} />
         {isRegistering && <OwnRegistrations tournament={tournament} />}
         {!PRE_DRAW_STATUSES.includes(tournament.status) && <TopScorersSection tournament={tournament} />}
         <TournamentFacts tournament={tournament} />
@@ -105,12 +109,31 @@ function ConsoleLink({ tournament }: { tournament: TournamentDetail }): ReactNod
   );
 }
 
-function StatusCard({ tournament }: { tournament: TournamentDetail }): ReactNode {
+function StatusCards({ tournament }: { tournament: TournamentDetail }): ReactNode {
+  const { userId } = useSession();
   const { phase, approvedTeamCount } = useTournamentProgress(tournament);
+  const isSpectator = !isOrganizer(tournament, userId) && findUserTeam(tournament, userId) === undefined;
+  // Without a public page, following is also what gives access, so the switch would lock the spectator out.
+  const followCard = isSpectator && tournament.publicPageUrl !== null && (
+    <FollowCard tournamentId={tournament.id} />
+  );
 
   return (
-    <Card>
-      <TournamentPhaseSummary tournament={tournament} phase={phase} approvedTeamCount={approvedTeamCount} />
-    </Card>
+    <>
+      {phase !== 'running' && tournament.championId === null && (
+        <Card>
+          <TournamentPhaseSummary
+            tournament={tournament}
+            phase={phase}
+            approvedTeamCount={approvedTeamCount}
+          />
+        </Card>
+      )}
+      {phase === 'running' || phase === 'finished' ? (
+        <CompetitionSummary tournament={tournament}>{followCard}</CompetitionSummary>
+      ) : (
+        followCard
+      )}
+    </>
   );
 }

@@ -1,32 +1,26 @@
-import {
-  findUserTeam,
-  isOrganizer,
-  PRE_DRAW_STATUSES,
-  type TournamentDetail,
-  type TournamentTeam,
-} from '@cinque/core';
-import { router } from 'expo-router';
-import type { ReactNode } from 'react';
+import { isOrganizer, PRE_DRAW_STATUSES, type TournamentDetail } from '@cinque/core';
+import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
+import { useCompetitionView } from '../../hooks/competition/useCompetitionView';
+import { useTeamProgress } from '../../hooks/competition/useTeamProgress';
 import { useSession } from '../../hooks/session/useSession';
-import { getRegistrationHref } from '../../hooks/tournaments/useRegistrations';
 import { useTournament } from '../../hooks/tournaments/useTournaments';
 import { useDisclosure } from '../../hooks/useDisclosure';
-import { joinFacts } from '../../utils/text';
+import { useIsNarrow } from '../../hooks/useIsNarrow';
+import { getGroupName } from '../../utils/fixtureTexts';
 import { NamedTeamsSheet } from '../registrations/NamedTeamsSheet';
 import { OwnRegistrations, RegistrationOffer } from '../registrations/RegistrationEntry';
-import { Badge } from '../ui/Badge';
-import { Crest } from '../ui/Crest';
 import { EmptyState } from '../ui/EmptyState';
-import { ListRow } from '../ui/ListRow';
 import { Section } from '../ui/Section';
-import { VirtualCardList } from '../ui/VirtualCardList';
+import { VirtualList } from '../ui/VirtualList';
+import { listTeamGridRows, type TeamGridRow } from './teamGridRows';
+import { TeamTile } from './TeamTile';
 
 export function TeamsPage({ tournament }: { tournament: TournamentDetail }): ReactNode {
   const { t } = useTranslation();
   const { userId } = useSession();
-  const { refetch } = useTournament(tournament.id);
   const namedTeamsSheet = useDisclosure();
   const { teams, maxTeams, status } = tournament;
   const isBeforeDraw = PRE_DRAW_STATUSES.includes(status);
@@ -36,36 +30,35 @@ export function TeamsPage({ tournament }: { tournament: TournamentDetail }): Rea
 
   return (
     <>
-      <VirtualCardList
-        data={teams}
-        keyExtractor={(team) => team.id}
-        onRefresh={refetch}
-        ListHeaderComponent={
+      <TeamGrid
+        tournament={tournament}
+        header={
           <>
             {(status === 'registration' || status === 'running') && (
               <OwnRegistrations tournament={tournament} />
             )}
-            <Section
-              title={t('tournamentTabs.teams')}
-              detail={
-                isBeforeDraw
-                  ? t('tournaments.countOfMaximum', { approvedTeamCount: teams.length, maxTeams })
-                  : teams.length
-              }
-              action={
-                canAddNamedTeams ? { label: t('namedTeams.add'), onPress: namedTeamsSheet.open } : undefined
-              }
-            />
+            {new Set(teams.map((team) => team.groupLabel)).size <= 1 && (
+              <Section
+                title={t('tournamentTabs.teams')}
+                detail={
+                  isBeforeDraw
+                    ? t('tournaments.countOfMaximum', { approvedTeamCount: teams.length, maxTeams })
+                    : teams.length
+                }
+                action={
+                  canAddNamedTeams ? { label: t('namedTeams.add'), onPress: namedTeamsSheet.open } : undefined
+                }
+              />
+            )}
           </>
         }
-        ListEmptyComponent={
+        emptyState={
           <EmptyState
             icon="shirt-outline"
             title={t('registrations.emptyTitle')}
             message={isBeforeDraw ? emptyMessage : undefined}
           />
         }
-        renderRow={(item) => <TeamRow tournament={tournament} team={item} />}
       />
       {hasRegistration && <RegistrationOffer tournament={tournament} />}
       <NamedTeamsSheet {...namedTeamsSheet.props} tournament={tournament} />
@@ -73,25 +66,47 @@ export function TeamsPage({ tournament }: { tournament: TournamentDetail }): Rea
   );
 }
 
-function TeamRow({ tournament, team }: { tournament: TournamentDetail; team: TournamentTeam }): ReactNode {
-  const { t } = useTranslation();
-  const { userId } = useSession();
-  const isOwnTeam = findUserTeam(tournament, userId)?.id === team.id;
+interface TeamGridProps {
+  tournament: TournamentDetail;
+  header: ReactElement;
+  emptyState: ReactElement;
+}
+
+function TeamGrid({ tournament, header, emptyState }: TeamGridProps): ReactNode {
+  const view = useCompetitionView(tournament);
+  const { refetch } = useTournament(tournament.id);
+  const describeProgress = useTeamProgress(tournament);
+  const columnCount = useIsNarrow() ? 1 : 2;
+
+  function renderRow({ item: { headingGroupLabel, teams } }: { item: TeamGridRow }): ReactElement {
+    const groupName = getGroupName(view.plan, headingGroupLabel);
+    return (
+      <>
+        {groupName !== null && <Section title={groupName} />}
+        <View className="flex-row gap-3 pb-3">
+          {teams.map((team) => (
+            <TeamTile
+              key={team.id}
+              view={view}
+              team={team}
+              progress={describeProgress(team)}
+              isWide={columnCount === 1}
+            />
+          ))}
+          {teams.length < columnCount && <View className="flex-1 border border-transparent p-3" />}
+        </View>
+      </>
+    );
+  }
 
   return (
-    <ListRow
-      title={team.name}
-      titleColor={team.status === 'withdrawn' ? 'foreground-muted' : undefined}
-      subtitle={joinFacts(
-        team.status === 'withdrawn' && t('registrations.status.withdrawn'),
-        team.groupLabel && tournament.groupSize !== null && t('fixtures.group', { label: team.groupLabel }),
-        team.playerIds.length > 0 && t('teams.playerCount', { count: team.playerIds.length }),
-      )}
-      leading={<Crest team={team} size={40} />}
-      trailing={isOwnTeam ? <Badge tone="accent" label={t('registrations.ownTeam')} /> : undefined}
-      onPress={() =>
-        router.push(getRegistrationHref({ tournamentId: tournament.id, registrationId: team.id }))
-      }
+    <VirtualList
+      data={listTeamGridRows(tournament.teams, columnCount)}
+      keyExtractor={(row) => row.key}
+      onRefresh={refetch}
+      ListHeaderComponent={header}
+      ListEmptyComponent={emptyState}
+      renderItem={renderRow}
     />
   );
 }

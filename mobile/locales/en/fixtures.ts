@@ -52,36 +52,48 @@ export const knockoutRounds = {
     fixture: 'Final',
     code: 'Final',
     destination: 'to the final',
+    reached: 'In the final',
+    eliminated: 'Out in the final',
   },
   semiFinal: {
     round: 'Semi-finals',
     fixture: 'Semi-final {{position}}',
     code: 'SF{{position}}',
     destination: 'to the semi-finals',
+    reached: 'In the semi-finals',
+    eliminated: 'Out in the semi-finals',
   },
   quarterFinal: {
     round: 'Quarter-finals',
     fixture: 'Quarter-final {{position}}',
     code: 'QF{{position}}',
     destination: 'to the quarter-finals',
+    reached: 'In the quarter-finals',
+    eliminated: 'Out in the quarter-finals',
   },
   roundOf16: {
     round: 'Round of 16',
     fixture: 'Round of 16, match {{position}}',
     code: 'R16-{{position}}',
     destination: 'to the round of 16',
+    reached: 'In the round of 16',
+    eliminated: 'Out in the round of 16',
   },
   roundOf32: {
     round: 'Round of 32',
     fixture: 'Round of 32, match {{position}}',
     code: 'R32-{{position}}',
     destination: 'to the round of 32',
+    reached: 'In the round of 32',
+    eliminated: 'Out in the round of 32',
   },
   roundOf64: {
     round: 'Round of 64',
     fixture: 'Round of 64, match {{position}}',
     code: 'R64-{{position}}',
     destination: 'to the round of 64',
+    reached: 'In the round of 64',
+    eliminated: 'Out in the round of 64',
   },
 };
 
@@ -89,5 +101,15 @@ export const bracket = {
   round: 'Round',
   byeTo: 'Bye {{round}}',
   seededBye: 'Bye · seed {{seed}}',
+  awaitingQualifiers: 'The organizer has yet to confirm who goes through.',
   champion: 'Winner',
+};
+
+export const teamProgress = {
+  upcoming: 'Upcoming',
+  results: 'Results',
+  champions: 'Champions',
+  runnersUp: 'Runners-up',
+  semiFinalists: 'Semi-finalists',
+  fourthPlace: 'Fourth place',
 };

@@ -4,8 +4,6 @@ export const mvp = {
   notOpenMessage: 'When the tournament closes, every player gets one vote and {{hours}} hours to cast it.',
   cancelledMessage: 'A cancelled tournament has no MVP vote.',
   closesIn: 'Voting closes in',
-  hoursUnit: 'h',
-  minutesUnit: 'min',
   turnout: '{{voteCount}} of {{voterCount}} have voted · the tally is hidden',
   search: 'Search players or teams',
   noMatch: 'No player or team has that name.',

@@ -1,6 +1,7 @@
 export const scorers = {
   title: 'Scorers',
   top: 'Top scorers',
+  seeAll: 'See all scorers',
   leader: 'Top scorer',
   goalCount_one: '1 goal',
   goalCount_other: '{{count}} goals',

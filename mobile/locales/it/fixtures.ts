@@ -52,36 +52,48 @@ export const knockoutRounds = {
     fixture: 'Finale',
     code: 'Finale',
     destination: 'in finale',
+    reached: 'In finale',
+    eliminated: 'Fuori in finale',
   },
   semiFinal: {
     round: 'Semifinali',
     fixture: 'Semifinale {{position}}',
     code: 'SF{{position}}',
     destination: 'in semifinale',
+    reached: 'In semifinale',
+    eliminated: 'Fuori in semifinale',
   },
   quarterFinal: {
     round: 'Quarti',
     fixture: 'Quarto di finale {{position}}',
     code: 'QF{{position}}',
     destination: 'ai quarti',
+    reached: 'Ai quarti',
+    eliminated: 'Fuori ai quarti',
   },
   roundOf16: {
     round: 'Ottavi',
     fixture: 'Ottavi, partita {{position}}',
     code: 'Ott. {{position}}',
     destination: 'agli ottavi',
+    reached: 'Agli ottavi',
+    eliminated: 'Fuori agli ottavi',
   },
   roundOf32: {
     round: 'Sedicesimi',
     fixture: 'Sedicesimi, partita {{position}}',
     code: 'Sed. {{position}}',
     destination: 'ai sedicesimi',
+    reached: 'Ai sedicesimi',
+    eliminated: 'Fuori ai sedicesimi',
   },
   roundOf64: {
     round: 'Trentaduesimi',
     fixture: 'Trentaduesimi, partita {{position}}',
     code: 'Trent. {{position}}',
     destination: 'ai trentaduesimi',
+    reached: 'Ai trentaduesimi',
+    eliminated: 'Fuori ai trentaduesimi',
   },
 };
 
@@ -89,5 +101,15 @@ export const bracket = {
   round: 'Turno',
   byeTo: 'Direttamente {{round}}',
   seededBye: 'Riposa · testa di serie {{seed}}',
+  awaitingQualifiers: 'Chi organizza deve confermare le qualificate.',
   champion: 'Vincitrice',
+};
+
+export const teamProgress = {
+  upcoming: 'In programma',
+  results: 'Risultati',
+  champions: 'Campioni',
+  runnersUp: 'Secondo posto',
+  semiFinalists: 'Semifinalista',
+  fourthPlace: 'Quarto posto',
 };

@@ -9,7 +9,7 @@ import { crash } from './crash';
 import { discover, filters } from './discover';
 import { documents } from './documents';
 import { draw } from './draw';
-import { fixtures, knockoutRounds, bracket } from './fixtures';
+import { fixtures, knockoutRounds, bracket, teamProgress } from './fixtures';
 import { formatPlan, formatPlanErrors } from './formatPlan';
 import { galleries, galleryErrors } from './galleries';
 import { home } from './home';
@@ -22,6 +22,7 @@ import { matches, matchList, matchPlayers, matchWaitlist, matchErrors } from './
 import { media, mediaErrors } from './media';
 import { mvp, mvpErrors } from './mvp';
 import { notifications } from './notifications';
+import { overview } from './overview';
 import { players, playerErrors } from './players';
 import { profile, profileErrors } from './profile';
 import { publicPage } from './publicPage';
@@ -94,6 +95,7 @@ export const italian = {
   fixtures,
   knockoutRounds,
   bracket,
+  teamProgress,
   results,
   formatPlan,
   galleries,
@@ -117,6 +119,7 @@ export const italian = {
   closing,
   mvp,
   notifications,
+  overview,
   players,
   profile,
   publicPage,

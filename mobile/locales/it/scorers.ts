@@ -1,6 +1,7 @@
 export const scorers = {
   title: 'Marcatori',
   top: 'Migliori marcatori',
+  seeAll: 'Vedi tutti i marcatori',
   leader: 'Bomber',
   goalCount_one: '1 gol',
   goalCount_other: '{{count}} gol',

@@ -8,6 +8,7 @@ import { EmptyState } from '../../../components/ui/EmptyState';
 import { QueryState } from '../../../components/ui/QueryState';
 import { Screen } from '../../../components/ui/Screen';
 import { Skeleton } from '../../../components/ui/Skeleton';
+import { TextButton } from '../../../components/ui/TextButton';
 import { VirtualList } from '../../../components/ui/VirtualList';
 import { useOwnTournaments } from '../../../hooks/tournaments/useTournaments';
 
@@ -35,6 +36,10 @@ export default function OwnTournamentsScreen(): ReactNode {
                   icon="add"
                   label={t('tournamentForm.create')}
                   onPress={() => router.push('/tournaments/new')}
+                />
+                <TextButton
+                  label={t('overview.findTournament')}
+                  onPress={() => router.dismissTo('/discover')}
                 />
               </EmptyState>
             }

@@ -3,6 +3,7 @@ import {
   organizerParamsSchema,
   pageQuerySchema,
   rulebookSchema,
+  tournamentFollowingSchema,
   tournamentSettingsSchema,
 } from '@cinque/core';
 import { type Request, type Response, Router } from 'express';
@@ -12,6 +13,7 @@ import { runInTransaction } from '../../database/transaction';
 import { CREATIONS_PER_USER, limitUserRequests } from '../../http/requestLimits';
 import { createTournament } from './createTournament';
 import { editTournament, setRulebook } from './editTournament';
+import { getFollowing, setFollowing } from './followTournament';
 import {
   appointOrganizer,
   listOrganizerCandidates,
@@ -43,6 +45,15 @@ export function createTournamentRouter(context: ServiceContext): Router {
   router.put('/tournaments/:id', async (request, response) => {
     const body = tournamentSettingsSchema.parse(request.body);
     response.json(await editTournament(context, { ...body, ...parseTournamentAction(request, response) }));
+  });
+
+  router.get('/tournaments/:id/following', async (request, response) => {
+    response.json(await getFollowing(context, parseTournamentAction(request, response)));
+  });
+
+  router.put('/tournaments/:id/following', async (request, response) => {
+    const body = tournamentFollowingSchema.parse(request.body);
+    response.json(await setFollowing(context, { ...body, ...parseTournamentAction(request, response) }));
   });
 
   router.post('/tournaments/:id/registration-opening', async (request, response) => {

@@ -26,10 +26,10 @@ function TopScorersContent({ tournament }: { tournament: TournamentDetail }): Re
   const query = useTopScorers(tournament.id);
 
   return (
-    <QueryState query={query} skeleton={<Skeleton rowCount={8} />}>
+    <QueryState query={query} skeleton={<Skeleton cardHeights={[180]} rowCount={6} />}>
       {(scorers) => (
         <ScrollBody onRefresh={query.refetch}>
-          <LeadingScorerCard scorers={scorers} />
+          <LeadingScorerCard tournament={tournament} scorers={scorers} />
           {scorers.length === 0 ? (
             <EmptyState
               icon="football-outline"

@@ -1,0 +1,12 @@
+export const overview = {
+  follow: 'Follow this tournament',
+  followHint: 'Keeps it on your Home',
+  findTournament: 'Find one near you',
+  groupStage: 'Group stage',
+  knockoutStage: 'Knockout',
+  allPlayed: 'All matches played',
+  matchesFailed: "Couldn't load the matches.",
+  nextMatches: 'Up next',
+  seeAllMatches: 'See all matches',
+  latestResults: 'Latest results',
+};
