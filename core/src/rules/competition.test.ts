@@ -3,7 +3,13 @@ import { describe, expect, it } from 'vitest';
 
 import type { Fixture, ResultEntry } from '../contracts/fixtures';
 import { listGroupWinners, listUndecidedLeadTies } from './champion';
-import { isEliminated, type ResolvedCompetition, resolveCompetition, type Withdrawal } from './competition';
+import {
+  isDrawLocked,
+  isEliminated,
+  resolveCompetition,
+  type ResolvedCompetition,
+  type Withdrawal,
+} from './competition';
 import { generateFixtures } from './fixtureGeneration';
 import {
   getLoserId,
@@ -304,6 +310,18 @@ describe('a withdrawal', () => {
     const competition = confirmQualifiers(playReadyFixtures(withdrawTeam(drawCompetition(8, {}), '8')));
 
     expect(withdrawTeam(competition, '4', 'knockout').groups).toEqual(competition.groups);
+  });
+
+  it('of both teams is a double forfeit', () => {
+    const competition = withdrawTeam(withdrawTeam(drawCompetition(2, { format: 'groups' }), '1'), '2');
+
+    expect(competition.fixtures).toMatchObject([{ status: 'double_forfeit' }]);
+  });
+
+  it('locks the draw even if it settles no fixture yet', () => {
+    const { fixtures, withdrawals } = withdrawTeam(drawCompetition(3, { format: 'knockout' }), '1');
+
+    expect(isDrawLocked(fixtures, withdrawals.length)).toBe(true);
   });
 
   it('keeps the earlier rounds of a finalist whose first opponent withdrew', () => {

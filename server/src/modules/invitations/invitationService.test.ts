@@ -186,6 +186,15 @@ describe('POST /invitations for a tournament', () => {
     expect((await contact.api.get(`/tournaments/${target.targetId}`)).status).toBe(200);
   });
 
+  it('keeps the access of an invitee when the code is replaced', async () => {
+    const { organizer, contact, target } = await createTournamentAndContact({ visibility: 'private' });
+    await inviteUser(organizer, target, contact);
+
+    await organizer.api.post(`/tournaments/${target.targetId}/invite-code`);
+
+    expect((await contact.api.get(`/tournaments/${target.targetId}`)).status).toBe(200);
+  });
+
   it('refuses an inviter who only follows the tournament', async () => {
     const { organizer, contact, target } = await createTournamentAndContact({ visibility: 'public' });
 

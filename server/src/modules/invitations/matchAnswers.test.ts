@@ -41,6 +41,14 @@ describe('invitations on Home', () => {
     expect(await listInvitedMatches(invitees[0])).toEqual([]);
   });
 
+  it('omits an invitation whose inviter was blocked afterwards', async () => {
+    const { host, invitees } = await createInvitedMatch(1);
+
+    await invitees[0].api.put(`/me/blocks/${host.id}`);
+
+    expect(await listInvitedMatches(invitees[0])).toEqual([]);
+  });
+
   it('omits an invitation after kick-off', async () => {
     const { match, invitees } = await createInvitedMatch(1);
 
@@ -127,6 +135,15 @@ describe('POST /matches/:id/invitation-reminders', () => {
     await Promise.all([sendReminders(host, match), sendReminders(host, match)]);
 
     expect(await countReminders([invitees[0], laterInvitee])).toEqual([1, 1]);
+  });
+
+  it('does not remind an invitee who blocked the host', async () => {
+    const { match, host, invitees } = await createInvitedMatch(2);
+    await invitees[0].api.put(`/me/blocks/${host.id}`);
+
+    await sendReminders(host, match);
+
+    expect(await countReminders(invitees)).toEqual([0, 1]);
   });
 
   it('refuses anyone but the host', async () => {

@@ -1,11 +1,13 @@
 import { createDrawnTournament } from '@cinque/dev/testing/factories/competition';
 import { createFinishedTournament } from '@cinque/dev/testing/factories/mvp';
 import { listNotificationsOfType } from '@cinque/dev/testing/factories/notifications';
+import { setRatingTotals } from '@cinque/dev/testing/factories/ratings';
 import { createTestUser } from '@cinque/dev/testing/factories/users';
 import { setUpTestServer } from '@cinque/dev/testing/setUpTestServer';
 import { describe, expect, it } from 'vitest';
 
 import { getTournamentDetail } from '../tournaments/tournamentDetail';
+import { updateUserRow } from '../users/userQueries';
 import { closeDueVotes } from './closeVotes';
 
 const server = await setUpTestServer();
@@ -46,6 +48,25 @@ describe('POST /tournaments/:id/mvp/votes', () => {
     const { organizer, players, castVote } = await createFinishedTournament(server);
 
     expect((await castVote(players[0], organizer)).data.code).toBe('NOT_MVP_CANDIDATE');
+  });
+
+  it('refuses a voter whose team withdrew', async () => {
+    const { tournament, organizer, registeredTeams } = await createDrawnTournament(server, {
+      registeredTeamCount: 2,
+    });
+    const [withdrawnTeam, remainingTeam] = registeredTeams;
+    const path = `/tournaments/${tournament.id}`;
+    await organizer.api.post(`${path}/withdrawals`, {
+      teamId: withdrawnTeam.registrationId,
+      mode: 'forfeit',
+    });
+    await organizer.api.post(`${path}/closure`);
+
+    const response = await withdrawnTeam.captain.api.post(`${path}/mvp/votes`, {
+      candidateId: remainingTeam.captain.id,
+    });
+
+    expect(response.data.code).toBe('NOT_MVP_VOTER');
   });
 
   it('accepts a player who left the team after closing', async () => {
@@ -121,11 +142,7 @@ describe('GET /tournaments/:id/mvp', () => {
 describe('closeDueVotes', () => {
   it('gives a tie to the higher reputation, long after the deadline', async () => {
     const { tournament, players, castVote } = await createFinishedTournament(server);
-    await server.database
-      .updateTable('users')
-      .set({ starSum: 5, ratingCount: 1 })
-      .where('id', '=', players[3].id)
-      .execute();
+    await setRatingTotals(server, players[3], { starSum: 5, ratingCount: 1 });
     await castVote(players[3], players[0]);
     await castVote(players[0], players[3]);
     server.clock.advanceBy({ days: 10 });
@@ -135,6 +152,19 @@ describe('closeDueVotes', () => {
     expect((await getTournamentDetail(server.context, tournament.id)).mvp.id).toBe(players[3].id);
     const { outcome } = (await players[0].api.get(`/tournaments/${tournament.id}/mvp`)).data;
     expect(outcome).toMatchObject({ decidedBy: 'reputation', tally: [{ user: { id: players[3].id } }, {}] });
+  });
+
+  it('gives a tie of unrated players to the older account', async () => {
+    const { tournament, players, castVote } = await createFinishedTournament(server);
+    // The name sorts last, so the order of the ballots does not favour this player.
+    await updateUserRow(server.database, players[3].id, { displayName: 'Zeno', createdAt: new Date(0) });
+    await castVote(players[3], players[0]);
+    await castVote(players[0], players[3]);
+    server.clock.advanceBy({ hours: 72 });
+
+    await closeDueVotes(server.context);
+
+    expect((await getTournamentDetail(server.context, tournament.id)).mvp.id).toBe(players[3].id);
   });
 
   it('names no MVP without a vote', async () => {

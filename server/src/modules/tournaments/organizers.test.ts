@@ -50,6 +50,16 @@ describe('PUT /tournaments/:id/organizers/:organizerId', () => {
     expect(response).toMatchObject({ status: 404, data: { code: 'ORGANIZER_CANDIDATE_NOT_FOUND' } });
   });
 
+  it('rejects a teammate who blocked the caller', async () => {
+    const { captain, members } = await createTestTeam(server, { memberCount: 2 });
+    const { tournament } = await createTestTournament(server, { organizer: captain });
+    await members[0].api.put(`/me/blocks/${captain.id}`);
+
+    const response = await captain.api.put(`/tournaments/${tournament.id}/organizers/${members[0].id}`);
+
+    expect(response.data.code).toBe('ORGANIZER_CANDIDATE_NOT_FOUND');
+  });
+
   it('rejects an appointment beyond MAX_ORGANIZER_COUNT', async () => {
     const coOrganizers = await createTestUsers(server, MAX_ORGANIZER_COUNT - 1);
     const { tournament, organizer, registeredTeams } = await createTestTournament(server, {

@@ -55,6 +55,21 @@ describe('a registration after the draw', () => {
     expect((await sendRegistration()).data.code).toBe(expectedCode);
   });
 
+  it('is rejected for a team that withdrew', async () => {
+    const { tournament, organizer, registeredTeams } = await createDrawnTournament(server, {
+      registeredTeamCount: 1,
+      namedTeamCount: 1,
+    });
+    const [{ team, captain, registrationId }] = registeredTeams;
+    const path = `/tournaments/${tournament.id}`;
+    await organizer.api.post(`${path}/withdrawals`, { teamId: registrationId, mode: 'void' });
+    await organizer.api.put(`${path}/replacement-registration`);
+
+    const response = await captain.api.post(`${path}/registrations`, { teamId: team.id });
+
+    expect(response.data.code).toBe('REGISTRATION_NOT_ACTIVE');
+  });
+
   it('is rejected again after a new draw', async () => {
     const { organizer, path, sendRegistration } = await createLateEntry();
     await organizer.api.put(`${path}/replacement-registration`);

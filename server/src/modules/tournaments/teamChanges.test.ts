@@ -9,6 +9,7 @@ import {
 } from '@cinque/dev/testing/factories/tournaments';
 import { createTestUser, type TestUser } from '@cinque/dev/testing/factories/users';
 import { setUpTestServer } from '@cinque/dev/testing/setUpTestServer';
+import { collectEvents, flushEvents, subscribeToRoom } from '@cinque/dev/testing/sockets';
 import { describe, expect, it } from 'vitest';
 
 import { getTournamentDetail } from './tournamentDetail';
@@ -43,6 +44,22 @@ describe('a change to a registered team', () => {
     await members[0].api.delete(`/teams/${team.id}/members/me`);
 
     expect(await listTeams(tournament)).toMatchObject([{ playerIds: [captain.id] }]);
+  });
+
+  it('sends no further update of a private tournament to a player who leaves', async () => {
+    const { tournament, registeredTeams } = await createTestTournament(server, {
+      visibility: 'private',
+      registeredTeamCount: 1,
+    });
+    const [{ team, members }] = registeredTeams;
+    const { socket } = await subscribeToRoom(server, members[0], { topic: 'tournament', id: tournament.id });
+    await flushEvents(server, members[0], socket);
+    const events = collectEvents(socket, 'tournament.updated');
+
+    await members[0].api.delete(`/teams/${team.id}/members/me`);
+
+    await flushEvents(server, members[0], socket);
+    expect(events).toEqual([]);
   });
 
   it('keeps the squad of a finished tournament', async () => {
@@ -150,6 +167,15 @@ describe('PUT /tournaments/:id/registrations/:registrationId/squad', () => {
       code: 'ADDED_PLAYER_DOCUMENTS_MISSING',
       details: { playerNames: newPlayer.displayName },
     });
+  });
+
+  it('rejects leaving a player out of an official squad', async () => {
+    const { tournament } = await createTestTournament(server, { isOfficial: true });
+    const registration = await createTestRegistration(server, tournament, { memberCount: 3 });
+
+    const response = await sendSquad(tournament, registration, registration.members);
+
+    expect(response.data.code).toBe('SQUAD_TRIM_NOT_ALLOWED');
   });
 
   it('rejects an empty squad', async () => {
