@@ -1,8 +1,13 @@
 import { TEAM_COLORS } from '@cinque/core';
+import { createDrawnTournament } from '@cinque/dev/testing/factories/competition';
 import { createTestDocuments } from '@cinque/dev/testing/factories/documents';
 import { createTestTeam } from '@cinque/dev/testing/factories/teams';
-import { createTestRegistration, createTestTournament } from '@cinque/dev/testing/factories/tournaments';
-import { createTestUser } from '@cinque/dev/testing/factories/users';
+import {
+  createReplacementRegistration,
+  createTestRegistration,
+  createTestTournament,
+} from '@cinque/dev/testing/factories/tournaments';
+import { createTestUser, createTestUsers } from '@cinque/dev/testing/factories/users';
 
 import { chooseMenuAction, getField, getText, openTab, pressButton, pressRow } from '../support/actions';
 import { expect, test } from '../support/fixtures';
@@ -10,15 +15,13 @@ import { captureLoadingAndError, captureScreen } from '../support/screenshots';
 import { createIncompleteRegistration, fillDocumentForm } from '../support/tournaments';
 
 test('register and withdraw a team', async ({ server, openPhone }) => {
-  const { tournament } = await createTestTournament(server, {
+  const { tournament, organizer } = await createTestTournament(server, {
     format: 'mixed',
     teamSize: 5,
     registeredTeamCount: 3,
   });
   const captain = await createTestUser(server);
   const { page } = await openPhone({ user: captain, path: `/tournaments/${tournament.id}` });
-  await expect(page.getByRole('button', { name: 'Register a team' })).toBeVisible();
-  await captureScreen(page, 'registrations/overview');
   await pressButton(page, 'Register a team');
   await expect(getText(page, 'Only a captain can register')).toBeVisible();
   await captureScreen(page, 'registrations/no-team');
@@ -29,13 +32,23 @@ test('register and withdraw a team', async ({ server, openPhone }) => {
     primaryColor: TEAM_COLORS.azure,
     memberCount: 7,
   });
+  await createTestTeam(server, {
+    captain,
+    name: 'Fossolo 76',
+    primaryColor: TEAM_COLORS.green,
+    memberCount: 3,
+  });
   await pressButton(page, 'Back');
   await openTab(page, 'Teams');
   await pressButton(page, 'Register a team');
+  await page.getByRole('radio', { name: 'Fossolo 76' }).click();
+  await expect(getText(page, 'You need 2 more players.')).toBeVisible();
+  await captureScreen(page, 'registrations/register-short-roster');
+  await page.getByRole('radio', { name: 'Borgo City' }).click();
   await page.getByRole('checkbox', { name: members[1].displayName }).click();
   await captureScreen(page, 'registrations/register');
   await pressButton(page, 'Register team');
-  await expect(getText(page, /^Waiting for an organizer/)).toBeVisible();
+  await expect(getText(page, 'Waiting for approval')).toBeVisible();
   await captureScreen(page, 'registrations/squad-pending');
 
   await pressButton(page, 'Edit squad');
@@ -47,10 +60,72 @@ test('register and withdraw a team', async ({ server, openPhone }) => {
   await captureScreen(page, 'registrations/teams');
 
   await pressRow(page, 'Borgo City');
-  await chooseMenuAction(page, 'Withdraw team');
+  await expect(getText(page, 'Waiting for approval')).toBeVisible();
+  const registrationPath = new URL(page.url()).pathname.replace('/teams/', '/registrations/');
+  await organizer.api.post(`${registrationPath}/refusal`, { reason: 'Entry fee not paid' });
+  await expect(getText(page, 'Register again')).toBeVisible();
+  await captureScreen(page, 'registrations/squad-refused');
+  await pressButton(page, 'Register again');
+  await pressButton(page, 'Register team');
+  await expect(getText(page, 'Waiting for approval')).toBeVisible();
+  await pressButton(page, 'More actions');
+  await captureScreen(page, 'registrations/squad-menu');
+  await pressRow(page, 'Withdraw team');
   await captureScreen(page, 'registrations/withdraw');
+  const squadUrl = page.url();
   await pressButton(page, 'Withdraw team');
   await expect(page.getByRole('button', { name: 'Register a team' })).toBeVisible();
+  await page.goto(squadUrl);
+  await expect(getText(page, 'This team is no longer in the tournament.')).toBeVisible();
+  await captureScreen(page, 'registrations/squad-not-found');
+});
+
+test('register for an official tournament', async ({ server, openPhone }) => {
+  const { tournament } = await createTestTournament(server, { isOfficial: true, teamSize: 5 });
+  const { captain, members } = await createTestTeam(server, { memberCount: 6 });
+  await createTestDocuments(server, members[0]);
+  await createTestDocuments(server, members[1]);
+  const { page } = await openPhone({ user: captain, path: `/tournaments/${tournament.id}/register` });
+  await expect(getText(page, 'Register team')).toBeVisible();
+  await captureScreen(page, 'registrations/register-official');
+
+  await pressButton(page, 'Register team');
+  await expect(getText(page, 'Add documents')).toBeVisible();
+  await captureScreen(page, 'registrations/squad-official');
+});
+
+test('teams added by name', async ({ server, openPhone }) => {
+  const { tournament, organizer } = await createTestTournament(server);
+  const { page } = await openPhone({ user: organizer, path: `/tournaments/${tournament.id}?tab=teams` });
+  await pressButton(page, 'Add by name');
+  await captureScreen(page, 'registrations/named-teams-empty');
+  await getField(page, 'Team names').fill(
+    '1. Real Pratello\n2. Borgo City\n3. Atletico Navile\n4. borgo city\nCirenaica FC, Savena United, Dinamo Barca, Virtus Reno, Fossolo 76, Bar Ciccio',
+  );
+  await captureScreen(page, 'registrations/named-teams');
+  await pressButton(page, 'Add 9 teams');
+
+  await pressRow(page, 'Borgo City');
+  await expect(getText(page, 'No squad listed')).toBeVisible();
+  await captureScreen(page, 'registrations/named-team');
+  await chooseMenuAction(page, 'Rename team');
+  await getField(page, 'Team name').fill('Virtus Reno');
+  await pressButton(page, 'Save');
+  await expect(page.getByRole('alert')).toBeVisible();
+  await captureScreen(page, 'registrations/named-team-duplicate');
+  await pressButton(page, 'Close');
+  await chooseMenuAction(page, 'Remove team');
+  await captureScreen(page, 'registrations/named-team-remove');
+});
+
+test('register as a replacement', async ({ server, openPhone }) => {
+  const drawnTournament = await createDrawnTournament(server, { format: 'knockout', namedTeamCount: 4 });
+  await createReplacementRegistration(server, drawnTournament, { name: 'Bar Ciccio' });
+  const { captain } = await createTestTeam(server, { name: 'Fossolo 76', memberCount: 5 });
+  const { page } = await openPhone({ user: captain, path: `/tournaments/${drawnTournament.tournament.id}` });
+
+  await expect(getText(page, 'Register a team')).toBeVisible();
+  await captureScreen(page, 'registrations/overview-replacements');
 });
 
 test('review an official tournament', async ({ server, openPhone }) => {
@@ -147,7 +222,9 @@ test('my documents', async ({ server, openPhone }) => {
   await captureScreen(page, 'documents/views');
 
   await pressButton(page, 'Back');
-  await chooseMenuAction(page, 'Delete documents');
+  await pressButton(page, 'More actions');
+  await captureScreen(page, 'documents/menu');
+  await pressRow(page, 'Delete documents');
   await captureScreen(page, 'documents/delete');
   await pressButton(page, 'Delete documents');
   await expect(getText(page, 'No documents on file')).toBeVisible();
@@ -199,11 +276,11 @@ for (const [name, pathTemplate, apiPattern] of [
 
 test('an official squad with long names on a small phone', async ({ server, openPhone }) => {
   const { tournament, organizer } = await createTestTournament(server, {
-    name: 'Memorial Gianfranco Bentivoglio Pallavic',
+    name: 'Memorial Gianfranco Bentivoglio Malvezzi',
     isOfficial: true,
   });
   const player = await createTestUser(server, { displayName: 'Massimiliano Della Rovere Montefeltro Jr' });
-  const teamName = 'Polisportiva Dilettantistica San Ruffill';
+  const teamName = 'Polisportiva Dilettantistica San Donnino';
   const { captain } = await createTestRegistration(server, tournament, { name: teamName, members: [player] });
   await createTestDocuments(server, player, { shareWithTournamentId: tournament.id });
   const { page } = await openPhone({
@@ -232,4 +309,26 @@ test('an official squad with long names on a small phone', async ({ server, open
   });
   await expect(getText(playerPhone.page, tournament.name)).toBeVisible();
   await captureScreen(playerPhone.page, 'documents/views-small');
+});
+
+test('a squad of 30 with long names on a small phone', async ({ server, openPhone }) => {
+  const { tournament } = await createTestTournament(server, {
+    name: 'Memorial Gianfranco Bentivoglio Malvezzi',
+    teamSize: 5,
+  });
+  const captain = await createTestUser(server, { displayName: 'Gianfrancesco Massimiliano Della Rovere' });
+  const members = await createTestUsers(server, 29);
+  await createTestTeam(server, { captain, members, name: 'Polisportiva Dilettantistica San Donnino' });
+  await createTestRegistration(server, tournament, { name: 'Borgo City', members: members.slice(0, 4) });
+  const { page } = await openPhone({
+    user: captain,
+    path: `/tournaments/${tournament.id}/register`,
+    isSmallItalian: true,
+  });
+
+  await getText(page, captain.displayName).scrollIntoViewIfNeeded();
+  await captureScreen(page, 'registrations/register-small');
+  await pressButton(page, 'Iscrivi la squadra');
+  await expect(getText(page, /Borgo City/)).toBeVisible();
+  await captureScreen(page, 'registrations/register-refused-small');
 });

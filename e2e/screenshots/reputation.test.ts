@@ -18,6 +18,12 @@ import { getStar } from '../support/ratings';
 import { captureLoadingAndError, captureScreen } from '../support/screenshots';
 
 const LONG_NAME = 'Massimiliano Bentivoglio Dalla Valle III';
+const OTHER_LONG_NAMES = [
+  'Maria Vittoria Bentivoglio Malvezzi Neri',
+  'Gianfrancesco Massimiliano Della Rovere',
+  'Alessandra Castiglioni Della Gherardesca',
+  'Pierfrancesco Montecuccoli Degli Erri Jr',
+];
 
 test('rating teammates', async ({ server, openPhone }) => {
   const { match, host } = await createFinishedMatch(server, { title: 'Thursday five', participantCount: 10 });
@@ -145,8 +151,12 @@ test('player profiles', async ({ server, openPhone }) => {
 
 test('reputation on a small phone in Italian', async ({ server, openPhone }) => {
   await clearLeaderboard(server);
-  const options = { displayName: LONG_NAME, sports: [...SPORTS], level: 5, starSum: 5880, ratingCount: 1203 };
-  const [leader] = await Promise.all(Array.from({ length: 5 }, () => createRatedUser(server, options)));
+  const options = { sports: [...SPORTS], level: 5, ratingCount: 1203 };
+  const [leader] = await Promise.all(
+    [LONG_NAME, ...OTHER_LONG_NAMES].map((displayName, index) =>
+      createRatedUser(server, { ...options, displayName, starSum: 5880 - index * 70 }),
+    ),
+  );
   const host = await createTestUser(server);
   const { match } = await createFinishedMatch(server, { host, players: [leader] });
   const { page } = await openPhone({

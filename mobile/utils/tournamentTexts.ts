@@ -1,4 +1,4 @@
-import type { Registration, Rulebook, TeamMember, TournamentDetail, TournamentPhase } from '@cinque/core';
+import type { Registration, Rulebook, TournamentDetail, TournamentPhase } from '@cinque/core';
 
 import { i18n } from '../locales/i18n';
 import { formatDateRange, formatRelativeTime } from './dates';
@@ -58,8 +58,4 @@ export function joinNames(names: string[]): string {
 /** Returns why a squad of `playerCount` cannot enter, or undefined if it can. */
 export function describeShortSquad({ teamSize }: TournamentDetail, playerCount: number): string | undefined {
   return playerCount < teamSize ? i18n.t('errors.SQUAD_TOO_SMALL', { teamSize, playerCount }) : undefined;
-}
-
-export function describePlayerRole({ role, shirtNumber }: TeamMember): string {
-  return joinFacts(shirtNumber !== null && `#${shirtNumber}`, i18n.t(`teamRoles.${role}`));
 }

@@ -13,6 +13,7 @@ import { PitchCard } from '../ui/PitchCard';
 import { PitchCardAction } from '../ui/PitchCardAction';
 import { Text } from '../ui/Text';
 import { DocumentPhotoViewer } from './DocumentPhotoViewer';
+import { DOCUMENT_TYPE_ICONS } from './documentTypeIcons';
 
 /** The details of a document. Its photo is fetched only on request. */
 export function DocumentCard({ documents }: { documents: IdentityDocuments }): ReactNode {
@@ -26,7 +27,7 @@ export function DocumentCard({ documents }: { documents: IdentityDocuments }): R
         <CourtBackdrop sport={DEFAULT_SPORT} />
         <View className="gap-4 p-4">
           <View className="flex-row items-start justify-between">
-            <IconTile icon="id-card" tone="onDark" />
+            <IconTile icon={DOCUMENT_TYPE_ICONS[documents.documentType]} tone="onDark" />
             <Badge tone="onDark" icon="lock-closed" label={t('documents.encrypted')} />
           </View>
           <View>
@@ -49,7 +50,7 @@ export function DocumentCard({ documents }: { documents: IdentityDocuments }): R
 
 function DocumentValue({ label, value }: { label: string; value: string }): ReactNode {
   return (
-    <View className="gap-1">
+    <View accessible className="gap-1">
       <Text variant="label" color="pitch-text">
         {label}
       </Text>

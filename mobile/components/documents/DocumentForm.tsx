@@ -5,8 +5,10 @@ import {
   idSchema,
   type IdentityDocuments,
 } from '@cinque/core';
-import type { ReactNode } from 'react';
+import { type ReactNode, useRef } from 'react';
+import { type Control, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import type { TextInput } from 'react-native';
 import * as z from 'zod';
 
 import type { LocalImage } from '../../adapters/localFiles';
@@ -17,17 +19,20 @@ import { useDraftForm } from '../../hooks/useDraftForm';
 import { i18n } from '../../locales/i18n';
 import { navigateBack } from '../../utils/navigation';
 import { Button } from '../ui/Button';
+import { Chip, ChipGroup } from '../ui/Chip';
 import { FormField } from '../ui/Field';
 import { Footer } from '../ui/Footer';
 import { Notice } from '../ui/Notice';
 import { ScrollBody } from '../ui/ScrollBody';
-import { SegmentedControl } from '../ui/SegmentedControl';
 import { TextField } from '../ui/TextField';
 import { DocumentPhotoField } from './DocumentPhotoField';
+import { DOCUMENT_TYPE_ICONS } from './documentTypeIcons';
 
 const formSchema = documentFieldsSchema.extend({
   imageKey: idSchema.nullable().pipe(z.string({ error: () => i18n.t('documents.photoRequired') })),
 });
+
+type FormControl = Control<z.input<typeof formSchema>, unknown, z.output<typeof formSchema>>;
 
 // These keep the values out of the keyboard's dictionary and the system's autofill store.
 const SENSITIVE_INPUT_PROPS = {
@@ -36,7 +41,6 @@ const SENSITIVE_INPUT_PROPS = {
   spellCheck: false,
   autoComplete: 'off',
   importantForAutofill: 'no',
-  returnKeyType: 'done',
 } as const;
 
 interface DocumentFormProps {
@@ -56,7 +60,7 @@ export function DocumentForm({ documents, request }: DocumentFormProps): ReactNo
     defaultValues: documents ?? { documentType: 'id_card', documentNumber: '', taxCode: '', imageKey: null },
   });
   const upload = useUpload('document', (key) => form.setValue('imageKey', key, { shouldValidate: true }));
-  const typeOptions = DOCUMENT_TYPES.map((value) => ({ value, label: t(`documents.types.${value}`) }));
+  const documentType = useWatch({ control, name: 'documentType' });
 
   function replacePhoto(image: LocalImage): void {
     // If this upload fails, the form must not save the previous photo in its place.
@@ -86,30 +90,18 @@ export function DocumentForm({ documents, request }: DocumentFormProps): ReactNo
           icon="lock-closed"
           message={request ? t('documents.sharingOnSave', { ...request }) : t('documents.privacy')}
         />
-        <FormField control={control} name="documentType" label={t('documents.type')}>
-          {(field) => <SegmentedControl {...field} options={typeOptions} />}
-        </FormField>
-        <FormField control={control} name="documentNumber" label={t('documents.number')}>
-          {(field) => <TextField {...field} {...SENSITIVE_INPUT_PROPS} />}
-        </FormField>
-        <FormField
-          control={control}
-          name="taxCode"
-          label={t('documents.taxCode')}
-          hint={t('documents.taxCodeHint')}
-        >
-          {(field) => <TextField {...field} {...SENSITIVE_INPUT_PROPS} />}
-        </FormField>
-        <FormField control={control} name="imageKey" label={t('documents.photo')}>
-          {({ value, hasError }) => (
+        <DocumentTypeField control={control} />
+        <FormField isLabelHidden control={control} name="imageKey" label={t('documents.photo')}>
+          {({ value }) => (
             <DocumentPhotoField
+              documentType={documentType}
               upload={upload}
               hasPhoto={value !== null}
-              hasError={hasError}
               onPicked={replacePhoto}
             />
           )}
         </FormField>
+        <IdentifierFields control={control} />
       </ScrollBody>
       <Footer>
         <Button
@@ -118,6 +110,66 @@ export function DocumentForm({ documents, request }: DocumentFormProps): ReactNo
           onPress={submitDocuments}
         />
       </Footer>
+    </>
+  );
+}
+
+function DocumentTypeField({ control }: { control: FormControl }): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <FormField isLabelHidden control={control} name="documentType" label={t('documents.type')}>
+      {({ value, onChange, label }) => (
+        <ChipGroup role="radiogroup" label={label}>
+          {DOCUMENT_TYPES.map((documentType) => (
+            <Chip
+              key={documentType}
+              role="radio"
+              icon={DOCUMENT_TYPE_ICONS[documentType]}
+              label={t(`documents.types.${documentType}`)}
+              isSelected={documentType === value}
+              onPress={() => onChange(documentType)}
+            />
+          ))}
+        </ChipGroup>
+      )}
+    </FormField>
+  );
+}
+
+function IdentifierFields({ control }: { control: FormControl }): ReactNode {
+  const { t } = useTranslation();
+  const taxCodeRef = useRef<TextInput>(null);
+
+  return (
+    <>
+      <FormField control={control} name="documentNumber" label={t('documents.number')}>
+        {(field) => (
+          <TextField
+            {...field}
+            {...SENSITIVE_INPUT_PROPS}
+            icon="barcode-outline"
+            returnKeyType="next"
+            submitBehavior="submit"
+            onSubmitEditing={() => taxCodeRef.current?.focus()}
+          />
+        )}
+      </FormField>
+      <FormField
+        control={control}
+        name="taxCode"
+        label={t('documents.taxCode')}
+        hint={t('documents.taxCodeHint')}
+      >
+        {(field) => (
+          <TextField
+            {...field}
+            {...SENSITIVE_INPUT_PROPS}
+            ref={taxCodeRef}
+            icon="finger-print"
+            returnKeyType="done"
+          />
+        )}
+      </FormField>
     </>
   );
 }

@@ -1,57 +1,63 @@
-import { clsx } from 'clsx';
+import type { DocumentType } from '@cinque/core';
 import { Image } from 'expo-image';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
 import type { LocalImage } from '../../adapters/localFiles';
 import type { Upload } from '../../hooks/media/useUpload';
 import { useDisclosure } from '../../hooks/useDisclosure';
 import { ImageSourceSheet } from '../media/ImageSourceSheet';
 import { UploadStatus } from '../media/UploadStatus';
-import { IconTile } from '../ui/IconTile';
+import { Icon } from '../ui/Icon';
+import { PitchCard } from '../ui/PitchCard';
 import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
+import { DocumentOutline, OUTLINE_SIZE } from './DocumentOutline';
 
-const PREVIEW_STYLE = { width: 160, height: 104, borderRadius: 12 };
+const PREVIEW_STYLE = { ...OUTLINE_SIZE, borderRadius: 12 };
 
 interface DocumentPhotoFieldProps {
+  documentType: DocumentType;
   upload: Upload;
   hasPhoto: boolean;
-  hasError?: boolean;
   onPicked: (image: LocalImage) => void;
 }
 
 export function DocumentPhotoField({
+  documentType,
   upload,
   hasPhoto,
-  hasError,
   onPicked,
 }: DocumentPhotoFieldProps): ReactNode {
   const { t } = useTranslation();
   const sourceSheet = useDisclosure();
   const label = t(hasPhoto ? 'documents.changePhoto' : 'documents.addPhoto');
+  const hint = t(hasPhoto ? 'documents.changePhotoHint' : 'documents.addPhotoHint');
 
   return (
     <>
-      <Touchable
-        aria-label={label}
-        className={clsx(
-          'items-center gap-1 rounded-card border border-dashed bg-surface p-4',
-          hasError ? 'border-danger' : 'border-border-strong',
-        )}
-        onPress={sourceSheet.open}
-      >
-        {upload.file ? (
-          <Image source={{ uri: upload.file.uri }} cachePolicy="none" style={PREVIEW_STYLE} />
-        ) : (
-          <IconTile icon={hasPhoto ? 'checkmark-circle' : 'camera'} tone={hasPhoto ? 'success' : 'primary'} />
-        )}
-        <Text weight="semibold" color="primary-text" className="pt-1">
-          {label}
-        </Text>
-        <Text variant="meta" className="text-center">
-          {t('documents.addPhotoHint')}
-        </Text>
+      <Touchable aria-label={label} accessibilityHint={hint} onPress={sourceSheet.open}>
+        <PitchCard>
+          <View className="items-center py-3">
+            {upload.file ? (
+              <Image source={{ uri: upload.file.uri }} cachePolicy="none" style={PREVIEW_STYLE} />
+            ) : (
+              <DocumentOutline documentType={documentType} />
+            )}
+          </View>
+          <View className="flex-row items-center gap-3 border-t border-on-dark/10 bg-overlay/25 px-4 py-2.5">
+            <Icon name={hasPhoto ? 'checkmark-circle' : 'camera'} size={24} color="pitch-highlight" />
+            <View className="flex-1">
+              <Text weight="semibold" color="on-dark">
+                {label}
+              </Text>
+              <Text variant="meta" color="pitch-text">
+                {hint}
+              </Text>
+            </View>
+          </View>
+        </PitchCard>
       </Touchable>
       <UploadStatus upload={upload} />
       <ImageSourceSheet

@@ -24,7 +24,7 @@ export function EditSquadSheet(props: EditSquadProps): ReactNode {
       isOpen={props.isOpen}
       onClose={props.onClose}
       title={t('registrations.editSquad')}
-      subtitle={props.tournament.isOfficial ? t('errors.SQUAD_TRIM_NOT_ALLOWED') : props.registration.name}
+      subtitle={props.tournament.isOfficial ? t('errors.SQUAD_TRIM_NOT_ALLOWED') : props.tournament.name}
     >
       <EditSquadForm {...props} />
     </Sheet>
@@ -37,24 +37,27 @@ function EditSquadForm(props: EditSquadProps): ReactNode {
   const teamQuery = useTeam(teamId);
   const updateSquad = useUpdateSquad(getRegistrationKey(props));
   const currentIds = registration.squad.map((member) => member.user.id);
-  const [chosenIds, setChosenIds] = useState(currentIds);
+  const [selectedIds, setSelectedIds] = useState(currentIds);
   const [refusal, setRefusal] = useState<RequestError | null>(null);
 
-  const playerIds = chosenIds.filter((id) => teamQuery.data?.members.some((member) => member.user.id === id));
+  const playerIds = selectedIds.filter((id) =>
+    teamQuery.data?.members.some((member) => member.user.id === id),
+  );
   const shortSquadNote = describeShortSquad(tournament, playerIds.length);
   const warning = shortSquadNote ?? (refusal && describeError(refusal));
 
   return (
-    <QueryState query={teamQuery} skeleton={<Skeleton rowCount={5} />}>
+    <QueryState query={teamQuery} skeleton={<Skeleton cardHeights={[480]} />}>
       {(team) => (
         <>
           <SheetBody>
             <SquadPicker
-              members={team.members}
+              team={team}
+              teamSize={tournament.teamSize}
               value={playerIds}
               lockedIds={tournament.isOfficial ? currentIds : []}
               onChange={(ids) => {
-                setChosenIds(ids);
+                setSelectedIds(ids);
                 setRefusal(null);
               }}
             />

@@ -1,8 +1,7 @@
-import type { OwnTeam, TournamentDetail } from '@cinque/core';
+import type { OwnTeam, TeamDetail, TournamentDetail } from '@cinque/core';
 import { router } from 'expo-router';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 import { useShareInvite } from '../../hooks/invites/useInvites';
 import { useSession } from '../../hooks/session/useSession';
@@ -10,70 +9,82 @@ import { useOwnTeams, useTeam } from '../../hooks/teams/useTeams';
 import { getRegistrationHref, useRegisterTeam } from '../../hooks/tournaments/useRegistrations';
 import { describeError } from '../../locales/errorTexts';
 import type { RequestError } from '../../services/requestError';
+import { formatDateRange } from '../../utils/dates';
 import { playSuccessHaptic } from '../../utils/haptics';
+import { joinFacts } from '../../utils/text';
 import { describeShortSquad, getTournamentSummary } from '../../utils/tournamentTexts';
-import { TournamentBanner } from '../tournaments/TournamentBanner';
+import { TrophyBanner } from '../tournaments/TrophyBanner';
 import { Button } from '../ui/Button';
-import { ListCard } from '../ui/Card';
-import { CheckRow } from '../ui/CheckRow';
-import { Crest } from '../ui/Crest';
+import { Chip, ChipGroup } from '../ui/Chip';
 import { EmptyState } from '../ui/EmptyState';
 import { Footer } from '../ui/Footer';
 import { Notice } from '../ui/Notice';
 import { QueryState } from '../ui/QueryState';
 import { ScrollBody } from '../ui/ScrollBody';
-import { Section } from '../ui/Section';
 import { Skeleton } from '../ui/Skeleton';
 import { SquadPicker } from './SquadPicker';
 
-const FORM_SKELETON = <Skeleton cardHeights={[68]} rowCount={6} />;
+const FORM_SKELETON = <Skeleton cardHeights={[76, 480]} />;
 
-export function RegisterTeamForm({ tournament }: { tournament: TournamentDetail }): ReactNode {
+interface RegisterTeamFormProps {
+  tournament: TournamentDetail;
+  /** Ignored unless the user can register that team. */
+  defaultTeamId?: string;
+}
+
+export function RegisterTeamForm({ tournament, defaultTeamId }: RegisterTeamFormProps): ReactNode {
   const { userId } = useSession();
   const teamsQuery = useOwnTeams();
-  const [selectedTeamId, setSelectedTeamId] = useState<string>();
+  const [selectedTeamId, setSelectedTeamId] = useState(defaultTeamId);
   const teams =
     teamsQuery.data?.filter(({ captainId, sport }) => captainId === userId && sport === tournament.sport) ??
     [];
-  const teamId = selectedTeamId ?? teams[0]?.id;
+  const team = teams.find(({ id }) => id === selectedTeamId) ?? teams[0];
 
   return (
     <QueryState query={teamsQuery} skeleton={FORM_SKELETON}>
       {() =>
-        teamId === undefined ? (
+        team === undefined ? (
           <NoEligibleTeam tournament={tournament} />
         ) : (
-          <SquadForm key={teamId} tournament={tournament} teamId={teamId}>
-            <TeamPicker teams={teams} value={teamId} onChange={setSelectedTeamId} />
-          </SquadForm>
+          <SquadFormLoader key={team.id} tournament={tournament} teamId={team.id}>
+            {teams.length > 1 && <TeamPicker teams={teams} value={team.id} onChange={setSelectedTeamId} />}
+          </SquadFormLoader>
         )
       }
     </QueryState>
   );
 }
 
-function SquadForm({
-  tournament,
-  teamId,
-  children,
-}: {
+interface SquadFormProps {
   tournament: TournamentDetail;
-  teamId: string;
+  team: TeamDetail;
+  /** The team picker. */
   children: ReactNode;
-}): ReactNode {
+}
+
+function SquadFormLoader({ teamId, ...props }: Omit<SquadFormProps, 'team'> & { teamId: string }): ReactNode {
+  return (
+    <QueryState query={useTeam(teamId)} skeleton={FORM_SKELETON}>
+      {(team) => <SquadForm {...props} team={team} />}
+    </QueryState>
+  );
+}
+
+function SquadForm({ tournament, team, children }: SquadFormProps): ReactNode {
   const { t } = useTranslation();
-  const teamQuery = useTeam(teamId);
   const registerTeam = useRegisterTeam(tournament.id);
-  const [chosenIds, setChosenIds] = useState<string[]>();
+  const [selectedIds, setSelectedIds] = useState<string[]>();
   const [refusal, setRefusal] = useState<RequestError | null>(null);
 
-  const rosterIds = teamQuery.data?.members.map((member) => member.user.id) ?? [];
-  const playerIds = rosterIds.filter((id) => chosenIds?.includes(id) ?? true);
+  const { name, startDate, endDate, venue, teamSize, isOfficial } = tournament;
+  const rosterIds = team.members.map((member) => member.user.id);
+  const playerIds = rosterIds.filter((id) => selectedIds?.includes(id) ?? true);
   const shortSquadNote = describeShortSquad(tournament, playerIds.length);
 
   function submitRegistration(): void {
     registerTeam.mutate(
-      { teamId, playerIds },
+      { teamId: team.id, playerIds },
       {
         onSuccess({ registrationId }) {
           playSuccessHaptic();
@@ -85,74 +96,81 @@ function SquadForm({
   }
 
   return (
-    <QueryState query={teamQuery} skeleton={FORM_SKELETON}>
-      {(team) => (
-        <>
-          <ScrollBody>
-            <View className="-mx-4 -mb-1">
-              <TournamentBanner tournament={tournament} />
-            </View>
-            {children}
-            {tournament.isOfficial && (
-              <Notice tone="accent" icon="shield-checkmark" message={t('registrations.officialSquadHint')} />
-            )}
-            <Section
-              title={t('registrations.squad')}
-              detail={t('registrations.selectedCount', {
-                selectedCount: playerIds.length,
-                rosterCount: rosterIds.length,
-              })}
-            >
-              <SquadPicker
-                members={team.members}
-                value={playerIds}
-                lockedIds={tournament.isOfficial ? rosterIds : []}
-                onChange={(ids) => {
-                  setChosenIds(ids);
-                  setRefusal(null);
-                }}
-              />
-            </Section>
-          </ScrollBody>
-          <Footer note={shortSquadNote}>
-            {refusal && <Notice tone="warning" message={describeError(refusal)} />}
-            <Button
-              label={t('registrations.submit')}
-              isDisabled={shortSquadNote !== undefined}
-              isLoading={registerTeam.isPending}
-              onPress={submitRegistration}
-            />
-          </Footer>
-        </>
-      )}
-    </QueryState>
+    <>
+      <ScrollBody>
+        <TrophyBanner
+          title={name}
+          subtitle={joinFacts(formatDateRange(startDate, endDate), venue.cityName)}
+        />
+        {children}
+        <RosterNotice tournament={tournament} team={team} />
+        <SquadPicker
+          team={team}
+          teamSize={teamSize}
+          value={playerIds}
+          lockedIds={isOfficial ? rosterIds : []}
+          onChange={(ids) => {
+            setSelectedIds(ids);
+            setRefusal(null);
+          }}
+        />
+      </ScrollBody>
+      <Footer note={shortSquadNote}>
+        {refusal && <Notice tone="warning" message={describeError(refusal)} />}
+        <Button
+          label={t('registrations.submit')}
+          isDisabled={shortSquadNote !== undefined}
+          isLoading={registerTeam.isPending}
+          onPress={submitRegistration}
+        />
+      </Footer>
+    </>
   );
 }
 
-function TeamPicker({
-  teams,
-  value,
-  onChange,
-}: {
+/** Leads the captain of a short roster to its invite, or explains what an official entry shares. */
+function RosterNotice({ tournament, team }: Omit<SquadFormProps, 'children'>): ReactNode {
+  const { t } = useTranslation();
+  const missingCount = tournament.teamSize - team.members.length;
+
+  if (missingCount > 0) {
+    return (
+      <Notice
+        tone="warning"
+        icon="person-add"
+        message={t('registrations.playersNeeded', { count: missingCount })}
+        action={{ label: t('teams.invite'), onPress: () => router.push(`/teams/${team.id}`) }}
+      />
+    );
+  }
+  return (
+    tournament.isOfficial && (
+      <Notice tone="accent" icon="shield-checkmark" message={t('registrations.officialSquadHint')} />
+    )
+  );
+}
+
+interface TeamPickerProps {
   teams: OwnTeam[];
   value: string;
   onChange: (teamId: string) => void;
-}): ReactNode {
+}
+
+function TeamPicker({ teams, value, onChange }: TeamPickerProps): ReactNode {
   const { t } = useTranslation();
   return (
-    <ListCard role="radiogroup" aria-label={t('teams.title')}>
-      {teams.map((team) => (
-        <CheckRow
-          key={team.id}
+    <ChipGroup role="radiogroup" label={t('teams.title')}>
+      {teams.map(({ id, name }) => (
+        <Chip
+          key={id}
           role="radio"
-          title={team.name}
-          subtitle={t('teams.playerCount', { count: team.memberCount })}
-          leading={<Crest team={team} />}
-          isChecked={team.id === value}
-          onPress={() => onChange(team.id)}
+          icon="shirt-outline"
+          label={name}
+          isSelected={id === value}
+          onPress={() => onChange(id)}
         />
       ))}
-    </ListCard>
+    </ChipGroup>
   );
 }
 
@@ -166,7 +184,11 @@ function NoEligibleTeam({ tournament }: { tournament: TournamentDetail }): React
         title={t('registrations.noTeamTitle')}
         message={t('registrations.noTeamMessage', { sport: t(`sports.${tournament.sport}`).toLowerCase() })}
       >
-        <Button icon="add" label={t('registrations.createTeam')} onPress={() => router.push('/teams/new')} />
+        <Button
+          icon="add"
+          label={t('registrations.createTeam')}
+          onPress={() => router.push(`/teams/new?sport=${tournament.sport}`)}
+        />
         <Button
           variant="secondary"
           icon="share-outline"

@@ -52,17 +52,17 @@ export function RegistrationOffer({ tournament }: { tournament: TournamentDetail
   if (!hasNoTeamEntered || (!isOpen && isOrganizer(tournament, userId))) {
     return null;
   }
-  return <RegisterFooter tournament={tournament} label={t('registrations.register')} />;
+  return <RegisterFooter tournament={tournament} />;
+}
+
+interface RegisterFooterProps {
+  tournament: TournamentDetail;
+  /** The team that registers again. */
+  refusedTeamId?: string;
 }
 
 /** Opens the registration form. While registration is closed, it is disabled and gives the reason. */
-export function RegisterFooter({
-  tournament,
-  label,
-}: {
-  tournament: TournamentDetail;
-  label: string;
-}): ReactNode {
+export function RegisterFooter({ tournament, refusedTeamId }: RegisterFooterProps): ReactNode {
   const { t } = useTranslation();
   const { userId } = useSession();
   const { phase } = useTournamentProgress(tournament);
@@ -75,9 +75,14 @@ export function RegisterFooter({
     <Footer note={phase === 'open' ? undefined : note}>
       <Button
         variant={isOrganizer(tournament, userId) ? 'secondary' : 'primary'}
-        label={label}
+        label={t(refusedTeamId ? 'registrations.registerAgain' : 'registrations.register')}
         isDisabled={phase !== 'open' && !acceptsReplacements}
-        onPress={() => router.push(`/tournaments/${tournament.id}/register`)}
+        onPress={() =>
+          router.push({
+            pathname: `/tournaments/${tournament.id}/register`,
+            params: { teamId: refusedTeamId },
+          })
+        }
       />
     </Footer>
   );

@@ -10,7 +10,7 @@ import { Crest } from '../ui/Crest';
 import { ListRow } from '../ui/ListRow';
 import type { Tone } from '../ui/tones';
 
-export const REGISTRATION_TONES = {
+const REGISTRATION_TONES = {
   pending: 'warning',
   approved: 'success',
   refused: 'danger',

@@ -6,18 +6,19 @@ import { useTranslation } from 'react-i18next';
 import { useSession } from '../../hooks/session/useSession';
 import { useRegistrations } from '../../hooks/tournaments/useRegistrations';
 import { useDisclosure } from '../../hooks/useDisclosure';
+import { TournamentDocumentPrompt } from '../documents/DocumentPrompts';
 import { TeamBanner } from '../teams/TeamBanner';
 import { Button } from '../ui/Button';
 import { EmptyState } from '../ui/EmptyState';
 import { Footer } from '../ui/Footer';
-import { Notice } from '../ui/Notice';
 import { QueryState } from '../ui/QueryState';
 import { ScrollBody } from '../ui/ScrollBody';
 import { Skeleton } from '../ui/Skeleton';
 import { EditSquadSheet } from './EditSquadSheet';
 import { RegistrationDecision } from './RegistrationDecision';
 import { RegisterFooter } from './RegistrationEntry';
-import { REGISTRATION_TONES, type RegistrationProps } from './RegistrationRow';
+import type { RegistrationProps } from './RegistrationRow';
+import { RegistrationStatusCard } from './RegistrationStatusCard';
 import { SquadSection } from './SquadSection';
 
 export function SquadContent({
@@ -53,29 +54,48 @@ export function SquadContent({
     );
   }
 
-  const { status, refusalReason, squad } = registration;
   return (
     <>
       <ScrollBody onRefresh={query.refetch}>
         <TeamBanner team={registration} subtitle={tournament.name} />
-        {status !== 'approved' && (
-          <Notice
-            tone={REGISTRATION_TONES[status]}
-            icon={status === 'pending' ? 'hourglass-outline' : undefined}
-            message={t(`registrations.statusNotice.${status}`, { reason: refusalReason })}
-          />
-        )}
-        {squad.length > 0 && <SquadSection tournament={tournament} registration={registration} />}
-        {squad.length === 0 && status === 'approved' && (
-          <EmptyState
-            icon="people-outline"
-            title={t('namedTeams.noSquadTitle')}
-            message={t('namedTeams.noSquadMessage')}
-          />
-        )}
+        <SquadDetails tournament={tournament} registration={registration} />
       </ScrollBody>
       {ACTIVE_TOURNAMENT_STATUSES.includes(tournament.status) && (
         <SquadFooter tournament={tournament} registration={registration} />
+      )}
+    </>
+  );
+}
+
+function SquadDetails(props: RegistrationProps): ReactNode {
+  const { t } = useTranslation();
+  const { userId } = useSession();
+  const { tournament, registration } = props;
+  const { status, refusalReason, squad } = registration;
+  const isInSquad = squad.some((member) => member.user.id === userId);
+
+  if (status === 'refused') {
+    return (
+      <EmptyState
+        icon="close-circle-outline"
+        title={t('registrations.refusedTitle', { reason: refusalReason })}
+        message={t(
+          registration.captainId === userId ? 'registrations.refusedHint' : 'registrations.refusalHint',
+        )}
+      />
+    );
+  }
+  return (
+    <>
+      {tournament.isOfficial && isInSquad && <TournamentDocumentPrompt tournamentId={tournament.id} />}
+      <RegistrationStatusCard {...props} />
+      {squad.length > 0 && <SquadSection {...props} />}
+      {squad.length === 0 && status === 'approved' && (
+        <EmptyState
+          icon="people-outline"
+          title={t('namedTeams.noSquadTitle')}
+          message={t('namedTeams.noSquadMessage')}
+        />
       )}
     </>
   );
@@ -99,7 +119,20 @@ function SquadFooter(props: RegistrationProps): ReactNode {
     return null;
   }
   if (status === 'refused') {
-    return <RegisterFooter tournament={tournament} label={t('registrations.registerAgain')} />;
+    return <RegisterFooter tournament={tournament} refusedTeamId={teamId} />;
+  }
+  // A pending official squad follows the roster, so the picker would offer no choice.
+  if (status === 'pending' && tournament.isOfficial) {
+    return (
+      <Footer>
+        <Button
+          variant="secondary"
+          icon="people-outline"
+          label={t('registrations.manageRoster')}
+          onPress={() => router.push(`/teams/${teamId}`)}
+        />
+      </Footer>
+    );
   }
   return (
     <Footer>

@@ -4,7 +4,6 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useSession } from '../../hooks/session/useSession';
-import { useIsNarrow } from '../../hooks/useIsNarrow';
 import { getDisplayName, joinFacts } from '../../utils/text';
 import { DocumentStatusBadge } from '../documents/DocumentStatusBadge';
 import { Shirt } from '../teams/Shirt';
@@ -21,7 +20,6 @@ export function SquadSection({ tournament, registration }: RegistrationProps): R
   const { t } = useTranslation();
   const { userId } = useSession();
   const remindAction = useRemindAction(getRegistrationKey({ tournament, registration }));
-  const isNarrow = useIsNarrow();
   const { squad, captainId } = registration;
   const canRemind = squad.some(
     ({ user, documentStatus }) => user.id !== userId && documentStatus && documentStatus !== 'shared',
@@ -56,11 +54,8 @@ export function SquadSection({ tournament, registration }: RegistrationProps): R
               member.role && t(`teamRoles.${member.role}`),
             )}
             leading={<Avatar user={member.user} />}
-            footer={
-              isNarrow && member.documentStatus && <DocumentStatusBadge status={member.documentStatus} />
-            }
             trailing={
-              member.documentStatus && !isNarrow ? (
+              member.documentStatus ? (
                 <DocumentStatusBadge status={member.documentStatus} />
               ) : (
                 <Shirt kit={registration} shirtNumber={member.shirtNumber} />

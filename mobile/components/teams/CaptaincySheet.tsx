@@ -10,6 +10,7 @@ import { ListCard } from '../ui/Card';
 import { ConfirmDialog } from '../ui/ConfirmDialog';
 import { ListRow } from '../ui/ListRow';
 import { Sheet, SheetBody } from '../ui/Sheet';
+import { Shirt } from './Shirt';
 
 /** Lets the captain choose a successor. */
 export function CaptaincySheet({ team, ...sheetProps }: DisclosureProps & { team: TeamDetail }): ReactNode {
@@ -27,12 +28,13 @@ export function CaptaincySheet({ team, ...sheetProps }: DisclosureProps & { team
       <Sheet {...sheetProps} title={t('teams.transfer')} subtitle={t('teams.transferHint')}>
         <SheetBody>
           <ListCard>
-            {candidates.map(({ user, role }) => (
+            {candidates.map(({ user, role, shirtNumber }) => (
               <ListRow
                 key={user.id}
                 title={getDisplayName(user)}
                 subtitle={t(`teamRoles.${role}`)}
                 leading={<Avatar user={user} />}
+                trailing={<Shirt kit={team} shirtNumber={shirtNumber} />}
                 onPress={() => selectSuccessor(user)}
               />
             ))}

@@ -37,7 +37,7 @@ export function ColorPicker({ value, onChange, label, hasError }: ControlProps<T
           className="size-6 rounded-full border border-foreground/20"
           style={{ backgroundColor: value }}
         />
-        <Text variant="input" numberOfLines={1} className="flex-1">
+        <Text variant="input" className="flex-1">
           {selectedName}
         </Text>
       </Touchable>

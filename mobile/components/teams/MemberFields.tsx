@@ -9,28 +9,28 @@ import {
 import type { ReactNode } from 'react';
 import type { Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { ScrollView } from 'react-native';
 import type * as z from 'zod';
 
 import { Chip, ChipGroup } from '../ui/Chip';
 import { type ControlProps, FormField } from '../ui/Field';
 import { TextField } from '../ui/TextField';
+import { Touchable } from '../ui/Touchable';
 import { type Kit, Shirt } from './Shirt';
 
-const SUGGESTED_NUMBER_COUNT = 8;
+const SUGGESTED_NUMBER_COUNT = 11;
 
 interface MemberFieldsProps {
   control: Control<z.input<typeof memberSettingsSchema>, unknown, MemberSettings>;
   team: Kit & { sport: Sport };
   /** Their shirt numbers are not suggested. */
-  members: TeamMember[];
+  teammates: TeamMember[];
   roleLabel: string;
 }
 
-export function MemberFields({ control, team, members, roleLabel }: MemberFieldsProps): ReactNode {
+export function MemberFields({ control, team, teammates, roleLabel }: MemberFieldsProps): ReactNode {
   const { t } = useTranslation();
-  const freeNumbers = listFreeShirtNumbers(members).slice(0, SUGGESTED_NUMBER_COUNT);
-  const hint = members.length > 0 ? t('teams.freeNumbers', { numbers: freeNumbers.join(', ') }) : undefined;
+  const freeNumbers = listFreeShirtNumbers(teammates).slice(0, SUGGESTED_NUMBER_COUNT);
 
   return (
     <>
@@ -49,19 +49,55 @@ export function MemberFields({ control, team, members, roleLabel }: MemberFields
           </ChipGroup>
         )}
       </FormField>
-      <FormField control={control} name="shirtNumber" label={t('teams.shirtNumber')} hint={hint}>
-        {(field) => <ShirtNumberInput {...field} value={field.value ?? null} kit={team} />}
+      <FormField control={control} name="shirtNumber" label={t('teams.shirtNumber')}>
+        {({ value = null, ...field }) => (
+          <>
+            <FreeShirts {...field} value={value} kit={team} shirtNumbers={freeNumbers} />
+            <ShirtNumberInput {...field} value={value} kit={team} />
+          </>
+        )}
       </FormField>
     </>
   );
 }
 
-function ShirtNumberInput({
+interface ShirtNumberProps extends ControlProps<number | null> {
+  kit: Kit;
+}
+
+/** Numbers that nobody wears, each chosen with one tap. */
+function FreeShirts({
   value,
   onChange,
   kit,
-  ...field
-}: ControlProps<number | null> & { kit: Kit }): ReactNode {
+  shirtNumbers,
+}: ShirtNumberProps & { shirtNumbers: number[] }): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <ScrollView
+      horizontal
+      role="radiogroup"
+      aria-label={t('teams.freeNumbers')}
+      keyboardShouldPersistTaps="handled"
+      showsHorizontalScrollIndicator={false}
+      className="-mx-4 grow-0"
+      contentContainerClassName="gap-1 px-4"
+    >
+      {shirtNumbers.map((shirtNumber) => (
+        <Touchable
+          key={shirtNumber}
+          role="radio"
+          aria-checked={shirtNumber === value}
+          onPress={() => onChange(shirtNumber)}
+        >
+          <Shirt kit={shirtNumber === value ? kit : null} shirtNumber={shirtNumber} size={46} />
+        </Touchable>
+      ))}
+    </ScrollView>
+  );
+}
+
+function ShirtNumberInput({ value, onChange, kit, ...field }: ShirtNumberProps): ReactNode {
   const { t } = useTranslation();
 
   // A third digit is kept, so that 100 gets the range error instead of becoming 10.
@@ -71,19 +107,15 @@ function ShirtNumberInput({
   }
 
   return (
-    <View className="flex-row items-center gap-3">
-      <View className="flex-1">
-        <TextField
-          {...field}
-          value={value?.toString() ?? ''}
-          placeholder={t('teams.shirtNumberPlaceholder')}
-          keyboardType="number-pad"
-          returnKeyType="done"
-          selectTextOnFocus
-          onChange={changeText}
-        />
-      </View>
-      <Shirt kit={kit} shirtNumber={value} size={52} />
-    </View>
+    <TextField
+      {...field}
+      value={value?.toString() ?? ''}
+      placeholder={t('teams.shirtNumberPlaceholder')}
+      keyboardType="number-pad"
+      returnKeyType="done"
+      selectTextOnFocus
+      trailing={value !== null && <Shirt kit={kit} shirtNumber={value} size={38} />}
+      onChange={changeText}
+    />
   );
 }

@@ -45,7 +45,12 @@ export function MemberForm({
     <>
       <SheetBody>
         <DraftNotice form={form} />
-        <MemberFields control={form.control} team={team} members={team.members} roleLabel={t('teams.role')} />
+        <MemberFields
+          control={form.control}
+          team={team}
+          teammates={team.members.filter(({ user }) => user.id !== userId)}
+          roleLabel={t('teams.role')}
+        />
         {children}
       </SheetBody>
       <SheetFooter>

@@ -67,7 +67,7 @@ export function NewTeamForm({ defaultSport }: { defaultSport: Sport }): ReactNod
         <MemberFields
           control={captainForm.control}
           team={teamForm.settings}
-          members={[]}
+          teammates={[]}
           roleLabel={t('teams.ownRole')}
         />
       </ScrollBody>

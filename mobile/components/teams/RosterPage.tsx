@@ -14,14 +14,13 @@ import { joinFacts } from '../../utils/text';
 import { InviteSheet } from '../invitations/InviteSheet';
 import { InviteCodeCard } from '../invites/InviteCodeCard';
 import { Button } from '../ui/Button';
-import { ListCard } from '../ui/Card';
 import { Footer } from '../ui/Footer';
 import { RetryNotice } from '../ui/RetryNotice';
 import { ScrollBody } from '../ui/ScrollBody';
 import { Section } from '../ui/Section';
 import type { TextButtonProps } from '../ui/TextButton';
 import { JoinRequestCard } from './JoinRequestCard';
-import { MemberRow } from './MemberRow';
+import { MemberList } from './MemberList';
 
 export function RosterPage({ team }: { team: TeamDetail }): ReactNode {
   const { userId } = useSession();
@@ -113,14 +112,9 @@ function JoinRequestsSection({
 
 function RosterSection({ team, action }: { team: TeamDetail; action?: TextButtonProps }): ReactNode {
   const { t } = useTranslation();
-  const isCaptain = useSession().userId === team.captainId;
   return (
     <Section title={t('teams.roster')} detail={team.members.length} action={action}>
-      <ListCard>
-        {team.members.map((member) => (
-          <MemberRow key={member.user.id} team={team} member={member} isEditable={isCaptain} />
-        ))}
-      </ListCard>
+      <MemberList team={team} />
     </Section>
   );
 }

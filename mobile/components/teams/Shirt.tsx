@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 
 import { useTheme } from '../../hooks/useTheme';
@@ -17,41 +17,48 @@ export interface Kit {
 }
 
 interface ShirtProps {
-  kit: Kit;
+  /** Null draws a dashed outline, for a shirt that nobody wears. */
+  kit: Kit | null;
   shirtNumber: number | null;
   size?: number;
+  isOnPitch?: boolean;
 }
 
-export function Shirt({ kit, shirtNumber, size = 42 }: ShirtProps): ReactNode {
+export function Shirt({ kit, shirtNumber, size = 42, isOnPitch }: ShirtProps): ReactNode {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const fontSize = size * FONT_SIZE_RATIO;
+  const outlineColor = isOnPitch ? 'on-dark' : 'foreground';
 
   return (
-    <View style={{ width: size, height: size }}>
-      <Svg width={size} height={size} viewBox="0 0 40 40">
+    <View
+      className="items-center justify-center"
+      style={{ width: size, height: size, paddingTop: size / 12 }}
+    >
+      <Svg aria-hidden width={size} height={size} viewBox="0 0 40 40" style={StyleSheet.absoluteFill}>
         {/* The stroke keeps the shape of a shirt whose colour equals the surface. */}
         <Path
           d={OUTLINE_PATH}
-          fill={kit.primaryColor}
-          stroke={colors.foreground}
-          strokeOpacity={0.35}
+          fill={kit?.primaryColor ?? 'none'}
+          stroke={colors[outlineColor]}
+          strokeOpacity={kit && !isOnPitch ? 0.35 : 0.7}
           strokeWidth={0.6}
+          strokeDasharray={kit ? undefined : '2 1.5'}
           strokeLinejoin="round"
         />
-        <Path d={TRIM_PATH} fill="none" stroke={kit.secondaryColor} strokeWidth={1.8} />
+        {kit && <Path d={TRIM_PATH} fill="none" stroke={kit.secondaryColor} strokeWidth={1.8} />}
       </Svg>
-      <View className="absolute inset-0 items-center justify-center" style={{ paddingTop: size / 12 }}>
+      {shirtNumber !== null && (
         <Text
-          aria-label={shirtNumber === null ? undefined : `${t('teams.shirtNumber')} ${shirtNumber}`}
+          aria-label={t('teams.spokenShirtNumber', { shirtNumber })}
           weight="bold"
-          color={selectTextToken(kit.primaryColor)}
+          color={kit ? selectTextToken(kit.primaryColor) : outlineColor}
           allowFontScaling={false}
           style={{ fontSize, lineHeight: fontSize * 1.25 }}
         >
           {shirtNumber}
         </Text>
-      </View>
+      )}
     </View>
   );
 }

@@ -28,11 +28,19 @@ export function TeamMenu({ team }: { team: TeamDetail }): ReactNode {
       <OverflowMenu
         title={team.name}
         actions={[
-          isCaptain && { label: t('teams.edit'), icon: 'create-outline', onPress: editSheet.open },
+          isCaptain && {
+            label: t('teams.edit'),
+            icon: 'create-outline',
+            description: t('teams.editHint'),
+            isFeatured: true,
+            onPress: editSheet.open,
+          },
           isCaptain &&
             hasTeammates && {
               label: t('teams.transfer'),
               icon: 'ribbon-outline',
+              description: t('teams.transferHint'),
+              isFeatured: true,
               onPress: captaincySheet.open,
             },
           isCaptain && { label: t('teams.replaceCode'), icon: 'sync-outline', onPress: codeDialog.open },

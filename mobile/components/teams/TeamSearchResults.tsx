@@ -57,7 +57,7 @@ function TeamCard({ team }: { team: TeamSearchResult }): ReactNode {
       </View>
       <View className="flex-row items-center gap-2 px-4 py-3">
         <Icon name="ribbon-outline" size={18} color="foreground-muted" />
-        <Text variant="compact" color="foreground-secondary" numberOfLines={1} className="flex-1">
+        <Text variant="compact" color="foreground-secondary" className="flex-1">
           {t('teams.captainName', { name: team.captainName })}
         </Text>
         <Icon name="chevron-forward" size={18} color="foreground-muted" />

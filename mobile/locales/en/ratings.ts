@@ -11,7 +11,7 @@ export const ratings = {
   commentFor: 'Comment for {{name}}',
   commentPlaceholder: 'What stood out?',
   starsRequired: 'Choose stars to send this comment.',
-  hint: 'Only the player reads your comment, without your name, once rating closes.',
+  hint: 'Your name is never shown, but stars count at once, so with few raters a player may guess yours. Only they read your comment, once rating closes.',
   finalNote: "You can't change a rating later.",
   submit_zero: 'Submit ratings',
   submit_one: 'Submit 1 rating',

@@ -14,7 +14,10 @@ export const registrations = {
   createTeam: 'Create a team',
   sendToCaptain: 'Send to my captain',
   squad: 'Squad',
-  selectedCount: '{{selectedCount}} of {{rosterCount}}',
+  minimumSize: 'minimum {{teamSize}}',
+  playersNeeded_one: 'You need 1 more player.',
+  playersNeeded_other: 'You need {{count}} more players.',
+  manageRoster: 'Manage roster',
   editSquad: 'Edit squad',
   officialSquadHint:
     'Official tournament: the whole roster enters. Registering shares your own documents with the organizers; each player is asked for theirs.',
@@ -22,11 +25,22 @@ export const registrations = {
   documentsShared: '{{sharedCount}} of {{totalCount}} shared',
   allDocumentsShared: 'all documents shared',
   status: { pending: 'Pending', approved: 'Approved', refused: 'Refused', withdrawn: 'Withdrawn' },
-  statusNotice: {
-    pending: 'Waiting for an organizer to approve this team.',
-    refused: 'Refused: {{reason}}',
-    withdrawn: 'This team withdrew from the tournament.',
+  stages: {
+    missingDocuments: {
+      title: '{{onFileCount}} of {{totalCount}} documents on file',
+      message: "Approval needs every player's documents.",
+    },
+    awaitingApproval: {
+      title: 'Waiting for approval',
+      message: "Registered {{time}}. We'll tell you when the team is in.",
+    },
+    awaitingOwnDecision: { title: 'Waiting for your decision', message: 'Registered {{time}}.' },
+    awaitingDraw: { title: 'In the tournament', message: 'Fixtures appear here after the draw.' },
+    expired: { title: 'Not entered', message: 'The tournament ended before this team was approved.' },
+    withdrawn: { title: 'Withdrawn', message: 'This team left the tournament.' },
   },
+  refusedTitle: 'Refused: {{reason}}',
+  refusedHint: 'You can register again while registration is open.',
   approve: 'Approve',
   approveTeam: 'Approve {{name}}',
   approvalBlocked_one: "Can't approve yet: {{names}} has no document on file.",

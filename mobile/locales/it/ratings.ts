@@ -12,7 +12,7 @@ export const ratings = {
   commentPlaceholder: 'Cosa ti ha colpito?',
   starsRequired: 'Scegli le stelle per inviare questo commento.',
   finalNote: 'Una valutazione non si può cambiare.',
-  hint: 'Il commento lo legge solo chi lo riceve, senza il tuo nome, a valutazioni chiuse.',
+  hint: 'Il tuo nome non compare mai, ma le stelle contano subito: se votano in pochi, si può intuire il tuo voto. Il commento lo legge solo chi lo riceve, a valutazioni chiuse.',
   submit_zero: 'Invia le valutazioni',
   submit_one: 'Invia 1 valutazione',
   submit_other: 'Invia {{count}} valutazioni',

@@ -14,7 +14,10 @@ export const registrations = {
   createTeam: 'Crea una squadra',
   sendToCaptain: 'Manda al capitano',
   squad: 'Lista giocatori',
-  selectedCount: '{{selectedCount}} su {{rosterCount}}',
+  minimumSize: 'minimo {{teamSize}}',
+  playersNeeded_one: 'Ti manca 1 giocatore.',
+  playersNeeded_other: 'Ti mancano {{count}} giocatori.',
+  manageRoster: 'Gestisci la rosa',
   editSquad: 'Modifica la lista',
   officialSquadHint:
     'Torneo ufficiale: si iscrive tutta la rosa. Iscrivendola condividi i tuoi documenti con gli organizzatori; a ogni giocatore chiediamo i suoi.',
@@ -22,11 +25,22 @@ export const registrations = {
   documentsShared: '{{sharedCount}}/{{totalCount}} condivisi',
   allDocumentsShared: 'tutti i documenti condivisi',
   status: { pending: 'In attesa', approved: 'Approvata', refused: 'Rifiutata', withdrawn: 'Ritirata' },
-  statusNotice: {
-    pending: 'In attesa che un organizzatore approvi la squadra.',
-    refused: 'Rifiutata: {{reason}}',
-    withdrawn: 'Questa squadra si è ritirata dal torneo.',
+  stages: {
+    missingDocuments: {
+      title: 'Documenti caricati: {{onFileCount}} su {{totalCount}}',
+      message: "Per l'approvazione servono quelli di tutti.",
+    },
+    awaitingApproval: {
+      title: 'In attesa di approvazione',
+      message: 'Iscritta {{time}}. Ti avvisiamo quando è dentro.',
+    },
+    awaitingOwnDecision: { title: 'Aspetta la tua risposta', message: 'Iscritta {{time}}.' },
+    awaitingDraw: { title: 'Ammessa al torneo', message: 'Le partite compaiono qui dopo il sorteggio.' },
+    expired: { title: 'Non ammessa', message: "Il torneo si è chiuso prima dell'approvazione." },
+    withdrawn: { title: 'Ritirata', message: 'Questa squadra ha lasciato il torneo.' },
   },
+  refusedTitle: 'Rifiutata: {{reason}}',
+  refusedHint: 'Puoi iscriverla di nuovo finché le iscrizioni sono aperte.',
   approve: 'Approva',
   approveTeam: 'Approva {{name}}',
   approvalBlocked_one: 'Non puoi ancora approvare: manca il documento di {{names}}.',

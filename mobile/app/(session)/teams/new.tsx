@@ -1,4 +1,5 @@
-import { DEFAULT_SPORT } from '@cinque/core';
+import { DEFAULT_SPORT, sportSchema } from '@cinque/core';
+import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -8,7 +9,9 @@ import { useAccount } from '../../../hooks/account/useAccount';
 
 export default function NewTeamScreen(): ReactNode {
   const { t } = useTranslation();
-  const defaultSport = useAccount().data?.sports[0] ?? DEFAULT_SPORT;
+  const { sport } = useLocalSearchParams<{ sport?: string }>();
+  const preferredSport = useAccount().data?.sports[0];
+  const defaultSport = sportSchema.safeParse(sport).data ?? preferredSport ?? DEFAULT_SPORT;
 
   return (
     <Screen title={t('teams.newTitle')}>

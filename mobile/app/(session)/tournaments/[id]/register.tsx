@@ -1,3 +1,4 @@
+import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -6,9 +7,10 @@ import { TournamentScreenFrame } from '../../../../components/tournaments/Tourna
 
 export default function RegisterTeamScreen(): ReactNode {
   const { t } = useTranslation();
+  const { teamId } = useLocalSearchParams<{ teamId?: string }>();
   return (
     <TournamentScreenFrame title={t('registrations.registerTitle')}>
-      {(tournament) => <RegisterTeamForm tournament={tournament} />}
+      {(tournament) => <RegisterTeamForm tournament={tournament} defaultTeamId={teamId} />}
     </TournamentScreenFrame>
   );
 }
