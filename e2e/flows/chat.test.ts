@@ -1,4 +1,5 @@
 import { createTestThread, insertTestMessages, sendTestMessage } from '@cinque/dev/testing/factories/chat';
+import { createTestMedia } from '@cinque/dev/testing/factories/media';
 
 import { getField, getText, openTab, pressButton } from '../support/actions';
 import { attachPicture, listStoredMessages, openLongPressMenu, sendText } from '../support/chat';
@@ -102,6 +103,31 @@ test('reporting with a block hides the sender until they are unblocked in Settin
   await expect(getText(page, "You haven't blocked anyone")).toBeVisible();
   await page.goto(`/matches/${threadId}?tab=chat`);
   await expect(getText(page, 'Buy followers')).toBeVisible();
+});
+
+test('the viewer pages through the photos of a thread, and closes when the visible one is deleted', async ({
+  server,
+  openPhone,
+}) => {
+  const { threadId, host, player } = await createTestThread(server);
+  const sendPhoto = async (text) =>
+    sendTestMessage(server, {
+      threadId,
+      sender: host,
+      text,
+      imageKey: await createTestMedia(server, host, 'chat_image'),
+    });
+  const firstMessage = await sendPhoto('Before');
+  await sendPhoto('After');
+  const { page } = await openPhone({ user: player, path: `/matches/${threadId}?tab=chat` });
+  const viewer = page.getByRole('dialog', { name: 'Photo viewer' });
+  await pressButton(page, /Photo · After/);
+  await pressButton(page, 'Previous photo');
+  await expect(viewer).toContainText('Before');
+
+  await host.api.delete(`/messages/${firstMessage.id}`);
+
+  await expect(viewer).toBeHidden();
 });
 
 test('a 10,000-message thread pages upward with a bounded number of mounted rows', async ({

@@ -28,25 +28,29 @@ test('Settings sections, export and legal texts', async ({ server, openPhone }) 
   await captureFromText(page, 'Delete account', 'account/settings-bottom');
 
   await pressButton(page, 'Data credits');
-  await captureFromText(page, 'GeoNames', 'account/credits');
+  await captureFromText(page, 'Built on open data', 'account/credits');
   await pressButton(page, 'Back');
 
   await setOnline(false);
   await pressButton(page, /^Export my data/);
   await captureFromText(page, 'Retry', 'account/export-offline');
+  await pressButton(page, 'Sign out');
+  await pressButton(page.getByRole('dialog'), 'Sign out');
+  await captureScreen(page, 'account/sign-out-offline');
+  await pressButton(page, 'Cancel');
   await setOnline(true);
+  await page.route('**/api/me/export', () => undefined);
   await pressButton(page, /^Export my data/);
-  await captureFromText(page, 'Share', 'account/export');
-  await pressButton(page, 'Close');
+  await captureFromText(page, 'Preparing your file…', 'account/export-pending');
 
   await pressButton(page, 'Privacy notice');
   await captureFromText(page, 'What we store', 'account/privacy');
+  await captureFromText(page, 'Contact', 'account/privacy-bottom');
   await captureLoadingAndError(page, 'account/privacy', '**/api/legal/**');
 });
 
 test('social sign-in and terms', async ({ openPhone }) => {
   const { page } = await openPhone();
-  await captureFromText(page, 'Continue with Apple', 'account/sign-in');
   await page.getByRole('link', { name: 'Terms' }).click();
   await captureFromText(page, 'Your account', 'account/terms');
   await pressButton(page, 'Back');
@@ -86,13 +90,19 @@ test('account deletion', async ({ server, openPhone }) => {
 });
 
 test('account deletion while loading and failed', async ({ server, openPhone }) => {
-  const { page } = await openPhone({ user: await createTestUser(server), path: '/settings/delete-account' });
+  const { page } = await openPhone({
+    user: await createTestUser(server, { displayName: 'Anna Verdi', email: 'anna.verdi@example.com' }),
+    path: '/settings/delete-account',
+  });
   await captureFromText(page, 'Before you go', 'account/deletion-new-account');
   await captureLoadingAndError(page, 'account/deletion', '**/api/me/deletion-preview');
 });
 
 test('account screens on a small phone', async ({ server, openPhone }) => {
-  const user = await createTestUser(server, { displayName: LONG_NAME });
+  const user = await createTestUser(server, {
+    displayName: LONG_NAME,
+    email: 'massimiliano.dellavalle@example.com',
+  });
   const members = [await createTestUser(server, { displayName: LONG_NAME })];
   await createTestTeam(server, { captain: user, members, name: 'Polisportiva San Giovanni in Persiceto B' });
   await createTestTournament(server, { organizer: user, name: 'Memorial Giuseppe Dozza dei Quartieri 27' });
@@ -101,11 +111,6 @@ test('account screens on a small phone', async ({ server, openPhone }) => {
 
   await pressButton(page, 'Elimina account');
   await captureFromText(page, 'Trasferisci', 'account/deletion-small');
-  await page.goto('/settings/credits');
-  await captureFromText(page, 'Comune di Bologna', 'account/credits-small');
-
-  const signedOutPhone = await openPhone({ isSmallItalian: true });
-  await captureFromText(signedOutPhone.page, 'Continua con Google', 'account/sign-in-small');
 });
 
 test('legal and deletion web pages', async ({ server, page }) => {

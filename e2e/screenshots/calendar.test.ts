@@ -1,26 +1,26 @@
-import { createTestUser } from '@cinque/dev/testing/factories/users';
+import { createTestMatch } from '@cinque/dev/testing/factories/matches';
+import { addDays } from 'date-fns/addDays';
 
 import { getText, pressButton } from '../support/actions';
 import { test } from '../support/fixtures';
 import { captureLoadingAndError, captureScreen } from '../support/screenshots';
 
 test('calendar feed', async ({ server, openPhone }) => {
-  const user = await createTestUser(server);
-  const { page } = await openPhone({ user, path: '/settings' });
+  const { host } = await createTestMatch(server);
+  await createTestMatch(server, { host, startsAt: addDays(new Date(), 5).toISOString() });
+  const { page } = await openPhone({ user: host, path: '/settings' });
+  // The browser has no calendar app to take the address.
+  await page.evaluate(() => void (window.open = () => null));
   await pressButton(page, /^Calendar/);
-  await getText(page, 'Create my calendar link').waitFor();
+  await page.getByRole('img', { name: /^You play on/ }).waitFor();
   await captureScreen(page, 'calendar/off');
-  await pressButton(page, 'Create my calendar link');
+  await pressButton(page, 'Add to my calendar');
   await getText(page, 'Your private link').waitFor();
   await captureScreen(page, 'calendar/on');
-
-  const small = await openPhone({ user, path: '/settings/calendar', isSmallItalian: true });
-  await getText(small.page, 'Il tuo link privato').waitFor();
-  await captureScreen(small.page, 'calendar/small-on');
 
   await pressButton(page, 'Turn off this link');
   await captureScreen(page, 'calendar/revoke');
   await pressButton(page, 'Turn off');
-  await getText(page, 'Create my calendar link').waitFor();
+  await getText(page, 'Always up to date').waitFor();
   await captureLoadingAndError(page, 'calendar/feed', '**/api/me/calendar-feed');
 });

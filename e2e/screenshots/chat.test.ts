@@ -1,11 +1,14 @@
 import { DEMO_PICTURES } from '@cinque/dev/pictures/demoPictures';
 import { uploadPicture } from '@cinque/dev/pictures/uploadPicture';
-import { createTestThread, insertTestMessages, sendTestMessage } from '@cinque/dev/testing/factories/chat';
+import { DEMO_CONVERSATIONS } from '@cinque/dev/seed/demoConversations';
+import { createTestThread, sendTestMessage } from '@cinque/dev/testing/factories/chat';
 import { createTestMatch } from '@cinque/dev/testing/factories/matches';
 import { createTestTeam } from '@cinque/dev/testing/factories/teams';
 import { createTestTournament } from '@cinque/dev/testing/factories/tournaments';
 import { createTestUser } from '@cinque/dev/testing/factories/users';
 import type { TestServer } from '@cinque/dev/testing/testServer';
+import { runInTransaction } from '@cinque/server/database/transaction';
+import { postSystemMessage } from '@cinque/server/modules/chat/postSystemMessage';
 import { runModerationCommand } from '@cinque/server/modules/safety/moderation';
 
 import { getField, getText, openTab, pressButton, signInByEmail } from '../support/actions';
@@ -13,7 +16,7 @@ import { attachPicture, openLongPressMenu, sendText } from '../support/chat';
 import { expect, test } from '../support/fixtures';
 import { captureLoadingAndError, captureScreen } from '../support/screenshots';
 
-const LONG_NAME = 'Mariavittoria Della Rovere Buoncompagnii';
+const LONG_NAME = 'Maria Vittoria Della Rovere Buoncompagni';
 
 async function createConversations(server: TestServer) {
   server.clock.advanceBy({ days: -1 });
@@ -36,6 +39,7 @@ async function createConversations(server: TestServer) {
   await postMessage(team, players[1], 'The new shirts are here', DEMO_PICTURES.changingRoom);
   await postMessage(team, host, 'They look great!');
   await postMessage(team, host, 'Now we only have to learn to defend corners');
+  await postMessage(team, players[2], '', DEMO_PICTURES.nightMatch);
   await postMessage(match, players[0], 'Pitch is booked. Whites against bibs, as usual.');
   server.clock.advanceBy({ hours: 23 });
   await postMessage(
@@ -81,7 +85,7 @@ test('Chats tab and conversations', async ({ server, openPhone }) => {
   await pressButton(page, /^Real Pratello/);
   await expect(getText(page, 'They look great!')).toBeVisible();
   await captureScreen(page, 'chat/team');
-  await pressButton(page, /^Photo/);
+  await pressButton(page, /Photo · The new shirts/);
   await captureScreen(page, 'chat/image-viewer');
   await pressButton(page, 'Close');
   await pressButton(page, 'Back');
@@ -98,6 +102,8 @@ test('Chats tab and conversations', async ({ server, openPhone }) => {
   await pressButton(page, 'Send');
   await expect(getText(page, /^Pending/)).toHaveCount(2);
   await captureScreen(page, 'chat/pending-image');
+  await pressButton(page, /Here it is/);
+  await captureScreen(page, 'chat/pending-menu');
 });
 
 test('message menu, report and block', async ({ server, openPhone }) => {
@@ -159,11 +165,32 @@ test('thread states', async ({ server, openPhone }) => {
   await captureScreen(page, 'chat/refused');
 });
 
+test('changes of plan in a thread', async ({ server, openPhone }) => {
+  const { threadId, match, host, player } = await createTestThread(server);
+  const postEvent = (event) =>
+    runInTransaction(server.context, (transaction) => postSystemMessage(transaction, { threadId, event }));
+  await sendTestMessage(server, {
+    threadId,
+    sender: host,
+    text: 'They double-booked us. Looking for another pitch.',
+  });
+  await postEvent({ type: 'timeChanged', startsAt: match.startsAt, timeZone: match.venue.timeZone });
+  await postEvent({ type: 'venueChanged', venueName: 'Centro Sportivo Arcoveggio' });
+  await sendTestMessage(server, { threadId, sender: player, text: 'Even closer for me 👍' });
+  await postEvent({ type: 'finalScore', scoreA: 6, scoreB: 4 });
+
+  const { page } = await openPhone({ user: player, path: `/matches/${threadId}?tab=chat` });
+  await expect(getText(page, 'Final score: 6–4')).toBeVisible();
+  await captureScreen(page, 'chat/events');
+});
+
 test('jump to latest', async ({ server, openPhone }) => {
   const { threadId, host, player } = await createTestThread(server);
-  await insertTestMessages(server, { threadId, sender: host, messageCount: 60 });
+  for (const [, senderIndex, text] of DEMO_CONVERSATIONS.flatMap(({ messages }) => messages)) {
+    await sendTestMessage(server, { threadId, sender: senderIndex % 2 === 0 ? player : host, text });
+  }
   const { page } = await openPhone({ user: host, path: `/matches/${threadId}?tab=chat` });
-  await getText(page, 'Message 25').scrollIntoViewIfNeeded();
+  await getText(page, 'They look great!').scrollIntoViewIfNeeded();
   await expect(page.getByLabel('Jump to latest')).toBeVisible();
   await sendTestMessage(server, { threadId, sender: player });
   await expect(page.getByLabel('Jump to latest, 1 new')).toBeVisible();
@@ -215,4 +242,9 @@ test('chat on a small phone', async ({ server, openPhone }) => {
   await getField(page, 'Messaggio').fill('Sei un mongoloide');
   await expect(page.getByRole('button', { name: 'Invia', exact: true })).toBeDisabled();
   await captureScreen(page, 'safety/abusive-text-small');
+
+  await captain.api.put(`/me/blocks/${sender.id}`);
+  await page.goto('/settings/blocked-users');
+  await expect(getText(page, LONG_NAME)).toBeVisible();
+  await captureScreen(page, 'safety/blocked-users-small');
 });

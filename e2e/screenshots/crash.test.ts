@@ -4,21 +4,20 @@ import { getText } from '../support/actions';
 import { test } from '../support/fixtures';
 import { captureScreen } from '../support/screenshots';
 
-const VARIANTS = [
-  { name: 'crash/screen', isSmallItalian: false, title: 'This screen stopped working' },
-  { name: 'crash/small-screen', isSmallItalian: true, title: 'Questa schermata si è bloccata' },
-];
+test('a screen that throws', async ({ server, openPhone }) => {
+  const { page } = await openPhone({ user: await createTestUser(server), path: '/settings/calendar' });
 
-for (const { name, isSmallItalian, title } of VARIANTS) {
-  test(name, async ({ server, openPhone }) => {
-    const user = await createTestUser(server);
-    const { page } = await openPhone({ user, path: '/settings/calendar', isSmallItalian });
+  // The screen destructures this reply, so it throws while rendering.
+  await page.route('**/api/me/calendar-feed', (route) => route.fulfill({ body: 'null' }));
+  await page.reload();
 
-    // The screen destructures this reply, so it throws while rendering.
-    await page.route('**/api/me/calendar-feed', (route) => route.fulfill({ body: 'null' }));
-    await page.reload();
+  await getText(page, 'This screen stopped working').waitFor();
+  await captureScreen(page, 'crash/screen');
+});
 
-    await getText(page, title).waitFor();
-    await captureScreen(page, name);
-  });
-}
+test('an unknown route', async ({ server, openPhone }) => {
+  const { page } = await openPhone({ user: await createTestUser(server), path: '/leagues/serie-a' });
+
+  await page.getByRole('button', { name: /Home/ }).waitFor();
+  await captureScreen(page, 'crash/not-found');
+});

@@ -23,7 +23,6 @@ test('adding a profile photo', async ({ server, openPhone }) => {
   await expect(getText(page, 'Open settings')).toBeVisible();
   await captureScreen(page, 'media/camera-denied');
   await pressButton(page, 'Choose from library');
-  await captureScreen(page, 'media/library');
 
   await setOnline(false);
   await pressButton(page, 'Portrait');
@@ -36,6 +35,9 @@ test('adding a profile photo', async ({ server, openPhone }) => {
   resumeUploads();
   await expect(getText(page, 'Change photo')).toBeVisible();
   await captureScreen(page, 'media/profile-photo');
+  await pressButton(page, 'Change photo');
+  await captureScreen(page, 'media/source-with-remove');
+  await pressButton(page, 'Close');
 
   await pressButton(page, "Let's play");
   await openTab(page, 'Profile');
@@ -78,7 +80,6 @@ test('filling the gallery of a match', async ({ server, openPhone }) => {
   await captureScreen(page, 'gallery/viewer-zoomed');
   await pressButton(page, 'Share');
   await expect(getText(page, /^cinque-.*\.jpg$/)).toBeVisible();
-  await captureScreen(page, 'gallery/share');
   await pressButton(page.getByRole('dialog', { name: 'Share' }), 'Close');
   await pressButton(page, 'Report photo');
   await captureScreen(page, 'gallery/report');
@@ -92,7 +93,7 @@ test('filling the gallery of a match', async ({ server, openPhone }) => {
 });
 
 test("a tournament's gallery for a spectator on a small phone", async ({ server, openPhone }) => {
-  const organizer = await createTestUser(server, { displayName: 'Maria Vittoria Bentivoglio Malvezzi Pepo' });
+  const organizer = await createTestUser(server, { displayName: 'Maria Chiara Bentivoglio Malvezzi Pepoli' });
   const { tournament } = await createTestTournament(server, { organizer });
   for (const picture of SCENES) {
     await createTestPhoto(server, organizer, { ownerType: 'tournament', ownerId: tournament.id }, picture);

@@ -5,8 +5,7 @@ import { Snackbar } from 'react-native-snackbar';
 import { createSession, renderApp } from './support/renderApp';
 
 async function pressSubscribe() {
-  const { session, api } = await createSession('giulia.ferri@cinque.test');
-  await api.put('/me/calendar-feed');
+  const { session } = await createSession('giulia.ferri@cinque.test');
   await renderApp({ session, path: '/settings/calendar' });
   await userEvent.press(await screen.findByLabelText('Add to my calendar'));
 }
@@ -16,7 +15,7 @@ it('hands the feed to the calendar app as a subscription', async () => {
 
   await pressSubscribe();
 
-  expect(openUrl).toHaveBeenCalledWith(expect.stringMatching(/^webcal:\/\/.+\.ics$/));
+  await waitFor(() => expect(openUrl).toHaveBeenCalledWith(expect.stringMatching(/^webcal:\/\/.+\.ics$/)));
 });
 
 it('suggests copying the link if no app opens it', async () => {

@@ -5,8 +5,6 @@ import { formatDate, toLocalDateTime } from './dates';
 import { getMatchTitle } from './matchTexts';
 import { getDisplayName } from './text';
 
-const MAX_EXCERPT_CODE_POINTS = 60;
-
 export function getThreadTitle(owner: ThreadOwner): string {
   return owner.type === 'match' ? getMatchTitle(owner) : owner.name;
 }
@@ -41,13 +39,10 @@ export function formatMessagePreview(
     return i18n.t('chat.deleted');
   }
   const firstName = getDisplayName({ displayName: sender.displayName.split(' ')[0] ?? '' });
-  return `${sender.id === userId ? i18n.t('chat.you') : firstName}: ${formatMessageExcerpt(message)}`;
+  return `${sender.id === userId ? i18n.t('chat.you') : firstName}: ${formatMessageContent(message)}`;
 }
 
-/** Formats the start of a message on one line. */
-export function formatMessageExcerpt({ text, image }: ChatMessage): string {
-  const codePoints = [...text.replace(/\s+/g, ' ')];
-  const ellipsis = codePoints.length > MAX_EXCERPT_CODE_POINTS ? '…' : '';
-  const excerpt = codePoints.slice(0, MAX_EXCERPT_CODE_POINTS).join('') + ellipsis;
-  return image === null ? excerpt : `📷 ${excerpt || i18n.t('chat.photo')}`;
+function formatMessageContent({ text, image }: ChatMessage): string {
+  const singleLineText = text.replace(/\s+/g, ' ');
+  return image === null ? singleLineText : `📷 ${singleLineText || i18n.t('chat.photo')}`;
 }

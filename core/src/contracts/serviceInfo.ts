@@ -12,8 +12,15 @@ export interface ServiceInfo {
 export const legalDocumentNameSchema = z.enum(['privacy', 'terms']);
 export type LegalDocumentName = z.infer<typeof legalDocumentNameSchema>;
 
+export interface LegalSection {
+  /** Equal in every language. The app chooses the section's icon by it. */
+  topic: string;
+  heading: string;
+  paragraphs: string[];
+}
+
 export interface LegalDocument {
   title: string;
   summary: string;
-  sections: { heading: string; paragraphs: string[] }[];
+  sections: LegalSection[];
 }

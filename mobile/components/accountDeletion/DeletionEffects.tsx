@@ -17,23 +17,30 @@ export function DeletionEffects({ preview }: { preview: DeletionPreview }): Reac
     <>
       <EffectList
         title={t('accountDeletion.erasedTitle')}
-        icon="close-circle"
         color="danger-text"
         effects={[
-          t('accountDeletion.profile'),
-          hasDocuments && t('accountDeletion.documents'),
-          fileCount > 0 && t('accountDeletion.files', { count: fileCount }),
-          upcomingSpotCount > 0 && t('accountDeletion.spots', { count: upcomingSpotCount }),
+          { icon: 'person-outline', text: t('accountDeletion.profile') },
+          hasDocuments && { icon: 'id-card-outline', text: t('accountDeletion.documents') },
+          fileCount > 0 && { icon: 'images-outline', text: t('accountDeletion.files', { count: fileCount }) },
+          upcomingSpotCount > 0 && {
+            icon: 'calendar-outline',
+            text: t('accountDeletion.spots', { count: upcomingSpotCount }),
+          },
         ]}
       />
       <EffectList
         title={t('accountDeletion.keptTitle')}
-        icon="eye-off"
         color="foreground-muted"
         effects={[
-          t('accountDeletion.results'),
-          messageCount > 0 && t('accountDeletion.messages', { count: messageCount }),
-          givenRatingCount > 0 && t('accountDeletion.ratings', { count: givenRatingCount }),
+          { icon: 'flag-outline', text: t('accountDeletion.results') },
+          messageCount > 0 && {
+            icon: 'chatbubbles-outline',
+            text: t('accountDeletion.messages', { count: messageCount }),
+          },
+          givenRatingCount > 0 && {
+            icon: 'star-outline',
+            text: t('accountDeletion.ratings', { count: givenRatingCount }),
+          },
         ]}
       />
     </>
@@ -42,23 +49,22 @@ export function DeletionEffects({ preview }: { preview: DeletionPreview }): Reac
 
 interface EffectListProps {
   title: string;
-  icon: IconName;
   color: ColorToken;
   /** An effect that does not apply is `false`. */
-  effects: (string | false)[];
+  effects: ({ icon: IconName; text: string } | false)[];
 }
 
-function EffectList({ title, icon, color, effects }: EffectListProps): ReactNode {
+function EffectList({ title, color, effects }: EffectListProps): ReactNode {
   return (
     <Section title={title}>
       <Card className="gap-3">
         {effects
           .filter((effect) => effect !== false)
-          .map((effect) => (
-            <View key={effect} className="flex-row gap-3">
+          .map(({ icon, text }) => (
+            <View key={icon} className="flex-row gap-3">
               <Icon name={icon} color={color} />
               <Text color="foreground-secondary" className="flex-1">
-                {effect}
+                {text}
               </Text>
             </View>
           ))}

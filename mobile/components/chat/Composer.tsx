@@ -14,6 +14,7 @@ import { Icon } from '../ui/Icon';
 import { IconButton } from '../ui/IconButton';
 import { MAX_FONT_SCALE, Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
+import { useFooterLayout } from '../ui/useFooterLayout';
 import { AttachmentStrip } from './AttachmentStrip';
 
 const IMAGE_SELECTION_LIMIT = 10;
@@ -22,6 +23,7 @@ export function Composer({ threadId, onSend }: { threadId: string; onSend: () =>
   const { t } = useTranslation();
   const { colorScheme, colors } = useTheme();
   const insets = useSafeAreaInsets();
+  const recordLayout = useFooterLayout();
   const imageSheet = useDisclosure();
   const draft = useMessageDraft(threadId);
 
@@ -29,7 +31,11 @@ export function Composer({ threadId, onSend }: { threadId: string; onSend: () =>
   const textError = describeTextError(text);
 
   return (
-    <View className="border-t border-border bg-surface" style={{ paddingBottom: insets.bottom }}>
+    <View
+      className="border-t border-border bg-surface"
+      style={{ paddingBottom: insets.bottom }}
+      onLayout={recordLayout}
+    >
       {draft.images.length > 0 && <AttachmentStrip images={draft.images} onRemove={draft.removeImage} />}
       {textError !== null && (
         <Text role="alert" variant="meta" color="danger-text" className="px-4 pt-2 text-center">

@@ -9,14 +9,14 @@ import { useCopyText } from '../../hooks/useCopyText';
 import { type DisclosureProps, useDisclosure } from '../../hooks/useDisclosure';
 import { useOpenLink } from '../../hooks/useOpenLink';
 import type { UnsentMessage } from '../../services/chat/messageChannel';
-import { formatMessageExcerpt } from '../../utils/chatTexts';
 import { formatDateTime, getPhoneTimeZone } from '../../utils/dates';
 import { findLinks } from '../../utils/links';
-import { getDisplayName, joinFacts } from '../../utils/text';
+import { getDisplayName } from '../../utils/text';
 import { BlockDialog } from '../safety/BlockDialog';
 import { ReportSheet } from '../safety/ReportSheet';
 import { ActionSheet, type SheetAction } from '../ui/ActionSheet';
 import { ConfirmDialog } from '../ui/ConfirmDialog';
+import { MessageQuote } from './MessageQuote';
 import type { ThreadItem } from './messageRows';
 
 const MAX_LINK_ACTIONS = 3;
@@ -83,10 +83,7 @@ function SentMessageActions({
       <ActionSheet
         {...sheetProps}
         title={isOwn ? t('chat.you') : name}
-        subtitle={joinFacts(
-          formatDateTime(message.createdAt, getPhoneTimeZone(), new Date()),
-          formatMessageExcerpt(message),
-        )}
+        subtitle={formatDateTime(message.createdAt, getPhoneTimeZone(), new Date())}
         actions={[
           ...textActions,
           !isOwn && {
@@ -107,7 +104,9 @@ function SentMessageActions({
             onPress: deleteDialog.open,
           },
         ]}
-      />
+      >
+        <MessageQuote message={message} />
+      </ActionSheet>
       <ConfirmDialog
         {...deleteDialog.props}
         isDestructive

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { joinFacts } from '../../utils/text';
 import { Icon } from '../ui/Icon';
 import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
@@ -10,31 +11,36 @@ import { MessageText } from './MessageText';
 
 const MIN_IMAGE_ASPECT_RATIO = 3 / 4;
 const MAX_IMAGE_ASPECT_RATIO = 2;
+// A bubble of one character is about 34 by 38 points.
+const BUBBLE_HIT_SLOP = { top: 3, bottom: 3, left: 8, right: 8 };
 
 interface MessageBubbleProps {
   text: string;
-  isOwn: boolean;
+  /** Null for the user's own message. */
+  senderName: string | null;
   isFirstOfGroup: boolean;
   /** Its pixel size reserves the space, so the list does not move when the image loads. */
   image: { width: number; height: number; content: ReactNode } | null;
-  onPress?: () => void;
+  onPress: () => void;
   onLongPress: () => void;
 }
 
 export function MessageBubble({
   text,
-  isOwn,
+  senderName,
   isFirstOfGroup,
   image,
   onPress,
   onLongPress,
 }: MessageBubbleProps): ReactNode {
   const { t } = useTranslation();
+  const isOwn = senderName === null;
 
   return (
     <Touchable
-      aria-label={image ? `${t('chat.photo')} ${text}`.trim() : undefined}
+      aria-label={joinFacts(senderName ?? t('chat.you'), image && t('chat.photo'), text)}
       accessibilityActions={[{ name: 'longpress', label: t('chat.messageActions') }]}
+      hitSlop={BUBBLE_HIT_SLOP}
       className={clsx(
         'max-w-full overflow-hidden rounded-card border',
         isOwn ? 'rounded-br border-own-message bg-own-message' : 'rounded-bl border-border bg-surface-modal',

@@ -1,4 +1,4 @@
-import type { ChatMessage, ThreadOwnerType } from '@cinque/core';
+import type { ThreadOwnerType } from '@cinque/core';
 import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -11,10 +11,11 @@ import { Text } from '../ui/Text';
 import type { MessageRowLayout, ThreadItem } from './messageRows';
 import { OutboxMessage } from './OutboxMessage';
 import { SentMessage } from './SentMessage';
+import { SystemMessage } from './SystemMessage';
 
 export interface MessageRowHandlers {
   onOpenActions: (item: ThreadItem) => void;
-  onOpenImage: (message: ChatMessage) => void;
+  onOpenImage: (key: string) => void;
 }
 
 interface MessageRowProps extends MessageRowLayout, MessageRowHandlers {
@@ -49,9 +50,7 @@ function RowContent({
   }
   if (item.event !== null) {
     return (
-      <Text variant="meta" className="px-4 text-center">
-        {describeSystemEvent(item.event, item.sender, ownerType)}
-      </Text>
+      <SystemMessage type={item.event.type} text={describeSystemEvent(item.event, item.sender, ownerType)} />
     );
   }
   return (
@@ -60,7 +59,7 @@ function RowContent({
       isFirstOfGroup={isFirstOfGroup}
       isLastOfGroup={isLastOfGroup}
       onOpenActions={() => onOpenActions(item)}
-      onOpenImage={() => onOpenImage(item)}
+      onOpenImage={onOpenImage}
     />
   );
 }

@@ -34,10 +34,11 @@ export function OutboxMessage({ entry, isFirstOfGroup, onOpenActions }: OutboxMe
   return (
     <View className="items-end gap-1 pl-14">
       <MessageBubble
-        isOwn
+        senderName={null}
         text={message.text}
         isFirstOfGroup={isFirstOfGroup}
         image={image && { ...image, content: <Image source={image.uri} style={StyleSheet.absoluteFill} /> }}
+        onPress={onOpenActions}
         onLongPress={onOpenActions}
       />
       {refusal === null ? (

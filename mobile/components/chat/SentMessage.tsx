@@ -16,7 +16,7 @@ interface SentMessageProps {
   isFirstOfGroup: boolean;
   isLastOfGroup: boolean;
   onOpenActions: () => void;
-  onOpenImage: () => void;
+  onOpenImage: (key: string) => void;
 }
 
 export function SentMessage({
@@ -35,15 +35,15 @@ export function SentMessage({
   ) : (
     <MessageBubble
       text={message.text}
-      isOwn={isOwn}
+      senderName={isOwn ? null : getDisplayName(sender)}
       isFirstOfGroup={isFirstOfGroup}
       image={
         image && {
           ...image,
-          content: <MediaImage mediaKey={image.key} variant="thumbnail" style={StyleSheet.absoluteFill} />,
+          content: <MediaImage mediaKey={image.key} style={StyleSheet.absoluteFill} />,
         }
       }
-      onPress={image ? onOpenImage : undefined}
+      onPress={image ? () => onOpenImage(image.key) : onOpenActions}
       onLongPress={onOpenActions}
     />
   );
@@ -57,7 +57,6 @@ export function SentMessage({
     );
   }
 
-  const name = getDisplayName(sender);
   return (
     <View className="flex-row items-end gap-2 pr-10">
       <View className="w-8">
@@ -69,7 +68,7 @@ export function SentMessage({
       </View>
       <View className="flex-1 items-start gap-1">
         {isFirstOfGroup && (
-          <View className="max-w-full flex-row gap-1.5 pl-3">
+          <View accessible className="max-w-full flex-row gap-1.5 pl-3">
             <Text
               variant="caption"
               weight="semibold"
@@ -77,7 +76,7 @@ export function SentMessage({
               numberOfLines={1}
               className="shrink"
             >
-              {name}
+              {getDisplayName(sender)}
             </Text>
             <MessageTime instant={message.createdAt} />
           </View>

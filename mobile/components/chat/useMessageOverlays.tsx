@@ -1,10 +1,9 @@
-import type { ChatMessage } from '@cinque/core';
 import { type ReactNode, useMemo, useState } from 'react';
 
 import { useDisclosure } from '../../hooks/useDisclosure';
 import type { ThreadHistory } from '../../services/chat/threadHistory';
-import { ImageViewer } from '../media/ImageViewer';
 import { MessageActions } from './MessageActions';
+import { MessageImageViewer } from './MessageImageViewer';
 import type { MessageRowHandlers } from './MessageRow';
 import type { ThreadItem } from './messageRows';
 
@@ -15,7 +14,7 @@ export function useMessageOverlays(history: ThreadHistory | undefined): {
 } {
   const { open: openActionSheet, props: actionSheetProps } = useDisclosure();
   const [selectedItem, setSelectedItem] = useState<ThreadItem | null>(null);
-  const [viewedImage, setViewedImage] = useState<ChatMessage['image']>(null);
+  const [visibleImageKey, setVisibleImageKey] = useState<string | null>(null);
 
   const handlers = useMemo(
     (): MessageRowHandlers => ({
@@ -23,7 +22,7 @@ export function useMessageOverlays(history: ThreadHistory | undefined): {
         setSelectedItem(item);
         openActionSheet();
       },
-      onOpenImage: (message) => setViewedImage(message.image),
+      onOpenImage: setVisibleImageKey,
     }),
     [openActionSheet],
   );
@@ -37,11 +36,13 @@ export function useMessageOverlays(history: ThreadHistory | undefined): {
           canModerate={history?.canModerate ?? false}
         />
       )}
-      {viewedImage && (
-        <ImageViewer
-          images={[viewedImage]}
-          visibleKey={viewedImage.key}
-          onClose={() => setViewedImage(null)}
+      {history && visibleImageKey !== null && (
+        <MessageImageViewer
+          messages={history.messages}
+          visibleKey={visibleImageKey}
+          onPageChange={setVisibleImageKey}
+          onOpenActions={handlers.onOpenActions}
+          onClose={() => setVisibleImageKey(null)}
         />
       )}
     </>

@@ -1,21 +1,15 @@
 import type { Photo } from '@cinque/core';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 import { useDeletePhoto } from '../../hooks/galleries/usePhotos';
 import { useSession } from '../../hooks/session/useSession';
 import { useDisclosure } from '../../hooks/useDisclosure';
-import { useNow } from '../../hooks/useNow';
-import { formatDateTime, getPhoneTimeZone } from '../../utils/dates';
-import { getDisplayName } from '../../utils/text';
+import { ImageCaption } from '../media/ImageCaption';
 import { ImageViewer } from '../media/ImageViewer';
-import { ProfileLink } from '../players/ProfileLink';
 import { ReportSheet } from '../safety/ReportSheet';
-import { Avatar } from '../ui/Avatar';
 import { ConfirmDialog } from '../ui/ConfirmDialog';
 import { IconButton } from '../ui/IconButton';
-import { Text } from '../ui/Text';
 
 interface PhotoViewerProps {
   ownerId: string;
@@ -39,7 +33,6 @@ export function PhotoViewer({
   onClose,
 }: PhotoViewerProps): ReactNode {
   const { t } = useTranslation();
-  const now = useNow();
   const isUploader = useSession().userId === photo.uploader.id;
   const deletePhoto = useDeletePhoto(ownerId);
   const deleteDialog = useDisclosure();
@@ -54,18 +47,7 @@ export function PhotoViewer({
         onPageChange={onPageChange}
         onClose={onClose}
       >
-        <View className="flex-row items-center py-3 pl-4 pr-1.5">
-          <ProfileLink user={photo.uploader} onNavigate={onClose}>
-            <Avatar user={photo.uploader} />
-          </ProfileLink>
-          <View className="flex-1 px-3">
-            <Text weight="semibold" color="on-dark" numberOfLines={1}>
-              {getDisplayName(photo.uploader)}
-            </Text>
-            <Text variant="meta" color="silver">
-              {formatDateTime(photo.createdAt, getPhoneTimeZone(), now)}
-            </Text>
-          </View>
+        <ImageCaption author={photo.uploader} createdAt={photo.createdAt}>
           {!isUploader && (
             <IconButton
               icon="flag-outline"
@@ -82,7 +64,7 @@ export function PhotoViewer({
               onPress={deleteDialog.open}
             />
           )}
-        </View>
+        </ImageCaption>
       </ImageViewer>
       <ReportSheet
         {...reportSheet.props}

@@ -1,5 +1,6 @@
 import { useMutation } from '@tanstack/react-query';
-import { type ReactNode, type RefObject, useEffect, useRef } from 'react';
+import clsx from 'clsx';
+import { type ComponentProps, type ReactNode, type RefObject, useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -7,10 +8,12 @@ import type { GalleryRefType } from 'react-native-zoom-toolkit';
 
 import { useSession } from '../../hooks/session/useSession';
 import { getMediaSource } from '../../services/media';
+import { Icon } from '../ui/Icon';
 import { IconButton } from '../ui/IconButton';
 import { Overlay } from '../ui/Overlay';
 import { Spinner } from '../ui/Spinner';
 import { Text } from '../ui/Text';
+import { Touchable } from '../ui/Touchable';
 import { ImagePages, type ViewerImage } from './ImagePages';
 
 interface ImageViewerProps {
@@ -19,10 +22,10 @@ interface ImageViewerProps {
   hasMoreImages?: boolean;
   /** The key of the visible element of `images`. */
   visibleKey: string;
-  onPageChange?: (key: string) => void;
+  onPageChange: (key: string) => void;
   onClose: () => void;
-  /** The caption and actions of the visible image, on a dark background in both themes. */
-  children?: ReactNode;
+  /** The `ImageCaption` of the visible image. */
+  children: ReactNode;
 }
 
 /** Full-screen pictures: swipe between them, pinch or double-tap to zoom, swipe down to close. */
@@ -67,11 +70,9 @@ function ViewerContent(props: ImageViewerProps): ReactNode {
         </View>
         <ShareButton mediaKey={visibleKey} />
       </View>
-      {children !== undefined && (
-        <View className="absolute inset-x-0 bottom-0 bg-overlay/60" style={{ paddingBottom: insets.bottom }}>
-          {children}
-        </View>
-      )}
+      <View className="absolute inset-x-0 bottom-0 bg-overlay/60" style={{ paddingBottom: insets.bottom }}>
+        {children}
+      </View>
     </View>
   );
 }
@@ -104,7 +105,7 @@ function useGalleryIndex({ images, visibleKey, onPageChange }: ImageViewerProps)
     reportedIndex.current = newIndex;
     const image = latestProps.current.images[newIndex];
     if (image !== undefined) {
-      latestProps.current.onPageChange?.(image.key);
+      latestProps.current.onPageChange(image.key);
     }
   }
 
@@ -123,9 +124,8 @@ function Pager({ index, count, hasMore, onChange }: PagerProps): ReactNode {
   const { t } = useTranslation();
   return (
     <View className="flex-row items-center">
-      <IconButton
+      <PagerButton
         icon="chevron-back"
-        color="on-dark"
         label={t('media.previous')}
         isDisabled={index === 0}
         onPress={() => onChange(index - 1)}
@@ -133,14 +133,27 @@ function Pager({ index, count, hasMore, onChange }: PagerProps): ReactNode {
       <Text variant="compact" weight="semibold" color="on-dark" isTabular>
         {t(hasMore ? 'media.positionOfMore' : 'media.position', { position: index + 1, count })}
       </Text>
-      <IconButton
+      <PagerButton
         icon="chevron-forward"
-        color="on-dark"
         label={t('media.next')}
         isDisabled={index === count - 1}
         onPress={() => onChange(index + 1)}
       />
     </View>
+  );
+}
+
+/** The viewer is dark in both themes, so a disabled arrow fades instead of taking a theme colour. */
+function PagerButton({ icon, label, isDisabled, onPress }: ComponentProps<typeof IconButton>): ReactNode {
+  return (
+    <Touchable
+      aria-label={label}
+      disabled={isDisabled}
+      className={clsx('size-11 items-center justify-center', isDisabled && 'opacity-30')}
+      onPress={onPress}
+    >
+      <Icon name={icon} size={24} color="on-dark" />
+    </Touchable>
   );
 }
 

@@ -12,7 +12,7 @@ import { IconTile } from '../ui/IconTile';
 import { Text } from '../ui/Text';
 import { TONES } from '../ui/tones';
 import { Touchable } from '../ui/Touchable';
-import { NOTIFICATION_ICONS } from './notificationIcons';
+import { getNotificationIcon } from './notificationIcons';
 
 export function NotificationRow({
   notification,
@@ -33,14 +33,13 @@ export function NotificationRow({
     >
       <NotificationPicture notification={notification} />
       <View className="flex-1 gap-0.5">
-        <View className="flex-row items-center gap-2">
-          <Text weight="semibold" numberOfLines={1} className="flex-1">
+        <View className="flex-row flex-wrap items-center justify-between gap-x-2">
+          <Text weight="semibold" className="shrink">
             {title}
           </Text>
           <Text variant="caption" isTabular color={isNew ? 'primary-text' : 'foreground-muted'}>
-            {time}
+            {isNew ? `${time} ●` : time}
           </Text>
-          {isNew && <View className="size-2 rounded-full bg-primary" />}
         </View>
         <Text variant="compact" color={isNew ? 'foreground-secondary' : 'foreground-muted'}>
           {body}
@@ -55,7 +54,7 @@ function NotificationPicture({
 }: {
   notification: NotificationItem;
 }): ReactNode {
-  const { icon, tone } = NOTIFICATION_ICONS[type];
+  const { icon, tone } = getNotificationIcon(type);
   if (actor === null) {
     return <IconTile icon={icon} tone={tone} />;
   }

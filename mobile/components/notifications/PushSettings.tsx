@@ -1,22 +1,21 @@
 import { PUSH_KINDS, type PushKind, type PushPreferences } from '@cinque/core';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 import {
   usePushPermission,
   useRequestPushPermission,
   useSavePushPreferences,
 } from '../../hooks/notifications/usePush';
+import { useAdapters } from '../../hooks/useAdapters';
+import { useIsNarrow } from '../../hooks/useIsNarrow';
 import { Button } from '../ui/Button';
 import { ListCard } from '../ui/Card';
-import { EmptyState } from '../ui/EmptyState';
 import { FeatureCard } from '../ui/FeatureCard';
 import { IconTile } from '../ui/IconTile';
 import { Notice } from '../ui/Notice';
-import { PermissionDeniedState } from '../ui/PermissionDeniedState';
+import { Section } from '../ui/Section';
 import { SwitchRow } from '../ui/SwitchRow';
-import { Text } from '../ui/Text';
 
 const KIND_TILES = {
   invite: { icon: 'football', tone: 'success' },
@@ -29,62 +28,66 @@ export function PushSettings({ preferences }: { preferences: PushPreferences }):
   const { t } = useTranslation();
   return (
     <>
-      <PermissionStatus />
-      <Text role="heading" variant="label">
-        {t('notifications.togglesTitle')}
-      </Text>
-      <ListCard>
-        {PUSH_KINDS.map((kind) => (
-          <PushToggle key={kind} kind={kind} isEnabled={preferences[kind]} />
-        ))}
-      </ListCard>
+      <PermissionCard />
+      <Section title={t('notifications.togglesTitle')}>
+        <ListCard>
+          {PUSH_KINDS.map((kind) => (
+            <PushToggle key={kind} kind={kind} isEnabled={preferences[kind]} />
+          ))}
+        </ListCard>
+      </Section>
       <Notice message={t('notifications.togglesNote')} />
     </>
   );
 }
 
-function PermissionStatus(): ReactNode {
+function PermissionCard(): ReactNode {
   const { t } = useTranslation();
+  const { systemSettings } = useAdapters();
   const permission = usePushPermission();
   const requestPermission = useRequestPushPermission();
-  if (permission === undefined) {
-    return null;
-  }
-  if (permission === 'granted') {
-    return (
-      <View className="pb-2">
+
+  switch (permission) {
+    case undefined:
+      return null;
+    case 'granted':
+      return (
         <FeatureCard
           icon="notifications"
           title={t('notifications.grantedTitle')}
           message={t('notifications.grantedMessage')}
         />
-      </View>
-    );
-  }
-
-  return (
-    <View>
-      {permission === 'denied' ? (
-        <PermissionDeniedState
-          icon="notifications-off-outline"
-          title={t('notifications.deniedTitle')}
-          message={t('notifications.deniedMessage')}
-        />
-      ) : (
-        <EmptyState
-          icon="notifications-outline"
+      );
+    case 'requestable':
+      return (
+        <FeatureCard
+          icon="notifications"
           title={t('notifications.offerTitle')}
           message={t('notifications.offerMessage')}
         >
           <Button label={t('notifications.turnOn')} onPress={requestPermission} />
-        </EmptyState>
-      )}
-    </View>
-  );
+        </FeatureCard>
+      );
+    case 'denied':
+      return (
+        <FeatureCard
+          icon="notifications-off"
+          title={t('notifications.deniedTitle')}
+          message={t('notifications.deniedMessage')}
+        >
+          <Button
+            icon="settings-outline"
+            label={t('common.openSettings')}
+            onPress={() => void systemSettings.openSettings()}
+          />
+        </FeatureCard>
+      );
+  }
 }
 
 function PushToggle({ kind, isEnabled }: { kind: PushKind; isEnabled: boolean }): ReactNode {
   const { t } = useTranslation();
+  const isNarrow = useIsNarrow();
   const { mutate, isPending, variables } = useSavePushPreferences();
   const pendingValue = isPending ? variables?.[kind] : undefined;
 
@@ -92,7 +95,7 @@ function PushToggle({ kind, isEnabled }: { kind: PushKind; isEnabled: boolean })
     <SwitchRow
       label={t(`notifications.kinds.${kind}`)}
       description={t(`notifications.kindHints.${kind}`)}
-      leading={<IconTile {...KIND_TILES[kind]} />}
+      leading={!isNarrow && <IconTile {...KIND_TILES[kind]} />}
       value={pendingValue ?? isEnabled}
       className="px-4 py-3"
       onChange={(value) => mutate({ [kind]: value })}

@@ -3,8 +3,13 @@ import type { NotificationType } from '@cinque/core';
 import type { IconName } from '../ui/Icon';
 import type { Tone } from '../ui/tones';
 
+interface NotificationIcon {
+  icon: IconName;
+  tone: Tone;
+}
+
 /** The tone is `primary` where the user has something to do, and `warning` where a plan has changed. */
-export const NOTIFICATION_ICONS: Record<NotificationType, { icon: IconName; tone: Tone }> = {
+const NOTIFICATION_ICONS: Partial<Record<string, NotificationIcon>> = {
   match_invited: { icon: 'mail', tone: 'primary' },
   match_changed: { icon: 'calendar', tone: 'warning' },
   match_cancelled: { icon: 'close-circle', tone: 'danger' },
@@ -44,4 +49,9 @@ export const NOTIFICATION_ICONS: Record<NotificationType, { icon: IconName; tone
   mvp_voting_opened: { icon: 'medal', tone: 'primary' },
   mvp_decided: { icon: 'medal', tone: 'accent' },
   mvp_won: { icon: 'medal', tone: 'success' },
-};
+} satisfies Record<NotificationType, NotificationIcon>;
+
+/** A newer server can send a `type` that this build lacks. */
+export function getNotificationIcon(type: string): NotificationIcon {
+  return NOTIFICATION_ICONS[type] ?? { icon: 'notifications', tone: 'neutral' };
+}

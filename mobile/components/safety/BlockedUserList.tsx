@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { useUnblockUser } from '../../hooks/safety/useSafety';
+import { useIsNarrow } from '../../hooks/useIsNarrow';
 import { getDisplayName } from '../../utils/text';
 import { Avatar } from '../ui/Avatar';
 import { Button } from '../ui/Button';
@@ -51,23 +52,28 @@ export function BlockedUserList({ users, onRefresh }: BlockedUserListProps): Rea
 function BlockedUserRow({ user }: { user: UserSummary }): ReactNode {
   const { t } = useTranslation();
   const unblockUser = useUnblockUser();
+  const isNarrow = useIsNarrow();
   const name = getDisplayName(user);
+  const unblockButton = (
+    <Button
+      isCompact
+      variant="secondary"
+      label={t('safety.unblock')}
+      accessibilityLabel={t('safety.unblockUser', { name })}
+      isLoading={unblockUser.isPending}
+      onPress={() => unblockUser.mutate(user)}
+    />
+  );
 
   return (
-    <ListRow
-      title={name}
-      leading={<Avatar user={user} />}
-      onPress={() => router.push(`/players/${user.id}`)}
-      action={
-        <Button
-          isCompact
-          variant="secondary"
-          label={t('safety.unblock')}
-          accessibilityLabel={t('safety.unblockUser', { name })}
-          isLoading={unblockUser.isPending}
-          onPress={() => unblockUser.mutate(user)}
-        />
-      }
-    />
+    <>
+      <ListRow
+        title={name}
+        leading={<Avatar user={user} />}
+        action={!isNarrow && unblockButton}
+        onPress={() => router.push(`/players/${user.id}`)}
+      />
+      {isNarrow && <View className="px-4 pb-3">{unblockButton}</View>}
+    </>
   );
 }

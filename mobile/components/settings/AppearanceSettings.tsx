@@ -1,10 +1,11 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { LANGUAGE_SETTINGS, THEME_SETTINGS, useSettingsStore } from '../../store/settingsStore';
+import { LANGUAGE_SETTINGS, useSettingsStore } from '../../store/settingsStore';
 import { Card } from '../ui/Card';
 import { Field } from '../ui/Field';
 import { SegmentedControl } from '../ui/SegmentedControl';
+import { ThemePicker } from './ThemePicker';
 
 export function AppearanceSettings(): ReactNode {
   const { t } = useTranslation();
@@ -13,9 +14,8 @@ export function AppearanceSettings(): ReactNode {
   return (
     <Card className="gap-4">
       <Field label={t('settings.theme')}>
-        <SegmentedControl
+        <ThemePicker
           label={t('settings.theme')}
-          options={THEME_SETTINGS.map((value) => ({ value, label: t(`settings.${value}`) }))}
           value={settings.theme}
           onChange={(theme) => useSettingsStore.setState({ theme })}
         />

@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { usePushPermission } from '../../hooks/notifications/usePush';
 import { ListCard } from '../ui/Card';
 import { IconTile } from '../ui/IconTile';
 import { ListRow } from '../ui/ListRow';
@@ -10,6 +11,8 @@ import { AppearanceSettings } from './AppearanceSettings';
 
 export function PreferencesSection(): ReactNode {
   const { t } = useTranslation();
+  const permission = usePushPermission();
+  const isPushOff = permission === 'denied' || permission === 'requestable';
 
   return (
     <Section title={t('settings.preferences')}>
@@ -17,6 +20,7 @@ export function PreferencesSection(): ReactNode {
         <ListRow
           leading={<IconTile icon="notifications" tone="warning" />}
           title={t('notifications.title')}
+          subtitle={t(isPushOff ? 'notifications.rowOffHint' : 'notifications.rowHint')}
           onPress={() => router.push('/settings/notifications')}
         />
         <ListRow

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { useAccount } from '../../hooks/account/useAccount';
+import { useIsNarrow } from '../../hooks/useIsNarrow';
 import { joinFacts } from '../../utils/text';
 import { Avatar } from '../ui/Avatar';
 import { CourtBackdrop } from '../ui/CourtBackdrop';
@@ -40,14 +41,15 @@ export function SettingsHeader(): ReactNode {
 }
 
 function AccountIdentity({ account }: { account: Account }): ReactNode {
+  const isNarrow = useIsNarrow();
   return (
     <View accessible className="flex-row items-center gap-4 p-4">
-      <Avatar user={account} size={64} ringColor="on-dark" />
+      <Avatar user={account} size={isNarrow ? 48 : 64} ringColor="on-dark" />
       <View className="flex-1 gap-0.5">
         <Text variant="section" color="on-dark">
           {account.displayName}
         </Text>
-        <Text variant="meta" color="pitch-text" numberOfLines={1} ellipsizeMode="middle">
+        <Text variant="meta" color="pitch-text">
           {account.email}
         </Text>
       </View>

@@ -1,5 +1,7 @@
 import type { CalendarFeed } from '@cinque/core';
 import type { UseQueryResult } from '@tanstack/react-query';
+import { useTranslation } from 'react-i18next';
+import { Linking } from 'react-native';
 
 import { useSession } from '../session/useSession';
 import { useApi } from '../useApi';
@@ -15,11 +17,19 @@ export function useCalendarFeed(): UseQueryResult<CalendarFeed> {
   return useApiQuery({ queryKey: FEED_QUERY_KEY, queryFn: () => api.get<CalendarFeed>(FEED_PATH) });
 }
 
-export function useEnableCalendarFeed(): ApiMutation<CalendarFeed> {
-  const { queryClient } = useSession();
+/** Creates the feed unless it exists, and hands its address to the phone's calendar app. */
+export function useSubscribeToCalendarFeed(): ApiMutation<{ url: string }> {
+  const { t } = useTranslation();
+  const { adapters, queryClient } = useSession();
   return useApiMutation({
-    sendRequest: (api) => api.put<CalendarFeed>(FEED_PATH),
-    onSuccess: (feed) => queryClient.setQueryData(FEED_QUERY_KEY, feed),
+    sendRequest: (api) => api.put<{ url: string }>(FEED_PATH),
+    onSuccess({ url }) {
+      queryClient.setQueryData<CalendarFeed>(FEED_QUERY_KEY, { url });
+      // A calendar app subscribes to a webcal address; an https one would be imported once.
+      Linking.openURL(url.replace(/^https?:/, 'webcal:')).catch(() =>
+        adapters.toast.showToast({ text: t('calendar.noCalendarApp') }),
+      );
+    },
   });
 }
 

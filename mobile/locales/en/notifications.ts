@@ -1,6 +1,8 @@
 export const notifications = {
   title: 'Notifications',
   settings: 'Notification settings',
+  rowHint: 'Invites, tournaments and chats',
+  rowOffHint: 'Off on this phone',
   new: 'New',
   emptyTitle: 'All quiet for now',
   emptyMessage: 'Invites, changes of plan and results will show up here.',
@@ -8,7 +10,7 @@ export const notifications = {
   offerMessage: 'Know at once when a match moves, a spot opens up or a teammate writes.',
   turnOn: 'Notify me',
   notNow: 'Not now',
-  deniedTitle: 'Notifications are off on this phone',
+  deniedTitle: 'Notifications are off',
   deniedMessage: "Allow them in the phone's settings to hear about cancellations and new times.",
   grantedTitle: 'Notifications are on',
   grantedMessage: 'Choose which ones reach your phone.',

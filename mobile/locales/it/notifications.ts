@@ -1,6 +1,8 @@
 export const notifications = {
   title: 'Notifiche',
   settings: 'Impostazioni notifiche',
+  rowHint: 'Inviti, tornei e chat',
+  rowOffHint: 'Disattivate su questo telefono',
   new: 'Nuova',
   emptyTitle: 'Per ora tutto tranquillo',
   emptyMessage: 'Qui troverai inviti, cambi di programma e risultati.',
@@ -8,7 +10,7 @@ export const notifications = {
   offerMessage: "Scopri subito se cambia l'orario, si libera un posto o un compagno ti scrive.",
   turnOn: 'Avvisami',
   notNow: 'Non ora',
-  deniedTitle: 'Le notifiche sono disattivate su questo telefono',
+  deniedTitle: 'Le notifiche sono disattivate',
   deniedMessage:
     'Consentile nelle impostazioni del telefono per sapere subito di annullamenti e nuovi orari.',
   grantedTitle: 'Le notifiche sono attive',

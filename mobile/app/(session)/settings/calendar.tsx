@@ -1,38 +1,60 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { CalendarFeedDetails } from '../../../components/calendar/CalendarFeedDetails';
+import { CalendarLink } from '../../../components/calendar/CalendarLink';
+import { WeekStrip } from '../../../components/calendar/WeekStrip';
 import { Button } from '../../../components/ui/Button';
-import { EmptyState } from '../../../components/ui/EmptyState';
+import { ListCard } from '../../../components/ui/Card';
+import { FeatureCard } from '../../../components/ui/FeatureCard';
+import { Footer } from '../../../components/ui/Footer';
+import { ListRow } from '../../../components/ui/ListRow';
 import { QueryState } from '../../../components/ui/QueryState';
 import { Screen } from '../../../components/ui/Screen';
 import { ScrollBody } from '../../../components/ui/ScrollBody';
 import { Skeleton } from '../../../components/ui/Skeleton';
-import { useCalendarFeed, useEnableCalendarFeed } from '../../../hooks/calendar/useCalendarFeed';
+import { useCalendarFeed, useSubscribeToCalendarFeed } from '../../../hooks/calendar/useCalendarFeed';
 
 export default function CalendarScreen(): ReactNode {
   const { t } = useTranslation();
   const feedQuery = useCalendarFeed();
-  const enableFeed = useEnableCalendarFeed();
+  const subscribeToFeed = useSubscribeToCalendarFeed();
 
   return (
     <Screen title={t('calendar.title')}>
-      <QueryState query={feedQuery} skeleton={<Skeleton cardHeights={[170, 120, 110]} />}>
-        {({ url }) =>
-          url === null ? (
+      <QueryState query={feedQuery} skeleton={<Skeleton cardHeights={[212, 160]} />}>
+        {({ url }) => (
+          <>
             <ScrollBody>
-              <EmptyState icon="calendar" title={t('calendar.headline')} message={t('calendar.intro')}>
-                <Button
-                  label={t('calendar.enable')}
-                  isLoading={enableFeed.isPending}
-                  onPress={enableFeed.mutate}
-                />
-              </EmptyState>
+              <FeatureCard icon="calendar" title={t('calendar.headline')} message={t('calendar.intro')}>
+                <WeekStrip />
+              </FeatureCard>
+              {url === null ? (
+                <ListCard>
+                  <ListRow
+                    icon="sync"
+                    title={t('calendar.updatesTitle')}
+                    subtitle={t('calendar.updatesHint')}
+                  />
+                  <ListRow
+                    icon="lock-closed-outline"
+                    title={t('calendar.accessTitle')}
+                    subtitle={t('calendar.accessHint')}
+                  />
+                </ListCard>
+              ) : (
+                <CalendarLink url={url} />
+              )}
             </ScrollBody>
-          ) : (
-            <CalendarFeedDetails url={url} />
-          )
-        }
+            <Footer>
+              <Button
+                icon="calendar-outline"
+                label={t('calendar.subscribe')}
+                isLoading={subscribeToFeed.isPending}
+                onPress={subscribeToFeed.mutate}
+              />
+            </Footer>
+          </>
+        )}
       </QueryState>
     </Screen>
   );

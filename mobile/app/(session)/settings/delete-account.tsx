@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 import { BlockingTournamentCard } from '../../../components/accountDeletion/BlockingTournamentCard';
 import { DeletionEffects } from '../../../components/accountDeletion/DeletionEffects';
 import { DeletionFooter } from '../../../components/accountDeletion/DeletionFooter';
+import { DeletionHeader } from '../../../components/accountDeletion/DeletionHeader';
 import { SuccessionList } from '../../../components/accountDeletion/SuccessionList';
 import { ExportRow } from '../../../components/settings/ExportRow';
 import { ListCard } from '../../../components/ui/Card';
@@ -13,7 +13,6 @@ import { Screen } from '../../../components/ui/Screen';
 import { ScrollBody } from '../../../components/ui/ScrollBody';
 import { Section } from '../../../components/ui/Section';
 import { Skeleton } from '../../../components/ui/Skeleton';
-import { Text } from '../../../components/ui/Text';
 import { useDeletionPreview } from '../../../hooks/account/useAccountData';
 
 export default function DeleteAccountScreen(): ReactNode {
@@ -23,19 +22,11 @@ export default function DeleteAccountScreen(): ReactNode {
 
   return (
     <Screen title={t('accountDeletion.title')}>
-      <QueryState query={previewQuery} skeleton={<Skeleton cardHeights={[80, 64]} rowCount={4} />}>
+      <QueryState query={previewQuery} skeleton={<Skeleton cardHeights={[142, 70]} rowCount={4} />}>
         {(preview) => (
           <>
             <ScrollBody onRefresh={refetchPreview}>
-              <View className="gap-1 py-1">
-                <Text role="heading" variant="title">
-                  {t('accountDeletion.heading')}
-                </Text>
-                <Text color="foreground-secondary">{t('accountDeletion.introduction')}</Text>
-              </View>
-              <ListCard>
-                <ExportRow />
-              </ListCard>
+              <DeletionHeader />
               {preview.blockingTournaments.length > 0 && (
                 <Section title={t('accountDeletion.blockedTitle')}>
                   {preview.blockingTournaments.map((tournament) => (
@@ -43,6 +34,9 @@ export default function DeleteAccountScreen(): ReactNode {
                   ))}
                 </Section>
               )}
+              <ListCard>
+                <ExportRow />
+              </ListCard>
               <SuccessionList preview={preview} />
               <DeletionEffects preview={preview} />
             </ScrollBody>

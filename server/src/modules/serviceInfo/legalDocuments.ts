@@ -17,5 +17,8 @@ export function getLegalDocument(
     it: { heading: 'Contatti', paragraphs: [`Per domande o richieste, scrivi a ${SUPPORT_EMAIL}.`] },
   };
   const document = DOCUMENTS_BY_LANGUAGE[language][name];
-  return { ...document, sections: [...document.sections, contactByLanguage[language]] };
+  return {
+    ...document,
+    sections: [...document.sections, { topic: 'contact', ...contactByLanguage[language] }],
+  };
 }

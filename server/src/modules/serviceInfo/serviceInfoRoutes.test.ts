@@ -15,13 +15,23 @@ describe('GET /service-info', () => {
 });
 
 describe.each(['privacy', 'terms'])('the %s document', (name) => {
-  async function fetchParagraphs(language: string) {
+  async function fetchSections(language: string) {
     const { data } = await server.api.get(`/legal/${name}`, { params: { language } });
-    return data.sections.flatMap((section) => section.paragraphs);
+    return data.sections;
+  }
+
+  async function fetchParagraphs(language: string) {
+    return (await fetchSections(language)).flatMap((section) => section.paragraphs);
   }
 
   it('ends with the support address', async () => {
     expect((await fetchParagraphs('en')).at(-1)).toContain('help@example.com');
+  });
+
+  it('has the same topics in both languages', async () => {
+    const expectedSections = (await fetchSections('en')).map(({ topic }) => ({ topic }));
+
+    expect(await fetchSections('it')).toMatchObject(expectedSections);
   });
 
   it('has the same number of paragraphs in both languages', async () => {
