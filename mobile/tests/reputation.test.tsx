@@ -11,7 +11,7 @@ async function openScreen(path: string) {
 it('names the limit of a comment that is too long', async () => {
   await openScreen('/');
   fireEvent.press(await screen.findByText('Rate teammates'));
-  fireEvent.press((await screen.findAllByLabelText('4 stars'))[0]);
+  fireEvent.press((await screen.findAllByLabelText(/^4 stars for/))[0]);
   fireEvent.press(await screen.findByText('Add comment'));
   fireEvent.changeText(screen.getByLabelText(/^Comment for/), 'a'.repeat(281));
 

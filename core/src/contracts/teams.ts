@@ -14,6 +14,7 @@ import {
   sportSchema,
   type VersionedRecord,
 } from './common';
+import type { RegistrationStatus } from './registrations';
 import type { UserSummary } from './users';
 
 export const MAX_ROSTER_SIZE = 50;
@@ -83,7 +84,19 @@ export interface OwnTeam extends TeamSummary {
   joinRequestCount: number;
 }
 
+/** A team's registration in a tournament that is not drawn yet. */
+export interface UndrawnRegistration {
+  registrationId: string;
+  status: RegistrationStatus;
+  tournamentId: string;
+  tournamentName: string;
+  startDate: string;
+  endDate: string;
+}
+
 export interface TeamHistory {
+  /** Soonest first. A pending or refused one is sent only to the captain and its squad. */
+  undrawnRegistrations: UndrawnRegistration[];
   /** The drawn tournaments that the team entered, latest first. */
   tournaments: { id: string; name: string; registrationId: string }[];
   /** The outcomes of its fixtures in them, latest first. */

@@ -127,13 +127,7 @@ interface FigureProps {
 function Figure({ label, value, detail, children }: FigureProps): ReactNode {
   return (
     <View accessible aria-label={joinFacts(label, value, detail)} className="flex-1 items-center gap-0.5">
-      <Text
-        variant="caption"
-        weight="semibold"
-        color="pitch-text"
-        numberOfLines={1}
-        maxFontSizeMultiplier={1.15}
-      >
+      <Text variant="caption" weight="semibold" color="pitch-text" maxFontSizeMultiplier={1.15}>
         {label}
       </Text>
       <Text variant="headline" color="on-dark" maxFontSizeMultiplier={1}>

@@ -44,7 +44,7 @@ export function EditableRateeCard({
       }
     >
       <FormField isLabelHidden control={control} name={`${id}.stars`} label={t('ratings.starsFor', { name })}>
-        {(field) => <StarInput {...field} />}
+        {(field) => <StarInput {...field} rateeName={name} />}
       </FormField>
       {hasCommentField && (
         <FormField
@@ -81,6 +81,7 @@ export function LockedRateeCard(props: RateeProps): ReactNode {
       }
     >
       <StarInput
+        rateeName={name}
         label={t('ratings.starsFor', { name })}
         value={ownRating?.stars ?? null}
         onChange={() => toast.showToast({ text: reason })}

@@ -11,7 +11,12 @@ import { Touchable } from '../ui/Touchable';
 const STAR_VALUES = Array.from({ length: MAX_STARS }, (_, index) => index + 1);
 
 /** Pressing the selected star again clears the value. */
-export function StarInput({ value, onChange, label }: ControlProps<number | null>): ReactNode {
+export function StarInput({
+  value,
+  onChange,
+  label,
+  rateeName,
+}: ControlProps<number | null> & { rateeName: string }): ReactNode {
   const { t } = useTranslation();
   return (
     <View role="radiogroup" aria-label={label} className="-ml-2 flex-row">
@@ -21,7 +26,7 @@ export function StarInput({ value, onChange, label }: ControlProps<number | null
           <Touchable
             key={stars}
             role="radio"
-            aria-label={t('ratings.stars', { count: stars })}
+            aria-label={t('ratings.starOption', { count: stars, name: rateeName })}
             aria-checked={stars === value}
             className="h-11 w-12 items-center justify-center"
             onPress={() => onChange(stars === value ? null : stars)}

@@ -6,6 +6,7 @@ import { View } from 'react-native';
 import { useApproveRegistration, useRefuseRegistration } from '../../hooks/tournaments/useRegistrations';
 import { type DisclosureProps, useDisclosure } from '../../hooks/useDisclosure';
 import { useDraftForm } from '../../hooks/useDraftForm';
+import { useFormSheet } from '../../hooks/useFormSheet';
 import { describeError } from '../../locales/errorTexts';
 import type { RequestError } from '../../services/requestError';
 import { playSuccessHaptic } from '../../utils/haptics';
@@ -28,7 +29,7 @@ export function RegistrationDecision(props: RegistrationProps): ReactNode {
   const { t } = useTranslation();
   const { name } = props.registration;
   const approve = useApproveRegistration(getRegistrationKey(props));
-  const refusalSheet = useDisclosure();
+  const refusalSheet = useFormSheet(`refuse-team:${props.registration.id}`);
   const takeoverSheet = useDisclosure();
   const [approvalError, setApprovalError] = useState<RequestError | null>(null);
 

@@ -30,21 +30,20 @@ export function RegistrationRow({
   hasStatus,
   ...props
 }: RegistrationProps & { hasStatus?: boolean }): ReactNode {
-  const { t } = useTranslation();
   const { registration } = props;
-  const { status } = registration;
 
   return (
     <ListRow
       title={registration.name}
       subtitle={registration.refusalReason ?? describeSquad(registration)}
       leading={<Crest team={registration} />}
-      trailing={
-        hasStatus ? (
-          <Badge tone={REGISTRATION_TONES[status]} label={t(`registrations.status.${status}`)} />
-        ) : undefined
-      }
+      trailing={hasStatus ? <RegistrationStatusBadge status={registration.status} /> : undefined}
       onPress={() => router.push(getRegistrationHref(getRegistrationKey(props)))}
     />
   );
+}
+
+export function RegistrationStatusBadge({ status }: { status: RegistrationStatus }): ReactNode {
+  const { t } = useTranslation();
+  return <Badge tone={REGISTRATION_TONES[status]} label={t(`registrations.status.${status}`)} />;
 }

@@ -1,4 +1,9 @@
-import { ACTIVE_TOURNAMENT_STATUSES, isOrganizer, type TournamentDetail } from '@cinque/core';
+import {
+  ACTIVE_TOURNAMENT_STATUSES,
+  isOrganizer,
+  PRE_DRAW_STATUSES,
+  type TournamentDetail,
+} from '@cinque/core';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -6,11 +11,14 @@ import { useTranslation } from 'react-i18next';
 import { useSession } from '../../hooks/session/useSession';
 import { useRegistrations } from '../../hooks/tournaments/useRegistrations';
 import { useDisclosure } from '../../hooks/useDisclosure';
+import { TeamFixtures } from '../competition/TeamFixtures';
+import { TeamProgressCard } from '../competition/TeamProgressCard';
 import { TournamentDocumentPrompt } from '../documents/DocumentPrompts';
 import { TeamBanner } from '../teams/TeamBanner';
 import { Button } from '../ui/Button';
 import { EmptyState } from '../ui/EmptyState';
 import { Footer } from '../ui/Footer';
+import { Notice } from '../ui/Notice';
 import { QueryState } from '../ui/QueryState';
 import { ScrollBody } from '../ui/ScrollBody';
 import { Skeleton } from '../ui/Skeleton';
@@ -72,6 +80,7 @@ function SquadDetails(props: RegistrationProps): ReactNode {
   const { userId } = useSession();
   const { tournament, registration } = props;
   const { status, refusalReason, squad } = registration;
+  const isDrawn = !PRE_DRAW_STATUSES.includes(tournament.status);
   const isInSquad = squad.some((member) => member.user.id === userId);
 
   if (status === 'refused') {
@@ -89,15 +98,21 @@ function SquadDetails(props: RegistrationProps): ReactNode {
     <>
       {tournament.isOfficial && isInSquad && <TournamentDocumentPrompt tournamentId={tournament.id} />}
       <RegistrationStatusCard {...props} />
+      {isDrawn && <TeamProgressCard tournament={tournament} registrationId={registration.id} />}
+      {isDrawn && <TeamFixtures tournament={tournament} registrationId={registration.id} />}
       {squad.length > 0 && <SquadSection {...props} />}
-      {squad.length === 0 && status === 'approved' && (
-        <EmptyState
-          icon="people-outline"
-          title={t('namedTeams.noSquadTitle')}
-          message={t('namedTeams.noSquadMessage')}
-        />
-      )}
+      {squad.length === 0 && status === 'approved' && <NoSquad isCompact={isDrawn} />}
     </>
+  );
+}
+
+function NoSquad({ isCompact }: { isCompact: boolean }): ReactNode {
+  const { t } = useTranslation();
+  const message = t('namedTeams.noSquadMessage');
+  return isCompact ? (
+    <Notice icon="people-outline" message={message} />
+  ) : (
+    <EmptyState icon="people-outline" title={t('namedTeams.noSquadTitle')} message={message} />
   );
 }
 

@@ -11,6 +11,7 @@ import { useTranslation } from 'react-i18next';
 import { useSession } from '../../hooks/session/useSession';
 import { useRegistrations, useWithdrawRegistration } from '../../hooks/tournaments/useRegistrations';
 import { type DisclosureProps, useDisclosure } from '../../hooks/useDisclosure';
+import { useFormSheet } from '../../hooks/useFormSheet';
 import type { SheetAction } from '../ui/ActionSheet';
 import { ConfirmDialog } from '../ui/ConfirmDialog';
 import { OverflowMenu } from '../ui/OverflowMenu';
@@ -27,8 +28,8 @@ export function SquadMenu({
 }): ReactNode {
   const { t } = useTranslation();
   const { userId } = useSession();
-  const renameSheet = useDisclosure();
-  const refusalSheet = useDisclosure();
+  const renameSheet = useFormSheet(`rename-team:${registrationId}`);
+  const refusalSheet = useFormSheet(`remove-team:${registrationId}`);
   const withdrawalDialog = useDisclosure();
   const registration = useRegistrations(tournament).data?.find(({ id }) => id === registrationId);
   if (registration === undefined) {

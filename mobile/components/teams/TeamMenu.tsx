@@ -6,6 +6,7 @@ import { useMuteAction } from '../../hooks/chat/useMuteAction';
 import { useSession } from '../../hooks/session/useSession';
 import { useLeaveTeam, useReplaceTeamCode } from '../../hooks/teams/useTeamMutations';
 import { type DisclosureProps, useDisclosure } from '../../hooks/useDisclosure';
+import { useFormSheet } from '../../hooks/useFormSheet';
 import { ConfirmDialog } from '../ui/ConfirmDialog';
 import { OverflowMenu } from '../ui/OverflowMenu';
 import { CaptaincySheet } from './CaptaincySheet';
@@ -18,7 +19,7 @@ export function TeamMenu({ team }: { team: TeamDetail }): ReactNode {
   const hasTeammates = team.members.length > 1;
   const replaceCode = useReplaceTeamCode(team.id);
   const muteAction = useMuteAction(team.id);
-  const editSheet = useDisclosure();
+  const editSheet = useFormSheet(`edit-team:${team.id}`);
   const captaincySheet = useDisclosure();
   const codeDialog = useDisclosure();
   const leaveDialog = useDisclosure();

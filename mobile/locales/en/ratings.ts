@@ -6,6 +6,8 @@ export const ratings = {
   closed: 'Rating has closed',
   stars_one: '1 star',
   stars_other: '{{count}} stars',
+  starOption_one: '1 star for {{name}}',
+  starOption_other: '{{count}} stars for {{name}}',
   starsFor: 'Stars for {{name}}',
   addComment: 'Add comment',
   commentFor: 'Comment for {{name}}',

@@ -73,6 +73,7 @@ export const teams = {
   },
   noFixtures: 'No fixtures yet',
   noFixturesHint: 'Matches and results appear here once the team is drawn in a tournament.',
+  fullSchedule: 'See the full schedule',
   findTournament: 'Find a tournament',
   myTeams: 'My teams',
   start: 'Start a team',

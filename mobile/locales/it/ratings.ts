@@ -6,6 +6,8 @@ export const ratings = {
   closed: 'Le valutazioni sono chiuse',
   stars_one: '1 stella',
   stars_other: '{{count}} stelle',
+  starOption_one: '1 stella per {{name}}',
+  starOption_other: '{{count}} stelle per {{name}}',
   starsFor: 'Stelle per {{name}}',
   addComment: 'Commenta',
   commentFor: 'Commento per {{name}}',

@@ -74,6 +74,7 @@ export const teams = {
   },
   noFixtures: 'Ancora nessuna partita',
   noFixturesHint: 'Partite e risultati compaiono qui dopo il sorteggio di un torneo.',
+  fullSchedule: 'Vedi tutto il calendario',
   findTournament: 'Trova un torneo',
   myTeams: 'Le mie squadre',
   start: 'Fonda una squadra',

@@ -1,7 +1,8 @@
-import { getSideOutcome, type TeamHistory } from '@cinque/core';
+import { getSideOutcome, type TeamHistory, type UndrawnRegistration } from '@cinque/core';
 import { sql } from 'kysely';
 
 import type { ServiceContext } from '../../context';
+import type { Database } from '../../database/database';
 import { ENTERED_REGISTRATION_STATUSES } from '../tournaments/registrationAccess';
 import { canViewTournament } from '../tournaments/tournamentAccess';
 import { getTeamRow, type TeamAction } from './teamAccess';
@@ -44,5 +45,43 @@ export async function getTeamHistory(
   const outcomes = results.map((result) =>
     getSideOutcome(result, result.teamAId === result.registrationId ? 'A' : 'B'),
   );
-  return { tournaments, outcomes };
+  const undrawnRegistrations = await listUndrawnRegistrations(database, { userId, teamId });
+  return { undrawnRegistrations, tournaments, outcomes };
+}
+
+function listUndrawnRegistrations(
+  database: Database,
+  { userId, teamId }: TeamAction,
+): Promise<UndrawnRegistration[]> {
+  return database
+    .selectFrom('registrations')
+    .innerJoin('tournaments', 'tournaments.id', 'registrations.tournamentId')
+    .innerJoin('teams', 'teams.id', 'registrations.teamId')
+    .select([
+      'registrations.id as registrationId',
+      'registrations.status',
+      'registrations.tournamentId',
+      'tournaments.name as tournamentName',
+      'tournaments.startDate',
+      'tournaments.endDate',
+    ])
+    .where('registrations.teamId', '=', teamId)
+    .where('tournaments.status', '=', 'registration')
+    .where(canViewTournament(userId))
+    .where((builder) =>
+      builder.or([
+        builder('registrations.status', '=', 'approved'),
+        builder('teams.captainId', '=', userId),
+        builder.exists(
+          builder
+            .selectFrom('squadMembers')
+            .select('squadMembers.userId')
+            .whereRef('squadMembers.registrationId', '=', 'registrations.id')
+            .where('squadMembers.userId', '=', userId),
+        ),
+      ]),
+    )
+    .orderBy('tournaments.startDate')
+    .orderBy('tournaments.id')
+    .execute();
 }
