@@ -70,8 +70,14 @@ export const notificationEventSchema = z.discriminatedUnion('type', [
     ]),
   }),
   tournamentEventSchema.extend({
-    type: z.enum(['registration_submitted', 'registration_approved', 'registration_withdrawn']),
+    type: z.enum(['registration_submitted', 'registration_approved']),
     teamName: z.string(),
+  }),
+  tournamentEventSchema.extend({
+    type: z.literal('registration_withdrawn'),
+    teamName: z.string(),
+    /** Set for the players of a deleted registration, who may no longer view the tournament. */
+    ownTeamId: z.string().nullish(),
   }),
   tournamentEventSchema.extend({
     type: z.literal('registration_refused'),

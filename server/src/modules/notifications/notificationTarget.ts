@@ -37,11 +37,18 @@ export function getNotificationTarget(event: NotificationEvent): NotificationTar
   return {
     kind: INVITE_KIND_TOURNAMENT_TYPES.includes(event.type) ? 'invite' : 'tournament',
     recordId: event.tournament.id,
-    route:
-      'fixture' in event
-        ? `/fixtures/${event.fixture.id}`
-        : `/tournaments/${event.tournament.id}${TOURNAMENT_ROUTE_SUFFIXES[event.type] ?? ''}`,
+    route: getTournamentRoute(event),
   };
+}
+
+function getTournamentRoute(event: Extract<NotificationEvent, { tournament: object }>): string {
+  if ('fixture' in event) {
+    return `/fixtures/${event.fixture.id}`;
+  }
+  if (event.type === 'registration_withdrawn' && event.ownTeamId) {
+    return `/teams/${event.ownTeamId}`;
+  }
+  return `/tournaments/${event.tournament.id}${TOURNAMENT_ROUTE_SUFFIXES[event.type] ?? ''}`;
 }
 
 function getMatchRoute(type: NotificationType, matchId: string): string {

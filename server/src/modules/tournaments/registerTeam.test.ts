@@ -171,6 +171,17 @@ describe('DELETE /tournaments/:id/registrations/:registrationId', () => {
     expect((await organizer.api.get(`/tournaments/${tournament.id}`)).data.teams).toEqual([]);
   });
 
+  it('notifies a player with a route that they can still open', async () => {
+    const { tournament } = await createTestTournament(server, { visibility: 'private' });
+    const { team, captain, members, registrationId } = await createTestRegistration(server, tournament);
+
+    await captain.api.delete(`/tournaments/${tournament.id}/registrations/${registrationId}`);
+
+    expect(await listNotificationsOfType(server, members[0], 'registration_withdrawn')).toMatchObject([
+      { route: `/teams/${team.id}` },
+    ]);
+  });
+
   it('rejects a player who is not the captain', async () => {
     const { tournament } = await createTestTournament(server);
     const { members, registrationId } = await createTestRegistration(server, tournament);

@@ -50,19 +50,17 @@ export async function removeRegistration(
 ): Promise<void> {
   const { database } = transaction;
   const { id, teamId, status, name: teamName } = registration;
-  const userIds = [
-    ...(await listOrganizerIds(database, tournament.id)),
-    ...(await listSquadPlayerIds(database, id)),
-  ];
+  const organizerIds = await listOrganizerIds(database, tournament.id);
+  const playerIds = await listSquadPlayerIds(database, id);
   await deleteRegistration(database, id);
 
   if (teamId !== null && status !== 'refused') {
+    const event = { type: 'registration_withdrawn', actorId, tournament, teamName } as const;
+    await notifyUsers(transaction, { ...event, userIds: organizerIds });
     await notifyUsers(transaction, {
-      type: 'registration_withdrawn',
-      userIds,
-      actorId,
-      tournament,
-      teamName,
+      ...event,
+      userIds: playerIds.filter((playerId) => !organizerIds.includes(playerId)),
+      ownTeamId: teamId,
     });
   }
   if (teamId !== null && status === 'approved') {
