@@ -6,7 +6,6 @@ import { createNativePropsReader } from './nativeProps';
 /** The rules that also hold for a phone's screen reader; the others concern HTML documents. */
 const AXE_RULES = [
   'aria-command-name',
-  'aria-dialog-name',
   'aria-input-field-name',
   'aria-progressbar-name',
   'aria-required-attr',

@@ -66,7 +66,7 @@ const ROUTE_CASES: [string, string, string | RegExp][] = [
   ['/settings', 'host', 'marco.rossi@cinque.test'],
   ['/settings/profile', 'host', 'Home city'],
   ['/settings/notifications', 'host', 'Tournament updates'],
-  ['/settings/calendar', 'host', 'Create my calendar link'],
+  ['/settings/calendar', 'host', 'Add to my calendar'],
   ['/settings/blocked-users', 'host', "You haven't blocked anyone"],
   ['/settings/credits', 'host', 'GeoNames'],
   ['/settings/delete-account', 'organizer', 'Coppa dei Portici'],
