@@ -1,6 +1,5 @@
 import { type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import Svg, { Polygon } from 'react-native-svg';
 
 import { MediaImage } from '../media/MediaImage';
 import { Initials } from './Initials';
@@ -26,9 +25,7 @@ export function Crest({ team, size = 44 }: CrestProps): ReactNode {
       className="items-center justify-center overflow-hidden"
       style={{ width: size, height: size, borderRadius, backgroundColor: team.primaryColor }}
     >
-      <Svg width={size} height={size} viewBox="0 0 100 100" style={StyleSheet.absoluteFill}>
-        <Polygon points="0,0 30,0 0,67" fill={team.secondaryColor} />
-      </Svg>
+      <View style={[styles.corner, { backgroundColor: team.secondaryColor }]} />
       {!isPictureLoaded && (
         <Initials name={team.name} backgroundColor={team.primaryColor} containerSize={size} />
       )}
@@ -44,3 +41,15 @@ export function Crest({ team, size = 44 }: CrestProps): ReactNode {
     </View>
   );
 }
+
+const styles = StyleSheet.create({
+  // A schedule mounts dozens of crests, and a rotated view costs less than an SVG.
+  corner: {
+    position: 'absolute',
+    top: '-30%',
+    left: '-33%',
+    width: '50%',
+    height: '110%',
+    transform: [{ rotate: '24deg' }],
+  },
+});

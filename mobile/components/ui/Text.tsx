@@ -1,8 +1,13 @@
 import clsx from 'clsx';
 import type { ReactNode } from 'react';
-import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
+import {
+  StyleSheet,
+  Text as NativeText,
+  type TextProps as NativeTextProps,
+  type TextStyle,
+} from 'react-native';
 
-import type { ColorToken } from '../../constants/colors';
+import { type ColorToken, THEME_COLORS } from '../../constants/colors';
 import { FONT_FAMILIES } from '../../constants/fonts';
 import { useTheme } from '../../hooks/useTheme';
 
@@ -26,6 +31,23 @@ const VARIANTS = {
   score: { className: 'text-score', weight: 'display', color: 'foreground' },
 } satisfies Record<string, { className: string; weight: FontWeight; color: ColorToken }>;
 
+// Every text shares these styles, so a render allocates and resolves none.
+const FONT_STYLES = createStyles('fontFamily', FONT_FAMILIES);
+const COLOR_STYLES = {
+  dark: createStyles('color', THEME_COLORS.dark),
+  light: createStyles('color', THEME_COLORS.light),
+};
+const styles = StyleSheet.create({ tabular: { fontVariant: ['tabular-nums'] } });
+
+function createStyles(
+  property: 'fontFamily' | 'color',
+  values: Record<string, string>,
+): Record<string, TextStyle> {
+  return StyleSheet.create(
+    Object.fromEntries(Object.entries(values).map(([name, value]) => [name, { [property]: value }])),
+  );
+}
+
 interface TextProps extends NativeTextProps {
   variant?: keyof typeof VARIANTS;
   weight?: FontWeight;
@@ -44,7 +66,7 @@ export function Text({
   style,
   ...props
 }: TextProps): ReactNode {
-  const { colors } = useTheme();
+  const { colorScheme } = useTheme();
   const defaults = VARIANTS[variant];
 
   return (
@@ -52,8 +74,9 @@ export function Text({
       maxFontSizeMultiplier={MAX_FONT_SCALE}
       className={clsx(defaults.className, className)}
       style={[
-        { fontFamily: FONT_FAMILIES[weight ?? defaults.weight], color: colors[color ?? defaults.color] },
-        isTabular && { fontVariant: ['tabular-nums'] },
+        FONT_STYLES[weight ?? defaults.weight],
+        COLOR_STYLES[colorScheme][color ?? defaults.color],
+        isTabular && styles.tabular,
         style,
       ]}
       {...props}

@@ -5,11 +5,14 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useIsFirstFrame } from './Deferred';
 import { Spinner } from './Spinner';
 import { TextButton } from './TextButton';
 import { useRefreshControl } from './useRefreshControl';
 
 const PAGE_MARGIN = 16;
+/** How far beyond the viewport rows are mounted, after the first frame. */
+const DRAW_DISTANCE = 250;
 
 type Paging = Pick<UseInfiniteQueryResult, 'hasNextPage' | 'isFetchingNextPage' | 'isFetchNextPageError'> & {
   fetchNextPage: () => Promise<unknown>;
@@ -26,6 +29,7 @@ export interface VirtualListProps<Item> extends Omit<FlashListProps<Item>, 'onRe
 export function VirtualList<Item>({ onRefresh, paging, ...props }: VirtualListProps<Item>): ReactNode {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
+  const isFirstFrame = useIsFirstFrame();
 
   function loadNextPage(): void {
     if (paging?.hasNextPage && !paging.isFetchingNextPage) {
@@ -35,6 +39,7 @@ export function VirtualList<Item>({ onRefresh, paging, ...props }: VirtualListPr
 
   return (
     <FlashList
+      drawDistance={isFirstFrame ? 0 : DRAW_DISTANCE}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
       // The default would keep a row that is added at the top out of view.
