@@ -1,9 +1,10 @@
 import clsx from 'clsx';
-import { type ReactNode, useEffect, useRef, useState } from 'react';
+import { type ReactNode, useEffect, useEffectEvent, useRef } from 'react';
 import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 
 import { CountBadge, formatLabelWithCount } from './CountBadge';
+import { TAB_ROLES } from './tabRoles';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
@@ -26,23 +27,27 @@ export function PageTabs<Value extends string | number>({
   onChange,
 }: PageTabsProps<Value>): ReactNode {
   const scrollViewRef = useRef<ScrollView>(null);
+  const tabCentersRef = useRef(new Map<Value, number>());
   const { width: windowWidth } = useWindowDimensions();
   const isMotionReduced = useReducedMotion();
-  const [tabCenters, setTabCenters] = useState<Record<string | number, number>>({});
-  const selectedCenter = tabCenters[value] ?? 0;
 
-  useEffect(() => {
-    scrollViewRef.current?.scrollTo({
-      x: Math.max(0, selectedCenter - windowWidth / 2),
-      animated: !isMotionReduced,
-    });
-  }, [selectedCenter, windowWidth, isMotionReduced]);
+  function scrollToSelectedTab(): void {
+    const center = tabCentersRef.current.get(value);
+    if (center !== undefined) {
+      scrollViewRef.current?.scrollTo({
+        x: Math.max(0, center - windowWidth / 2),
+        animated: !isMotionReduced,
+      });
+    }
+  }
+  const followSelection = useEffectEvent(scrollToSelectedTab);
+  useEffect(() => followSelection(), [value, windowWidth]);
 
   return (
     <ScrollView
       ref={scrollViewRef}
+      {...TAB_ROLES.list}
       horizontal
-      role="tablist"
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"
       className="grow-0"
@@ -51,13 +56,16 @@ export function PageTabs<Value extends string | number>({
       {tabs.map((tab) => (
         <Touchable
           key={tab.value}
-          role="tab"
+          {...TAB_ROLES.tab}
           aria-selected={tab.value === value}
           aria-label={formatLabelWithCount(tab.label, tab.badgeCount)}
           className="grow px-2.5"
-          onLayout={({ nativeEvent: { layout } }) =>
-            setTabCenters((centers) => ({ ...centers, [tab.value]: layout.x + layout.width / 2 }))
-          }
+          onLayout={({ nativeEvent: { layout } }) => {
+            tabCentersRef.current.set(tab.value, layout.x + layout.width / 2);
+            if (tab.value === value) {
+              scrollToSelectedTab();
+            }
+          }}
           onPress={() => onChange(tab.value)}
         >
           <View

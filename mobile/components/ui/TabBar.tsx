@@ -4,6 +4,7 @@ import { View } from 'react-native';
 
 import { CountBadge, formatLabelWithCount } from './CountBadge';
 import { Icon, type IconName } from './Icon';
+import { TAB_ROLES } from './tabRoles';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
@@ -23,7 +24,7 @@ export function TabBar({
 }: BottomTabBarProps & { tabs: BottomTab[] }): ReactNode {
   return (
     <View
-      role="tablist"
+      {...TAB_ROLES.list}
       className="flex-row border-t border-border bg-surface px-1"
       style={{ paddingBottom: insets.bottom }}
     >
@@ -32,7 +33,7 @@ export function TabBar({
         return (
           <Touchable
             key={tab.routeName}
-            role="tab"
+            {...TAB_ROLES.tab}
             aria-selected={isSelected}
             aria-label={formatLabelWithCount(tab.label, tab.badgeCount)}
             className="min-h-[52px] min-w-14 grow items-center justify-center gap-0.5 pt-1"

@@ -1,33 +1,49 @@
+import type { MatchDetail } from '@cinque/core';
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { ChatPage } from '../../../../components/chat/ChatPage';
+import { MatchGallery } from '../../../../components/galleries/EventGalleries';
 import { MatchMenu } from '../../../../components/matches/MatchMenu';
-import { MatchPage, MatchTabs } from '../../../../components/matches/MatchPages';
-import { QueryState } from '../../../../components/ui/QueryState';
-import { Screen } from '../../../../components/ui/Screen';
+import { MatchOverview } from '../../../../components/matches/MatchOverview';
+import type { MatchProps } from '../../../../components/matches/matchProps';
+import { PagedScreen, type ScreenPages, selectPage } from '../../../../components/ui/PagedScreen';
 import { Skeleton } from '../../../../components/ui/Skeleton';
 import { useMatch } from '../../../../hooks/matches/useMatches';
-import { getAccessibleData } from '../../../../services/requestError';
+import { useMatchViewer } from '../../../../hooks/matches/useMatchViewer';
 
 export default function MatchScreen(): ReactNode {
   const { t } = useTranslation();
-  const { id, tab } = useLocalSearchParams<{ id: string; tab?: string }>();
-  const matchQuery = useMatch(id);
-  const visibleMatch = getAccessibleData(matchQuery);
+  const { id } = useLocalSearchParams<{ id: string }>();
+
+  function listPages(match: MatchDetail): ScreenPages {
+    return [
+      { value: 'match', label: t('matches.title'), content: <MatchOverview match={match} /> },
+      { value: 'chat', label: t('chat.tab'), content: <MatchChatPage match={match} /> },
+      { value: 'gallery', label: t('galleries.title'), content: <MatchGallery match={match} /> },
+    ];
+  }
 
   return (
-    <Screen
+    <PagedScreen
       title={t('matches.title')}
-      action={visibleMatch && <MatchMenu match={visibleMatch} />}
-      subheader={visibleMatch && <MatchTabs match={visibleMatch} tab={tab} />}
-    >
-      <QueryState
-        query={matchQuery}
-        skeleton={<Skeleton cardHeights={[32, 56, 216, 72, 160]} rowCount={1} />}
-      >
-        {(match) => <MatchPage match={match} tab={tab} />}
-      </QueryState>
-    </Screen>
+      query={useMatch(id)}
+      skeleton={<Skeleton cardHeights={[32, 56, 216, 72, 160]} rowCount={1} />}
+      listPages={listPages}
+      renderAction={(match) => <MatchMenu match={match} />}
+    />
+  );
+}
+
+function MatchChatPage({ match }: MatchProps): ReactNode {
+  const { isMember } = useMatchViewer(match);
+  return (
+    <ChatPage
+      threadId={match.id}
+      ownerType="match"
+      isMember={isMember}
+      onShowJoin={() => selectPage('match')}
+    />
   );
 }

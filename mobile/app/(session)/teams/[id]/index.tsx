@@ -1,33 +1,63 @@
-import { isTeamMember } from '@cinque/core';
+import { isTeamMember, type TeamDetail } from '@cinque/core';
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
+import { ChatPage } from '../../../../components/chat/ChatPage';
+import { RosterPage } from '../../../../components/teams/RosterPage';
+import { TeamBanner } from '../../../../components/teams/TeamBanner';
+import { TeamMatchesPage } from '../../../../components/teams/TeamMatchesPage';
 import { TeamMenu } from '../../../../components/teams/TeamMenu';
-import { TeamHeader, TeamPage } from '../../../../components/teams/TeamPages';
-import { QueryState } from '../../../../components/ui/QueryState';
-import { Screen } from '../../../../components/ui/Screen';
-import { Skeleton } from '../../../../components/ui/Skeleton';
+import { describeTeam } from '../../../../components/teams/teamTexts';
+import { PagedScreen, type ScreenPages, selectPage } from '../../../../components/ui/PagedScreen';
+import { Skeleton, SkeletonBlock } from '../../../../components/ui/Skeleton';
 import { useSession } from '../../../../hooks/session/useSession';
 import { useTeam } from '../../../../hooks/teams/useTeams';
-import { getAccessibleData } from '../../../../services/requestError';
 
 export default function TeamScreen(): ReactNode {
   const { t } = useTranslation();
-  const { id, tab } = useLocalSearchParams<{ id: string; tab?: string }>();
+  const { id } = useLocalSearchParams<{ id: string }>();
   const { userId } = useSession();
-  const teamQuery = useTeam(id);
-  const team = getAccessibleData(teamQuery);
+
+  function listPages(team: TeamDetail): ScreenPages {
+    return [
+      { value: 'roster', label: t('teams.roster'), content: <RosterPage team={team} /> },
+      { value: 'matches', label: t('teams.matches'), content: <TeamMatchesPage team={team} /> },
+      {
+        value: 'chat',
+        label: t('chat.tab'),
+        content: (
+          <ChatPage
+            threadId={id}
+            ownerType="team"
+            isMember={isTeamMember(team, userId)}
+            onShowJoin={() => selectPage('roster')}
+          />
+        ),
+      },
+    ];
+  }
 
   return (
-    <Screen
+    <PagedScreen
       title={t('teams.title')}
-      action={team && isTeamMember(team, userId) && <TeamMenu team={team} />}
-      subheader={team && <TeamHeader team={team} tab={tab} />}
-    >
-      <QueryState query={teamQuery} skeleton={<Skeleton cardHeights={[104, 40]} rowCount={6} />}>
-        {(loadedTeam) => <TeamPage team={loadedTeam} tab={tab} />}
-      </QueryState>
-    </Screen>
+      query={useTeam(id)}
+      skeleton={<Skeleton cardHeights={[32]} rowCount={6} />}
+      listPages={listPages}
+      renderAction={(team) => isTeamMember(team, userId) && <TeamMenu team={team} />}
+      renderBanner={(team) => (
+        <View className="px-4 pb-1">
+          {team ? (
+            <TeamBanner
+              team={team}
+              subtitle={describeTeam({ sport: team.sport, memberCount: team.members.length })}
+            />
+          ) : (
+            <SkeletonBlock className="h-[104px]" />
+          )}
+        </View>
+      )}
+    />
   );
 }

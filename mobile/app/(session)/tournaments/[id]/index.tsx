@@ -1,5 +1,5 @@
-import { ACTIVE_TOURNAMENT_STATUSES } from '@cinque/core';
-import { router, useLocalSearchParams } from 'expo-router';
+import { ACTIVE_TOURNAMENT_STATUSES, type TournamentDetail } from '@cinque/core';
+import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -8,68 +8,48 @@ import { isTournamentChatMember } from '../../../../components/chat/TournamentCh
 import { TournamentBanner } from '../../../../components/tournaments/TournamentBanner';
 import { listTournamentPages } from '../../../../components/tournaments/tournamentPages';
 import { IconButton } from '../../../../components/ui/IconButton';
-import { PageTabs } from '../../../../components/ui/PageTabs';
-import { QueryState } from '../../../../components/ui/QueryState';
-import { Screen } from '../../../../components/ui/Screen';
-import { Skeleton } from '../../../../components/ui/Skeleton';
-import { useThreadStatus } from '../../../../hooks/chat/useThreads';
+import { PagedScreen } from '../../../../components/ui/PagedScreen';
+import { Skeleton, SkeletonBlock } from '../../../../components/ui/Skeleton';
 import { useShareInvite } from '../../../../hooks/invites/useInvites';
 import { useSession } from '../../../../hooks/session/useSession';
 import { useTournament } from '../../../../hooks/tournaments/useTournaments';
-import { getAccessibleData } from '../../../../services/requestError';
 import { getTournamentSummary } from '../../../../utils/tournamentTexts';
 
 export default function TournamentScreen(): ReactNode {
   const { t } = useTranslation();
-  const { id, tab } = useLocalSearchParams<{ id: string; tab?: string }>();
+  const { id } = useLocalSearchParams<{ id: string }>();
   const { userId } = useSession();
   const shareInvite = useShareInvite();
-  const query = useTournament(id);
-  const { unreadCount } = useThreadStatus(id);
 
-  const tournament = getAccessibleData(query);
-  const pages = tournament ? listTournamentPages(tournament, userId) : [];
-  const selectedPage = pages.find((page) => page.value === tab) ?? pages[0];
-  const isChatOpen = tab === 'chat' && tournament !== undefined && isTournamentChatMember(tournament, userId);
+  function renderAction(tournament: TournamentDetail, pageValue: string): ReactNode {
+    if (pageValue === 'chat' && isTournamentChatMember(tournament, userId)) {
+      return <ChatMenu threadId={id} title={tournament.name} />;
+    }
+    return (
+      ACTIVE_TOURNAMENT_STATUSES.includes(tournament.status) && (
+        <IconButton
+          icon="share-outline"
+          label={t('invites.share')}
+          onPress={() => shareInvite(tournament.invite, getTournamentSummary(tournament))}
+        />
+      )
+    );
+  }
 
   return (
-    <Screen
+    <PagedScreen
       title={t('tournaments.title')}
-      action={
-        isChatOpen ? (
-          <ChatMenu threadId={id} title={tournament.name} />
+      query={useTournament(id)}
+      skeleton={<Skeleton cardHeights={[132, 68, 180]} />}
+      listPages={listTournamentPages}
+      renderAction={renderAction}
+      renderBanner={(tournament) =>
+        tournament ? (
+          <TournamentBanner tournament={tournament} />
         ) : (
-          tournament &&
-          ACTIVE_TOURNAMENT_STATUSES.includes(tournament.status) && (
-            <IconButton
-              icon="share-outline"
-              label={t('invites.share')}
-              onPress={() => shareInvite(tournament.invite, getTournamentSummary(tournament))}
-            />
-          )
+          <SkeletonBlock className="mx-4 mb-1 h-[76px]" />
         )
       }
-      subheader={
-        tournament &&
-        selectedPage && (
-          <>
-            <TournamentBanner tournament={tournament} />
-            <PageTabs
-              tabs={pages.map(({ value }) => ({
-                value,
-                label: t(`tournamentTabs.${value}`),
-                badgeCount: value === 'chat' && !isChatOpen ? unreadCount : 0,
-              }))}
-              value={selectedPage.value}
-              onChange={(value) => router.setParams({ tab: value })}
-            />
-          </>
-        )
-      }
-    >
-      <QueryState query={query} skeleton={<Skeleton cardHeights={[76, 40, 96]} rowCount={4} />}>
-        {(loadedTournament) => selectedPage && <selectedPage.Page tournament={loadedTournament} />}
-      </QueryState>
-    </Screen>
+    />
   );
 }
