@@ -13,7 +13,7 @@ test('the console before the draw', async ({ server, openPhone }) => {
     teamSize: 5,
   });
   const { page } = await openPhone({ user: organizer, path: `/tournaments/${tournament.id}/console` });
-  await getText(page, 'No teams yet').waitFor();
+  await getText(page, 'Open registration').waitFor();
   await captureScreen(page, 'console/draft');
   await pressButton(page, 'Open registration');
   await getText(page, 'Invite captains').waitFor();

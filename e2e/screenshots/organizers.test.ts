@@ -1,7 +1,7 @@
 import { createTestTournament } from '@cinque/dev/testing/factories/tournaments';
 
 import { getField, getText, pressButton, pressRow } from '../support/actions';
-import { test } from '../support/fixtures';
+import { expect, test } from '../support/fixtures';
 import { captureScreen } from '../support/screenshots';
 
 test('appointing and removing a co-organizer', async ({ server, openPhone }) => {
@@ -25,4 +25,9 @@ test('appointing and removing a co-organizer', async ({ server, openPhone }) => 
   await captureScreen(page, 'organizers/list');
   await pressButton(page, `Remove, ${candidateName}`);
   await captureScreen(page, 'organizers/remove');
+  await pressButton(page, 'Cancel');
+  await pressButton(page, /^Step down/);
+  await captureScreen(page, 'organizers/step-down');
+  await pressButton(page, 'Step down');
+  await expect(page).toHaveURL('/');
 });

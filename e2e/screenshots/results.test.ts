@@ -47,7 +47,10 @@ test('entering and correcting knockout results', async ({ server, openPhone }) =
 
   await page.goto(`/fixtures/${(await getFixture('Sporting Murri', 'Virtus Reno')).id}`);
   await pressButton(page, 'Correct result');
-  await saveScores(page, { 'Virtus Reno': 4 });
+  await fillScores(page, { 'Virtus Reno': 3 });
+  await pressButton(page, 'Increase Virtus Reno');
+  await captureScreen(page, 'results/correction');
+  await pressButton(page, 'Save result');
   await getText(page, 'Save and clear 2 results').waitFor();
   await captureScreen(page, 'results/clears-others');
 });
@@ -60,7 +63,8 @@ test('entering scorers', async ({ server, openPhone }) => {
   const [first, second] = registeredTeams;
   const { page } = await openPhone({ user: organizer, path: `/tournaments/${tournament.id}/console` });
   await pressButton(page, 'Enter next result');
-  await fillScores(page, { [first.team.name]: 3, [second.team.name]: 1 });
+  await fillScores(page, { [first.team.name]: 3 });
+  await pressButton(page, `Increase ${second.team.name}`);
   await captureScreen(page, 'results/score');
   await pressButton(page, 'Add scorers');
   for (const scorer of [second.captain, first.members[0], first.captain, first.captain]) {

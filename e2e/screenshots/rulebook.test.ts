@@ -28,4 +28,10 @@ test('rulebook', async ({ server, openPhone }) => {
   await captureScreen(page, 'rulebook/remove');
   await pressButton(page, 'Remove');
   await getText(page, 'No rulebook yet').waitFor();
+
+  await page.route(/api\/media/, () => {});
+  await pressButton(page, 'Choose a PDF');
+  await pressRow(page, 'regolamento.pdf');
+  await page.getByRole('progressbar').first().waitFor();
+  await captureScreen(page, 'rulebook/uploading');
 });

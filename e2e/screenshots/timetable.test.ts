@@ -40,8 +40,8 @@ test('league timetable', async ({ server, openPhone }) => {
   const { tournament, organizer } = await createDrawnTournament(server, { namedTeamCount: 10 });
   const { page } = await openPhone({ user: organizer, path: `/tournaments/${tournament.id}/timetable` });
   await getText(page, 'Weekly league').click();
-  await page.getByRole('radio', { name: 'Thursday' }).click();
   await getField(page, 'Match (min)').fill('50');
+  await page.getByRole('radio', { name: 'Thursday' }).click();
   await captureScreen(page, 'timetable/league');
   await pressButton(page, 'Remove 22:00');
   await getText(page, /^A round has 5 matches/).scrollIntoViewIfNeeded();

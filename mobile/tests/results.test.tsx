@@ -1,29 +1,12 @@
-import { DEMO_USER_INDEXES, getDemoEmail } from '@cinque/dev/seed/demoAccounts';
 import { fireEvent, screen } from '@testing-library/react-native';
-import { randomUUID } from 'expo-crypto';
 
 import * as fixtureTeams from '../components/competition/FixtureTeams';
-import { createSession, renderApp } from './support/renderApp';
+import { renderApp } from './support/renderApp';
+import { createDrawnTournament } from './support/tournaments';
 
-/** Opens the Schedule tab of a new group of four, whose top three reach the knockout stage, as its organizer. */
 async function renderDrawnTournament() {
-  const { session, api } = await createSession(getDemoEmail(DEMO_USER_INDEXES.organizer));
-  const { tournaments } = await api.get('/home');
-  const template = await api.get(
-    `/tournaments/${tournaments.find(({ status }) => status === 'registration').id}`,
-  );
-  const { id } = await api.post('/tournaments', {
-    ...template,
-    idempotencyKey: randomUUID(),
-    name: 'Coppa di Prova',
-    venueId: template.venue.id,
-    visibility: 'private',
-    isOfficial: false,
-    advancePerGroup: 3,
-  });
-  await api.post(`/tournaments/${id}/named-teams`, { names: ['Pratello', 'Navile', 'Borgo', 'Savena'] });
-  await api.post(`/tournaments/${id}/draw`);
-  await renderApp({ session, path: `/tournaments/${id}?tab=schedule` });
+  const { session, path } = await createDrawnTournament();
+  await renderApp({ session, path: `${path}?tab=schedule` });
 }
 
 async function openFirstResultSheet() {

@@ -5,6 +5,8 @@ const TABLE_PADDING_RATIO = 0.14;
 const MAX_TABLE_PADDING = 8;
 const ROW_THICKNESS_RATIO = 0.5;
 const MAX_ROW_THICKNESS = 8;
+/** Rows shorten by up to this share down a table, as points do. */
+const ROW_TAPER_RATIO = 0.7;
 
 export interface Size {
   width: number;
@@ -38,9 +40,10 @@ export function layOutGroups(plan: FormatPlan, size: Size): GroupsLayout {
     const y = Math.floor(groupIndex / columnCount) * (height + TABLE_GAP);
     layout.tables.push({ x, y, width, height });
     for (let rowIndex = 0; rowIndex < groupSize; rowIndex++) {
+      const rowWidth = (width - 2 * rowInset) * (1 - (ROW_TAPER_RATIO * rowIndex) / groupSize);
       layout.rows.push({
         outcome: getRowOutcome(plan, groupIndex, rowIndex),
-        path: `M${x + rowInset} ${y + padding + (rowIndex + 0.5) * rowHeight}h${width - 2 * rowInset}`,
+        path: `M${x + rowInset} ${y + padding + (rowIndex + 0.5) * rowHeight}h${rowWidth}`,
       });
     }
   }

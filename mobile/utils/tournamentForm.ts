@@ -113,7 +113,11 @@ export function buildPreviewPlan(values: TournamentFormValues): FormatPlan {
     return plan;
   }
   const knockoutTeamCount = Math.min(Math.max(plan.knockoutTeamCount, MIN_TOURNAMENT_TEAMS), values.maxTeams);
-  return { ...plan, knockoutTeamCount };
+  return {
+    ...plan,
+    knockoutTeamCount,
+    matchCount: plan.matchCount + knockoutTeamCount - plan.knockoutTeamCount,
+  };
 }
 
 /** Returns the `bestNextPlacedCount` that removes the bracket's byes, or null if it has none or no count does. */

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { getKnockoutText, getTeamName } from '../../utils/fixtureTexts';
 import { Icon } from '../ui/Icon';
 import { Text } from '../ui/Text';
@@ -26,15 +27,18 @@ export function KnockoutOutcome({ view, fixture }: FixtureProps): ReactNode {
     return t('results.goesThrough', { team, round });
   }
 
+  const outcome = describeOutcome();
+  useAnnouncement(outcome, { isSilentOnMount: true });
+
   return (
-    <View aria-live="polite" className="flex-row items-center gap-2">
+    <View className="flex-row items-center gap-2">
       <Icon
         name={winnerId === null ? 'information-circle-outline' : 'checkmark-circle'}
         size={18}
         color={color}
       />
       <Text variant="compact" color={color} className="flex-1">
-        {describeOutcome()}
+        {outcome}
       </Text>
     </View>
   );

@@ -148,13 +148,13 @@ function RefusalBody({
   return (
     <SheetBody>
       <ResultCard view={view} fixture={enteredFixture} caption={t('results.refused.yours')} />
+      {refusal.code === 'RESULT_CONFLICT' && (
+        <ResultCard view={view} fixture={fixture} caption={t('results.refused.saved')} />
+      )}
       <Notice
         tone="warning"
         message={count > 0 ? t('results.clearing.message', { count }) : describeError(refusal)}
       />
-      {refusal.code === 'RESULT_CONFLICT' && (
-        <ResultCard view={view} fixture={fixture} caption={t('results.refused.saved')} />
-      )}
       {count > 0 && <ClearedResultList view={view} fixtures={fixtures} fixtureIds={fixtureIds} />}
     </SheetBody>
   );

@@ -15,7 +15,7 @@ export function ResultCard({ caption, ...props }: FixtureProps & { caption: stri
       className="gap-2 rounded-card border border-border bg-surface p-3"
     >
       <Text variant="caption">{joinFacts(caption, getResultNote(props.fixture))}</Text>
-      <FixtureTeams {...props} maxNameLineCount={4} />
+      <FixtureTeams {...props} />
     </View>
   );
 }

@@ -33,6 +33,8 @@ import { KnockoutOutcome } from './KnockoutOutcome';
 import { SlotCrest } from './SlotCrest';
 import { UnplayedOutcomes } from './UnplayedOutcomes';
 
+const DISABLED_STYLE = { opacity: 0.35, pointerEvents: 'none' } as const;
+
 type Score = Record<FixtureSide, number>;
 
 interface ResultSheetProps extends FixtureProps {
@@ -92,8 +94,13 @@ function ResultForm({ onClose, scorerCandidates, ...props }: ResultFormProps): R
     <>
       <SheetBody>
         <ScoreFields {...props} value={score} onChange={setScore} />
-        {needsPenalties(editedFixture) && (
-          <PenaltyFields {...props} value={penalties} onChange={setPenalties} />
+        {fixture.stage !== 'group' && (
+          <PenaltyFields
+            isEnabled={needsPenalties(editedFixture)}
+            {...props}
+            value={penalties}
+            onChange={setPenalties}
+          />
         )}
         {fixture.stage !== 'group' && <KnockoutOutcome view={view} fixture={editedFixture} />}
         <ScorersField view={view} fixture={editedFixture} draft={scorerDraft} />
@@ -101,7 +108,12 @@ function ResultForm({ onClose, scorerCandidates, ...props }: ResultFormProps): R
       <SheetFooter>
         {hasExcessGoals && <Notice tone="danger" message={t('errors.SCORERS_EXCEED_SCORE')} />}
         <View className="flex-row gap-2">
-          <Button variant="secondary" label={t('results.notPlayed')} onPress={() => setIsUnplayed(true)} />
+          <Button
+            variant="secondary"
+            className="max-w-[45%]"
+            label={t('results.notPlayed')}
+            onPress={() => setIsUnplayed(true)}
+          />
           <Button
             className="flex-1"
             label={t('results.save')}
@@ -151,23 +163,32 @@ function ScoreFields({ view, fixture, value, onChange }: ScoreFieldsProps): Reac
   );
 }
 
-function PenaltyFields({ view, fixture, value, onChange }: ScoreFieldsProps): ReactNode {
+/** It keeps its height while disabled, because a resized sheet would move the score's buttons between two taps. */
+function PenaltyFields({
+  view,
+  fixture,
+  value,
+  onChange,
+  isEnabled,
+}: ScoreFieldsProps & { isEnabled: boolean }): ReactNode {
   const { t } = useTranslation();
   return (
-    <Field label={t('results.penalties')}>
-      <View className="flex-row gap-3">
-        {SIDES.map((side) => (
-          <View key={side} className="flex-1">
-            <Stepper
-              label={t('results.penaltiesOf', { team: getSlotName(view, fixture, side) })}
-              minimum={0}
-              maximum={MAX_PENALTY_SCORE}
-              value={value[side]}
-              onChange={(sideScore) => onChange({ ...value, [side]: sideScore })}
-            />
-          </View>
-        ))}
-      </View>
-    </Field>
+    <View aria-hidden={!isEnabled} style={isEnabled ? undefined : DISABLED_STYLE}>
+      <Field label={t('results.penalties')}>
+        <View className="flex-row gap-3">
+          {SIDES.map((side) => (
+            <View key={side} className="flex-1">
+              <Stepper
+                label={t('results.penaltiesOf', { team: getSlotName(view, fixture, side) })}
+                minimum={0}
+                maximum={MAX_PENALTY_SCORE}
+                value={isEnabled ? value[side] : 0}
+                onChange={(sideScore) => onChange({ ...value, [side]: sideScore })}
+              />
+            </View>
+          ))}
+        </View>
+      </Field>
+    </View>
   );
 }

@@ -8,6 +8,7 @@ import { DelayRow, TimetableRow } from '../timetable/TimetableRows';
 import { ListCard } from '../ui/Card';
 import { ScrollBody } from '../ui/ScrollBody';
 import { CloseTournamentRow } from './CloseTournament';
+import { EndedState } from './EndedState';
 import { NextResultsSection } from './NextResults';
 import { NextStepFooter } from './NextStepFooter';
 import { ProgressCard } from './ProgressCard';
@@ -28,10 +29,11 @@ export function ConsoleContent({ tournament }: { tournament: TournamentDetail })
         <ProgressCard tournament={tournament} />
         {hasRegistrations && <RegistrationsSection tournament={tournament} />}
         {status === 'running' && <NextResultsSection tournament={tournament} />}
+        {!isActive && <EndedState tournament={tournament} />}
         <ListCard>
-          {isActive && <DrawRow tournament={tournament} />}
-          {status === 'running' && <TimetableRow tournament={tournament} />}
           {status === 'running' && <DelayRow tournament={tournament} />}
+          {status === 'running' && <TimetableRow tournament={tournament} />}
+          {isActive && <DrawRow tournament={tournament} />}
           {hasDocuments && <DocumentsRow tournament={tournament} />}
           {(isActive || tournament.rulebook) && <RulebookRow tournament={tournament} />}
           <OrganizersRow tournament={tournament} />

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { useReplaceTournamentCode } from '../../hooks/tournaments/useTournaments';
 import { useAdapters } from '../../hooks/useAdapters';
 import { useDisclosure } from '../../hooks/useDisclosure';
+import { useFormSheet } from '../../hooks/useFormSheet';
 import { EditTournamentSheet } from '../tournamentForm/EditTournamentSheet';
 import { ConfirmDialog } from '../ui/ConfirmDialog';
 import { OverflowMenu } from '../ui/OverflowMenu';
@@ -13,7 +14,7 @@ import { CancelTournamentDialog } from './CancelTournamentDialog';
 export function ConsoleMenu({ tournament }: { tournament: TournamentDetail }): ReactNode {
   const { t } = useTranslation();
   const { toast } = useAdapters();
-  const editSheet = useDisclosure();
+  const editSheet = useFormSheet(`edit-tournament:${tournament.id}`);
   const codeDialog = useDisclosure();
   const cancelDialog = useDisclosure();
   const replaceCode = useReplaceTournamentCode(tournament.id);

@@ -7,6 +7,8 @@ import { useSchedule } from '../../hooks/competition/useSchedule';
 import { useUnsentResults } from '../../hooks/competition/useUnsentResults';
 import { useSquadPrefetch } from '../../hooks/scorers/useScorerCandidates';
 import { useIsNarrow } from '../../hooks/useIsNarrow';
+import { useNow } from '../../hooks/useNow';
+import { toLocalDateTime } from '../../utils/dates';
 import { getPairingName } from '../../utils/fixtureTexts';
 import { returnToSchedule } from '../competition/fixtureNavigation';
 import { FixtureRow } from '../competition/FixtureRow';
@@ -57,7 +59,8 @@ interface ResultListsProps {
 
 function ResultLists({ fixtures, ...rowProps }: ResultListsProps): ReactNode {
   const { t } = useTranslation();
-  const { id } = rowProps.view.tournament;
+  const { id, venue } = rowProps.view.tournament;
+  const today = toLocalDateTime(useNow(), venue.timeZone).date;
   const unsentResults = useUnsentResults();
   const nextFixtures = useNextFixtures(id).slice(0, MAX_NEXT_FIXTURES);
   const fixtureCount = fixtures.filter(({ status }) => status !== 'bye').length;
@@ -79,7 +82,12 @@ function ResultLists({ fixtures, ...rowProps }: ResultListsProps): ReactNode {
       {nextFixtures.length > 0 && (
         <ListCard>
           {nextFixtures.map((fixture) => (
-            <FixtureRow key={fixture.id} fixture={fixture} {...rowProps} />
+            <FixtureRow
+              key={fixture.id}
+              fixture={fixture}
+              headingDate={fixture.startsAt ? today : undefined}
+              {...rowProps}
+            />
           ))}
         </ListCard>
       )}

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useShareInvite } from '../../hooks/invites/useInvites';
 import { useOpenRegistration, useTournamentProgress } from '../../hooks/tournaments/useTournaments';
-import { useDisclosure } from '../../hooks/useDisclosure';
+import { useFormSheet } from '../../hooks/useFormSheet';
 import { useNow } from '../../hooks/useNow';
 import { getTournamentSummary } from '../../utils/tournamentTexts';
 import { EditTournamentSheet } from '../tournamentForm/EditTournamentSheet';
@@ -19,7 +19,7 @@ export function NextStepFooter({ tournament }: { tournament: TournamentDetail })
   if (step === 'play') {
     return <NextResultFooter tournament={tournament} />;
   }
-  if (step === 'approve_teams' && tournament.pendingRegistrationCount > 0) {
+  if (step === null || (step === 'approve_teams' && tournament.pendingRegistrationCount > 0)) {
     return null;
   }
   return (
@@ -34,7 +34,7 @@ function NextStepButton({
   step,
 }: {
   tournament: TournamentDetail;
-  step: Exclude<OrganizerStep, 'play'> | null;
+  step: Exclude<OrganizerStep, 'play'>;
 }): ReactNode {
   const { t } = useTranslation();
   const { id } = tournament;
@@ -42,15 +42,6 @@ function NextStepButton({
   const openRegistration = useOpenRegistration(id);
   const hasDeadlinePassed = useNow() >= new Date(tournament.registrationDeadline);
 
-  if (step === null) {
-    return (
-      <Button
-        variant="secondary"
-        label={t('tournaments.view')}
-        onPress={() => router.dismissTo(`/tournaments/${id}`)}
-      />
-    );
-  }
   if (step === 'draw') {
     return (
       <Button
@@ -83,7 +74,7 @@ function NextStepButton({
 
 function ExtendDeadlineButton({ tournament }: { tournament: TournamentDetail }): ReactNode {
   const { t } = useTranslation();
-  const editSheet = useDisclosure();
+  const editSheet = useFormSheet(`extend-deadline:${tournament.id}`);
 
   return (
     <>

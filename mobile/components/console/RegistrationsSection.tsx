@@ -42,7 +42,7 @@ export function RegistrationsSection({ tournament }: { tournament: TournamentDet
     >
       {pendingRegistrationCount > 0 && <PendingRegistrations tournament={tournament} />}
       <ListCard>
-        <TeamSpotsRow tournament={tournament} />
+        {(teams.length > 0 || tournament.isOfficial) && <TeamSpotsRow tournament={tournament} />}
         {!tournament.isOfficial && (
           <ListRow
             title={t('namedTeams.title')}

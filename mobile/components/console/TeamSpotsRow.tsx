@@ -20,7 +20,9 @@ export function TeamSpotsRow({ tournament }: { tournament: TournamentDetail }): 
   return (
     <ListRow
       title={
-        hasTeams ? t('organizerConsole.teamsIn', { count: teams.length }) : t('organizerConsole.noTeams')
+        hasTeams
+          ? t('organizerConsole.teamsIn', { count: teams.length })
+          : t('organizerConsole.freeSpots', { maxTeams })
       }
       footer={
         <View aria-hidden className="flex-1 flex-row flex-wrap items-center gap-1.5 py-1.5">

@@ -12,7 +12,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { useDrawTournament } from '../../hooks/competition/useCompetitionMutations';
-import { useDisclosure } from '../../hooks/useDisclosure';
+import { useFormSheet } from '../../hooks/useFormSheet';
 import { useIsNarrow } from '../../hooks/useIsNarrow';
 import { describeFormatPlan } from '../../utils/formatPlanText';
 import { EditTournamentSheet } from '../tournamentForm/EditTournamentSheet';
@@ -67,18 +67,15 @@ function ImpossibleDrawState({
   errorCode: FormatPlanErrorCode;
 }): ReactNode {
   const { t } = useTranslation();
-  const editSheet = useDisclosure();
+  const editSheet = useFormSheet(`change-format:${tournament.id}`);
+  const teamCount = tournament.teams.length;
   const hasTooFewTeams = errorCode === 'FORMAT_TOO_FEW_TEAMS';
 
   return (
     <ScrollBody>
       <EmptyState
         icon="shuffle"
-        title={
-          hasTooFewTeams
-            ? t('draw.tooFewTeams')
-            : t('draw.formatMismatch', { teamCount: tournament.teams.length })
-        }
+        title={hasTooFewTeams ? t('draw.tooFewTeams') : t('draw.formatMismatch', { teamCount })}
         message={t(`errors.${errorCode}`)}
       >
         {!hasTooFewTeams && <Button label={t('draw.changeFormat')} onPress={editSheet.open} />}
@@ -88,7 +85,12 @@ function ImpossibleDrawState({
           onPress={() => router.dismissTo(`/tournaments/${tournament.id}/console`)}
         />
       </EmptyState>
-      <EditTournamentSheet {...editSheet.props} tournament={tournament} initialPage="format" />
+      {/* The form validates the format against maxTeams, so it starts from the teams that are in. */}
+      <EditTournamentSheet
+        {...editSheet.props}
+        tournament={{ ...tournament, maxTeams: teamCount }}
+        initialPage="format"
+      />
     </ScrollBody>
   );
 }

@@ -10,10 +10,13 @@ import { getFirstRoundName, getGroupName } from '../../utils/fixtureTexts';
 import { joinFacts } from '../../utils/text';
 import { CourtBackdrop } from '../ui/CourtBackdrop';
 import { Crest } from '../ui/Crest';
+import { useIsFirstFrame } from '../ui/Deferred';
 import { PitchCard } from '../ui/PitchCard';
 import { Spinner } from '../ui/Spinner';
 import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
+
+const FIRST_FRAME_SECTION_COUNT = 4;
 
 interface TeamSelection {
   /** Marked, and not pressable. */
@@ -27,8 +30,10 @@ interface TeamSelection {
 export function DrawSections({ view, ...selection }: TeamSelection & { view: CompetitionView }): ReactNode {
   const { teams, sport } = view.tournament;
   const teamIds = teams.map((team) => team.id);
+  const sections = listSections(view.plan, teamIds);
+  const mountedSections = useIsFirstFrame() ? sections.slice(0, FIRST_FRAME_SECTION_COUNT) : sections;
 
-  return listSections(view.plan, teamIds).map((section) => (
+  return mountedSections.map((section) => (
     <PitchCard key={section.teamIds[0]} role="group" aria-label={section.title} className="p-1">
       <CourtBackdrop sport={sport} />
       <Text role="heading" variant="header" color="on-dark" className="px-3 pb-1.5 pt-2.5">

@@ -12,10 +12,12 @@ import type { DrawnTeamProps } from './drawnTeamProps';
 export function DrawnTeamBanner({ view, team }: Omit<DrawnTeamProps, 'onClose'>): ReactNode {
   const { t } = useTranslation();
   const fixtures = useSchedule(view.tournament.id).data?.fixtures ?? [];
-  const teamFixtures = fixtures.filter((fixture) => isTeamFixture(fixture, team.id));
-  const counts = t('draw.fixtureCounts', {
-    playedCount: teamFixtures.filter(({ status }) => status === 'played').length,
-    pendingCount: teamFixtures.filter(({ status }) => status === 'pending').length,
+  const teamFixtures = fixtures.filter(
+    (fixture) => isTeamFixture(fixture, team.id) && fixture.status !== 'bye',
+  );
+  const counts = t('standings.progress', {
+    settledCount: teamFixtures.filter(({ status }) => status !== 'pending').length,
+    fixtureCount: teamFixtures.length,
   });
 
   return (

@@ -51,6 +51,7 @@ function ReplacementForm({ view, team, defaultRegistrationId, onClose }: Replace
     schema: renameNamedTeamSchema,
     defaultValues: { name: '' },
   });
+  const hasNameField = !tournament.isOfficial && registrationId === null;
   const replaceTeam = useReplaceDrawnTeam(tournament.id);
   const { submitRequest, consent, refusal } = useClearingConsent(replaceTeam, () => {
     form.discardDraft();
@@ -66,10 +67,7 @@ function ReplacementForm({ view, team, defaultRegistrationId, onClose }: Replace
       <SheetBody>
         <DrawnTeamBanner view={view} team={team} />
         <Text color="foreground-secondary">{t('draw.replacement.hint')}</Text>
-        <Field label={t('draw.replacement.registered')}>
-          <PendingTeams tournament={tournament} selectedId={registrationId} onSelect={setRegistrationId} />
-        </Field>
-        {!tournament.isOfficial && registrationId === null && (
+        {hasNameField && (
           <FormField control={form.control} name="name" label={t('draw.replacement.name')}>
             {(controlProps) => (
               <TextField
@@ -81,6 +79,9 @@ function ReplacementForm({ view, team, defaultRegistrationId, onClose }: Replace
             )}
           </FormField>
         )}
+        <Field label={t(hasNameField ? 'draw.replacement.orRegistered' : 'draw.replacement.registered')}>
+          <PendingTeams tournament={tournament} selectedId={registrationId} onSelect={setRegistrationId} />
+        </Field>
       </SheetBody>
       <SheetFooter>
         {refusal && <Notice tone="danger" message={describeError(refusal)} />}

@@ -10,6 +10,8 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import type { ScorerDraft } from '../../hooks/scorers/useScorerDraft';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { useIsNarrow } from '../../hooks/useIsNarrow';
 import { getSlotName } from '../../utils/fixtureTexts';
 import { getDisplayName } from '../../utils/text';
 import type { FixtureProps } from '../competition/FixtureTeams';
@@ -29,14 +31,15 @@ export function ScorersField(props: ScorersFieldProps): ReactNode {
   const { view, fixture, draft } = props;
   const { t } = useTranslation();
   const [isExpanded, setIsExpanded] = useState(false);
-  const sides = SIDES.filter((side) => {
-    const squadSize = view.teams.get(fixture[`team${side}Id`])?.playerIds.length ?? 0;
-    return (
-      (squadSize > 0 && fixture[`score${side}`] !== 0) || draft.entries.some((entry) => entry.side === side)
-    );
-  });
+  const squadSides = SIDES.filter((side) => view.teams.get(fixture[`team${side}Id`])?.playerIds.length);
+  const sides = SIDES.filter(
+    (side) =>
+      (squadSides.includes(side) && fixture[`score${side}`] !== 0) ||
+      draft.entries.some((entry) => entry.side === side),
+  );
 
-  if (sides.length === 0 || !supportsScorers(view.tournament.sport)) {
+  // The button is there at 0–0 too, so that the first goal does not resize the sheet.
+  if ((squadSides.length === 0 && sides.length === 0) || !supportsScorers(view.tournament.sport)) {
     return null;
   }
   if (!isExpanded && draft.entries.length === 0 && draft.editedEntries === undefined) {
@@ -44,6 +47,9 @@ export function ScorersField(props: ScorersFieldProps): ReactNode {
   }
   if (draft.players === undefined) {
     return <Notice icon="cloud-offline-outline" message={t('scorers.unavailable')} />;
+  }
+  if (sides.length === 0) {
+    return <Notice icon="football" message={t('results.noGoalsToAssign')} />;
   }
   return sides.map((side) => <SideScorers key={side} {...props} side={side} />);
 }
@@ -90,13 +96,16 @@ interface ScorerRowProps {
 
 function ScorerRow({ player: { user, goalCount }, canAddGoal, onChange }: ScorerRowProps): ReactNode {
   const { t } = useTranslation();
+  const isNarrow = useIsNarrow();
   const name = getDisplayName(user);
   const label = t('scorers.goalsOf', { name });
+  const countText = `${label}: ${goalCount}`;
+  useAnnouncement(countText, { isSilentOnMount: true });
 
   return (
     <View className="flex-row items-center py-0.5 pl-3">
-      <Avatar user={user} size={28} />
-      <Text variant="compact" weight="semibold" className="ml-2.5 flex-1">
+      {!isNarrow && <Avatar user={user} size={28} />}
+      <Text variant="compact" weight="semibold" className={isNarrow ? 'flex-1' : 'ml-2.5 flex-1'}>
         {name}
       </Text>
       <IconButton
@@ -106,7 +115,7 @@ function ScorerRow({ player: { user, goalCount }, canAddGoal, onChange }: Scorer
         onPress={() => onChange(goalCount - 1)}
       />
       <Text
-        aria-live="polite"
+        aria-label={countText}
         variant="input"
         weight="bold"
         isTabular

@@ -14,6 +14,7 @@ import { useSchedule } from '../../hooks/competition/useSchedule';
 import { useMoveFixture } from '../../hooks/timetable/useTimetable';
 import { useAdapters } from '../../hooks/useAdapters';
 import { useDisclosure } from '../../hooks/useDisclosure';
+import { useIsNarrow } from '../../hooks/useIsNarrow';
 import { useNow } from '../../hooks/useNow';
 import { formatDateTime, toInstant, toLocalDateTime } from '../../utils/dates';
 import { getFixtureName, getPairingName } from '../../utils/fixtureTexts';
@@ -59,6 +60,7 @@ function MoveForm({
   const { t } = useTranslation();
   const { toast } = useAdapters();
   const now = useNow();
+  const isNarrow = useIsNarrow();
   const moveFixture = useMoveFixture(fixture.id);
   const [booking, setBooking] = useState(() =>
     getInitialBooking({ tournament: view.tournament, fixtures }, fixture, now),
@@ -79,17 +81,11 @@ function MoveForm({
   return (
     <>
       <SheetBody>
-        <ResultCard view={view} fixture={fixture} caption={getFixtureName(view.plan, fixture)} />
+        {!isNarrow && (
+          <ResultCard view={view} fixture={fixture} caption={getFixtureName(view.plan, fixture)} />
+        )}
         <BookingFields booking={booking} timeZone={view.tournament.venue.timeZone} onChange={setBooking} />
         <ClashNotice view={view} clashes={clashes} />
-      </SheetBody>
-      <SheetFooter>
-        <Button
-          variant={hasClash ? 'danger' : 'primary'}
-          label={t(hasClash ? 'fixtureMoves.confirmClash' : 'fixtureMoves.confirm')}
-          isLoading={moveFixture.isPending && !isPostponing}
-          onPress={() => submitMove({ booking, isClashAccepted: hasClash })}
-        />
         {fixture.startsAt !== null && (
           <TextButton
             label={t('fixtureMoves.postpone')}
@@ -98,6 +94,14 @@ function MoveForm({
             onPress={() => submitMove({ booking: null, isClashAccepted: false })}
           />
         )}
+      </SheetBody>
+      <SheetFooter>
+        <Button
+          variant={hasClash ? 'danger' : 'primary'}
+          label={t(hasClash ? 'fixtureMoves.confirmClash' : 'fixtureMoves.confirm')}
+          isLoading={moveFixture.isPending && !isPostponing}
+          onPress={() => submitMove({ booking, isClashAccepted: hasClash })}
+        />
       </SheetFooter>
     </>
   );

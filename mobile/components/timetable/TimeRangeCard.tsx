@@ -31,7 +31,7 @@ export function TimeRangeCard({
   children,
 }: TimeRangeCardProps): ReactNode {
   return (
-    <PitchCard accessible aria-live="polite" className={clsx('justify-center gap-2 p-3', className)}>
+    <PitchCard accessible className={clsx('justify-center gap-2 p-3', className)}>
       {range && (
         <View className="flex-row items-center">
           <Endpoint {...range.start} timeZone={timeZone} />

@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { useSaveTimetable } from '../../hooks/timetable/useTimetable';
 import { useTimetablePreview } from '../../hooks/timetable/useTimetablePreview';
 import { useAdapters } from '../../hooks/useAdapters';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useDraftForm } from '../../hooks/useDraftForm';
 import { useNow } from '../../hooks/useNow';
 import { formatDateTime, toLocalDateTime } from '../../utils/dates';
@@ -38,6 +39,9 @@ export function TimetableForm(source: TimetableSource): ReactNode {
   const values = useWatch({ control, compute: (settings: TimetableSettings) => settings });
   const summary = useTimetablePreview(fixtures, values, timeZone);
   const today = toLocalDateTime(now, timeZone).date;
+  const finishNote =
+    summary && t('timetable.finishNote', { time: formatDateTime(summary.endsAt, timeZone, now) });
+  useAnnouncement(finishNote, { isSilentOnMount: true });
 
   // Invalid values have no preview, so their error is shown before the form is submitted.
   useEffect(() => void validateForm(), [validateForm, values]);
@@ -89,9 +93,7 @@ export function TimetableForm(source: TimetableSource): ReactNode {
         {values.mode === 'one_day' && <OneDayOptions control={control} />}
         {savedSettings && <Notice message={t('timetable.replacesTimes')} />}
       </ScrollBody>
-      <Footer
-        note={summary && t('timetable.finishNote', { time: formatDateTime(summary.endsAt, timeZone, now) })}
-      >
+      <Footer note={finishNote}>
         <Button
           label={t('timetable.save')}
           isLoading={saveTimetable.isPending}

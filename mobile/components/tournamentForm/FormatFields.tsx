@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { useFormatPlan } from '../../hooks/tournaments/useFormatPlan';
+import { useIsNarrow } from '../../hooks/useIsNarrow';
 import { buildPreviewPlan, findBracketFillingCount, type TournamentForm } from '../../utils/tournamentForm';
 import { FormField } from '../ui/Field';
 import { MoreOptions } from '../ui/MoreOptions';
@@ -21,31 +22,17 @@ export function FormatFields({ form }: { form: TournamentForm }): ReactNode {
   const { control } = form;
   const [format, hasSeveralGroups] = useWatch({ control, name: ['format', 'hasSeveralGroups'] });
   const plan = useWatch({ control, compute: buildPreviewPlan });
-  const formatOptions = tournamentSettingsSchema.shape.format.options.map((value) => ({
-    value,
-    label: t(`tournamentFormats.${value}.label`),
-  }));
+  const isNarrow = useIsNarrow();
+  const diagram = (
+    <PitchCard className="p-3">
+      <FormatPlanDiagram plan={plan} />
+    </PitchCard>
+  );
 
   return (
     <>
-      <FormField
-        isLabelHidden
-        control={control}
-        name="format"
-        label={t('tournamentForm.format')}
-        hint={t(`tournamentFormats.${format}.description`)}
-      >
-        {(field) => (
-          <OptionTiles
-            {...field}
-            options={formatOptions}
-            renderSymbol={(value, color) => <FormatSymbol format={value} color={color} />}
-          />
-        )}
-      </FormField>
-      <PitchCard className="p-3">
-        <FormatPlanDiagram plan={plan} />
-      </PitchCard>
+      <FormatField control={control} />
+      {!isNarrow && diagram}
       <View className="flex-row gap-3">
         <CountField control={control} name="maxTeams" className="flex-1" />
         {(format === 'mixed' || (format === 'groups' && hasSeveralGroups)) && (
@@ -61,8 +48,36 @@ export function FormatFields({ form }: { form: TournamentForm }): ReactNode {
       )}
       {format === 'mixed' && <CountField control={control} name="advancePerGroup" />}
       <ByeNotice form={form} byeCount={plan.byeCount} />
+      {isNarrow && diagram}
       <OptionalFormatFields control={control} />
     </>
+  );
+}
+
+function FormatField({ control }: Pick<TournamentForm, 'control'>): ReactNode {
+  const { t } = useTranslation();
+  const format = useWatch({ control, name: 'format' });
+  const formatOptions = tournamentSettingsSchema.shape.format.options.map((value) => ({
+    value,
+    label: t(`tournamentFormats.${value}.label`),
+  }));
+
+  return (
+    <FormField
+      isLabelHidden
+      control={control}
+      name="format"
+      label={t('tournamentForm.format')}
+      hint={t(`tournamentFormats.${format}.description`)}
+    >
+      {(field) => (
+        <OptionTiles
+          {...field}
+          options={formatOptions}
+          renderSymbol={(value, color) => <FormatSymbol format={value} color={color} />}
+        />
+      )}
+    </FormField>
   );
 }
 

@@ -21,7 +21,7 @@ export function PlanSummary({
   }
   return (
     page === 'format' && (
-      <Text aria-live="polite" variant="meta" color="foreground-secondary" className="text-center">
+      <Text variant="meta" color="foreground-secondary" className="text-center">
         {describeFormatPlan(result.plan)}
       </Text>
     )

@@ -1,8 +1,11 @@
 import type { TournamentDetail, UserSummary } from '@cinque/core';
 import type { UseQueryResult } from '@tanstack/react-query';
 
+import { cacheRecord } from '../../services/recordCache';
+import { navigateToStart } from '../../utils/navigation';
+import { useSession } from '../session/useSession';
 import { useApi } from '../useApi';
-import type { ApiMutation } from '../useApiMutation';
+import { type ApiMutation, useApiMutation } from '../useApiMutation';
 import { useApiQuery } from '../useApiQuery';
 import { useTournamentMutation } from './useTournaments';
 
@@ -19,8 +22,17 @@ export function useAppointOrganizer(tournamentId: string): ApiMutation<Tournamen
   return useTournamentMutation((api, userId) => api.put(`/tournaments/${tournamentId}/organizers/${userId}`));
 }
 
+/** Stepping down ends access to the open screens and unmounts the caller, so the hook itself returns to Home. */
 export function useRemoveOrganizer(tournamentId: string): ApiMutation<TournamentDetail, string> {
-  return useTournamentMutation((api, userId) =>
-    api.delete(`/tournaments/${tournamentId}/organizers/${userId}`),
-  );
+  const { queryClient, userId } = useSession();
+  return useApiMutation({
+    sendRequest: (api, organizerId) =>
+      api.delete<TournamentDetail>(`/tournaments/${tournamentId}/organizers/${organizerId}`),
+    onSuccess(tournament, organizerId) {
+      cacheRecord(queryClient, 'tournament', tournament);
+      if (organizerId === userId) {
+        navigateToStart();
+      }
+    },
+  });
 }

@@ -15,7 +15,6 @@ export const draw = {
   changeFormat: 'Change the format',
   getTeams: 'Get more teams in',
   seed: 'seed {{seed}}',
-  fixtureCounts: '{{playedCount}} played, {{pendingCount}} to play',
   make: 'Draw and create fixtures',
   unlockedHint: 'Tap a team to swap, replace or withdraw it. Swaps end with the first result.',
   lockedHint: 'Tap a team to replace or withdraw it. The rest of the draw stays as it is.',
@@ -51,6 +50,7 @@ export const draw = {
     hint: 'It leaves the tournament, and the new team takes over its matches and results.',
     registered: 'A team that registered',
     noneRegistered: 'No team is waiting.',
-    name: 'Or a new team name',
+    orRegistered: 'Or a team that registered',
+    name: 'Name of the new team',
   },
 };

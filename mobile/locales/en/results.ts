@@ -11,6 +11,7 @@ export const results = {
   goesThrough: '{{team}} goes through {{round}}.',
   winsTournament: '{{team}} wins the tournament.',
   winsThirdPlace: '{{team}} takes third place.',
+  noGoalsToAssign: 'Enter the score first, then give each goal to a player.',
   notPlayed: 'Not played',
   backToScore: 'Back to the score',
   forfeit: '{{team}} forfeits',

@@ -16,8 +16,7 @@ export const draw = {
   changeFormat: 'Cambia la formula',
   getTeams: 'Trova altre squadre',
   seed: 'testa di serie {{seed}}',
-  fixtureCounts: 'Giocate {{playedCount}}, da giocare {{pendingCount}}',
-  make: 'Sorteggia e crea le partite',
+  make: 'Sorteggia le partite',
   unlockedHint:
     'Tocca una squadra per scambiarla, sostituirla o ritirarla. Gli scambi finiscono al primo risultato.',
   lockedHint: 'Tocca una squadra per sostituirla o ritirarla. Il resto del sorteggio non cambia.',
@@ -52,6 +51,7 @@ export const draw = {
     hint: 'Lascia il torneo, e la nuova squadra ne eredita partite e risultati.',
     registered: 'Una squadra iscritta',
     noneRegistered: 'Nessuna squadra in attesa.',
-    name: 'Oppure un nuovo nome',
+    orRegistered: 'O una squadra iscritta',
+    name: 'Nome della nuova squadra',
   },
 };

@@ -11,6 +11,7 @@ export const results = {
   goesThrough: '{{team}} va {{round}}.',
   winsTournament: '{{team}} vince il torneo.',
   winsThirdPlace: '{{team}} conquista il terzo posto.',
+  noGoalsToAssign: 'Inserisci prima il risultato, poi assegna i gol ai giocatori.',
   notPlayed: 'Non giocata',
   backToScore: 'Torna al risultato',
   forfeit: '{{team}} dà forfait',
@@ -36,7 +37,7 @@ export const results = {
     saveAndClear_other: 'Salva e cancella {{count}} risultati',
   },
   refused: {
-    title: 'Risultato non ancora salvato',
+    title: 'Non ancora salvato',
     entered: 'Hai inserito: {{result}}',
     yours: 'Il tuo risultato',
     saved: 'Già salvato',

@@ -43,7 +43,10 @@ describe('toFormatSettings', () => {
 
 describe('buildPreviewPlan', () => {
   it('limits the bracket to maxTeams when too many teams advance', () => {
-    expect(buildPreviewPlan({ ...DEFAULT_VALUES, advancePerGroup: 64 }).knockoutTeamCount).toBe(8);
+    expect(buildPreviewPlan({ ...DEFAULT_VALUES, advancePerGroup: 64 })).toMatchObject({
+      knockoutTeamCount: 8,
+      matchCount: 19,
+    });
   });
 });
 
