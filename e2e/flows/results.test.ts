@@ -48,6 +48,22 @@ test('a conflict between organizers shows both scores', async ({ server, openPho
   await expect.poll(listFixtures).toMatchObject([{ scoreA: 3, scoreB: 2 }]);
 });
 
+test('the first goal does not move the buttons of the result sheet', async ({ server, openPhone }) => {
+  const { tournament, organizer } = await createDrawnTournament(server, {
+    format: 'knockout',
+    registeredTeamCount: 2,
+  });
+  const { page } = await openPhone({ user: organizer, path: `/tournaments/${tournament.id}/console` });
+  await pressButton(page, 'Enter next result');
+  const goalButton = page.getByRole('button', { name: 'Increase Real Pratello' });
+  const expectedBox = await goalButton.boundingBox();
+
+  await goalButton.click();
+
+  await getText(page, 'Real Pratello wins the tournament.').waitFor();
+  expect(await goalButton.boundingBox()).toEqual(expectedBox);
+});
+
 for (const { format, tab, rowText } of [
   { format: 'groups', tab: 'schedule', rowText: 'To play' },
   { format: 'knockout', tab: 'bracket', rowText: /^R(64|32)-\d+$/ },

@@ -55,6 +55,25 @@ test('entering and correcting knockout results', async ({ server, openPhone }) =
   await captureScreen(page, 'results/clears-others');
 });
 
+test('a tie decision that clears a result', async ({ server, openPhone }) => {
+  const { tournament, organizer, playFixture, playFixtures } = await createScheduledTournament(server, {
+    format: 'mixed',
+    namedTeamCount: 3,
+  });
+  const { id, teams } = tournament;
+  for (const [index, team] of teams.entries()) {
+    await playFixture(team.name, teams.at(index - 1).name, [2, 1]);
+  }
+  await organizer.api.put(`/tournaments/${id}/qualifiers`, { teamIds: [teams[0].id, teams[1].id] });
+  await playFixtures();
+  const { page } = await openPhone({ user: organizer, path: `/tournaments/${id}/console` });
+  await pressButton(page, /^Decide/);
+  await pressButton(page, `Move ${teams[2].name} up`);
+  await pressButton(page, 'Save this order');
+  await getText(page, 'Clear 1 result?').waitFor();
+  await captureScreen(page, 'results/clearing-dialog');
+});
+
 test('entering scorers', async ({ server, openPhone }) => {
   const { tournament, organizer, registeredTeams } = await createScheduledTournament(server, {
     registeredTeamCount: 2,

@@ -13,6 +13,7 @@ import {
   tournamentSettingsSchema,
 } from '@cinque/core';
 import { addDays } from 'date-fns/addDays';
+import { millisecondsInDay } from 'date-fns/constants';
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { format } from 'date-fns/format';
 import { nextSaturday } from 'date-fns/nextSaturday';
@@ -138,13 +139,13 @@ export function getFormTimeZone(venue: TournamentFormValues['venue']): string {
   return venue?.timeZone ?? getPhoneTimeZone();
 }
 
-/** Counts calendar days at the venue. Returns 0 for a deadline that has passed. */
+/** Rounds to the nearest day, as the console's countdown does. Returns 0 for a deadline that has passed. */
 export function countDaysToDeadline(
   { registrationDeadline, venue }: Pick<TournamentFormValues, 'registrationDeadline' | 'venue'>,
   now: Date,
 ): number {
-  const today = toLocalDateTime(now, getFormTimeZone(venue)).date;
-  return Math.max(0, differenceInCalendarDays(parseISO(registrationDeadline.date), parseISO(today)));
+  const deadlineMs = Date.parse(toInstant(registrationDeadline, getFormTimeZone(venue)));
+  return Math.max(0, Math.round((deadlineMs - now.getTime()) / millisecondsInDay));
 }
 
 /** The deadline is read in the venue's time zone. */

@@ -107,7 +107,7 @@ export const organizerConsole = {
     enter_teams: 'Next: get the teams in',
     approve_teams: 'Next: approve teams',
     draw: 'Next: make the draw',
-    play: 'Next: enter results',
+    play: 'Next: enter results and close',
   },
   openRegistration: 'Open registration',
   openRegistrationHint: 'Let captains enter their own teams too',

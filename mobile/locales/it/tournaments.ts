@@ -110,7 +110,7 @@ export const organizerConsole = {
     enter_teams: 'Ora: raccogli le squadre',
     approve_teams: 'Ora: approva le squadre',
     draw: 'Ora: fai il sorteggio',
-    play: 'Ora: inserisci i risultati',
+    play: 'Ora: risultati e chiusura',
   },
   openRegistration: 'Apri le iscrizioni',
   openRegistrationHint: 'Lascia che si iscrivano anche i capitani',

@@ -65,7 +65,7 @@ describe('findBracketFillingCount', () => {
 });
 
 describe('countDaysToDeadline', () => {
-  it('counts calendar days', () => {
+  it('rounds 8 days and 8 hours to 8', () => {
     expect(countDaysToDeadline(DEFAULT_VALUES, THURSDAY_NOON)).toBe(8);
   });
 
