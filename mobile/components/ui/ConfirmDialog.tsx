@@ -29,7 +29,7 @@ export function ConfirmDialog(props: ConfirmDialogProps): ReactNode {
 
   return (
     <Overlay isOpen={isOpen} label={title} placement="center" onClose={onClose}>
-      <View className="mx-6 mb-12 shrink gap-5 rounded-sheet bg-surface-modal p-5">
+      <View className="mx-4 mb-10 shrink gap-5 rounded-sheet bg-surface-modal p-5">
         <ScrollView alwaysBounceVertical={false} contentContainerClassName="gap-2">
           <OverlayTitle title={title} />
           <Text color="foreground-secondary">{message}</Text>

@@ -3,8 +3,11 @@ import { type ReactNode, useRef, useState } from 'react';
 import { ScrollView, StatusBar, useWindowDimensions, View } from 'react-native';
 import { Dropdown, type IDropdownRef } from 'react-native-element-dropdown';
 
+import { useDisclosure } from '../../hooks/useDisclosure';
+import { useIsScreenReaderEnabled } from '../../hooks/useIsScreenReaderEnabled';
 import { useTheme } from '../../hooks/useTheme';
 import { Icon, type IconName } from './Icon';
+import { Sheet, SheetBody } from './Sheet';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
@@ -48,14 +51,47 @@ export function FilterBar({ children }: { children: ReactNode }): ReactNode {
 
 /** A pill that shows the selected option and opens a menu. */
 export function FilterDropdown<Value extends string | number>(props: FilterDropdownProps<Value>): ReactNode {
-  const { label, options, value, isActive, isDisabled, onChange } = props;
+  // The library's backdrop is one accessible element, which hides the options inside it from VoiceOver.
+  return useIsScreenReaderEnabled() ? <OptionSheet {...props} /> : <OptionMenu {...props} />;
+}
+
+function OptionSheet<Value extends string | number>(props: FilterDropdownProps<Value>): ReactNode {
+  const { label, options, value, onChange } = props;
+  const sheet = useDisclosure();
+
+  function selectOption(option: FilterOption<Value>): void {
+    onChange(option.value);
+    sheet.close();
+  }
+
+  return (
+    <>
+      <FilterPill {...getPillProps(props)} isOpen={sheet.props.isOpen} onPress={sheet.open} />
+      <Sheet {...sheet.props} title={label}>
+        <SheetBody>
+          <View role="radiogroup" className="-mx-4">
+            {options.map((option) => (
+              <OptionRow
+                key={option.value}
+                option={option}
+                isSelected={option.value === value}
+                onPress={() => selectOption(option)}
+              />
+            ))}
+          </View>
+        </SheetBody>
+      </Sheet>
+    </>
+  );
+}
+
+function OptionMenu<Value extends string | number>(props: FilterDropdownProps<Value>): ReactNode {
+  const { label, options, value, isDisabled, onChange } = props;
   const { colors } = useTheme();
   const { width: windowWidth } = useWindowDimensions();
   const anchorRef = useRef<View>(null);
   const dropdownRef = useRef<IDropdownRef>(null);
   const [anchorLeft, setAnchorLeft] = useState(0);
-  const { label: text = '', icon } = options.find((option) => option.value === value) ?? {};
-  const pillProps = { label, text, icon, isActive, isDisabled, onPress: openMenu };
 
   function openMenu(): void {
     anchorRef.current?.measureInWindow((left) => {
@@ -96,7 +132,9 @@ export function FilterDropdown<Value extends string | number>(props: FilterDropd
           borderColor: colors['border-strong'],
           backgroundColor: colors['surface-modal'],
         }}
-        renderRightIcon={(isOpen = false) => <FilterPill {...pillProps} isOpen={isOpen} />}
+        renderRightIcon={(isOpen = false) => (
+          <FilterPill {...getPillProps(props)} isOpen={isOpen} onPress={openMenu} />
+        )}
         renderItem={(option: FilterOption<Value>) => (
           <OptionRow
             option={option}
@@ -108,6 +146,12 @@ export function FilterDropdown<Value extends string | number>(props: FilterDropd
       />
     </View>
   );
+}
+
+function getPillProps<Value>(props: FilterDropdownProps<Value>): Omit<FilterPillProps, 'isOpen' | 'onPress'> {
+  const { label, options, value, isActive, isDisabled } = props;
+  const selectedOption = options.find((option) => option.value === value);
+  return { label, text: selectedOption?.label ?? '', icon: selectedOption?.icon, isActive, isDisabled };
 }
 
 interface FilterPillProps {

@@ -45,16 +45,20 @@ interface OverlayProps extends DisclosureProps {
 
 /** The base of sheets and dialogs. `children` render at the host, so they see no context or route params of their screen. */
 export function Overlay(props: OverlayProps): ReactNode {
+  return props.isOpen && <OpenOverlay {...props} />;
+}
+
+function OpenOverlay(props: OverlayProps): ReactNode {
   const id = useId();
-  const isVisible = useIsFocused() && props.isOpen;
+  const isScreenFocused = useIsFocused();
 
   useEffect(() => {
-    if (isVisible) {
+    if (isScreenFocused) {
       Keyboard.dismiss();
     }
-  }, [isVisible]);
+  }, [isScreenFocused]);
 
-  if (!isVisible) {
+  if (!isScreenFocused) {
     return null;
   }
   return (

@@ -1,20 +1,23 @@
 import NativeSegmentedControl from '@react-native-segmented-control/segmented-control';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { useTranslation } from 'react-i18next';
+import { Platform, useWindowDimensions, View } from 'react-native';
 
 import { FONT_FAMILIES } from '../../constants/fonts';
 import { useTheme } from '../../hooks/useTheme';
 import type { ControlProps } from './Field';
 
 declare module '@react-native-segmented-control/segmented-control' {
-  // The component accepts this prop, but its type declarations omit it.
+  // The component accepts these props, but its type declarations omit them.
   interface SegmentedControlProps {
     testIDS?: string[];
+    accessibilityHintSeperator?: string;
   }
 }
 
-// The library's default bold weight would make Android fall back to the system font.
-const FONT_STYLE = { fontFamily: FONT_FAMILIES.semibold, fontSize: 14, fontWeight: 'normal' } as const;
+const HEIGHT = 44;
+const FONT_SIZE = 14;
+const MAX_SEGMENT_FONT_SCALE = 1.15;
 
 interface SegmentedControlProps<Value> extends ControlProps<Value> {
   options: { value: Value; label: string }[];
@@ -28,6 +31,14 @@ export function SegmentedControl<Value>({
   label,
 }: SegmentedControlProps<Value>): ReactNode {
   const { colorScheme, colors } = useTheme();
+  const { t } = useTranslation();
+  const { fontScale } = useWindowDimensions();
+  // The library's default bold weight would make Android fall back to the system font.
+  const fontStyle = {
+    fontFamily: FONT_FAMILIES.semibold,
+    fontSize: computeFontSize(fontScale),
+    fontWeight: 'normal',
+  } as const;
   const labels = options.map((option) => option.label);
 
   return (
@@ -44,8 +55,8 @@ export function SegmentedControl<Value>({
         appearance={colorScheme}
         backgroundColor={colors['surface-inset']}
         tintColor={colors['surface-selected']}
-        fontStyle={{ ...FONT_STYLE, color: colors['foreground-muted'] }}
-        activeFontStyle={{ ...FONT_STYLE, color: colors.foreground }}
+        fontStyle={{ ...fontStyle, color: colors['foreground-muted'] }}
+        activeFontStyle={{ ...fontStyle, color: colors.foreground }}
         sliderStyle={{
           borderRadius: 9,
           borderWidth: 1,
@@ -53,7 +64,10 @@ export function SegmentedControl<Value>({
           shadowOpacity: 0,
           elevation: 0,
         }}
-        style={{ height: 44 }}
+        style={{ height: HEIGHT }}
+        // On Android a segment's touch target would be only as high as its text.
+        tabStyle={{ height: HEIGHT }}
+        accessibilityHintSeperator={t('common.outOf')}
         onChange={({ nativeEvent }) => {
           const option = options[nativeEvent.selectedSegmentIndex];
           if (option) {
@@ -63,4 +77,10 @@ export function SegmentedControl<Value>({
       />
     </View>
   );
+}
+
+/** The library has no `maxFontSizeMultiplier`: iOS ignores `fontScale`, and Android applies it without a limit. */
+function computeFontSize(fontScale: number): number {
+  const displayedSize = FONT_SIZE * Math.min(fontScale, MAX_SEGMENT_FONT_SCALE);
+  return Platform.OS === 'ios' ? Math.round(displayedSize) : displayedSize / fontScale;
 }

@@ -56,8 +56,8 @@ function SheetHeader({
     <GestureDetector gesture={closingSwipe}>
       <View collapsable={false} className="pb-1 pl-4 pr-1.5 pt-2">
         <View className="h-1 w-10 self-center rounded-full bg-foreground-muted" />
-        <View className="flex-row items-center gap-2 pt-2">
-          <View className="flex-1">
+        <View className="flex-row items-start gap-2 pt-2">
+          <View className="min-h-11 flex-1 justify-center">
             <OverlayTitle title={title} />
             {subtitle ? <Text variant="meta">{subtitle}</Text> : null}
           </View>

@@ -1,8 +1,7 @@
-import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { ViewProps } from 'react-native';
 
-import { useAdapters } from '../../hooks/useAdapters';
+import { useIsScreenReaderEnabled } from '../../hooks/useIsScreenReaderEnabled';
 
 interface AdjustableOptions {
   label: string;
@@ -13,9 +12,7 @@ interface AdjustableOptions {
 /** Returns the props that make a stepper one control, adjusted by swiping, while a screen reader is on. */
 export function useAdjustableProps({ label, valueText, onStep }: AdjustableOptions): ViewProps {
   const { t } = useTranslation();
-  const { screenReader } = useAdapters();
-  const [isScreenReaderEnabled, setIsScreenReaderEnabled] = useState(false);
-  useEffect(() => screenReader.watchStatus(setIsScreenReaderEnabled), [screenReader]);
+  const isScreenReaderEnabled = useIsScreenReaderEnabled();
 
   // Voice and switch control need the separate buttons.
   if (!isScreenReaderEnabled) {

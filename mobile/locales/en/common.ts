@@ -11,6 +11,7 @@ export const common = {
   seeAll: 'See all',
   moreActions: 'More actions',
   moreOptions: 'More options',
+  outOf: 'of',
   loading: 'Loading',
   goHome: 'Go to Home',
   openSettings: 'Open settings',

@@ -11,6 +11,7 @@ export const common = {
   seeAll: 'Vedi tutto',
   moreActions: 'Altre azioni',
   moreOptions: 'Altre opzioni',
+  outOf: 'di',
   loading: 'Caricamento',
   goHome: 'Vai alla Home',
   openSettings: 'Apri le impostazioni',

@@ -9,7 +9,7 @@ export const sports = {
 };
 
 export const levels = {
-  number: 'Livello {{level}}',
+  number: 'Livello\u00A0{{level}}',
   label: 'Livello',
   level1: 'Principiante',
   level2: 'Occasionale',
