@@ -99,7 +99,7 @@ test('an organizer decides a tie and confirms the qualifiers', async ({ server, 
   await captureWhenVisible(viewer.page, 'Standings not published yet', 'competition/standings-unpublished');
 
   const { page } = await openPhone({ user: organizer, path });
-  await captureWhenVisible(page, 'Review', 'competition/standings-organizer');
+  await captureWhenVisible(page, 'A tie to decide', 'competition/standings-organizer');
   await pressButton(page, 'Decide');
   await pressButton(page, `Move ${tiedNames[0]} up`);
   await captureScreen(page, 'competition/tie-decision');

@@ -19,6 +19,7 @@ import { RoundSwitch } from './RoundSwitch';
 
 /** Two cards, their connector and the page margins, at the default text size. */
 const TWO_COLUMN_WIDTH = 484;
+const MIN_SECOND_HALF_VISIBLE_WIDTH = 36;
 const FINAL_TEAM_COUNT = 2;
 const SEMI_FINAL_TEAM_COUNT = 4;
 
@@ -61,7 +62,7 @@ function EarlierRound({
   onRefresh,
   roundTeamCount,
 }: LoadedSchedule & { roundTeamCount: number }): ReactNode {
-  const { width, fontScale } = useWindowDimensions();
+  const contentWidth = useTwoColumnWidth();
   const nextFixtures = fixtures.filter((fixture) => fixture.roundTeamCount === roundTeamCount / 2);
   const thirdPlace = nextFixtures.find((fixture) => fixture.stage === 'third_place');
   const branchFixtures = nextFixtures.filter((fixture) => fixture !== thirdPlace);
@@ -77,7 +78,7 @@ function EarlierRound({
 
   return (
     <ScrollView horizontal showsHorizontalScrollIndicator={false} bounces={false}>
-      <View className="pt-5" style={{ width: Math.max(width, TWO_COLUMN_WIDTH * fontScale) }}>
+      <View className="pt-5" style={{ width: contentWidth }}>
         {/* Each card names its own round to a screen reader. */}
         <View aria-hidden className="px-4 pb-2.5">
           <BracketColumns
@@ -115,6 +116,12 @@ function EarlierRound({
       </View>
     </ScrollView>
   );
+}
+
+/** Grows with the text size, but always leaves the second column's edge in view to show that it scrolls. */
+function useTwoColumnWidth(): number {
+  const { width, fontScale } = useWindowDimensions();
+  return Math.max(width, Math.min(TWO_COLUMN_WIDTH * fontScale, 2 * (width - MIN_SECOND_HALF_VISIBLE_WIDTH)));
 }
 
 function FinalRound({ view, fixtures, onRefresh }: LoadedSchedule): ReactNode {

@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -6,6 +5,7 @@ import { View } from 'react-native';
 import type { CompetitionView } from '../../hooks/competition/useCompetitionView';
 import { useStandings } from '../../hooks/competition/useStandings';
 import { Notice } from '../ui/Notice';
+import { selectPage } from '../ui/PagedScreen';
 
 /** Says why the bracket is still empty after the last group result. */
 export function QualifiersNotice({ view }: { view: CompetitionView }): ReactNode {
@@ -22,7 +22,7 @@ export function QualifiersNotice({ view }: { view: CompetitionView }): ReactNode
           message={t('standings.qualifiers.prompt')}
           action={{
             label: t('tournamentTabs.standings'),
-            onPress: () => router.setParams({ tab: 'standings' }),
+            onPress: () => selectPage('standings'),
           }}
         />
       ) : (

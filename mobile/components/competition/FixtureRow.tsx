@@ -45,7 +45,7 @@ export const FixtureRow = memo(function FixtureRow({ onEnterResult, ...props }: 
       >
         <View
           className={
-            isNarrow ? 'flex-row flex-wrap items-baseline gap-x-2' : 'gap-0.5 border-r border-border'
+            isNarrow ? 'flex-row flex-wrap items-baseline gap-x-3' : 'gap-0.5 border-r border-border'
           }
           style={isNarrow ? undefined : { width: STATE_COLUMN_WIDTH * fontScale }}
         >
@@ -97,6 +97,7 @@ function FixtureState(props: FixtureStateProps): ReactNode {
           {getKnockoutText('code', fixture)}
         </Text>
       )}
+      {fixture.stage === 'third_place' && <Text variant="caption">{t('fixtures.shortThirdPlace')}</Text>}
     </>
   );
 }

@@ -52,7 +52,7 @@ export function CelebrationCard({ label, name, detail, emblem, icon }: Celebrati
           <Icon name={icon} size={20} color="on-bright" />
         </View>
       </View>
-      <Text variant="wordmark" color="gold">
+      <Text variant="wordmark" color="gold" className="text-center">
         {label}
       </Text>
       <Text role="heading" variant="title" color="on-dark" className="text-center">

@@ -30,14 +30,20 @@ export function GroupWinners({ tournament }: { tournament: TournamentDetail }): 
       </Text>
       <View className="mt-2 flex-row flex-wrap justify-center gap-y-5 self-stretch">
         {winners.map(({ groupLabel, teamId }) => (
-          <View key={teamId} accessible className={clsx('items-center px-2', isNarrow ? 'w-full' : 'w-1/2')}>
-            <SlotCrest team={view.teams.get(teamId)} size={60} />
-            <Text weight="semibold" color="on-dark" className="mt-2 text-center">
-              {getTeamName(view, teamId)}
-            </Text>
-            <Text variant="meta" color="silver">
-              {t('fixtures.group', { label: groupLabel })}
-            </Text>
+          <View
+            key={teamId}
+            accessible
+            className={clsx('items-center gap-2.5 px-2', isNarrow ? 'w-full flex-row' : 'w-1/2')}
+          >
+            <SlotCrest team={view.teams.get(teamId)} size={isNarrow ? 44 : 60} />
+            <View className={isNarrow ? 'flex-1' : 'items-center'}>
+              <Text weight="semibold" color="on-dark" className={clsx(!isNarrow && 'text-center')}>
+                {getTeamName(view, teamId)}
+              </Text>
+              <Text variant="meta" color="silver">
+                {t('fixtures.group', { label: groupLabel })}
+              </Text>
+            </View>
           </View>
         ))}
       </View>

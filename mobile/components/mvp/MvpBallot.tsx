@@ -1,24 +1,21 @@
 import {
   foldSearchText,
+  type MvpCandidate,
   type MvpPoll,
   type TournamentDetail,
   type TournamentTeam,
   type UserSummary,
 } from '@cinque/core';
-import { router } from 'expo-router';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 
 import { useSession } from '../../hooks/session/useSession';
-import { getDisplayName, joinFacts } from '../../utils/text';
-import { Avatar } from '../ui/Avatar';
-import { CheckRow } from '../ui/CheckRow';
-import { ListRow } from '../ui/ListRow';
 import { Notice } from '../ui/Notice';
 import { SearchField } from '../ui/SearchField';
 import { VirtualCardList } from '../ui/VirtualCardList';
+import { type BallotItem, CandidateRow } from './CandidateRow';
 import { VoteFooter } from './VoteFooter';
 import { VotingCountdown } from './VotingCountdown';
 
@@ -28,11 +25,6 @@ interface MvpBallotProps {
   tournament: TournamentDetail;
   poll: MvpPoll;
   onRefresh: () => Promise<unknown>;
-}
-
-interface CandidateRow {
-  user: UserSummary;
-  team: TournamentTeam;
 }
 
 export function MvpBallot({ tournament, poll, onRefresh }: MvpBallotProps): ReactNode {
@@ -46,7 +38,7 @@ export function MvpBallot({ tournament, poll, onRefresh }: MvpBallotProps): Reac
   const isVoter = poll.candidates.some(({ user }) => user.id === userId);
   const votedUser = poll.candidates.find(({ user }) => user.id === poll.ownCandidateId)?.user;
   const selectedUser = chosenUser ?? votedUser;
-  const rows = searchCandidates(tournament, poll, searchText).filter(({ user }) => user.id !== userId);
+  const otherCandidates = poll.candidates.filter(({ user }) => user.id !== userId);
 
   function chooseUser(user: UserSummary): void {
     Keyboard.dismiss();
@@ -56,7 +48,7 @@ export function MvpBallot({ tournament, poll, onRefresh }: MvpBallotProps): Reac
   return (
     <>
       <VirtualCardList
-        data={rows}
+        data={searchCandidates(tournament.teams, otherCandidates, searchText)}
         keyExtractor={({ user }) => user.id}
         onRefresh={onRefresh}
         ListHeaderComponent={
@@ -70,7 +62,7 @@ export function MvpBallot({ tournament, poll, onRefresh }: MvpBallotProps): Reac
         }
         ListEmptyComponent={<Notice icon="search" message={t('mvp.noMatch')} />}
         renderRow={(item) => (
-          <Candidate
+          <CandidateRow
             {...item}
             isSelected={item.user.id === selectedUser?.id}
             isOwnVote={item.user.id === poll.ownCandidateId}
@@ -91,46 +83,17 @@ export function MvpBallot({ tournament, poll, onRefresh }: MvpBallotProps): Reac
   );
 }
 
-/** Returns the candidates whose name or team contains `searchText`, grouped by team. */
+/** Returns the `candidates` whose name or team contains `searchText`, grouped by team. */
 function searchCandidates(
-  { teams }: TournamentDetail,
-  { candidates }: MvpPoll,
+  teams: TournamentTeam[],
+  candidates: MvpCandidate[],
   searchText: string,
-): CandidateRow[] {
+): BallotItem[] {
   const searchKey = foldSearchText(searchText);
-  return teams
-    .flatMap((team) =>
-      candidates.filter(({ teamId }) => teamId === team.id).map(({ user }) => ({ user, team })),
-    )
-    .filter(({ user, team }) => foldSearchText(`${user.displayName} ${team.name}`).includes(searchKey));
-}
-
-interface CandidateProps extends CandidateRow {
-  isSelected: boolean;
-  isOwnVote: boolean;
-  /** Undefined for a viewer who cannot vote. */
-  onSelect: ((user: UserSummary) => void) | undefined;
-}
-
-function Candidate({ user, team, isSelected, isOwnVote, onSelect }: CandidateProps): ReactNode {
-  const { t } = useTranslation();
-  const rowProps = {
-    title: getDisplayName(user),
-    subtitle: joinFacts(isOwnVote && t('mvp.yourVote'), team.name),
-    leading: (
-      <View>
-        <Avatar user={user} ringColor={isOwnVote ? 'gold' : undefined} />
-        <View
-          className="absolute -bottom-0.5 -right-1 size-[18px] rounded-md border-2 border-surface"
-          style={{ backgroundColor: team.primaryColor }}
-        />
-      </View>
-    ),
-  };
-
-  return onSelect ? (
-    <CheckRow {...rowProps} role="radio" isChecked={isSelected} onPress={() => onSelect(user)} />
-  ) : (
-    <ListRow {...rowProps} onPress={() => router.push(`/players/${user.id}`)} />
+  return teams.flatMap((team) =>
+    candidates
+      .filter(({ teamId }) => teamId === team.id)
+      .filter(({ user }) => foldSearchText(`${user.displayName} ${team.name}`).includes(searchKey))
+      .map(({ user }, index) => ({ user, headingTeam: index === 0 ? team : null })),
   );
 }

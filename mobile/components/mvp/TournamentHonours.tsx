@@ -1,5 +1,4 @@
 import { getMvpDeadline, type TournamentDetail } from '@cinque/core';
-import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -11,6 +10,7 @@ import { ListCard } from '../ui/Card';
 import { Crest } from '../ui/Crest';
 import { IconTile } from '../ui/IconTile';
 import { ListRow } from '../ui/ListRow';
+import { selectPage } from '../ui/PagedScreen';
 import { CelebrationCard } from './CelebrationCard';
 import { GroupWinners } from './GroupWinners';
 
@@ -47,7 +47,7 @@ export function TournamentHonours({ tournament }: { tournament: TournamentDetail
             title={getDisplayName(mvp)}
             subtitle={t('mvp.title')}
             leading={<Avatar user={mvp} size={44} ringColor="gold" />}
-            onPress={openMvpPage}
+            onPress={() => selectPage('mvp')}
           />
         </ListCard>
       )}
@@ -57,14 +57,10 @@ export function TournamentHonours({ tournament }: { tournament: TournamentDetail
             title={t('mvp.votingOpen')}
             subtitle={t('mvp.closes', { time: formatRelativeTime(votingDeadline, now) })}
             leading={<IconTile icon="star" tone="warning" />}
-            onPress={openMvpPage}
+            onPress={() => selectPage('mvp')}
           />
         </ListCard>
       )}
     </>
   );
-}
-
-function openMvpPage(): void {
-  router.setParams({ tab: 'mvp' });
 }

@@ -35,9 +35,12 @@ export function GroupDecisionCard({ view }: { view: CompetitionView }): ReactNod
   }
 
   return (
-    <Card aria-live="polite" className="gap-1">
+    <Card className="gap-1">
       <View className="flex-row items-center gap-2">
-        <Icon name={tie ? 'git-compare' : 'checkmark-circle'} color={tie ? 'warning-text' : 'success-text'} />
+        <Icon
+          name={tie ? 'swap-vertical' : 'checkmark-circle'}
+          color={tie ? 'warning-text' : 'success-text'}
+        />
         <Text role="heading" weight="semibold" className="flex-1">
           {t(tie?.isUndecided ? 'standings.ties.heading' : 'standings.qualifiers.heading')}
         </Text>
@@ -57,7 +60,7 @@ export function GroupDecisionCard({ view }: { view: CompetitionView }): ReactNod
         {qualifiers.length > 0 && (
           <Button
             variant={tie?.isUndecided ? 'secondary' : 'primary'}
-            label={t('standings.qualifiers.review')}
+            label={t(tie?.isUndecided ? 'standings.qualifiers.title' : 'standings.qualifiers.review')}
             className="grow"
             onPress={qualifiersSheet.open}
           />

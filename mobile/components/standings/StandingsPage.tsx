@@ -1,17 +1,21 @@
-import type { Standings, TournamentDetail } from '@cinque/core';
+import type { GroupStanding, Standings, TournamentDetail } from '@cinque/core';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { type CompetitionView, useCompetitionView } from '../../hooks/competition/useCompetitionView';
 import { useStandings } from '../../hooks/competition/useStandings';
+import { useIsNarrow } from '../../hooks/useIsNarrow';
 import { useNow } from '../../hooks/useNow';
 import { formatRelativeTime } from '../../utils/dates';
 import { getKnockoutText } from '../../utils/fixtureTexts';
 import { joinFacts } from '../../utils/text';
 import { NotDrawnState } from '../competition/ScheduleQueryState';
 import { Badge } from '../ui/Badge';
+import { Button } from '../ui/Button';
+import { useIsFirstFrame } from '../ui/Deferred';
 import { EmptyState } from '../ui/EmptyState';
+import { selectPage } from '../ui/PagedScreen';
 import { QueryState } from '../ui/QueryState';
 import { ScrollBody } from '../ui/ScrollBody';
 import { Skeleton } from '../ui/Skeleton';
@@ -21,6 +25,8 @@ import { GroupTable } from './GroupTable';
 import { PublishRow } from './PublishRow';
 import { QUALIFICATION_CLASS_NAMES } from './StandingRowView';
 import { TieNotes } from './TieNotes';
+
+const VIEWPORT_ROW_COUNT = 12;
 
 export function StandingsPage({ tournament }: { tournament: TournamentDetail }): ReactNode {
   const { t } = useTranslation();
@@ -34,7 +40,15 @@ export function StandingsPage({ tournament }: { tournament: TournamentDetail }):
           icon="podium-outline"
           title={t('standings.notPublished')}
           message={t('standings.notPublishedHint')}
-        />
+        >
+          {tournament.status === 'running' && (
+            <Button
+              variant="secondary"
+              label={t('overview.seeAllMatches')}
+              onPress={() => selectPage('schedule')}
+            />
+          )}
+        </EmptyState>
       </ScrollBody>
     );
   }
@@ -51,18 +65,29 @@ export function StandingsPage({ tournament }: { tournament: TournamentDetail }):
               <StandingsStatus tournament={tournament} standings={standings} />
             )}
             {view.canManage && <GroupDecisionCard view={view} />}
-            {standings.groups.map((group) => (
-              <View key={group.label} className="gap-2">
-                <GroupTable view={view} group={group} />
-                <TieNotes view={view} group={group} />
-              </View>
-            ))}
+            <GroupTables view={view} groups={standings.groups} />
             <QualificationLegend view={view} />
           </ScrollBody>
         )
       }
     </QueryState>
   );
+}
+
+function GroupTables({ view, groups }: { view: CompetitionView; groups: GroupStanding[] }): ReactNode {
+  return (useIsFirstFrame() ? selectFirstRows(groups) : groups).map((group) => (
+    <View key={group.label} className="gap-2">
+      <GroupTable view={view} group={group} />
+      <TieNotes view={view} group={group} />
+    </View>
+  ));
+}
+
+/** Returns the leading groups and rows that fill the viewport. Group sizes differ by one at most. */
+function selectFirstRows(groups: GroupStanding[]): GroupStanding[] {
+  return groups
+    .filter(({ rows }, index) => index * rows.length < VIEWPORT_ROW_COUNT)
+    .map((group) => ({ ...group, rows: group.rows.slice(0, VIEWPORT_ROW_COUNT) }));
 }
 
 function StandingsStatus({
@@ -74,6 +99,7 @@ function StandingsStatus({
 }): ReactNode {
   const { t } = useTranslation();
   const now = useNow();
+  const isNarrow = useIsNarrow();
   const { groups, updatedAt } = standings;
   const settledCount = groups.reduce((sum, group) => sum + group.settledCount, 0);
   const fixtureCount = groups.reduce((sum, group) => sum + group.fixtureCount, 0);
@@ -89,7 +115,10 @@ function StandingsStatus({
       <Text variant="meta" className="flex-1 text-right">
         {joinFacts(
           t('standings.progress', { settledCount, fixtureCount }),
-          isLive && updatedAt && t('standings.updated', { time: formatRelativeTime(updatedAt, now) }),
+          isLive &&
+            !isNarrow &&
+            updatedAt &&
+            t('standings.updated', { time: formatRelativeTime(updatedAt, now) }),
         )}
       </Text>
     </View>

@@ -24,6 +24,7 @@ import { TopScorersSection } from '../scorers/TopScorers';
 import { Avatar } from '../ui/Avatar';
 import { Card, ListCard } from '../ui/Card';
 import { CountBadge } from '../ui/CountBadge';
+import { Deferred } from '../ui/Deferred';
 import { IconTile } from '../ui/IconTile';
 import { ListRow } from '../ui/ListRow';
 import { ScrollBody } from '../ui/ScrollBody';
@@ -31,56 +32,83 @@ import { Section } from '../ui/Section';
 import { CompetitionSummary } from './CompetitionSummary';
 import { FollowCard } from './FollowCard';
 import { PublicPageCard } from './PublicPageCard';
-import { OverviewBanner } from './TournamentBanner';
+import { RegistrationStageCard } from './StageCards';
 import { TournamentFacts } from './TournamentFacts';
 import { TournamentPhaseSummary } from './TournamentPhaseSummary';
 
 export function OverviewPage({ tournament }: { tournament: TournamentDetail }): ReactNode {
-  const { t } = useTranslation();
   const { userId } = useSession();
   const { refetch } = useTournament(tournament.id);
   const isRegistering = tournament.status === 'registration' || tournament.acceptsReplacements;
+
+  return (
+    <>
+      <ScrollBody onRefresh={refetch}>
+        <TournamentHonours tournament={tournament} />
+        {!ACTIVE_TOURNAMENT_STATUSES.includes(tournament.status) && tournament.championId === null && (
+          <ClosedStatusCard tournament={tournament} />
+        )}
+        {isOrganizer(tournament, userId) && <ConsoleLink tournament={tournament} />}
+        {tournament.isOfficial && <TournamentDocumentPrompt tournamentId={tournament.id} />}
+        <ProgressCards tournament={tournament} />
+        {isRegistering && <OwnRegistrations tournament={tournament} />}
+        {PRE_DRAW_STATUSES.includes(tournament.status) ? (
+          <TournamentFacts tournament={tournament} />
+        ) : (
+          <Deferred>
+            <TopScorersSection tournament={tournament} />
+            <TournamentFacts tournament={tournament} />
+          </Deferred>
+        )}
+        <Deferred>
+          <ContactCards tournament={tournament} isRegistering={isRegistering} />
+        </Deferred>
+      </ScrollBody>
+      {isRegistering && !isOrganizer(tournament, userId) && <RegistrationOffer tournament={tournament} />}
+    </>
+  );
+}
+
+/** The venue, the ways to share the tournament, and its organizers. */
+function ContactCards({
+  tournament,
+  isRegistering,
+}: {
+  tournament: TournamentDetail;
+  isRegistering: boolean;
+}): ReactNode {
+  const { t } = useTranslation();
+  const { userId } = useSession();
   const canInvite =
     isOrganizer(tournament, userId) || findUserTeam(tournament, userId)?.playerIds.includes(userId);
 
   return (
     <>
-      <ScrollBody onRefresh={refetch}>
-        <OverviewBanner tournament={tournament} />
-        <TournamentHonours tournament={tournament} />
-        {isOrganizer(tournament, userId) && <ConsoleLink tournament={tournament} />}
-        {tournament.isOfficial && <TournamentDocumentPrompt tournamentId={tournament.id} />}
-        <StatusCards tournament={tournament} />
-        {isRegistering && <OwnRegistrations tournament={tournament} />}
-        {!PRE_DRAW_STATUSES.includes(tournament.status) && <TopScorersSection tournament={tournament} />}
-        <TournamentFacts tournament={tournament} />
-        <VenueCard venue={tournament.venue} />
-        {ACTIVE_TOURNAMENT_STATUSES.includes(tournament.status) && (
-          <InviteCodeCard invite={tournament.invite} summary={getTournamentSummary(tournament)} />
-        )}
-        <PublicPageCard tournament={tournament} />
-        {isRegistering && canInvite && (
-          <InvitePlayersCard
-            targetType="tournament"
-            targetId={tournament.id}
-            invite={tournament.invite}
-            summary={getTournamentSummary(tournament)}
-          />
-        )}
-        <Section title={t('organizers.title')} detail={tournament.organizers.length}>
-          <ListCard>
-            {tournament.organizers.map((organizer) => (
-              <ListRow
-                key={organizer.id}
-                title={getDisplayName(organizer)}
-                leading={<Avatar user={organizer} />}
-                onPress={() => router.push(`/players/${organizer.id}`)}
-              />
-            ))}
-          </ListCard>
-        </Section>
-      </ScrollBody>
-      {isRegistering && !isOrganizer(tournament, userId) && <RegistrationOffer tournament={tournament} />}
+      <VenueCard venue={tournament.venue} />
+      {ACTIVE_TOURNAMENT_STATUSES.includes(tournament.status) && (
+        <InviteCodeCard invite={tournament.invite} summary={getTournamentSummary(tournament)} />
+      )}
+      <PublicPageCard tournament={tournament} />
+      {isRegistering && canInvite && (
+        <InvitePlayersCard
+          targetType="tournament"
+          targetId={tournament.id}
+          invite={tournament.invite}
+          summary={getTournamentSummary(tournament)}
+        />
+      )}
+      <Section title={t('organizers.title')} detail={tournament.organizers.length}>
+        <ListCard>
+          {tournament.organizers.map((organizer) => (
+            <ListRow
+              key={organizer.id}
+              title={getDisplayName(organizer)}
+              leading={<Avatar user={organizer} />}
+              onPress={() => router.push(`/players/${organizer.id}`)}
+            />
+          ))}
+        </ListCard>
+      </Section>
     </>
   );
 }
@@ -109,31 +137,29 @@ function ConsoleLink({ tournament }: { tournament: TournamentDetail }): ReactNod
   );
 }
 
-function StatusCards({ tournament }: { tournament: TournamentDetail }): ReactNode {
-  const { userId } = useSession();
+function ClosedStatusCard({ tournament }: { tournament: TournamentDetail }): ReactNode {
   const { phase, approvedTeamCount } = useTournamentProgress(tournament);
-  const isSpectator = !isOrganizer(tournament, userId) && findUserTeam(tournament, userId) === undefined;
-  // Without a public page, following is also what gives access, so the switch would lock the spectator out.
-  const followCard = isSpectator && tournament.publicPageUrl !== null && (
-    <FollowCard tournamentId={tournament.id} />
+  return (
+    <Card>
+      <TournamentPhaseSummary tournament={tournament} phase={phase} approvedTeamCount={approvedTeamCount} />
+    </Card>
   );
+}
 
+function ProgressCards({ tournament }: { tournament: TournamentDetail }): ReactNode {
+  const { userId } = useSession();
+  const { id, status, publicPageUrl } = tournament;
+  const isSpectator = !isOrganizer(tournament, userId) && findUserTeam(tournament, userId) === undefined;
+  // Following is what gives access to a private or draft tournament, so unfollowing one is not offered.
+  const followCard = isSpectator && publicPageUrl !== null && <FollowCard tournamentId={id} />;
+
+  if (status === 'running' || status === 'finished') {
+    return <CompetitionSummary tournament={tournament}>{followCard}</CompetitionSummary>;
+  }
   return (
     <>
-      {phase !== 'running' && tournament.championId === null && (
-        <Card>
-          <TournamentPhaseSummary
-            tournament={tournament}
-            phase={phase}
-            approvedTeamCount={approvedTeamCount}
-          />
-        </Card>
-      )}
-      {phase === 'running' || phase === 'finished' ? (
-        <CompetitionSummary tournament={tournament}>{followCard}</CompetitionSummary>
-      ) : (
-        followCard
-      )}
+      {status !== 'cancelled' && <RegistrationStageCard tournament={tournament} />}
+      {followCard}
     </>
   );
 }

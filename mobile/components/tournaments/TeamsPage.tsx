@@ -7,7 +7,7 @@ import { useCompetitionView } from '../../hooks/competition/useCompetitionView';
 import { useTeamProgress } from '../../hooks/competition/useTeamProgress';
 import { useSession } from '../../hooks/session/useSession';
 import { useTournament } from '../../hooks/tournaments/useTournaments';
-import { useDisclosure } from '../../hooks/useDisclosure';
+import { useFormSheet } from '../../hooks/useFormSheet';
 import { useIsNarrow } from '../../hooks/useIsNarrow';
 import { getGroupName } from '../../utils/fixtureTexts';
 import { NamedTeamsSheet } from '../registrations/NamedTeamsSheet';
@@ -21,11 +21,12 @@ import { TeamTile } from './TeamTile';
 export function TeamsPage({ tournament }: { tournament: TournamentDetail }): ReactNode {
   const { t } = useTranslation();
   const { userId } = useSession();
-  const namedTeamsSheet = useDisclosure();
+  const namedTeamsSheet = useFormSheet(`teams-page-named-teams:${tournament.id}`);
   const { teams, maxTeams, status } = tournament;
   const isBeforeDraw = PRE_DRAW_STATUSES.includes(status);
   const hasRegistration = status === 'registration' || tournament.acceptsReplacements;
   const canAddNamedTeams = isBeforeDraw && !tournament.isOfficial && isOrganizer(tournament, userId);
+  const hasGroupHeadings = new Set(teams.flatMap((team) => team.groupLabel ?? [])).size > 1;
   const emptyMessage = canAddNamedTeams ? t('registrations.emptyForOrganizer') : t('registrations.empty');
 
   return (
@@ -37,7 +38,7 @@ export function TeamsPage({ tournament }: { tournament: TournamentDetail }): Rea
             {(status === 'registration' || status === 'running') && (
               <OwnRegistrations tournament={tournament} />
             )}
-            {new Set(teams.map((team) => team.groupLabel)).size <= 1 && (
+            {!hasGroupHeadings && (
               <Section
                 title={t('tournamentTabs.teams')}
                 detail={

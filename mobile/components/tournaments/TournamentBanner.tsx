@@ -2,56 +2,43 @@ import { countPlannedTeams, type TournamentDetail } from '@cinque/core';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
-import { useKeyboardState } from 'react-native-keyboard-controller';
 
 import { formatDateRange } from '../../utils/dates';
 import { joinFacts } from '../../utils/text';
+import { SkeletonBlock } from '../ui/Skeleton';
 import { Text } from '../ui/Text';
 import { TrophyBanner } from './TrophyBanner';
 
-/** The window height, at the default text size, from which a fixed banner leaves a page enough room. */
-const MIN_FIXED_BANNER_WINDOW_HEIGHT = 700;
+/** The window height, at the default text size, from which the full banner leaves a page enough room. */
+const MIN_FULL_BANNER_WINDOW_HEIGHT = 700;
 
-/** The fixed banner above the page tabs. In a short window it is one line, and Overview has the rest. */
-export function TournamentBanner({ tournament }: { tournament: TournamentDetail }): ReactNode {
-  const hasFixedBanner = useHasFixedBanner();
-  // With the keyboard open, the chat needs the height on a small phone.
-  if (useKeyboardState((keyboard) => keyboard.isVisible)) {
-    return null;
+/** The banner above the page tabs, or only the name in a short window. `tournament` is undefined while it loads. */
+export function TournamentBanner({ tournament }: { tournament: TournamentDetail | undefined }): ReactNode {
+  const { t } = useTranslation();
+  const { height, fontScale } = useWindowDimensions();
+  const isShortWindow = height / fontScale < MIN_FULL_BANNER_WINDOW_HEIGHT;
+  if (tournament === undefined) {
+    return <SkeletonBlock className={isShortWindow ? 'h-4 w-40 self-center' : 'mx-4 mb-1 h-[76px]'} />;
   }
 
-  return hasFixedBanner ? (
-    <View className="px-4 pb-1">
-      <FullBanner tournament={tournament} />
-    </View>
-  ) : (
-    <Text variant="compact" weight="bold" numberOfLines={1} className="mx-12 -mt-3 text-center">
-      {tournament.name}
-    </Text>
-  );
-}
-
-/** The banner that scrolls with Overview where the window is too short for a fixed one. */
-export function OverviewBanner({ tournament }: { tournament: TournamentDetail }): ReactNode {
-  return useHasFixedBanner() ? null : <FullBanner tournament={tournament} />;
-}
-
-function FullBanner({ tournament }: { tournament: TournamentDetail }): ReactNode {
-  const { t } = useTranslation();
   const { name, startDate, endDate, venue } = tournament;
+  if (isShortWindow) {
+    return (
+      <Text role="heading" variant="compact" weight="bold" className="-mt-1 px-4 text-center">
+        {name}
+      </Text>
+    );
+  }
   return (
-    <TrophyBanner
-      title={name}
-      subtitle={joinFacts(
-        formatDateRange(startDate, endDate),
-        t('tournaments.teamCount', { count: countPlannedTeams(tournament) }),
-        venue.cityName,
-      )}
-    />
+    <View className="px-4 pb-1">
+      <TrophyBanner
+        title={name}
+        subtitle={joinFacts(
+          formatDateRange(startDate, endDate),
+          t('tournaments.teamCount', { count: countPlannedTeams(tournament) }),
+          venue.cityName,
+        )}
+      />
+    </View>
   );
-}
-
-function useHasFixedBanner(): boolean {
-  const { height, fontScale } = useWindowDimensions();
-  return height / fontScale >= MIN_FIXED_BANNER_WINDOW_HEIGHT;
 }

@@ -6,6 +6,7 @@ export const fixtures = {
   round: 'Round {{round}}',
   group: 'Group {{label}}',
   thirdPlace: 'Third place',
+  shortThirdPlace: '3rd place',
   pitch: 'Pitch {{pitchNumber}}',
   pairing: '{{teamA}} v {{teamB}}',
   versus: 'VS',

@@ -2,6 +2,7 @@ export const overview = {
   follow: 'Follow this tournament',
   followHint: 'Keeps it on your Home',
   findTournament: 'Find one near you',
+  beforeDraw: 'Coming up',
   groupStage: 'Group stage',
   knockoutStage: 'Knockout',
   allPlayed: 'All matches played',

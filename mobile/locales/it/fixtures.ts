@@ -6,6 +6,7 @@ export const fixtures = {
   round: 'Giornata {{round}}',
   group: 'Girone {{label}}',
   thirdPlace: 'Terzo posto',
+  shortThirdPlace: '3º posto',
   pitch: 'Campo {{pitchNumber}}',
   pairing: '{{teamA}} – {{teamB}}',
   versus: 'VS',

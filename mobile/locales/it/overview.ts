@@ -2,6 +2,7 @@ export const overview = {
   follow: 'Segui il torneo',
   followHint: 'Lo ritrovi nella Home',
   findTournament: 'Trovane uno vicino a te',
+  beforeDraw: 'In programma',
   groupStage: 'Gironi',
   knockoutStage: 'Fase finale',
   allPlayed: 'Partite concluse',

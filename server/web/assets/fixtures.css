@@ -1,7 +1,7 @@
 .filters {
   display: flex;
   flex-wrap: wrap;
-  gap: 0.5rem;
+  gap: 0.5rem 1rem;
   margin-bottom: 0.75rem;
 }
 .filters select {
@@ -16,6 +16,18 @@
   font-size: 1rem;
   text-align: left;
   text-overflow: ellipsis;
+}
+.filters a {
+  align-self: center;
+  font-weight: 700;
+  line-height: 2.75rem;
+  text-decoration: none;
+}
+#next {
+  scroll-margin-top: 40vh;
+}
+#next:target {
+  background: color-mix(in srgb, var(--accent) 10%, transparent);
 }
 .round h3 {
   display: flex;
@@ -67,7 +79,8 @@
   display: flex;
   gap: calc(2 * var(--connector-width));
   overflow-x: auto;
-  padding-bottom: 0.5rem;
+  margin-inline: -1rem;
+  padding: 0 1rem 0.5rem;
 }
 .bracket-round {
   display: grid;

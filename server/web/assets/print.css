@@ -110,6 +110,8 @@
   .bracket {
     --connector-width: 0.5rem;
     overflow: visible;
+    margin-inline: 0;
+    padding-inline: 0;
   }
   .bracket-round {
     flex-basis: 0;

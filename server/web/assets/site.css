@@ -39,7 +39,7 @@
   --border-strong: #94a3b8;
   --primary-text: #a8360a;
   --success: #059669;
-  --warning-text: #78350f;
+  --warning: #f59e0b;
   --danger: #dc2626;
   --danger-text: #991b1b;
   --on-danger: #ffffff;
@@ -57,7 +57,7 @@
     --border-strong: #475569;
     --primary-text: #ff7a45;
     --success: #00e676;
-    --warning-text: #fcd34d;
+    --warning: #ffc400;
     --danger: #ff003c;
     --danger-text: #f87171;
     --on-danger: #020617;

@@ -55,9 +55,8 @@
   left: 50%;
   display: block;
   padding: 0.5rem 1rem;
-  border: 1px solid;
-  background: var(--surface);
-  color: var(--warning-text);
+  background: var(--warning);
+  color: var(--on-bright);
   translate: -50%;
 }
 .app-link {
@@ -141,6 +140,19 @@ nav a:hover {
   font-weight: 400;
 }
 
+.team-grid {
+  display: grid;
+  grid-template-columns: repeat(auto-fill, minmax(8.5rem, 1fr));
+  gap: 0.75rem;
+}
+.team-grid .team {
+  flex-direction: column;
+  text-align: center;
+}
+.team-grid .crest {
+  font-size: 1.2em;
+}
+
 .champion {
   display: grid;
   justify-items: center;
@@ -206,22 +218,22 @@ td:last-child {
 .rank {
   padding-left: 0.875rem;
 }
-.qualifying {
+.direct {
   box-shadow: inset 3px 0 var(--success);
   print-color-adjust: exact;
 }
+.next_placed {
+  box-shadow: inset 3px 0 var(--warning);
+  print-color-adjust: exact;
+}
 .legend {
-  border-left: 3px solid var(--success);
   margin-top: 0.625rem;
-  padding-left: 0.875rem;
+  padding-left: 1rem;
 }
 
+/* The won, drawn and lost columns give their width to the team names. */
 @media (max-width: 22rem) {
-  table .crest {
+  tr > :nth-last-child(n + 3):nth-last-child(-n + 5) {
     display: none;
-  }
-  th,
-  td {
-    padding-inline: 0.3125rem;
   }
 }

@@ -41,7 +41,7 @@ interface SideView {
 
 interface ScheduleRound {
   title: string;
-  rows: { day: string | null; status: string; facts: string[]; sides: SideView[] }[];
+  rows: { day: string | null; isNext: boolean; status: string; facts: string[]; sides: SideView[] }[];
 }
 
 interface BracketRound {
@@ -73,12 +73,16 @@ export function buildScheduleRounds(source: PageSource, fixtures: Fixture[]): Sc
   const rowsByTitle = new Map<string, ScheduleRound['rows']>(
     fixtures.map((fixture) => [getFixtureHeading(fixture, language), []]),
   );
-  for (const fixture of [...fixtures].sort(compareKickOffs)) {
+  const sortedFixtures = [...fixtures].sort(compareKickOffs);
+  const pendingFixtures = sortedFixtures.filter(({ status }) => status === 'pending');
+  const nextFixture = pendingFixtures.find(({ startsAt }) => startsAt !== null) ?? pendingFixtures[0];
+  for (const fixture of sortedFixtures) {
     const { status, startsAt, pitchNumber, groupLabel } = fixture;
     const kickOff = kickOffs.get(startsAt);
     const isUpcoming = status === 'pending' && kickOff !== undefined;
     rowsByTitle.get(getFixtureHeading(fixture, language))?.push({
       day: kickOff?.day ?? null,
+      isNext: fixture === nextFixture,
       status: isUpcoming ? kickOff.time : texts.fixtureStatuses[status],
       facts: [
         isUpcoming ? `${pitch} ${pitchNumber}` : null,

@@ -135,6 +135,15 @@ describe('GET /live/:id', () => {
     },
   );
 
+  it('links to the first unplayed fixture once a round is complete', async () => {
+    const { tournament, playFixtures } = await createDrawnTournament(server, { namedTeamCount: 4 });
+    await playFixtures(2);
+
+    const { data } = await server.api.get(`/live/${tournament.id}`);
+
+    expect(data).toMatch(/href="#next".*Round 2.*id="next".*Round 3/s);
+  });
+
   it('shows the byes and open slots of a bracket', async () => {
     const { tournament } = await createDrawnTournament(server, { format: 'knockout', namedTeamCount: 6 });
 

@@ -36,7 +36,7 @@ interface TournamentPageRequest {
 
 interface StandingRowView {
   teamHtml: string | undefined;
-  isQualifying: boolean;
+  qualification: GroupStandingRow['qualification'];
   tieBreakNote: string | null;
   /** In the order of `columns` in the texts. */
   cells: (number | string)[];
@@ -111,6 +111,7 @@ export async function buildTournamentPage(
         title: groups.length > 1 ? `${texts.group} ${label}` : texts.teams,
         rows: rows.map((row) => toStandingRowView(source, row)),
       })),
+      qualifications: new Set(groups.flatMap(({ rows }) => rows.flatMap((row) => row.qualification ?? []))),
       bracketRounds: buildBracketRounds(source),
       ...(await buildScheduleValues(context, source, { ...request, rounds })),
     },
@@ -148,7 +149,7 @@ function toStandingRowView({ teamHtmlById, language }: PageSource, row: GroupSta
   const goalDifference = GOAL_DIFFERENCE_FORMAT.format(getGoalDifference(row)).replace('-', '−');
   return {
     teamHtml: teamHtmlById.get(row.teamId),
-    isQualifying: row.qualification !== null,
+    qualification: row.qualification,
     tieBreakNote: row.tieBreak ? TOURNAMENT_TEXTS[language].tieBreaks[row.tieBreak.rule] : null,
     cells: [row.played, row.won, row.drawn, row.lost, goalDifference, row.points],
   };
