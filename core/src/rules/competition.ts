@@ -16,6 +16,12 @@ export interface Withdrawal {
   mode: 'void' | 'forfeit' | 'knockout';
 }
 
+/** The fields of a group fixture that its table reads. */
+export type TableFixture = Pick<
+  Fixture,
+  'sequence' | 'groupLabel' | 'teamAId' | 'teamBId' | 'status' | 'scoreA' | 'scoreB'
+>;
+
 /** Everything that decides the fixtures and tables of a drawn tournament. */
 export interface Competition {
   plan: FormatPlan;
@@ -23,6 +29,8 @@ export interface Competition {
   teamIds: string[];
   /** In `sequence` order. */
   fixtures: Fixture[];
+  /** Group fixtures that count in the tables, and that `fixtures` omits because the write cannot change them. */
+  unaffectedFixtures?: TableFixture[];
   withdrawals: Withdrawal[];
   /** Latest first. */
   tieDecisions: string[][];
@@ -37,15 +45,18 @@ export interface ResolvedCompetition extends Competition {
 
 /** Recomputes what follows from the entered results: automatic results, tables, qualifiers and bracket slots. */
 export function resolveCompetition(competition: Competition): ResolvedCompetition {
-  const { plan, teamIds, fixtures, withdrawals, tieDecisions } = competition;
+  const { plan, teamIds, fixtures, unaffectedFixtures = [], withdrawals, tieDecisions } = competition;
   const groupWithdrawals = withdrawals.filter(({ mode }) => mode !== 'knockout');
   const withdrawnTeamIds = groupWithdrawals.map(({ teamId }) => teamId);
   const groupFixtures = fixtures
     .filter((fixture) => fixture.stage === 'group')
     .map((fixture) => resolveGroupFixture(fixture, groupWithdrawals));
+  const tableFixtures = [...unaffectedFixtures, ...groupFixtures].sort(
+    (first, second) => first.sequence - second.sequence,
+  );
 
   const rankedGroups = drawGroups(plan, teamIds).map((group) => {
-    const ownFixtures = groupFixtures.filter((fixture) => fixture.groupLabel === group.label);
+    const ownFixtures = tableFixtures.filter((fixture) => fixture.groupLabel === group.label);
     return {
       label: group.label,
       rows: computeStandings(group.teamIds, ownFixtures.flatMap(toMatchResults), {
@@ -155,7 +166,7 @@ function resolveGroupFixture(fixture: Fixture, withdrawals: Withdrawal[]): Fixtu
 }
 
 /** Returns the result that `fixture` adds to its table: none if it is unplayed or void. */
-function toMatchResults({ teamAId, teamBId, status, scoreA, scoreB }: Fixture): MatchResult[] {
+function toMatchResults({ teamAId, teamBId, status, scoreA, scoreB }: TableFixture): MatchResult[] {
   if (teamAId === null || teamBId === null) {
     return [];
   }

@@ -5,7 +5,7 @@ import { type RawBuilder, sql } from 'kysely';
 import { describe, expect, it } from 'vitest';
 
 import { getHome } from '../modules/home/homeService';
-import { MAX_PREPARED_PARAMETER_COUNT } from './preparedStatements';
+import { MAX_PREPARED_PARAMETER_COUNT, UNPREPARED } from './preparedStatements';
 
 const server = await setUpTestServer();
 
@@ -50,6 +50,10 @@ describe('enablePreparedStatements', () => {
     const { rows } = await query.execute(database);
 
     expect(rows).toEqual([{ first: 1, second: 2 }]);
+  });
+
+  it('does not prepare a statement that ends with UNPREPARED', async () => {
+    expect(await countPreparedStatements(sql`SELECT ${1}::integer ${UNPREPARED}`)).toBe(0);
   });
 
   it('does not prepare a statement with a long list of values', async () => {

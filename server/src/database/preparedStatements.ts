@@ -1,10 +1,21 @@
-import { createHash } from 'node:crypto';
+import { hash } from 'node:crypto';
 
-import type { PostgresCursor, PostgresPool, PostgresPoolClient, PostgresQueryResult } from 'kysely';
+import {
+  type PostgresCursor,
+  type PostgresPool,
+  type PostgresPoolClient,
+  type PostgresQueryResult,
+  sql,
+} from 'kysely';
 import pg from 'pg';
 
 /** A list of values yields a different statement for each length. This bounds how many a connection keeps. */
 export const MAX_PREPARED_PARAMETER_COUNT = 100;
+
+const UNPREPARED_COMMENT = '/* unprepared */';
+
+/** Pass it to `modifyEnd` of a query whose best plan depends on its values, to have every execution planned. */
+export const UNPREPARED = sql.raw(UNPREPARED_COMMENT);
 
 /** The SQLSTATE of a prepared statement whose result columns were changed by a migration. */
 const FEATURE_NOT_SUPPORTED = '0A000';
@@ -26,9 +37,12 @@ function wrapClient(client: pg.PoolClient): PostgresPoolClient {
     if (typeof text !== 'string') {
       throw new TypeError('text must be a string; cursors are not supported');
     }
-    const isPrepared = values.length > 0 && values.length <= MAX_PREPARED_PARAMETER_COUNT;
+    const isPrepared =
+      values.length > 0 &&
+      values.length <= MAX_PREPARED_PARAMETER_COUNT &&
+      !text.endsWith(UNPREPARED_COMMENT);
     // pg prepares a statement if it has a name.
-    const name = isPrepared ? createHash('sha256').update(text).digest('base64url') : undefined;
+    const name = isPrepared ? hash('sha256', text, 'base64url') : undefined;
     return client.query({ name, text, values: [...values] }).catch((error: unknown) => {
       hasStaleStatement ||= error instanceof pg.DatabaseError && error.code === FEATURE_NOT_SUPPORTED;
       throw error;

@@ -9,6 +9,7 @@ import type { GalleryTables } from '../modules/galleries/galleryTables';
 import type { IdempotencyTables } from '../modules/idempotency/idempotencyTables';
 import type { InvitationTables } from '../modules/invitations/invitationTables';
 import type { InviteTables } from '../modules/invites/inviteTables';
+import type { LeaderboardTables } from '../modules/leaderboard/leaderboardTables';
 import type { MatchTables } from '../modules/matches/matchTables';
 import type { MediaTables } from '../modules/media/mediaTables';
 import type { MvpTables } from '../modules/mvp/mvpTables';
@@ -37,6 +38,7 @@ export interface DatabaseTables
     IdempotencyTables,
     InvitationTables,
     InviteTables,
+    LeaderboardTables,
     MatchTables,
     MediaTables,
     MvpTables,

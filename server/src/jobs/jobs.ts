@@ -2,6 +2,7 @@ import { emailCodeCleanupJob } from '../modules/auth/emailCodes';
 import { appleTokenRevocationJob } from '../modules/auth/socialIdentities';
 import { idempotencyKeyCleanupJob } from '../modules/idempotency/idempotencyService';
 import { teamInvitationCleanupJob } from '../modules/invitations/invitationService';
+import { reputationCountCompactionJob } from '../modules/leaderboard/reputationCounts';
 import { weeklySeriesJob } from '../modules/matches/weeklySeries';
 import { unattachedMediaCleanupJob } from '../modules/media/mediaAttachment';
 import { mediaFileDeletionJob } from '../modules/media/mediaFiles';
@@ -17,6 +18,7 @@ export const recurringJobs: RecurringJob[] = [
   emailCodeCleanupJob,
   idempotencyKeyCleanupJob,
   teamInvitationCleanupJob,
+  reputationCountCompactionJob,
   weeklySeriesJob,
   unattachedMediaCleanupJob,
   mvpVoteClosingJob,

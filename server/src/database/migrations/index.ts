@@ -25,6 +25,8 @@ import * as invitations from './0180_invitations';
 import * as reminders from './0185_reminders';
 import * as ratings from './0190_ratings';
 import * as social from './0200_social';
+import * as coveringIndexes from './0210_coveringIndexes';
+import * as reputationCounts from './0220_reputationCounts';
 
 /** Imported statically so that the compiled server contains them. They run in key order. */
 export const migrations: Record<string, Migration> = {
@@ -53,4 +55,6 @@ export const migrations: Record<string, Migration> = {
   '0185_reminders': reminders,
   '0190_ratings': ratings,
   '0200_social': social,
+  '0210_coveringIndexes': coveringIndexes,
+  '0220_reputationCounts': reputationCounts,
 };

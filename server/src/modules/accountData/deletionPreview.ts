@@ -17,9 +17,10 @@ export async function getDeletionPreview(context: ServiceContext, userId: string
   const { database, clock } = context;
   const totals = await database
     .selectNoFrom([
+      // With the filter in WHERE, PostgreSQL would start from all open matches instead of the user's few.
       sql<number>`(
-        SELECT count(*) FROM match_participants JOIN matches ON matches.id = match_id
-        WHERE user_id = ${userId} AND status = 'open' AND starts_at > ${clock.now()}
+        SELECT count(*) FILTER (WHERE status = 'open' AND starts_at > ${clock.now()})
+        FROM match_participants JOIN matches ON matches.id = match_id WHERE user_id = ${userId}
       )`.as('upcomingSpotCount'),
       sql<number>`(SELECT count(*) FROM media_files WHERE uploader_id = ${userId})`.as('fileCount'),
       sql<number>`(

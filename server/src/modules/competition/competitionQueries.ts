@@ -9,12 +9,33 @@ import { sql } from 'kysely';
 
 import type { Database } from '../../database/database';
 import type { TournamentRow } from '../tournaments/tournamentQueries';
-import { listFixtures } from './fixtureQueries';
+import { listFixtures, listTableFixtures } from './fixtureQueries';
 
 export type CompetitionState = Omit<ResolvedCompetition, 'plan' | 'teamIds'>;
 
 /** `tournament` must be drawn, and locked so that both statements read the same state. */
 export async function loadCompetition(database: Database, tournament: TournamentRow): Promise<Competition> {
+  return { ...(await loadDraw(database, tournament)), fixtures: await listFixtures(database, tournament.id) };
+}
+
+/** Like `loadCompetition`, but `fixtures` holds only those that a result of `fixtureId` can change. */
+export async function loadCompetitionForResult(
+  database: Database,
+  tournament: TournamentRow,
+  fixtureId: string,
+): Promise<Competition> {
+  const isAffected = sql<boolean>`(id = ${fixtureId} OR stage <> 'group')`;
+  return {
+    ...(await loadDraw(database, tournament)),
+    fixtures: await listFixtures(database, tournament.id, isAffected),
+    unaffectedFixtures: await listTableFixtures(database, tournament.id, sql`NOT ${isAffected}`),
+  };
+}
+
+async function loadDraw(
+  database: Database,
+  tournament: TournamentRow,
+): Promise<Omit<Competition, 'fixtures'>> {
   const row = await database
     .selectFrom('competitions')
     .select([
@@ -27,8 +48,7 @@ export async function loadCompetition(database: Database, tournament: Tournament
     ])
     .where('tournamentId', '=', tournament.id)
     .executeTakeFirstOrThrow();
-  const fixtures = await listFixtures(database, tournament.id);
-  return { ...row, fixtures, plan: buildFormatPlan(tournament, row.teamIds.length) };
+  return { ...row, plan: buildFormatPlan(tournament, row.teamIds.length) };
 }
 
 /** Stores `state` except its fixtures, and returns the new version. */

@@ -45,20 +45,22 @@ export async function lockCompetition(
   return { tournament, competition: await loadCompetition(database, tournament) };
 }
 
-/** Starts an organizer's write to one fixture. */
-export async function lockFixture(
+/** Starts an organizer's write to one fixture. The caller checks the status. */
+export async function lockFixtureTournament(
   database: Database,
   action: FixtureAction,
-): Promise<LockedCompetition & { fixture: Fixture }> {
-  const { userId, fixtureId } = action;
+): Promise<TournamentRow> {
   const { tournamentId } = await getFixtureReference(database, action);
-  const locked = await lockCompetition(database, { userId, tournamentId });
-  const fixture = locked.competition.fixtures.find(({ id }) => id === fixtureId);
-  // The draw can be undone before the lock is acquired.
+  return lockTournamentAsOrganizer(database, { userId: action.userId, tournamentId });
+}
+
+/** Throws if `fixtures`, read under the lock, lacks `fixtureId`: the draw can be undone before the lock is acquired. */
+export function getLockedFixture(fixtures: Fixture[], fixtureId: string): Fixture {
+  const fixture = fixtures.find(({ id }) => id === fixtureId);
   if (fixture === undefined) {
     throw createFixtureNotFoundError(fixtureId);
   }
-  return { ...locked, fixture };
+  return fixture;
 }
 
 /** Resolves `edited`, and refuses if that clears an entered result that `clearedFixtureIds` does not list. */

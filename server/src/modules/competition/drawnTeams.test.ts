@@ -126,6 +126,20 @@ describe('POST /tournaments/:id/replacements', () => {
     expect((await getTableRows())[0]).toMatchObject({ teamId: registrationId, points: 3 });
   });
 
+  it('links the notification of a replaced squad to its team', async () => {
+    const { replaceTeam, ...drawn } = await createStartedGroup();
+    const { registrationId, team, captain } = await createReplacementRegistration(server, drawn);
+    await replaceTeam('A', { registrationId });
+
+    await drawn.organizer.api.post(`/tournaments/${drawn.tournament.id}/replacements`, {
+      teamId: registrationId,
+      replacement: { name: 'Reserves' },
+    });
+
+    const { data } = await captain.api.get('/notifications', { params: { language: 'en' } });
+    expect(data.items[0]).toMatchObject({ type: 'registration_withdrawn', route: `/teams/${team.id}` });
+  });
+
   it('reopens the fixtures that a withdrawal had settled', async () => {
     const { withdrawTeam, replaceTeam, listFixtures } = await createStartedGroup();
     await withdrawTeam('A', { mode: 'forfeit' });

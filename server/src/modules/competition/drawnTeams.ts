@@ -169,9 +169,16 @@ async function removeReplacedTeam(
 ): Promise<void> {
   const { database } = transaction;
   const { registrationId, userId: actorId } = action;
-  const { name: teamName, status } = await getRegistrationRow(database, action);
+  const { name: teamName, teamId: ownTeamId, status } = await getRegistrationRow(database, action);
   // The squad of a withdrawn team was notified at the withdrawal.
   const userIds = status === 'withdrawn' ? [] : await listSquadPlayerIds(database, registrationId);
-  await notifyUsers(transaction, { type: 'registration_withdrawn', tournament, teamName, userIds, actorId });
+  await notifyUsers(transaction, {
+    type: 'registration_withdrawn',
+    tournament,
+    teamName,
+    ownTeamId,
+    userIds,
+    actorId,
+  });
   await deleteRegistration(database, registrationId);
 }

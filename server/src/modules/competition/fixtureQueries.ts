@@ -1,4 +1,4 @@
-import type { Fixture } from '@cinque/core';
+import type { Fixture, TableFixture } from '@cinque/core';
 import { type Expression, sql, type SqlBool } from 'kysely';
 
 import type { Database } from '../../database/database';
@@ -20,7 +20,24 @@ export async function listFixtures(
       is_automatic AS "isAutomatic", pitch_number AS "pitchNumber", duration_minutes AS "durationMinutes",
       ${selectIsoInstant('starts_at')} AS "startsAt"
     FROM fixtures
-    WHERE tournament_id = ${tournamentId} AND ${condition}
+    WHERE tournament_id = ${tournamentId} AND (${condition})
+    ORDER BY sequence
+  `.execute(database.withoutPlugins());
+  return rows;
+}
+
+/** Like `listFixtures`, at a third of the cost per row. */
+export async function listTableFixtures(
+  database: Database,
+  tournamentId: string,
+  condition: Expression<SqlBool>,
+): Promise<TableFixture[]> {
+  const { rows } = await sql<TableFixture>`
+    SELECT
+      sequence, group_label AS "groupLabel", team_a_id AS "teamAId", team_b_id AS "teamBId", status,
+      score_a AS "scoreA", score_b AS "scoreB"
+    FROM fixtures
+    WHERE tournament_id = ${tournamentId} AND (${condition})
     ORDER BY sequence
   `.execute(database.withoutPlugins());
   return rows;

@@ -1,3 +1,4 @@
+import { isTeamFixture } from '@cinque/core';
 import { buildResultRequest, createDrawnTournament } from '@cinque/dev/testing/factories/competition';
 import { createTestUser } from '@cinque/dev/testing/factories/users';
 import { setUpTestServer } from '@cinque/dev/testing/setUpTestServer';
@@ -45,6 +46,23 @@ describe('a group result', () => {
     await putResult(organizer, await getFixture('A', 'B'), { status: 'pending' });
 
     expect(await getTableRows(organizer, tournament)).toMatchObject([{ played: 0 }, { played: 0 }]);
+  });
+
+  it('keeps its position in the form when it is corrected', async () => {
+    const { tournament, organizer, getTeamId, playFixtures, listFixtures } = await createDrawnTournament(
+      server,
+      { teamNames: [...'ABCD'] },
+    );
+    const teamId = getTeamId('A');
+    await playFixtures();
+    const fixture = (await listFixtures()).find((other) => other.round === 2 && isTeamFixture(other, teamId));
+
+    await putResult(organizer, fixture, [1, 1]);
+
+    expect((await getTableRows(organizer, tournament))[0]).toMatchObject({
+      teamId,
+      form: ['won', 'drawn', 'won'],
+    });
   });
 
   it('is accepted while an earlier round is unplayed', async () => {
@@ -156,6 +174,20 @@ describe('concurrent and repeated writes', () => {
 
     expect(response.status).toBe(200);
     expect(await listFixtures()).toMatchObject([{ scoreA: 5, scoreB: 5 }]);
+  });
+
+  it('accepts the retry of a saved result after the tournament has closed', async () => {
+    const { tournament, organizer, fixtures } = await createDrawnTournament(server, { namedTeamCount: 2 });
+    const request = buildResultRequest(fixtures[0], [2, 0]);
+    await putResult(organizer, fixtures[0], [2, 0], request);
+    const closure = await organizer.api.post(`/tournaments/${tournament.id}/closure`, {
+      shouldVoidUnplayed: false,
+    });
+
+    const retry = await putResult(organizer, fixtures[0], [2, 0], request);
+
+    expect(closure.data.status).toBe('finished');
+    expect(retry).toMatchObject({ status: 200, data: { changes: { fixtures: [{ scoreA: 2 }] } } });
   });
 
   it('accepts a write that replaces one whose reply was lost', async () => {

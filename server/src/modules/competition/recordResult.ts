@@ -16,10 +16,17 @@ import { runInTransaction } from '../../database/transaction';
 import { claimIdempotencyKey } from '../idempotency/idempotencyService';
 import { replaceFixturePlayers } from '../ratings/fixturePlayers';
 import { replaceScorers } from '../scorers/scorerWrites';
-import { lockFixture, resolveWithConsent, saveCompetition } from './competitionWrites';
+import { assertTournamentStatus } from '../tournaments/tournamentAccess';
+import { loadCompetitionForResult } from './competitionQueries';
+import {
+  getLockedFixture,
+  lockFixtureTournament,
+  resolveWithConsent,
+  saveCompetition,
+} from './competitionWrites';
 import { notifySquads } from './fixtureNotifications';
 import { getResultKey, setResultKey } from './fixtureQueries';
-import type { FixtureAction } from './scheduleService';
+import { type FixtureAction, loadSchedule } from './scheduleService';
 import { loadStandings } from './standingService';
 
 /** Enters, corrects or removes the result of a fixture, and recomputes the tables and the bracket. */
@@ -31,18 +38,20 @@ export function recordResult(
 
   return runInTransaction(context, async (transaction) => {
     const { database } = transaction;
-    const { fixture, ...locked } = await lockFixture(database, input);
-    const { competition } = locked;
-    const tournamentId = locked.tournament.id;
-
+    const tournament = await lockFixtureTournament(database, input);
+    // A retry of a saved result succeeds even if the tournament has closed since.
     const { isRetry } = await claimIdempotencyKey(transaction, input);
     if (isRetry) {
-      const standings = await loadStandings(transaction, tournamentId);
       return {
-        changes: { id: tournamentId, version: standings.version, fixtures: competition.fixtures },
-        standings,
+        changes: await loadSchedule(transaction, tournament.id),
+        standings: await loadStandings(transaction, tournament.id),
       };
     }
+
+    assertTournamentStatus(tournament, ['running']);
+    const competition = await loadCompetitionForResult(database, tournament, fixtureId);
+    const fixture = getLockedFixture(competition.fixtures, fixtureId);
+    const locked = { tournament, competition };
 
     const editedFixture = { ...fixture, ...toFixtureResult(input.result) };
     assertValidResult(editedFixture);
@@ -58,7 +67,7 @@ export function recordResult(
       await replaceFixturePlayers(database, fixture);
     }
     if (scorers) {
-      await replaceScorers(database, { sport: locked.tournament.sport, fixture: editedFixture, scorers });
+      await replaceScorers(database, { sport: tournament.sport, fixture: editedFixture, scorers });
     }
     await setResultKey(database, fixtureId, idempotencyKey);
     await notifySquads(transaction, { ...locked, changedFixtures: update.changes.fixtures, actorId: userId });

@@ -6,12 +6,21 @@ import {
   type DiscoverQuery,
   type DiscoverTournament,
 } from '@cinque/core';
-import { type Expression, expressionBuilder, type NotNull, type RawBuilder, sql, type SqlBool } from 'kysely';
+import {
+  type AliasableExpression,
+  type Expression,
+  expressionBuilder,
+  type NotNull,
+  type RawBuilder,
+  type SelectQueryBuilder,
+  sql,
+  type SqlBool,
+} from 'kysely';
 import { jsonObjectFrom } from 'kysely/helpers/postgres';
 
 import type { Database } from '../../database/database';
 import { isInBoundingBox, selectDistanceKm } from '../../database/distance';
-import { type BindValue, precompileQuery } from '../../database/precompileQuery';
+import { type BindValue, type PrecompiledQuery, precompileQuery } from '../../database/precompileQuery';
 import { selectIsoInstant } from '../../database/subqueries';
 import type { DatabaseTables } from '../../database/tables';
 import { selectRegistrationCount } from '../tournaments/registrationQueries';
@@ -41,7 +50,7 @@ interface PageTables extends DatabaseTables {
 const TOURNAMENT_START = sql`tournaments.start_date::timestamp AT TIME ZONE nearby_venues.time_zone`;
 const TOURNAMENT_END = sql`(tournaments.end_date + 1)::timestamp AT TIME ZONE nearby_venues.time_zone`;
 // Sorted by its start, a running tournament would stand above every match that a player can still join.
-const TOURNAMENT_SORT_INSTANT = sql`CASE tournaments.status WHEN 'running' THEN ${TOURNAMENT_END} ELSE ${TOURNAMENT_START} END`;
+const TOURNAMENT_SORT_INSTANT = sql<Date>`CASE tournaments.status WHEN 'running' THEN ${TOURNAMENT_END} ELSE ${TOURNAMENT_START} END`;
 
 /** Returns up to `search.limit + 1` public events: matches that have not started, and unfinished tournaments. */
 export function listNearbyEvents(
@@ -49,7 +58,7 @@ export function listNearbyEvents(
   { after, ...search }: EventSearch,
 ): Promise<RankedEvent[]> {
   const [lastSortValue, lastId] = after ?? [];
-  return fetchRankedEvents(database, {
+  return QUERIES_BY_ORDER[search.order](database, {
     ...search,
     ...computeBoundingBox(search, search.radiusKm),
     limit: search.limit + 1,
@@ -58,50 +67,68 @@ export function listNearbyEvents(
   });
 }
 
-/** Ranks the ids of all events in the radius, and reads the other columns only for those on the page. */
-const fetchRankedEvents = precompileQuery((database, bindValue: BindValue<SearchValues>) =>
-  database
-    .with('nearbyVenues', () => selectNearbyVenues(bindValue))
-    .with('page', (query) => {
-      const matches = query
-        .selectFrom('matches')
-        .innerJoin('nearbyVenues', 'nearbyVenues.id', 'matches.venueId')
-        .select(['matches.id', 'distanceKm', selectSortValue(bindValue, sql.ref('startsAt')).as('sortValue')])
-        .where(passesFilters(bindValue))
-        .where('status', '=', sql.lit('open'))
-        .where('startsAt', '>', bindValue('now'));
-      const tournaments = query
-        .selectFrom('tournaments')
-        .innerJoin('nearbyVenues', 'nearbyVenues.id', 'tournaments.venueId')
-        .select([
-          'tournaments.id',
-          'distanceKm',
-          selectSortValue(bindValue, TOURNAMENT_SORT_INSTANT).as('sortValue'),
-        ])
-        .where(passesFilters(bindValue))
-        .where(sql<SqlBool>`status IN ('registration', 'running')`)
-        .where(TOURNAMENT_END, '>', bindValue('now'));
-      return query
-        .selectFrom(matches.unionAll(tournaments).as('events'))
-        .selectAll()
-        .where(followsCursor(bindValue))
-        .orderBy('sortValue')
-        .orderBy('id')
-        .limit(bindValue('limit'));
-    })
-    .selectFrom('page')
-    .select((builder) => [
-      'sortValue',
-      builder.fn.coalesce(selectPageMatch(), selectPageTournament()).as('event'),
-    ])
-    .orderBy('sortValue')
-    .orderBy('id')
-    .$narrowType<{ event: NotNull }>(),
-);
+const QUERIES_BY_ORDER = {
+  soonest: precompileEventQuery('soonest'),
+  nearest: precompileEventQuery('nearest'),
+};
+
+/** The query ranks the ids of the events in the radius, and reads the other columns only for those on the page. */
+function precompileEventQuery(order: DiscoverQuery['order']): PrecompiledQuery<SearchValues, RankedEvent> {
+  const sortValue =
+    order === 'nearest' ? sql<number>`distance_km` : sql<number>`date_part('epoch', sort_instant)`;
+
+  return precompileQuery((database, bindValue: BindValue<SearchValues>) => {
+    // With the venues in the order of the page, PostgreSQL looks up their events only until the page is full.
+    const venues = selectNearbyVenues(bindValue).$if(order === 'nearest', (query) =>
+      query.orderBy('distanceKm'),
+    );
+    const lastId = sql`${bindValue('lastId')}::uuid`;
+    const page = database
+      .selectFrom(venues.as('nearbyVenues'))
+      .crossJoinLateral(selectVenueEvents(bindValue).as('events'))
+      .select(['events.id', 'distanceKm', sortValue.as('sortValue')])
+      .where(
+        sql<SqlBool>`(${lastId} IS NULL OR (${sortValue}, events.id) > (${bindValue('lastSortValue')}, ${lastId}))`,
+      )
+      .orderBy('sortValue')
+      // A second sort key here would make PostgreSQL read all events before it sorts them.
+      .modifyEnd(sql`FETCH FIRST ${bindValue('limit')} ROWS WITH TIES`);
+    return database
+      .selectFrom(page.as('page'))
+      .select((builder) => [
+        'sortValue',
+        builder.fn.coalesce(selectPageMatch(), selectPageTournament()).as('event'),
+      ])
+      .orderBy('sortValue')
+      .orderBy('id')
+      .limit(bindValue('limit'))
+      .$narrowType<{ event: NotNull }>();
+  });
+}
+
+/** Returns the events of a row of `nearbyVenues` that pass the filters. */
+function selectVenueEvents(
+  bindValue: BindValue<SearchValues>,
+): AliasableExpression<{ id: string; sortInstant: Date }> {
+  const builder = expressionBuilder<DatabaseTables>();
+  const matches = builder
+    .selectFrom('matches')
+    .select(['matches.id', 'startsAt as sortInstant'])
+    .where(passesFilters(bindValue))
+    .where('status', '=', sql.lit('open'))
+    .where('startsAt', '>', bindValue('now'));
+  const tournaments = builder
+    .selectFrom('tournaments')
+    .select(['tournaments.id', TOURNAMENT_SORT_INSTANT.as('sortInstant')])
+    .where(passesFilters(bindValue))
+    .where(sql<SqlBool>`status IN ('registration', 'running')`)
+    .where(TOURNAMENT_END, '>', bindValue('now'));
+  return matches.unionAll(tournaments);
+}
 
 function selectNearbyVenues(
   bindValue: BindValue<SearchValues>,
-): Expression<{ id: string; timeZone: string; distanceKm: number }> {
+): SelectQueryBuilder<DatabaseTables, 'venues', { id: string; timeZone: string; distanceKm: number }> {
   const distanceKm = selectDistanceKm('venues', {
     latitude: bindValue('latitude'),
     longitude: bindValue('longitude'),
@@ -119,17 +146,11 @@ function selectNearbyVenues(
     .where(distanceKm, '<=', bindValue('radiusKm'));
 }
 
-function selectSortValue(
-  bindValue: BindValue<SearchValues>,
-  instant: Expression<unknown>,
-): RawBuilder<number> {
-  return sql`CASE ${bindValue('order')}::text WHEN 'nearest' THEN distance_km ELSE date_part('epoch', ${instant}) END`;
-}
-
 function passesFilters(bindValue: BindValue<SearchValues>): Expression<SqlBool> {
   const builder = expressionBuilder<DatabaseTables, 'matches' | 'tournaments'>();
   const sport = sql`${bindValue('sport')}::text`;
   return builder.and([
+    builder('venueId', '=', sql.ref<string>('nearbyVenues.id')),
     // A reused plan can use a partial index only if the index's condition is a literal.
     builder('visibility', '=', sql.lit('public')),
     builder.or([
@@ -138,11 +159,6 @@ function passesFilters(bindValue: BindValue<SearchValues>): Expression<SqlBool> 
     ]),
     sql<boolean>`(${sport} IS NULL OR sport = ${sport})`,
   ]);
-}
-
-function followsCursor(bindValue: BindValue<SearchValues>): Expression<SqlBool> {
-  const lastId = sql`${bindValue('lastId')}::uuid`;
-  return sql`(${lastId} IS NULL OR (sort_value, id) > (${bindValue('lastSortValue')}, ${lastId}))`;
 }
 
 /** Returns the match of a row of `page`, or null if the row is a tournament. */

@@ -5,6 +5,7 @@ import { setUpTestServer } from '@cinque/dev/testing/setUpTestServer';
 import { beforeEach, describe, expect, it } from 'vitest';
 
 import { getUserRow, updateUserRow } from '../users/userQueries';
+import { compactReputationCounts } from './reputationCounts';
 
 const server = await setUpTestServer();
 
@@ -127,6 +128,47 @@ describe('GET /me/rank', () => {
     const user = await createRatedUser(server, { homeCityId: CITY_IDS.bologna });
 
     expect(await getRank(user, { cityId: CITY_IDS.bologna })).toBe(1);
+  });
+
+  it('counts only the players of the sport', async () => {
+    await createRatedUser(server, { starSum: 50, sports: ['football'] });
+    await createRatedUser(server, { starSum: 50, sports: ['football', 'basketball'] });
+    const user = await createRatedUser(server, { starSum: 40, sports: ['basketball'] });
+
+    expect(await getRank(user, { sport: 'basketball' })).toBe(2);
+  });
+
+  it('counts a player with a home city and one without once each', async () => {
+    await createRatedUser(server, { starSum: 50, homeCityId: CITY_IDS.rome });
+    await createRatedUser(server, { starSum: 50, homeCityId: null });
+
+    expect(await getRank(await createRatedUser(server, { starSum: 40 }))).toBe(3);
+  });
+
+  it.each([
+    ['drops below the caller', { starSum: 30 }],
+    ['moves away', { homeCityId: CITY_IDS.rome }],
+    ['is deleted', { displayName: '' }],
+    ['is suspended', { suspendedAt: new Date() }],
+  ])('improves when the player above %s', async (_description, changes) => {
+    const leader = await createRatedUser(server, { starSum: 50, homeCityId: CITY_IDS.bologna });
+    const user = await createRatedUser(server, { starSum: 40, homeCityId: CITY_IDS.bologna });
+    expect(await getRank(user, { cityId: CITY_IDS.bologna })).toBe(2);
+
+    await updateUserRow(server.database, leader.id, changes);
+
+    expect(await getRank(user, { cityId: CITY_IDS.bologna })).toBe(1);
+  });
+
+  it('stays the same when the counts are compacted to one row per reputation', async () => {
+    const users = await Promise.all(
+      [50, 50, 40].map((starSum) => createRatedUser(server, { starSum, homeCityId: null })),
+    );
+
+    await compactReputationCounts(server.database);
+
+    expect(await server.database.selectFrom('reputationCounts').selectAll().execute()).toHaveLength(2);
+    expect(await getRank(users[2])).toBe(3);
   });
 
   it('is null below 5 ratings', async () => {

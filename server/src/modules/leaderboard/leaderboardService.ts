@@ -19,6 +19,7 @@ import { buildPage, decodeCursor } from '../../database/pagination';
 import { getCityRow } from '../cities/cityService';
 import { IS_VISIBLE_USER } from '../users/userQueries';
 import { toUserSummary, USER_SUMMARY_COLUMNS } from '../users/userSummary';
+import { type PlayerFilter, selectHigherReputationCount } from './reputationCounts';
 
 /** The key of the leaderboard indexes. The highest key has rank 1. */
 const SORT_KEY = sql`(users.rounded_reputation, users.rating_count, users.id)`;
@@ -39,7 +40,7 @@ export async function listLeaderboard(
   let query = context.database
     .selectFrom('users')
     .select(USER_SUMMARY_COLUMNS)
-    .where(await buildRankedCondition(context, filter))
+    .where(buildRankedCondition(await resolveFilter(context, filter)))
     .orderBy('roundedReputation', 'desc')
     .orderBy('ratingCount', 'desc')
     .orderBy('id', 'desc')
@@ -63,7 +64,8 @@ export async function getOwnRank(
   context: ServiceContext,
   { userId, ...filter }: LeaderboardFilter & { userId: string },
 ): Promise<OwnRank> {
-  const isRanked = await buildRankedCondition(context, filter);
+  const playerFilter = await resolveFilter(context, filter);
+  const isRanked = buildRankedCondition(playerFilter);
   const row = await context.database
     .selectFrom('users')
     .select([...USER_SUMMARY_COLUMNS, isRanked.as('isRanked')])
@@ -74,13 +76,18 @@ export async function getOwnRank(
     return { rank: null, user };
   }
 
-  const { higherRankCount } = await context.database
+  const roundedReputation = roundReputation(user.reputation);
+  const { higherCount, tiedAheadCount } = await context.database
     .selectFrom('users')
-    .select((builder) => builder.fn.countAll<number>().as('higherRankCount'))
+    .select((builder) => [
+      selectHigherReputationCount(playerFilter, roundedReputation).as('higherCount'),
+      builder.fn.countAll<number>().as('tiedAheadCount'),
+    ])
     .where(isRanked)
+    .where('roundedReputation', '=', roundedReputation)
     .where(SORT_KEY, '>', toSortKey(user))
     .executeTakeFirstOrThrow();
-  return { rank: higherRankCount + 1, user };
+  return { rank: higherCount + tiedAheadCount + 1, user };
 }
 
 function toSortKey(user: Pick<UserSummary, 'reputation' | 'ratingCount' | 'id'>): RawBuilder<unknown> {
@@ -88,20 +95,25 @@ function toSortKey(user: Pick<UserSummary, 'reputation' | 'ratingCount' | 'id'>)
 }
 
 /** Returns the condition that a row of `users` is on the leaderboard under the given filter. */
-async function buildRankedCondition(
-  context: ServiceContext,
-  { sport, cityId, radiusKm }: LeaderboardFilter,
-): Promise<RawBuilder<boolean>> {
-  // The literals repeat the predicates of the partial indexes.
+function buildRankedCondition({ sport, cityIds }: PlayerFilter): RawBuilder<boolean> {
+  // The literals repeat the predicates of the partial indexes and of the function `list_reputation_counts`.
   const conditions = [IS_VISIBLE_USER, sql`users.rating_count >= ${sql.lit(MIN_RANKED_RATING_COUNT)}`];
   if (sport !== undefined) {
     conditions.push(sql`${sql.lit(sport)} = ANY(users.sports)`);
   }
-  if (cityId !== undefined) {
+  if (cityIds !== undefined) {
     // With the ids as a value instead of a subquery, the planner knows how many players the area holds.
-    conditions.push(sql`users.home_city_id = ANY(${await listNearbyCityIds(context, cityId, radiusKm)})`);
+    conditions.push(sql`users.home_city_id = ANY(${cityIds})`);
   }
   return sql`(${sql.join(conditions, sql` AND `)})`;
+}
+
+async function resolveFilter(
+  context: ServiceContext,
+  { sport, cityId, radiusKm }: LeaderboardFilter,
+): Promise<PlayerFilter> {
+  const cityIds = cityId === undefined ? undefined : await listNearbyCityIds(context, cityId, radiusKm);
+  return { sport, cityIds };
 }
 
 async function listNearbyCityIds(

@@ -106,6 +106,10 @@ function selectSummaries(
 ): SelectQueryBuilder<DatabaseTables, 'matches', MatchSummaryRow> {
   return query.select(MATCH_FACT_COLUMNS).select((builder) => {
     const participants = builder.selectFrom('matchParticipants').whereRef('matchId', '=', 'matches.id');
+    const firstSpots = participants
+      .select(['matchParticipants.id', 'userId', 'guestName', 'joinSequence'])
+      .orderBy('joinSequence')
+      .limit(sql.lit(AVATAR_ROW_LENGTH));
     return [
       selectVenue(builder.ref('matches.venueId')).as('venue'),
       participants
@@ -115,15 +119,15 @@ function selectSummaries(
         .as('participantCount'),
       participants.select('side').where('userId', '=', userId).where('isNoShow', '=', false).as('ownSide'),
       jsonArrayFrom(
-        participants
-          .leftJoin('users', 'users.id', 'matchParticipants.userId')
+        builder
+          .selectFrom(firstSpots.as('firstSpots'))
+          .leftJoin('users', 'users.id', 'firstSpots.userId')
           .select(({ fn }) => [
-            fn.coalesce('users.id', 'matchParticipants.id').as('id'),
+            fn.coalesce('users.id', 'firstSpots.id').as('id'),
             fn.coalesce('users.displayName', 'guestName').$notNull().as('displayName'),
             'users.photoKey',
           ])
-          .orderBy('joinSequence')
-          .limit(AVATAR_ROW_LENGTH),
+          .orderBy('joinSequence'),
       ).as('firstParticipants'),
       jsonArrayFrom(
         builder

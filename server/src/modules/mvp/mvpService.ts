@@ -32,14 +32,21 @@ export async function openMvpPoll(
     .values({ tournamentId, closesAt: getMvpDeadline(finishedAt) })
     .execute();
 
-  const ballots = tournament.teams
-    .filter((team) => team.status === 'approved')
-    .flatMap((team) => team.playerIds.map((userId) => ({ tournamentId, userId, registrationId: team.id })));
-  if (ballots.length > 0) {
-    await database.insertInto('mvpBallots').values(ballots).execute();
-    const userIds = ballots.map((ballot) => ballot.userId);
-    await notifyUsers(transaction, { type: 'mvp_voting_opened', userIds, tournament });
-  }
+  const ballots = await database
+    .insertInto('mvpBallots')
+    .columns(['tournamentId', 'userId', 'registrationId'])
+    .expression(
+      database
+        .selectFrom('registrations')
+        .innerJoin('squadMembers', 'squadMembers.registrationId', 'registrations.id')
+        .select(['registrations.tournamentId', 'userId', 'registrationId'])
+        .where('registrations.tournamentId', '=', tournamentId)
+        .where('status', '=', 'approved'),
+    )
+    .returning('userId')
+    .execute();
+  const userIds = ballots.map((ballot) => ballot.userId);
+  await notifyUsers(transaction, { type: 'mvp_voting_opened', userIds, tournament });
 }
 
 export async function getMvpPoll(context: ServiceContext, action: TournamentAction): Promise<MvpPoll> {

@@ -19,9 +19,10 @@ export function selectMatchesToRate(
   ratingCutoff: Expression<Date>,
 ): RawBuilder<ShallowDehydrateObject<AppearanceRow>[]> {
   // PostgreSQL would turn EXISTS into a join, and cannot push a join condition into the view's branches.
-  const rateeCount = sql<number>`(
-    SELECT count(*) FROM appearances AS others JOIN users ON users.id = others.user_id
+  const hasRatee = sql<boolean>`(
+    SELECT true FROM appearances AS others JOIN users ON users.id = others.user_id
     WHERE others.match_id = appearances.match_id AND users.id <> ${userId} AND ${IS_VISIBLE_USER}
+    LIMIT 1
   )`;
   const hasRatedNobody = sql<boolean>`NOT EXISTS (
     SELECT FROM ratings WHERE rater_id = ${userId} AND ratings.match_id = appearances.match_id
@@ -36,7 +37,7 @@ export function selectMatchesToRate(
       .where('userId', '=', userId)
       .where('finishedAt', '>', cutoff)
       .where(hasRatedNobody)
-      .where(rateeCount, '>', 0)
+      .where(hasRatee)
       .orderBy('finishedAt', 'desc')
       .limit(MATCHES_TO_RATE_LIMIT),
   );

@@ -14,6 +14,7 @@ import * as z from 'zod';
 
 import type { ServiceContext } from '../../context';
 import { buildPage, decodeCursor } from '../../database/pagination';
+import { UNPREPARED } from '../../database/preparedStatements';
 import { executeSubquery, type ListScope } from '../../database/subqueries';
 import type { DatabaseTables } from '../../database/tables';
 import { hasNotBlocked } from '../blocks/blockQueries';
@@ -67,19 +68,25 @@ export async function searchTeams(
   const pattern = `%${toSearchName(name).replace(/[\\%_]/g, '\\$&')}%`;
   const [lastName, lastId] = decodeCursor(sortKeySchema, cursor) ?? [];
   const sortColumns = sql`length(teams.name), teams.name, teams.id`;
-  // A subquery runs only for the rows of the page, whereas a join runs for every matching team.
   const captainName = sql<string>`(SELECT display_name FROM users WHERE users.id = teams.captain_id)`;
 
-  const teams = await database
+  const pageIds = database
     .selectFrom('teams')
-    .select([...SUMMARY_SELECTIONS, captainName.as('captainName')])
+    .select('teams.id')
     .where('teams.searchName', 'like', pattern)
     .where('teams.deletedAt', 'is', null)
     .$if(cursor !== undefined, (query) =>
       query.where(sql`(${sortColumns})`, '>', sql`(length(${lastName}::text), ${lastName}, ${lastId})`),
     )
     .orderBy(sortColumns)
-    .limit(limit + 1)
+    .limit(limit + 1);
+  const teams = await database
+    .selectFrom('teams')
+    .select([...SUMMARY_SELECTIONS, captainName.as('captainName')])
+    .where('teams.id', '=', sql<string>`ANY(ARRAY${pageIds})`)
+    .orderBy(sortColumns)
+    // A rare pattern needs the trigram index, and a common one the index in sort order.
+    .modifyEnd(UNPREPARED)
     .execute();
   return buildPage(teams, limit, (team) => [team.name, team.id]);
 }

@@ -10,10 +10,12 @@ import { isEqual } from 'date-fns/isEqual';
 import { ApiError } from '../../apiError';
 import type { ServiceContext } from '../../context';
 import { runInTransaction } from '../../database/transaction';
-import { lockFixture } from '../competition/competitionWrites';
+import { getLockedFixture, lockFixtureTournament } from '../competition/competitionWrites';
 import { getFixtureAudience } from '../competition/fixtureNotifications';
+import { listFixtures } from '../competition/fixtureQueries';
 import { type FixtureAction, loadSchedule } from '../competition/scheduleService';
 import { notifyUsers } from '../notifications/notifyUsers';
+import { assertTournamentStatus } from '../tournaments/tournamentAccess';
 import { getVenue } from '../venues/venueQueries';
 import { storeBookings } from './bookingWrites';
 
@@ -25,12 +27,15 @@ export function moveFixture(
   const { userId, fixtureId, booking } = input;
 
   return runInTransaction(context, async (transaction) => {
-    const { tournament, competition, fixture } = await lockFixture(transaction.database, input);
+    const tournament = await lockFixtureTournament(transaction.database, input);
+    assertTournamentStatus(tournament, ['running']);
+    const fixtures = await listFixtures(transaction.database, tournament.id);
+    const fixture = getLockedFixture(fixtures, fixtureId);
     // A retried request finds the booking stored and succeeds without a second notification.
     if (hasBooking(fixture, booking)) {
       return loadSchedule(transaction, tournament.id);
     }
-    assertMovable(competition.fixtures, fixture, input);
+    assertMovable(fixtures, fixture, input);
 
     const notification = { tournament, actorId: userId, ...(await getFixtureAudience(transaction, fixture)) };
     if (booking === null) {

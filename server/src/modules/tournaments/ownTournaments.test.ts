@@ -43,6 +43,32 @@ describe('tournaments on Home', () => {
       expect(response.data.tournaments).toMatchObject([{ ownStanding }]);
     },
   );
+
+  it('give no ownStanding before the team has played', async () => {
+    const drawn = await createDrawnTournament(server, {
+      registeredTeamCount: 1,
+      namedTeamCount: 1,
+      isPublished: true,
+    });
+
+    const response = await drawn.registeredTeams[0].captain.api.get('/home');
+
+    expect(response.data.tournaments).toMatchObject([{ ownStanding: null }]);
+  });
+
+  it('name the group of ownStanding if there are several', async () => {
+    const drawn = await createDrawnTournament(server, {
+      registeredTeamCount: 1,
+      namedTeamCount: 3,
+      groupSize: 2,
+      isPublished: true,
+    });
+    await drawn.playFixtures();
+
+    const response = await drawn.registeredTeams[0].captain.api.get('/home');
+
+    expect(response.data.tournaments).toMatchObject([{ ownStanding: { rank: 1, groupLabel: 'A' } }]);
+  });
 });
 
 describe('GET /me/tournaments', () => {

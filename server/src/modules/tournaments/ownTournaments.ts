@@ -1,10 +1,4 @@
-import {
-  type GroupStanding,
-  idSchema,
-  type Page,
-  type PageQuery,
-  type TournamentSummary,
-} from '@cinque/core';
+import { idSchema, type Page, type PageQuery, type TournamentSummary } from '@cinque/core';
 import { expressionBuilder, type RawBuilder, sql } from 'kysely';
 import { jsonArrayFrom } from 'kysely/helpers/postgres';
 import * as z from 'zod';
@@ -27,9 +21,7 @@ interface OwnTournamentQuery extends Pick<ListScope, 'userId'> {
   sortKey?: z.infer<typeof sortKeySchema>;
 }
 
-interface OwnTournamentRow extends Omit<TournamentSummary, 'ownStanding'> {
-  registrationId: string | null;
-  groupStandings: GroupStanding[] | null;
+interface OwnTournamentRow extends TournamentSummary {
   sortKey: unknown;
 }
 
@@ -53,15 +45,6 @@ export function selectOwnTournaments({
     expressionBuilder<DatabaseTables>()
       .selectFrom('tournaments')
       .innerJoin('venues', 'venues.id', 'tournaments.venueId')
-      .leftJoin('squadMembers', (join) =>
-        join.onRef('squadMembers.tournamentId', '=', 'tournaments.id').on('squadMembers.userId', '=', userId),
-      )
-      .leftJoin('competitions', (join) =>
-        join
-          .onRef('competitions.tournamentId', '=', 'squadMembers.tournamentId')
-          .on('areStandingsPublished', '=', true)
-          .on('tournaments.status', '=', 'running'),
-      )
       .select([
         'tournaments.id',
         'tournaments.name',
@@ -73,8 +56,7 @@ export function selectOwnTournaments({
         'maxTeams',
       ])
       .select((builder) => [
-        'squadMembers.registrationId',
-        'competitions.groupStandings',
+        selectOwnStanding(userId).as('ownStanding'),
         selectRegistrationCount('approved').as('approvedTeamCount'),
         builder
           .case()
@@ -98,13 +80,8 @@ export function selectOwnTournaments({
   );
 }
 
-export function toTournamentSummary({
-  sortKey,
-  registrationId,
-  groupStandings,
-  ...summary
-}: OwnTournamentRow): TournamentSummary {
-  return { ...summary, ownStanding: findOwnStanding(groupStandings ?? [], registrationId) };
+export function toTournamentSummary({ sortKey, ...summary }: OwnTournamentRow): TournamentSummary {
+  return summary;
 }
 
 function selectFollowedIds(userId: ListScope['userId']): RawBuilder<string> {
@@ -117,19 +94,19 @@ function selectFollowedIds(userId: ListScope['userId']): RawBuilder<string> {
   )`;
 }
 
-function findOwnStanding(
-  groups: GroupStanding[],
-  registrationId: string | null,
-): TournamentSummary['ownStanding'] {
-  for (const { label, rows } of groups) {
-    const row = rows.find(({ teamId, played }) => teamId === registrationId && played > 0);
-    if (row !== undefined) {
-      return {
-        rank: rows.indexOf(row) + 1,
-        points: row.points,
-        groupLabel: groups.length > 1 ? label : null,
-      };
-    }
-  }
-  return null;
+/** Returns the published position of the team of `userId` in a running tournament, once it has played. */
+function selectOwnStanding(userId: ListScope['userId']): RawBuilder<TournamentSummary['ownStanding']> {
+  return sql`(
+    SELECT json_build_object(
+      'rank', rank,
+      'points', standing -> 'points',
+      'groupLabel', CASE WHEN jsonb_array_length(group_standings) > 1 THEN group_standing -> 'label' END
+    )
+    FROM squad_members JOIN competitions USING (tournament_id),
+      jsonb_array_elements(group_standings) AS group_standing,
+      jsonb_array_elements(group_standing -> 'rows') WITH ORDINALITY AS standings (standing, rank)
+    WHERE tournaments.status = 'running' AND tournaments.are_standings_published
+      AND tournament_id = tournaments.id AND user_id = ${userId}
+      AND standing ->> 'teamId' = registration_id::text AND (standing -> 'played')::integer > 0
+  )`;
 }

@@ -66,7 +66,7 @@ export async function listTournamentMemberIds(database: Database, tournamentId: 
         .selectFrom('squadMembers')
         .innerJoin('registrations', 'registrations.id', 'squadMembers.registrationId')
         .select('userId')
-        .where('squadMembers.tournamentId', '=', tournamentId)
+        .where('registrations.tournamentId', '=', tournamentId)
         .where('registrations.status', '=', 'approved'),
     )
     .execute();

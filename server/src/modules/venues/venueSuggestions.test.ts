@@ -5,6 +5,8 @@ import { buildVenueRequest } from '@cinque/dev/testing/factories/venues';
 import { setUpTestServer } from '@cinque/dev/testing/setUpTestServer';
 import { describe, expect, it } from 'vitest';
 
+import { insertVenue } from './venueQueries';
+
 const server = await setUpTestServer();
 const stranger = await createTestUser(server);
 const BOLOGNA = { latitude: 44.4938, longitude: 11.3388 };
@@ -59,6 +61,29 @@ describe('search by text', () => {
   ])('finds %j at any distance', async (text, expectedName) => {
     expect(await listNearbyNames({ ...ROME, text })).toEqual([expectedName]);
   });
+
+  it.each([
+    { word: 'alpha', nearbyCount: 29, expectedLastName: 'alpha distant' },
+    { word: 'beta', nearbyCount: 31, expectedLastName: 'beta 30' },
+  ])(
+    'ends with $expectedLastName if $nearbyCount nearby venues match',
+    async ({ word, nearbyCount, expectedLastName }) => {
+      const venue = { cityName: 'Oslo', longitude: 10, timeZone: 'Europe/Oslo', source: 'list' } as const;
+      await insertVenue(server.database, { ...venue, name: `${word} distant`, latitude: 65 });
+      for (let number = 1; number <= nearbyCount; number++) {
+        await insertVenue(server.database, {
+          ...venue,
+          name: `${word} ${number}`,
+          latitude: 60 + number / 1000,
+        });
+      }
+
+      const names = await listNearbyNames({ latitude: 60, longitude: 10, text: word });
+
+      expect(names).toHaveLength(30);
+      expect(names.at(-1)).toBe(expectedLastName);
+    },
+  );
 
   it('works without a position', async () => {
     expect(await listNearbyNames({ text: 'dozza' })).toEqual(['Centro Sportivo La Dozza']);

@@ -18,6 +18,7 @@ import { VENUE_COLUMNS } from './venueQueries';
 const MAX_RECENT_VENUES = 5;
 const MAX_NEARBY_VENUES = 30;
 const DUPLICATE_RADIUS_KM = 0.15;
+const TEXT_SEARCH_RADII_KM = [NEARBY_VENUE_RADIUS_KM, 150];
 
 // With literals and a UNION, PostgreSQL looks each venue up in an index. Otherwise it may read every match.
 const HAS_PUBLIC_EVENT = sql<SqlBool>`EXISTS (
@@ -101,15 +102,25 @@ function listRecentVenues(database: Database, userId: string, words: string[]): 
     .execute();
 }
 
-function listVenuesByWords(
+/** Widens the radius until the list is full, so that a common word does not sort every venue that has it. */
+async function listVenuesByWords(
   database: Database,
   { userId, words, center }: { userId: string; words: string[]; center: Coordinates | null },
 ): Promise<Venue[]> {
-  return listVisibleVenues(database, {
-    userId,
-    conditions: [hasWordPrefixes(words)],
-    sortValue: center ? selectDistanceKm('venues', center) : sql.ref('venues.name'),
-  });
+  const hasWords = hasWordPrefixes(words);
+  if (center === null) {
+    return listVisibleVenues(database, { userId, conditions: [hasWords], sortValue: sql.ref('venues.name') });
+  }
+
+  const sortValue = selectDistanceKm('venues', center);
+  for (const radiusKm of TEXT_SEARCH_RADII_KM) {
+    const conditions = [hasWords, isWithinRadius('venues', center, radiusKm)];
+    const venues = await listVisibleVenues(database, { userId, conditions, sortValue });
+    if (venues.length === MAX_NEARBY_VENUES) {
+      return venues;
+    }
+  }
+  return listVisibleVenues(database, { userId, conditions: [hasWords], sortValue });
 }
 
 function listNearbyVenues(
