@@ -12,8 +12,9 @@ import {
 import { expect, test } from '../support/fixtures';
 
 test('an invite link survives sign-in and Profile setup', async ({ server, openPhone }) => {
-  const { match } = await createTestMatch(server, { visibility: 'private' });
+  const { match } = await createTestMatch(server, { title: 'Thursday five', visibility: 'private' });
   const { page } = await openPhone({ path: `/join/${match.invite.code}` });
+  await expect(page.getByRole('heading', { name: 'Thursday five' })).toBeVisible();
 
   await signInByEmail(page, server, generateEmail());
   await getField(page, 'Name').fill('Sara Conti');

@@ -4,6 +4,7 @@ import { View } from 'react-native';
 
 import { LegalConsent } from '../components/legal/LegalConsent';
 import { EmailForm } from '../components/session/EmailForm';
+import { SignInHeading } from '../components/session/SignInHeading';
 import { SignInHero } from '../components/session/SignInHero';
 import { SocialSignInButtons } from '../components/session/SocialSignInButtons';
 import { StatusBarScrim } from '../components/session/StatusBarScrim';
@@ -26,12 +27,7 @@ export default function SignInScreen(): ReactNode {
             <Mark size={48} />
             <Text variant="display">Cinque</Text>
           </View>
-          <Text role="heading" variant="headline">
-            {t('signIn.headline')}
-          </Text>
-          <Text color="foreground-secondary" className="mb-2">
-            {t('signIn.tagline')}
-          </Text>
+          <SignInHeading />
           {hasExpired && <Notice tone="warning" message={t('signIn.sessionExpired')} />}
           {isAccountDeleted && <Notice tone="success" message={t('accountDeletion.done')} />}
           <EmailForm />

@@ -5,8 +5,15 @@ import { persist } from 'zustand/middleware';
 import { createPersistOptions } from './persistence';
 
 const pendingRouteStateSchema = z.object({
-  /** `userId` restricts the route to the account whose session expired on it. */
-  route: z.object({ href: z.string(), userId: z.string().optional() }).nullable(),
+  route: z
+    .object({
+      href: z.string(),
+      /** Restricts the route to the account whose session expired on it. */
+      userId: z.string().optional(),
+      /** Set if `href` redeems an invite link, which Sign-in then previews. */
+      inviteCode: z.string().optional(),
+    })
+    .nullable(),
 });
 type PendingRouteState = z.infer<typeof pendingRouteStateSchema>;
 

@@ -1,6 +1,7 @@
 import * as z from 'zod';
 
 import { parseInviteCode } from '../rules/inviteCodes';
+import { languageSchema } from './users';
 
 const MAX_INVITE_TEXT_LENGTH = 2000;
 
@@ -27,6 +28,18 @@ export interface InviteTarget {
 export interface Invite {
   code: string;
   url: string;
+}
+
+export const invitePreviewQuerySchema = z.object({ language: languageSchema.default('en') });
+
+/** What anyone who holds the code may read, as text in the requested language. It names no player. */
+export interface InvitePreview {
+  code: string;
+  /** Names the type of the target, as in "Match invite". */
+  heading: string;
+  name: string;
+  facts: string[];
+  publicPageUrl?: string | null;
 }
 
 export type InviteErrorCode =

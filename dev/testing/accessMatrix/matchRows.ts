@@ -64,6 +64,11 @@ export const MATCH_ROWS = [
       ({ match }) => ({ query: { targetType: 'match', targetId: match.id } }),
     ],
     ['GET /join/:code', [200, 200, 200, 200], ({ match }) => ({ params: { code: match.invite.code } })],
+    [
+      'GET /invite-previews/:code',
+      [200, 200, 200, 200],
+      ({ match }) => ({ params: { code: match.invite.code }, query: { language: 'it' } }),
+    ],
     defineSubscriptionRow('match', [401, 404, 200, 200]),
     [
       'SOCKET room.unsubscribe',

@@ -10,7 +10,9 @@ export default function InviteLinkScreen(): null {
 
   useEffect(() => {
     navigateToStart();
-    usePendingRouteStore.setState({ route: { href: `/invites/${encodeURIComponent(code)}` } });
+    usePendingRouteStore.setState({
+      route: { href: `/invites/${encodeURIComponent(code)}`, inviteCode: code },
+    });
   }, [code]);
 
   return null;

@@ -3,6 +3,7 @@ import { type ReactNode, useRef } from 'react';
 import OtpTextInput from 'react-native-otp-textinput';
 
 import { FONT_FAMILIES } from '../../constants/fonts';
+import { useIsNarrow } from '../../hooks/useIsNarrow';
 import { useTheme } from '../../hooks/useTheme';
 import type { ControlProps } from '../ui/Field';
 import { MAX_FONT_SCALE } from '../ui/Text';
@@ -14,6 +15,7 @@ export function SignInCodeInput({
   hasError,
 }: Omit<ControlProps<string>, 'value'>): ReactNode {
   const { colorScheme, colors } = useTheme();
+  const isNarrow = useIsNarrow();
   const inputRef = useRef<OtpTextInput>(null);
 
   // Paste and autofill put the whole code in one cell, and typing into a filled cell gives it two digits.
@@ -54,7 +56,7 @@ export function SignInCodeInput({
       maxFontSizeMultiplier={MAX_FONT_SCALE}
       tintColor={colors.primary}
       offTintColor={hasError ? colors.danger : colors['border-strong']}
-      containerStyle={{ gap: 8 }}
+      containerStyle={{ gap: isNarrow ? 4 : 8 }}
       textInputStyle={cellStyle}
       handleTextChange={onChange}
       handleCellTextChange={distributeDigits}

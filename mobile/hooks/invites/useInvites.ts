@@ -1,5 +1,5 @@
-import type { Invite, InviteTarget } from '@cinque/core';
-import type { UseQueryResult } from '@tanstack/react-query';
+import type { Invite, InvitePreview, InviteTarget } from '@cinque/core';
+import { skipToken, type UseQueryResult } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 
 import type { ApiClient } from '../../services/apiClient';
@@ -27,6 +27,20 @@ export function useInviteTarget(code: string): UseQueryResult<InviteTarget> {
     queryFn: () => redeemInvite(api, code),
     gcTime: 0,
     staleTime: 'static',
+  });
+}
+
+/** Needs no session. It sends no request while `code` is undefined. */
+export function useInvitePreview(code: string | undefined): UseQueryResult<InvitePreview> {
+  const api = useApi();
+  const { language } = useTranslation().i18n;
+  return useApiQuery({
+    queryKey: ['invite-preview', code, language],
+    queryFn:
+      code === undefined
+        ? skipToken
+        : () =>
+            api.get<InvitePreview>(`/invite-previews/${encodeURIComponent(code)}`, { params: { language } }),
   });
 }
 

@@ -1,6 +1,7 @@
 export const signIn = {
   headline: "From Thursday's game to Sunday's final.",
   tagline: 'Fill the pitch, run the tournament and follow every result live. Always free.',
+  inviteHint: 'Sign in to join. New here? Your email is enough.',
   email: 'Your email',
   sendCode: 'Send me a code',
   sessionExpired: 'Sign in again to continue. What you typed is saved.',

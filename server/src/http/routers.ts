@@ -43,6 +43,7 @@ import { createUserSessionRouter } from '../modules/users/userRoutes';
 import { createVenueRouter } from '../modules/venues/venueRoutes';
 import { createAssetPublicRouter } from '../modules/web/assetRoutes';
 import { createDeletionPagePublicRouter } from '../modules/web/deletionPageRoutes';
+import { createInvitePreviewPublicRouter } from '../modules/web/invitePreviewRoutes';
 import { createPagePublicRouter } from '../modules/web/pageRoutes';
 
 type RouterFactory = (context: ServiceContext) => Router;
@@ -57,6 +58,7 @@ export const publicRouterFactories: RouterFactory[] = [
   createServiceInfoPublicRouter,
   createAssetPublicRouter,
   createDeletionPagePublicRouter,
+  createInvitePreviewPublicRouter,
   createPagePublicRouter,
 ];
 

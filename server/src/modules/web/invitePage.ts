@@ -1,86 +1,17 @@
-import { type InviteTarget, type Language, parseInviteCode } from '@cinque/core';
-
-import { ApiError } from '../../apiError';
 import type { ServiceContext } from '../../context';
-import type { RateLimit } from '../../http/rateLimiter';
-import { lockInviteCode } from '../invites/inviteQueries';
-import { getInviteTarget } from '../invites/inviteService';
-import { getMatchDetail } from '../matches/matchDetail';
-import { formatKickOff } from '../notifications/kickOffText';
-import { getTeamRow } from '../teams/teamAccess';
-import { getTournamentDetail } from '../tournaments/tournamentDetail';
-import { EVENT_TEXTS, formatDateRange } from './eventTexts';
+import { getInvitePreview, type InvitePreviewRequest } from './invitePreview';
 import { INVITE_TEXTS } from './inviteTexts';
 import type { WebPage } from './webPage';
 
-const GUESSES_PER_ADDRESS: RateLimit = { name: 'invite-pages-per-address', maxCount: 60, windowSeconds: 600 };
-
-/** What anyone who holds the code may read. It names no player. */
-interface TargetSummary {
-  name: string;
-  facts: string[];
-  publicPageUrl?: string | null;
-}
-
 export async function buildInvitePage(
   context: ServiceContext,
-  { codeText, clientAddress, language }: { codeText: string; clientAddress: string; language: Language },
+  request: InvitePreviewRequest,
 ): Promise<WebPage> {
-  const code = parseInviteCode(codeText);
-  if (code === null) {
-    throw new ApiError(404, 'INVITE_CODE_NOT_FOUND', 'codeText holds no invite code');
-  }
-  // A whole tournament may open one link from a venue's Wi-Fi, so only an unknown code counts as a guess.
-  const isIssued = (await lockInviteCode(context.database, code)) !== undefined;
-  await context.rateLimiter.countAction(GUESSES_PER_ADDRESS, clientAddress, isIssued ? 0 : 1);
-
-  const target = await getInviteTarget(context.database, code);
-  const summary = await summarizeTarget(context, target, language);
-  const texts = INVITE_TEXTS[language];
+  const preview = await getInvitePreview(context, request);
   return {
     template: 'invite',
-    title: summary.name,
-    description: summary.facts.join(' · '),
-    values: { ...summary, code, texts, heading: texts.headings[target.targetType] },
+    title: preview.name,
+    description: preview.facts.join(' · '),
+    values: { ...preview, texts: INVITE_TEXTS[request.language] },
   };
-}
-
-async function summarizeTarget(
-  context: ServiceContext,
-  { targetType, targetId }: InviteTarget,
-  language: Language,
-): Promise<TargetSummary> {
-  const { sports } = EVENT_TEXTS[language];
-  const texts = INVITE_TEXTS[language];
-
-  switch (targetType) {
-    case 'match': {
-      const { title, sport, startsAt, venue, capacity, participants } = await getMatchDetail(
-        context,
-        targetId,
-      );
-      const spotCount = capacity - participants.length;
-      return {
-        name: title || sports[sport],
-        facts: [
-          formatKickOff(startsAt, venue.timeZone, language),
-          `${venue.name}, ${venue.cityName}`,
-          spotCount > 0 ? texts.formatSpotCount(spotCount) : texts.matchFull,
-        ],
-      };
-    }
-    case 'tournament': {
-      const tournament = await getTournamentDetail(context, targetId);
-      const { name, sport, venue, publicPageUrl } = tournament;
-      return {
-        name,
-        facts: [sports[sport], formatDateRange(tournament, language), `${venue.name}, ${venue.cityName}`],
-        publicPageUrl,
-      };
-    }
-    case 'team': {
-      const { name, sport } = await getTeamRow(context.database, targetId);
-      return { name, facts: [sports[sport]] };
-    }
-  }
 }
