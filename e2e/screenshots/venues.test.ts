@@ -32,10 +32,9 @@ test('venue picker', async ({ server, openPhone }) => {
   await captureScreen(page, 'venues/pin');
 
   await pressButton(page, 'Confirm pin');
-  await pressButton(page, 'Use this pitch');
-  await expect(page.getByRole('button', { name: 'Pitch, Oratorio San Luca' })).toBeVisible();
-  await captureScreen(page, 'venues/field');
+  await captureScreen(page, 'venues/typed-venue-with-pin');
 
+  await pressButton(page, 'Use this pitch');
   await pressButton(page, 'Create match');
   await page.getByRole('button', { name: /^Directions to/ }).scrollIntoViewIfNeeded();
   await captureScreen(page, 'venues/card');
@@ -54,7 +53,7 @@ test('venue picker without pitches or a connection', async ({ server, openPhone 
 
   await pressButton(page, 'Change');
   await getField(page, 'City').fill('Roma');
-  await expect(getText(page, 'Lazio, IT')).toBeVisible();
+  await expect(getText(page, 'Lazio, Italy')).toBeVisible();
   await captureScreen(page, 'venues/city-search');
   await pressButton(page, /^Roma/);
   await expect(getText(page, 'No listed pitches here yet')).toBeVisible();

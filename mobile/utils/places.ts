@@ -1,8 +1,8 @@
-import { type City, computeDistanceKm, type Venue } from '@cinque/core';
+import { type CitySuggestion, computeDistanceKm, type Venue } from '@cinque/core';
 import { Platform } from 'react-native';
 
 import type { SearchArea } from '../hooks/places/useSearchArea';
-import { i18n } from '../locales/i18n';
+import { getLanguage, i18n } from '../locales/i18n';
 import { joinFacts } from './text';
 
 const MIN_SHOWN_DISTANCE_KM = 0.1;
@@ -16,9 +16,10 @@ export function formatDistance(distanceKm: number): string {
   return `${format.format(Math.max(MIN_SHOWN_DISTANCE_KM, distanceKm))}\u00A0km`;
 }
 
-/** Formats as "Emilia-Romagna, IT". */
-export function formatCityRegion(city: City): string {
-  return city.regionName ? `${city.regionName}, ${city.countryCode}` : city.countryCode;
+/** Formats as "Emilia-Romagna, Italy". */
+export function formatCityRegion({ regionName, countryNames }: CitySuggestion): string {
+  const countryName = countryNames[getLanguage()];
+  return regionName ? `${regionName}, ${countryName}` : countryName;
 }
 
 /** Formats as "Via Agucchi 121/2, Bologna". A pasted address may already name the city after its street. */

@@ -1,6 +1,7 @@
 import * as z from 'zod';
 
 import { createSingleLineSchema } from './common';
+import type { Language } from './users';
 
 export const MIN_CITY_SEARCH_LENGTH = 2;
 export const MAX_PLACE_SEARCH_LENGTH = 100;
@@ -40,9 +41,14 @@ export const citySearchQuerySchema = z.object({
 });
 export type CitySearchQuery = z.infer<typeof citySearchQuerySchema>;
 
+export interface CitySuggestion extends City {
+  /** The server translates `countryCode`, because Hermes lacks `Intl.DisplayNames`. */
+  countryNames: Record<Language, string>;
+}
+
 export interface CityList {
   /** Best match first. */
-  cities: City[];
+  cities: CitySuggestion[];
 }
 
 export interface EnclosingCity {

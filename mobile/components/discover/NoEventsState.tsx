@@ -5,11 +5,12 @@ import { View } from 'react-native';
 
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { DEFAULT_DISCOVER_FILTERS } from '../../store/discoverStore';
+import { isAnyLevel } from '../../utils/levelRange';
 import { formatDistance } from '../../utils/places';
 import { Button } from '../ui/Button';
 import { Text } from '../ui/Text';
 import { TextButton } from '../ui/TextButton';
-import { type DiscoverFilterProps, isAnyLevel, RADIUS_OPTIONS_KM } from './DiscoverFilterBar';
+import { type DiscoverFilterProps, RADIUS_OPTIONS_KM } from './DiscoverFilterBar';
 
 /** It has no illustration: the empty circle on the map is one, and the actions must fit below it. */
 export function NoEventsState({ filters, onChange }: DiscoverFilterProps): ReactNode {

@@ -23,7 +23,7 @@ export function CityField({ value, onChange, label, hasError, isClearable }: Cit
         <PickerButton
           label={label}
           icon="location-outline"
-          text={value ? `${value.name}, ${value.countryCode}` : t('cities.choose')}
+          text={value?.name ?? t('cities.choose')}
           isEmpty={value === null}
           hasError={hasError}
           onPress={picker.open}

@@ -5,9 +5,9 @@ import { useTranslation } from 'react-i18next';
 import { useDisclosure } from '../../hooks/useDisclosure';
 import { Button } from '../ui/Button';
 import type { ControlProps } from '../ui/Field';
-import { PickerButton } from '../ui/PickerButton';
 import { Sheet, SheetFooter } from '../ui/Sheet';
 import { TextButton } from '../ui/TextButton';
+import { MapCard } from './MapCard';
 import { PlaceMap } from './PlaceMap';
 
 const CITY_VIEW_RADIUS_KM = 3;
@@ -20,9 +20,10 @@ interface PinFieldProps extends ControlProps<Coordinates | null> {
 
 /** An optional point, picked on a map of `city`. */
 export function PinField(props: PinFieldProps): ReactNode {
-  const { value, onChange, label, hasError } = props;
+  const { value, onChange, label, hasError, city } = props;
   const { t } = useTranslation();
   const mapSheet = useDisclosure();
+  const title = t(value ? 'venues.pinPlaced' : 'venues.placePin');
 
   function confirmPin(pin: Coordinates | null): void {
     onChange(pin);
@@ -31,11 +32,13 @@ export function PinField(props: PinFieldProps): ReactNode {
 
   return (
     <>
-      <PickerButton
-        label={label}
-        icon={value ? 'checkmark-circle' : 'map-outline'}
-        text={value ? t('venues.pinPlaced') : t('venues.placePin')}
-        isEmpty={value === null}
+      <MapCard
+        center={value ?? city}
+        isApproximate={value === null}
+        title={title}
+        subtitle={t(value ? 'venues.pinPlacedHint' : 'venues.pinHint')}
+        icon={value ? 'create-outline' : 'add-circle-outline'}
+        accessibilityLabel={`${label}, ${title}`}
         hasError={hasError}
         onPress={mapSheet.open}
       />

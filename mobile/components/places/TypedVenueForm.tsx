@@ -75,7 +75,7 @@ export function TypedVenueForm({ initialName, area, onCreated }: TypedVenueFormP
           {(field) => <CityField {...field} onChange={changeCity} />}
         </FormField>
         {selectedCity && (
-          <FormField control={form.control} name="pin" label={t('venues.pin')} hint={t('venues.pinHint')}>
+          <FormField control={form.control} name="pin" label={t('venues.pin')} isLabelHidden>
             {(field) => <PinField {...field} city={selectedCity} userPosition={area.position} />}
           </FormField>
         )}

@@ -34,7 +34,6 @@ export function VenuePicker(props: VenuePickerProps): ReactNode {
       <View className="px-4 pb-1 pt-2">
         <SearchField
           label={t('venues.search')}
-
           value={text}
           maxLength={MAX_PLACE_SEARCH_LENGTH}
           isLoading={query.isPlaceholderData}

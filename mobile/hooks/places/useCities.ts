@@ -1,6 +1,7 @@
 import {
   type City,
   type CityList,
+  type CitySuggestion,
   type Coordinates,
   type EnclosingCity,
   MIN_CITY_SEARCH_LENGTH,
@@ -14,7 +15,7 @@ import { type ApiMutation, useApiMutation } from '../useApiMutation';
 import { useApiQuery } from '../useApiQuery';
 import { useDebouncedValue } from '../useDebouncedValue';
 
-export function useCitySuggestions(text: string): UseQueryResult<City[]> {
+export function useCitySuggestions(text: string): UseQueryResult<CitySuggestion[]> {
   const api = useApi();
   const debouncedText = useDebouncedValue(text.trim());
   return useApiQuery({
@@ -43,7 +44,7 @@ export function useEnclosingCity(position: Coordinates | null): City | null {
   return query.data?.city ?? null;
 }
 
-async function searchCities(api: ApiClient, text: string): Promise<City[]> {
+async function searchCities(api: ApiClient, text: string): Promise<CitySuggestion[]> {
   const params = { text, countryCode: getLocales()[0].regionCode };
   return (await api.get<CityList>('/cities', { params })).cities;
 }

@@ -20,5 +20,8 @@ export const filters = {
   sport: 'Sport',
   allSports: 'All sports',
   distance: 'Distance',
+  levelHint: 'Tap a level, then another for a range.',
+  reset: 'Reset',
+  apply: 'Show matches',
   anyLevel: 'Any level',
 };

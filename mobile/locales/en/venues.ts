@@ -19,6 +19,7 @@ export const venues = {
   placePin: 'Place it on the map',
   placePinHint: 'Tap the map where the pitch is.',
   pinPlaced: 'Pin placed',
+  pinPlacedHint: 'Directions lead players right here.',
   confirmPin: 'Confirm pin',
   removePin: 'Remove pin',
   use: 'Use this pitch',
@@ -34,7 +35,8 @@ export const cities = {
   searchPlaceholder: 'Search for a city or town',
   noMatch: 'No city has that name. Check the spelling or try a town nearby.',
   homeCity: 'Home city',
-  homeCityHint: 'Optional. It puts you on the leaderboard for your area.',
+  homeCityHint:
+    'Optional. It puts you on the leaderboard for your area, so other players can tell which city it is.',
 };
 
 export const searchArea = {

@@ -20,5 +20,8 @@ export const filters = {
   sport: 'Sport',
   allSports: 'Tutti gli sport',
   distance: 'Distanza',
+  levelHint: 'Tocca un livello, poi un altro per un intervallo.',
+  reset: 'Azzera',
+  apply: 'Mostra partite',
   anyLevel: 'Tutti i livelli',
 };

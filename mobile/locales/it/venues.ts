@@ -19,6 +19,7 @@ export const venues = {
   placePin: 'Indicalo sulla mappa',
   placePinHint: 'Tocca la mappa dove si trova il campo.',
   pinPlaced: 'Punto indicato',
+  pinPlacedHint: 'Le indicazioni portano i giocatori proprio qui.',
   confirmPin: 'Conferma il punto',
   removePin: 'Rimuovi il punto',
   use: 'Usa questo campo',
@@ -34,7 +35,8 @@ export const cities = {
   searchPlaceholder: 'Cerca una città o un comune',
   noMatch: 'Nessuna città ha questo nome. Controlla come è scritto o prova un comune vicino.',
   homeCity: 'La tua città',
-  homeCityHint: 'Facoltativa. Ti fa entrare nella classifica della tua zona.',
+  homeCityHint:
+    'Facoltativa. Ti fa entrare nella classifica della tua zona, quindi gli altri possono capire qual è.',
 };
 
 export const searchArea = {

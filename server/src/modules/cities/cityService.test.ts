@@ -43,6 +43,12 @@ describe('GET /cities', () => {
     expect(await searchCities('Parma', 'RU')).not.toContain('Perm, RU');
   });
 
+  it('names the country in each language', async () => {
+    const { data } = await userWithoutProfile.api.get('/cities', { params: { text: 'Bologna' } });
+
+    expect(data.cities[0].countryNames).toEqual({ en: 'Italy', it: 'Italia' });
+  });
+
   it.each(['GB', 'US'])('prefers the country %s', async (countryCode) => {
     expect((await searchCities('Birmingham', countryCode))[0]).toBe(`Birmingham, ${countryCode}`);
   });

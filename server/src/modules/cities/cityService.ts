@@ -5,7 +5,7 @@ import {
   type Coordinates,
   type EnclosingCity,
   foldSearchText,
-  languageSchema,
+  type Language,
   MIN_CITY_SEARCH_LENGTH,
 } from '@cinque/core';
 
@@ -18,9 +18,8 @@ const SUGGESTION_COUNT = 8;
 const CANDIDATE_COUNT = 40;
 const POSTCODE = /\b\d{4,}\b/;
 
-const COUNTRY_NAME_FORMATS = languageSchema.options.map(
-  (language) => new Intl.DisplayNames(language, { type: 'region' }),
-);
+const ENGLISH_COUNTRY_NAMES = new Intl.DisplayNames('en', { type: 'region' });
+const ITALIAN_COUNTRY_NAMES = new Intl.DisplayNames('it', { type: 'region' });
 
 /** Searches by prefix. `text` may hold a postcode, and a region or country after a comma or in brackets. */
 export async function searchCities(
@@ -39,7 +38,11 @@ export async function searchCities(
   const qualifiedCandidates = candidates.filter((city) => matchesQualifier(city, qualifier));
   // A qualifier that names nothing known, such as the province in "Bologna (BO)", is ignored.
   const cities = qualifiedCandidates.length > 0 ? qualifiedCandidates : candidates;
-  return { cities: cities.slice(0, SUGGESTION_COUNT).map(toCity) };
+  return {
+    cities: cities
+      .slice(0, SUGGESTION_COUNT)
+      .map((city) => ({ ...toCity(city), countryNames: getCountryNames(city) })),
+  };
 }
 
 export async function findEnclosingCity(context: ServiceContext, point: Coordinates): Promise<EnclosingCity> {
@@ -61,6 +64,13 @@ function matchesQualifier(city: CityRow, qualifier: string): boolean {
   if (qualifier.length <= 2) {
     return false;
   }
-  const names = [city.regionName, ...COUNTRY_NAME_FORMATS.map((format) => format.of(city.countryCode))];
+  const names = [city.regionName, ...Object.values(getCountryNames(city))];
   return names.some((name) => foldSearchText(name ?? '').startsWith(qualifier));
+}
+
+function getCountryNames({ countryCode }: CityRow): Record<Language, string> {
+  return {
+    en: ENGLISH_COUNTRY_NAMES.of(countryCode) ?? countryCode,
+    it: ITALIAN_COUNTRY_NAMES.of(countryCode) ?? countryCode,
+  };
 }
