@@ -86,10 +86,10 @@ test('journey: weekly game', async ({ server, openPhone }) => {
     expect((await host.api.get('/home')).data.upcomingMatches).toMatchObject([{ startsAt: SECOND_START }]);
   });
 
-  await test.step('the host enters the score', async () => {
+  await test.step('the host enters the score, one tap from Home', async () => {
     await hostPage.clock.setSystemTime(server.clock.now());
-    await hostPage.reload();
-    await pressButton(hostPage, 'Enter final score');
+    await hostPage.goto('/');
+    await pressButton(hostPage, /^How did it end/);
     await getField(hostPage, 'Whites').fill('6');
     await getField(hostPage, 'Bibs').fill('4');
     await pressButton(hostPage, 'Finish match');

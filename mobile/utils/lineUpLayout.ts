@@ -10,17 +10,15 @@ import {
 /** An avatar and the name under it. */
 export const SPOT_HEIGHT = 56;
 
-const PITCH_PADDING = 8;
-const HALFWAY_CLEARANCE = 6;
-const LANDSCAPE_HEIGHT = 216;
-const PORTRAIT_LINE_DEPTH = 60;
-const MAX_LANDSCAPE_SIDE_SIZE = 7;
-const MAX_LINE_SIZE = 5;
-const MAX_SPOT_WIDTH = 76;
-// Alternate lines spread wider, which staggers the names of adjacent lines.
-const NARROW_SPOT_GAP = 76;
-const WIDE_SPOT_GAP = 114;
-const STAGGERED_NAME_OVERHANG = 8;
+const PITCH_PADDING = 10;
+const EDGE_MARGIN = 3;
+/** The vertical distance between the centres of two stacked spots. */
+const ROW_HEIGHT = 57;
+const LANDSCAPE_ROW_COUNT = 4;
+const MAX_LANDSCAPE_SIDE_SIZE = 5;
+const MAX_LINE_SIZE = 4;
+const MAX_VOLLEYBALL_LINE_SIZE = 3;
+const MAX_SPOT_WIDTH = 84;
 
 /** The spots in each line from the own goal outward, indexed by the size of the side. */
 const FORMATIONS = [
@@ -55,6 +53,11 @@ interface Pitch {
   isPortrait: boolean;
 }
 
+interface Point {
+  x: number;
+  y: number;
+}
+
 type LineUpMatch = Pick<MatchDetail, 'sport' | 'capacity' | 'participants'>;
 
 /** Positions the players of both sides and the open spots on a pitch that is `width` points wide. */
@@ -63,23 +66,28 @@ export function layOutLineUp(match: LineUpMatch, width: number): Pitch & { spots
     const spotCount = countSpots(match, side);
     return { side, spotCount, formation: getFormation(match.sport, spotCount) };
   });
-  const isPortrait = sides.some(({ spotCount }) => spotCount > MAX_LANDSCAPE_SIDE_SIZE);
   const lineCount = Math.max(...sides.map(({ formation }) => formation.length));
+  const isPortrait = lineCount > 2 && sides.some(({ spotCount }) => spotCount > MAX_LANDSCAPE_SIDE_SIZE);
   const height = isPortrait
-    ? 2 * (PITCH_PADDING + lineCount * PORTRAIT_LINE_DEPTH + HALFWAY_CLEARANCE)
-    : LANDSCAPE_HEIGHT;
+    ? 2 * (lineCount * ROW_HEIGHT + 2 * PITCH_PADDING)
+    : LANDSCAPE_ROW_COUNT * ROW_HEIGHT + 2 * PITCH_PADDING;
   const pitch = { width, height, isPortrait };
 
   const spots = sides.flatMap(({ side, formation }) => {
     const participants = match.participants.filter((participant) => participant.side === side);
-    return listSpotFrames(formation, side, pitch).map((frame, index) => ({
-      ...frame,
+    const listCenters = isPortrait ? listPortraitCenters : listLandscapeCenters;
+    return listCenters(formation, side, pitch).map((center, index) => ({
+      center,
       side,
       key: participants[index]?.id ?? `${side}${index}`,
       participant: participants[index],
     }));
   });
-  return { ...pitch, spots };
+  const centers = spots.map(({ center }) => center);
+  return {
+    ...pitch,
+    spots: spots.map(({ center, ...spot }) => ({ ...spot, ...getSpotFrame(center, centers, width) })),
+  };
 }
 
 /** Counts the players of `side`, and the open spots that the next joins would give it. */
@@ -93,7 +101,7 @@ function countSpots({ capacity, participants }: LineUpMatch, side: MatchSide): n
 
 function getFormation(sport: Sport, spotCount: number): number[] {
   if (sport === 'volleyball' || sport === 'beach_volleyball') {
-    return splitIntoLines(spotCount, spotCount > MAX_LANDSCAPE_SIDE_SIZE ? MAX_LINE_SIZE : 3);
+    return splitIntoLines(spotCount, MAX_VOLLEYBALL_LINE_SIZE);
   }
   return FORMATIONS[spotCount] ?? [1, ...splitIntoLines(spotCount - 1, MAX_LINE_SIZE)];
 }
@@ -103,34 +111,45 @@ function splitIntoLines(spotCount: number, maxLineSize: number): number[] {
   return Array.from({ length: lineCount }, (_, lineIndex) => Math.ceil((spotCount - lineIndex) / lineCount));
 }
 
-function listSpotFrames(
-  formation: number[],
-  side: MatchSide,
-  { width, height, isPortrait }: Pitch,
-): Pick<LineUpSpot, 'left' | 'top' | 'width'>[] {
-  const [length, breadth] = isPortrait ? [height, width] : [width, height];
-  const lineDepth = (length / 2 - PITCH_PADDING - HALFWAY_CLEARANCE) / formation.length;
-
+function listPortraitCenters(formation: number[], side: MatchSide, { width, height }: Pitch): Point[] {
   return formation.flatMap((lineSize, lineIndex) => {
-    const goalDistance = PITCH_PADDING + (lineIndex + 0.5) * lineDepth;
-    const lengthOffset = side === 'A' ? goalDistance : length - goalDistance;
-    const gap = Math.min(
-      lineIndex % 2 === 0 ? NARROW_SPOT_GAP : WIDE_SPOT_GAP,
-      getMaxGap(lineSize, breadth, isPortrait),
-    );
-    const landscapeWidth = lineSize === 2 ? lineDepth + STAGGERED_NAME_OVERHANG : lineDepth;
-    const spotWidth = Math.min(MAX_SPOT_WIDTH, isPortrait ? gap : landscapeWidth);
-
-    return Array.from({ length: lineSize }, (_, index) => {
-      const breadthOffset = breadth / 2 + (index - (lineSize - 1) / 2) * gap;
-      const [x, y] = isPortrait ? [breadthOffset, lengthOffset] : [lengthOffset, breadthOffset];
-      return { left: x - spotWidth / 2, top: y - SPOT_HEIGHT / 2, width: spotWidth };
-    });
+    const goalDistance = PITCH_PADDING + (lineIndex + 0.5) * ROW_HEIGHT;
+    const y = side === 'A' ? goalDistance : height - goalDistance;
+    const gap = (width - 2 * EDGE_MARGIN) / Math.max(lineSize, 3);
+    return spreadLine(lineSize, gap, width / 2).map((x) => ({ x, y }));
   });
 }
 
-/** Returns the largest distance between adjacent spots that keeps a line of `lineSize` on the pitch. */
-function getMaxGap(lineSize: number, breadth: number, isPortrait: boolean): number {
-  const innerBreadth = breadth - 3 * PITCH_PADDING;
-  return isPortrait ? innerBreadth / lineSize : (innerBreadth - SPOT_HEIGHT) / Math.max(1, lineSize - 1);
+/** A half fits two names side by side. The middle one of three lines therefore takes the outer rows. */
+function listLandscapeCenters(formation: number[], side: MatchSide, { width, height }: Pitch): Point[] {
+  const columnWidth = (width - 2 * EDGE_MARGIN) / 4;
+  const lineGap = columnWidth / Math.max(1, formation.length - 1);
+  const spotGaps = formation.length === 3 ? [ROW_HEIGHT, 3 * ROW_HEIGHT, ROW_HEIGHT] : [];
+
+  return spreadLine(formation.length, lineGap, EDGE_MARGIN + columnWidth).flatMap(
+    (goalDistance, lineIndex) => {
+      const x = side === 'A' ? goalDistance : width - goalDistance;
+      const gap = spotGaps[lineIndex] ?? height / 3;
+      return spreadLine(formation[lineIndex] ?? 0, gap, height / 2).map((y) => ({ x, y }));
+    },
+  );
+}
+
+/** Returns `count` coordinates that are `gap` apart and centred on `middle`. */
+function spreadLine(count: number, gap: number, middle: number): number[] {
+  return Array.from({ length: count }, (_, index) => middle + (index - (count - 1) / 2) * gap);
+}
+
+/** Returns the widest frame around `center` that stays on the pitch and clear of the spots beside it. */
+function getSpotFrame(
+  center: Point,
+  allCenters: Point[],
+  pitchWidth: number,
+): Pick<LineUpSpot, 'left' | 'top' | 'width'> {
+  const edgeDistance = Math.min(center.x, pitchWidth - center.x) - EDGE_MARGIN;
+  const neighbourDistances = allCenters
+    .filter((other) => other !== center && Math.abs(other.y - center.y) < SPOT_HEIGHT)
+    .map((other) => Math.abs(other.x - center.x));
+  const width = Math.min(MAX_SPOT_WIDTH, 2 * edgeDistance, ...neighbourDistances);
+  return { left: center.x - width / 2, top: center.y - SPOT_HEIGHT / 2, width };
 }

@@ -1,4 +1,10 @@
-import { getMatchEnd, type MatchFacts, type MatchParticipant, type UserSummary } from '@cinque/core';
+import {
+  getCostShare,
+  getMatchEnd,
+  type MatchFacts,
+  type MatchParticipant,
+  type UserSummary,
+} from '@cinque/core';
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { differenceInMinutes } from 'date-fns/differenceInMinutes';
 import { toZonedTime } from 'date-fns-tz';
@@ -41,7 +47,10 @@ export function formatCountdown(
 }
 
 /** Formats as "Tonight, 21:00–22:00", and names the venue's time zone if the phone has another. */
-export function formatMatchTime(match: MatchFacts, now: Date): string {
+export function formatMatchTime(
+  match: Pick<MatchFacts, 'startsAt' | 'durationMinutes' | 'venue'>,
+  now: Date,
+): string {
   const { startsAt, venue } = match;
   const timeRange = `${formatDateTime(startsAt, venue.timeZone, now)}–${formatTime(getMatchEnd(match), venue.timeZone)}`;
   return joinFacts(timeRange, formatTimeZoneNote(startsAt, venue));
@@ -62,6 +71,17 @@ export function formatPlayerSkill({ level, reputation, ratingCount }: UserSummar
   return joinFacts(i18n.t('levels.number', { level }), ratingCount > 0 && formatReputation(reputation));
 }
 
+/** Formats as "Average level 3.4". Guests have no level, so a side of guests gives null. */
+export function formatAverageLevel(participants: MatchParticipant[]): string | null {
+  const levels = participants.flatMap(({ user }) => user?.level ?? []);
+  if (levels.length === 0) {
+    return null;
+  }
+  const average = levels.reduce((sum: number, level) => sum + level, 0) / levels.length;
+  const level = average.toLocaleString(i18n.t('dates.localeTag'), { maximumFractionDigits: 1 });
+  return i18n.t('matchPlayers.averageLevel', { level });
+}
+
 /** Formats as "€7" or "€7.50", in the conventions of the app's language. */
 export function formatEuros(cents: number): string {
   const fractionDigits = cents % 100 === 0 ? 0 : 2;
@@ -71,4 +91,14 @@ export function formatEuros(cents: number): string {
     minimumFractionDigits: fractionDigits,
     maximumFractionDigits: fractionDigits,
   }).format(cents / 100);
+}
+
+/** Formats the highest share as "€7 each". */
+export function formatCostShare(costCents: number, payerCount: number): string {
+  return i18n.t('matchCost.each', { amount: formatEuros(getCostShare(costCents, payerCount, 0)) });
+}
+
+/** Formats as "€70 split 10 ways". */
+export function formatCostSplit(costCents: number, payerCount: number): string {
+  return i18n.t('matchCost.split', { amount: formatEuros(costCents), count: payerCount });
 }

@@ -38,12 +38,12 @@ export function CreateMenu(): ReactNode {
               message={t('home.createMenu.matchHint')}
             />
           </Touchable>
-          <View className="flex-row gap-4">
+          <View className="flex-row gap-3">
             {SECONDARY_ENTRIES.map(({ name, icon, tone, href }) => (
               <Touchable key={name} className="flex-1" onPress={() => openForm(href)}>
                 <Card className="grow gap-1">
                   <IconTile icon={icon} tone={tone} />
-                  <Text weight="bold" numberOfLines={1} adjustsFontSizeToFit className="pt-2">
+                  <Text weight="bold" className="pt-2">
                     {t(`home.createMenu.${name}`)}
                   </Text>
                   <Text variant="meta">{t(`home.createMenu.${name}Hint`)}</Text>

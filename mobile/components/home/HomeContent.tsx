@@ -1,12 +1,12 @@
-import { getMatchEnd, type Home, type UpcomingFixture } from '@cinque/core';
-import { isBefore } from 'date-fns/isBefore';
+import type { Home } from '@cinque/core';
 import { router } from 'expo-router';
-import { memo, type ReactElement, type ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { useNow } from '../../hooks/useNow';
 import { useRenderOnLanguageChange } from '../../hooks/useRenderOnLanguageChange';
+import { findNextEvent, listUpcomingEvents } from '../../utils/ownEvents';
 import { DocumentPrompts } from '../documents/DocumentPrompts';
 import { InvitationPrompts } from '../invitations/InvitationPrompts';
 import { JoinByCodeField } from '../invites/JoinByCodeField';
@@ -20,8 +20,7 @@ import { Button } from '../ui/Button';
 import { EmptyState } from '../ui/EmptyState';
 import { TextButton } from '../ui/TextButton';
 import { ComingUpSection, PastMatchesSection } from './MatchSections';
-import { NextFixtureCard, NextMatchCard, NoMatchCard, type TimedFixture } from './NextMatchCard';
-import { listUpcomingRows } from './upcomingRows';
+import { NextEventCard, NoMatchCard } from './NextEventCard';
 
 export const HomeContent = memo(function HomeContent({ home }: { home: Home }): ReactNode {
   useRenderOnLanguageChange();
@@ -31,16 +30,16 @@ export const HomeContent = memo(function HomeContent({ home }: { home: Home }): 
     return <EmptyHome />;
   }
 
-  const nextCard = renderNextCard(home, now);
-  const laterRows = listUpcomingRows(home).filter((row) => row.key !== nextCard?.key);
+  const events = listUpcomingEvents(home.upcomingMatches, home.upcomingFixtures);
+  const nextEvent = findNextEvent(events, now);
 
   return (
     <>
-      {nextCard}
-      {!nextCard && laterRows.length === 0 && home.invitedMatches.length === 0 && <NoMatchCard />}
+      {nextEvent && <NextEventCard event={nextEvent} />}
+      {events.length === 0 && home.invitedMatches.length === 0 && <NoMatchCard />}
       <JoinByCodeField />
       <HomePrompts home={home} />
-      <ComingUpSection rows={laterRows} />
+      <ComingUpSection events={events.filter((event) => event !== nextEvent)} />
       <PushOffer />
       <OwnTournamentsSection tournaments={home.tournaments} />
       <MyTeamsSection teams={home.teams} />
@@ -48,25 +47,6 @@ export const HomeContent = memo(function HomeContent({ home }: { home: Home }): 
     </>
   );
 });
-
-/** Returns the card of the match or fixture that starts first. Its key is the id of that record. */
-function renderNextCard(home: Home, now: Date): ReactElement | undefined {
-  // A cached Home can list a match or a fixture that has ended since.
-  const match = home.upcomingMatches.find(
-    (candidate) => candidate.waitlistPosition === null && getMatchEnd(candidate) > now,
-  );
-  const fixture = home.upcomingFixtures
-    .filter(isTimedFixture)
-    .find((candidate) => getMatchEnd(candidate) > now);
-  if (fixture && (!match || isBefore(fixture.startsAt, match.startsAt))) {
-    return <NextFixtureCard key={fixture.id} fixture={fixture} />;
-  }
-  return match && <NextMatchCard key={match.id} match={match} />;
-}
-
-function isTimedFixture(fixture: UpcomingFixture): fixture is TimedFixture {
-  return fixture.startsAt !== null && fixture.durationMinutes !== null;
-}
 
 /** Whatever waits for the user's answer, one `PromptCard` each. */
 function HomePrompts({ home }: { home: Home }): ReactNode {

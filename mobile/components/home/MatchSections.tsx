@@ -1,31 +1,36 @@
 import type { MatchSummary } from '@cinque/core';
 import { router } from 'expo-router';
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { MatchRow } from '../matches/MatchRow';
+import type { OwnEvent } from '../../utils/ownEvents';
+import { OwnEventRow } from '../matches/OwnEventRow';
 import { ListCard } from '../ui/Card';
 import { Section } from '../ui/Section';
 
 const MAX_COMING_UP_ROWS = 3;
 
-export function ComingUpSection({ rows }: { rows: ReactElement[] }): ReactNode {
+export function ComingUpSection({ events }: { events: OwnEvent[] }): ReactNode {
   const { t } = useTranslation();
-  if (rows.length === 0) {
+  if (events.length === 0) {
     return null;
   }
 
   return (
     <Section
       title={t('home.comingUp')}
-      detail={rows.length}
+      detail={events.length}
       action={{
         label: t('common.seeAll'),
         accessibilityLabel: t('home.seeAllUpcoming'),
         onPress: () => router.push('/matches'),
       }}
     >
-      <ListCard>{rows.slice(0, MAX_COMING_UP_ROWS)}</ListCard>
+      <ListCard>
+        {events.slice(0, MAX_COMING_UP_ROWS).map((event) => (
+          <OwnEventRow key={event.id} event={event} />
+        ))}
+      </ListCard>
     </Section>
   );
 }
@@ -47,7 +52,7 @@ export function PastMatchesSection({ matches }: { matches: MatchSummary[] }): Re
     >
       <ListCard>
         {matches.map((match) => (
-          <MatchRow key={match.id} match={match} />
+          <OwnEventRow key={match.id} event={match} />
         ))}
       </ListCard>
     </Section>

@@ -1,6 +1,6 @@
 import type { MatchInvitation, UserSummary } from '@cinque/core';
 import { router } from 'expo-router';
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import {
@@ -10,7 +10,6 @@ import {
 } from '../../hooks/invitations/useInvitations';
 import { useMatchViewer } from '../../hooks/matches/useMatchViewer';
 import { useAdapters } from '../../hooks/useAdapters';
-import { useDisclosure } from '../../hooks/useDisclosure';
 import { formatPlayerSkill } from '../../utils/matchTexts';
 import { getDisplayName } from '../../utils/text';
 import type { MatchProps } from '../matches/matchProps';
@@ -65,46 +64,56 @@ export function InviteeSections({ match }: MatchProps): ReactNode {
 function InviteeList({ match, invitations }: MatchProps & { invitations: MatchInvitation[] }): ReactNode {
   const { t } = useTranslation();
   const { isHost } = useMatchViewer(match);
-
-  return (
-    <ListCard>
-      {invitations.map(({ user, isReminded, isDeclined }) => (
-        <ListRow
-          key={user.id}
-          title={getDisplayName(user)}
-          subtitle={isReminded && !isDeclined ? t('invitations.reminded') : formatPlayerSkill(user)}
-          leading={<Avatar user={user} />}
-          action={isHost && <WithdrawButton matchId={match.id} user={user} />}
-          onPress={() => router.push(`/players/${user.id}`)}
-        />
-      ))}
-    </ListCard>
-  );
-}
-
-function WithdrawButton({ matchId, user }: { matchId: string; user: UserSummary }): ReactNode {
-  const { t } = useTranslation();
-  const dialog = useDisclosure();
-  const withdrawInvitation = useWithdrawInvitation(matchId, dialog.close);
-  const name = getDisplayName(user);
+  const [selectedUser, setSelectedUser] = useState<UserSummary | null>(null);
 
   return (
     <>
-      <IconButton
-        icon="close"
-        color="foreground-muted"
-        label={t('invitations.withdrawFrom', { name })}
-        onPress={dialog.open}
-      />
-      <ConfirmDialog
-        {...dialog.props}
-        isDestructive
-        title={t('invitations.withdrawTitle')}
-        message={t('invitations.withdrawMessage', { name })}
-        confirmLabel={t('invitations.withdraw')}
-        isLoading={withdrawInvitation.isPending}
-        onConfirm={() => withdrawInvitation.mutate(user.id)}
-      />
+      <ListCard>
+        {invitations.map(({ user, isReminded, isDeclined }) => (
+          <ListRow
+            key={user.id}
+            title={getDisplayName(user)}
+            subtitle={isReminded && !isDeclined ? t('invitations.reminded') : formatPlayerSkill(user)}
+            leading={<Avatar user={user} />}
+            action={
+              isHost && (
+                <IconButton
+                  icon="close"
+                  color="foreground-muted"
+                  label={t('invitations.withdrawFrom', { name: getDisplayName(user) })}
+                  onPress={() => setSelectedUser(user)}
+                />
+              )
+            }
+            onPress={() => router.push(`/players/${user.id}`)}
+          />
+        ))}
+      </ListCard>
+      {selectedUser && (
+        <WithdrawDialog match={match} user={selectedUser} onClose={() => setSelectedUser(null)} />
+      )}
     </>
+  );
+}
+
+function WithdrawDialog({
+  match,
+  user,
+  onClose,
+}: MatchProps & { user: UserSummary; onClose: () => void }): ReactNode {
+  const { t } = useTranslation();
+  const withdrawInvitation = useWithdrawInvitation(match.id, onClose);
+
+  return (
+    <ConfirmDialog
+      isOpen
+      isDestructive
+      title={t('invitations.withdrawTitle')}
+      message={t('invitations.withdrawMessage', { name: getDisplayName(user) })}
+      confirmLabel={t('invitations.withdraw')}
+      isLoading={withdrawInvitation.isPending}
+      onConfirm={() => withdrawInvitation.mutate(user.id)}
+      onClose={onClose}
+    />
   );
 }

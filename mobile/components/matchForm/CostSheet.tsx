@@ -1,17 +1,21 @@
-import { getPayerCount } from '@cinque/core';
+import { costTextSchema, getPayerCount } from '@cinque/core';
 import type { ReactNode } from 'react';
+import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { useSetMatchCost } from '../../hooks/matches/useMatchMutations';
 import { useDraftForm } from '../../hooks/useDraftForm';
 import { useNow } from '../../hooks/useNow';
 import { formatCostInput, matchFormSchema } from '../../utils/matchForm';
+import { formatCostShare, formatCostSplit } from '../../utils/matchTexts';
 import type { MatchSheetProps } from '../matches/matchProps';
 import { Button } from '../ui/Button';
 import { DraftNotice } from '../ui/DraftNotice';
 import { FormField } from '../ui/Field';
+import { IconTile } from '../ui/IconTile';
 import { Sheet, SheetBody, SheetFooter } from '../ui/Sheet';
 import { CostInput } from './CostInput';
+import { PreviewCard } from './PreviewCard';
 
 const costFormSchema = matchFormSchema.pick({ cost: true });
 
@@ -33,13 +37,20 @@ function CostForm({ match, onClose }: MatchSheetProps): ReactNode {
     schema: costFormSchema,
     defaultValues: { cost: formatCostInput(match.costCents) },
   });
+  const costCents = costTextSchema.safeParse(useWatch({ control: form.control, name: 'cost' })).data;
 
   return (
     <>
       <SheetBody>
         <DraftNotice form={form} />
+        <PreviewCard
+          sport={match.sport}
+          leading={<IconTile icon="wallet" tone="onDark" />}
+          title={costCents ? formatCostShare(costCents, payerCount) : t('matchCost.none')}
+          subtitle={costCents ? formatCostSplit(costCents, payerCount) : t('matchCost.noneHint')}
+        />
         <FormField control={form.control} name="cost" label={t('matchCost.total')} hint={t('matchCost.hint')}>
-          {(field) => <CostInput {...field} payerCount={payerCount} />}
+          {(field) => <CostInput {...field} />}
         </FormField>
       </SheetBody>
       <SheetFooter>

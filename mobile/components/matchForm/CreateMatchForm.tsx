@@ -1,4 +1,4 @@
-import { SPORT_DEFINITIONS } from '@cinque/core';
+import { costTextSchema, SPORT_DEFINITIONS } from '@cinque/core';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useFormState, useWatch } from 'react-hook-form';
@@ -13,6 +13,7 @@ import {
   showMatchRefusal,
   toMatchSettings,
 } from '../../utils/matchForm';
+import { formatCostShare } from '../../utils/matchTexts';
 import { Button } from '../ui/Button';
 import { DraftNotice } from '../ui/DraftNotice';
 import { FormField } from '../ui/Field';
@@ -21,7 +22,7 @@ import { MoreOptions } from '../ui/MoreOptions';
 import { ScrollBody } from '../ui/ScrollBody';
 import { SwitchRow } from '../ui/SwitchRow';
 import { CostInput } from './CostInput';
-import { MatchFields, MatchTitleField } from './MatchFields';
+import { MatchFields, MatchSportField, MatchTitleField } from './MatchFields';
 
 interface CreateMatchFormProps {
   defaultValues: MatchFormValues;
@@ -61,10 +62,11 @@ export function CreateMatchForm({ defaultValues, previousMatchId }: CreateMatchF
     <>
       <ScrollBody layout="form">
         <DraftNotice form={form} />
-        <MatchFields
+        <MatchSportField
           control={form.control}
           onSportChange={(sport) => form.setValue('capacity', SPORT_DEFINITIONS[sport].defaultCapacity)}
         />
+        <MatchFields control={form.control} />
         <OptionalFields control={form.control} />
       </ScrollBody>
       <Footer note={previousMatchId && t('matchForm.playAgainNote')}>
@@ -76,7 +78,9 @@ export function CreateMatchForm({ defaultValues, previousMatchId }: CreateMatchF
 
 function OptionalFields({ control }: Pick<MatchForm, 'control'>): ReactNode {
   const { t } = useTranslation();
-  const [capacity, repeatsWeekly] = useWatch({ control, name: ['capacity', 'repeatsWeekly'] });
+  const [capacity, repeatsWeekly, cost] = useWatch({ control, name: ['capacity', 'repeatsWeekly', 'cost'] });
+  const costCents = costTextSchema.safeParse(cost).data;
+  const shareText = costCents ? formatCostShare(costCents, capacity) : undefined;
   const { errors } = useFormState({ control });
 
   return (
@@ -89,7 +93,7 @@ function OptionalFields({ control }: Pick<MatchForm, 'control'>): ReactNode {
       <MoreOptions hasError={Boolean(errors.title ?? errors.cost)}>
         <MatchTitleField control={control} />
         <FormField control={control} name="cost" label={t('matchCost.title')} hint={t('matchCost.hint')}>
-          {(field) => <CostInput {...field} payerCount={capacity} />}
+          {(field) => <CostInput {...field} shareText={shareText} />}
         </FormField>
       </MoreOptions>
     </>

@@ -10,12 +10,13 @@ import { DraftNotice } from '../ui/DraftNotice';
 import { type ControlProps, Field } from '../ui/Field';
 import { SegmentedControl } from '../ui/SegmentedControl';
 import { Sheet, SheetBody, SheetFooter } from '../ui/Sheet';
-import { MatchFields, MatchTitleField } from './MatchFields';
+import { EditPreview } from './EditPreview';
+import { MatchFields, MatchSportField, MatchTitleField } from './MatchFields';
 
 export function EditMatchSheet(props: MatchSheetProps): ReactNode {
   const { t } = useTranslation();
   return (
-    <Sheet {...props} title={t('matchForm.editTitle')} subtitle={t('matchForm.editHint')}>
+    <Sheet {...props} title={t('matchForm.editTitle')}>
       <EditMatchForm {...props} />
     </Sheet>
   );
@@ -48,9 +49,11 @@ function EditMatchForm({ match, onClose }: MatchSheetProps): ReactNode {
     <>
       <SheetBody>
         <DraftNotice form={form} />
+        <EditPreview match={match} control={form.control} />
         {match.repeatsWeekly && <ScopeField value={isOneOff} onChange={setIsOneOff} />}
-        <MatchTitleField control={form.control} />
         <MatchFields control={form.control} />
+        <MatchSportField control={form.control} />
+        <MatchTitleField control={form.control} />
       </SheetBody>
       <SheetFooter>
         <Button label={t('common.save')} isLoading={editMatch.isPending} onPress={submitChanges} />

@@ -1,14 +1,19 @@
-import { guestSchema } from '@cinque/core';
+import { getSmallerSide, guestSchema } from '@cinque/core';
 import type { ReactNode } from 'react';
+import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { useAddGuest } from '../../hooks/matches/useMatchMutations';
 import { useDraftForm } from '../../hooks/useDraftForm';
-import type { MatchSheetProps } from '../matches/matchProps';
+import type { MatchProps, MatchSheetProps } from '../matches/matchProps';
+import { SIDE_COLORS } from '../matches/SideShirt';
+import { Avatar } from '../ui/Avatar';
 import { Button } from '../ui/Button';
 import { FormField } from '../ui/Field';
+import { ProgressSegments } from '../ui/ProgressSegments';
 import { Sheet, SheetBody, SheetFooter } from '../ui/Sheet';
 import { TextField } from '../ui/TextField';
+import { PreviewCard } from './PreviewCard';
 
 export function GuestSheet(props: MatchSheetProps): ReactNode {
   const { t } = useTranslation();
@@ -27,6 +32,7 @@ function GuestForm({ match, onClose }: MatchSheetProps): ReactNode {
     schema: guestSchema,
     defaultValues: { name: '' },
   });
+  const typedName = useWatch({ control: form.control, name: 'name' });
 
   function submitGuest(): void {
     form.submitForm(({ name }) =>
@@ -37,6 +43,7 @@ function GuestForm({ match, onClose }: MatchSheetProps): ReactNode {
   return (
     <>
       <SheetBody>
+        <GuestPreview match={match} name={typedName.trim()} />
         <FormField
           control={form.control}
           name="name"
@@ -60,5 +67,34 @@ function GuestForm({ match, onClose }: MatchSheetProps): ReactNode {
         <Button label={t('matchPlayers.confirmGuest')} isLoading={addGuest.isPending} onPress={submitGuest} />
       </SheetFooter>
     </>
+  );
+}
+
+function GuestPreview({ match, name }: MatchProps & { name: string }): ReactNode {
+  const { t } = useTranslation();
+  const { participants, capacity } = match;
+  const side = getSmallerSide(participants);
+  const playerCount = Math.min(participants.length + 1, capacity);
+
+  return (
+    <PreviewCard
+      sport={match.sport}
+      leading={
+        <Avatar
+          user={{ id: match.id, displayName: name, photoKey: null }}
+          size={44}
+          ringColor={SIDE_COLORS[side]}
+        />
+      }
+      title={name === '' ? t('matchPlayers.yourGuest') : name}
+      subtitle={t('matchPlayers.guestSpot', { side: t(`matches.sides.${side}`), playerCount, capacity })}
+    >
+      <ProgressSegments
+        isOnPitch
+        filledCount={playerCount}
+        totalCount={capacity}
+        label={t('matches.players')}
+      />
+    </PreviewCard>
   );
 }

@@ -27,11 +27,8 @@ const DURATION_STEP_MINUTES = 15;
 
 type FieldsProps = Pick<MatchForm, 'control'>;
 
-/** The fields that Create match and Edit match share. */
-export function MatchFields({
-  control,
-  onSportChange,
-}: FieldsProps & { onSportChange?: (sport: Sport) => void }): ReactNode {
+/** When, where and for whom a match is. */
+export function MatchFields({ control }: FieldsProps): ReactNode {
   const { t } = useTranslation();
   const [sport, visibility] = useWatch({ control, name: ['sport', 'visibility'] });
   const visibilityOptions = visibilitySchema.options.map((value) => ({
@@ -41,17 +38,6 @@ export function MatchFields({
 
   return (
     <>
-      <FormField control={control} name="sport" label={t('matchForm.sport')}>
-        {(field) => (
-          <SportPicker
-            {...field}
-            onChange={(value) => {
-              field.onChange(value);
-              onSportChange?.(value);
-            }}
-          />
-        )}
-      </FormField>
       <StartFields control={control} />
       <FormField control={control} name="venue" label={t('matchForm.venue')}>
         {(field) => <VenueField {...field} sport={sport} />}
@@ -69,6 +55,26 @@ export function MatchFields({
         {(field) => <SegmentedControl {...field} options={visibilityOptions} />}
       </FormField>
     </>
+  );
+}
+
+export function MatchSportField({
+  control,
+  onSportChange,
+}: FieldsProps & { onSportChange?: (sport: Sport) => void }): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <FormField control={control} name="sport" label={t('matchForm.sport')}>
+      {(field) => (
+        <SportPicker
+          {...field}
+          onChange={(value) => {
+            field.onChange(value);
+            onSportChange?.(value);
+          }}
+        />
+      )}
+    </FormField>
   );
 }
 

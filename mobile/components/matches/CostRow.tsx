@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { useMatchViewer } from '../../hooks/matches/useMatchViewer';
 import { useSession } from '../../hooks/session/useSession';
 import { useDisclosure } from '../../hooks/useDisclosure';
-import { formatEuros } from '../../utils/matchTexts';
+import { formatCostSplit, formatEuros } from '../../utils/matchTexts';
 import { IconTile } from '../ui/IconTile';
 import { ListRow } from '../ui/ListRow';
 import { TextButton } from '../ui/TextButton';
@@ -26,7 +26,7 @@ export function CostRow({ match, costCents }: MatchProps & { costCents: number }
     <>
       <ListRow
         title={t(isPlaying ? 'matchCost.ownShare' : 'matchCost.each', { amount })}
-        subtitle={t('matchCost.split', { amount: formatEuros(costCents), count: payerCount })}
+        subtitle={formatCostSplit(costCents, payerCount)}
         leading={<IconTile icon="wallet-outline" tone="success" />}
         action={isHost && <TextButton label={t('matchCost.payments')} onPress={paymentsSheet.open} />}
       />

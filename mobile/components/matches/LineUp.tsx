@@ -118,6 +118,7 @@ function TakenSpot({ participant }: { participant: MatchParticipant }): ReactNod
   const { t } = useTranslation();
   const { user, side } = participant;
   const name = getParticipantName(participant);
+  const [firstName = name] = name.split(' ');
 
   return (
     <Touchable
@@ -127,7 +128,7 @@ function TakenSpot({ participant }: { participant: MatchParticipant }): ReactNod
       onPress={() => router.push(`/players/${user?.id}`)}
     >
       <ParticipantAvatar participant={participant} size={36} ringColor={SIDE_COLORS[side]} />
-      <SpotName name={name.split(' ')[0] ?? name} />
+      <SpotName name={user === null ? name : firstName} />
     </Touchable>
   );
 }

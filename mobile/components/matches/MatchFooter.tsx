@@ -1,5 +1,5 @@
 import { findUserParticipant, isRatingOpen } from '@cinque/core';
-import { router } from 'expo-router';
+import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -25,7 +25,8 @@ import type { MatchProps } from './matchProps';
 export function MatchFooter({ match }: MatchProps): ReactNode {
   const { t } = useTranslation();
   const { phase, isActive, isHost } = useMatchViewer(match);
-  const scoreSheet = useDisclosure();
+  // A route param, so that the prompt on Home opens the sheet directly.
+  const { sheet } = useLocalSearchParams<{ sheet?: string }>();
   const isScoreDue = isHost && (phase === 'live' || phase === 'ended');
   const RoleFooter = isActive ? ActiveMatchFooter : PastMatchFooter;
 
@@ -33,12 +34,20 @@ export function MatchFooter({ match }: MatchProps): ReactNode {
     <>
       {isScoreDue ? (
         <Footer>
-          <Button icon="flag-outline" label={t('matchScore.enter')} onPress={scoreSheet.open} />
+          <Button
+            icon="flag-outline"
+            label={t('matchScore.enter')}
+            onPress={() => router.setParams({ sheet: 'score' })}
+          />
         </Footer>
       ) : (
         <RoleFooter match={match} />
       )}
-      <ScoreSheet {...scoreSheet.props} match={match} />
+      <ScoreSheet
+        match={match}
+        isOpen={isHost && sheet === 'score'}
+        onClose={() => router.setParams({ sheet: undefined })}
+      />
     </>
   );
 }

@@ -1,10 +1,10 @@
-import { DEFAULT_SPORT, getCostShare, getPayerCount } from '@cinque/core';
+import { DEFAULT_SPORT, getPayerCount } from '@cinque/core';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { useMatchViewer } from '../../hooks/matches/useMatchViewer';
-import { formatEuros, formatMatchTime, getMatchTitle } from '../../utils/matchTexts';
+import { formatCostShare, formatMatchTime, getMatchTitle } from '../../utils/matchTexts';
 import { joinFacts } from '../../utils/text';
 import { Notice } from '../ui/Notice';
 import { Text } from '../ui/Text';
@@ -18,9 +18,7 @@ export function MatchHeading({ match }: MatchProps): ReactNode {
   // An untitled match is already named after its sport.
   const sportFact = title !== '' && sport !== DEFAULT_SPORT && t(`sports.${sport}`);
   const costFact =
-    costCents !== null &&
-    phase !== 'cancelled' &&
-    t('matchCost.each', { amount: formatEuros(getCostShare(costCents, getPayerCount(match, now), 0)) });
+    costCents !== null && phase !== 'cancelled' && formatCostShare(costCents, getPayerCount(match, now));
 
   return (
     <>

@@ -1,4 +1,4 @@
-import type { MatchDetail } from '@cinque/core';
+import { getPayerCount, type MatchDetail } from '@cinque/core';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -12,7 +12,8 @@ import {
 import { useMatchViewer } from '../../hooks/matches/useMatchViewer';
 import { useAdapters } from '../../hooks/useAdapters';
 import type { DisclosureProps } from '../../hooks/useDisclosure';
-import { getMatchTitle } from '../../utils/matchTexts';
+import { formatDateTime } from '../../utils/dates';
+import { formatCostSplit, getMatchTitle } from '../../utils/matchTexts';
 import { ChatMenu } from '../chat/ChatMenu';
 import { CostSheet } from '../matchForm/CostSheet';
 import { EditMatchSheet } from '../matchForm/EditMatchSheet';
@@ -23,7 +24,17 @@ import { HandOverSheet, listHostCandidates } from './HandOverSheet';
 import { MatchConfirmation } from './MatchConfirmation';
 import type { MatchProps } from './matchProps';
 
-type OverlayName = 'edit' | 'score' | 'cost' | 'handOver' | 'replaceCode' | 'skipWeek' | 'cancel';
+const ACTION_ICONS = {
+  edit: 'create-outline',
+  score: 'flag-outline',
+  cost: 'wallet-outline',
+  skipWeek: 'play-skip-forward-outline',
+  handOver: 'key-outline',
+  replaceCode: 'sync-outline',
+  cancel: 'close-circle-outline',
+} as const;
+
+type OverlayName = keyof typeof ACTION_ICONS;
 
 export function MatchMenu({ match }: MatchProps): ReactNode {
   const { isHost, isMember } = useMatchViewer(match);
@@ -48,7 +59,7 @@ function HostMenu({ match }: MatchProps): ReactNode {
 
   return (
     <>
-      <OverflowMenu title={t('matchHost.menu')} actions={actions} />
+      <OverflowMenu title={t('matchHost.menu')} subtitle={getMatchTitle(match)} actions={actions} />
       <EditMatchSheet {...getOverlayProps('edit')} match={match} />
       <ScoreSheet {...getOverlayProps('score')} match={match} />
       <CostSheet {...getOverlayProps('cost')} match={match} />
@@ -69,29 +80,48 @@ function useHostActions(
   openOverlay: (name: OverlayName) => void,
 ): (SheetAction | false)[] {
   const { t } = useTranslation();
-  const { isActive } = useMatchViewer(match);
+  const { now, isActive } = useMatchViewer(match);
   const repeatAction = useRepeatAction(match);
   const muteAction = useMuteAction(match.id);
 
-  function buildAction(name: OverlayName, icon: SheetAction['icon']): SheetAction {
-    return { icon, label: t(`matchHost.actions.${name}`), onPress: () => openOverlay(name) };
+  function buildAction(name: OverlayName, options: Partial<SheetAction> = {}): SheetAction {
+    return {
+      icon: ACTION_ICONS[name],
+      label: t(`matchHost.actions.${name}`),
+      onPress: () => openOverlay(name),
+      ...options,
+    };
   }
 
+  const costAction = buildAction('cost', {
+    isFeatured: true,
+    description:
+      match.costCents === null
+        ? t('matchCost.none')
+        : formatCostSplit(match.costCents, getPayerCount(match, now)),
+  });
   if (match.status === 'finished') {
-    return [buildAction('score', 'create-outline'), buildAction('cost', 'wallet-outline'), muteAction];
+    const scoreAction = buildAction('score', {
+      isFeatured: true,
+      description: `${match.scoreA}–${match.scoreB}`,
+    });
+    return [scoreAction, costAction, muteAction];
   }
   return [
-    isActive && buildAction('edit', 'create-outline'),
-    buildAction('cost', 'wallet-outline'),
-    match.repeatsWeekly && buildAction('skipWeek', 'play-skip-forward-outline'),
+    isActive &&
+      buildAction('edit', {
+        isFeatured: true,
+        description: formatDateTime(match.startsAt, match.venue.timeZone, now),
+      }),
+    costAction,
+    match.repeatsWeekly && buildAction('skipWeek'),
     isActive && repeatAction,
-    {
-      ...buildAction('handOver', 'key-outline'),
+    buildAction('handOver', {
       disabledReason: listHostCandidates(match).length === 0 ? t('matchHost.noCandidate') : undefined,
-    },
-    isActive && buildAction('replaceCode', 'sync-outline'),
+    }),
+    isActive && buildAction('replaceCode'),
     muteAction,
-    { ...buildAction('cancel', 'close-circle-outline'), isDestructive: true },
+    buildAction('cancel', { isDestructive: true }),
   ];
 }
 

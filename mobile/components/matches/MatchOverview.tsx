@@ -33,16 +33,17 @@ export function MatchOverview({ match }: MatchProps): ReactNode {
         {isActive && <DeclinedNotice match={match} />}
         {match.status === 'finished' && <MatchScoreCard match={match} />}
         {match.status !== 'cancelled' && <LineUp match={match} />}
-        {isActive && <InviteCodeCard {...inviteProps} />}
+        {isActive && isMember && <InviteCodeCard {...inviteProps} />}
         {isActive && (isMember || waitlistPosition !== null) && <PushOffer />}
         <VenueCard venue={match.venue} />
         <MatchDetailsCard match={match} />
         <PlayersSection match={match} />
-        {isActive && match.waitlist.length > 0 && <WaitlistSection match={match} />}
         {isActive && isMember && (
           <InvitePlayersCard targetType="match" targetId={match.id} {...inviteProps} />
         )}
+        {isActive && match.waitlist.length > 0 && <WaitlistSection match={match} />}
         {isActive && isMember && <InviteeSections match={match} />}
+        {isActive && !isMember && <InviteCodeCard {...inviteProps} />}
       </ScrollBody>
       <MatchFooter match={match} />
     </>

@@ -1,59 +1,116 @@
 import type { MatchListQuery, MatchSummary } from '@cinque/core';
+import type { UseInfiniteQueryResult } from '@tanstack/react-query';
 import { router } from 'expo-router';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
 import { useHome } from '../../hooks/home/useHome';
 import { useOwnMatches } from '../../hooks/matches/useMatches';
-import { listUpcomingRows } from '../home/upcomingRows';
+import { useNow } from '../../hooks/useNow';
+import { i18n } from '../../locales/i18n';
+import { formatDate, toLocalDateTime } from '../../utils/dates';
+import { findNextEvent, listUpcomingEvents, type OwnEvent } from '../../utils/ownEvents';
+import { NextEventCard } from '../home/NextEventCard';
 import { Button } from '../ui/Button';
+import { CardSegment } from '../ui/Card';
 import { EmptyState } from '../ui/EmptyState';
 import { QueryState } from '../ui/QueryState';
 import { ScrollBody } from '../ui/ScrollBody';
+import { Section } from '../ui/Section';
 import { Skeleton } from '../ui/Skeleton';
-import { VirtualCardList } from '../ui/VirtualCardList';
-import { MatchRow } from './MatchRow';
+import { VirtualList } from '../ui/VirtualList';
+import { OwnEventRow } from './OwnEventRow';
+import { RecentResultsCard } from './RecentResultsCard';
 
-export function OwnMatchList({ period }: Pick<MatchListQuery, 'period'>): ReactNode {
-  const { t } = useTranslation();
-  const matchesQuery = useOwnMatches(period);
-  const home = useHome().data;
+type PeriodProps = Pick<MatchListQuery, 'period'>;
 
-  function listRows(matches: MatchSummary[]): ReactElement[] {
-    // Coming up also lists the user's tournament fixtures, which Home supplies.
-    return period === 'upcoming' && home !== undefined
-      ? listUpcomingRows({ ...home, upcomingMatches: matches })
-      : matches.map((match) => <MatchRow key={match.id} match={match} />);
-  }
+export function OwnMatchList({ period }: PeriodProps): ReactNode {
+  const query = useOwnMatches(period);
+  const fixtures = useHome().data?.upcomingFixtures ?? [];
+  const now = useNow();
 
-  function renderList(rows: ReactElement[]): ReactNode {
-    if (rows.length === 0) {
-      return (
-        <ScrollBody onRefresh={matchesQuery.refetch}>
-          <EmptyState
-            icon="calendar-outline"
-            title={t(`matchList.${period}.emptyTitle`)}
-            message={t(`matchList.${period}.emptyMessage`)}
-          >
-            <Button icon="add" label={t('home.createMatch')} onPress={() => router.push('/matches/new')} />
-          </EmptyState>
-        </ScrollBody>
-      );
+  function renderList(matches: MatchSummary[]): ReactNode {
+    const events = period === 'past' ? matches : listUpcomingEvents(matches, fixtures);
+    if (events.length === 0) {
+      return <NoMatchesState period={period} onRefresh={query.refetch} />;
     }
+    if (period === 'past') {
+      return <MonthlyList query={query} events={events} header={<RecentResultsCard matches={matches} />} />;
+    }
+    const nextEvent = findNextEvent(events, now);
     return (
-      <VirtualCardList
-        data={rows}
-        paging={matchesQuery}
-        keyExtractor={(row) => String(row.key)}
-        renderRow={(row) => row}
-        onRefresh={matchesQuery.refetch}
+      <MonthlyList
+        query={query}
+        events={events.filter((event) => event !== nextEvent)}
+        header={nextEvent && <NextEventCard event={nextEvent} />}
       />
     );
   }
 
   return (
-    <QueryState query={matchesQuery} skeleton={<Skeleton rowCount={7} />}>
-      {(matches) => renderList(listRows(matches))}
+    <QueryState query={query} skeleton={<Skeleton cardHeights={[174, 28]} rowCount={5} />}>
+      {renderList}
     </QueryState>
   );
+}
+
+interface MonthlyListProps {
+  query: UseInfiniteQueryResult<MatchSummary[]>;
+  events: OwnEvent[];
+  header: ReactElement | undefined;
+}
+
+/** One card of rows per month. */
+function MonthlyList({ query, events, header }: MonthlyListProps): ReactNode {
+  const rows = events.map((event) => ({ event, month: formatMonth(event) }));
+
+  return (
+    <VirtualList
+      data={rows}
+      paging={query}
+      keyExtractor={({ event }) => event.id}
+      ListHeaderComponent={header}
+      renderItem={({ item: { event, month }, index }) => {
+        const isFirst = month !== rows[index - 1]?.month;
+        return (
+          <>
+            {isFirst && (
+              <View className="pt-2">
+                <Section title={month} />
+              </View>
+            )}
+            <CardSegment isFirst={isFirst} isLast={month !== rows[index + 1]?.month}>
+              <OwnEventRow isUnderMonthHeading event={event} />
+            </CardSegment>
+          </>
+        );
+      }}
+      onRefresh={query.refetch}
+    />
+  );
+}
+
+function NoMatchesState({
+  period,
+  onRefresh,
+}: PeriodProps & { onRefresh: () => Promise<unknown> }): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <ScrollBody onRefresh={onRefresh}>
+      <EmptyState
+        icon="calendar-outline"
+        title={t(`matchList.${period}.emptyTitle`)}
+        message={t(`matchList.${period}.emptyMessage`)}
+      >
+        <Button icon="add" label={t('home.createMatch')} onPress={() => router.push('/matches/new')} />
+      </EmptyState>
+    </ScrollBody>
+  );
+}
+
+function formatMonth({ startsAt, venue }: OwnEvent): string {
+  return startsAt === null
+    ? i18n.t('matchList.undated')
+    : formatDate(toLocalDateTime(startsAt, venue.timeZone).date, 'MMMM yyyy');
 }

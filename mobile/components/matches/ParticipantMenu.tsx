@@ -5,12 +5,12 @@ import { useTranslation } from 'react-i18next';
 import { useAssignSides, useRemoveParticipant } from '../../hooks/matches/useMatchMutations';
 import { useMatchViewer } from '../../hooks/matches/useMatchViewer';
 import { useDisclosure } from '../../hooks/useDisclosure';
-import { getParticipantName } from '../../utils/matchTexts';
+import { formatPlayerSkill, getParticipantName } from '../../utils/matchTexts';
+import { joinFacts } from '../../utils/text';
 import { ActionSheet, type SheetAction } from '../ui/ActionSheet';
 import { ConfirmDialog } from '../ui/ConfirmDialog';
-import { IconButton } from '../ui/IconButton';
 import { HandOverDialog } from './HandOverSheet';
-import type { MatchProps, MatchSheetProps } from './matchProps';
+import type { MatchSheetProps } from './matchProps';
 import { ParticipantPickerSheet } from './ParticipantPickerSheet';
 
 const SIDE_ICONS = { A: 'shirt-outline', B: 'shirt', none: 'remove-circle-outline' } as const;
@@ -19,12 +19,15 @@ interface ParticipantProps {
   participant: MatchParticipant;
 }
 
-/** What the host can do with one participant. Every row has a menu, so its dialogs mount only while open. */
-export function ParticipantMenu({ match, participant }: MatchProps & ParticipantProps): ReactNode {
+/** What the host can do with one participant. */
+export function ParticipantMenu({
+  match,
+  participant,
+  ...menuProps
+}: MatchSheetProps & ParticipantProps): ReactNode {
   const { t } = useTranslation();
   const { isActive } = useMatchViewer(match);
   const assignSides = useAssignSides(match.id);
-  const menu = useDisclosure();
   const swapSheet = useDisclosure();
   const handOverDialog = useDisclosure();
   const removeDialog = useDisclosure();
@@ -40,12 +43,14 @@ export function ParticipantMenu({ match, participant }: MatchProps & Participant
         newSide !== side && {
           label: t(`matchPlayers.moveTo.${newSide}`),
           icon: SIDE_ICONS[newSide],
+          isFeatured: newSide !== 'none',
           onPress: () => assignSides.mutate([{ participantId, side: newSide }]),
         },
     ),
     opponents.length > 0 && {
       label: t('matchPlayers.swap'),
       icon: 'swap-horizontal',
+      isFeatured: side !== 'none',
       onPress: swapSheet.open,
     },
     user !== null &&
@@ -68,28 +73,20 @@ export function ParticipantMenu({ match, participant }: MatchProps & Participant
 
   return (
     <>
-      <IconButton
-        icon="ellipsis-horizontal"
-        color="foreground-muted"
-        label={t('matchPlayers.manage', { name })}
-        isDisabled={assignSides.isPending}
-        onPress={menu.open}
+      <ActionSheet
+        {...menuProps}
+        title={name}
+        subtitle={joinFacts(t(`matches.sides.${side}`), user && formatPlayerSkill(user))}
+        actions={actions}
       />
-      <ActionSheet {...menu.props} title={name} subtitle={t(`matches.sides.${side}`)} actions={actions} />
-      {swapSheet.props.isOpen && (
-        <ParticipantPickerSheet
-          {...swapSheet.props}
-          title={t('matchPlayers.swapTitle', { name })}
-          participants={opponents}
-          onSelect={swapSides}
-        />
-      )}
-      {user && handOverDialog.props.isOpen && (
-        <HandOverDialog {...handOverDialog.props} match={match} newHost={user} />
-      )}
-      {removeDialog.props.isOpen && (
-        <RemoveDialog {...removeDialog.props} match={match} participant={participant} />
-      )}
+      <ParticipantPickerSheet
+        {...swapSheet.props}
+        title={t('matchPlayers.swapTitle', { name })}
+        participants={opponents}
+        onSelect={swapSides}
+      />
+      {user && <HandOverDialog {...handOverDialog.props} match={match} newHost={user} />}
+      <RemoveDialog {...removeDialog.props} match={match} participant={participant} />
     </>
   );
 }

@@ -1,19 +1,16 @@
 import { getCostShare, isSharePaid, type MatchParticipant, type MatchPayments } from '@cinque/core';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 import { usePayments, useSetPayment } from '../../hooks/matches/useMatches';
 import { formatEuros } from '../../utils/matchTexts';
+import { PreviewCard } from '../matchForm/PreviewCard';
 import { ListCard } from '../ui/Card';
-import { CourtBackdrop } from '../ui/CourtBackdrop';
 import { IconTile } from '../ui/IconTile';
-import { PitchCard } from '../ui/PitchCard';
 import { ProgressSegments } from '../ui/ProgressSegments';
 import { QueryState } from '../ui/QueryState';
 import { Sheet, SheetBody } from '../ui/Sheet';
 import { Skeleton } from '../ui/Skeleton';
-import { Text } from '../ui/Text';
 import type { MatchSheetProps } from './matchProps';
 import { ParticipantCheckRow } from './ParticipantCheckRow';
 
@@ -32,14 +29,22 @@ interface Payment {
 /** The host's private list of who has paid their share. */
 export function PaymentsSheet(props: PaymentsSheetProps): ReactNode {
   const { t } = useTranslation();
-  const paymentsQuery = usePayments(props.match.id);
-
   return (
     <Sheet {...props} title={t('matchCost.payments')} subtitle={t('matchCost.paymentsHint')}>
-      <QueryState query={paymentsQuery} skeleton={<Skeleton rowCount={4} />}>
-        {(payments) => <PaymentList {...props} {...payments} />}
-      </QueryState>
+      <PaymentsContent {...props} />
     </Sheet>
+  );
+}
+
+function PaymentsContent(props: PaymentsSheetProps): ReactNode {
+  const { id, participants } = props.match;
+  return (
+    <QueryState
+      query={usePayments(id)}
+      skeleton={<Skeleton cardHeights={[92]} rowCount={participants.length} />}
+    >
+      {(payments) => <PaymentList {...props} {...payments} />}
+    </QueryState>
   );
 }
 
@@ -59,7 +64,7 @@ function PaymentList({
       hasPaid: isSharePaid(costCents, payerCount, paidCents),
     };
   });
-  const completedPayments = payments.filter(({ hasPaid }) => hasPaid);
+  const paidCount = payments.filter(({ hasPaid }) => hasPaid).length;
   const summary = t('matchCost.collected', {
     collected: formatEuros(payments.reduce((sum, { paidCents }) => sum + paidCents, 0)),
     total: formatEuros(costCents),
@@ -67,21 +72,14 @@ function PaymentList({
 
   return (
     <SheetBody>
-      <PitchCard className="gap-4 p-4">
-        <CourtBackdrop sport={match.sport} />
-        <View className="flex-row items-center gap-3">
-          <IconTile icon="wallet" tone="onDark" />
-          <Text variant="title" color="on-dark" aria-live="polite" className="flex-1">
-            {summary}
-          </Text>
-        </View>
-        <ProgressSegments
-          isOnPitch
-          filledCount={completedPayments.length}
-          totalCount={payerCount}
-          label={summary}
-        />
-      </PitchCard>
+      <PreviewCard
+        sport={match.sport}
+        leading={<IconTile icon="wallet" tone="onDark" />}
+        title={summary}
+        subtitle={t('matchCost.paidCount', { paidCount, payerCount })}
+      >
+        <ProgressSegments isOnPitch filledCount={paidCount} totalCount={payerCount} label={summary} />
+      </PreviewCard>
       <ListCard>
         {payments.map((payment) => (
           <PaymentRow key={payment.participant.id} matchId={match.id} {...payment} />

@@ -1,41 +1,72 @@
-import type { MatchParticipant } from '@cinque/core';
+import type { MatchParticipant, MatchSide } from '@cinque/core';
 import { router } from 'expo-router';
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions } from 'react-native';
+import { View } from 'react-native';
 
 import { useBalanceSides } from '../../hooks/matches/useMatchMutations';
 import { useMatchViewer } from '../../hooks/matches/useMatchViewer';
 import { useAdapters } from '../../hooks/useAdapters';
 import { useDisclosure } from '../../hooks/useDisclosure';
-import { formatPlayerSkill, getParticipantName } from '../../utils/matchTexts';
+import { formatAverageLevel, formatPlayerSkill, getParticipantName } from '../../utils/matchTexts';
 import { joinFacts } from '../../utils/text';
 import { GuestSheet } from '../matchForm/GuestSheet';
 import { Badge } from '../ui/Badge';
 import { ListCard } from '../ui/Card';
+import { Icon } from '../ui/Icon';
+import { IconButton } from '../ui/IconButton';
 import { IconTile } from '../ui/IconTile';
 import { ListRow } from '../ui/ListRow';
 import { Section } from '../ui/Section';
+import { Text } from '../ui/Text';
+import type { TextButtonProps } from '../ui/TextButton';
 import type { MatchProps } from './matchProps';
 import { ParticipantAvatar } from './ParticipantAvatar';
 import { ParticipantMenu } from './ParticipantMenu';
+import { SIDE_COLORS } from './SideShirt';
 
-const SIDE_ORDER = ['A', 'B', 'none'];
-/** A narrower row has no room for a name beside both a badge and a menu. */
-const MIN_WIDTH_FOR_BADGE_AND_MENU = 360;
+const SIDE_ORDER = ['A', 'B', 'none'] as const;
 
 export function PlayersSection({ match }: MatchProps): ReactNode {
   const { t } = useTranslation();
-  const { toast } = useAdapters();
   const { phase, isActive, isHost } = useMatchViewer(match);
-  const balanceSides = useBalanceSides(match.id);
-  const { participants, capacity } = match;
+  const balanceAction = useBalanceAction(match.id);
+  const menu = useDisclosure();
+  const [managedId, setManagedId] = useState<string>();
 
+  const { participants, capacity } = match;
+  const playerCount = participants.length;
   const canManage = isHost && (isActive || phase === 'ended');
-  const participantsBySide = SIDE_ORDER.flatMap((side) =>
-    participants.filter((participant) => participant.side === side),
+  const managedParticipant = participants.find(({ id }) => id === managedId);
+
+  function openMenu(participantId: string): void {
+    setManagedId(participantId);
+    menu.open();
+  }
+
+  return (
+    <Section
+      title={t('matches.players')}
+      detail={isActive ? t('matchPlayers.count', { playerCount, capacity }) : playerCount}
+      action={isHost && isActive && playerCount > 2 ? balanceAction : undefined}
+    >
+      {SIDE_ORDER.map((side) => (
+        <SideCard key={side} match={match} side={side} onManage={canManage ? openMenu : undefined} />
+      ))}
+      {isHost && isActive && <AddGuestCard match={match} />}
+      {canManage && managedParticipant && (
+        <ParticipantMenu key={managedId} {...menu.props} match={match} participant={managedParticipant} />
+      )}
+    </Section>
   );
-  const balanceAction = {
+}
+
+function useBalanceAction(matchId: string): TextButtonProps {
+  const { t } = useTranslation();
+  const { toast } = useAdapters();
+  const balanceSides = useBalanceSides(matchId);
+
+  return {
     label: t('matchPlayers.balance'),
     isLoading: balanceSides.isPending,
     onPress: () =>
@@ -43,74 +74,97 @@ export function PlayersSection({ match }: MatchProps): ReactNode {
         onSuccess: () => toast.showToast({ text: t('matchPlayers.balanced') }),
       }),
   };
+}
+
+interface ManageProps {
+  /** Undefined unless the user can manage the players. */
+  onManage: ((participantId: string) => void) | undefined;
+}
+
+function SideCard({ match, side, onManage }: MatchProps & ManageProps & { side: MatchSide }): ReactNode {
+  const { t } = useTranslation();
+  const participants = match.participants.filter((participant) => participant.side === side);
+  if (participants.length === 0) {
+    return null;
+  }
 
   return (
-    <Section
-      title={t('matches.players')}
-      detail={
-        isActive
-          ? t('matchPlayers.count', { playerCount: participants.length, capacity })
-          : participants.length
-      }
-      action={isHost && isActive && participants.length > 2 ? balanceAction : undefined}
-    >
-      <ListCard>
-        {participantsBySide.map((participant) => (
-          <ParticipantRow
-            key={participant.id}
-            match={match}
-            participant={participant}
-            canManage={canManage}
-          />
-        ))}
-        {isHost && isActive && <AddGuestRow match={match} />}
-      </ListCard>
-    </Section>
+    <ListCard>
+      <View
+        accessible
+        role="heading"
+        className="flex-row flex-wrap items-center gap-x-2 bg-pitch-start px-4 py-2.5"
+      >
+        <Icon name="shirt" size={18} color={SIDE_COLORS[side]} />
+        <Text variant="label" color="on-dark" className="grow">
+          {t(`matches.sides.${side}`)}
+        </Text>
+        <Text variant="meta" color="pitch-text">
+          {formatAverageLevel(participants)}
+        </Text>
+      </View>
+      {participants.map((participant) => (
+        <ParticipantRow
+          key={participant.id}
+          participant={participant}
+          isHost={participant.user?.id === match.host.id}
+          onManage={onManage}
+        />
+      ))}
+    </ListCard>
   );
 }
 
 function ParticipantRow({
-  match,
   participant,
-  canManage,
-}: MatchProps & { participant: MatchParticipant; canManage: boolean }): ReactNode {
+  isHost,
+  onManage,
+}: ManageProps & { participant: MatchParticipant; isHost: boolean }): ReactNode {
   const { t } = useTranslation();
-  const { width } = useWindowDimensions();
-  const { user, side, isNoShow } = participant;
-  const hasHostBadge = user?.id === match.host.id && (!canManage || width >= MIN_WIDTH_FOR_BADGE_AND_MENU);
+  const { id, user, isNoShow } = participant;
+  const name = getParticipantName(participant);
 
   return (
     <ListRow
-      title={getParticipantName(participant)}
+      title={name}
       titleColor={isNoShow ? 'foreground-muted' : 'foreground'}
       subtitle={joinFacts(
-        isNoShow ? t('matchPlayers.noShow') : t(`matches.sides.${side}`),
+        isNoShow && t('matchPlayers.noShow'),
         user === null ? t('matchPlayers.guest') : formatPlayerSkill(user),
       )}
       leading={<ParticipantAvatar participant={participant} />}
-      trailing={hasHostBadge ? <Badge tone="accent" label={t('matchPlayers.host')} /> : undefined}
-      action={canManage && <ParticipantMenu match={match} participant={participant} />}
+      trailing={isHost ? <Badge tone="accent" label={t('matchPlayers.host')} /> : undefined}
+      action={
+        onManage && (
+          <IconButton
+            icon="ellipsis-horizontal"
+            color="foreground-muted"
+            label={t('matchPlayers.manage', { name })}
+            onPress={() => onManage(id)}
+          />
+        )
+      }
       onPress={user === null ? undefined : () => router.push(`/players/${user.id}`)}
     />
   );
 }
 
-function AddGuestRow({ match }: MatchProps): ReactNode {
+function AddGuestCard({ match }: MatchProps): ReactNode {
   const { t } = useTranslation();
   const guestSheet = useDisclosure();
   const isFull = match.status === 'full';
 
   return (
     <>
-      <ListRow
-        title={t('matchPlayers.addGuest')}
-        titleColor="primary-text"
-        subtitle={isFull ? t('matchPlayers.noSpotForGuest') : t('matchPlayers.addGuestHint')}
-        leading={<IconTile icon="person-add-outline" tone={isFull ? 'neutral' : 'primary'} />}
-        trailing={null}
-        isDisabled={isFull}
-        onPress={guestSheet.open}
-      />
+      <ListCard>
+        <ListRow
+          title={t('matchPlayers.addGuest')}
+          subtitle={isFull ? t('matchPlayers.noSpotForGuest') : t('matchPlayers.addGuestHint')}
+          leading={<IconTile icon="happy-outline" tone={isFull ? 'neutral' : 'primary'} />}
+          isDisabled={isFull}
+          onPress={guestSheet.open}
+        />
+      </ListCard>
       <GuestSheet {...guestSheet.props} match={match} />
     </>
   );

@@ -20,7 +20,7 @@ export function ScorePrompts({ matches }: { matches: MatchSummary[] }): ReactNod
       title={t('home.scorePrompt')}
       subtitle={joinFacts(getMatchTitle(match), formatDateTime(match.startsAt, match.venue.timeZone, now))}
       leading={<IconTile icon="flag" tone="warning" />}
-      onPress={() => router.push(`/matches/${match.id}`)}
+      onPress={() => router.push(`/matches/${match.id}?sheet=score`)}
     />
   ));
 }

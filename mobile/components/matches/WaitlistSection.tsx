@@ -1,11 +1,10 @@
 import type { UserSummary } from '@cinque/core';
 import { router } from 'expo-router';
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useRemoveFromWaitlist } from '../../hooks/matches/useMatchMutations';
 import { useMatchViewer } from '../../hooks/matches/useMatchViewer';
-import { useDisclosure } from '../../hooks/useDisclosure';
 import { formatPlayerSkill } from '../../utils/matchTexts';
 import { getDisplayName } from '../../utils/text';
 import { Avatar } from '../ui/Avatar';
@@ -20,6 +19,7 @@ import type { MatchProps } from './matchProps';
 export function WaitlistSection({ match }: MatchProps): ReactNode {
   const { t } = useTranslation();
   const { isHost } = useMatchViewer(match);
+  const [userToRemove, setUserToRemove] = useState<UserSummary | null>(null);
 
   return (
     <Section title={t('matchWaitlist.title')} detail={match.waitlist.length}>
@@ -36,38 +36,45 @@ export function WaitlistSection({ match }: MatchProps): ReactNode {
                 label={t('matchWaitlist.position', { count: index + 1, ordinal: true })}
               />
             }
-            action={isHost && <RemoveButton matchId={match.id} user={user} />}
+            action={
+              isHost && (
+                <IconButton
+                  icon="close"
+                  color="foreground-muted"
+                  label={t('matchWaitlist.remove', { name: getDisplayName(user) })}
+                  onPress={() => setUserToRemove(user)}
+                />
+              )
+            }
             onPress={() => router.push(`/players/${user.id}`)}
           />
         ))}
       </ListCard>
+      {userToRemove && (
+        <RemoveDialog match={match} user={userToRemove} onClose={() => setUserToRemove(null)} />
+      )}
     </Section>
   );
 }
 
-function RemoveButton({ matchId, user }: { matchId: string; user: UserSummary }): ReactNode {
+function RemoveDialog({
+  match,
+  user,
+  onClose,
+}: MatchProps & { user: UserSummary; onClose: () => void }): ReactNode {
   const { t } = useTranslation();
-  const removeFromWaitlist = useRemoveFromWaitlist(matchId);
-  const dialog = useDisclosure();
-  const name = getDisplayName(user);
+  const removeFromWaitlist = useRemoveFromWaitlist(match.id);
 
   return (
-    <>
-      <IconButton
-        icon="close"
-        color="foreground-muted"
-        label={t('matchWaitlist.remove', { name })}
-        onPress={dialog.open}
-      />
-      <ConfirmDialog
-        {...dialog.props}
-        isDestructive
-        title={t('matchPlayers.removeTitle', { name })}
-        message={t('matchWaitlist.removeMessage')}
-        confirmLabel={t('common.remove')}
-        isLoading={removeFromWaitlist.isPending}
-        onConfirm={() => removeFromWaitlist.mutate(user.id)}
-      />
-    </>
+    <ConfirmDialog
+      isOpen
+      isDestructive
+      title={t('matchPlayers.removeTitle', { name: getDisplayName(user) })}
+      message={t('matchWaitlist.removeMessage')}
+      confirmLabel={t('common.remove')}
+      isLoading={removeFromWaitlist.isPending}
+      onConfirm={() => removeFromWaitlist.mutate(user.id, { onSuccess: onClose })}
+      onClose={onClose}
+    />
   );
 }

@@ -2,7 +2,7 @@ export const matchForm = {
   createTitle: 'New match',
   create: 'Create match',
   editTitle: 'Edit match',
-  editHint: 'Everyone is told about a new time or pitch.',
+  changeNote: 'Was: {{previousFacts}}. Everyone will be told.',
   playAgainNote: 'Everyone from last time gets an invite.',
   sport: 'Sport',
   date: 'Date',
@@ -106,6 +106,8 @@ export const matchCost = {
   total: 'Total',
   placeholder: 'Total, like 70',
   hint: 'Split evenly among the players. No money moves through Cinque.',
+  none: 'No cost set',
+  noneHint: "Enter the total to see everyone's share",
   each: '{{amount}} each',
   ownShare: 'Your share: {{amount}}',
   split_one: '{{amount}} for 1 player',
@@ -113,6 +115,7 @@ export const matchCost = {
   payments: 'Who paid',
   paymentsHint: 'Only you see these ticks.',
   remainder: 'Paid {{paid}}, owes {{owed}}',
+  paidCount: '{{paidCount}} of {{payerCount}} paid',
   collected: '{{collected}} of {{total}} collected',
 };
 

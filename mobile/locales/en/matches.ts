@@ -32,6 +32,8 @@ export const matches = {
 
 export const matchList = {
   title: 'My matches',
+  recentResults: 'Recent results',
+  undated: 'Date to be set',
   upcoming: {
     tab: 'Coming up',
     emptyTitle: 'Nothing planned yet',
@@ -50,6 +52,7 @@ export const matchPlayers = {
   hostNotPlaying: 'Host · not playing',
   guest: 'Guest',
   noShow: 'No-show',
+  averageLevel: 'Average level {{level}}',
   balance: 'Balance sides',
   balanced: 'Sides balanced by level and reputation',
   manage: 'Manage {{name}}',
@@ -68,6 +71,8 @@ export const matchPlayers = {
   addGuest: 'Add a guest',
   addGuestHint: "A friend who doesn't have the app",
   noSpotForGuest: 'Every spot is taken',
+  yourGuest: 'Your guest',
+  guestSpot: '{{side}} · player {{playerCount}} of {{capacity}}',
   guestPlaceholder: 'What everyone calls them',
   guestName: "Guest's name",
   guestHint: 'A guest takes a spot, and neither rates nor is rated.',

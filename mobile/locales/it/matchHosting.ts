@@ -2,7 +2,7 @@ export const matchForm = {
   createTitle: 'Nuova partita',
   create: 'Crea partita',
   editTitle: 'Modifica partita',
-  editHint: 'Se cambi orario o campo avvisiamo tutti.',
+  changeNote: 'Prima: {{previousFacts}}. Avviseremo tutti.',
   playAgainNote: "Chi c'era l'ultima volta riceve un invito.",
   sport: 'Sport',
   date: 'Data',
@@ -106,6 +106,8 @@ export const matchCost = {
   total: 'Totale',
   placeholder: 'Totale, es. 70',
   hint: 'Diviso in parti uguali tra i giocatori. Su Cinque non passa denaro.',
+  none: 'Nessun costo',
+  noneHint: 'Inserisci il totale per vedere le quote',
   each: '{{amount}} a testa',
   ownShare: 'La tua quota: {{amount}}',
   split_one: '{{amount}} per 1 giocatore',
@@ -113,6 +115,7 @@ export const matchCost = {
   payments: 'Quote',
   paymentsHint: 'Solo tu vedi chi ha pagato.',
   remainder: 'Ha dato {{paid}}, deve {{owed}}',
+  paidCount: 'Quote pagate: {{paidCount}} su {{payerCount}}',
   collected: 'Raccolti {{collected}} su {{total}}',
 };
 

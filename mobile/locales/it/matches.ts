@@ -37,6 +37,8 @@ export const matches = {
 
 export const matchList = {
   title: 'Le mie partite',
+  recentResults: 'Ultimi risultati',
+  undated: 'Data da definire',
   upcoming: {
     tab: 'In programma',
     emptyTitle: 'Niente in programma',
@@ -55,6 +57,7 @@ export const matchPlayers = {
   hostNotPlaying: 'Organizza · non gioca',
   guest: 'Ospite',
   noShow: 'Assente',
+  averageLevel: 'Livello medio {{level}}',
   balance: 'Equilibra',
   balanced: 'Squadre equilibrate per livello e reputazione',
   manage: 'Gestisci {{name}}',
@@ -73,6 +76,8 @@ export const matchPlayers = {
   addGuest: 'Aggiungi un ospite',
   addGuestHint: "Per chi non ha l'app",
   noSpotForGuest: 'Tutti i posti sono occupati',
+  yourGuest: 'Il tuo ospite',
+  guestSpot: '{{side}} · posto {{playerCount}} di {{capacity}}',
   guestPlaceholder: 'Nome o soprannome',
   guestName: "Nome dell'ospite",
   guestHint: 'Un ospite occupa un posto, ma non dà né riceve valutazioni.',

@@ -3,7 +3,8 @@ import { MAX_MATCH_CAPACITY, MIN_MATCH_CAPACITY, SPORTS } from '@cinque/core';
 import { layOutLineUp, SPOT_HEIGHT } from '../../utils/lineUpLayout';
 
 const SMALL_PHONE_PITCH_WIDTH = 286;
-const MIN_SPOT_DISTANCE = 42;
+/** The width of "Alessandro" in the font of a spot. */
+const LONG_NAME_WIDTH = 68;
 
 /** Lays out every capacity twice: with open spots only, and with every player on side A. */
 function listLayouts(sport) {
@@ -19,7 +20,9 @@ function listLayouts(sport) {
 
 function isOverlapping(first, second) {
   const horizontalDistance = Math.abs(first.left + first.width / 2 - second.left - second.width / 2);
-  return horizontalDistance < MIN_SPOT_DISTANCE && Math.abs(first.top - second.top) < SPOT_HEIGHT;
+  return (
+    horizontalDistance < (first.width + second.width) / 2 && Math.abs(first.top - second.top) < SPOT_HEIGHT
+  );
 }
 
 describe.each(SPORTS)('the line-up of %s', (sport) => {
@@ -40,6 +43,12 @@ describe.each(SPORTS)('the line-up of %s', (sport) => {
     );
 
     expect(clippedSpots).toEqual([]);
+  });
+
+  it('gives every spot the width of a long first name', () => {
+    const spotWidths = layouts.flatMap(({ spots }) => spots.map(({ width }) => width));
+
+    expect(Math.min(...spotWidths)).toBeGreaterThanOrEqual(LONG_NAME_WIDTH);
   });
 
   it('has no overlapping spots', () => {

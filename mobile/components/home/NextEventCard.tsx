@@ -1,4 +1,4 @@
-import { type Booking, DEFAULT_SPORT, type MatchSummary, type UpcomingFixture } from '@cinque/core';
+import { DEFAULT_SPORT, type MatchSummary } from '@cinque/core';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -9,6 +9,7 @@ import { useNow } from '../../hooks/useNow';
 import { formatDateTime, formatTimeZoneNote } from '../../utils/dates';
 import { getPitchName, getRoundName, getUpcomingPairingName } from '../../utils/fixtureTexts';
 import { formatCountdown, getMatchTitle } from '../../utils/matchTexts';
+import { isFixture, type TimedEvent, type TimedFixture } from '../../utils/ownEvents';
 import { joinFacts } from '../../utils/text';
 import { openFixture } from '../competition/fixtureNavigation';
 import { Avatar } from '../ui/Avatar';
@@ -21,9 +22,11 @@ import { ProgressSegments } from '../ui/ProgressSegments';
 import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
 
-export type TimedFixture = UpcomingFixture & Pick<Booking, 'startsAt' | 'durationMinutes'>;
+export function NextEventCard({ event }: { event: TimedEvent }): ReactNode {
+  return isFixture(event) ? <NextFixtureCard fixture={event} /> : <NextMatchCard match={event} />;
+}
 
-export function NextMatchCard({ match }: { match: MatchSummary }): ReactNode {
+function NextMatchCard({ match }: { match: MatchSummary }): ReactNode {
   const { t } = useTranslation();
   useHomeMatchUpdates(match.id);
   const { capacity, participantCount, firstParticipants } = match;
@@ -60,7 +63,7 @@ export function NextMatchCard({ match }: { match: MatchSummary }): ReactNode {
   );
 }
 
-export function NextFixtureCard({ fixture }: { fixture: TimedFixture }): ReactNode {
+function NextFixtureCard({ fixture }: { fixture: TimedFixture }): ReactNode {
   return (
     <KickOffCard
       event={fixture}
@@ -70,7 +73,7 @@ export function NextFixtureCard({ fixture }: { fixture: TimedFixture }): ReactNo
       <View className="flex-row items-center gap-3 border-t border-on-dark/10 pt-3">
         <Icon name="trophy" size={24} color="gold" />
         <View className="flex-1">
-          <Text weight="semibold" color="on-dark" numberOfLines={3}>
+          <Text weight="semibold" color="on-dark">
             {getUpcomingPairingName(fixture)}
           </Text>
           <Text variant="meta" color="pitch-text">
@@ -98,8 +101,8 @@ function KickOffCard({ event, title, onPress, children }: KickOffCardProps): Rea
     <Touchable onPress={onPress}>
       <PitchCard className="gap-2.5 p-4">
         <CourtBackdrop sport={event.sport} />
-        <View className="flex-row items-center gap-2">
-          <Text variant="label" color="pitch-text" className="flex-1">
+        <View className="flex-row flex-wrap items-center justify-between gap-2">
+          <Text variant="label" color="pitch-text">
             {t('home.nextMatch')}
           </Text>
           <Badge tone="onDark" label={formatCountdown(event, now)} />
@@ -108,7 +111,7 @@ function KickOffCard({ event, title, onPress, children }: KickOffCardProps): Rea
           <Text variant="title" color="on-dark">
             {formatDateTime(startsAt, venue.timeZone, now)}
           </Text>
-          <Text variant="compact" color="pitch-text" numberOfLines={2}>
+          <Text variant="compact" color="pitch-text">
             {joinFacts(formatTimeZoneNote(startsAt, venue), title, venue.name)}
           </Text>
         </View>

@@ -1,4 +1,6 @@
 import { getMatchPhase, type MatchSummary } from '@cinque/core';
+import { isSameMonth } from 'date-fns/isSameMonth';
+import { parseISO } from 'date-fns/parseISO';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -6,26 +8,36 @@ import { useTranslation } from 'react-i18next';
 import { useNow } from '../../hooks/useNow';
 import { formatDate, formatTimeZoneNote, toLocalDateTime } from '../../utils/dates';
 import { getMatchTitle } from '../../utils/matchTexts';
+import { getOwnOutcome, isFixture, type OwnEvent } from '../../utils/ownEvents';
 import { joinFacts } from '../../utils/text';
+import { UpcomingFixtureRow } from '../competition/UpcomingFixtureRow';
 import { Badge } from '../ui/Badge';
 import { DateTile } from '../ui/DateTile';
 import { ListRow } from '../ui/ListRow';
 import { MatchStatusBadge } from './MatchStatusBadge';
 
-const OUTCOME_TONES = { won: 'success', drawn: 'neutral', lost: 'neutral', watched: 'neutral' } as const;
+const OUTCOME_TONES = { won: 'success', drawn: 'neutral', lost: 'danger', watched: 'neutral' } as const;
 
-export function MatchRow({ match }: { match: MatchSummary }): ReactNode {
+interface RowOptions {
+  /** Omits the month, which a row otherwise names unless it is the current one. */
+  isUnderMonthHeading?: boolean;
+}
+
+export function OwnEventRow({ event, ...options }: RowOptions & { event: OwnEvent }): ReactNode {
+  return isFixture(event) ? <UpcomingFixtureRow fixture={event} /> : <MatchRow {...options} match={event} />;
+}
+
+function MatchRow({ match, isUnderMonthHeading }: RowOptions & { match: MatchSummary }): ReactNode {
   const now = useNow();
   const { startsAt, venue } = match;
   const { date, time } = toLocalDateTime(startsAt, venue.timeZone);
-  const month = formatDate(date, 'MMM yyyy');
-  const currentMonth = formatDate(toLocalDateTime(now, venue.timeZone).date, 'MMM yyyy');
+  const isMonthImplied = isUnderMonthHeading || isSameMonth(parseISO(date), now);
 
   return (
     <ListRow
       title={getMatchTitle(match)}
       subtitle={joinFacts(
-        month !== currentMonth && month,
+        !isMonthImplied && formatDate(date, 'MMM yyyy'),
         time,
         formatTimeZoneNote(startsAt, venue),
         venue.name,
@@ -51,18 +63,7 @@ export function MatchRow({ match }: { match: MatchSummary }): ReactNode {
 function ResultBadge({ match }: { match: MatchSummary }): ReactNode {
   const { t } = useTranslation();
   const { scoreA, scoreB, ownSide } = match;
-  const outcome = getOutcome(match);
+  const outcome = getOwnOutcome(match) ?? 'watched';
   const score = ownSide === 'B' ? `${scoreB}–${scoreA}` : `${scoreA}–${scoreB}`;
   return <Badge tone={OUTCOME_TONES[outcome]} label={t(`matches.outcomes.${outcome}`, { score })} />;
-}
-
-function getOutcome({ scoreA, scoreB, ownSide }: MatchSummary): keyof typeof OUTCOME_TONES {
-  if (ownSide === null || ownSide === 'none' || scoreA === null || scoreB === null) {
-    return 'watched';
-  }
-  if (scoreA === scoreB) {
-    return 'drawn';
-  }
-  const winningSide = scoreA > scoreB ? 'A' : 'B';
-  return ownSide === winningSide ? 'won' : 'lost';
 }
