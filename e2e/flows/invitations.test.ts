@@ -21,7 +21,7 @@ test('an invitee sees no Join button while the invitations load', async ({ serve
   const release = new Promise((resolve) => (releaseRequests = resolve));
   await page.route(INVITATIONS_PATTERN, (route) => release.then(() => route.fallback()));
 
-  await pressButton(page, /Invitation: Thursday five/);
+  await pressButton(page, /invited you .*Thursday five/);
   await expect(page.getByRole('group', { name: 'Line-up' })).toBeVisible();
   await expect(getText(page, 'Join match')).toBeHidden();
 
@@ -33,7 +33,7 @@ test('an invitee can join when the invitations fail to load', async ({ server, o
   const { page } = await openPhone({ user: await createInvitee(server) });
   await page.route(INVITATIONS_PATTERN, (route) => route.fulfill({ status: 500 }));
 
-  await pressButton(page, /Invitation: Thursday five/);
+  await pressButton(page, /invited you .*Thursday five/);
   await pressButton(page, 'Join match');
 
   await expect(page.getByRole('button', { name: 'Share invite' })).toBeVisible();

@@ -66,7 +66,7 @@ test('journey: weekly game', async ({ server, openPhone }) => {
     await pressButton(hostPage, /^Add a guest/);
     await getField(hostPage, "Guest's name").fill('Zio Franco');
     await pressButton(hostPage, 'Add guest');
-    await expect(lineUp.getByRole('button', { name: 'Zio Franco' })).toBeVisible();
+    await expect(lineUp.getByRole('img', { name: 'Zio Franco' })).toBeVisible();
   });
 
   await test.step('balancing separates the two strongest players', async () => {

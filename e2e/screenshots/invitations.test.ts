@@ -1,4 +1,3 @@
-import { createTestMatch } from '@cinque/dev/testing/factories/matches';
 import { createTestInvitations } from '@cinque/dev/testing/factories/notifications';
 import { createTestTeam } from '@cinque/dev/testing/factories/teams';
 import { createTestTournament } from '@cinque/dev/testing/factories/tournaments';
@@ -6,6 +5,7 @@ import { createTestUser, createTestUsers } from '@cinque/dev/testing/factories/u
 
 import { getField, getText, pressButton } from '../support/actions';
 import { expect, test } from '../support/fixtures';
+import { createEveningMatch } from '../support/matches';
 import { captureScreen } from '../support/screenshots';
 
 const LONG_NAME = 'Maria Antonietta Montecuccoli degli Erri';
@@ -13,9 +13,9 @@ const LONG_TEAM_NAME = 'Polisportiva Lame Corticella Calcio Club';
 const LONG_TITLE = 'Il grande calcetto del giovedì a Bologna';
 
 test('the host invites, reminds and withdraws', async ({ server, openPhone }) => {
-  const { host, players } = await createTestMatch(server, { participantCount: 7 });
+  const { host, players } = await createEveningMatch(server, { participantCount: 7 });
   await createTestTeam(server, { captain: host, members: players.slice(0, 4) });
-  const { match } = await createTestMatch(server, { host, title: 'Thursday five', participantCount: 4 });
+  const { match } = await createEveningMatch(server, { host, title: 'The weekly five', participantCount: 4 });
   const { page } = await openPhone({ user: host, path: `/matches/${match.id}` });
 
   await pressButton(page, /^Invite players/);
@@ -80,9 +80,9 @@ test('an organizer invites to a tournament', async ({ server, openPhone }) => {
 });
 
 test('an invitee answers Out and leaves a weekly series', async ({ server, openPhone }) => {
-  const { host: user } = await createTestMatch(server, { title: 'After-work game', participantCount: 8 });
-  const { match } = await createTestMatch(server, {
-    title: 'Thursday five',
+  const { host: user } = await createEveningMatch(server, { title: 'After-work game', participantCount: 8 });
+  const { match } = await createEveningMatch(server, {
+    title: 'The weekly five',
     participantCount: 7,
     visibility: 'private',
     repeatsWeekly: true,
@@ -92,7 +92,7 @@ test('an invitee answers Out and leaves a weekly series', async ({ server, openP
   await expect(getText(page, "I'm in")).toBeVisible();
   await captureScreen(page, 'invitations/home-prompt');
 
-  await pressButton(page, /Invitation: Thursday five/);
+  await pressButton(page, /invited you/);
   await expect(getText(page, /In or out\?/)).toBeVisible();
   await captureScreen(page, 'invitations/match-prompt');
 
@@ -108,8 +108,8 @@ test('an invitee answers Out and leaves a weekly series', async ({ server, openP
 
 test('an invitee goes from a skipped week to the next match', async ({ server, openPhone }) => {
   const user = await createTestUser(server);
-  const { match, host } = await createTestMatch(server, {
-    title: 'Thursday five',
+  const { match, host } = await createEveningMatch(server, {
+    title: 'The weekly five',
     visibility: 'private',
     repeatsWeekly: true,
   });
@@ -127,7 +127,7 @@ test('invitations on a small phone', async ({ server, openPhone }) => {
   const host = await createTestUser(server, { displayName: LONG_NAME });
   const [user, ...teammates] = await createTestUsers(server, 25);
   await createTestTeam(server, { captain: user, name: LONG_TEAM_NAME, members: [host, ...teammates] });
-  const { match: fullMatch } = await createTestMatch(server, {
+  const { match: fullMatch } = await createEveningMatch(server, {
     host,
     title: LONG_TITLE,
     capacity: 4,
@@ -138,11 +138,11 @@ test('invitations on a small phone', async ({ server, openPhone }) => {
   await getText(page, "Lista d'attesa").scrollIntoViewIfNeeded();
   await captureScreen(page, 'invitations/home-prompt-small');
 
-  await pressButton(page, /Invito:/);
+  await pressButton(page, /ti invita/);
   await expect(getText(page, /Ci sei\?/)).toBeVisible();
   await captureScreen(page, 'invitations/match-prompt-small');
 
-  const { match } = await createTestMatch(server, { host: user, title: LONG_TITLE });
+  const { match } = await createEveningMatch(server, { host: user, title: LONG_TITLE });
   await page.goto(`/matches/${match.id}`);
   await pressButton(page, /^Invita giocatori/);
   await expect(page.getByRole('checkbox', { name: 'Tutti' })).toBeVisible();

@@ -1,13 +1,14 @@
 import { DEFAULT_SPORT, getMatchEnd, SPORT_DEFINITIONS, SPORTS } from '@cinque/core';
 import { getDemoTime } from '@cinque/dev/seed/seedContext';
-import { createTestMatch, finishTestMatch } from '@cinque/dev/testing/factories/matches';
+import { finishTestMatch } from '@cinque/dev/testing/factories/matches';
 import { createTestUser, createTestUsers } from '@cinque/dev/testing/factories/users';
 import { createTestVenue } from '@cinque/dev/testing/factories/venues';
 import type { TestServer } from '@cinque/dev/testing/testServer';
-import type { Page } from '@playwright/test';
+import type { Page, Route } from '@playwright/test';
 
 import { getField, getText, openTab, pressButton } from '../support/actions';
 import { expect, test } from '../support/fixtures';
+import { createEveningMatch } from '../support/matches';
 import { captureLoadingAndError, captureScreen } from '../support/screenshots';
 import { pickVenue } from '../support/venues';
 
@@ -19,9 +20,8 @@ const PAST_MATCHES = [
 ];
 
 function createWeeklyMatch(server: TestServer, options = {}) {
-  return createTestMatch(server, {
+  return createEveningMatch(server, {
     title: 'The weekly five',
-    startsAt: getDemoTime(1, '21:00').toISOString(),
     visibility: 'private',
     repeatsWeekly: true,
     costCents: 7000,
@@ -43,18 +43,18 @@ test('Home and my matches', async ({ server, openPhone }) => {
   for (const { dayOffset, title, ...score } of PAST_MATCHES) {
     server.clock.setTime(getDemoTime(dayOffset, '12:00'));
     const startsAt = getDemoTime(dayOffset, '21:00').toISOString();
-    const { match } = await createTestMatch(server, { host, players, title, startsAt });
+    const { match } = await createEveningMatch(server, { host, players, title, startsAt });
     await finishTestMatch(server, match, score);
   }
-  await createTestMatch(server, { host, players, startsAt: getDemoTime(-1, '19:00').toISOString() });
+  await createEveningMatch(server, { host, players, startsAt: getDemoTime(-1, '19:00').toISOString() });
   server.clock.setTime(getDemoTime(1, '18:42'));
   await createWeeklyMatch(server, { host });
-  await createTestMatch(server, {
+  await createEveningMatch(server, {
     title: 'After-work game',
     startsAt: getDemoTime(4, '19:30').toISOString(),
     players: [...players, host],
   });
-  await createTestMatch(server, {
+  await createEveningMatch(server, {
     sport: 'basketball',
     startsAt: getDemoTime(6, '10:00').toISOString(),
     players: [host],
@@ -79,6 +79,8 @@ test('Home and my matches', async ({ server, openPhone }) => {
   await captureScreen(page, 'home/offline');
   await setOnline(true);
   await captureLoadingAndError(page, 'home/main', '**/api/home');
+  await page.goto('/matches');
+  await captureLoadingAndError(page, 'home/upcoming-matches', '**/api/me/matches?*');
 });
 
 test('Create match', async ({ server, openPhone }) => {
@@ -89,6 +91,9 @@ test('Create match', async ({ server, openPhone }) => {
   });
   await expect(getText(page, 'Nothing planned yet')).toBeVisible();
   await captureScreen(page, 'home/upcoming-matches-empty');
+  await openTab(page, 'Past');
+  await expect(getText(page, 'No past matches')).toBeVisible();
+  await captureScreen(page, 'home/past-matches-empty');
 
   await pressButton(page, 'Create a match');
   await pressButton(page, 'Create match');
@@ -100,18 +105,24 @@ test('Create match', async ({ server, openPhone }) => {
   await page.getByRole('switch', { name: 'Repeat every week' }).click();
   await pressButton(page, 'More options');
   await getField(page, 'Title').fill('The weekly five');
-  await getField(page, 'Pitch cost').fill('€ 72,50');
+  await getField(page, 'Pitch cost').fill('72,50');
   await expect(getText(page, '€7.25 each')).toBeVisible();
   await captureScreen(page, 'matches/create-more-options');
 
+  const heldRequest = new Promise<Route>((resolve) => void page.route('**/api/matches', resolve));
   await pressButton(page, 'Create match');
+  await captureScreen(page, 'matches/create-saving');
+  await (await heldRequest).continue();
   await expect(getText(page, 'Invite code')).toBeVisible();
   await captureScreen(page, 'matches/detail-new');
   await captureOverlay(page, 'Show QR code', 'Scan to join', 'qr-code');
 });
 
 test('managing the players', async ({ server, openPhone }) => {
-  const { match, host, players } = await createWeeklyMatch(server);
+  const users = await Promise.all(
+    ([4, 2, 3, 5, 3, 4, 2] as const).map((level) => createTestUser(server, { level })),
+  );
+  const { match, host, players } = await createWeeklyMatch(server, { players: users });
   const { page } = await openPhone({ user: host, path: `/matches/${match.id}` });
   const { displayName } = players[0];
   await expect(getText(page, "You're in")).toBeVisible();
@@ -182,7 +193,7 @@ test('managing the match', async ({ server, openPhone }) => {
   await pressButton(page, 'More actions');
   await captureOverlay(page, 'Cancel match', 'Cancel this match', 'cancel');
   await pressButton(page, 'Cancel all');
-  await expect(getText(page, 'The host cancelled this match.')).toBeVisible();
+  await expect(getText(page, 'You cancelled this match.')).toBeVisible();
   await captureScreen(page, 'matches/detail-cancelled');
 });
 
@@ -207,7 +218,7 @@ test('handing over and leaving', async ({ server, openPhone }) => {
 });
 
 test('waiting list', async ({ server, openPhone }) => {
-  const { match } = await createWeeklyMatch(server, { participantCount: 11 });
+  const { match, host } = await createWeeklyMatch(server, { participantCount: 11 });
   const { page, setOnline } = await openPhone({
     user: await createTestUser(server),
     path: `/matches/${match.id}`,
@@ -228,7 +239,27 @@ test('waiting list', async ({ server, openPhone }) => {
   await pressButton(page, 'Join waiting list');
   await getText(page, '2nd').scrollIntoViewIfNeeded();
   await captureScreen(page, 'matches/detail-waiting');
+  await captureOverlay(page, 'Leave waiting list', 'Leave the waiting list?', 'leave-waiting-list');
   await captureLoadingAndError(page, 'matches/detail', '**/api/matches/*');
+
+  const { page: hostPage } = await openPhone({ user: host, path: `/matches/${match.id}` });
+  await hostPage
+    .getByRole('button', { name: /from the waiting list$/ })
+    .last()
+    .click();
+  await captureScreen(hostPage, 'matches/remove-from-waiting-list');
+});
+
+test('a player during the match', async ({ server, openPhone }) => {
+  const { match, players } = await createWeeklyMatch(server, { participantCount: 9 });
+  server.clock.setTime(match.startsAt);
+  const { page } = await openPhone({
+    user: players[0],
+    path: `/matches/${match.id}`,
+    time: server.clock.now(),
+  });
+  await expect(getText(page, 'Live')).toBeVisible();
+  await captureScreen(page, 'matches/detail-live');
 });
 
 test('final score', async ({ server, openPhone }) => {
@@ -256,6 +287,8 @@ test('final score', async ({ server, openPhone }) => {
   await pressButton(page, 'Finish match');
   await expect(getText(page, '6 – 4')).toBeVisible();
   await captureScreen(page, 'matches/detail-finished');
+  await captureOverlay(page, 'More actions', 'Manage match', 'host-menu-finished');
+  await pressButton(page, 'Close');
 
   await pressButton(page, 'Play again');
   await expect(getText(page, 'Everyone from last time gets an invite.')).toBeVisible();
@@ -275,7 +308,7 @@ test('line-up of each sport', async ({ server, openPhone }) => {
 
   for (const sport of SPORTS.filter((candidate) => candidate !== DEFAULT_SPORT)) {
     const capacity = SPORT_DEFINITIONS[sport].defaultCapacity;
-    const { match } = await createTestMatch(server, {
+    const { match } = await createEveningMatch(server, {
       host,
       sport,
       capacity,
@@ -307,13 +340,13 @@ test('matches on a small phone', async ({ server, openPhone }) => {
     participantCount: 29,
   });
   const { page } = await openPhone({ user: host, isSmallItalian: true });
-  await expect(getText(page, 'Prossima partita')).toBeVisible();
+  await expect(getText(page, 'In arrivo')).toBeVisible();
   await captureScreen(page, 'home/main-small');
   await pressButton(page, 'Crea');
   await captureScreen(page, 'home/create-menu-small');
   await pressButton(page, 'Chiudi');
 
-  await pressButton(page, /^Prossima partita/);
+  await pressButton(page, /^In arrivo/);
   await expect(getText(page, 'Ci sei')).toBeVisible();
   await captureScreen(page, 'matches/detail-small');
   await getText(page, host.displayName).scrollIntoViewIfNeeded();

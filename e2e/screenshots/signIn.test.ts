@@ -1,10 +1,9 @@
 import { CITY_IDS } from '@cinque/dev/seed/demoCities';
-import { getDemoTime } from '@cinque/dev/seed/seedContext';
-import { createTestMatch } from '@cinque/dev/testing/factories/matches';
 import { createTestUser } from '@cinque/dev/testing/factories/users';
 
 import { getField, getText, pressButton, requestSignInCode, signInByEmail } from '../support/actions';
 import { expect, test } from '../support/fixtures';
+import { createEveningMatch } from '../support/matches';
 import { captureLoadingAndError, captureScreen } from '../support/screenshots';
 
 test('sign-in and Profile setup', async ({ server, openPhone }) => {
@@ -26,12 +25,23 @@ test('sign-in and Profile setup', async ({ server, openPhone }) => {
   await pressButton(page, "Let's play");
   await expect(getText(page, 'No matches yet')).toBeVisible();
   await captureScreen(page, 'sign-in/first-home');
+
+  await getField(page, 'Join by code').fill('K7M4');
+  await pressButton(page, 'Go');
+  await expect(getText(page, /^A code has 6/)).toBeVisible();
+  await captureScreen(page, 'home/code-invalid');
+});
+
+test('an expired session', async ({ server, openPhone }) => {
+  const user = await createTestUser(server);
+  const { page } = await openPhone({ user: { ...user, token: 'revoked' } });
+  await expect(getText(page, /^Sign in again/)).toBeVisible();
+  await captureScreen(page, 'sign-in/session-expired');
 });
 
 test('an invited player without an account', async ({ server, openPhone }) => {
-  const { match } = await createTestMatch(server, {
+  const { match } = await createEveningMatch(server, {
     title: 'The weekly five',
-    startsAt: getDemoTime(1, '21:00').toISOString(),
     visibility: 'private',
     participantCount: 8,
   });
@@ -54,7 +64,7 @@ test('an invite with a long title, and then a closed one, on a small phone', asy
   server,
   openPhone,
 }) => {
-  const { match, host } = await createTestMatch(server, {
+  const { match, host } = await createEveningMatch(server, {
     title: 'Il grande calcetto del giovedì a Bologna',
   });
   const { page } = await openPhone({ path: `/join/${match.invite.code}`, isSmallItalian: true });

@@ -15,12 +15,14 @@ import { Text } from '../components/ui/Text';
 import { TextButton } from '../components/ui/TextButton';
 import { useSendSignInCode, useVerifySignInCode } from '../hooks/session/useSignIn';
 import { useAdapters } from '../hooks/useAdapters';
+import { useIsNarrow } from '../hooks/useIsNarrow';
 import { describeError } from '../locales/errorTexts';
 
 export default function VerifyCodeScreen(): ReactNode {
   const { t } = useTranslation();
   const { toast } = useAdapters();
   const { email } = useLocalSearchParams<{ email: string }>();
+  const isNarrow = useIsNarrow();
   const sendCode = useSendSignInCode();
   const verifyCode = useVerifySignInCode();
   const [code, setCode] = useState('');
@@ -51,9 +53,10 @@ export default function VerifyCodeScreen(): ReactNode {
   return (
     <Screen title={t('signIn.title')}>
       <ScrollBody layout="form">
-        <View className="items-center gap-2 px-2 py-4">
-          <Illustration icon="mail-unread-outline" />
-          <Text role="heading" variant="title" className="mt-4 text-center">
+        <View className="items-center gap-2 p-2">
+          {/* On a small phone, the keyboard leaves no room for it. */}
+          {!isNarrow && <Illustration icon="mail-unread-outline" />}
+          <Text role="heading" variant="title" className="mt-2 text-center">
             {t('signIn.checkEmail')}
           </Text>
           <Text color="foreground-secondary" className="text-center">

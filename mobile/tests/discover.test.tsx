@@ -31,6 +31,17 @@ it('filters by the sport chosen in the dropdown', async () => {
   expect(await screen.findByText(/^No matches within 10/)).toBeOnTheScreen();
 });
 
+it('applies the level range chosen in the sheet', async () => {
+  await renderDiscover();
+
+  fireEvent.press(await screen.findByLabelText('Level, Any level'));
+  fireEvent.press(await screen.findByLabelText('Level 2, Casual'));
+  fireEvent.press(screen.getByLabelText('Level 4, Strong'));
+  fireEvent.press(screen.getByText('Show matches'));
+
+  expect(await screen.findByLabelText('Level, Level 2–4')).toBeOnTheScreen();
+});
+
 it('takes a typed city when the position is unavailable', async () => {
   await renderDiscover({ geolocation: { getPosition: async () => ({ status: 'unavailable' }) } });
 

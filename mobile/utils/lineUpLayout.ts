@@ -129,7 +129,7 @@ function listLandscapeCenters(formation: number[], side: MatchSide, { width, hei
   return spreadLine(formation.length, lineGap, EDGE_MARGIN + columnWidth).flatMap(
     (goalDistance, lineIndex) => {
       const x = side === 'A' ? goalDistance : width - goalDistance;
-      const gap = spotGaps[lineIndex] ?? height / 3;
+      const gap = spotGaps[lineIndex] ?? (height - 3 * PITCH_PADDING) / 3;
       return spreadLine(formation[lineIndex] ?? 0, gap, height / 2).map((y) => ({ x, y }));
     },
   );

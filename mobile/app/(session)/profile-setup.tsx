@@ -27,7 +27,7 @@ export default function ProfileSetupScreen(): ReactNode {
         />
       }
     >
-      <QueryState query={accountQuery} skeleton={<Skeleton cardHeights={[160, 72, 140, 72]} />}>
+      <QueryState query={accountQuery} skeleton={<Skeleton cardHeights={[114, 72, 140, 72]} />}>
         {(account) => <ProfileForm account={account} submitLabel={t('profile.start')} />}
       </QueryState>
     </Screen>

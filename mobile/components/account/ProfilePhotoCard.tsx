@@ -1,4 +1,4 @@
-import type { UserSummary } from '@cinque/core';
+import { DEFAULT_SPORT, type UserSummary } from '@cinque/core';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -7,6 +7,7 @@ import type { Upload } from '../../hooks/media/useUpload';
 import { PictureButton } from '../media/PictureButton';
 import { UploadStatus } from '../media/UploadStatus';
 import { Avatar } from '../ui/Avatar';
+import { CourtBackdrop } from '../ui/CourtBackdrop';
 import { Icon } from '../ui/Icon';
 import { PitchCard } from '../ui/PitchCard';
 import { Text } from '../ui/Text';
@@ -25,28 +26,31 @@ export function ProfilePhotoCard({ user, upload, onRemove }: ProfilePhotoCardPro
 
   return (
     <>
-      <PitchCard className="items-center gap-1 p-5">
+      <PitchCard>
+        <CourtBackdrop sport={DEFAULT_SPORT} />
         <PictureButton
           label={label}
           purpose="profile_photo"
           upload={upload}
           hasPicture={hasPhoto}
-          className="items-center gap-2"
+          className="flex-row items-center gap-4 p-4"
           onRemove={onRemove}
         >
           <View>
-            <Avatar user={user} size={88} ringColor="on-dark" />
+            <Avatar user={user} size={80} ringColor="on-dark" />
             <View className="absolute -right-1 bottom-0 size-8 items-center justify-center rounded-full border-2 border-on-dark bg-primary">
               <Icon name="camera" size={16} color="on-bright" />
             </View>
           </View>
-          <Text weight="semibold" color="on-dark">
-            {label}
-          </Text>
+          <View className="flex-1 gap-0.5">
+            <Text variant="section" color="on-dark">
+              {label}
+            </Text>
+            <Text variant="compact" color="pitch-text">
+              {t('profile.setupHint')}
+            </Text>
+          </View>
         </PictureButton>
-        <Text variant="compact" color="pitch-text" className="text-center">
-          {t('profile.setupHint')}
-        </Text>
       </PitchCard>
       <UploadStatus upload={upload} />
     </>

@@ -11,7 +11,7 @@ import { buildEventPins, isEventCurrent } from '../../utils/discoverEvents';
 import { describeSearchArea } from '../../utils/places';
 import { PlaceMap } from '../places/PlaceMap';
 import { ErrorState } from '../ui/ErrorState';
-import { Skeleton } from '../ui/Skeleton';
+import { Skeleton, SkeletonBlock } from '../ui/Skeleton';
 import { DiscoverFilterBar } from './DiscoverFilterBar';
 import { DiscoverList } from './DiscoverList';
 
@@ -80,7 +80,9 @@ export function DiscoverContent({ center, area, discover }: DiscoverContentProps
           {query.error ? (
             <ErrorState error={query.error} onRetry={() => void query.refetch()} />
           ) : (
-            <Skeleton rowCount={4} />
+            <Skeleton rowCount={4}>
+              <SkeletonBlock className="h-6 w-32" />
+            </Skeleton>
           )}
         </ScrollView>
       )}

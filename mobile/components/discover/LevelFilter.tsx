@@ -4,6 +4,7 @@ import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useDisclosure } from '../../hooks/useDisclosure';
 import {
   ANY_LEVEL,
@@ -62,13 +63,14 @@ export function LevelFilter({
 function LevelRangeForm({ value, onChange }: LevelRangeProps): ReactNode {
   const { t } = useTranslation();
   const [range, setRange] = useState(value);
+  useAnnouncement(formatLevelRange(range), { isSilentOnMount: true });
 
   return (
     <>
       <SheetBody>
         <PitchCard className="gap-2 p-4">
           <CourtBackdrop sport={DEFAULT_SPORT} />
-          <View accessible aria-live="polite">
+          <View accessible>
             <Text variant="title" color="on-dark">
               {formatLevelRange(range)}
             </Text>

@@ -1,11 +1,10 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 import type { SearchArea } from '../../hooks/places/useSearchArea';
 import { CitySearch } from '../places/CitySearch';
 import { SearchAreaChoices } from '../places/SearchAreaChoices';
-import { EmptyState } from '../ui/EmptyState';
+import { FeatureCard } from '../ui/FeatureCard';
 import { ScrollBody } from '../ui/ScrollBody';
 import { Skeleton } from '../ui/Skeleton';
 
@@ -20,14 +19,12 @@ export function SearchAreaPrompt({ area }: { area: SearchArea }): ReactNode {
   return (
     <ScrollBody>
       <CitySearch onSelect={area.chooseCity}>
+        <FeatureCard
+          icon="compass"
+          title={t('searchArea.title')}
+          message={t(`discover.prompts.${positionStatus}`)}
+        />
         <SearchAreaChoices area={area} />
-        <View className="pt-6">
-          <EmptyState
-            icon="location-outline"
-            title={t('searchArea.title')}
-            message={t(`discover.prompts.${positionStatus}`)}
-          />
-        </View>
       </CitySearch>
     </ScrollBody>
   );

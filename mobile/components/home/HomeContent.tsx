@@ -48,7 +48,7 @@ export const HomeContent = memo(function HomeContent({ home }: { home: Home }): 
   );
 });
 
-/** Whatever waits for the user's answer, one `PromptCard` each. */
+/** Whatever waits for the user's answer. */
 function HomePrompts({ home }: { home: Home }): ReactNode {
   return (
     <>

@@ -53,12 +53,15 @@ function NextMatchCard({ match }: { match: MatchSummary }): ReactNode {
             : t('matches.spotsLeft', { count: capacity - participantCount })}
         </Text>
       </View>
-      <ProgressSegments
-        isOnPitch
-        filledCount={participantCount}
-        totalCount={capacity}
-        label={t('matches.players')}
-      />
+      {/* The text above already gives the count. */}
+      <View aria-hidden>
+        <ProgressSegments
+          isOnPitch
+          filledCount={participantCount}
+          totalCount={capacity}
+          label={t('matches.players')}
+        />
+      </View>
     </KickOffCard>
   );
 }

@@ -19,7 +19,7 @@ export function AnswerFooter({ match, inviter }: { match: MatchDetail; inviter: 
         <ProfileLink user={inviter}>
           <Avatar user={inviter} size={28} />
         </ProfileLink>
-        <Text variant="compact" weight="semibold" numberOfLines={2} className="flex-1">
+        <Text variant="compact" weight="semibold" className="flex-1">
           {t('invitations.question', { name: getDisplayName(inviter) })}
         </Text>
       </View>

@@ -6,7 +6,7 @@ import { ScrollView, View } from 'react-native';
 import { Chip } from '../ui/Chip';
 import { EmptyState } from '../ui/EmptyState';
 import { SearchField } from '../ui/SearchField';
-import { VirtualList } from '../ui/VirtualList';
+import { VirtualCardList } from '../ui/VirtualCardList';
 import { CandidateRow } from './CandidateRow';
 
 interface CandidatePickerProps {
@@ -18,16 +18,6 @@ interface CandidatePickerProps {
 export function CandidatePicker({ candidates, selectedIds, onChange }: CandidatePickerProps): ReactNode {
   const { t } = useTranslation();
   const [searchText, setSearchText] = useState('');
-  if (candidates.length === 0) {
-    return (
-      <EmptyState
-        icon="person-add-outline"
-        title={t('invitations.emptyTitle')}
-        message={t('invitations.emptyMessage')}
-      />
-    );
-  }
-
   const results = searchCandidates(candidates, searchText);
   const availableResults = results.filter(({ status }) => status === 'available');
 
@@ -36,10 +26,10 @@ export function CandidatePicker({ candidates, selectedIds, onChange }: Candidate
       <View className="px-4 py-2">
         <SearchField label={t('invitations.search')} value={searchText} onChange={setSearchText} />
       </View>
-      <VirtualList
+      <VirtualCardList
         data={[...availableResults, ...results.filter(({ status }) => status !== 'available')]}
         keyExtractor={({ user }) => user.id}
-        contentContainerStyle={{ padding: 0 }}
+        contentContainerStyle={{ paddingHorizontal: 16, paddingBottom: 8 }}
         ListHeaderComponent={
           searchText === '' && availableResults.length > 1 ? (
             <GroupChips candidates={availableResults} selectedIds={selectedIds} onChange={onChange} />
@@ -52,7 +42,7 @@ export function CandidatePicker({ candidates, selectedIds, onChange }: Candidate
             message={t('invitations.noResultsMessage')}
           />
         }
-        renderItem={({ item }) => (
+        renderRow={(item) => (
           <CandidateRow
             candidate={item}
             isSelected={selectedIds.includes(item.user.id)}
@@ -81,7 +71,8 @@ function GroupChips({ candidates, selectedIds, onChange }: CandidatePickerProps)
       horizontal
       keyboardShouldPersistTaps="handled"
       showsHorizontalScrollIndicator={false}
-      contentContainerClassName="gap-2 px-4 pb-1"
+      className="-mx-4"
+      contentContainerClassName="gap-2 px-4 pb-2"
     >
       {[...groups].map(([key, { name, userIds }]) => {
         const isSelected = includesAll(selectedIds, userIds);

@@ -8,11 +8,15 @@ import { useShareInvite } from '../../hooks/invites/useInvites';
 import { useAdapters } from '../../hooks/useAdapters';
 import type { DisclosureProps } from '../../hooks/useDisclosure';
 import { playSuccessHaptic } from '../../utils/haptics';
+import { InviteQrCode } from '../invites/InviteQrCode';
 import { Button } from '../ui/Button';
 import { QueryState } from '../ui/QueryState';
-import { Sheet, SheetFooter } from '../ui/Sheet';
+import { Sheet, SheetBody, SheetFooter } from '../ui/Sheet';
 import { Skeleton } from '../ui/Skeleton';
+import { Text } from '../ui/Text';
 import { CandidatePicker } from './CandidatePicker';
+
+const QR_CODE_SIZE = 152;
 
 export interface InviteSubject extends InviteTarget {
   invite: Invite;
@@ -60,9 +64,13 @@ function InviteForm({
     <>
       <View className="flex-1 overflow-hidden">
         <QueryState query={candidatesQuery} skeleton={<Skeleton cardHeights={[48]} rowCount={6} />}>
-          {(candidates) => (
-            <CandidatePicker candidates={candidates} selectedIds={selectedIds} onChange={setSelectedIds} />
-          )}
+          {(candidates) =>
+            hasNoCandidates ? (
+              <NoContactsState invite={invite} />
+            ) : (
+              <CandidatePicker candidates={candidates} selectedIds={selectedIds} onChange={setSelectedIds} />
+            )
+          }
         </QueryState>
       </View>
       <SheetFooter>
@@ -86,5 +94,22 @@ function InviteForm({
         </View>
       </SheetFooter>
     </>
+  );
+}
+
+function NoContactsState({ invite }: { invite: Invite }): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <SheetBody>
+      <View className="gap-2 px-2 pt-4">
+        <Text role="heading" variant="section" className="text-center">
+          {t('invitations.emptyTitle')}
+        </Text>
+        <Text color="foreground-secondary" className="text-center">
+          {t('invitations.emptyMessage')}
+        </Text>
+      </View>
+      <InviteQrCode invite={invite} size={QR_CODE_SIZE} />
+    </SheetBody>
   );
 }

@@ -5,6 +5,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { getTargetHref, useRedeemInvite } from '../../hooks/invites/useInvites';
+import { useIsNarrow } from '../../hooks/useIsNarrow';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
 import { describeError } from '../../locales/errorTexts';
 import { FormField } from '../ui/Field';
@@ -15,6 +16,7 @@ import { TextField } from '../ui/TextField';
 export function JoinByCodeField(): ReactNode {
   const { t } = useTranslation();
   const form = useSchemaForm({ schema: redeemInviteSchema, defaultValues: { code: '' } });
+  const isNarrow = useIsNarrow();
   const redeemInvite = useRedeemInvite();
 
   function submitCode(): void {
@@ -40,7 +42,7 @@ export function JoinByCodeField(): ReactNode {
       {(field) => (
         <TextField
           {...field}
-          icon="keypad-outline"
+          icon={isNarrow ? undefined : 'keypad-outline'}
           placeholder={field.label}
           autoCapitalize="characters"
           autoComplete="off"

@@ -8,6 +8,7 @@ import Svg, { G } from 'react-native-svg';
 
 import { useJoinMatch } from '../../hooks/matches/useMatchMutations';
 import { useMatchViewer } from '../../hooks/matches/useMatchViewer';
+import { useSession } from '../../hooks/session/useSession';
 import { useDisclosure } from '../../hooks/useDisclosure';
 import { useTheme } from '../../hooks/useTheme';
 import { layOutLineUp } from '../../utils/lineUpLayout';
@@ -25,6 +26,7 @@ import { SIDE_COLORS } from './SideShirt';
 /** The page margins and the card's border. */
 const HORIZONTAL_INSETS = 34;
 const COURT_MARGIN = 7;
+const SPOT_CLASS_NAME = 'items-center gap-0.5 pt-1';
 
 /** Both sides on the pitch. An open spot joins its side, or opens the Invite sheet for a user who is already in. */
 export function LineUp({ match }: MatchProps): ReactNode {
@@ -116,19 +118,29 @@ function Court({
 
 function TakenSpot({ participant }: { participant: MatchParticipant }): ReactNode {
   const { t } = useTranslation();
+  const { userId } = useSession();
   const { user, side } = participant;
   const name = getParticipantName(participant);
-  const [firstName = name] = name.split(' ');
+  const label = `${name}, ${t(`matches.sides.${side}`)}`;
+  const avatar = <ParticipantAvatar participant={participant} size={36} ringColor={SIDE_COLORS[side]} />;
 
+  if (user === null) {
+    return (
+      <View accessible role="img" aria-label={label} className={SPOT_CLASS_NAME}>
+        {avatar}
+        <SpotName name={name} />
+      </View>
+    );
+  }
+  const [firstName = name] = name.split(' ');
   return (
     <Touchable
-      aria-label={`${name}, ${t(`matches.sides.${side}`)}`}
-      disabled={user === null}
-      className="items-center gap-0.5 pt-1"
-      onPress={() => router.push(`/players/${user?.id}`)}
+      aria-label={label}
+      className={SPOT_CLASS_NAME}
+      onPress={() => router.push(`/players/${user.id}`)}
     >
-      <ParticipantAvatar participant={participant} size={36} ringColor={SIDE_COLORS[side]} />
-      <SpotName name={user === null ? name : firstName} />
+      {avatar}
+      <SpotName name={user.id === userId ? t('matches.ownSpot') : firstName} />
     </Touchable>
   );
 }
@@ -136,7 +148,7 @@ function TakenSpot({ participant }: { participant: MatchParticipant }): ReactNod
 function OpenSpot({ label, onPress }: { label: string; onPress: () => void }): ReactNode {
   const { t } = useTranslation();
   return (
-    <Touchable aria-label={label} className="items-center gap-0.5 pt-1" onPress={onPress}>
+    <Touchable aria-label={label} className={SPOT_CLASS_NAME} onPress={onPress}>
       <View className="size-9 items-center justify-center rounded-full border border-dashed border-on-dark/80 bg-pitch-end/50">
         <Icon name="add" size={18} color="on-dark" />
       </View>

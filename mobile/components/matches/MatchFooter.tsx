@@ -82,7 +82,7 @@ function ActiveMatchFooter({ match }: MatchProps): ReactNode {
     return (
       <Footer>
         {match.status === 'full' && (
-          <Text weight="semibold" color="warning-text" aria-live="polite" className="text-center">
+          <Text weight="semibold" color="warning-text" className="text-center">
             {t('errors.MATCH_FULL')}
           </Text>
         )}

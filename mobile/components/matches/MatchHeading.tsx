@@ -38,13 +38,20 @@ export function MatchHeading({ match }: MatchProps): ReactNode {
           {joinFacts(formatMatchTime(match, now), sportFact, t('levels.number', { level }), costFact)}
         </Text>
       </View>
-      {phase === 'cancelled' && (
-        <Notice
-          tone={match.nextMatchId === null ? 'danger' : 'warning'}
-          message={match.nextMatchId === null ? t('matches.cancelledNotice') : t('matchSeries.skippedNotice')}
-        />
-      )}
+      {phase === 'cancelled' && <CancellationNotice match={match} isHost={isHost} />}
       {phase === 'ended' && !isHost && <Notice icon="hourglass-outline" message={t('matchScore.awaited')} />}
     </>
+  );
+}
+
+function CancellationNotice({ match, isHost }: MatchProps & { isHost: boolean }): ReactNode {
+  const { t } = useTranslation();
+  return match.nextMatchId === null ? (
+    <Notice tone="danger" message={t(isHost ? 'matches.ownCancelledNotice' : 'matches.cancelledNotice')} />
+  ) : (
+    <Notice
+      tone="warning"
+      message={t(isHost ? 'matchSeries.ownSkippedNotice' : 'matchSeries.skippedNotice')}
+    />
   );
 }

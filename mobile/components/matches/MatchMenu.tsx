@@ -1,5 +1,5 @@
 import { getPayerCount, type MatchDetail } from '@cinque/core';
-import { type ReactNode, useState } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useMuteAction } from '../../hooks/chat/useMuteAction';
@@ -11,7 +11,8 @@ import {
 } from '../../hooks/matches/useMatchMutations';
 import { useMatchViewer } from '../../hooks/matches/useMatchViewer';
 import { useAdapters } from '../../hooks/useAdapters';
-import type { DisclosureProps } from '../../hooks/useDisclosure';
+import { type Disclosure, useDisclosure } from '../../hooks/useDisclosure';
+import { useFormSheet } from '../../hooks/useFormSheet';
 import { formatDateTime } from '../../utils/dates';
 import { formatCostSplit, getMatchTitle } from '../../utils/matchTexts';
 import { ChatMenu } from '../chat/ChatMenu';
@@ -47,27 +48,31 @@ export function MatchMenu({ match }: MatchProps): ReactNode {
 /** The host's overflow menu, with the sheets and dialogs that it opens. */
 function HostMenu({ match }: MatchProps): ReactNode {
   const { t } = useTranslation();
-  const [overlayName, setOverlayName] = useState<OverlayName | null>(null);
-  const actions = useHostActions(match, setOverlayName);
+  const overlays: Record<OverlayName, Disclosure> = {
+    edit: useFormSheet(`edit-match:${match.id}`),
+    score: useFormSheet(`match-score:${match.id}`),
+    cost: useFormSheet(`match-cost:${match.id}`),
+    skipWeek: useDisclosure(),
+    handOver: useDisclosure(),
+    replaceCode: useDisclosure(),
+    cancel: useDisclosure(),
+  };
+  const actions = useHostActions(match, (name) => overlays[name].open());
   const replaceCode = useReplaceMatchCode(match.id);
   const skipWeek = useSkipWeek(match.id);
   const cancelMatch = useCancelMatch(match.id);
 
-  function getOverlayProps(name: OverlayName): DisclosureProps {
-    return { isOpen: overlayName === name, onClose: () => setOverlayName(null) };
-  }
-
   return (
     <>
       <OverflowMenu title={t('matchHost.menu')} subtitle={getMatchTitle(match)} actions={actions} />
-      <EditMatchSheet {...getOverlayProps('edit')} match={match} />
-      <ScoreSheet {...getOverlayProps('score')} match={match} />
-      <CostSheet {...getOverlayProps('cost')} match={match} />
-      <HandOverSheet {...getOverlayProps('handOver')} match={match} />
-      <MatchConfirmation {...getOverlayProps('replaceCode')} name="replaceCode" mutation={replaceCode} />
-      <MatchConfirmation {...getOverlayProps('skipWeek')} name="skipWeek" mutation={skipWeek} />
+      <EditMatchSheet {...overlays.edit.props} match={match} />
+      <ScoreSheet {...overlays.score.props} match={match} />
+      <CostSheet {...overlays.cost.props} match={match} />
+      <HandOverSheet {...overlays.handOver.props} match={match} />
+      <MatchConfirmation {...overlays.replaceCode.props} name="replaceCode" mutation={replaceCode} />
+      <MatchConfirmation {...overlays.skipWeek.props} name="skipWeek" mutation={skipWeek} />
       <MatchConfirmation
-        {...getOverlayProps('cancel')}
+        {...overlays.cancel.props}
         name={match.repeatsWeekly ? 'cancelSeries' : 'cancel'}
         mutation={cancelMatch}
       />

@@ -16,8 +16,6 @@ import { DateTile } from '../ui/DateTile';
 import { ListRow } from '../ui/ListRow';
 import { MatchStatusBadge } from './MatchStatusBadge';
 
-const OUTCOME_TONES = { won: 'success', drawn: 'neutral', lost: 'danger', watched: 'neutral' } as const;
-
 interface RowOptions {
   /** Omits the month, which a row otherwise names unless it is the current one. */
   isUnderMonthHeading?: boolean;
@@ -65,5 +63,10 @@ function ResultBadge({ match }: { match: MatchSummary }): ReactNode {
   const { scoreA, scoreB, ownSide } = match;
   const outcome = getOwnOutcome(match) ?? 'watched';
   const score = ownSide === 'B' ? `${scoreB}–${scoreA}` : `${scoreA}–${scoreB}`;
-  return <Badge tone={OUTCOME_TONES[outcome]} label={t(`matches.outcomes.${outcome}`, { score })} />;
+  return (
+    <Badge
+      tone={outcome === 'won' ? 'success' : 'neutral'}
+      label={t(`matches.outcomes.${outcome}`, { score })}
+    />
+  );
 }

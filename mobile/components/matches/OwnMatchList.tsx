@@ -18,7 +18,7 @@ import { EmptyState } from '../ui/EmptyState';
 import { QueryState } from '../ui/QueryState';
 import { ScrollBody } from '../ui/ScrollBody';
 import { Section } from '../ui/Section';
-import { Skeleton } from '../ui/Skeleton';
+import { Skeleton, SkeletonBlock } from '../ui/Skeleton';
 import { VirtualList } from '../ui/VirtualList';
 import { OwnEventRow } from './OwnEventRow';
 import { RecentResultsCard } from './RecentResultsCard';
@@ -49,7 +49,15 @@ export function OwnMatchList({ period }: PeriodProps): ReactNode {
   }
 
   return (
-    <QueryState query={query} skeleton={<Skeleton cardHeights={[174, 28]} rowCount={5} />}>
+    <QueryState
+      query={query}
+      skeleton={
+        <Skeleton rowCount={5}>
+          <SkeletonBlock className="h-44" />
+          <SkeletonBlock className="mt-1 h-6 w-32" />
+        </Skeleton>
+      }
+    >
       {renderList}
     </QueryState>
   );

@@ -98,6 +98,8 @@ function PaymentRow({
 }: Payment & { matchId: string }): ReactNode {
   const { t } = useTranslation();
   const setPayment = useSetPayment(matchId, participant.id);
+  const isPartlyPaid = paidCents > 0 && !hasPaid;
+  const amount = formatEuros(hasPaid ? paidCents : shareCents);
   const remainder = t('matchCost.remainder', {
     paid: formatEuros(paidCents),
     owed: formatEuros(shareCents - paidCents),
@@ -106,8 +108,8 @@ function PaymentRow({
   return (
     <ParticipantCheckRow
       participant={participant}
-      subtitle={paidCents > 0 && !hasPaid ? remainder : undefined}
-      detail={formatEuros(hasPaid ? paidCents : shareCents)}
+      subtitle={isPartlyPaid ? remainder : undefined}
+      detail={isPartlyPaid ? undefined : amount}
       isChecked={hasPaid}
       isLoading={setPayment.isPending}
       onPress={() => setPayment.mutate(!hasPaid)}

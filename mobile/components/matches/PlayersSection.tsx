@@ -8,6 +8,7 @@ import { useBalanceSides } from '../../hooks/matches/useMatchMutations';
 import { useMatchViewer } from '../../hooks/matches/useMatchViewer';
 import { useAdapters } from '../../hooks/useAdapters';
 import { useDisclosure } from '../../hooks/useDisclosure';
+import { useFormSheet } from '../../hooks/useFormSheet';
 import { formatAverageLevel, formatPlayerSkill, getParticipantName } from '../../utils/matchTexts';
 import { joinFacts } from '../../utils/text';
 import { GuestSheet } from '../matchForm/GuestSheet';
@@ -151,7 +152,7 @@ function ParticipantRow({
 
 function AddGuestCard({ match }: MatchProps): ReactNode {
   const { t } = useTranslation();
-  const guestSheet = useDisclosure();
+  const guestSheet = useFormSheet(`match-guest:${match.id}`);
   const isFull = match.status === 'full';
 
   return (

@@ -7,8 +7,9 @@ import { useBestCityMatch, useCitySuggestions } from '../../hooks/places/useCiti
 import { describeError } from '../../locales/errorTexts';
 import { formatCityRegion } from '../../utils/places';
 import { ListCard } from '../ui/Card';
+import { EmptyState } from '../ui/EmptyState';
+import { IconTile } from '../ui/IconTile';
 import { ListRow } from '../ui/ListRow';
-import { Notice } from '../ui/Notice';
 import { RetryNotice } from '../ui/RetryNotice';
 import { SearchField } from '../ui/SearchField';
 
@@ -43,7 +44,7 @@ export function CitySearch({ autoFocus, onSelect, children }: CitySearchProps): 
       return <RetryNotice message={describeError(suggestions.error)} query={suggestions} />;
     }
     if (suggestions.data?.length === 0) {
-      return <Notice icon="search" message={t('cities.noMatch')} />;
+      return <EmptyState icon="search" title={t('cities.noMatch')} message={t('cities.noMatchHint')} />;
     }
     return (
       <ListCard>
@@ -52,7 +53,7 @@ export function CitySearch({ autoFocus, onSelect, children }: CitySearchProps): 
             key={city.id}
             title={city.name}
             subtitle={formatCityRegion(city)}
-            icon="location-outline"
+            leading={<IconTile icon="location" tone="neutral" />}
             trailing={null}
             onPress={() => selectCity(city)}
           />

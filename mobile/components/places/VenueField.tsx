@@ -44,12 +44,8 @@ export function VenueField({ value, onChange, label, hasError, sport }: VenueFie
         />
         {value ? (
           <View className="flex-1 gap-0.5">
-            <Text weight="semibold" numberOfLines={2}>
-              {value.name}
-            </Text>
-            <Text variant="meta" numberOfLines={2}>
-              {describeVenueLocation(value, area)}
-            </Text>
+            <Text weight="semibold">{value.name}</Text>
+            <Text variant="meta">{describeVenueLocation(value, area)}</Text>
           </View>
         ) : (
           <Text variant="input" color="foreground-muted" className="flex-1">

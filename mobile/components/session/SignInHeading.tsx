@@ -22,7 +22,7 @@ export function SignInHeading(): ReactNode {
         <Text variant="label" color="primary-text">
           {invite.heading}
         </Text>
-        <Text role="heading" variant="headline">
+        <Text role="heading" variant="title">
           {invite.name}
         </Text>
         <Text color="foreground-secondary">{joinFacts(...invite.facts)}</Text>
@@ -34,7 +34,7 @@ export function SignInHeading(): ReactNode {
   }
   return (
     <>
-      <Text role="heading" variant="headline">
+      <Text role="heading" variant="headline" maxFontSizeMultiplier={1}>
         {t('signIn.headline')}
       </Text>
       <Text color="foreground-secondary" className="mb-2">

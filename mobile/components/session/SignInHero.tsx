@@ -10,11 +10,11 @@ import { MarkPanels } from '../ui/Mark';
 import { PitchSurface } from '../ui/PitchCard';
 
 const PLAYERS = [
-  { initials: 'MR', x: 92, y: 150, fill: AVATAR_COLORS[0], ring: 'on-dark' },
-  { initials: 'LB', x: 150, y: 166, fill: AVATAR_COLORS[1], ring: 'on-dark' },
-  { initials: 'SC', x: 118, y: 218, fill: AVATAR_COLORS[5], ring: 'on-dark' },
-  { initials: 'DN', x: 240, y: 118, fill: AVATAR_COLORS[3], ring: 'gold' },
-  { initials: 'GF', x: 296, y: 168, fill: AVATAR_COLORS[2], ring: 'gold' },
+  { initials: 'MR', x: 92, y: 162, fill: AVATAR_COLORS[0], ring: 'on-dark' },
+  { initials: 'LB', x: 150, y: 170, fill: AVATAR_COLORS[1], ring: 'on-dark' },
+  { initials: 'SC', x: 118, y: 212, fill: AVATAR_COLORS[5], ring: 'on-dark' },
+  { initials: 'DN', x: 250, y: 146, fill: AVATAR_COLORS[3], ring: 'gold' },
+  { initials: 'GF', x: 296, y: 188, fill: AVATAR_COLORS[2], ring: 'gold' },
 ] as const;
 
 /** The tilted pitch above the sign-in form. It takes the height that the form leaves free. */

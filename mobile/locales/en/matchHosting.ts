@@ -98,6 +98,7 @@ export const matchSeries = {
   everyWeek: 'Every week',
   everyWeekHint: 'The next matches use everything below.',
   skippedNotice: 'The host skipped this week. The match is back next week.',
+  ownSkippedNotice: 'You skipped this week. Everyone is invited to the next match.',
   openNext: 'Next match',
 };
 

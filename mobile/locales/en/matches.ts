@@ -2,6 +2,7 @@ export const matches = {
   title: 'Match',
   lineUp: 'Line-up',
   openSpot: 'Open',
+  ownSpot: 'You',
   takeSpot: 'Take an open spot with the {{side}}',
   inviteToSpot: 'Invite someone to play with the {{side}}',
   sides: {
@@ -13,6 +14,7 @@ export const matches = {
   joinShort: 'Join',
   leaveLocked: "You can't leave after kick-off.",
   cancelledNotice: 'The host cancelled this match.',
+  ownCancelledNotice: 'You cancelled this match.',
   playAgain: 'Play again',
   pickNewDate: 'Pick a new date',
   players: 'Players',

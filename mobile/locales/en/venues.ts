@@ -33,7 +33,8 @@ export const cities = {
   choose: 'Choose a city',
   remove: 'Remove city',
   searchPlaceholder: 'Search for a city or town',
-  noMatch: 'No city has that name. Check the spelling or try a town nearby.',
+  noMatch: 'No city has that name',
+  noMatchHint: 'Check the spelling or try a town nearby.',
   homeCity: 'Home city',
   homeCityHint:
     'Optional. It puts you on the leaderboard for your area, so other players can tell which city it is.',

@@ -9,7 +9,7 @@ export const invites = {
   showQrCode: 'Mostra il codice QR',
   qrTitle: 'Inquadra per entrare',
   qrLabel: 'Codice QR del link di invito',
-  share: 'Condividi invito',
+  share: 'Invia invito',
   shareMessage: '{{summary}}\nEntra su Cinque: {{url}}\nCodice: {{code}}',
 };
 

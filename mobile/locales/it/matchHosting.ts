@@ -98,6 +98,7 @@ export const matchSeries = {
   everyWeek: 'Ogni settimana',
   everyWeekHint: 'Le prossime partite usano tutti i dati qui sotto.',
   skippedNotice: 'Questa settimana si salta. Si torna in campo la prossima.',
+  ownSkippedNotice: 'Hai saltato questa settimana. Tutti sono invitati alla prossima.',
   openNext: 'Prossima partita',
 };
 
@@ -108,7 +109,7 @@ export const matchCost = {
   hint: 'Diviso in parti uguali tra i giocatori. Su Cinque non passa denaro.',
   none: 'Nessun costo',
   noneHint: 'Inserisci il totale per vedere le quote',
-  each: '{{amount}} a testa',
+  each: '{{amount}}\u00A0a\u00A0testa',
   ownShare: 'La tua quota: {{amount}}',
   split_one: '{{amount}} per 1 giocatore',
   split_other: '{{amount}} divisi in {{count}}',

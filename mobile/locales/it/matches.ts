@@ -2,6 +2,7 @@ export const matches = {
   title: 'Partita',
   lineUp: 'Formazioni',
   openSpot: 'Libero',
+  ownSpot: 'Tu',
   takeSpot: 'Prendi un posto libero: {{side}}',
   inviteToSpot: 'Invita qualcuno per un posto libero: {{side}}',
   sides: {
@@ -13,6 +14,7 @@ export const matches = {
   joinShort: 'Entra',
   leaveLocked: "Non puoi uscire dopo l'inizio.",
   cancelledNotice: 'Chi organizza ha annullato la partita.',
+  ownCancelledNotice: 'Hai annullato questa partita.',
   playAgain: 'Gioca ancora',
   pickNewDate: 'Scegli una nuova data',
   players: 'Giocatori',

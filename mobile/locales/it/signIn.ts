@@ -7,7 +7,7 @@ export const signIn = {
   sessionExpired: 'Accedi di nuovo per continuare. Quello che hai scritto è salvato.',
   title: 'Accedi',
   checkEmail: 'Controlla la tua email',
-  codeSent: 'Abbiamo inviato un codice di 6 cifre a\n{{email}}.\nVale {{minutes}} minuti.',
+  codeSent: 'Abbiamo inviato un codice a\n{{email}}.\nVale {{minutes}} minuti.',
   codeDigit: 'Cifra del codice',
   continue: 'Continua',
   resend: 'Invia un nuovo codice',

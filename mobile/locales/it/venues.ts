@@ -33,7 +33,8 @@ export const cities = {
   choose: 'Scegli una città',
   remove: 'Rimuovi la città',
   searchPlaceholder: 'Cerca una città o un comune',
-  noMatch: 'Nessuna città ha questo nome. Controlla come è scritto o prova un comune vicino.',
+  noMatch: 'Nessuna città ha questo nome',
+  noMatchHint: 'Controlla come è scritto o prova un comune vicino.',
   homeCity: 'La tua città',
   homeCityHint:
     'Facoltativa. Ti fa entrare nella classifica della tua zona, quindi gli altri possono capire qual è.',
