@@ -8,23 +8,18 @@ import { Touchable } from '../ui/Touchable';
 
 interface ProfileLinkProps {
   user: NamedUser;
-  /** Closes an overlay that would cover the profile. */
-  onNavigate?: () => void;
   children: ReactNode;
 }
 
 /** Makes an `Avatar` outside a pressable row open the profile of `user`. */
-export function ProfileLink({ user, onNavigate, children }: ProfileLinkProps): ReactNode {
+export function ProfileLink({ user, children }: ProfileLinkProps): ReactNode {
   const { t } = useTranslation();
   return (
     <Touchable
       aria-label={t('players.viewProfile', { name: getDisplayName(user) })}
       disabled={user.displayName === ''}
       hitSlop={8}
-      onPress={() => {
-        onNavigate?.();
-        router.push(`/players/${user.id}`);
-      }}
+      onPress={() => router.push(`/players/${user.id}`)}
     >
       {children}
     </Touchable>

@@ -1,3 +1,4 @@
+import { router } from 'expo-router';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -51,6 +52,13 @@ function EditSquadForm(props: EditSquadProps): ReactNode {
       {(team) => (
         <>
           <SheetBody>
+            {tournament.isOfficial && currentIds.length === team.members.length && (
+              <Notice
+                icon="person-add"
+                message={t('registrations.wholeRosterEntered')}
+                action={{ label: t('teams.invite'), onPress: () => router.push(`/teams/${teamId}`) }}
+              />
+            )}
             <SquadPicker
               team={team}
               teamSize={tournament.teamSize}

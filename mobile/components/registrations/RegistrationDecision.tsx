@@ -22,13 +22,17 @@ import { TextField } from '../ui/TextField';
 import { getRegistrationKey, type RegistrationProps } from './RegistrationRow';
 import { useRemindAction } from './useRemindAction';
 
-const COMMON_REASONS = ['full', 'documents', 'fee'] as const;
+const COMMON_REASONS = [
+  { key: 'full', icon: 'people-outline' },
+  { key: 'documents', icon: 'id-card-outline' },
+  { key: 'fee', icon: 'cash-outline' },
+] as const;
 
 /** Refuse and Approve for a pending registration. A refused approval is explained in place. */
 export function RegistrationDecision(props: RegistrationProps): ReactNode {
   const { t } = useTranslation();
   const { name } = props.registration;
-  const approve = useApproveRegistration(getRegistrationKey(props));
+  const approveRegistration = useApproveRegistration(getRegistrationKey(props));
   const refusalSheet = useFormSheet(`refuse-team:${props.registration.id}`);
   const takeoverSheet = useDisclosure();
   const [approvalError, setApprovalError] = useState<RequestError | null>(null);
@@ -52,9 +56,12 @@ export function RegistrationDecision(props: RegistrationProps): ReactNode {
             className="flex-1"
             label={t('registrations.approve')}
             accessibilityLabel={t('registrations.approveTeam', { name })}
-            isLoading={approve.isPending}
+            isLoading={approveRegistration.isPending}
             onPress={() =>
-              approve.mutate(undefined, { onSuccess: playSuccessHaptic, onRefusal: setApprovalError })
+              approveRegistration.mutate(undefined, {
+                onSuccess: playSuccessHaptic,
+                onRefusal: setApprovalError,
+              })
             }
           />
         )}
@@ -103,7 +110,7 @@ export function RefusalSheet({ isOpen, onClose, ...props }: RegistrationProps & 
 
 function RefusalForm({ onSaved, ...props }: RegistrationProps & { onSaved: () => void }): ReactNode {
   const { t } = useTranslation();
-  const refuse = useRefuseRegistration(getRegistrationKey(props));
+  const refuseRegistration = useRefuseRegistration(getRegistrationKey(props));
   const form = useDraftForm({
     draftKey: `refusal:${props.registration.id}:${props.registration.submittedAt}`,
     schema: refuseRegistrationSchema,
@@ -111,7 +118,7 @@ function RefusalForm({ onSaved, ...props }: RegistrationProps & { onSaved: () =>
   });
 
   function submitRefusal(): void {
-    form.submitForm((request) => refuse.mutate(request, { form, onSuccess: onSaved }));
+    form.submitForm((request) => refuseRegistration.mutate(request, { form, onSuccess: onSaved }));
   }
 
   return (
@@ -121,17 +128,19 @@ function RefusalForm({ onSaved, ...props }: RegistrationProps & { onSaved: () =>
           {(field) => (
             <>
               <ChipGroup role="radiogroup" label={field.label}>
-                {COMMON_REASONS.map((reasonKey) => t(`registrations.commonReasons.${reasonKey}`)).map(
-                  (reason) => (
+                {COMMON_REASONS.map(({ key, icon }) => {
+                  const reason = t(`registrations.commonReasons.${key}`);
+                  return (
                     <Chip
-                      key={reason}
+                      key={key}
                       role="radio"
+                      icon={icon}
                       label={reason}
                       isSelected={field.value === reason}
                       onPress={() => field.onChange(reason)}
                     />
-                  ),
-                )}
+                  );
+                })}
               </ChipGroup>
               <TextField {...field} multiline placeholder={t('registrations.reasonPlaceholder')} />
             </>
@@ -142,7 +151,7 @@ function RefusalForm({ onSaved, ...props }: RegistrationProps & { onSaved: () =>
         <Button
           variant="danger"
           label={t('registrations.confirmRefusal')}
-          isLoading={refuse.isPending}
+          isLoading={refuseRegistration.isPending}
           onPress={submitRefusal}
         />
       </SheetFooter>

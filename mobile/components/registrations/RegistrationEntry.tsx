@@ -47,12 +47,13 @@ export function RegistrationOffer({ tournament }: { tournament: TournamentDetail
   const { t } = useTranslation();
   const { userId } = useSession();
   const { phase } = useTournamentProgress(tournament);
-  const hasNoTeamEntered = useOwnRegistrations(tournament)?.every(({ status }) => status === 'refused');
+  const registrations = useOwnRegistrations(tournament);
+  const hasNoTeamEntered = registrations?.every(({ status }) => status === 'refused');
   const isOpen = phase === 'open' || tournament.acceptsReplacements;
   if (!hasNoTeamEntered || (!isOpen && isOrganizer(tournament, userId))) {
     return null;
   }
-  return <RegisterFooter tournament={tournament} />;
+  return <RegisterFooter tournament={tournament} refusedTeamId={registrations?.[0]?.teamId ?? undefined} />;
 }
 
 interface RegisterFooterProps {

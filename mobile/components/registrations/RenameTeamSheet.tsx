@@ -1,10 +1,12 @@
 import { renameNamedTeamSchema } from '@cinque/core';
 import type { ReactNode } from 'react';
+import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { useRenameNamedTeam } from '../../hooks/tournaments/useRegistrations';
 import type { DisclosureProps } from '../../hooks/useDisclosure';
 import { useDraftForm } from '../../hooks/useDraftForm';
+import { TeamBanner } from '../teams/TeamBanner';
 import { Button } from '../ui/Button';
 import { FormField } from '../ui/Field';
 import { Sheet, SheetBody, SheetFooter } from '../ui/Sheet';
@@ -32,6 +34,7 @@ function RenameTeamForm({ onSaved, ...props }: RegistrationProps & { onSaved: ()
     schema: renameNamedTeamSchema,
     defaultValues: { name: props.registration.name },
   });
+  const name = useWatch({ control: form.control, name: 'name' }).trim() || props.registration.name;
 
   function submitName(): void {
     form.submitForm((request) => renameTeam.mutate(request, { form, onSuccess: onSaved }));
@@ -40,6 +43,7 @@ function RenameTeamForm({ onSaved, ...props }: RegistrationProps & { onSaved: ()
   return (
     <>
       <SheetBody>
+        <TeamBanner isCompact team={{ ...props.registration, name }} subtitle={props.tournament.name} />
         <FormField control={form.control} name="name" label={t('namedTeams.name')}>
           {(field) => (
             <TextField {...field} autoCapitalize="words" returnKeyType="done" onSubmitEditing={submitName} />

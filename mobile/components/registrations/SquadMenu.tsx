@@ -83,7 +83,7 @@ export function SquadMenu({
 
 function WithdrawalDialog({ isOpen, onClose, ...props }: RegistrationProps & DisclosureProps): ReactNode {
   const { t } = useTranslation();
-  const withdraw = useWithdrawRegistration(getRegistrationKey(props));
+  const withdrawRegistration = useWithdrawRegistration(getRegistrationKey(props));
   const { name, teamId } = props.registration;
   const textKey = teamId === null ? 'namedTeams.remove' : 'registrations.withdraw';
 
@@ -95,8 +95,8 @@ function WithdrawalDialog({ isOpen, onClose, ...props }: RegistrationProps & Dis
       title={t(`${textKey}Title`, { name })}
       message={t(`${textKey}Message`)}
       confirmLabel={t(textKey)}
-      isLoading={withdraw.isPending}
-      onConfirm={withdraw.mutate}
+      isLoading={withdrawRegistration.isPending}
+      onConfirm={withdrawRegistration.mutate}
     />
   );
 }

@@ -9,15 +9,19 @@ import { getDisplayName, joinFacts } from '../../utils/text';
 import { Avatar } from '../ui/Avatar';
 import { Badge } from '../ui/Badge';
 import { ListCard } from '../ui/Card';
+import { useIsFirstFrame } from '../ui/Deferred';
 import { Icon } from '../ui/Icon';
 import { ListRow } from '../ui/ListRow';
 import { Touchable } from '../ui/Touchable';
 import { MemberSheet } from './MemberSheet';
 import { Shirt } from './Shirt';
 
+const FIRST_FRAME_ROW_COUNT = 8;
+
 /** The roster. For the captain, each shirt opens the member's sheet. */
 export function MemberList({ team }: { team: TeamDetail }): ReactNode {
   const isCaptain = useSession().userId === team.captainId;
+  const members = useIsFirstFrame() ? team.members.slice(0, FIRST_FRAME_ROW_COUNT) : team.members;
   const [editedId, setEditedId] = useState<string | null>(null);
   const editedMember = isCaptain ? team.members.find(({ user }) => user.id === editedId) : undefined;
   // Without the reset, the sheet would reopen when a removed member rejoins or the captaincy returns.
@@ -28,7 +32,7 @@ export function MemberList({ team }: { team: TeamDetail }): ReactNode {
   return (
     <>
       <ListCard>
-        {team.members.map((member) => (
+        {members.map((member) => (
           <MemberRow
             key={member.user.id}
             team={team}

@@ -21,6 +21,7 @@ import { Section } from '../ui/Section';
 import type { TextButtonProps } from '../ui/TextButton';
 import { JoinRequestCard } from './JoinRequestCard';
 import { MemberList } from './MemberList';
+import { countOpenSpots, OpenSpotsCard } from './OpenSpotsCard';
 
 export function RosterPage({ team }: { team: TeamDetail }): ReactNode {
   const { userId } = useSession();
@@ -36,16 +37,19 @@ function MemberRoster({ team }: { team: TeamDetail }): ReactNode {
   const inviteQuery = useTeamInvite(team.id);
   const invite = inviteQuery.data;
   const requestsQuery = useJoinRequests(team.id);
+  const needsPlayers = countOpenSpots(team) > 0;
+  const isCaptain = userId === team.captainId;
   const summary = joinFacts(team.name, t(`sports.${team.sport}`));
 
   return (
     <>
       <ScrollBody onRefresh={refetchActiveQueries}>
-        {userId === team.captainId && <JoinRequestsSection team={team} query={requestsQuery} />}
+        {isCaptain && <JoinRequestsSection team={team} query={requestsQuery} />}
         <RosterSection
           team={team}
           action={invite && { label: t('teams.invite'), onPress: inviteSheet.open }}
         />
+        {needsPlayers && <OpenSpotsCard team={team} />}
         {invite && <InviteCodeCard invite={invite} summary={summary} />}
         {inviteQuery.isLoadingError && (
           <RetryNotice message={t('teams.inviteUnavailable')} query={inviteQuery} />
@@ -60,7 +64,7 @@ function MemberRoster({ team }: { team: TeamDetail }): ReactNode {
           summary={summary}
         />
       )}
-      {invite && team.members.length === 1 && !requestsQuery.data?.length && (
+      {invite && isCaptain && needsPlayers && !requestsQuery.data?.length && (
         <Footer note={t('teams.inviteHint')}>
           <Button
             icon="share-outline"

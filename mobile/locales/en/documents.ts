@@ -51,6 +51,8 @@ export const documents = {
   review: 'Review documents',
   reviewHint: 'Check who has shared what',
   reviewTitle: 'Documents',
+  completeTeams_one: '{{completeCount}} of 1 team complete',
+  completeTeams_other: '{{completeCount}} of {{count}} teams complete',
   reviewEmpty: 'Once a team registers, its players are asked to share their documents.',
   readIsLogged:
     'The player sees that you opened these. Access ends when the team leaves or the tournament closes.',

@@ -17,6 +17,7 @@ export const registrations = {
   minimumSize: 'minimum {{teamSize}}',
   playersNeeded_one: 'You need 1 more player.',
   playersNeeded_other: 'You need {{count}} more players.',
+  wholeRosterEntered: 'The whole roster is already in.',
   manageRoster: 'Manage roster',
   editSquad: 'Edit squad',
   officialSquadHint:

@@ -34,6 +34,8 @@ export const teams = {
   captain: 'Captain',
   captainName: 'Captain: {{name}}',
   invite: 'Invite',
+  openSpots_one: '1 more for a full side',
+  openSpots_other: '{{count}} more for a full side',
   inviteHint: 'Send the link to your teammates, then accept them here.',
   joinRequests: 'Join requests',
   inviteUnavailable: "Couldn't load the invite code.",

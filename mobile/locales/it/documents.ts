@@ -51,6 +51,8 @@ export const documents = {
   review: 'Controlla i documenti',
   reviewHint: 'Guarda chi li ha condivisi',
   reviewTitle: 'Documenti',
+  completeTeams_one: 'Squadre complete: {{completeCount}} su 1',
+  completeTeams_other: 'Squadre complete: {{completeCount}} su {{count}}',
   reviewEmpty: 'Quando una squadra si iscrive, chiediamo ai suoi giocatori di condividere i documenti.',
   readIsLogged:
     "Il giocatore vede che li hai aperti. L'accesso termina quando la squadra esce o il torneo si chiude.",

@@ -17,6 +17,7 @@ export const registrations = {
   minimumSize: 'minimo {{teamSize}}',
   playersNeeded_one: 'Ti manca 1 giocatore.',
   playersNeeded_other: 'Ti mancano {{count}} giocatori.',
+  wholeRosterEntered: 'Tutta la rosa è già in lista.',
   manageRoster: 'Gestisci la rosa',
   editSquad: 'Modifica la lista',
   officialSquadHint:
@@ -32,7 +33,7 @@ export const registrations = {
     },
     awaitingApproval: {
       title: 'In attesa di approvazione',
-      message: 'Iscritta {{time}}. Ti avvisiamo quando è dentro.',
+      message: 'Iscritta {{time}}. Ti avvisiamo quando è ammessa.',
     },
     awaitingOwnDecision: { title: 'Aspetta la tua risposta', message: 'Iscritta {{time}}.' },
     awaitingDraw: { title: 'Ammessa al torneo', message: 'Le partite compaiono qui dopo il sorteggio.' },

@@ -34,6 +34,8 @@ export const teams = {
   captain: 'Capitano',
   captainName: 'Capitano: {{name}}',
   invite: 'Invita',
+  openSpots_one: 'Ne manca 1 per giocare',
+  openSpots_other: 'Ne mancano {{count}} per giocare',
   inviteHint: 'Manda il link ai compagni, poi accettali qui.',
   joinRequests: 'Richieste',
   inviteUnavailable: 'Impossibile caricare il codice invito.',
