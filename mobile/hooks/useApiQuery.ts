@@ -22,7 +22,9 @@ interface ScreenQueryOptions extends Pick<UseQueryOptions, 'meta'> {
 }
 
 /** `useQuery` for a screen: it does not fetch while another screen covers this one, and refetches on return. */
-export function useApiQuery<Data>(options: UseQueryOptions<Data> & ScreenQueryOptions): UseQueryResult<Data> {
+export function useApiQuery<Data, Selection = Data>(
+  options: UseQueryOptions<Data, Error, Selection> & ScreenQueryOptions,
+): UseQueryResult<Selection> {
   return useQuery({ ...options, ...useFocusOptions(options) });
 }
 

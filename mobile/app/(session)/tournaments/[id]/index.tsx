@@ -9,7 +9,7 @@ import { TournamentBanner } from '../../../../components/tournaments/TournamentB
 import { listTournamentPages } from '../../../../components/tournaments/tournamentPages';
 import { IconButton } from '../../../../components/ui/IconButton';
 import { PagedScreen } from '../../../../components/ui/PagedScreen';
-import { Skeleton, SkeletonBlock } from '../../../../components/ui/Skeleton';
+import { Skeleton } from '../../../../components/ui/Skeleton';
 import { useShareInvite } from '../../../../hooks/invites/useInvites';
 import { useSession } from '../../../../hooks/session/useSession';
 import { useTournament } from '../../../../hooks/tournaments/useTournaments';
@@ -43,13 +43,7 @@ export default function TournamentScreen(): ReactNode {
       skeleton={<Skeleton cardHeights={[132, 68, 180]} />}
       listPages={listTournamentPages}
       renderAction={renderAction}
-      renderBanner={(tournament) =>
-        tournament ? (
-          <TournamentBanner tournament={tournament} />
-        ) : (
-          <SkeletonBlock className="mx-4 mb-1 h-[76px]" />
-        )
-      }
+      renderBanner={(tournament) => <TournamentBanner tournament={tournament} />}
     />
   );
 }
