@@ -51,6 +51,8 @@ test('public tournament page', async ({ server, page, openPhone }) => {
   await page.context().setOffline(false);
 
   const finished = await createFinishedTournament(server, { namedTeamCount: 4 });
+  await page.goto(`${server.url}/join/${finished.tournament.invite.code}`);
+  await captureWebPage(page, 'invite-finished', [390]);
   await page.goto(`${server.url}/live/${finished.tournament.id}`);
   await captureWebPage(page, 'finished');
 

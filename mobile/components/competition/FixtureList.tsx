@@ -16,6 +16,7 @@ export function FixtureList({ view, fixtures }: { view: CompetitionView; fixture
           key={fixture.id}
           view={view}
           fixture={fixture}
+          showsRound
           unsentResult={unsentResults.get(fixture.id)}
         />
       ))}

@@ -8,7 +8,13 @@ import { applyUnsentResult, type UnsentResult } from '../../hooks/competition/us
 import { useIsNarrow } from '../../hooks/useIsNarrow';
 import { i18n } from '../../locales/i18n';
 import { formatDate, toLocalDateTime } from '../../utils/dates';
-import { getGroupName, getKnockoutText, getPairingName, getPitchName } from '../../utils/fixtureTexts';
+import {
+  getGroupName,
+  getKnockoutText,
+  getPairingName,
+  getPitchName,
+  getRoundName,
+} from '../../utils/fixtureTexts';
 import { IconButton } from '../ui/IconButton';
 import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
@@ -23,6 +29,8 @@ interface FixtureStateProps extends FixtureProps {
   unsentResult?: UnsentResult;
   /** The date that a heading above the row shows; the row shows its own only if that differs. */
   headingDate?: string;
+  /** Names the round instead of the group, for a list without round headings. */
+  showsRound?: boolean;
 }
 
 interface FixtureRowProps extends FixtureStateProps {
@@ -109,7 +117,7 @@ interface StateTexts {
   details: (string | null)[];
 }
 
-function describeState({ view, fixture, headingDate }: FixtureStateProps): StateTexts {
+function describeState({ view, fixture, headingDate, showsRound }: FixtureStateProps): StateTexts {
   const { status, startsAt } = fixture;
   if (status === 'pending' && startsAt !== null) {
     const { date, time } = toLocalDateTime(startsAt, view.tournament.venue.timeZone);
@@ -119,7 +127,11 @@ function describeState({ view, fixture, headingDate }: FixtureStateProps): State
     };
   }
 
-  const details = [getGroupName(view.plan, fixture.groupLabel)];
+  const details = [
+    showsRound && fixture.stage === 'group'
+      ? getRoundName(fixture)
+      : getGroupName(view.plan, fixture.groupLabel),
+  ];
   if (status === 'pending' && headingDate !== undefined) {
     return { title: i18n.t('fixtures.noDate'), details };
   }

@@ -1,16 +1,23 @@
+import type { TournamentDetail } from '@cinque/core';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useFollowing, useSetFollowing } from '../../hooks/tournaments/useFollowing';
+import { useRegistrations } from '../../hooks/tournaments/useRegistrations';
 import { CardSegment } from '../ui/Card';
 import { SwitchRow } from '../ui/SwitchRow';
 
 /** Lets a spectator keep a public tournament on Home. */
-export function FollowCard({ tournamentId }: { tournamentId: string }): ReactNode {
+export function FollowCard({ tournament }: { tournament: TournamentDetail }): ReactNode {
   const { t } = useTranslation();
-  const query = useFollowing(tournamentId);
-  const setFollowing = useSetFollowing(tournamentId);
+  const query = useFollowing(tournament.id);
+  const setFollowing = useSetFollowing(tournament.id);
   const following = setFollowing.isPending ? setFollowing.variables : query.data;
+  const registrations = useRegistrations(tournament, tournament.pendingRegistrationCount > 0).data;
+  // A spectator receives only their own pending registration, which already lists the tournament on Home.
+  if (registrations?.some(({ status }) => status === 'pending')) {
+    return null;
+  }
 
   return (
     <CardSegment isFirst isLast>

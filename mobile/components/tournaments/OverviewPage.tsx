@@ -148,10 +148,10 @@ function ClosedStatusCard({ tournament }: { tournament: TournamentDetail }): Rea
 
 function ProgressCards({ tournament }: { tournament: TournamentDetail }): ReactNode {
   const { userId } = useSession();
-  const { id, status, publicPageUrl } = tournament;
+  const { status, publicPageUrl } = tournament;
   const isSpectator = !isOrganizer(tournament, userId) && findUserTeam(tournament, userId) === undefined;
   // Following is what gives access to a private or draft tournament, so unfollowing one is not offered.
-  const followCard = isSpectator && publicPageUrl !== null && <FollowCard tournamentId={id} />;
+  const followCard = isSpectator && publicPageUrl !== null && <FollowCard tournament={tournament} />;
 
   if (status === 'running' || status === 'finished') {
     return <CompetitionSummary tournament={tournament}>{followCard}</CompetitionSummary>;

@@ -5,6 +5,7 @@ import * as z from 'zod';
 import type { ServiceContext } from '../../context';
 import { getClientAddress } from '../../http/clientAddress';
 import { getLegalDocument } from '../serviceInfo/legalDocuments';
+import { findFinishedInvitePage } from './finishedInvitePage';
 import { buildInvitePage } from './invitePage';
 import { buildTournamentPage, getPageVersion } from './tournamentPage';
 import { servePage } from './webPage';
@@ -18,13 +19,12 @@ export function createPagePublicRouter(context: ServiceContext): Router {
 
   router.get(
     '/join/:code',
-    servePage(context, (request, language) =>
-      buildInvitePage(context, {
-        codeText: request.path,
-        clientAddress: getClientAddress(request),
-        language,
-      }),
-    ),
+    servePage(context, async (request, language) => {
+      const inviteRequest = { codeText: request.path, clientAddress: getClientAddress(request), language };
+      return (
+        (await findFinishedInvitePage(context, inviteRequest)) ?? buildInvitePage(context, inviteRequest)
+      );
+    }),
   );
 
   router.get(

@@ -50,6 +50,18 @@ describe('GET /join/:code', () => {
     expect(data.includes(`/live/${tournament.id}`)).toBe(expected);
   });
 
+  it.each([
+    ['public', true],
+    ['private', false],
+  ] as const)('links to the results of a finished %s tournament: %s', async (visibility, expected) => {
+    const { tournament } = await createFinishedTournament(server, { visibility });
+
+    const { status, data } = await server.api.get(`/join/${tournament.invite.code}`);
+
+    expect(status).toBe(410);
+    expect(data.includes(`/live/${tournament.id}`)).toBe(expected);
+  });
+
   it('reports a closed event', async () => {
     const { match, host } = await createTestMatch(server);
     await host.api.post(`/matches/${match.id}/cancellation`);

@@ -12,6 +12,11 @@ const ENGLISH_TEXTS = {
   openApp: 'Open in Cinque',
   print: 'Print',
   followAt: 'Live results:',
+  finishedInvite: {
+    title: 'This event is closed',
+    description: 'The tournament is over.',
+    linkLabel: 'See the results',
+  },
   champions: 'Champions',
   groupWinners: 'Group winners',
   teams: 'Teams',
@@ -77,6 +82,11 @@ export const TOURNAMENT_TEXTS: Record<Language, TournamentTexts> = {
     openApp: 'Apri in Cinque',
     print: 'Stampa',
     followAt: 'Risultati in diretta:',
+    finishedInvite: {
+      title: 'Questo evento è chiuso',
+      description: 'Il torneo è concluso.',
+      linkLabel: 'Guarda i risultati',
+    },
     champions: 'Campioni',
     groupWinners: 'Prime nei gironi',
     teams: 'Squadre',
