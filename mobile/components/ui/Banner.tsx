@@ -43,7 +43,7 @@ export function Banner({
       className="flex-row items-center gap-5 overflow-hidden rounded-card px-4 py-3"
       style={{ backgroundColor, minHeight: isLarge && !isNarrow ? 104 : 76 }}
     >
-      <View className="absolute inset-0 justify-center">
+      <View aria-hidden className="absolute inset-0 justify-center">
         <View style={{ height: BANDS_HEIGHT }}>
           <Svg width={BANDS_WIDTH} height={BANDS_HEIGHT}>
             <Polygon points={getBandPoints(54)} fill={narrowBandColor} />

@@ -11,21 +11,23 @@ interface ChipProps {
   icon?: IconName;
   role: 'radio' | 'checkbox';
   isSelected: boolean;
+  minWidth?: number;
   onPress: () => void;
 }
 
-export function Chip({ label, icon, role, isSelected, onPress }: ChipProps): ReactNode {
+export function Chip({ label, icon, role, isSelected, minWidth, onPress }: ChipProps): ReactNode {
   return (
     <Touchable
       role={role}
       aria-label={label}
       aria-checked={isSelected}
       className="max-w-full py-1"
+      style={{ minWidth }}
       onPress={onPress}
     >
       <View
         className={clsx(
-          'min-h-9 flex-row items-center gap-1.5 rounded-sheet border px-3 py-1',
+          'min-h-9 flex-row items-center justify-center gap-1.5 rounded-sheet border px-3 py-1',
           isSelected ? 'border-foreground-secondary bg-surface-selected' : 'border-border bg-surface',
         )}
       >

@@ -12,7 +12,7 @@ const BACKDROP_SIZE = 260;
 export function CourtBackdrop({ sport }: { sport: Sport }): ReactNode {
   const { colors } = useTheme();
   return (
-    <View className="absolute right-0 top-0">
+    <View aria-hidden className="absolute right-0 top-0">
       <Svg width={BACKDROP_SIZE} height={BACKDROP_SIZE}>
         <G transform="translate(118 -62) rotate(24)">
           <CourtLines sport={sport} width={300} height={180} color={colors['on-dark']} opacity={0.14} />

@@ -1,9 +1,13 @@
+import clsx from 'clsx';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import type { IconName } from './Icon';
 import { Illustration } from './Illustration';
 import { Text } from './Text';
+
+// Below this height, the full illustration would push the action out of view.
+const MIN_REGULAR_HEIGHT = 660;
 
 export interface EmptyStateProps {
   /** Without an icon, the illustration is the large court with the ball. */
@@ -16,11 +20,14 @@ export interface EmptyStateProps {
 
 /** The layout of every state without content: empty, failed, refused and permission denied. */
 export function EmptyState({ icon, title, message, children }: EmptyStateProps): ReactNode {
+  const { height, fontScale } = useWindowDimensions();
+  const isCompact = height / fontScale < MIN_REGULAR_HEIGHT;
+
   return (
-    <View className="grow items-center justify-center gap-6 px-2 py-6">
-      <Illustration icon={icon} />
+    <View className={clsx('grow items-center justify-center px-2', isCompact ? 'gap-3 py-2' : 'gap-6 py-6')}>
+      <Illustration icon={icon} isCompact={isCompact} />
       <View className="max-w-[300px] gap-2">
-        <Text role="heading" variant={icon ? 'section' : 'title'} className="text-center">
+        <Text role="heading" variant={icon || isCompact ? 'section' : 'title'} className="text-center">
           {title}
         </Text>
         {message ? (

@@ -1,3 +1,4 @@
+import clsx from 'clsx';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import Svg, { Circle } from 'react-native-svg';
@@ -10,6 +11,7 @@ import { Mark } from './Mark';
 const COURT_WIDTH = 244;
 const COURT_HEIGHT = 144;
 const ICON_VARIANT_SCALE = 0.7;
+const COMPACT_SCALE = 0.42;
 const OPEN_SPOTS = [
   { x: 20, y: 72 },
   { x: 69, y: 36 },
@@ -20,9 +22,10 @@ const OPEN_SPOTS = [
 ];
 
 /** An empty court with `icon` on the centre spot, or a larger one with the ball. */
-export function Illustration({ icon }: { icon?: IconName }): ReactNode {
+export function Illustration({ icon, isCompact }: { icon?: IconName; isCompact?: boolean }): ReactNode {
   const { colors } = useTheme();
-  const scale = icon ? ICON_VARIANT_SCALE : 1;
+  const regularScale = icon ? ICON_VARIANT_SCALE : 1;
+  const scale = isCompact ? COMPACT_SCALE : regularScale;
 
   return (
     <View aria-hidden>
@@ -51,12 +54,17 @@ export function Illustration({ icon }: { icon?: IconName }): ReactNode {
       </Svg>
       <View className="absolute inset-0 items-center justify-center">
         {icon ? (
-          <View className="size-14 items-center justify-center rounded-full border border-border-strong bg-surface">
-            <Icon name={icon} size={26} color="primary-text" />
+          <View
+            className={clsx(
+              'items-center justify-center rounded-full border border-border-strong bg-surface',
+              isCompact ? 'size-9' : 'size-14',
+            )}
+          >
+            <Icon name={icon} size={isCompact ? 20 : 26} color="primary-text" />
           </View>
         ) : (
           <View className="rounded-full bg-background">
-            <Mark size={32} />
+            <Mark size={isCompact ? 22 : 32} />
           </View>
         )}
       </View>

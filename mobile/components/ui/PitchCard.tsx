@@ -12,7 +12,7 @@ export function PitchCard({ className, children, ...props }: ViewProps): ReactNo
       className={clsx('overflow-hidden rounded-card border border-pitch-border bg-pitch-end', className)}
       {...props}
     >
-      <View className="absolute inset-0">
+      <View aria-hidden className="absolute inset-0">
         <Svg width="100%" height="100%" viewBox="0 0 1 1" preserveAspectRatio="none">
           <PitchSurface width={1} height={1} />
         </Svg>

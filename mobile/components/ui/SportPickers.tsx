@@ -1,15 +1,19 @@
 import { type Sport, SPORT_DEFINITIONS, SPORTS } from '@cinque/core';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView } from 'react-native';
+import { ScrollView, useWindowDimensions } from 'react-native';
 
 import { toggleItem } from '../../utils/selection';
 import { Chip, ChipGroup } from './Chip';
 import type { ControlProps } from './Field';
 
+// A third of the screen per chip, plus the gaps, cuts off the third chip, which shows that the row scrolls.
+const CHIP_WIDTH_RATIO = 1 / 3;
+
 /** Picks one sport from a row that scrolls through the page margins to the edges of the screen. */
 export function SportPicker({ value, onChange, label }: ControlProps<Sport>): ReactNode {
   const { t } = useTranslation();
+  const { width: windowWidth } = useWindowDimensions();
   // The initial choice comes first, so that it is in view.
   const [sports] = useState(() => [value, ...SPORTS.filter((sport) => sport !== value)]);
 
@@ -30,6 +34,7 @@ export function SportPicker({ value, onChange, label }: ControlProps<Sport>): Re
           label={t(`sports.${sport}`)}
           icon={SPORT_DEFINITIONS[sport].icon}
           isSelected={sport === value}
+          minWidth={windowWidth * CHIP_WIDTH_RATIO}
           onPress={() => onChange(sport)}
         />
       ))}
