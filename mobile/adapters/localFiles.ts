@@ -31,5 +31,4 @@ export interface LocalFilesAdapter {
   getStoredImage: (image: StoredImage) => LocalImage;
   /** Succeeds if `file` is already absent. */
   deleteFile: (file: LocalFile) => void;
-  deleteStoredImages: () => void;
 }

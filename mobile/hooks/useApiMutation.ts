@@ -4,9 +4,10 @@ import { useTranslation } from 'react-i18next';
 
 import { describeError } from '../locales/errorTexts';
 import type { ApiClient } from '../services/apiClient';
-import { type RequestError, toRequestError } from '../services/requestError';
+import { RequestError, toRequestError } from '../services/requestError';
 import { useAdapters } from './useAdapters';
 import { useApi } from './useApi';
+import { useIsMounted } from './useIsMounted';
 
 interface ApiMutationOptions<Reply, Variables> {
   sendRequest: (api: ApiClient, variables: Variables) => Promise<Reply>;
@@ -29,7 +30,7 @@ interface MutateOptions<Reply> {
   form?: SubmittedForm;
   /** Runs only while the calling component is mounted. */
   onSuccess?: (reply: Reply) => void;
-  /** Shows a refusal in place. Without it or `form`, the reason appears in a toast. */
+  /** Shows a refusal in place. Without it or `form`, or after the caller has unmounted, the reason appears in a toast. */
   onRefusal?: (error: RequestError) => void;
 }
 
@@ -47,7 +48,8 @@ export function useApiMutation<Reply, Variables = void>({
   onSuccess,
 }: ApiMutationOptions<Reply, Variables>): ApiMutation<Reply, Variables> {
   const { t } = useTranslation();
-  const { toast } = useAdapters();
+  const { crashReporter, toast } = useAdapters();
+  const isMounted = useIsMounted();
   const api = useApi();
   const mutation = useMutation({
     mutationFn: (variables: Variables) => sendRequest(api, variables),
@@ -71,21 +73,25 @@ export function useApiMutation<Reply, Variables = void>({
       .mutateAsync(variables, { onSuccess: options.onSuccess })
       .then(() => form?.discardDraft?.())
       .finally(() => (isInFlight.current = false))
-      .catch((error: unknown) => showFailure(toRequestError(error), onRefusal, onRetry));
+      .catch((error: unknown) => showFailure(error, onRefusal, onRetry));
   }
 
   function showFailure(
-    error: RequestError,
+    thrownValue: unknown,
     onRefusal: MutateOptions<Reply>['onRefusal'],
     onRetry: () => void,
   ): void {
+    if (!(thrownValue instanceof RequestError)) {
+      crashReporter.reportError(thrownValue);
+    }
+    const error = toRequestError(thrownValue);
     if (error.code === 'UNAUTHENTICATED') {
       // Sign-in replaces the screen and gives the reason.
       return;
     }
-    if (!error.isRefusal) {
+    if (!error.isRefusal && error.code !== 'RATE_LIMITED') {
       toast.showToast({ text: describeError(error), action: { label: t('common.retry'), onPress: onRetry } });
-    } else if (onRefusal) {
+    } else if (onRefusal && isMounted()) {
       onRefusal(error);
     } else {
       toast.showToast({ text: describeError(error) });

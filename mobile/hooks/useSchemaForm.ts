@@ -12,6 +12,7 @@ import type * as z from 'zod';
 import { describeError, describeValidationIssue } from '../locales/errorTexts';
 import { useAdapters } from './useAdapters';
 import type { SubmittedForm } from './useApiMutation';
+import { useIsMounted } from './useIsMounted';
 
 export interface SchemaFormOptions<Input extends FieldValues, Output> {
   schema: z.ZodType<Output, Input>;
@@ -30,6 +31,7 @@ export function useSchemaForm<Input extends FieldValues, Output>({
   defaultValues,
 }: SchemaFormOptions<Input, Output>): SchemaForm<Input, Output> {
   const { toast } = useAdapters();
+  const isMounted = useIsMounted();
   const form = useForm<Input, unknown, Output>({
     defaultValues,
     resolver: zodResolver(schema, { error: describeValidationIssue }),
@@ -49,7 +51,7 @@ export function useSchemaForm<Input extends FieldValues, Output>({
     },
     resubmitForm: () => void latestSubmitHandler.current?.(),
     showRefusal(error) {
-      if (isFieldName(error.details.field)) {
+      if (isMounted() && isFieldName(error.details.field)) {
         form.setError(error.details.field, { message: describeError(error) }, { shouldFocus: true });
       } else {
         toast.showToast({ text: describeError(error) });

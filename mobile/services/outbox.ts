@@ -18,7 +18,12 @@ const outboxEntrySchema = z.object({
   payload: z.unknown(),
   /** Set when the server refused the entry, which then waits for the user to add it again or remove it. */
   refusal: z
-    .object({ status: z.number().nullable(), code: errorCodeSchema, details: errorDetailsSchema })
+    .object({
+      status: z.number().nullable(),
+      // An update can remove a stored code, which must not discard the whole outbox.
+      code: errorCodeSchema.catch('INTERNAL_ERROR'),
+      details: errorDetailsSchema,
+    })
     .optional(),
 });
 export type OutboxEntry = z.infer<typeof outboxEntrySchema>;
@@ -113,7 +118,7 @@ function createSender(
 
   function handleFailure(entry: OutboxEntry, error: unknown): void {
     const { isRefusal, status, code, details } = toRequestError(error);
-    if (isRefusal && code !== 'UNAUTHENTICATED' && code !== 'RATE_LIMITED') {
+    if (isRefusal && code !== 'UNAUTHENTICATED') {
       settleEntry(entry, [{ ...entry, refusal: { status, code, details } }]);
       return;
     }

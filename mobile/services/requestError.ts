@@ -30,9 +30,9 @@ export class RequestError extends Error {
     this.details = details;
   }
 
-  /** True if the server declined the request, so that repeating it now would fail again. */
+  /** True if the server declined the request, so that repeating it would fail again. A rate limit is temporary. */
   get isRefusal(): boolean {
-    return this.status !== null && this.status < 500;
+    return this.status !== null && this.status < 500 && this.code !== 'RATE_LIMITED';
   }
 }
 
@@ -54,7 +54,7 @@ export function isRefusal(error: unknown): boolean {
   return error instanceof RequestError && error.isRefusal;
 }
 
-/** Returns the data of `query`. Cached data outlasts a network error, but not a refusal. */
+/** Returns the data of `query`. Cached data outlasts a network error or rate limit, but not a refusal. */
 export function getAccessibleData<Data>(query: { data: Data | undefined; error: unknown }): Data | undefined {
   return isRefusal(query.error) ? undefined : query.data;
 }

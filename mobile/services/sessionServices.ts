@@ -1,7 +1,9 @@
 import { onlineManager, type QueryClient } from '@tanstack/react-query';
-import { persistQueryClient } from '@tanstack/react-query-persist-client';
+import { persistQueryClient, persistQueryClientSave } from '@tanstack/react-query-persist-client';
 
 import type { DeviceAdapters } from '../adapters/deviceAdapters';
+import { resetLeaderboardFilters } from '../store/leaderboardStore';
+import { useSessionStore } from '../store/sessionStore';
 import { type ApiClient, createApiClient } from './apiClient';
 import { listenToChatEvents } from './chat/chatEvents';
 import { deleteImagesOfRemovedEntries } from './chat/messageChannel';
@@ -29,9 +31,13 @@ export interface SessionServices extends SessionOptions {
 
 export function createSessionServices(
   options: SessionOptions,
-  onUnauthenticated: () => void,
+  onTokenRejected: (services: SessionServices) => void,
 ): SessionServices {
   const { apiUrl, token, userId } = options;
+  function onUnauthenticated(): void {
+    onTokenRejected(services);
+  }
+
   const socket = createSocket(apiUrl, token, onUnauthenticated);
   const queryClient = createQueryClient();
   const services: SessionServices = {
@@ -51,9 +57,8 @@ export function createSessionServices(
 /** Restores the cache file and the outbox, then calls `onRestored`. Returns the function that disposes of `services`. */
 export function startSessionServices(services: SessionServices, onRestored: () => void): () => void {
   const { adapters, queryClient, outbox, userId } = services;
-  const [stopPersisting, cacheRestored] = persistQueryClient(
-    createCachePersistence(queryClient, adapters.cacheStorage, userId),
-  );
+  const persistence = createCachePersistence(queryClient, adapters.cacheStorage, userId);
+  const [stopPersisting, cacheRestored] = persistQueryClient(persistence);
   const unsubscribeFromNetwork = onlineManager.subscribe(outbox.sendEntries);
   // An unreadable cache file rejects after TanStack Query has removed it; the app then starts without one.
   void Promise.allSettled([cacheRestored, outbox.start()]).then(onRestored);
@@ -61,9 +66,14 @@ export function startSessionServices(services: SessionServices, onRestored: () =
   return () => {
     outbox.stop();
     unsubscribeFromNetwork();
-    // Clearing before the persister stops also empties the cache file.
-    queryClient.clear();
     stopPersisting();
+    queryClient.clear();
+    // Android also unmounts the app when it destroys the activity; the next launch then needs the cache file.
+    if (useSessionStore.getState().session?.token !== services.token) {
+      // Saving the empty cache replaces a throttled write, which would recreate a deleted file.
+      void persistQueryClientSave(persistence);
+      resetLeaderboardFilters();
+    }
     // A Retry action would run with this session's client.
     adapters.toast.dismissToast();
   };

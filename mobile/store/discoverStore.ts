@@ -35,7 +35,8 @@ const stateSchema = z.object({
   /** The centre of Discover and of the venue picker. Null follows the phone's position. */
   city: citySchema.nullable(),
   filters: filtersSchema,
-  lastResults: resultsSchema.nullable(),
+  // Results stored by an earlier release may have another shape, which must not reset the city and filters.
+  lastResults: resultsSchema.nullable().catch(null),
 });
 type DiscoverState = z.infer<typeof stateSchema>;
 type StatesByUserId = Record<string, DiscoverState>;

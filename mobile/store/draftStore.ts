@@ -9,9 +9,13 @@ const draftSchema = z.object({
   values: z.record(z.string(), z.unknown()),
   /** A sensitive draft is kept in memory only. */
   isSensitive: z.boolean(),
+  /** The latest submission, until the next edit. Its request may have succeeded without a reply. */
+  submission: z
+    .object({ idempotencyKey: z.string(), valuesJson: z.string(), submittedAtMs: z.number() })
+    .optional(),
 });
 const draftsSchema = z.record(z.string(), draftSchema);
-type Draft = z.infer<typeof draftSchema>;
+export type Draft = z.infer<typeof draftSchema>;
 type Drafts = z.infer<typeof draftsSchema>;
 
 /** Unsent forms, keyed by user and form. The store outlives a session, so a draft survives a 401. */

@@ -12,6 +12,8 @@ interface SessionState {
   session: Session | null;
   /** True if the server, and not the user, ended the last session. */
   hasExpired: boolean;
+  /** True once the user has asked to end the session. A 401 then means that the reply to that request was lost. */
+  isEndRequested: boolean;
   /** True if the last session ended with the deletion of its account on this phone. */
   isAccountDeleted: boolean;
 }
@@ -19,6 +21,7 @@ interface SessionState {
 export const useSessionStore = create<SessionState>(() => ({
   session: null,
   hasExpired: false,
+  isEndRequested: false,
   isAccountDeleted: false,
 }));
 
@@ -36,6 +39,6 @@ export async function clearSession(
   secureStorage: SecureStorageAdapter,
   { hasExpired }: { hasExpired: boolean },
 ): Promise<void> {
-  useSessionStore.setState({ session: null, hasExpired });
+  useSessionStore.setState({ session: null, hasExpired, isEndRequested: false });
   await secureStorage.removeItem(SESSION_STORAGE_KEY);
 }

@@ -11,9 +11,4 @@ export const fakeLocalFiles: LocalFilesAdapter = {
   },
   getStoredImage: (image) => ({ ...image, uri: localStorage.getItem(KEY_PREFIX + image.name) ?? '' }),
   deleteFile: (file) => localStorage.removeItem(KEY_PREFIX + file.name),
-  deleteStoredImages() {
-    Object.keys(localStorage)
-      .filter((key) => key.startsWith(KEY_PREFIX))
-      .forEach((key) => localStorage.removeItem(key));
-  },
 };

@@ -22,7 +22,6 @@ export const nativeLocalFiles: LocalFilesAdapter = {
       deleteIfPresent(new File(uri));
     }
   },
-  deleteStoredImages: () => deleteIfPresent(new Directory(Paths.document, STORED_IMAGES_DIRECTORY)),
 };
 
 export function deleteIfPresent(entry: File | Directory): void {

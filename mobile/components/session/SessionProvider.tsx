@@ -2,9 +2,14 @@ import { QueryClientProvider } from '@tanstack/react-query';
 import { type ReactNode, useEffect, useState } from 'react';
 
 import { SessionContext } from '../../hooks/session/useSession';
+import { removeAccountFromPhone } from '../../hooks/session/useSignOut';
 import { useAppEnvironment } from '../../hooks/useAdapters';
 import { ApiContext } from '../../hooks/useApi';
-import { createSessionServices, startSessionServices } from '../../services/sessionServices';
+import {
+  createSessionServices,
+  type SessionServices,
+  startSessionServices,
+} from '../../services/sessionServices';
 import { clearSession, type Session, useSessionStore } from '../../store/sessionStore';
 import { OverlayHost } from '../ui/Overlay';
 
@@ -20,12 +25,7 @@ export function SessionProvider({
   const [isRestored, setIsRestored] = useState(false);
 
   const [services] = useState(() =>
-    createSessionServices({ adapters, apiUrl, token, userId }, () => {
-      // A late 401 for this token must not end a newer session.
-      if (useSessionStore.getState().session?.token === token) {
-        void clearSession(adapters.secureStorage, { hasExpired: true });
-      }
-    }),
+    createSessionServices({ adapters, apiUrl, token, userId }, endRejectedSession),
   );
   useEffect(() => startSessionServices(services, () => setIsRestored(true)), [services]);
 
@@ -38,4 +38,17 @@ export function SessionProvider({
       </ApiContext>
     </SessionContext>
   );
+}
+
+function endRejectedSession(services: SessionServices): void {
+  const { session, isEndRequested } = useSessionStore.getState();
+  // A late 401 for this token must not end a newer session.
+  if (session?.token !== services.token) {
+    return;
+  }
+  if (isEndRequested) {
+    void removeAccountFromPhone(services);
+  } else {
+    void clearSession(services.adapters.secureStorage, { hasExpired: true });
+  }
 }

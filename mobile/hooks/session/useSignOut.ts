@@ -3,9 +3,8 @@ import { Image } from 'expo-image';
 import type { SessionServices } from '../../services/sessionServices';
 import { deleteDiscoverState } from '../../store/discoverStore';
 import { deleteUserDrafts } from '../../store/draftStore';
-import { resetLeaderboardFilters } from '../../store/leaderboardStore';
 import { usePendingRouteStore } from '../../store/pendingRouteStore';
-import { clearSession } from '../../store/sessionStore';
+import { clearSession, useSessionStore } from '../../store/sessionStore';
 import { type ApiMutation, useApiMutation } from '../useApiMutation';
 import { useSession } from './useSession';
 
@@ -13,18 +12,20 @@ import { useSession } from './useSession';
 export function useSignOut(): ApiMutation<void> {
   const services = useSession();
   return useApiMutation({
-    sendRequest: (api) => api.delete('/auth/session'),
+    sendRequest(api) {
+      useSessionStore.setState({ isEndRequested: true });
+      return api.delete('/auth/session');
+    },
     onSuccess: () => removeAccountFromPhone(services),
   });
 }
 
 export async function removeAccountFromPhone({ adapters, outbox, userId }: SessionServices): Promise<void> {
+  // Removing an entry also deletes its stored image.
   outbox.store.setState({ entries: [] });
-  adapters.localFiles.deleteStoredImages();
   adapters.fileSharing.deleteSharedFiles();
   deleteUserDrafts(userId);
   deleteDiscoverState(userId);
-  resetLeaderboardFilters();
   usePendingRouteStore.setState({ route: null });
   await clearSession(adapters.secureStorage, { hasExpired: false });
   await adapters.push.dismissPushes();

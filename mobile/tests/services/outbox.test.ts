@@ -44,6 +44,33 @@ it('keeps a refused entry with its reason, and sends the next', async () => {
   expect(outbox.store.getState().entries).toMatchObject([{ key: 'refused', refusal: { code: 'FORBIDDEN' } }]);
 });
 
+it('retries an entry after a rate limit', async () => {
+  const sendEntry = jest
+    .fn()
+    .mockRejectedValueOnce(new RequestError(429, 'RATE_LIMITED'))
+    .mockResolvedValue();
+  const outbox = await startOutbox(sendEntry);
+
+  outbox.addEntry(buildEntry('limited'));
+  await jest.runAllTimersAsync();
+
+  expect(listSentPayloads(sendEntry)).toEqual(['limited', 'limited']);
+});
+
+it('restores an entry whose refusal has a code that this build lacks', async () => {
+  const userId = randomUUID();
+  const outbox = await startOutbox(
+    jest.fn().mockRejectedValue(new RequestError(409, 'REMOVED_CODE')),
+    userId,
+  );
+  outbox.addEntry(buildEntry('refused'));
+  await jest.runAllTimersAsync();
+
+  const restoredOutbox = await startOutbox(jest.fn(), userId);
+
+  expect(restoredOutbox.store.getState().entries).toMatchObject([{ key: 'refused' }]);
+});
+
 it('sends an entry that replaced one in flight', async () => {
   const sendEntry = jest.fn().mockResolvedValue();
   const outbox = await startOutbox(sendEntry);

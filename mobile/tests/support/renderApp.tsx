@@ -33,7 +33,16 @@ export async function createSession(email) {
   };
 }
 
-/** Renders the real routes with the native adapters, against the real server with its demo data. */
+function createFakeCacheStorage() {
+  const values = new Map();
+  return {
+    getItem: async (key) => values.get(key) ?? null,
+    setItem: (key, value) => values.set(key, value),
+    removeItem: (key) => values.delete(key),
+  };
+}
+
+/** Renders the real routes with the native adapters and an empty cache, against the real server with its demo data. */
 export async function renderApp({ path = '/', session = null, adapters = {} } = {}) {
   await AsyncStorage.clear();
   await (session
@@ -41,7 +50,9 @@ export async function renderApp({ path = '/', session = null, adapters = {} } = 
     : clearSession(nativeAdapters.secureStorage, { hasExpired: false }));
 
   render(
-    <AppEnvironmentContext value={{ adapters: { ...nativeAdapters, ...adapters }, apiUrl }}>
+    <AppEnvironmentContext
+      value={{ adapters: { ...nativeAdapters, cacheStorage: createFakeCacheStorage(), ...adapters }, apiUrl }}
+    >
       <ExpoRoot context={appRoutes} location={path} />
     </AppEnvironmentContext>,
   );
