@@ -5,6 +5,7 @@ import {
   SIDES,
   supportsScorers,
 } from '@cinque/core';
+import clsx from 'clsx';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -105,7 +106,7 @@ function ScorerRow({ player: { user, goalCount }, canAddGoal, onChange }: Scorer
   return (
     <View className="flex-row items-center py-0.5 pl-3">
       {!isNarrow && <Avatar user={user} size={28} />}
-      <Text variant="compact" weight="semibold" className={isNarrow ? 'flex-1' : 'ml-2.5 flex-1'}>
+      <Text variant="compact" weight="semibold" className={clsx('flex-1 py-1.5', !isNarrow && 'ml-2.5')}>
         {name}
       </Text>
       <IconButton

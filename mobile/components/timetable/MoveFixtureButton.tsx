@@ -44,7 +44,8 @@ export function MoveFixtureButton({ view, fixture }: FixtureProps): ReactNode {
         label={t(fixture.startsAt === null ? 'fixtureMoves.set' : 'fixtureMoves.move')}
         onPress={sheet.open}
       />
-      <Sheet {...sheet.props} title={t('fixtureMoves.title')}>
+      {/* The fixed height keeps the steppers in place while the list of clashes changes. */}
+      <Sheet {...sheet.props} isFullHeight title={t('fixtureMoves.title')}>
         <MoveForm view={view} fixture={fixture} fixtures={fixtures} onClose={sheet.close} />
       </Sheet>
     </>

@@ -70,7 +70,7 @@ function RegistrationPreview({ control }: FieldsProps): ReactNode {
   const dayCount = countDaysToDeadline({ registrationDeadline, venue }, useNow());
 
   return (
-    <PitchCard className="flex-row px-2 py-3">
+    <PitchCard className="flex-row gap-3 p-3">
       <CourtBackdrop sport={sport} />
       <StatTile isOnPitch count={maxTeams} label={t('tournamentForm.preview.teams')} />
       <StatTile isOnPitch count={maxTeams * teamSize} label={t('tournamentForm.preview.players')} />

@@ -85,7 +85,7 @@ export const tournamentForm = {
   deadlineTime: 'Ora di scadenza',
   preview: {
     teams: 'squadre',
-    players: 'giocatori o più',
+    players: 'giocatori',
     days_one: 'giorno rimasto',
     days_other: 'giorni rimasti',
   },
