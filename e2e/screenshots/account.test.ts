@@ -1,3 +1,5 @@
+import { drawPortrait } from '@cinque/dev/pictures/emblems';
+import { uploadPicture } from '@cinque/dev/pictures/uploadPicture';
 import { CITY_IDS } from '@cinque/dev/seed/demoCities';
 import { createUserWithHistory } from '@cinque/dev/testing/factories/userHistory';
 import { createTestMatch } from '@cinque/dev/testing/factories/matches';
@@ -68,6 +70,13 @@ test('social sign-in and terms', async ({ openPhone }) => {
 
 test('account deletion', async ({ server, openPhone }) => {
   const { user } = await createUserWithHistory(server);
+  const photoKey = await uploadPicture(server.context, user.id, 'profile_photo', drawPortrait(2));
+  await user.api.put('/me/profile', {
+    displayName: 'Zeno Quagliarella',
+    sports: user.sports,
+    level: 4,
+    photoKey,
+  });
   await createTestMatch(server, { host: user, title: 'Sunday morning' });
   await createTestTournament(server, { organizer: user, name: 'Trofeo Savena', registeredTeamCount: 2 });
   const { page } = await openPhone({ user, path: '/settings/delete-account', time: server.clock.now() });
@@ -91,7 +100,7 @@ test('account deletion', async ({ server, openPhone }) => {
 
 test('account deletion while loading and failed', async ({ server, openPhone }) => {
   const { page } = await openPhone({
-    user: await createTestUser(server, { displayName: 'Anna Verdi', email: 'anna.verdi@example.com' }),
+    user: await createTestUser(server),
     path: '/settings/delete-account',
   });
   await captureFromText(page, 'Before you go', 'account/deletion-new-account');

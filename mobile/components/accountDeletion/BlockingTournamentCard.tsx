@@ -43,7 +43,7 @@ export function BlockingTournamentCard({ id, name, onChange }: BlockingTournamen
           </Text>
         </View>
       </View>
-      <View className="flex-row flex-wrap gap-2">
+      <View className="flex-row flex-wrap-reverse gap-2">
         <Button
           variant="secondary"
           className="grow"

@@ -30,7 +30,7 @@ export function DeletionHeader(): ReactNode {
             {t('accountDeletion.heading')}
           </Text>
           <Text variant="meta" color="foreground-secondary">
-            {account?.email}
+            {account?.displayName}
           </Text>
         </View>
       </View>

@@ -1,4 +1,4 @@
-import { type ReactNode, useRef } from 'react';
+import { type ReactNode, useCallback, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { FlatList } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
@@ -7,9 +7,9 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useThreadHistory } from '../../hooks/chat/useMessages';
 import { useUnsentMessages } from '../../hooks/chat/useUnsentMessages';
 import { isRefusal } from '../../services/requestError';
+import { Button } from '../ui/Button';
 import { EmptyState } from '../ui/EmptyState';
 import { Footer } from '../ui/Footer';
-import { Notice } from '../ui/Notice';
 import { QueryState } from '../ui/QueryState';
 import { ChatPlaceholder, ChatSkeleton, MembersOnlyState, type MembersOnlyStateProps } from './ChatStates';
 import { Composer } from './Composer';
@@ -30,6 +30,10 @@ export function ChatPage({ threadId, ownerType, isMember, onShowJoin }: ChatPage
   const historyQuery = useThreadHistory(threadId, isMember);
   const unsentEntries = useUnsentMessages(threadId);
   const listRef = useRef<FlatList<MessageRowData>>(null);
+  const scrollToLatest = useCallback(
+    () => listRef.current?.scrollToOffset({ offset: 0, animated: false }),
+    [],
+  );
 
   const hasAccess = isMember && !isRefusal(historyQuery.error);
   const history = hasAccess ? historyQuery.data : undefined;
@@ -37,10 +41,6 @@ export function ChatPage({ threadId, ownerType, isMember, onShowJoin }: ChatPage
   const hasRows = unsentEntries.length > 0 || (history !== undefined && history.messages.length > 0);
   if (!hasAccess && !hasRows) {
     return <MembersOnlyState ownerType={ownerType} onShowJoin={onShowJoin} />;
-  }
-
-  function scrollToLatest(): void {
-    listRef.current?.scrollToOffset({ offset: 0, animated: false });
   }
 
   return (
@@ -75,8 +75,8 @@ export function ChatPage({ threadId, ownerType, isMember, onShowJoin }: ChatPage
       {hasAccess ? (
         <Composer key={threadId} threadId={threadId} onSend={scrollToLatest} />
       ) : (
-        <Footer>
-          <Notice icon="lock-closed-outline" message={t(`chat.lockedTitle.${ownerType}`)} />
+        <Footer note={t(`chat.lockedTitle.${ownerType}`)}>
+          <Button variant="secondary" label={t(`chat.lockedAction.${ownerType}`)} onPress={onShowJoin} />
         </Footer>
       )}
     </KeyboardAvoidingView>

@@ -1,6 +1,6 @@
 import { findAbusiveTerm, MAX_MESSAGE_LENGTH, normalizeMultilineText } from '@cinque/core';
 import clsx from 'clsx';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { TextInput, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -10,16 +10,23 @@ import { useDisclosure } from '../../hooks/useDisclosure';
 import { useTheme } from '../../hooks/useTheme';
 import { i18n } from '../../locales/i18n';
 import { ImageSourceSheet } from '../media/ImageSourceSheet';
+import { ErrorText } from '../ui/ErrorText';
 import { Icon } from '../ui/Icon';
 import { IconButton } from '../ui/IconButton';
-import { MAX_FONT_SCALE, Text } from '../ui/Text';
+import { MAX_FONT_SCALE } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
 import { useFooterLayout } from '../ui/useFooterLayout';
 import { AttachmentStrip } from './AttachmentStrip';
 
 const IMAGE_SELECTION_LIMIT = 10;
 
-export function Composer({ threadId, onSend }: { threadId: string; onSend: () => void }): ReactNode {
+interface ComposerProps {
+  threadId: string;
+  /** Must be stable, or each new message renders the composer. */
+  onSend: () => void;
+}
+
+export const Composer = memo(function Composer({ threadId, onSend }: ComposerProps): ReactNode {
   const { t } = useTranslation();
   const { colorScheme, colors } = useTheme();
   const insets = useSafeAreaInsets();
@@ -37,11 +44,7 @@ export function Composer({ threadId, onSend }: { threadId: string; onSend: () =>
       onLayout={recordLayout}
     >
       {draft.images.length > 0 && <AttachmentStrip images={draft.images} onRemove={draft.removeImage} />}
-      {textError !== null && (
-        <Text role="alert" variant="meta" color="danger-text" className="px-4 pt-2 text-center">
-          {textError}
-        </Text>
-      )}
+      {textError !== null && <ErrorText message={textError} className="px-4 pt-2 text-center" />}
       <View className="flex-row items-end gap-1.5 py-2.5 pl-1.5 pr-3">
         <IconButton
           icon="image-outline"
@@ -81,7 +84,7 @@ export function Composer({ threadId, onSend }: { threadId: string; onSend: () =>
       />
     </View>
   );
-}
+});
 
 /** Returns why the server would refuse `text`, or null. */
 function describeTextError(text: string): string | null {

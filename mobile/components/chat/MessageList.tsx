@@ -41,7 +41,7 @@ export function MessageList(props: MessageListProps): ReactNode {
   const status = useThreadStatus(threadId);
   const [lastReadSequence] = useState(status.unreadCount > 0 ? status.lastReadSequence : null);
   const [isAtLatest, setIsAtLatest] = useState(true);
-  const { loadOlderMessages, hasFailed } = useOlderMessages(threadId, history);
+  const { loadOlderMessages, isLoading, hasFailed } = useOlderMessages(threadId, history);
   const { handlers, overlays } = useMessageOverlays(history);
   useReadMarker(status, history?.version ?? 0, isAtLatest);
 
@@ -69,11 +69,8 @@ export function MessageList(props: MessageListProps): ReactNode {
         ListFooterComponent={
           history?.hasOlderMessages ? (
             <View className="h-14 justify-center">
-              {hasFailed ? (
-                <TextButton label={t('chat.loadOlder')} onPress={loadOlderMessages} />
-              ) : (
-                <Spinner />
-              )}
+              {isLoading && <Spinner />}
+              {hasFailed && <TextButton label={t('chat.loadOlder')} onPress={loadOlderMessages} />}
             </View>
           ) : null
         }

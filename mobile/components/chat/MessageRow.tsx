@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { useNow } from '../../hooks/useNow';
+import { useRenderOnLanguageChange } from '../../hooks/useRenderOnLanguageChange';
 import { describeSystemEvent } from '../../utils/chatTexts';
 import { formatRelativeDate, getPhoneTimeZone, toLocalDateTime } from '../../utils/dates';
 import { Badge } from '../ui/Badge';
@@ -26,6 +27,7 @@ interface MessageRowProps extends MessageRowLayout, MessageRowHandlers {
 /** Its props are primitives and stable references, so a new message renders only itself and its neighbour. */
 export const MessageRow = memo(function MessageRow(props: MessageRowProps): ReactNode {
   const { item, isFirstOfDay, isFirstUnread, isFirstOfGroup } = props;
+  useRenderOnLanguageChange();
   return (
     <View className={isFirstOfGroup ? 'gap-3 px-4 pt-2.5' : 'px-4 pt-0.5'}>
       {isFirstOfDay && <DaySeparator instant={'payload' in item ? undefined : item.createdAt} />}

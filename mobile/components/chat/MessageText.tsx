@@ -11,6 +11,7 @@ interface MessageTextProps {
   onLongPress: () => void;
 }
 
+/** A link has no role, because the bubble is one control to a screen reader. Its menu lists the links. */
 export function MessageText({ text, isOwn, onLongPress }: MessageTextProps): ReactNode {
   const openLink = useOpenLink();
   const links = findLinks(text);
@@ -21,7 +22,6 @@ export function MessageText({ text, isOwn, onLongPress }: MessageTextProps): Rea
         <Fragment key={link.start}>
           {text.slice(links[index - 1]?.end, link.start)}
           <Text
-            role="link"
             color={isOwn ? 'on-dark' : 'accent-text'}
             className="underline"
             onPress={() => openLink(link.href)}

@@ -9,6 +9,7 @@ import type { UnsentEntry } from '../../hooks/useOutboxEntries';
 import { describeError } from '../../locales/errorTexts';
 import { type UnsentMessage, useMessageUploadStore } from '../../services/chat/messageChannel';
 import { joinFacts } from '../../utils/text';
+import { ErrorText } from '../ui/ErrorText';
 import { Icon } from '../ui/Icon';
 import { Text } from '../ui/Text';
 import { TextButton } from '../ui/TextButton';
@@ -50,9 +51,7 @@ export function OutboxMessage({ entry, isFirstOfGroup, onOpenActions }: OutboxMe
         </View>
       ) : (
         <View className="max-w-full items-end">
-          <Text role="alert" variant="caption" color="danger-text" className="text-right">
-            {t('chat.notSent', { reason: describeError(refusal) })}
-          </Text>
+          <ErrorText message={t('chat.notSent', { reason: describeError(refusal) })} className="text-right" />
           <View className="flex-row gap-5">
             <TextButton
               icon="trash-outline"

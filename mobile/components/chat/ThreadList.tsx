@@ -17,7 +17,7 @@ interface ThreadListProps {
 }
 
 export function ThreadList({ threads, query }: ThreadListProps): ReactNode {
-  const statuses = useThreadStatuses();
+  const statuses = useThreadStatuses((allStatuses) => allStatuses);
   const now = useNow();
   const [selectedThread, setSelectedThread] = useState<ThreadSummary | null>(null);
 

@@ -53,7 +53,7 @@ export const ThreadRow = memo(function ThreadRow({
       <OwnerTile owner={owner} />
       <View className="flex-1 gap-0.5">
         <View className="flex-row items-center gap-2">
-          <Text weight="semibold" numberOfLines={1} className="flex-1">
+          <Text weight="semibold" numberOfLines={2} className="flex-1">
             {title}
           </Text>
           <Text variant="caption" color={unreadCount > 0 && !isMuted ? 'primary-text' : 'foreground-muted'}>
@@ -64,7 +64,7 @@ export const ThreadRow = memo(function ThreadRow({
           <Text
             variant="compact"
             color={unreadCount > 0 ? 'foreground' : 'foreground-muted'}
-            numberOfLines={1}
+            numberOfLines={2}
             className="flex-1"
           >
             {preview}

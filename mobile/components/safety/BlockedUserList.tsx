@@ -10,8 +10,8 @@ import { getDisplayName } from '../../utils/text';
 import { Avatar } from '../ui/Avatar';
 import { Button } from '../ui/Button';
 import { EmptyState } from '../ui/EmptyState';
+import { FeatureCard } from '../ui/FeatureCard';
 import { ListRow } from '../ui/ListRow';
-import { Notice } from '../ui/Notice';
 import { ScrollBody } from '../ui/ScrollBody';
 import { VirtualCardList } from '../ui/VirtualCardList';
 
@@ -41,7 +41,11 @@ export function BlockedUserList({ users, onRefresh }: BlockedUserListProps): Rea
       onRefresh={onRefresh}
       ListHeaderComponent={
         <View className="pb-3">
-          <Notice tone="accent" icon="shield-checkmark" message={t('safety.blockedUsersHint')} />
+          <FeatureCard
+            icon="shield-checkmark"
+            title={t('safety.blockedUserCount', { count: users.length })}
+            message={t('safety.blockedUsersHint')}
+          />
         </View>
       }
       renderRow={(user) => <BlockedUserRow key={user.id} user={user} />}

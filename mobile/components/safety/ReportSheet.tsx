@@ -1,6 +1,8 @@
 import { REPORT_REASONS, reportDetailsSchema, type ReportReason, type ReportTarget } from '@cinque/core';
+import clsx from 'clsx';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import * as z from 'zod';
 
 import { type NamedUser, useReportContent } from '../../hooks/safety/useSafety';
@@ -8,13 +10,13 @@ import type { DisclosureProps } from '../../hooks/useDisclosure';
 import { useDraftForm } from '../../hooks/useDraftForm';
 import { getDisplayName } from '../../utils/text';
 import { Button } from '../ui/Button';
-import { ListCard } from '../ui/Card';
-import { CheckRow } from '../ui/CheckRow';
 import { type ControlProps, FormField } from '../ui/Field';
 import { Icon, type IconName } from '../ui/Icon';
 import { Sheet, SheetBody, SheetFooter } from '../ui/Sheet';
 import { SwitchRow } from '../ui/SwitchRow';
+import { Text } from '../ui/Text';
 import { TextField } from '../ui/TextField';
+import { Touchable } from '../ui/Touchable';
 
 const REASON_ICONS: Record<ReportReason, IconName> = {
   harassment: 'hand-left-outline',
@@ -95,17 +97,30 @@ function ReportForm({ target, user, onClose }: Omit<ReportSheetProps, 'isOpen'>)
 function ReasonPicker({ value, onChange, label }: ControlProps<ReportReason>): ReactNode {
   const { t } = useTranslation();
   return (
-    <ListCard role="radiogroup" aria-label={label}>
+    <View role="radiogroup" aria-label={label} className="flex-row flex-wrap gap-2">
       {REPORT_REASONS.map((reason) => (
-        <CheckRow
+        <Touchable
           key={reason}
           role="radio"
-          title={t(`safety.reasons.${reason}`)}
-          leading={<Icon name={REASON_ICONS[reason]} color="foreground-muted" />}
-          isChecked={reason === value}
+          aria-checked={reason === value}
+          className={clsx(
+            'w-[45%] grow gap-2 rounded-control border p-3',
+            reason === value ? 'border-foreground-secondary bg-surface-selected' : 'border-border bg-surface',
+          )}
           onPress={() => onChange(reason)}
-        />
+        >
+          <View className="flex-row justify-between">
+            <Icon name={REASON_ICONS[reason]} size={24} color="primary-text" />
+            <Icon
+              name={reason === value ? 'radio-button-on' : 'ellipse-outline'}
+              color={reason === value ? 'foreground' : 'foreground-muted'}
+            />
+          </View>
+          <Text variant="compact" weight="semibold">
+            {t(`safety.reasons.${reason}`)}
+          </Text>
+        </Touchable>
       ))}
-    </ListCard>
+    </View>
   );
 }

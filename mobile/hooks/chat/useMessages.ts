@@ -48,7 +48,7 @@ export function useThreadHistory(threadId: string, isMember: boolean): UseQueryR
 export function useOlderMessages(
   threadId: string,
   history: ThreadHistory | undefined,
-): { loadOlderMessages: () => void; hasFailed: boolean } {
+): { loadOlderMessages: () => void; isLoading: boolean; hasFailed: boolean } {
   const { api, queryClient } = useSession();
   const { mutate, isPending, isError } = useMutation({
     mutationFn: (beforeSequence: number) =>
@@ -63,6 +63,7 @@ export function useOlderMessages(
         mutate(getFirstSequence(history));
       }
     },
+    isLoading: isPending,
     hasFailed: isError,
   };
 }

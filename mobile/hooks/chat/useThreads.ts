@@ -17,23 +17,27 @@ export function useThreads(): UseInfiniteQueryResult<ThreadSummary[]> {
   return usePagedQuery({ queryKey: THREADS_QUERY_KEY, path: '/threads', meta: { isPersisted: true } });
 }
 
-export function useThreadStatuses(): ThreadStatus[] | undefined {
+/** Returns `select` of the statuses, and renders the caller only when that value changes. */
+export function useThreadStatuses<Selection>(select: (statuses: ThreadStatus[]) => Selection): Selection {
   const api = useApi();
-  return useApiQuery({
+  const { data } = useApiQuery({
     queryKey: THREAD_STATUSES_QUERY_KEY,
     queryFn: () => api.get<ThreadStatus[]>('/threads/statuses'),
+    select,
     meta: { isPersisted: true },
-  }).data;
+  });
+  return data ?? select([]);
 }
 
 export function useThreadStatus(threadId: string): ThreadStatus {
-  return selectThreadStatus(useThreadStatuses(), threadId);
+  return useThreadStatuses((statuses) => selectThreadStatus(statuses, threadId));
 }
 
 /** Returns the number of unread messages in threads that are not muted. */
 export function useUnreadMessageCount(): number {
-  const statuses = useThreadStatuses() ?? [];
-  return statuses.reduce((total, { isMuted, unreadCount }) => total + (isMuted ? 0 : unreadCount), 0);
+  return useThreadStatuses((statuses) =>
+    statuses.reduce((total, { isMuted, unreadCount }) => total + (isMuted ? 0 : unreadCount), 0),
+  );
 }
 
 /** Marks a thread read up to `sequence` while its screen is visible. After a failure, the next refetch of the statuses repeats it. */

@@ -28,9 +28,11 @@ export const safety = {
   unblockUser: 'Unblock {{name}}',
   unblocked: '{{name}} is unblocked',
   blockedUsers: 'Blocked users',
+  blockedUserCount_one: '1 player blocked',
+  blockedUserCount_other: '{{count}} players blocked',
   blockedUsersHint: "You don't see their messages or photos, and they can't invite you.",
   noBlockedUsers: "You haven't blocked anyone",
-  noBlockedUsersHint: 'To block someone, press and hold one of their messages, or open their profile.',
+  noBlockedUsersHint: 'To block someone, tap one of their messages or open their profile.',
 };
 
 export const safetyErrors = {

@@ -28,9 +28,11 @@ export const safety = {
   unblockUser: 'Sblocca {{name}}',
   unblocked: 'Hai sbloccato {{name}}',
   blockedUsers: 'Utenti bloccati',
+  blockedUserCount_one: '1 utente bloccato',
+  blockedUserCount_other: '{{count}} utenti bloccati',
   blockedUsersHint: 'Non vedi i loro messaggi né le loro foto, e non possono invitarti.',
   noBlockedUsers: 'Non hai bloccato nessuno',
-  noBlockedUsersHint: 'Per bloccare qualcuno, tieni premuto un suo messaggio o apri il suo profilo.',
+  noBlockedUsersHint: 'Per bloccare qualcuno, tocca un suo messaggio o apri il suo profilo.',
 };
 
 export const safetyErrors = {

@@ -7,7 +7,7 @@ export const settings = {
   account: 'Account',
   support: "Contatta l'assistenza",
   export: 'Esporta i miei dati',
-  exportHint: 'Una copia per te, in un file JSON',
+  exportHint: 'Una copia in un file JSON',
   exportPending: 'Prepariamo il file…',
   theme: 'Tema',
   language: 'Lingua',

@@ -7,7 +7,16 @@ export type ThreadHistory = Omit<MessagePage, 'deletedMessages'>;
 /** Applies a sent or deleted message. `version` advances only if no change before this one is missing. */
 export function mergeMessage(history: ThreadHistory, message: ChatMessage): ThreadHistory {
   const version = message.version === history.version + 1 ? message.version : history.version;
-  return applyChanges({ ...history, version }, [message]);
+  const messages = anonymizeDeletedSender(history.messages, message.sender);
+  return applyChanges({ ...history, messages, version }, [message]);
+}
+
+/** Account deletion changes no message version; an open thread learns of it from the member's departure line. */
+function anonymizeDeletedSender(messages: ChatMessage[], sender: ChatMessage['sender']): ChatMessage[] {
+  if (sender?.displayName !== '') {
+    return messages;
+  }
+  return messages.map((message) => (message.sender?.id === sender.id ? { ...message, sender } : message));
 }
 
 /** Applies the latest page. Older messages stay loaded only if no gap separates them from it. */

@@ -46,6 +46,15 @@ describe('mergeMessage', () => {
     expect(listSequences(history)).toEqual([4, 3, 2, 1]);
   });
 
+  it('removes the name of a deleted account from its earlier messages', () => {
+    const messages = [{ ...buildMessage(1), sender: { id: 'sara', displayName: 'Sara Conti' } }];
+    const departure = { ...buildMessage(2), sender: { id: 'sara', displayName: '' } };
+
+    const history = mergeMessage(buildPage(1, 1, { messages }), departure);
+
+    expect(history.messages.map(({ sender }) => sender.displayName)).toEqual(['', '']);
+  });
+
   it('does not advance the version past a gap', () => {
     expect(mergeMessage(buildPage(1, 2), buildMessage(4)).version).toBe(2);
   });

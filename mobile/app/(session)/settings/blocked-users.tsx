@@ -13,7 +13,7 @@ export default function BlockedUsersScreen(): ReactNode {
 
   return (
     <Screen title={t('safety.blockedUsers')}>
-      <QueryState query={blockedUsersQuery} skeleton={<Skeleton rowCount={3} />}>
+      <QueryState query={blockedUsersQuery} skeleton={<Skeleton cardHeights={[130]} rowCount={2} />}>
         {(users) => <BlockedUserList users={users} onRefresh={blockedUsersQuery.refetch} />}
       </QueryState>
     </Screen>

@@ -14,7 +14,7 @@ export default function NotificationSettingsScreen(): ReactNode {
 
   return (
     <Screen title={t('notifications.settings')}>
-      <QueryState query={query} skeleton={<Skeleton rowCount={3} />}>
+      <QueryState query={query} skeleton={<Skeleton cardHeights={[110]} rowCount={3} />}>
         {(preferences) => (
           <ScrollBody>
             <PushSettings preferences={preferences} />
