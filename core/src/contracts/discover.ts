@@ -53,6 +53,8 @@ const discoverTournamentSchema = discoverFactsSchema.extend({
   status: z.enum(['registration', 'running']),
   approvedTeamCount: z.int(),
   maxTeams: z.int(),
+  /** Results that an earlier release stored on the phone lack it. */
+  isOfficial: z.boolean().default(false),
 });
 export type DiscoverTournament = z.infer<typeof discoverTournamentSchema>;
 

@@ -199,6 +199,7 @@ function selectPageTournament(): RawBuilder<DiscoverTournament | null> {
         selectIsoInstant('registrationDeadline').as('registrationDeadline'),
         'status',
         'maxTeams',
+        'isOfficial',
         selectRegistrationCount('approved').as('approvedTeamCount'),
         selectVenue(builder.ref('tournaments.venueId')).as('venue'),
         'page.distanceKm',

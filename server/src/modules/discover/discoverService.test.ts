@@ -130,6 +130,12 @@ describe('a tournament', () => {
     expect(await listEvents()).toMatchObject([{ type: 'tournament', approvedTeamCount: 3, maxTeams: 12 }]);
   });
 
+  it.each([true, false])('is listed with isOfficial %s', async (isOfficial) => {
+    await createTournament({ isOfficial });
+
+    expect(await listEvents()).toMatchObject([{ isOfficial }]);
+  });
+
   it('is listed while running, without its fixtures', async () => {
     const { tournament, organizer } = await createTournament({ namedTeamCount: 4 });
 
