@@ -29,6 +29,8 @@ describe('parseTeamNameList', () => {
       'a table with a title and other columns',
       'Summer Cup\nCaptain\tTeam\tPaid\nLuca\tReal Pratello\tyes\n\tBorgo City',
     ],
+    ['a table with a total row', 'Squadra;Quota\nReal Pratello;50\nBorgo City;50\nTotale;100'],
+    ['a line break inside a cell', 'Team\tNotes\nReal Pratello\t"paid\nlate"\n"Borgo\nCity"'],
     ['a code fence', '```csv\nReal Pratello\nBorgo City\n```'],
     ['quoted cells', '"Real Pratello","Borgo City"'],
     ['invisible characters', '\uFEFFReal\u00A0Pratello\n1. \u2060Borgo  City'],

@@ -3,6 +3,8 @@ import { normalizeSingleLineText } from './text';
 const LINE_BREAK = /[\n\r\v\f\u0085\u2028\u2029]/;
 // A comma, semicolon or tab ends a cell, except inside double quotes.
 const CELL = /[,;\t]( *"(?:[^"]|"")*"[^,;\t]*|[^,;\t]*)/g;
+// A spreadsheet quotes a cell that holds a line break.
+const WHOLE_QUOTED_CELL = /(^|[,;\t])("(?:[^"]|"")*")(?=[,;\t]|$)/gm;
 const QUOTED_CELL = /^"(.*)"$/;
 const BULLET = /^(?:(?:[-–—*•◦▪‣·●○■>+✅✔☑⚽\uF0B7]|\[[ xX]?\])\uFE0F?\s*)+/u;
 // Matches "1.", "2)", "(3)", "4 -", "5:", "#6" and keycap digits, but not "1860 Monaco" or "4-4-2".
@@ -12,11 +14,12 @@ const LETTER_OR_DIGIT = /[\p{L}\p{N}]/u;
 const ROW_NUMBER = /^\d{1,2}(?:\.0)?$/;
 // A heading that ends in a colon, a code fence, or the separator line of a spreadsheet export.
 const NON_NAME_LINE = /:$|^```|^sep=$/;
+const TOTAL_ROW_LABEL = /^total[ei]?$/i;
 const NAME_COLUMN_HEADER = /^(?:teams?|(?:team[ _])?names?|squadr[ae]|nome(?: squadra)?)$/i;
 
 /** Returns the names in typed or pasted `text`, in order, without list markers, headings and blank entries. */
 export function parseTeamNameList(text: string): string[] {
-  const rows = text.split(LINE_BREAK).map(parseRow);
+  const rows = joinMultilineCells(text).split(LINE_BREAK).map(parseRow);
   const names = selectNameCells(rows).filter(
     (name) => LETTER_OR_DIGIT.test(name) && !ROW_NUMBER.test(name) && !NON_NAME_LINE.test(name),
   );
@@ -47,10 +50,20 @@ function selectNameCells(rows: string[][]): string[] {
   for (const [rowIndex, cells] of rows.slice(0, -1).entries()) {
     const columnIndex = cells.findIndex((cell) => NAME_COLUMN_HEADER.test(cell));
     if (columnIndex !== -1) {
-      return rows.slice(rowIndex + 1).map((row) => row[columnIndex] ?? '');
+      return rows
+        .slice(rowIndex + 1)
+        .map((row) => row[columnIndex] ?? '')
+        .filter((cell) => !TOTAL_ROW_LABEL.test(cell));
     }
   }
   return rows.flat();
+}
+
+function joinMultilineCells(text: string): string {
+  return text.replace(
+    WHOLE_QUOTED_CELL,
+    (_match, separator: string, cell: string) => separator + normalizeSingleLineText(cell),
+  );
 }
 
 function parseRow(line: string): string[] {

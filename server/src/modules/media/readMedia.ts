@@ -1,5 +1,4 @@
 import type { MediaVariant } from '@cinque/core';
-import * as z from 'zod';
 
 import type { ServiceContext } from '../../context';
 import { assertCanReadMedia, createMediaNotFoundError } from './mediaAccess';
