@@ -4,7 +4,7 @@ import { createTestRequester, createTestTeam } from '@cinque/dev/testing/factori
 import { createTestTournament } from '@cinque/dev/testing/factories/tournaments';
 import { createTestUser } from '@cinque/dev/testing/factories/users';
 
-import { chooseMenuAction, getField, getText, openTab, pressButton } from '../support/actions';
+import { chooseMenuAction, getField, getText, openTab, pressButton, pressRow } from '../support/actions';
 import { expect, test } from '../support/fixtures';
 import { pickPicture } from '../support/pictures';
 import { captureLoadingAndError, captureScreen } from '../support/screenshots';
@@ -80,7 +80,7 @@ test('managing a team as its captain', async ({ server, openPhone }) => {
 
   await pressButton(page, 'More actions');
   await captureScreen(page, 'teams/menu');
-  await pressButton(page, 'Edit team');
+  await pressRow(page, 'Edit team');
   await captureScreen(page, 'teams/edit');
   await pressButton(page, 'Save');
   await chooseMenuAction(page, 'Replace invite code');

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { useDisclosure } from '../../hooks/useDisclosure';
+import { useIsNarrow } from '../../hooks/useIsNarrow';
 import { useNow } from '../../hooks/useNow';
 import { formatRelativeTime } from '../../utils/dates';
 import { Badge } from '../ui/Badge';
@@ -49,12 +50,19 @@ export function DocumentCard({ documents }: { documents: IdentityDocuments }): R
 }
 
 function DocumentValue({ label, value }: { label: string; value: string }): ReactNode {
+  const isNarrow = useIsNarrow();
   return (
     <View accessible className="gap-1">
       <Text variant="label" color="pitch-text">
         {label}
       </Text>
-      <Text variant="section" color="on-dark" isTabular style={{ letterSpacing: 1.5 }}>
+      <Text
+        variant={isNarrow ? 'input' : 'section'}
+        weight="bold"
+        color="on-dark"
+        isTabular
+        style={{ letterSpacing: isNarrow ? 0.5 : 1.5 }}
+      >
         {value}
       </Text>
     </View>

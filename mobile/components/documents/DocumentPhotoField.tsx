@@ -39,14 +39,7 @@ export function DocumentPhotoField({
     <>
       <Touchable aria-label={label} accessibilityHint={hint} onPress={sourceSheet.open}>
         <PitchCard>
-          <View className="items-center py-3">
-            {upload.file ? (
-              <Image source={{ uri: upload.file.uri }} cachePolicy="none" style={PREVIEW_STYLE} />
-            ) : (
-              <DocumentOutline documentType={documentType} />
-            )}
-          </View>
-          <View className="flex-row items-center gap-3 border-t border-on-dark/10 bg-overlay/25 px-4 py-2.5">
+          <View className="flex-row items-center gap-3 border-b border-on-dark/10 bg-overlay/25 px-4 py-2.5">
             <Icon name={hasPhoto ? 'checkmark-circle' : 'camera'} size={24} color="pitch-highlight" />
             <View className="flex-1">
               <Text weight="semibold" color="on-dark">
@@ -56,6 +49,13 @@ export function DocumentPhotoField({
                 {hint}
               </Text>
             </View>
+          </View>
+          <View className="items-center py-3">
+            {upload.file ? (
+              <Image source={{ uri: upload.file.uri }} cachePolicy="none" style={PREVIEW_STYLE} />
+            ) : (
+              <DocumentOutline documentType={documentType} />
+            )}
           </View>
         </PitchCard>
       </Touchable>

@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import type { useDocumentViews } from '../../hooks/documents/useDocuments';
+import { useIsNarrow } from '../../hooks/useIsNarrow';
 import { useNow } from '../../hooks/useNow';
 import { formatDateTime, getPhoneTimeZone } from '../../utils/dates';
 import { getDisplayName } from '../../utils/text';
@@ -77,6 +78,7 @@ function TimelineHeader(): ReactNode {
 function TimelineEntry({ view, isLast }: { view: DocumentView; isLast: boolean }): ReactNode {
   const { t } = useTranslation();
   const now = useNow();
+  const isNarrow = useIsNarrow();
   const { icon, tone } = PART_STYLES[view.part];
 
   return (
@@ -96,7 +98,7 @@ function TimelineEntry({ view, isLast }: { view: DocumentView; isLast: boolean }
           <ListRow
             title={getDisplayName(view.viewer)}
             subtitle={view.tournamentName}
-            leading={<Avatar user={view.viewer} />}
+            leading={!isNarrow && <Avatar user={view.viewer} />}
             onPress={() => router.push(`/players/${view.viewer.id}`)}
           />
         </ListCard>

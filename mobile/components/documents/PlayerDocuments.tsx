@@ -5,6 +5,7 @@ import { View } from 'react-native';
 
 import { usePlayerDocuments } from '../../hooks/documents/useDocuments';
 import { useRegistrations } from '../../hooks/tournaments/useRegistrations';
+import { useIsNarrow } from '../../hooks/useIsNarrow';
 import { navigateBack } from '../../utils/navigation';
 import { getDisplayName } from '../../utils/text';
 import { ProfileLink } from '../players/ProfileLink';
@@ -61,6 +62,7 @@ function SharedDocuments({
   teamName: string;
 }): ReactNode {
   const { t } = useTranslation();
+  const isNarrow = useIsNarrow();
   const query = usePlayerDocuments(tournamentId, user.id);
 
   return (
@@ -72,7 +74,7 @@ function SharedDocuments({
               <Avatar user={user} size={60} />
             </ProfileLink>
             <View className="flex-1">
-              <Text role="heading" variant="title">
+              <Text role="heading" variant={isNarrow ? 'section' : 'title'}>
                 {getDisplayName(user)}
               </Text>
               <Text color="foreground-secondary">{teamName}</Text>

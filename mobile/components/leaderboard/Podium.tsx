@@ -3,7 +3,7 @@ import clsx from 'clsx';
 import { router } from 'expo-router';
 import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { useIsNarrow } from '../../hooks/useIsNarrow';
 import { useRenderOnLanguageChange } from '../../hooks/useRenderOnLanguageChange';
@@ -13,6 +13,10 @@ import { Icon } from '../ui/Icon';
 import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
 import { describeReputation } from './leaderboardTexts';
+
+// At this window width, a step holds a long first name only at the default text size.
+const UNSCALED_WINDOW_WIDTH = 320;
+const NARROW_AVATAR_RATIO = 0.75;
 
 /** From left to right. */
 const STEPS = [
@@ -43,6 +47,7 @@ export const Podium = memo(function Podium({ entries }: { entries: LeaderboardEn
 function PlayerStep({ step, user }: { step: Step; user: UserSummary }): ReactNode {
   const { t } = useTranslation();
   const isNarrow = useIsNarrow();
+  const { width } = useWindowDimensions();
   return (
     <Touchable
       aria-label={joinFacts(
@@ -54,12 +59,17 @@ function PlayerStep({ step, user }: { step: Step; user: UserSummary }): ReactNod
       className="flex-1 items-center gap-1.5"
       onPress={() => router.push(`/players/${user.id}`)}
     >
-      <Avatar user={user} size={step.avatarSize} ringColor={step.color} />
+      <Avatar
+        user={user}
+        size={step.avatarSize * (isNarrow ? NARROW_AVATAR_RATIO : 1)}
+        ringColor={step.color}
+      />
       <Text
         variant={isNarrow ? 'caption' : 'compact'}
         weight="semibold"
         color="foreground"
         numberOfLines={2}
+        maxFontSizeMultiplier={Math.max(1, width / UNSCALED_WINDOW_WIDTH)}
         className="self-stretch text-center"
       >
         {user.displayName}

@@ -25,6 +25,7 @@ import { Text } from '../ui/Text';
 
 const COURT_WIDTH = 340;
 const COURT_HEIGHT = 168;
+const MAX_CAPTION_SCALE = 1.15;
 
 export function PlayerCard({ player }: { player: PlayerProfile }): ReactNode {
   const { t } = useTranslation();
@@ -127,14 +128,19 @@ interface FigureProps {
 function Figure({ label, value, detail, children }: FigureProps): ReactNode {
   return (
     <View accessible aria-label={joinFacts(label, value, detail)} className="flex-1 items-center gap-0.5">
-      <Text variant="caption" weight="semibold" color="pitch-text" maxFontSizeMultiplier={1.15}>
+      <Text variant="caption" weight="semibold" color="pitch-text" maxFontSizeMultiplier={MAX_CAPTION_SCALE}>
         {label}
       </Text>
       <Text variant="headline" color="on-dark" maxFontSizeMultiplier={1}>
         {value}
       </Text>
       <View className="h-4 justify-center">{children}</View>
-      <Text variant="caption" color="pitch-text" className="text-center">
+      <Text
+        variant="caption"
+        color="pitch-text"
+        maxFontSizeMultiplier={MAX_CAPTION_SCALE}
+        className="text-center"
+      >
         {detail}
       </Text>
     </View>

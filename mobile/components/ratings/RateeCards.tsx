@@ -7,6 +7,7 @@ import { View } from 'react-native';
 
 import type { RatingFormValues } from '../../hooks/ratings/useRatingForm';
 import { useAdapters } from '../../hooks/useAdapters';
+import { useIsNarrow } from '../../hooks/useIsNarrow';
 import { Avatar } from '../ui/Avatar';
 import { Badge } from '../ui/Badge';
 import { CardSegment } from '../ui/Card';
@@ -72,7 +73,7 @@ export function LockedRateeCard(props: RateeProps): ReactNode {
   return (
     <RateeCard
       {...props}
-      action={
+      badge={
         ownRating ? (
           <Badge tone="success" icon="checkmark" label={t('ratings.rated')} />
         ) : (
@@ -95,23 +96,29 @@ export function LockedRateeCard(props: RateeProps): ReactNode {
   );
 }
 
-function RateeCard({
-  ratee: { user },
-  sideName,
-  action,
-  children,
-}: RateeProps & { action: ReactNode; children: ReactNode }): ReactNode {
+interface RateeCardProps extends RateeProps {
+  badge?: ReactNode;
+  /** A text button: beside the name, or under `children` where the name needs the width. */
+  action?: ReactNode;
+  children: ReactNode;
+}
+
+function RateeCard({ ratee: { user }, sideName, badge = null, action, children }: RateeCardProps): ReactNode {
+  const isNarrow = useIsNarrow();
   return (
     <CardSegment isFirst isLast>
       <ListRow
         title={user.displayName}
         subtitle={sideName}
         leading={<Avatar user={user} />}
-        trailing={null}
-        action={action}
+        trailing={badge}
+        action={!isNarrow && action}
         onPress={() => router.push(`/players/${user.id}`)}
       />
-      <View className="-mt-2 gap-1 px-4 pb-2">{children}</View>
+      <View className="-mt-2 gap-1 px-4 pb-2">
+        {children}
+        {isNarrow && action ? <View className="items-start">{action}</View> : null}
+      </View>
     </CardSegment>
   );
 }

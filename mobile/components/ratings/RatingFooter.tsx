@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { useMatchRatings } from '../../hooks/ratings/useRatings';
+import { useIsNarrow } from '../../hooks/useIsNarrow';
 import { useNow } from '../../hooks/useNow';
 import { describeRatingProgress, describeRatingWindow, getRatingsPath } from '../../utils/playedMatches';
 import { joinFacts } from '../../utils/text';
@@ -21,6 +22,7 @@ interface RatingFooterProps {
 export function RatingFooter({ matchId, finishedAt, children }: RatingFooterProps): ReactNode {
   const { t } = useTranslation();
   const now = useNow();
+  const isNarrow = useIsNarrow();
   const match = { matchType: 'match', matchId } as const;
   const ratees = useMatchRatings(match).data?.ratees;
   if (ratees?.length === 0) {
@@ -32,9 +34,10 @@ export function RatingFooter({ matchId, finishedAt, children }: RatingFooterProp
       <View className="flex-row flex-wrap gap-x-3 gap-y-2">
         {children}
         <Button
-          icon="star"
+          icon={isNarrow ? undefined : 'star'}
           variant={ratees?.every(({ ownRating }) => ownRating !== null) ? 'secondary' : 'primary'}
-          label={t('ratings.title')}
+          label={t(isNarrow ? 'ratings.shortTitle' : 'ratings.title')}
+          accessibilityLabel={t('ratings.title')}
           className="grow"
           onPress={() => router.push(getRatingsPath(match))}
         />

@@ -45,7 +45,7 @@ export function SquadContent({
       // The cached list may predate this registration, so it counts only after the refetch.
       <QueryState
         query={{ ...query, data: query.isFetching || query.isError ? undefined : query.data }}
-        skeleton={<Skeleton cardHeights={[104]} rowCount={6} />}
+        skeleton={<Skeleton cardHeights={[106, 84]} rowCount={6} />}
       >
         {() => (
           <ScrollBody>

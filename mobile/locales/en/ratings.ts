@@ -1,5 +1,6 @@
 export const ratings = {
   title: 'Rate teammates',
+  shortTitle: 'Rate',
   daysLeft_one: 'Last day to rate',
   daysLeft_other: '{{count}} days left to rate',
   anonymous: 'ratings are anonymous',

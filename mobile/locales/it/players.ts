@@ -2,7 +2,7 @@ export const players = {
   title: 'Giocatore',
   viewProfile: 'Vedi il profilo di {{name}}',
   reputation: 'Reputazione',
-  ratingCount_zero: 'Nessuna valutazione',
+  ratingCount_zero: '0 valutazioni',
   ratingCount_one: '1 valutazione',
   ratingCount_other: '{{count}} valutazioni',
   totals: { matches: 'Giocate', wins: 'Vinte', goals: 'Gol', mvpAwards: 'MVP' },

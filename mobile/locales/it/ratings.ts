@@ -1,5 +1,6 @@
 export const ratings = {
   title: 'Valuta i compagni',
+  shortTitle: 'Valuta',
   daysLeft_one: 'Ultimo giorno per valutare',
   daysLeft_other: '{{count}} giorni per valutare',
   anonymous: 'valutazioni anonime',
@@ -13,7 +14,7 @@ export const ratings = {
   commentFor: 'Commento per {{name}}',
   commentPlaceholder: 'Cosa ti ha colpito?',
   starsRequired: 'Scegli le stelle per inviare questo commento.',
-  finalNote: 'Una valutazione non si può cambiare.',
+  finalNote: 'Dopo non potrai cambiarle.',
   hint: 'Il tuo nome non compare mai, ma le stelle contano subito: se votano in pochi, si può intuire il tuo voto. Il commento lo legge solo chi lo riceve, a valutazioni chiuse.',
   submit_zero: 'Invia le valutazioni',
   submit_one: 'Invia 1 valutazione',

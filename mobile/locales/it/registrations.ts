@@ -13,7 +13,7 @@ export const registrations = {
     "Non sei capitano di una squadra di {{sport}}. Manda l'invito al tuo capitano, o crea la tua squadra.",
   createTeam: 'Crea una squadra',
   sendToCaptain: 'Manda al capitano',
-  squad: 'Lista giocatori',
+  squad: 'Squadra',
   minimumSize: 'minimo {{teamSize}}',
   playersNeeded_one: 'Ti manca 1 giocatore.',
   playersNeeded_other: 'Ti mancano {{count}} giocatori.',
@@ -24,7 +24,7 @@ export const registrations = {
     'Torneo ufficiale: si iscrive tutta la rosa. Iscrivendola condividi i tuoi documenti con gli organizzatori; a ogni giocatore chiediamo i suoi.',
   documentsOnFile: '{{onFileCount}}/{{totalCount}} documenti',
   documentsShared: '{{sharedCount}}/{{totalCount}} condivisi',
-  allDocumentsShared: 'tutti i documenti condivisi',
+  allDocumentsShared: 'documenti completi',
   status: { pending: 'In attesa', approved: 'Approvata', refused: 'Rifiutata', withdrawn: 'Ritirata' },
   stages: {
     missingDocuments: {

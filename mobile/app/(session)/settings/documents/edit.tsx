@@ -15,7 +15,7 @@ export default function EditDocumentsScreen(): ReactNode {
 
   return (
     <Screen title={t('documents.title')}>
-      <QueryState query={query} skeleton={<Skeleton cardHeights={[84, 72, 72, 72, 140]} />}>
+      <QueryState query={query} skeleton={<Skeleton cardHeights={[88, 40, 206, 76, 76]} />}>
         {({ documents, requests }) => (
           <DocumentForm
             documents={documents}
