@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { useDisclosure } from '../../hooks/useDisclosure';
+import { useIsNarrow } from '../../hooks/useIsNarrow';
 import { selectTextToken } from '../../utils/contrast';
 import { type ControlProps, getControlClassName } from '../ui/Field';
 import { Icon } from '../ui/Icon';
@@ -14,6 +15,7 @@ import { Touchable } from '../ui/Touchable';
 
 export function ColorPicker({ value, onChange, label, hasError }: ControlProps<TeamColor>): ReactNode {
   const { t } = useTranslation();
+  const isNarrow = useIsNarrow();
   const sheet = useDisclosure();
   const options = TEAM_COLOR_NAMES.map((name) => ({
     color: TEAM_COLORS[name],
@@ -37,7 +39,7 @@ export function ColorPicker({ value, onChange, label, hasError }: ControlProps<T
           className="size-6 rounded-full border border-foreground/20"
           style={{ backgroundColor: value }}
         />
-        <Text variant="input" className="flex-1">
+        <Text variant={isNarrow ? 'compact' : 'input'} className="flex-1">
           {selectedName}
         </Text>
       </Touchable>

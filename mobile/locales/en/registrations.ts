@@ -49,7 +49,7 @@ export const registrations = {
   refuse: 'Refuse',
   refuseTeam: 'Refuse {{name}}',
   confirmRefusal: 'Refuse team',
-  refusalHint: 'The captain sees why and can try again.',
+  refusalHint: 'The team sees why and can try again.',
   reason: 'Reason',
   reasonPlaceholder: 'Or write your own',
   commonReasons: { full: 'No spots left', documents: 'Documents missing', fee: 'Entry fee not paid' },

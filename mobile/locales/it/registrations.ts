@@ -49,7 +49,7 @@ export const registrations = {
   refuse: 'Rifiuta',
   refuseTeam: 'Rifiuta {{name}}',
   confirmRefusal: 'Rifiuta la squadra',
-  refusalHint: 'Il capitano legge il motivo e può iscriversi di nuovo.',
+  refusalHint: 'La squadra legge il motivo e può iscriversi di nuovo.',
   reason: 'Motivo',
   reasonPlaceholder: 'Oppure scrivilo tu',
   commonReasons: { full: 'Posti esauriti', documents: 'Mancano documenti', fee: 'Quota non pagata' },

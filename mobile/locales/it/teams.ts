@@ -110,7 +110,7 @@ export const teamRoles = {
 
 export const teamColors = {
   red: 'Rosso',
-  orange: 'Arancione',
+  orange: 'Arancio',
   yellow: 'Giallo',
   lime: 'Lime',
   green: 'Verde',
