@@ -1,5 +1,5 @@
 import { createScheduledTournament } from '@cinque/dev/testing/factories/timetables';
-import { createTestTournament, getTestTeamName } from '@cinque/dev/testing/factories/tournaments';
+import { createTestTournament } from '@cinque/dev/testing/factories/tournaments';
 import { createTestUser } from '@cinque/dev/testing/factories/users';
 
 import { getField, getText, openTab, pressButton, pressRow } from '../support/actions';

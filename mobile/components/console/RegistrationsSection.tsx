@@ -1,5 +1,4 @@
 import type { TournamentDetail } from '@cinque/core';
-import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
