@@ -6,7 +6,7 @@ import { NotificationList } from '../../components/notifications/NotificationLis
 import { IconButton } from '../../components/ui/IconButton';
 import { QueryState } from '../../components/ui/QueryState';
 import { Screen } from '../../components/ui/Screen';
-import { Skeleton } from '../../components/ui/Skeleton';
+import { Skeleton, SkeletonBlock } from '../../components/ui/Skeleton';
 import { useNotifications } from '../../hooks/notifications/useNotifications';
 
 export default function NotificationsScreen(): ReactNode {
@@ -24,7 +24,14 @@ export default function NotificationsScreen(): ReactNode {
         />
       }
     >
-      <QueryState query={query} skeleton={<Skeleton rowCount={7} />}>
+      <QueryState
+        query={query}
+        skeleton={
+          <Skeleton rowCount={7}>
+            <SkeletonBlock className="h-5 w-20" />
+          </Skeleton>
+        }
+      >
         {(notifications) => <NotificationList notifications={notifications} query={query} />}
       </QueryState>
     </Screen>

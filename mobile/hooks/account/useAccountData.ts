@@ -42,7 +42,10 @@ export function useDeletionPreview(): UseQueryResult<DeletionPreview> {
 export function useDeleteAccount(): ApiMutation<void> {
   const services = useSession();
   return useApiMutation({
-    sendRequest: (api) => api.delete('/me', { timeout: ACCOUNT_DATA_TIMEOUT_MS }),
+    sendRequest(api) {
+      useSessionStore.setState({ isEndRequested: true });
+      return api.delete('/me', { timeout: ACCOUNT_DATA_TIMEOUT_MS });
+    },
     onSuccess() {
       useSessionStore.setState({ isAccountDeleted: true });
       return removeAccountFromPhone(services);
