@@ -35,6 +35,7 @@ export function describeEvent(event: DiscoverEvent, now: Date): string {
     `${event.venue.isApproximate ? '~' : ''}${formatDistance(event.distanceKm)}`,
     event.level !== null && i18n.t('levels.number', { level: event.level }),
     !isSportImplied && sportName,
+    event.type === 'tournament' && event.isOfficial && i18n.t('tournaments.official'),
   );
 }
 

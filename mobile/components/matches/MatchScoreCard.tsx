@@ -2,6 +2,7 @@ import type { MatchFacts, MatchSide } from '@cinque/core';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { useIsNarrow } from '../../hooks/useIsNarrow';
 import { getSideName, type TeamNames } from '../../utils/playedMatches';
 import { Icon } from '../ui/Icon';
 import { PitchCard } from '../ui/PitchCard';
@@ -16,13 +17,14 @@ interface MatchScoreCardProps {
 }
 
 export function MatchScoreCard({ match, caption }: MatchScoreCardProps): ReactNode {
-  const score = `${match.scoreA} – ${match.scoreB}`;
+  const isNarrow = useIsNarrow();
+  const score = [match.scoreA, match.scoreB].join(isNarrow ? '–' : ' – ');
   return (
     <PitchCard accessible className="gap-2 px-2 py-4">
       <View className="flex-row items-center gap-1.5">
         <SideLabel side="A" teamNames={match} />
         <Text
-          variant={score.length > MAX_LARGE_SCORE_LENGTH ? 'display' : 'score'}
+          variant={isNarrow || score.length > MAX_LARGE_SCORE_LENGTH ? 'display' : 'score'}
           color="on-dark"
           maxFontSizeMultiplier={1}
         >
