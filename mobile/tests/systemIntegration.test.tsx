@@ -112,7 +112,7 @@ describe('a return from the background', () => {
   it('shows what changed meanwhile', async () => {
     AppState.addEventListener.mockClear();
     const api = await renderSignedIn('/settings/calendar');
-    await screen.findByText('Create my calendar link');
+    await screen.findByText('No access needed');
     changeAppState('background');
     await api.put('/me/calendar-feed');
 

@@ -2,6 +2,7 @@ import clsx from 'clsx';
 import { type ReactNode, type Ref, useState } from 'react';
 import { TextInput, type TextInputProps, View } from 'react-native';
 
+import { useIsNarrow } from '../../hooks/useIsNarrow';
 import { useTheme } from '../../hooks/useTheme';
 import { type ControlProps, getControlClassName } from './Field';
 import { Icon, type IconName } from './Icon';
@@ -26,11 +27,12 @@ export function TextField({
   ...inputProps
 }: TextFieldProps): ReactNode {
   const { colorScheme, colors } = useTheme();
+  const isNarrow = useIsNarrow();
   const [isFocused, setIsFocused] = useState(false);
 
   return (
     <View className={clsx(getControlClassName({ hasError, isFocused }), 'gap-2.5 px-3.5')}>
-      {icon && <Icon name={icon} color="foreground-muted" />}
+      {icon && !isNarrow && <Icon name={icon} color="foreground-muted" />}
       <TextInput
         aria-label={label}
         className={clsx(
