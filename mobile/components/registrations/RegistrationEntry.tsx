@@ -44,7 +44,6 @@ export function OwnRegistrations({ tournament }: { tournament: TournamentDetail 
 
 /** Offers Register to anyone whose team is not entered yet. */
 export function RegistrationOffer({ tournament }: { tournament: TournamentDetail }): ReactNode {
-  const { t } = useTranslation();
   const { userId } = useSession();
   const { phase } = useTournamentProgress(tournament);
   const registrations = useOwnRegistrations(tournament);
