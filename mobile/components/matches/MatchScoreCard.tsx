@@ -46,7 +46,13 @@ function SideLabel({ side, teamNames }: { side: MatchSide; teamNames: TeamNames 
   return (
     <View className="flex-1 items-center gap-1">
       {isCasualMatch && <Icon name="shirt" size={26} color={SIDE_COLORS[side]} />}
-      <Text variant="compact" weight="semibold" color="on-dark" className="self-stretch text-center">
+      <Text
+        variant="compact"
+        weight="semibold"
+        color="on-dark"
+        maxFontSizeMultiplier={1}
+        className="self-stretch text-center"
+      >
         {getSideName(teamNames, side)}
       </Text>
     </View>
