@@ -1,5 +1,4 @@
 import { createTestMatch } from '@cinque/dev/testing/factories/matches';
-import { addDays } from 'date-fns/addDays';
 
 import { getText, pressButton } from '../support/actions';
 import { test } from '../support/fixtures';
@@ -7,7 +6,9 @@ import { captureLoadingAndError, captureScreen } from '../support/screenshots';
 
 test('calendar feed', async ({ server, openPhone }) => {
   const { host } = await createTestMatch(server);
-  await createTestMatch(server, { host, startsAt: addDays(new Date(), 5).toISOString() });
+  server.clock.advanceBy({ days: 4 });
+  await createTestMatch(server, { host });
+  server.clock.resetTime();
   const { page } = await openPhone({ user: host, path: '/settings' });
   // The browser has no calendar app to take the address.
   await page.evaluate(() => void (window.open = () => null));
