@@ -27,6 +27,7 @@ import * as ratings from './0190_ratings';
 import * as social from './0200_social';
 import * as coveringIndexes from './0210_coveringIndexes';
 import * as reputationCounts from './0220_reputationCounts';
+import * as notificationIndexes from './0230_notificationIndexes';
 
 /** Imported statically so that the compiled server contains them. They run in key order. */
 export const migrations: Record<string, Migration> = {
@@ -57,4 +58,5 @@ export const migrations: Record<string, Migration> = {
   '0200_social': social,
   '0210_coveringIndexes': coveringIndexes,
   '0220_reputationCounts': reputationCounts,
+  '0230_notificationIndexes': notificationIndexes,
 };
