@@ -23,6 +23,11 @@ const fixtureSnapshotSchema = z.object({
 export type FixtureSnapshot = z.infer<typeof fixtureSnapshotSchema>;
 
 const tournamentEventSchema = z.object({ tournament: namedRecordSchema });
+const endedRegistrationSchema = tournamentEventSchema.extend({
+  teamName: z.string(),
+  /** Set for the players of a deleted squad, who may no longer view the tournament. */
+  ownTeamId: z.string().nullish(),
+});
 
 /** What happened, with the values that its text needs. Parsing strips every other field of the records. */
 export const notificationEventSchema = z.discriminatedUnion('type', [
@@ -73,17 +78,8 @@ export const notificationEventSchema = z.discriminatedUnion('type', [
     type: z.enum(['registration_submitted', 'registration_approved']),
     teamName: z.string(),
   }),
-  tournamentEventSchema.extend({
-    type: z.literal('registration_withdrawn'),
-    teamName: z.string(),
-    /** Set for the players of a deleted registration, who may no longer view the tournament. */
-    ownTeamId: z.string().nullish(),
-  }),
-  tournamentEventSchema.extend({
-    type: z.literal('registration_refused'),
-    teamName: z.string(),
-    reason: z.string(),
-  }),
+  endedRegistrationSchema.extend({ type: z.literal('registration_withdrawn') }),
+  endedRegistrationSchema.extend({ type: z.literal('registration_refused'), reason: z.string() }),
   tournamentEventSchema.extend({ type: z.literal('fixtures_delayed'), delayMinutes: z.number() }),
   tournamentEventSchema.extend({
     type: z.literal('fixture_moved'),

@@ -45,7 +45,7 @@ function getTournamentRoute(event: Extract<NotificationEvent, { tournament: obje
   if ('fixture' in event) {
     return `/fixtures/${event.fixture.id}`;
   }
-  if (event.type === 'registration_withdrawn' && event.ownTeamId) {
+  if ('ownTeamId' in event && event.ownTeamId) {
     return `/teams/${event.ownTeamId}`;
   }
   return `/tournaments/${event.tournament.id}${TOURNAMENT_ROUTE_SUFFIXES[event.type] ?? ''}`;

@@ -127,6 +127,16 @@ describe('POST /tournaments/:id/registrations/:registrationId/refusal', () => {
     ]);
   });
 
+  it("notifies the other players with their team's route", async () => {
+    const { organizer, team, members, path } = await createPendingRegistration();
+
+    await organizer.api.post(`${path}/refusal`, { reason: 'No spots left' });
+
+    expect(await listNotificationsOfType(server, members[0], 'registration_refused')).toMatchObject([
+      { route: `/teams/${team.id}` },
+    ]);
+  });
+
   it('notifies the captain', async () => {
     const { organizer, captain, path } = await createPendingRegistration();
 

@@ -97,14 +97,16 @@ export function refuseRegistration(
       registration.status === 'pending' ? ['registration', 'running'] : PRE_DRAW_STATUSES,
     );
     await updateRegistrationRow(database, registrationId, { status: 'refused', refusalReason: reason });
+    const playerIds = await listSquadPlayerIds(database, registrationId);
     await replaceSquad(database, input, []);
+
+    const { captainId, teamId: ownTeamId, name: teamName } = registration;
+    const event = { type: 'registration_refused', actorId: userId, tournament, teamName, reason } as const;
+    await notifyUsers(transaction, { ...event, userIds: captainId === null ? [] : [captainId] });
     await notifyUsers(transaction, {
-      type: 'registration_refused',
-      userIds: registration.captainId === null ? [] : [registration.captainId],
-      actorId: userId,
-      tournament,
-      teamName: registration.name,
-      reason,
+      ...event,
+      userIds: playerIds.filter((id) => id !== captainId),
+      ownTeamId,
     });
     resetTournamentRooms(transaction, tournamentId);
     return publishTournamentUpdate(transaction, tournamentId);
