@@ -23,7 +23,7 @@ export function FixtureTeams(props: FixtureTeamsProps): ReactNode {
   return (
     <View className="gap-1.5">
       <FixtureTeam {...props} side="A" />
-      <FixtureTeam {...props} side="B" />
+      <FixtureTeam {...props} side="B" isSecond />
     </View>
   );
 }
@@ -32,8 +32,9 @@ export function FixtureTeam({
   view,
   fixture,
   side,
+  isSecond,
   maxNameLineCount,
-}: FixtureTeamsProps & { side: FixtureSide }): ReactNode {
+}: FixtureTeamsProps & { side: FixtureSide; isSecond?: boolean }): ReactNode {
   const { t } = useTranslation();
   const team = view.teams.get(fixture[`team${side}Id`]);
   const score = fixture[`score${side}`];
@@ -41,11 +42,20 @@ export function FixtureTeam({
   const hasLost = (getWinningSide(fixture) ?? side) !== side || fixture.status === 'double_forfeit';
   const color = !team || hasLost || fixture.status === 'void' ? 'foreground-muted' : 'foreground';
 
+  /** Spells out a feeder's code, and separates the two names where no score does. */
+  function getSpokenName(): string | undefined {
+    const name = getSlotName(view, fixture, side, 'fixture');
+    if (isSecond && score === null) {
+      return t('fixtures.spokenOpponent', { name });
+    }
+    return team ? undefined : name;
+  }
+
   return (
     <View className="flex-row items-center gap-2">
       <SlotCrest team={team} />
       <Text
-        aria-label={team ? undefined : getSlotName(view, fixture, side, 'fixture')}
+        aria-label={getSpokenName()}
         variant="compact"
         weight={team ? 'semibold' : 'regular'}
         color={color}

@@ -13,6 +13,7 @@ export const fixtures = {
   noKickOff: 'Kick-off to be set',
   noDate: 'No date',
   fullSchedule: 'Full schedule',
+  spokenOpponent: 'versus {{name}}',
   spokenPenalties: '{{score}}, and {{penalties}} on penalties',
   onPenalties: '{{penaltiesA}}–{{penaltiesB}} on penalties',
   position_ordinal_one: '{{count}}st',

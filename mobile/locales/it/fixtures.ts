@@ -13,6 +13,7 @@ export const fixtures = {
   noKickOff: 'Orario da definire',
   noDate: 'In attesa',
   fullSchedule: 'Calendario completo',
+  spokenOpponent: 'contro {{name}}',
   spokenPenalties: '{{score}}, e {{penalties}} ai rigori',
   onPenalties: '{{penaltiesA}}–{{penaltiesB}} ai rigori',
   position_ordinal_one: '{{count}}ª',
