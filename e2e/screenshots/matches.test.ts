@@ -144,7 +144,7 @@ test('managing the players', async ({ server, openPhone }) => {
   await captureOverlay(page, `Manage ${displayName}`, displayName, 'player-menu');
   await captureOverlay(page, 'Swap with…', 'Swap', 'swap');
   await pressButton(page, /^Zio Franco/);
-  await expect(page.getByRole('button', { name: 'Zio Franco, Bibs' })).toBeVisible();
+  await expect(page.getByRole('img', { name: 'Zio Franco, Bibs' })).toBeVisible();
   await pressButton(page, `Manage ${displayName}`);
   await captureOverlay(page, 'Remove from match', 'Remove', 'remove-player');
   await pressButton(page, 'Remove');
