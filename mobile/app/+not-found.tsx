@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Button } from '../components/ui/Button';
 import { EmptyState } from '../components/ui/EmptyState';
 import { Screen } from '../components/ui/Screen';
 import { ScrollBody } from '../components/ui/ScrollBody';
+import { useTranslation } from '../hooks/useTranslation';
 import { navigateToStart } from '../utils/navigation';
 
 export default function NotFoundScreen(): ReactNode {

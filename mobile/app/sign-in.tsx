@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { LegalConsent } from '../components/legal/LegalConsent';
@@ -12,6 +11,7 @@ import { Mark } from '../components/ui/Mark';
 import { Notice } from '../components/ui/Notice';
 import { ScrollBody } from '../components/ui/ScrollBody';
 import { Text } from '../components/ui/Text';
+import { useTranslation } from '../hooks/useTranslation';
 import { useSessionStore } from '../store/sessionStore';
 
 export default function SignInScreen(): ReactNode {

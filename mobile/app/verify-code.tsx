@@ -1,7 +1,6 @@
 import { SIGN_IN_CODE_LIFETIME_MINUTES, signInCodeSchema } from '@cinque/core';
 import { useLocalSearchParams } from 'expo-router';
 import { type ReactNode, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { SignInCodeInput } from '../components/session/SignInCodeInput';
@@ -16,6 +15,7 @@ import { TextButton } from '../components/ui/TextButton';
 import { useSendSignInCode, useVerifySignInCode } from '../hooks/session/useSignIn';
 import { useAdapters } from '../hooks/useAdapters';
 import { useIsNarrow } from '../hooks/useIsNarrow';
+import { useTranslation } from '../hooks/useTranslation';
 import { describeError } from '../locales/errorTexts';
 
 export default function VerifyCodeScreen(): ReactNode {

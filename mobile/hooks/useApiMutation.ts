@@ -1,6 +1,5 @@
 import { useMutation } from '@tanstack/react-query';
 import { useRef } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { describeError } from '../locales/errorTexts';
 import type { ApiClient } from '../services/apiClient';
@@ -8,6 +7,7 @@ import { RequestError, toRequestError } from '../services/requestError';
 import { useAdapters } from './useAdapters';
 import { useApi } from './useApi';
 import { useIsMounted } from './useIsMounted';
+import { useTranslation } from './useTranslation';
 
 interface ApiMutationOptions<Reply, Variables> {
   sendRequest: (api: ApiClient, variables: Variables) => Promise<Reply>;

@@ -1,9 +1,9 @@
 import { buildInviteUrl, parseInviteCode } from '@cinque/core';
 import { openURL } from 'expo-linking';
 import { router } from 'expo-router';
-import { useTranslation } from 'react-i18next';
 
 import { useAppEnvironment } from './useAdapters';
+import { useTranslation } from './useTranslation';
 
 export function useOpenLink(): (href: string) => void {
   const { t } = useTranslation();

@@ -1,9 +1,9 @@
 import type { LegalDocument, LegalDocumentName, ServiceInfo } from '@cinque/core';
 import type { UseQueryResult } from '@tanstack/react-query';
-import { useTranslation } from 'react-i18next';
 
 import { useApi } from './useApi';
 import { useApiQuery } from './useApiQuery';
+import { useTranslation } from './useTranslation';
 
 export function useServiceInfo(): UseQueryResult<ServiceInfo> {
   const api = useApi();
@@ -16,7 +16,7 @@ export function useServiceInfo(): UseQueryResult<ServiceInfo> {
 
 export function useLegalDocument(name: LegalDocumentName): UseQueryResult<LegalDocument> {
   const api = useApi();
-  const { language } = useTranslation().i18n;
+  const { language } = useTranslation();
   return useApiQuery({
     queryKey: ['legal', name, language],
     queryFn: () => api.get<LegalDocument>(`/legal/${name}`, { params: { language } }),

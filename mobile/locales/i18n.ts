@@ -4,7 +4,6 @@ import 'intl-pluralrules';
 import { type Language, languageSchema } from '@cinque/core';
 import { getLocales } from 'expo-localization';
 import { createInstance } from 'i18next';
-import { initReactI18next } from 'react-i18next';
 
 import { english } from './en';
 import { italian } from './it';
@@ -22,9 +21,7 @@ const resources: Record<Language, { translation: typeof english }> = {
 
 export const i18n = createInstance();
 // React renders interpolated values as text, so i18next must not escape them.
-void i18n
-  .use(initReactI18next)
-  .init({ resources, lng: getPhoneLanguage(), interpolation: { escapeValue: false } });
+void i18n.init({ resources, lng: getPhoneLanguage(), interpolation: { escapeValue: false } });
 
 /** Returns the first supported language among the phone's preferences, or English. */
 export function getPhoneLanguage(): Language {

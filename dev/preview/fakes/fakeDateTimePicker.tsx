@@ -5,6 +5,7 @@ import { Sheet, SheetBody, SheetFooter } from '@cinque/mobile/components/ui/Shee
 import { Text } from '@cinque/mobile/components/ui/Text';
 import { Touchable } from '@cinque/mobile/components/ui/Touchable';
 import { useTheme } from '@cinque/mobile/hooks/useTheme';
+import { useTranslation } from '@cinque/mobile/hooks/useTranslation';
 import { formatDate } from '@cinque/mobile/utils/dates';
 import { addMonths } from 'date-fns/addMonths';
 import { endOfDay } from 'date-fns/endOfDay';
@@ -14,7 +15,6 @@ import { getISODay } from 'date-fns/getISODay';
 import { set } from 'date-fns/set';
 import { setISODay } from 'date-fns/setISODay';
 import { type ReactNode, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 const MINUTE_STEP = 5;

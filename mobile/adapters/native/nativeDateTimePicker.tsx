@@ -1,11 +1,11 @@
 import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { type ReactNode, useEffect, useEffectEvent, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Platform } from 'react-native';
 
 import { Button } from '../../components/ui/Button';
 import { Sheet, SheetFooter } from '../../components/ui/Sheet';
 import { useTheme } from '../../hooks/useTheme';
+import { useTranslation } from '../../hooks/useTranslation';
 import type { DateTimePickerAdapter, DateTimePickerProps } from '../dateTimePicker';
 
 function AndroidPicker({ mode, initialValue, minimumDate, onConfirm, onDismiss }: DateTimePickerProps): null {

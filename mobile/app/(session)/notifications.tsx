@@ -1,6 +1,5 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { NotificationList } from '../../components/notifications/NotificationList';
 import { IconButton } from '../../components/ui/IconButton';
@@ -8,6 +7,7 @@ import { QueryState } from '../../components/ui/QueryState';
 import { Screen } from '../../components/ui/Screen';
 import { Skeleton, SkeletonBlock } from '../../components/ui/Skeleton';
 import { useNotifications } from '../../hooks/notifications/useNotifications';
+import { useTranslation } from '../../hooks/useTranslation';
 
 export default function NotificationsScreen(): ReactNode {
   const { t } = useTranslation();

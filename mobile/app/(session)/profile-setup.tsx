@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { ProfileForm } from '../../components/account/ProfileForm';
 import { QueryState } from '../../components/ui/QueryState';
@@ -8,6 +7,7 @@ import { Skeleton } from '../../components/ui/Skeleton';
 import { TextButton } from '../../components/ui/TextButton';
 import { useAccount, useProfileCompletion } from '../../hooks/account/useAccount';
 import { useSignOut } from '../../hooks/session/useSignOut';
+import { useTranslation } from '../../hooks/useTranslation';
 
 export default function ProfileSetupScreen(): ReactNode {
   const { t } = useTranslation();

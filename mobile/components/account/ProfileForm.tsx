@@ -1,11 +1,11 @@
 import { type Account, citySchema, DEFAULT_SPORT, profileSchema } from '@cinque/core';
 import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 
 import { PROFILE_DRAFT_KEY, useSaveProfile } from '../../hooks/account/useAccount';
 import { useUpload } from '../../hooks/media/useUpload';
 import { useDraftForm } from '../../hooks/useDraftForm';
+import { useTranslation } from '../../hooks/useTranslation';
 import { CityField } from '../places/CityField';
 import { Button } from '../ui/Button';
 import { FormField } from '../ui/Field';

@@ -1,9 +1,9 @@
 import { DEFAULT_SPORT, type UserSummary } from '@cinque/core';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import type { Upload } from '../../hooks/media/useUpload';
+import { useTranslation } from '../../hooks/useTranslation';
 import { PictureButton } from '../media/PictureButton';
 import { UploadStatus } from '../media/UploadStatus';
 import { Avatar } from '../ui/Avatar';

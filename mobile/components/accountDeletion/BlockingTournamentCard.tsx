@@ -1,9 +1,9 @@
 import { type ReactNode, useEffect } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { useTournament } from '../../hooks/tournaments/useTournaments';
 import { useDisclosure } from '../../hooks/useDisclosure';
+import { useTranslation } from '../../hooks/useTranslation';
 import { CancelTournamentDialog } from '../console/CancelTournamentDialog';
 import { AppointOrganizerSheet } from '../organizers/AppointOrganizerSheet';
 import { Button } from '../ui/Button';

@@ -1,9 +1,9 @@
 import type { DeletionPreview } from '@cinque/core';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import type { ColorToken } from '../../constants/colors';
+import { useTranslation } from '../../hooks/useTranslation';
 import { Card } from '../ui/Card';
 import { Icon, type IconName } from '../ui/Icon';
 import { Section } from '../ui/Section';

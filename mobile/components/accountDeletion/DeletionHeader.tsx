@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { useAccount } from '../../hooks/account/useAccount';
 import { useIsNarrow } from '../../hooks/useIsNarrow';
+import { useTranslation } from '../../hooks/useTranslation';
 import { Avatar } from '../ui/Avatar';
 import { Icon } from '../ui/Icon';
 import { Text } from '../ui/Text';

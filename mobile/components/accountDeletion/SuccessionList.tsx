@@ -1,7 +1,7 @@
 import type { DeletionPreview } from '@cinque/core';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
+import { useTranslation } from '../../hooks/useTranslation';
 import { toLocalDateTime } from '../../utils/dates';
 import { getMatchTitle } from '../../utils/matchTexts';
 import { ListCard } from '../ui/Card';

@@ -1,9 +1,9 @@
 import { type FixtureSide, isTeamFixture } from '@cinque/core';
 import clsx from 'clsx';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { useTranslation } from '../../hooks/useTranslation';
 import { formatDate, toLocalDateTime } from '../../utils/dates';
 import { getFixtureName, getKnockoutText, getPitchName, getResultNote } from '../../utils/fixtureTexts';
 import { joinFacts } from '../../utils/text';

@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import type { CompetitionView } from '../../hooks/competition/useCompetitionView';
 import { useStandings } from '../../hooks/competition/useStandings';
+import { useTranslation } from '../../hooks/useTranslation';
 import { Notice } from '../ui/Notice';
 import { selectPage } from '../ui/PagedScreen';
 

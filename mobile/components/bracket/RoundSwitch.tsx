@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 
+import { useTranslation } from '../../hooks/useTranslation';
 import { getKnockoutText } from '../../utils/fixtureTexts';
 import { PageTabs } from '../ui/PageTabs';
 import { SegmentedControl } from '../ui/SegmentedControl';

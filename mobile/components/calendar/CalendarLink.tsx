@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { useRevokeCalendarFeed } from '../../hooks/calendar/useCalendarFeed';
 import { useCopyText } from '../../hooks/useCopyText';
 import { useDisclosure } from '../../hooks/useDisclosure';
+import { useTranslation } from '../../hooks/useTranslation';
 import { Badge } from '../ui/Badge';
 import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';

@@ -2,11 +2,11 @@ import type { Home } from '@cinque/core';
 import clsx from 'clsx';
 import { addDays } from 'date-fns/addDays';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { useHome } from '../../hooks/home/useHome';
 import { useNow } from '../../hooks/useNow';
+import { useTranslation } from '../../hooks/useTranslation';
 import { formatDate, getPhoneTimeZone, toLocalDateTime } from '../../utils/dates';
 import { Icon } from '../ui/Icon';
 import { Text } from '../ui/Text';

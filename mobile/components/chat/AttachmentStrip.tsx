@@ -1,9 +1,9 @@
 import { Image } from 'expo-image';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
 import type { LocalImage } from '../../adapters/localFiles';
+import { useTranslation } from '../../hooks/useTranslation';
 import { Icon } from '../ui/Icon';
 import { Touchable } from '../ui/Touchable';
 

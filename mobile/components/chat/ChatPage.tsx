@@ -1,11 +1,11 @@
 import { type ReactNode, useCallback, useRef } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { FlatList } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useThreadHistory } from '../../hooks/chat/useMessages';
 import { useUnsentMessages } from '../../hooks/chat/useUnsentMessages';
+import { useTranslation } from '../../hooks/useTranslation';
 import { isRefusal } from '../../services/requestError';
 import { Button } from '../ui/Button';
 import { EmptyState } from '../ui/EmptyState';

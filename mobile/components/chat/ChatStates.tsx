@@ -1,8 +1,8 @@
 import type { ThreadOwnerType } from '@cinque/core';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 
+import { useTranslation } from '../../hooks/useTranslation';
 import { Button } from '../ui/Button';
 import { EmptyState } from '../ui/EmptyState';
 import { Skeleton, SkeletonBlock } from '../ui/Skeleton';

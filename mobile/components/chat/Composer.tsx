@@ -1,13 +1,13 @@
 import { findAbusiveTerm, MAX_MESSAGE_LENGTH, normalizeMultilineText } from '@cinque/core';
 import clsx from 'clsx';
 import { memo, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { TextInput, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useMessageDraft } from '../../hooks/chat/useMessageDraft';
 import { useDisclosure } from '../../hooks/useDisclosure';
 import { useTheme } from '../../hooks/useTheme';
+import { useTranslation } from '../../hooks/useTranslation';
 import { i18n } from '../../locales/i18n';
 import { ImageSourceSheet } from '../media/ImageSourceSheet';
 import { ErrorText } from '../ui/ErrorText';

@@ -1,6 +1,5 @@
 import type { ChatMessage } from '@cinque/core';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { useDeleteMessage } from '../../hooks/chat/useMessages';
 import { useMessageOutbox } from '../../hooks/chat/useUnsentMessages';
@@ -8,6 +7,7 @@ import { useSession } from '../../hooks/session/useSession';
 import { useCopyText } from '../../hooks/useCopyText';
 import { type DisclosureProps, useDisclosure } from '../../hooks/useDisclosure';
 import { useOpenLink } from '../../hooks/useOpenLink';
+import { useTranslation } from '../../hooks/useTranslation';
 import type { UnsentMessage } from '../../services/chat/messageChannel';
 import { formatDateTime, getPhoneTimeZone } from '../../utils/dates';
 import { findLinks } from '../../utils/links';

@@ -1,7 +1,7 @@
 import type { ChatMessage } from '@cinque/core';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
+import { useTranslation } from '../../hooks/useTranslation';
 import { ImageCaption } from '../media/ImageCaption';
 import { ImageViewer } from '../media/ImageViewer';
 import { IconButton } from '../ui/IconButton';

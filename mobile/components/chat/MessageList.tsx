@@ -1,12 +1,12 @@
 import type { ThreadOwnerType } from '@cinque/core';
 import { type ReactNode, type RefObject, useMemo, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { FlatList, View } from 'react-native';
 
 import { useOlderMessages } from '../../hooks/chat/useMessages';
 import { useReadMarker, useThreadStatus } from '../../hooks/chat/useThreads';
 import { useSession } from '../../hooks/session/useSession';
 import type { UnsentEntry } from '../../hooks/useOutboxEntries';
+import { useTranslation } from '../../hooks/useTranslation';
 import type { UnsentMessage } from '../../services/chat/messageChannel';
 import type { ThreadHistory } from '../../services/chat/threadHistory';
 import { IconButton } from '../ui/IconButton';

@@ -1,8 +1,8 @@
 import type { ChatMessage } from '@cinque/core';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { useTranslation } from '../../hooks/useTranslation';
 import { MediaImage } from '../media/MediaImage';
 import { Text } from '../ui/Text';
 

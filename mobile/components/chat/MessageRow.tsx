@@ -1,10 +1,10 @@
 import type { ThreadOwnerType } from '@cinque/core';
 import { memo, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { useNow } from '../../hooks/useNow';
 import { useRenderOnLanguageChange } from '../../hooks/useRenderOnLanguageChange';
+import { useTranslation } from '../../hooks/useTranslation';
 import { describeSystemEvent } from '../../utils/chatTexts';
 import { formatRelativeDate, getPhoneTimeZone, toLocalDateTime } from '../../utils/dates';
 import { Badge } from '../ui/Badge';

@@ -1,11 +1,11 @@
 import { Image } from 'expo-image';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { useMessageOutbox } from '../../hooks/chat/useUnsentMessages';
 import { useAdapters } from '../../hooks/useAdapters';
 import type { UnsentEntry } from '../../hooks/useOutboxEntries';
+import { useTranslation } from '../../hooks/useTranslation';
 import { describeError } from '../../locales/errorTexts';
 import { type UnsentMessage, useMessageUploadStore } from '../../services/chat/messageChannel';
 import { joinFacts } from '../../utils/text';

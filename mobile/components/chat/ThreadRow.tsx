@@ -1,10 +1,10 @@
 import { getThreadRoute, type ThreadOwner, type ThreadStatus, type ThreadSummary } from '@cinque/core';
 import { router } from 'expo-router';
 import { memo, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { useSession } from '../../hooks/session/useSession';
+import { useTranslation } from '../../hooks/useTranslation';
 import { formatMessagePreview, getThreadTitle } from '../../utils/chatTexts';
 import { formatRelativeDate, getPhoneTimeZone, toLocalDateTime } from '../../utils/dates';
 import { joinFacts } from '../../utils/text';

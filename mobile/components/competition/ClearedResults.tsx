@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import type { ClearingConsent } from '../../hooks/competition/useClearingConsent';
 import type { CompetitionView } from '../../hooks/competition/useCompetitionView';
 import { useSchedule } from '../../hooks/competition/useSchedule';
+import { useTranslation } from '../../hooks/useTranslation';
 import { getFixtureName } from '../../utils/fixtureTexts';
 import { ConfirmDialog } from '../ui/ConfirmDialog';
 import { ResultCard } from './ResultCard';

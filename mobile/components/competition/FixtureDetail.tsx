@@ -1,11 +1,11 @@
 import { findResultBlocker, type Fixture, type TournamentTeam } from '@cinque/core';
 import { type ReactNode, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { useStandings } from '../../hooks/competition/useStandings';
 import { useTeamProgress } from '../../hooks/competition/useTeamProgress';
 import { applyUnsentResult, useUnsentResults } from '../../hooks/competition/useUnsentResults';
 import { useNow } from '../../hooks/useNow';
+import { useTranslation } from '../../hooks/useTranslation';
 import { describeError } from '../../locales/errorTexts';
 import { formatDateTime, formatDuration, formatTimeZoneNote } from '../../utils/dates';
 import { getPitchName } from '../../utils/fixtureTexts';

@@ -1,8 +1,8 @@
 import type { FixtureReference } from '@cinque/core';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { useTournament } from '../../hooks/tournaments/useTournaments';
+import { useTranslation } from '../../hooks/useTranslation';
 import { Button } from '../ui/Button';
 import { EmptyState } from '../ui/EmptyState';
 import { QueryState } from '../ui/QueryState';

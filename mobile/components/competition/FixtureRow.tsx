@@ -1,11 +1,11 @@
 import { type Fixture, isReadyToPlay } from '@cinque/core';
 import clsx from 'clsx';
 import { memo, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 
 import { applyUnsentResult, type UnsentResult } from '../../hooks/competition/useUnsentResults';
 import { useIsNarrow } from '../../hooks/useIsNarrow';
+import { useTranslation } from '../../hooks/useTranslation';
 import { i18n } from '../../locales/i18n';
 import { formatDate, toLocalDateTime } from '../../utils/dates';
 import {

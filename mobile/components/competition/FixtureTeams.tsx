@@ -1,9 +1,9 @@
 import { type Fixture, type FixtureSide, getWinningSide } from '@cinque/core';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import type { CompetitionView } from '../../hooks/competition/useCompetitionView';
+import { useTranslation } from '../../hooks/useTranslation';
 import { getSlotName } from '../../utils/fixtureTexts';
 import { Text } from '../ui/Text';
 import { SlotCrest } from './SlotCrest';

@@ -1,9 +1,9 @@
 import { getWinnerId, isFinal } from '@cinque/core';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { useTranslation } from '../../hooks/useTranslation';
 import { getKnockoutText, getTeamName } from '../../utils/fixtureTexts';
 import { Icon } from '../ui/Icon';
 import { Text } from '../ui/Text';

@@ -6,7 +6,6 @@ import {
   type TournamentDetail,
 } from '@cinque/core';
 import { type ReactNode, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { getClearedFixtureIds } from '../../hooks/competition/useClearingConsent';
 import { type CompetitionView, useCompetitionView } from '../../hooks/competition/useCompetitionView';
@@ -14,6 +13,7 @@ import { useSchedule } from '../../hooks/competition/useSchedule';
 import { useUnsentResults } from '../../hooks/competition/useUnsentResults';
 import { useSession } from '../../hooks/session/useSession';
 import { useTournament } from '../../hooks/tournaments/useTournaments';
+import { useTranslation } from '../../hooks/useTranslation';
 import { describeError } from '../../locales/errorTexts';
 import { isRefusal, type RequestError } from '../../services/requestError';
 import { enqueueResult, type ResultPayload } from '../../services/resultChannel';

@@ -12,13 +12,13 @@ import {
   toFixtureResult,
 } from '@cinque/core';
 import { type ReactNode, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { useSaveResult } from '../../hooks/competition/useSaveResult';
 import { useUnsentResults } from '../../hooks/competition/useUnsentResults';
 import { useScorerCandidates } from '../../hooks/scorers/useScorerCandidates';
 import { useScorerDraft } from '../../hooks/scorers/useScorerDraft';
+import { useTranslation } from '../../hooks/useTranslation';
 import { getFixtureName, getPitchName, getSlotName } from '../../utils/fixtureTexts';
 import { joinFacts } from '../../utils/text';
 import { ScorersField } from '../scorers/ScorersField';

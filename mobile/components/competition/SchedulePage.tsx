@@ -1,9 +1,9 @@
 import { type Fixture, isTeamFixture, type TournamentDetail } from '@cinque/core';
 import { type ReactElement, type ReactNode, useMemo, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { useUnsentResults } from '../../hooks/competition/useUnsentResults';
+import { useTranslation } from '../../hooks/useTranslation';
 import { formatDate, formatTimeZoneNote } from '../../utils/dates';
 import { getRoundName } from '../../utils/fixtureTexts';
 import { joinFacts } from '../../utils/text';

@@ -1,12 +1,12 @@
 import { type Fixture, isOrganizer, PRE_DRAW_STATUSES, type TournamentDetail } from '@cinque/core';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { type CompetitionView, useCompetitionView } from '../../hooks/competition/useCompetitionView';
 import { useSchedule } from '../../hooks/competition/useSchedule';
 import { useSquadPrefetch } from '../../hooks/scorers/useScorerCandidates';
 import { useSession } from '../../hooks/session/useSession';
+import { useTranslation } from '../../hooks/useTranslation';
 import { Button } from '../ui/Button';
 import { EmptyState } from '../ui/EmptyState';
 import { QueryState } from '../ui/QueryState';

@@ -1,11 +1,11 @@
 import { type FixtureSide, getWinnerId, isFinal, SIDES } from '@cinque/core';
 import clsx from 'clsx';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { useIsNarrow } from '../../hooks/useIsNarrow';
 import { useNow } from '../../hooks/useNow';
+import { useTranslation } from '../../hooks/useTranslation';
 import { formatDateTime } from '../../utils/dates';
 import { formatScore, getFixtureName, getResultNote, getSlotName } from '../../utils/fixtureTexts';
 import { Badge } from '../ui/Badge';

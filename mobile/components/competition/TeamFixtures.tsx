@@ -1,9 +1,9 @@
 import type { Fixture, TournamentDetail } from '@cinque/core';
 import { type ReactNode, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { type CompetitionView, useCompetitionView } from '../../hooks/competition/useCompetitionView';
 import { useTeamFixtures } from '../../hooks/competition/useTeamProgress';
+import { useTranslation } from '../../hooks/useTranslation';
 import { Section } from '../ui/Section';
 import { FixtureList } from './FixtureList';
 import { compareKickOffs } from './scheduleItems';

@@ -1,9 +1,9 @@
 import { type FixtureStatus, getSideOutcome } from '@cinque/core';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { useTeamFixtures, useTeamProgress } from '../../hooks/competition/useTeamProgress';
+import { useTranslation } from '../../hooks/useTranslation';
 import { Card } from '../ui/Card';
 import { StatTile } from '../ui/StatTile';
 import { Text } from '../ui/Text';

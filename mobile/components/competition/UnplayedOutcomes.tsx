@@ -1,7 +1,7 @@
 import { type ResultEntry, SIDES } from '@cinque/core';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
+import { useTranslation } from '../../hooks/useTranslation';
 import { getSlotName } from '../../utils/fixtureTexts';
 import { Button } from '../ui/Button';
 import { ListCard } from '../ui/Card';

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { useCancelTournament } from '../../hooks/tournaments/useTournaments';
 import type { DisclosureProps } from '../../hooks/useDisclosure';
+import { useTranslation } from '../../hooks/useTranslation';
 import { ConfirmDialog } from '../ui/ConfirmDialog';
 
 interface CancelTournamentDialogProps extends DisclosureProps {

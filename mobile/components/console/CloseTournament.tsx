@@ -1,6 +1,5 @@
 import { MVP_VOTING_HOURS, type TournamentDetail } from '@cinque/core';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { useCompetitionView } from '../../hooks/competition/useCompetitionView';
 import { useSchedule } from '../../hooks/competition/useSchedule';
@@ -8,6 +7,7 @@ import { useStandings } from '../../hooks/competition/useStandings';
 import { useUnsentResults } from '../../hooks/competition/useUnsentResults';
 import { useCloseTournament } from '../../hooks/mvp/useMvp';
 import { useDisclosure } from '../../hooks/useDisclosure';
+import { useTranslation } from '../../hooks/useTranslation';
 import { Button } from '../ui/Button';
 import { ConfirmDialog } from '../ui/ConfirmDialog';
 import { ListRow } from '../ui/ListRow';

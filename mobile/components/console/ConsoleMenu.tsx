@@ -1,11 +1,11 @@
 import { ACTIVE_TOURNAMENT_STATUSES, type TournamentDetail } from '@cinque/core';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { useReplaceTournamentCode } from '../../hooks/tournaments/useTournaments';
 import { useAdapters } from '../../hooks/useAdapters';
 import { useDisclosure } from '../../hooks/useDisclosure';
 import { useFormSheet } from '../../hooks/useFormSheet';
+import { useTranslation } from '../../hooks/useTranslation';
 import { EditTournamentSheet } from '../tournamentForm/EditTournamentSheet';
 import { ConfirmDialog } from '../ui/ConfirmDialog';
 import { OverflowMenu } from '../ui/OverflowMenu';

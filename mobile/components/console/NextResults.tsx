@@ -1,6 +1,5 @@
 import { type Fixture, isReadyToPlay, type TournamentDetail } from '@cinque/core';
 import { type ReactNode, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { type CompetitionView, useCompetitionView } from '../../hooks/competition/useCompetitionView';
 import { useSchedule } from '../../hooks/competition/useSchedule';
@@ -8,6 +7,7 @@ import { useUnsentResults } from '../../hooks/competition/useUnsentResults';
 import { useSquadPrefetch } from '../../hooks/scorers/useScorerCandidates';
 import { useIsNarrow } from '../../hooks/useIsNarrow';
 import { useNow } from '../../hooks/useNow';
+import { useTranslation } from '../../hooks/useTranslation';
 import { toLocalDateTime } from '../../utils/dates';
 import { getPairingName } from '../../utils/fixtureTexts';
 import { returnToSchedule } from '../competition/fixtureNavigation';

@@ -1,12 +1,12 @@
 import type { OrganizerStep, TournamentDetail } from '@cinque/core';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { useShareInvite } from '../../hooks/invites/useInvites';
 import { useOpenRegistration, useTournamentProgress } from '../../hooks/tournaments/useTournaments';
 import { useFormSheet } from '../../hooks/useFormSheet';
 import { useNow } from '../../hooks/useNow';
+import { useTranslation } from '../../hooks/useTranslation';
 import { getTournamentSummary } from '../../utils/tournamentTexts';
 import { EditTournamentSheet } from '../tournamentForm/EditTournamentSheet';
 import { Button } from '../ui/Button';

@@ -1,11 +1,11 @@
 import { ORGANIZER_STEPS, type TournamentDetail } from '@cinque/core';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { useTournamentProgress } from '../../hooks/tournaments/useTournaments';
 import { useIsNarrow } from '../../hooks/useIsNarrow';
 import { useNow } from '../../hooks/useNow';
+import { useTranslation } from '../../hooks/useTranslation';
 import { describeTournamentPhase } from '../../utils/tournamentTexts';
 import { Badge } from '../ui/Badge';
 import { Card } from '../ui/Card';

@@ -1,11 +1,11 @@
 import type { TournamentDetail } from '@cinque/core';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { useRegistrations } from '../../hooks/tournaments/useRegistrations';
 import { useOpenRegistration, useTournamentProgress } from '../../hooks/tournaments/useTournaments';
 import { useDisclosure } from '../../hooks/useDisclosure';
+import { useTranslation } from '../../hooks/useTranslation';
 import { getTournamentSummary } from '../../utils/tournamentTexts';
 import { InviteCodeCard } from '../invites/InviteCodeCard';
 import { NamedTeamsSheet } from '../registrations/NamedTeamsSheet';

@@ -1,9 +1,9 @@
 import type { TournamentDetail } from '@cinque/core';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { useSession } from '../../hooks/session/useSession';
+import { useTranslation } from '../../hooks/useTranslation';
 import { getDisplayName } from '../../utils/text';
 import { describeRulebook, joinNames } from '../../utils/tournamentTexts';
 import { ListRow } from '../ui/ListRow';

@@ -1,9 +1,9 @@
 import type { TournamentDetail } from '@cinque/core';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { useTranslation } from '../../hooks/useTranslation';
 import { SlotCrest } from '../competition/SlotCrest';
 import { ListRow } from '../ui/ListRow';
 import { Text } from '../ui/Text';

@@ -6,10 +6,10 @@ import {
   listUndecidedLeadTies,
 } from '@cinque/core';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import type { CompetitionView } from '../../hooks/competition/useCompetitionView';
+import { useTranslation } from '../../hooks/useTranslation';
 import { getTeamName, listTeamNames } from '../../utils/fixtureTexts';
 import { SlotCrest } from '../competition/SlotCrest';
 import { CourtBackdrop } from '../ui/CourtBackdrop';

@@ -1,8 +1,8 @@
 import { MAX_DISCOVER_RADIUS_KM, MIN_DISCOVER_RADIUS_KM } from '@cinque/core';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { useIsOnline } from '../../hooks/useIsOnline';
+import { useTranslation } from '../../hooks/useTranslation';
 import { DEFAULT_DISCOVER_FILTERS, type DiscoverFilters } from '../../store/discoverStore';
 import { formatDistance } from '../../utils/places';
 import { FilterBar, FilterDropdown } from '../ui/FilterDropdown';

@@ -1,11 +1,11 @@
 import type { DiscoverEvent } from '@cinque/core';
 import type { FlashListRef } from '@shopify/flash-list';
 import type { ReactNode, RefObject } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import type { Discover } from '../../hooks/places/useDiscover';
 import { useIsOnline } from '../../hooks/useIsOnline';
+import { useTranslation } from '../../hooks/useTranslation';
 import { RetryNotice } from '../ui/RetryNotice';
 import { Section } from '../ui/Section';
 import { VirtualCardList } from '../ui/VirtualCardList';

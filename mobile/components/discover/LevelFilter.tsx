@@ -1,11 +1,11 @@
 import { DEFAULT_SPORT, type Level, LEVELS } from '@cinque/core';
 import clsx from 'clsx';
 import { type ReactNode, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useDisclosure } from '../../hooks/useDisclosure';
+import { useTranslation } from '../../hooks/useTranslation';
 import {
   ANY_LEVEL,
   formatLevelNames,

@@ -1,9 +1,9 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { useIsOnline } from '../../hooks/useIsOnline';
+import { useTranslation } from '../../hooks/useTranslation';
 import { DEFAULT_DISCOVER_FILTERS } from '../../store/discoverStore';
 import { isAnyLevel } from '../../utils/levelRange';
 import { formatDistance } from '../../utils/places';

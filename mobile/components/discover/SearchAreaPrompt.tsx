@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import type { SearchArea } from '../../hooks/places/useSearchArea';
+import { useTranslation } from '../../hooks/useTranslation';
 import { CitySearch } from '../places/CitySearch';
 import { SearchAreaChoices } from '../places/SearchAreaChoices';
 import { FeatureCard } from '../ui/FeatureCard';

@@ -1,11 +1,11 @@
 import { DEFAULT_SPORT, type IdentityDocuments } from '@cinque/core';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { useDisclosure } from '../../hooks/useDisclosure';
 import { useIsNarrow } from '../../hooks/useIsNarrow';
 import { useNow } from '../../hooks/useNow';
+import { useTranslation } from '../../hooks/useTranslation';
 import { formatRelativeTime } from '../../utils/dates';
 import { Badge } from '../ui/Badge';
 import { CourtBackdrop } from '../ui/CourtBackdrop';

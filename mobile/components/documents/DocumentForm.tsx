@@ -7,7 +7,6 @@ import {
 } from '@cinque/core';
 import { type ReactNode, useRef } from 'react';
 import { type Control, useWatch } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import type { TextInput } from 'react-native';
 import * as z from 'zod';
 
@@ -16,6 +15,7 @@ import { useSaveDocuments } from '../../hooks/documents/useDocuments';
 import { useUpload } from '../../hooks/media/useUpload';
 import { useAdapters } from '../../hooks/useAdapters';
 import { useDraftForm } from '../../hooks/useDraftForm';
+import { useTranslation } from '../../hooks/useTranslation';
 import { i18n } from '../../locales/i18n';
 import { navigateBack } from '../../utils/navigation';
 import { Button } from '../ui/Button';

@@ -1,12 +1,12 @@
 import type { DocumentType } from '@cinque/core';
 import { Image } from 'expo-image';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import type { LocalImage } from '../../adapters/localFiles';
 import type { Upload } from '../../hooks/media/useUpload';
 import { useDisclosure } from '../../hooks/useDisclosure';
+import { useTranslation } from '../../hooks/useTranslation';
 import { ImageSourceSheet } from '../media/ImageSourceSheet';
 import { UploadStatus } from '../media/UploadStatus';
 import { Icon } from '../ui/Icon';

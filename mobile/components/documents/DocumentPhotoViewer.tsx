@@ -1,12 +1,12 @@
 import { Image } from 'expo-image';
 import { type ReactNode, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { ResumableZoom } from 'react-native-zoom-toolkit';
 
 import { useDocumentImageUrl } from '../../hooks/documents/useDocuments';
 import type { DisclosureProps } from '../../hooks/useDisclosure';
+import { useTranslation } from '../../hooks/useTranslation';
 import { describeError } from '../../locales/errorTexts';
 import { Button } from '../ui/Button';
 import { IconButton } from '../ui/IconButton';

@@ -1,11 +1,11 @@
 import type { DocumentRequest } from '@cinque/core';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { useSetDocumentSharing } from '../../hooks/documents/useDocuments';
 import { useHome } from '../../hooks/home/useHome';
 import { useAdapters } from '../../hooks/useAdapters';
+import { useTranslation } from '../../hooks/useTranslation';
 import { PromptCard } from '../home/PromptCard';
 import { Button } from '../ui/Button';
 import { IconTile } from '../ui/IconTile';

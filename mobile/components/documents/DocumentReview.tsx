@@ -1,9 +1,9 @@
 import type { Registration, TournamentDetail } from '@cinque/core';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { useRegistrations } from '../../hooks/tournaments/useRegistrations';
+import { useTranslation } from '../../hooks/useTranslation';
 import { RegistrationRow } from '../registrations/RegistrationRow';
 import { EmptyState } from '../ui/EmptyState';
 import { IconTile } from '../ui/IconTile';

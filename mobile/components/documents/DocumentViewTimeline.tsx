@@ -2,12 +2,12 @@ import type { DocumentView } from '@cinque/core';
 import clsx from 'clsx';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import type { useDocumentViews } from '../../hooks/documents/useDocuments';
 import { useIsNarrow } from '../../hooks/useIsNarrow';
 import { useNow } from '../../hooks/useNow';
+import { useTranslation } from '../../hooks/useTranslation';
 import { formatDateTime, getPhoneTimeZone } from '../../utils/dates';
 import { getDisplayName } from '../../utils/text';
 import { Avatar } from '../ui/Avatar';

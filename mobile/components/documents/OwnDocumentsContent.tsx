@@ -1,10 +1,10 @@
 import type { DocumentRequest, OwnDocuments } from '@cinque/core';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { useDeleteDocuments, useSetDocumentSharing } from '../../hooks/documents/useDocuments';
 import { useDisclosure } from '../../hooks/useDisclosure';
+import { useTranslation } from '../../hooks/useTranslation';
 import { joinFacts } from '../../utils/text';
 import { Button } from '../ui/Button';
 import { ListCard } from '../ui/Card';

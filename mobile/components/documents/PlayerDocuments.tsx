@@ -1,11 +1,11 @@
 import type { TournamentDetail, UserSummary } from '@cinque/core';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { usePlayerDocuments } from '../../hooks/documents/useDocuments';
 import { useRegistrations } from '../../hooks/tournaments/useRegistrations';
 import { useIsNarrow } from '../../hooks/useIsNarrow';
+import { useTranslation } from '../../hooks/useTranslation';
 import { navigateBack } from '../../utils/navigation';
 import { getDisplayName } from '../../utils/text';
 import { ProfileLink } from '../players/ProfileLink';

@@ -1,10 +1,10 @@
 import type { TournamentDetail } from '@cinque/core';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { useUndoDraw } from '../../hooks/competition/useCompetitionMutations';
 import { useIsDrawLocked } from '../../hooks/competition/useIsDrawLocked';
 import { useDisclosure } from '../../hooks/useDisclosure';
+import { useTranslation } from '../../hooks/useTranslation';
 import { returnToSchedule } from '../competition/fixtureNavigation';
 import { ConfirmDialog } from '../ui/ConfirmDialog';
 import { OverflowMenu } from '../ui/OverflowMenu';

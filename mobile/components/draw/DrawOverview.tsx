@@ -1,10 +1,10 @@
 import type { TournamentTeam } from '@cinque/core';
 import { router } from 'expo-router';
 import { type ReactNode, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { useIsDrawLocked } from '../../hooks/competition/useIsDrawLocked';
 import { useDisclosure } from '../../hooks/useDisclosure';
+import { useTranslation } from '../../hooks/useTranslation';
 import { returnToSchedule } from '../competition/fixtureNavigation';
 import type { LoadedSchedule } from '../competition/ScheduleQueryState';
 import { Button } from '../ui/Button';

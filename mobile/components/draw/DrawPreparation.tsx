@@ -8,12 +8,12 @@ import {
 import clsx from 'clsx';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { useDrawTournament } from '../../hooks/competition/useCompetitionMutations';
 import { useFormSheet } from '../../hooks/useFormSheet';
 import { useIsNarrow } from '../../hooks/useIsNarrow';
+import { useTranslation } from '../../hooks/useTranslation';
 import { describeFormatPlan } from '../../utils/formatPlanText';
 import { EditTournamentSheet } from '../tournamentForm/EditTournamentSheet';
 import { FormatPlanDiagram } from '../tournamentForm/FormatPlanDiagram';

@@ -1,8 +1,8 @@
 import { PRE_DRAW_STATUSES, type TournamentDetail } from '@cinque/core';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
+import { useTranslation } from '../../hooks/useTranslation';
 import { ListRow } from '../ui/ListRow';
 
 export function DrawRow({ tournament }: { tournament: TournamentDetail }): ReactNode {

@@ -1,10 +1,10 @@
 import { drawGroups, type FormatPlan, pairKnockoutSeeds, type TournamentTeam } from '@cinque/core';
 import clsx from 'clsx';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import type { CompetitionView } from '../../hooks/competition/useCompetitionView';
+import { useTranslation } from '../../hooks/useTranslation';
 import { i18n } from '../../locales/i18n';
 import { getFirstRoundName, getGroupName } from '../../utils/fixtureTexts';
 import { joinFacts } from '../../utils/text';

@@ -1,8 +1,8 @@
 import { isTeamFixture } from '@cinque/core';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { useSchedule } from '../../hooks/competition/useSchedule';
+import { useTranslation } from '../../hooks/useTranslation';
 import { getGroupName } from '../../utils/fixtureTexts';
 import { joinFacts } from '../../utils/text';
 import { TeamBanner } from '../teams/TeamBanner';

@@ -1,7 +1,7 @@
 import { type Fixture, hasKnockoutStarted, isEliminated } from '@cinque/core';
 import { type ReactNode, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
+import { useTranslation } from '../../hooks/useTranslation';
 import { ActionSheet } from '../ui/ActionSheet';
 import { DrawnTeamBanner } from './DrawnTeamBanner';
 import type { DrawnTeamProps } from './drawnTeamProps';

@@ -5,12 +5,12 @@ import {
   type TournamentDetail,
 } from '@cinque/core';
 import { type ReactNode, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { useClearingConsent } from '../../hooks/competition/useClearingConsent';
 import { useReplaceDrawnTeam } from '../../hooks/competition/useCompetitionMutations';
 import { useRegistrations } from '../../hooks/tournaments/useRegistrations';
 import { useDraftForm } from '../../hooks/useDraftForm';
+import { useTranslation } from '../../hooks/useTranslation';
 import { describeError } from '../../locales/errorTexts';
 import { ClearedResultsDialog } from '../competition/ClearedResults';
 import { ReplacementsCard } from '../registrations/ReplacementsCard';

@@ -1,8 +1,8 @@
 import { swapItems, type TournamentTeam } from '@cinque/core';
 import { type ReactNode, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { useReorderDraw } from '../../hooks/competition/useCompetitionMutations';
+import { useTranslation } from '../../hooks/useTranslation';
 import { Sheet, SheetBody } from '../ui/Sheet';
 import type { DrawnTeamProps } from './drawnTeamProps';
 import { DrawSections } from './DrawSections';

@@ -1,8 +1,8 @@
 import type { TournamentTeam } from '@cinque/core';
 import { type ReactNode, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { useCompetitionView } from '../../hooks/competition/useCompetitionView';
+import { useTranslation } from '../../hooks/useTranslation';
 import type { RegistrationProps } from '../registrations/RegistrationRow';
 import { Sheet, SheetBody } from '../ui/Sheet';
 import { DrawSections } from './DrawSections';

@@ -1,9 +1,9 @@
 import { type TeamWithdrawalRequest, teamWithdrawalSchema } from '@cinque/core';
 import { type ReactNode, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { useClearingConsent } from '../../hooks/competition/useClearingConsent';
 import { useWithdrawDrawnTeam } from '../../hooks/competition/useCompetitionMutations';
+import { useTranslation } from '../../hooks/useTranslation';
 import { describeError } from '../../locales/errorTexts';
 import { ClearedResultsDialog } from '../competition/ClearedResults';
 import { Button } from '../ui/Button';

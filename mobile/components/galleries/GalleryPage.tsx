@@ -1,11 +1,11 @@
 import type { GalleryOwner } from '@cinque/core';
 import { type ReactNode, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { usePhotos } from '../../hooks/galleries/usePhotos';
 import { type PhotoUploads, usePhotoUploads } from '../../hooks/galleries/usePhotoUploads';
 import { useDisclosure } from '../../hooks/useDisclosure';
+import { useTranslation } from '../../hooks/useTranslation';
 import { describeError } from '../../locales/errorTexts';
 import { ImageSourceSheet } from '../media/ImageSourceSheet';
 import { Button } from '../ui/Button';

@@ -2,10 +2,10 @@ import type { Photo } from '@cinque/core';
 import type { UseInfiniteQueryResult } from '@tanstack/react-query';
 import { Image } from 'expo-image';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import type { PhotoUpload, PhotoUploads } from '../../hooks/galleries/usePhotoUploads';
+import { useTranslation } from '../../hooks/useTranslation';
 import { getDisplayName } from '../../utils/text';
 import { MediaImage } from '../media/MediaImage';
 import { UploadProgressBar } from '../media/UploadStatus';

@@ -1,10 +1,10 @@
 import type { Photo } from '@cinque/core';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { useDeletePhoto } from '../../hooks/galleries/usePhotos';
 import { useSession } from '../../hooks/session/useSession';
 import { useDisclosure } from '../../hooks/useDisclosure';
+import { useTranslation } from '../../hooks/useTranslation';
 import { ImageCaption } from '../media/ImageCaption';
 import { ImageViewer } from '../media/ImageViewer';
 import { ReportSheet } from '../safety/ReportSheet';

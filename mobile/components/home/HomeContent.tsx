@@ -1,11 +1,11 @@
 import type { Home } from '@cinque/core';
 import { router } from 'expo-router';
 import { memo, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { useNow } from '../../hooks/useNow';
 import { useRenderOnLanguageChange } from '../../hooks/useRenderOnLanguageChange';
+import { useTranslation } from '../../hooks/useTranslation';
 import { findNextEvent, listUpcomingEvents } from '../../utils/ownEvents';
 import { DocumentPrompts } from '../documents/DocumentPrompts';
 import { InvitationPrompts } from '../invitations/InvitationPrompts';

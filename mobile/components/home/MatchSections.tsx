@@ -1,8 +1,8 @@
 import type { MatchSummary } from '@cinque/core';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
+import { useTranslation } from '../../hooks/useTranslation';
 import type { OwnEvent } from '../../utils/ownEvents';
 import { OwnEventRow } from '../matches/OwnEventRow';
 import { ListCard } from '../ui/Card';

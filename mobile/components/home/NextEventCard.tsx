@@ -1,11 +1,11 @@
 import { DEFAULT_SPORT, type MatchSummary } from '@cinque/core';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { useHomeMatchUpdates } from '../../hooks/home/useHome';
 import { useNow } from '../../hooks/useNow';
+import { useTranslation } from '../../hooks/useTranslation';
 import { formatDateTime, formatTimeZoneNote } from '../../utils/dates';
 import { getPitchName, getRoundName, getUpcomingPairingName } from '../../utils/fixtureTexts';
 import { formatCountdown, getMatchTitle } from '../../utils/matchTexts';

@@ -1,10 +1,10 @@
 import { getWaitlistPosition, type MatchDetail, type MatchFacts } from '@cinque/core';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { HOME_QUERY_KEY } from '../../hooks/home/useHome';
 import { useJoinWaitlist, useLeaveMatch } from '../../hooks/matches/useMatchMutations';
 import { useSession } from '../../hooks/session/useSession';
+import { useTranslation } from '../../hooks/useTranslation';
 import { Button } from '../ui/Button';
 
 /** Out and In, for a row. In takes a spot, or an entry in the waiting list if the match is full by then. */

@@ -1,8 +1,8 @@
 import { foldSearchText, type InvitationCandidate } from '@cinque/core';
 import { type ReactNode, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 
+import { useTranslation } from '../../hooks/useTranslation';
 import { Chip } from '../ui/Chip';
 import { EmptyState } from '../ui/EmptyState';
 import { SearchField } from '../ui/SearchField';

@@ -1,7 +1,7 @@
 import type { InvitationCandidate } from '@cinque/core';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
+import { useTranslation } from '../../hooks/useTranslation';
 import { getDisplayName, joinFacts } from '../../utils/text';
 import { Avatar } from '../ui/Avatar';
 import { Badge } from '../ui/Badge';

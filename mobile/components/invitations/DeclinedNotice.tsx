@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { useOwnInvitation, useWithdrawInvitation } from '../../hooks/invitations/useInvitations';
 import { useDisclosure } from '../../hooks/useDisclosure';
+import { useTranslation } from '../../hooks/useTranslation';
 import { navigateToStart } from '../../utils/navigation';
 import type { MatchProps } from '../matches/matchProps';
 import { ConfirmDialog } from '../ui/ConfirmDialog';

@@ -1,10 +1,10 @@
 import type { InvitedMatch } from '@cinque/core';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { useNow } from '../../hooks/useNow';
+import { useTranslation } from '../../hooks/useTranslation';
 import { formatDateTime, formatTimeZoneNote } from '../../utils/dates';
 import { getMatchTitle } from '../../utils/matchTexts';
 import { getDisplayName, joinFacts } from '../../utils/text';

@@ -1,12 +1,12 @@
 import type { Invite, InviteTarget } from '@cinque/core';
 import { type ReactNode, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { useInvitationCandidates, useSendInvitations } from '../../hooks/invitations/useInvitations';
 import { useShareInvite } from '../../hooks/invites/useInvites';
 import { useAdapters } from '../../hooks/useAdapters';
 import type { DisclosureProps } from '../../hooks/useDisclosure';
+import { useTranslation } from '../../hooks/useTranslation';
 import { playSuccessHaptic } from '../../utils/haptics';
 import { InviteQrCode } from '../invites/InviteQrCode';
 import { Button } from '../ui/Button';

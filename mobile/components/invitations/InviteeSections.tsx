@@ -1,7 +1,6 @@
 import type { MatchInvitation, UserSummary } from '@cinque/core';
 import { router } from 'expo-router';
 import { type ReactNode, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import {
   useMatchInvitations,
@@ -10,6 +9,7 @@ import {
 } from '../../hooks/invitations/useInvitations';
 import { useMatchViewer } from '../../hooks/matches/useMatchViewer';
 import { useAdapters } from '../../hooks/useAdapters';
+import { useTranslation } from '../../hooks/useTranslation';
 import { formatPlayerSkill } from '../../utils/matchTexts';
 import { getDisplayName } from '../../utils/text';
 import type { MatchProps } from '../matches/matchProps';

@@ -1,10 +1,10 @@
 import type { Invite } from '@cinque/core';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import QrCode from 'react-native-qrcode-svg';
 
 import { useTheme } from '../../hooks/useTheme';
+import { useTranslation } from '../../hooks/useTranslation';
 import { Text } from '../ui/Text';
 
 /** The QR code of the invite link, `size` points wide, above the code. */

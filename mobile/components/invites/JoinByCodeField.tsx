@@ -2,11 +2,11 @@ import { redeemInviteSchema } from '@cinque/core';
 import { getStringAsync } from 'expo-clipboard';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { getTargetHref, useRedeemInvite } from '../../hooks/invites/useInvites';
 import { useIsNarrow } from '../../hooks/useIsNarrow';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
+import { useTranslation } from '../../hooks/useTranslation';
 import { describeError } from '../../locales/errorTexts';
 import { FormField } from '../ui/Field';
 import { TextButton } from '../ui/TextButton';

@@ -1,10 +1,10 @@
 import { DEFAULT_LEADERBOARD_RADIUS_KM, MAX_LEADERBOARD_RADIUS_KM } from '@cinque/core';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { useAccount } from '../../hooks/account/useAccount';
 import { useDisclosure } from '../../hooks/useDisclosure';
 import { useIsOnline } from '../../hooks/useIsOnline';
+import { useTranslation } from '../../hooks/useTranslation';
 import { useLeaderboardStore } from '../../store/leaderboardStore';
 import { formatDistance } from '../../utils/places';
 import { joinFacts } from '../../utils/text';

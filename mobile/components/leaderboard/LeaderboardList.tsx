@@ -1,11 +1,11 @@
 import { type LeaderboardEntry, MIN_RANKED_RATING_COUNT } from '@cinque/core';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import type { useLeaderboard } from '../../hooks/leaderboard/useLeaderboard';
 import { useSession } from '../../hooks/session/useSession';
+import { useTranslation } from '../../hooks/useTranslation';
 import { resetLeaderboardFilters, useLeaderboardStore } from '../../store/leaderboardStore';
 import { Button } from '../ui/Button';
 import { EmptyState } from '../ui/EmptyState';

@@ -1,10 +1,10 @@
 import { MIN_RANKED_RATING_COUNT, type OwnRank } from '@cinque/core';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { useAccount } from '../../hooks/account/useAccount';
+import { useTranslation } from '../../hooks/useTranslation';
 import { useLeaderboardStore } from '../../store/leaderboardStore';
 import { ProgressSegments } from '../ui/ProgressSegments';
 import { RankRow } from './RankRow';

@@ -2,11 +2,11 @@ import type { LeaderboardEntry, UserSummary } from '@cinque/core';
 import clsx from 'clsx';
 import { router } from 'expo-router';
 import { memo, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 
 import { useIsNarrow } from '../../hooks/useIsNarrow';
 import { useRenderOnLanguageChange } from '../../hooks/useRenderOnLanguageChange';
+import { useTranslation } from '../../hooks/useTranslation';
 import { formatReputation, joinFacts } from '../../utils/text';
 import { Avatar } from '../ui/Avatar';
 import { Icon } from '../ui/Icon';

@@ -1,8 +1,8 @@
 import type { OwnRank } from '@cinque/core';
 import { router } from 'expo-router';
 import { memo, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
+import { useTranslation } from '../../hooks/useTranslation';
 import { formatReputation } from '../../utils/text';
 import { Avatar } from '../ui/Avatar';
 import { ListRow } from '../ui/ListRow';

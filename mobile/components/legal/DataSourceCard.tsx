@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { useOpenLink } from '../../hooks/useOpenLink';
+import { useTranslation } from '../../hooks/useTranslation';
 import { Card } from '../ui/Card';
 import { IconTile } from '../ui/IconTile';
 import { Text } from '../ui/Text';

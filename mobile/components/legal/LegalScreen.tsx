@@ -1,9 +1,9 @@
 import type { LegalDocumentName } from '@cinque/core';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { useOpenLink } from '../../hooks/useOpenLink';
 import { useLegalDocument, useServiceInfo } from '../../hooks/useServiceInfo';
+import { useTranslation } from '../../hooks/useTranslation';
 import { Button } from '../ui/Button';
 import { FeatureCard } from '../ui/FeatureCard';
 import { QueryState } from '../ui/QueryState';

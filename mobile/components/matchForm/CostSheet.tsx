@@ -1,11 +1,11 @@
 import { costTextSchema, getPayerCount } from '@cinque/core';
 import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 
 import { useSetMatchCost } from '../../hooks/matches/useMatchMutations';
 import { useDraftForm } from '../../hooks/useDraftForm';
 import { useNow } from '../../hooks/useNow';
+import { useTranslation } from '../../hooks/useTranslation';
 import { formatCostInput, matchFormSchema } from '../../utils/matchForm';
 import { formatCostShare, formatCostSplit } from '../../utils/matchTexts';
 import type { MatchSheetProps } from '../matches/matchProps';

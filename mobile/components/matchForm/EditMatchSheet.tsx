@@ -1,8 +1,8 @@
 import { type ReactNode, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { useEditMatch } from '../../hooks/matches/useMatchMutations';
 import { useDraftForm } from '../../hooks/useDraftForm';
+import { useTranslation } from '../../hooks/useTranslation';
 import { matchFormSchema, showMatchRefusal, toMatchFormValues, toMatchSettings } from '../../utils/matchForm';
 import type { MatchSheetProps } from '../matches/matchProps';
 import { Button } from '../ui/Button';

@@ -1,10 +1,10 @@
 import { isSameMinute } from 'date-fns/isSameMinute';
 import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { useNow } from '../../hooks/useNow';
+import { useTranslation } from '../../hooks/useTranslation';
 import { formatDateTime, toInstant } from '../../utils/dates';
 import type { MatchForm } from '../../utils/matchForm';
 import { formatMatchTime, getMatchTitle } from '../../utils/matchTexts';

@@ -1,10 +1,10 @@
 import { getSmallerSide, guestSchema } from '@cinque/core';
 import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 
 import { useAddGuest } from '../../hooks/matches/useMatchMutations';
 import { useDraftForm } from '../../hooks/useDraftForm';
+import { useTranslation } from '../../hooks/useTranslation';
 import type { MatchProps, MatchSheetProps } from '../matches/matchProps';
 import { SIDE_COLORS } from '../matches/SideShirt';
 import { Avatar } from '../ui/Avatar';

@@ -8,10 +8,10 @@ import {
 } from '@cinque/core';
 import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { useNow } from '../../hooks/useNow';
+import { useTranslation } from '../../hooks/useTranslation';
 import { formatTimeZoneNote, getPhoneTimeZone, toLocalDateTime } from '../../utils/dates';
 import type { MatchForm } from '../../utils/matchForm';
 import { VenueField } from '../places/VenueField';

@@ -6,11 +6,11 @@ import {
   SPORT_DEFINITIONS,
 } from '@cinque/core';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { useSaveMatchScore } from '../../hooks/matches/useMatchMutations';
 import { useDraftForm } from '../../hooks/useDraftForm';
+import { useTranslation } from '../../hooks/useTranslation';
 import { playSuccessHaptic } from '../../utils/haptics';
 import { toggleItem } from '../../utils/selection';
 import type { MatchSheetProps } from '../matches/matchProps';

@@ -1,10 +1,10 @@
 import { getCostShare, getPayerCount } from '@cinque/core';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { useMatchViewer } from '../../hooks/matches/useMatchViewer';
 import { useSession } from '../../hooks/session/useSession';
 import { useDisclosure } from '../../hooks/useDisclosure';
+import { useTranslation } from '../../hooks/useTranslation';
 import { formatCostSplit, formatEuros } from '../../utils/matchTexts';
 import { IconTile } from '../ui/IconTile';
 import { ListRow } from '../ui/ListRow';

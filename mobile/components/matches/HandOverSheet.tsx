@@ -1,8 +1,8 @@
 import type { MatchDetail, MatchParticipant, UserSummary } from '@cinque/core';
 import { type ReactNode, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { useHandOverMatch } from '../../hooks/matches/useMatchMutations';
+import { useTranslation } from '../../hooks/useTranslation';
 import { getDisplayName } from '../../utils/text';
 import { ConfirmDialog } from '../ui/ConfirmDialog';
 import type { MatchSheetProps } from './matchProps';

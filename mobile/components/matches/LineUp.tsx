@@ -1,7 +1,6 @@
 import type { MatchParticipant, MatchSide, Sport } from '@cinque/core';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 import Animated, { LayoutAnimationConfig, LinearTransition, ZoomIn } from 'react-native-reanimated';
 import Svg, { G } from 'react-native-svg';
@@ -11,6 +10,7 @@ import { useMatchViewer } from '../../hooks/matches/useMatchViewer';
 import { useSession } from '../../hooks/session/useSession';
 import { useDisclosure } from '../../hooks/useDisclosure';
 import { useTheme } from '../../hooks/useTheme';
+import { useTranslation } from '../../hooks/useTranslation';
 import { layOutLineUp } from '../../utils/lineUpLayout';
 import { formatInviteSummary, getParticipantName } from '../../utils/matchTexts';
 import { InviteSheet } from '../invitations/InviteSheet';

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import type { MatchMutation } from '../../hooks/matches/useMatchMutations';
 import type { DisclosureProps } from '../../hooks/useDisclosure';
+import { useTranslation } from '../../hooks/useTranslation';
 import type { english } from '../../locales/en';
 import { ConfirmDialog } from '../ui/ConfirmDialog';
 

@@ -1,8 +1,8 @@
 import { findUserParticipant } from '@cinque/core';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
+import { useTranslation } from '../../hooks/useTranslation';
 import { getDisplayName } from '../../utils/text';
 import { Avatar } from '../ui/Avatar';
 import { ListCard } from '../ui/Card';

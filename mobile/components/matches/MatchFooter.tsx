@@ -1,7 +1,6 @@
 import { findUserParticipant, isRatingOpen } from '@cinque/core';
 import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { useIsLoadingInvitations, useOwnInvitation } from '../../hooks/invitations/useInvitations';
@@ -10,6 +9,7 @@ import { useJoinMatch, useJoinWaitlist, useLeaveMatch } from '../../hooks/matche
 import { useMatchViewer } from '../../hooks/matches/useMatchViewer';
 import { useSession } from '../../hooks/session/useSession';
 import { useDisclosure } from '../../hooks/useDisclosure';
+import { useTranslation } from '../../hooks/useTranslation';
 import { formatInviteSummary } from '../../utils/matchTexts';
 import { AnswerFooter } from '../invitations/AnswerFooter';
 import { ScoreSheet } from '../matchForm/ScoreSheet';

@@ -1,9 +1,9 @@
 import { DEFAULT_SPORT, getPayerCount } from '@cinque/core';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { useMatchViewer } from '../../hooks/matches/useMatchViewer';
+import { useTranslation } from '../../hooks/useTranslation';
 import { formatCostShare, formatMatchTime, getMatchTitle } from '../../utils/matchTexts';
 import { joinFacts } from '../../utils/text';
 import { Notice } from '../ui/Notice';

@@ -1,6 +1,5 @@
 import { getPayerCount, type MatchDetail } from '@cinque/core';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { useMuteAction } from '../../hooks/chat/useMuteAction';
 import {
@@ -13,6 +12,7 @@ import { useMatchViewer } from '../../hooks/matches/useMatchViewer';
 import { useAdapters } from '../../hooks/useAdapters';
 import { type Disclosure, useDisclosure } from '../../hooks/useDisclosure';
 import { useFormSheet } from '../../hooks/useFormSheet';
+import { useTranslation } from '../../hooks/useTranslation';
 import { formatDateTime } from '../../utils/dates';
 import { formatCostSplit, getMatchTitle } from '../../utils/matchTexts';
 import { ChatMenu } from '../chat/ChatMenu';

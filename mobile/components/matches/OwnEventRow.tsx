@@ -3,9 +3,9 @@ import { isSameMonth } from 'date-fns/isSameMonth';
 import { parseISO } from 'date-fns/parseISO';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { useNow } from '../../hooks/useNow';
+import { useTranslation } from '../../hooks/useTranslation';
 import { formatDate, formatTimeZoneNote, toLocalDateTime } from '../../utils/dates';
 import { getMatchTitle } from '../../utils/matchTexts';
 import { getOwnOutcome, isFixture, type OwnEvent } from '../../utils/ownEvents';

@@ -2,12 +2,12 @@ import type { MatchListQuery, MatchSummary } from '@cinque/core';
 import type { UseInfiniteQueryResult } from '@tanstack/react-query';
 import { router } from 'expo-router';
 import type { ReactElement, ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { useHome } from '../../hooks/home/useHome';
 import { useOwnMatches } from '../../hooks/matches/useMatches';
 import { useNow } from '../../hooks/useNow';
+import { useTranslation } from '../../hooks/useTranslation';
 import { i18n } from '../../locales/i18n';
 import { formatDate, toLocalDateTime } from '../../utils/dates';
 import { findNextEvent, listUpcomingEvents, type OwnEvent } from '../../utils/ownEvents';

@@ -1,10 +1,10 @@
 import type { MatchParticipant } from '@cinque/core';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { useAssignSides, useRemoveParticipant } from '../../hooks/matches/useMatchMutations';
 import { useMatchViewer } from '../../hooks/matches/useMatchViewer';
 import { useDisclosure } from '../../hooks/useDisclosure';
+import { useTranslation } from '../../hooks/useTranslation';
 import { formatPlayerSkill, getParticipantName } from '../../utils/matchTexts';
 import { joinFacts } from '../../utils/text';
 import { ActionSheet, type SheetAction } from '../ui/ActionSheet';

@@ -1,8 +1,8 @@
 import type { MatchParticipant } from '@cinque/core';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import type { DisclosureProps } from '../../hooks/useDisclosure';
+import { useTranslation } from '../../hooks/useTranslation';
 import { formatPlayerSkill, getParticipantName } from '../../utils/matchTexts';
 import { ListCard } from '../ui/Card';
 import { ListRow } from '../ui/ListRow';

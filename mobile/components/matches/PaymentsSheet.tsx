@@ -1,8 +1,8 @@
 import { getCostShare, isSharePaid, type MatchParticipant, type MatchPayments } from '@cinque/core';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { usePayments, useSetPayment } from '../../hooks/matches/useMatches';
+import { useTranslation } from '../../hooks/useTranslation';
 import { formatEuros } from '../../utils/matchTexts';
 import { PreviewCard } from '../matchForm/PreviewCard';
 import { ListCard } from '../ui/Card';

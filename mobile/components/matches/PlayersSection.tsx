@@ -1,7 +1,6 @@
 import type { MatchParticipant, MatchSide } from '@cinque/core';
 import { router } from 'expo-router';
 import { type ReactNode, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { useBalanceSides } from '../../hooks/matches/useMatchMutations';
@@ -9,6 +8,7 @@ import { useMatchViewer } from '../../hooks/matches/useMatchViewer';
 import { useAdapters } from '../../hooks/useAdapters';
 import { useDisclosure } from '../../hooks/useDisclosure';
 import { useFormSheet } from '../../hooks/useFormSheet';
+import { useTranslation } from '../../hooks/useTranslation';
 import { formatAverageLevel, formatPlayerSkill, getParticipantName } from '../../utils/matchTexts';
 import { joinFacts } from '../../utils/text';
 import { GuestSheet } from '../matchForm/GuestSheet';

@@ -1,8 +1,8 @@
 import { DEFAULT_SPORT, type MatchSummary } from '@cinque/core';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { useTranslation } from '../../hooks/useTranslation';
 import { getOwnOutcome } from '../../utils/ownEvents';
 import { FormGuide } from '../standings/FormGuide';
 import { CourtBackdrop } from '../ui/CourtBackdrop';

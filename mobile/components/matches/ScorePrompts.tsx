@@ -1,9 +1,9 @@
 import type { MatchSummary } from '@cinque/core';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { useNow } from '../../hooks/useNow';
+import { useTranslation } from '../../hooks/useTranslation';
 import { formatDateTime } from '../../utils/dates';
 import { getMatchTitle } from '../../utils/matchTexts';
 import { joinFacts } from '../../utils/text';

@@ -1,10 +1,10 @@
 import type { UserSummary } from '@cinque/core';
 import { router } from 'expo-router';
 import { type ReactNode, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { useRemoveFromWaitlist } from '../../hooks/matches/useMatchMutations';
 import { useMatchViewer } from '../../hooks/matches/useMatchViewer';
+import { useTranslation } from '../../hooks/useTranslation';
 import { formatPlayerSkill } from '../../utils/matchTexts';
 import { getDisplayName } from '../../utils/text';
 import { Avatar } from '../ui/Avatar';

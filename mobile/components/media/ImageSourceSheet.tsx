@@ -1,7 +1,6 @@
 import type { ImagePurpose } from '@cinque/core';
 import { useMutation } from '@tanstack/react-query';
 import { type ReactNode, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import type { ImageSource } from '../../adapters/imagePicker';
@@ -9,6 +8,7 @@ import type { LocalImage } from '../../adapters/localFiles';
 import { usePickImages, useRecoveredImages } from '../../hooks/media/useImagePick';
 import { useAdapters } from '../../hooks/useAdapters';
 import type { DisclosureProps } from '../../hooks/useDisclosure';
+import { useTranslation } from '../../hooks/useTranslation';
 import { Button } from '../ui/Button';
 import { ListCard } from '../ui/Card';
 import { IconTile } from '../ui/IconTile';

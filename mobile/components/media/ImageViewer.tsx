@@ -1,12 +1,12 @@
 import { useMutation } from '@tanstack/react-query';
 import clsx from 'clsx';
 import { type ComponentProps, type ReactNode, type RefObject, useEffect, useRef } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { GalleryRefType } from 'react-native-zoom-toolkit';
 
 import { useSession } from '../../hooks/session/useSession';
+import { useTranslation } from '../../hooks/useTranslation';
 import { getMediaSource } from '../../services/media';
 import { Icon } from '../ui/Icon';
 import { IconButton } from '../ui/IconButton';

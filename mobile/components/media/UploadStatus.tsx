@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import type { Upload } from '../../hooks/media/useUpload';
+import { useTranslation } from '../../hooks/useTranslation';
 import { describeError } from '../../locales/errorTexts';
 import { isRefusal } from '../../services/requestError';
 import { Notice } from '../ui/Notice';

@@ -1,12 +1,12 @@
 import { listGroupWinners, type TournamentDetail } from '@cinque/core';
 import clsx from 'clsx';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { useCompetitionView } from '../../hooks/competition/useCompetitionView';
 import { useStandings } from '../../hooks/competition/useStandings';
 import { useIsNarrow } from '../../hooks/useIsNarrow';
+import { useTranslation } from '../../hooks/useTranslation';
 import { getTeamName } from '../../utils/fixtureTexts';
 import { SlotCrest } from '../competition/SlotCrest';
 import { Icon } from '../ui/Icon';

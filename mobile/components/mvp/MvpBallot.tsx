@@ -7,11 +7,11 @@ import {
   type UserSummary,
 } from '@cinque/core';
 import { type ReactNode, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Keyboard, View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 
 import { useSession } from '../../hooks/session/useSession';
+import { useTranslation } from '../../hooks/useTranslation';
 import { Notice } from '../ui/Notice';
 import { SearchField } from '../ui/SearchField';
 import { VirtualCardList } from '../ui/VirtualCardList';

@@ -1,8 +1,8 @@
 import { MVP_VOTING_HOURS, type TournamentDetail } from '@cinque/core';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { useMvpPoll } from '../../hooks/mvp/useMvp';
+import { useTranslation } from '../../hooks/useTranslation';
 import { EmptyState } from '../ui/EmptyState';
 import { QueryState } from '../ui/QueryState';
 import { ScrollBody } from '../ui/ScrollBody';

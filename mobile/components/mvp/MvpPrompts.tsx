@@ -1,9 +1,9 @@
 import type { OpenMvpPoll } from '@cinque/core';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { useNow } from '../../hooks/useNow';
+import { useTranslation } from '../../hooks/useTranslation';
 import { formatRelativeTime } from '../../utils/dates';
 import { joinFacts } from '../../utils/text';
 import { PromptCard } from '../home/PromptCard';

@@ -1,8 +1,8 @@
 import type { MvpOutcome, TournamentDetail } from '@cinque/core';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { useTranslation } from '../../hooks/useTranslation';
 import { getDisplayName, joinFacts } from '../../utils/text';
 import { ProfileLink } from '../players/ProfileLink';
 import { PlayerCountRow } from '../tournaments/PlayerCountRow';

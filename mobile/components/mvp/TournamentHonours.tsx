@@ -1,8 +1,8 @@
 import { getMvpDeadline, type TournamentDetail } from '@cinque/core';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { useNow } from '../../hooks/useNow';
+import { useTranslation } from '../../hooks/useTranslation';
 import { formatRelativeTime } from '../../utils/dates';
 import { getDisplayName } from '../../utils/text';
 import { Avatar } from '../ui/Avatar';

@@ -1,8 +1,8 @@
 import type { UserSummary } from '@cinque/core';
 import { type ReactNode, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { useCastMvpVote } from '../../hooks/mvp/useMvp';
+import { useTranslation } from '../../hooks/useTranslation';
 import { describeError } from '../../locales/errorTexts';
 import { playSuccessHaptic } from '../../utils/haptics';
 import { getDisplayName } from '../../utils/text';

@@ -1,10 +1,10 @@
 import type { MvpPoll } from '@cinque/core';
 import { differenceInMinutes } from 'date-fns/differenceInMinutes';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { useNow } from '../../hooks/useNow';
+import { useTranslation } from '../../hooks/useTranslation';
 import { formatDuration } from '../../utils/dates';
 import { PitchCard } from '../ui/PitchCard';
 import { ProgressSegments } from '../ui/ProgressSegments';

@@ -1,8 +1,8 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { useUnreadNotificationCount } from '../../hooks/notifications/useNotifications';
+import { useTranslation } from '../../hooks/useTranslation';
 import { IconButton } from '../ui/IconButton';
 
 export function NotificationBell(): ReactNode {

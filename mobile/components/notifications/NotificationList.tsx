@@ -2,10 +2,10 @@ import type { NotificationItem } from '@cinque/core';
 import type { UseInfiniteQueryResult } from '@tanstack/react-query';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { useMarkAsRead } from '../../hooks/notifications/useNotifications';
 import { useNow } from '../../hooks/useNow';
+import { useTranslation } from '../../hooks/useTranslation';
 import { formatRelativeDate, getPhoneTimeZone, toLocalDateTime } from '../../utils/dates';
 import { Button } from '../ui/Button';
 import { CardSegment } from '../ui/Card';

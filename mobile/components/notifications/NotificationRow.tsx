@@ -1,9 +1,9 @@
 import type { NotificationItem } from '@cinque/core';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { useTranslation } from '../../hooks/useTranslation';
 import { formatTime, getPhoneTimeZone } from '../../utils/dates';
 import { joinFacts } from '../../utils/text';
 import { Avatar } from '../ui/Avatar';

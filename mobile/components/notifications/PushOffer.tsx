@@ -1,9 +1,9 @@
 import clsx from 'clsx';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { usePushPermission, useRequestPushPermission } from '../../hooks/notifications/usePush';
+import { useTranslation } from '../../hooks/useTranslation';
 import { useSettingsStore } from '../../store/settingsStore';
 import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';

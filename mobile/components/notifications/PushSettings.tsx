@@ -1,6 +1,5 @@
 import { PUSH_KINDS, type PushKind, type PushPreferences } from '@cinque/core';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import {
   usePushPermission,
@@ -9,6 +8,7 @@ import {
 } from '../../hooks/notifications/usePush';
 import { useAdapters } from '../../hooks/useAdapters';
 import { useIsNarrow } from '../../hooks/useIsNarrow';
+import { useTranslation } from '../../hooks/useTranslation';
 import { Button } from '../ui/Button';
 import { ListCard } from '../ui/Card';
 import { FeatureCard } from '../ui/FeatureCard';

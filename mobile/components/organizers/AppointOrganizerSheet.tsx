@@ -1,11 +1,11 @@
 import { findUserTeam, foldSearchText, type TournamentDetail, type UserSummary } from '@cinque/core';
 import { type ReactNode, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { useShareInvite } from '../../hooks/invites/useInvites';
 import { useAppointOrganizer, useOrganizerCandidates } from '../../hooks/tournaments/useOrganizers';
 import type { DisclosureProps } from '../../hooks/useDisclosure';
+import { useTranslation } from '../../hooks/useTranslation';
 import { getTournamentSummary } from '../../utils/tournamentTexts';
 import { Avatar } from '../ui/Avatar';
 import { Button } from '../ui/Button';

@@ -1,11 +1,11 @@
 import { ACTIVE_TOURNAMENT_STATUSES, type TournamentDetail, type UserSummary } from '@cinque/core';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { useSession } from '../../hooks/session/useSession';
 import { useRemoveOrganizer } from '../../hooks/tournaments/useOrganizers';
 import { useDisclosure } from '../../hooks/useDisclosure';
+import { useTranslation } from '../../hooks/useTranslation';
 import { getDisplayName } from '../../utils/text';
 import { TrophyBanner } from '../tournaments/TrophyBanner';
 import { Avatar } from '../ui/Avatar';

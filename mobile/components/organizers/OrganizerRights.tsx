@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { useTranslation } from '../../hooks/useTranslation';
 import { Card } from '../ui/Card';
 import { IconTile } from '../ui/IconTile';
 import { Notice } from '../ui/Notice';

@@ -1,9 +1,9 @@
 import type { City } from '@cinque/core';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { useDisclosure } from '../../hooks/useDisclosure';
+import { useTranslation } from '../../hooks/useTranslation';
 import type { ControlProps } from '../ui/Field';
 import { IconButton } from '../ui/IconButton';
 import { PickerButton } from '../ui/PickerButton';

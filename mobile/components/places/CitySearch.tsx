@@ -1,9 +1,9 @@
 import { type City, MAX_PLACE_SEARCH_LENGTH, MIN_CITY_SEARCH_LENGTH } from '@cinque/core';
 import { type ReactNode, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Keyboard, View } from 'react-native';
 
 import { useBestCityMatch, useCitySuggestions } from '../../hooks/places/useCities';
+import { useTranslation } from '../../hooks/useTranslation';
 import { describeError } from '../../locales/errorTexts';
 import { formatCityRegion } from '../../utils/places';
 import { ListCard } from '../ui/Card';

@@ -1,8 +1,8 @@
 import type { City, Coordinates } from '@cinque/core';
 import { type ReactNode, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { useDisclosure } from '../../hooks/useDisclosure';
+import { useTranslation } from '../../hooks/useTranslation';
 import { Button } from '../ui/Button';
 import type { ControlProps } from '../ui/Field';
 import { Sheet, SheetFooter } from '../ui/Sheet';

@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { useAccount } from '../../hooks/account/useAccount';
 import type { SearchArea } from '../../hooks/places/useSearchArea';
 import { useAdapters } from '../../hooks/useAdapters';
+import { useTranslation } from '../../hooks/useTranslation';
 import { ListCard } from '../ui/Card';
 import { IconTile } from '../ui/IconTile';
 import { ListRow } from '../ui/ListRow';

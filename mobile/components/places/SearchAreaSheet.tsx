@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import type { SearchArea } from '../../hooks/places/useSearchArea';
 import type { DisclosureProps } from '../../hooks/useDisclosure';
+import { useTranslation } from '../../hooks/useTranslation';
 import { CityPickerSheet } from './CityPickerSheet';
 import { SearchAreaChoices } from './SearchAreaChoices';
 

@@ -1,11 +1,11 @@
 import { type City, citySchema, typedVenueSchema, type Venue } from '@cinque/core';
 import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 
 import type { SearchArea } from '../../hooks/places/useSearchArea';
 import { useCreateVenue } from '../../hooks/places/useVenues';
 import { useDraftForm } from '../../hooks/useDraftForm';
+import { useTranslation } from '../../hooks/useTranslation';
 import { Button } from '../ui/Button';
 import { FormField } from '../ui/Field';
 import { SheetBody, SheetFooter } from '../ui/Sheet';

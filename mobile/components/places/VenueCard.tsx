@@ -1,9 +1,9 @@
 import type { Venue } from '@cinque/core';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Linking } from 'react-native';
 
 import { useAdapters } from '../../hooks/useAdapters';
+import { useTranslation } from '../../hooks/useTranslation';
 import { buildDirectionsUrl, formatVenueAddress } from '../../utils/places';
 import { joinFacts } from '../../utils/text';
 import { MapCard } from './MapCard';

@@ -1,12 +1,12 @@
 import type { Sport, Venue } from '@cinque/core';
 import clsx from 'clsx';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { useAccount } from '../../hooks/account/useAccount';
 import { type SearchArea, useSearchArea } from '../../hooks/places/useSearchArea';
 import { useDisclosure } from '../../hooks/useDisclosure';
+import { useTranslation } from '../../hooks/useTranslation';
 import { describeVenueLocation } from '../../utils/places';
 import { type ControlProps, getControlClassName } from '../ui/Field';
 import { Icon } from '../ui/Icon';

@@ -1,11 +1,11 @@
 import { MAX_PLACE_SEARCH_LENGTH, type Sport, type Venue } from '@cinque/core';
 import { type ReactNode, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import type { SearchArea } from '../../hooks/places/useSearchArea';
 import { useVenueSuggestions } from '../../hooks/places/useVenues';
 import { useDisclosure } from '../../hooks/useDisclosure';
+import { useTranslation } from '../../hooks/useTranslation';
 import { Button } from '../ui/Button';
 import { QueryState } from '../ui/QueryState';
 import { SearchField } from '../ui/SearchField';

@@ -1,9 +1,9 @@
 import type { Sport, Venue, VenueSuggestions } from '@cinque/core';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import type { SearchArea } from '../../hooks/places/useSearchArea';
 import { useDisclosure } from '../../hooks/useDisclosure';
+import { useTranslation } from '../../hooks/useTranslation';
 import { describeSearchArea, describeVenueLocation } from '../../utils/places';
 import { ListCard } from '../ui/Card';
 import { EmptyState } from '../ui/EmptyState';

@@ -1,10 +1,10 @@
 import type { ReceivedComment } from '@cinque/core';
 import { memo, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { useDisclosure } from '../../hooks/useDisclosure';
 import { useNow } from '../../hooks/useNow';
+import { useTranslation } from '../../hooks/useTranslation';
 import { formatRelativeTime } from '../../utils/dates';
 import { StarRow } from '../ratings/Stars';
 import { ReportSheet } from '../safety/ReportSheet';

@@ -1,9 +1,9 @@
 import type { PlayerProfile } from '@cinque/core';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { useReceivedComments } from '../../hooks/ratings/useRatings';
+import { useTranslation } from '../../hooks/useTranslation';
 import { describeError } from '../../locales/errorTexts';
 import { ListCard } from '../ui/Card';
 import { IconTile } from '../ui/IconTile';

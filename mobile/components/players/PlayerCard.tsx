@@ -7,12 +7,12 @@ import {
   SPORT_DEFINITIONS,
 } from '@cinque/core';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import Svg from 'react-native-svg';
 
 import { useIsNarrow } from '../../hooks/useIsNarrow';
 import { useTheme } from '../../hooks/useTheme';
+import { useTranslation } from '../../hooks/useTranslation';
 import { joinFacts } from '../../utils/text';
 import { StarRow } from '../ratings/Stars';
 import { Avatar } from '../ui/Avatar';

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { type NamedUser, useBlockedUsers, useUnblockUser } from '../../hooks/safety/useSafety';
 import { useDisclosure } from '../../hooks/useDisclosure';
+import { useTranslation } from '../../hooks/useTranslation';
 import { BlockDialog } from '../safety/BlockDialog';
 import { ReportSheet } from '../safety/ReportSheet';
 import { OverflowMenu } from '../ui/OverflowMenu';

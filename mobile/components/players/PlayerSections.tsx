@@ -1,11 +1,11 @@
 import { type PlayerProfile, type PlayerResult, SIDES } from '@cinque/core';
 import { router } from 'expo-router';
 import { memo, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { useNow } from '../../hooks/useNow';
 import { useRenderOnLanguageChange } from '../../hooks/useRenderOnLanguageChange';
+import { useTranslation } from '../../hooks/useTranslation';
 import { formatDate, formatRelativeTime } from '../../utils/dates';
 import { getMatchTitle } from '../../utils/matchTexts';
 import { getPlayedMatchPath } from '../../utils/playedMatches';

@@ -2,12 +2,12 @@ import { MAX_RATING_COMMENT_LENGTH, type Ratee } from '@cinque/core';
 import { router } from 'expo-router';
 import { type ReactNode, useState } from 'react';
 import { type Control, useWatch } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import type { RatingFormValues } from '../../hooks/ratings/useRatingForm';
 import { useAdapters } from '../../hooks/useAdapters';
 import { useIsNarrow } from '../../hooks/useIsNarrow';
+import { useTranslation } from '../../hooks/useTranslation';
 import { Avatar } from '../ui/Avatar';
 import { Badge } from '../ui/Badge';
 import { CardSegment } from '../ui/Card';

@@ -1,11 +1,11 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { useMatchRatings } from '../../hooks/ratings/useRatings';
 import { useIsNarrow } from '../../hooks/useIsNarrow';
 import { useNow } from '../../hooks/useNow';
+import { useTranslation } from '../../hooks/useTranslation';
 import { describeRatingProgress, describeRatingWindow, getRatingsPath } from '../../utils/playedMatches';
 import { joinFacts } from '../../utils/text';
 import { Button } from '../ui/Button';

@@ -1,9 +1,9 @@
 import { isRatingOpen, type MatchRatings } from '@cinque/core';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { useRatingForm } from '../../hooks/ratings/useRatingForm';
 import { useNow } from '../../hooks/useNow';
+import { useTranslation } from '../../hooks/useTranslation';
 import { navigateBack } from '../../utils/navigation';
 import { describeRatingWindow, getSideName } from '../../utils/playedMatches';
 import { joinFacts } from '../../utils/text';

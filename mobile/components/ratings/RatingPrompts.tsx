@@ -1,10 +1,10 @@
 import { isRatingOpen, type PlayedMatch, type PlayedMatchReference } from '@cinque/core';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { useMatchRatings } from '../../hooks/ratings/useRatings';
 import { useNow } from '../../hooks/useNow';
+import { useTranslation } from '../../hooks/useTranslation';
 import { getMatchTitle } from '../../utils/matchTexts';
 import {
   describeRatingProgress,

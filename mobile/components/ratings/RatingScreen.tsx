@@ -1,8 +1,8 @@
 import type { PlayedMatchReference } from '@cinque/core';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { useMatchRatings } from '../../hooks/ratings/useRatings';
+import { useTranslation } from '../../hooks/useTranslation';
 import { QueryState } from '../ui/QueryState';
 import { Screen } from '../ui/Screen';
 import { Skeleton } from '../ui/Skeleton';

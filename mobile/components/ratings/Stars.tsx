@@ -1,9 +1,9 @@
 import { MAX_STARS } from '@cinque/core';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import type { ColorToken } from '../../constants/colors';
+import { useTranslation } from '../../hooks/useTranslation';
 import type { ControlProps } from '../ui/Field';
 import { Icon, type IconName } from '../ui/Icon';
 import { Touchable } from '../ui/Touchable';

@@ -1,10 +1,10 @@
 import { router } from 'expo-router';
 import { type ReactNode, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { useTeam } from '../../hooks/teams/useTeams';
 import { useUpdateSquad } from '../../hooks/tournaments/useRegistrations';
 import type { DisclosureProps } from '../../hooks/useDisclosure';
+import { useTranslation } from '../../hooks/useTranslation';
 import { describeError } from '../../locales/errorTexts';
 import type { RequestError } from '../../services/requestError';
 import { describeShortSquad } from '../../utils/tournamentTexts';

@@ -8,12 +8,12 @@ import {
 } from '@cinque/core';
 import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import * as z from 'zod';
 
 import { useAddNamedTeams } from '../../hooks/tournaments/useRegistrations';
 import type { DisclosureProps } from '../../hooks/useDisclosure';
 import { useDraftForm } from '../../hooks/useDraftForm';
+import { useTranslation } from '../../hooks/useTranslation';
 import { i18n } from '../../locales/i18n';
 import { toggleItem } from '../../utils/selection';
 import { Button } from '../ui/Button';

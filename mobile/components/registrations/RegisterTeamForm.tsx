@@ -1,12 +1,12 @@
 import type { OwnTeam, TeamDetail, TournamentDetail } from '@cinque/core';
 import { router } from 'expo-router';
 import { type ReactNode, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { useShareInvite } from '../../hooks/invites/useInvites';
 import { useSession } from '../../hooks/session/useSession';
 import { useOwnTeams, useTeam } from '../../hooks/teams/useTeams';
 import { getRegistrationHref, useRegisterTeam } from '../../hooks/tournaments/useRegistrations';
+import { useTranslation } from '../../hooks/useTranslation';
 import { describeError } from '../../locales/errorTexts';
 import type { RequestError } from '../../services/requestError';
 import { formatDateRange } from '../../utils/dates';

@@ -1,12 +1,12 @@
 import { refuseRegistrationSchema } from '@cinque/core';
 import { type ReactNode, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { useApproveRegistration, useRefuseRegistration } from '../../hooks/tournaments/useRegistrations';
 import { type DisclosureProps, useDisclosure } from '../../hooks/useDisclosure';
 import { useDraftForm } from '../../hooks/useDraftForm';
 import { useFormSheet } from '../../hooks/useFormSheet';
+import { useTranslation } from '../../hooks/useTranslation';
 import { describeError } from '../../locales/errorTexts';
 import type { RequestError } from '../../services/requestError';
 import { playSuccessHaptic } from '../../utils/haptics';

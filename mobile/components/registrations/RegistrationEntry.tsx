@@ -1,11 +1,11 @@
 import { isOrganizer, type Registration, type TournamentDetail } from '@cinque/core';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { useSession } from '../../hooks/session/useSession';
 import { useRegistrations } from '../../hooks/tournaments/useRegistrations';
 import { useTournamentProgress } from '../../hooks/tournaments/useTournaments';
+import { useTranslation } from '../../hooks/useTranslation';
 import { Button } from '../ui/Button';
 import { ListCard } from '../ui/Card';
 import { Footer } from '../ui/Footer';

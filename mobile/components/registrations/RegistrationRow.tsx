@@ -1,9 +1,9 @@
 import type { Registration, RegistrationStatus, TournamentDetail } from '@cinque/core';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { getRegistrationHref, type RegistrationKey } from '../../hooks/tournaments/useRegistrations';
+import { useTranslation } from '../../hooks/useTranslation';
 import { describeSquad } from '../../utils/tournamentTexts';
 import { Badge } from '../ui/Badge';
 import { Crest } from '../ui/Crest';

@@ -1,10 +1,10 @@
 import { ACTIVE_TOURNAMENT_STATUSES, isOrganizer, PRE_DRAW_STATUSES } from '@cinque/core';
 import type { ComponentProps, ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { useSession } from '../../hooks/session/useSession';
 import { useNow } from '../../hooks/useNow';
+import { useTranslation } from '../../hooks/useTranslation';
 import { formatRelativeTime } from '../../utils/dates';
 import { CardSegment } from '../ui/Card';
 import { IconTile } from '../ui/IconTile';

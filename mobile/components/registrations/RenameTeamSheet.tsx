@@ -1,11 +1,11 @@
 import { renameNamedTeamSchema } from '@cinque/core';
 import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 
 import { useRenameNamedTeam } from '../../hooks/tournaments/useRegistrations';
 import type { DisclosureProps } from '../../hooks/useDisclosure';
 import { useDraftForm } from '../../hooks/useDraftForm';
+import { useTranslation } from '../../hooks/useTranslation';
 import { TeamBanner } from '../teams/TeamBanner';
 import { Button } from '../ui/Button';
 import { FormField } from '../ui/Field';

@@ -1,9 +1,9 @@
 import type { TournamentDetail } from '@cinque/core';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { useShareInvite } from '../../hooks/invites/useInvites';
 import { useSetReplacementRegistration } from '../../hooks/tournaments/useTournaments';
+import { useTranslation } from '../../hooks/useTranslation';
 import { getTournamentSummary } from '../../utils/tournamentTexts';
 import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';

@@ -6,11 +6,11 @@ import {
 } from '@cinque/core';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { useSession } from '../../hooks/session/useSession';
 import { useRegistrations } from '../../hooks/tournaments/useRegistrations';
 import { useDisclosure } from '../../hooks/useDisclosure';
+import { useTranslation } from '../../hooks/useTranslation';
 import { TeamFixtures } from '../competition/TeamFixtures';
 import { TeamProgressCard } from '../competition/TeamProgressCard';
 import { TournamentDocumentPrompt } from '../documents/DocumentPrompts';

@@ -6,12 +6,12 @@ import {
 } from '@cinque/core';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { useSession } from '../../hooks/session/useSession';
 import { useRegistrations, useWithdrawRegistration } from '../../hooks/tournaments/useRegistrations';
 import { type DisclosureProps, useDisclosure } from '../../hooks/useDisclosure';
 import { useFormSheet } from '../../hooks/useFormSheet';
+import { useTranslation } from '../../hooks/useTranslation';
 import type { SheetAction } from '../ui/ActionSheet';
 import { ConfirmDialog } from '../ui/ConfirmDialog';
 import { OverflowMenu } from '../ui/OverflowMenu';

@@ -1,10 +1,10 @@
 import { TEAM_ROLES, type TeamDetail, type TeamMember } from '@cinque/core';
 import clsx from 'clsx';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { useIsNarrow } from '../../hooks/useIsNarrow';
+import { useTranslation } from '../../hooks/useTranslation';
 import { toggleItem } from '../../utils/selection';
 import { getDisplayName, joinFacts } from '../../utils/text';
 import { type Kit, Shirt } from '../teams/Shirt';

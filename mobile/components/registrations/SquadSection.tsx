@@ -1,9 +1,9 @@
 import { isOrganizer, type SquadMember } from '@cinque/core';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { useSession } from '../../hooks/session/useSession';
+import { useTranslation } from '../../hooks/useTranslation';
 import { getDisplayName, joinFacts } from '../../utils/text';
 import { DocumentStatusBadge } from '../documents/DocumentStatusBadge';
 import { Shirt } from '../teams/Shirt';

@@ -1,7 +1,6 @@
-import { useTranslation } from 'react-i18next';
-
 import { type RegistrationKey, useRemindSquad } from '../../hooks/tournaments/useRegistrations';
 import { useAdapters } from '../../hooks/useAdapters';
+import { useTranslation } from '../../hooks/useTranslation';
 import type { TextButtonProps } from '../ui/TextButton';
 
 /** Returns the Remind action, which notifies the players whose documents are missing or not shared. */

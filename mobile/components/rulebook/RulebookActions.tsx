@@ -1,12 +1,12 @@
 import type { TournamentDetail } from '@cinque/core';
 import { useMutation } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { useUpload } from '../../hooks/media/useUpload';
 import { useSetRulebook } from '../../hooks/tournaments/useTournaments';
 import { useAdapters } from '../../hooks/useAdapters';
 import { useDisclosure } from '../../hooks/useDisclosure';
+import { useTranslation } from '../../hooks/useTranslation';
 import { UploadStatus } from '../media/UploadStatus';
 import { Button } from '../ui/Button';
 import { ConfirmDialog } from '../ui/ConfirmDialog';

@@ -1,10 +1,10 @@
 import type { Rulebook } from '@cinque/core';
 import { type ReactNode, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { useSession } from '../../hooks/session/useSession';
 import { useSetRulebook } from '../../hooks/tournaments/useTournaments';
+import { useTranslation } from '../../hooks/useTranslation';
 import { getMediaSource } from '../../services/media';
 import { Button } from '../ui/Button';
 import { EmptyState } from '../ui/EmptyState';

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { type NamedUser, useBlockUser } from '../../hooks/safety/useSafety';
 import type { DisclosureProps } from '../../hooks/useDisclosure';
+import { useTranslation } from '../../hooks/useTranslation';
 import { getDisplayName } from '../../utils/text';
 import { ConfirmDialog } from '../ui/ConfirmDialog';
 

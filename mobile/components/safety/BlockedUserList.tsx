@@ -1,11 +1,11 @@
 import type { UserSummary } from '@cinque/core';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { useUnblockUser } from '../../hooks/safety/useSafety';
 import { useIsNarrow } from '../../hooks/useIsNarrow';
+import { useTranslation } from '../../hooks/useTranslation';
 import { getDisplayName } from '../../utils/text';
 import { Avatar } from '../ui/Avatar';
 import { Button } from '../ui/Button';

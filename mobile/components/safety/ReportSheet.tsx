@@ -1,13 +1,13 @@
 import { REPORT_REASONS, reportDetailsSchema, type ReportReason, type ReportTarget } from '@cinque/core';
 import clsx from 'clsx';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import * as z from 'zod';
 
 import { type NamedUser, useReportContent } from '../../hooks/safety/useSafety';
 import type { DisclosureProps } from '../../hooks/useDisclosure';
 import { useDraftForm } from '../../hooks/useDraftForm';
+import { useTranslation } from '../../hooks/useTranslation';
 import { getDisplayName } from '../../utils/text';
 import { Button } from '../ui/Button';
 import { type ControlProps, FormField } from '../ui/Field';

@@ -1,9 +1,9 @@
 import { type FixtureScorer, SIDES, type TournamentTeam } from '@cinque/core';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { useFixtureScorers } from '../../hooks/scorers/useScorers';
+import { useTranslation } from '../../hooks/useTranslation';
 import { getDisplayName, joinFacts } from '../../utils/text';
 import type { FixtureProps } from '../competition/FixtureTeams';
 import { SlotCrest } from '../competition/SlotCrest';

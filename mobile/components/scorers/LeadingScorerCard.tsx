@@ -1,8 +1,8 @@
 import type { TopScorer, TournamentDetail } from '@cinque/core';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { useTranslation } from '../../hooks/useTranslation';
 import { getDisplayName } from '../../utils/text';
 import { ProfileLink } from '../players/ProfileLink';
 import { Avatar } from '../ui/Avatar';

@@ -7,12 +7,12 @@ import {
 } from '@cinque/core';
 import clsx from 'clsx';
 import { type ReactNode, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import type { ScorerDraft } from '../../hooks/scorers/useScorerDraft';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useIsNarrow } from '../../hooks/useIsNarrow';
+import { useTranslation } from '../../hooks/useTranslation';
 import { getSlotName } from '../../utils/fixtureTexts';
 import { getDisplayName } from '../../utils/text';
 import type { FixtureProps } from '../competition/FixtureTeams';

@@ -1,9 +1,9 @@
 import type { TopScorer, TournamentDetail } from '@cinque/core';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { useTopScorers } from '../../hooks/scorers/useScorers';
+import { useTranslation } from '../../hooks/useTranslation';
 import { PlayerCountRow } from '../tournaments/PlayerCountRow';
 import { ListCard } from '../ui/Card';
 import { Section } from '../ui/Section';

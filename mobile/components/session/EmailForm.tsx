@@ -1,10 +1,10 @@
 import { startSignInSchema } from '@cinque/core';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { useSendSignInCode } from '../../hooks/session/useSignIn';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
+import { useTranslation } from '../../hooks/useTranslation';
 import { Button } from '../ui/Button';
 import { FormField } from '../ui/Field';
 import { TextField } from '../ui/TextField';

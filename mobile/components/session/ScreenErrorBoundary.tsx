@@ -1,8 +1,8 @@
 import { useNavigation } from 'expo-router';
 import { Component, type ReactElement, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { useAdapters } from '../../hooks/useAdapters';
+import { useTranslation } from '../../hooks/useTranslation';
 import { navigateToStart } from '../../utils/navigation';
 import { Button } from '../ui/Button';
 import { EmptyState } from '../ui/EmptyState';

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { useSocialProviders, useSocialSignIn } from '../../hooks/session/useSignIn';
+import { useTranslation } from '../../hooks/useTranslation';
 import { Button } from '../ui/Button';
 import { Text } from '../ui/Text';
 

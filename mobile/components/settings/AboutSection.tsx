@@ -1,9 +1,9 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { useOpenLink } from '../../hooks/useOpenLink';
 import { useServiceInfo } from '../../hooks/useServiceInfo';
+import { useTranslation } from '../../hooks/useTranslation';
 import { ListCard } from '../ui/Card';
 import { ListRow } from '../ui/ListRow';
 import { Section } from '../ui/Section';

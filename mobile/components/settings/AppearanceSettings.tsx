@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
+import { useTranslation } from '../../hooks/useTranslation';
 import { LANGUAGE_SETTINGS, useSettingsStore } from '../../store/settingsStore';
 import { Card } from '../ui/Card';
 import { Field } from '../ui/Field';

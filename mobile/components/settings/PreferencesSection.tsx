@@ -1,8 +1,8 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { usePushPermission } from '../../hooks/notifications/usePush';
+import { useTranslation } from '../../hooks/useTranslation';
 import { ListCard } from '../ui/Card';
 import { IconTile } from '../ui/IconTile';
 import { ListRow } from '../ui/ListRow';

@@ -1,11 +1,11 @@
 import { type Account, DEFAULT_SPORT } from '@cinque/core';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { useAccount } from '../../hooks/account/useAccount';
 import { useIsNarrow } from '../../hooks/useIsNarrow';
+import { useTranslation } from '../../hooks/useTranslation';
 import { joinFacts } from '../../utils/text';
 import { Avatar } from '../ui/Avatar';
 import { CourtBackdrop } from '../ui/CourtBackdrop';

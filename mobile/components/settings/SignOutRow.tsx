@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 
 import { useSession } from '../../hooks/session/useSession';
 import { useSignOut } from '../../hooks/session/useSignOut';
 import { useDisclosure } from '../../hooks/useDisclosure';
+import { useTranslation } from '../../hooks/useTranslation';
 import { ConfirmDialog } from '../ui/ConfirmDialog';
 import { ListRow } from '../ui/ListRow';
 

@@ -1,10 +1,10 @@
 import clsx from 'clsx';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import Svg, { Rect } from 'react-native-svg';
 
 import { THEME_COLORS, type ThemeColors } from '../../constants/colors';
+import { useTranslation } from '../../hooks/useTranslation';
 import { THEME_SETTINGS } from '../../store/settingsStore';
 import type { ControlProps } from '../ui/Field';
 import { Text } from '../ui/Text';

@@ -1,9 +1,9 @@
 import type { MatchOutcome } from '@cinque/core';
 import clsx from 'clsx';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { useTranslation } from '../../hooks/useTranslation';
 import { Text } from '../ui/Text';
 import { TONES } from '../ui/tones';
 

@@ -1,11 +1,11 @@
 import { listDecidableTies, listTiedNextPlacedIds, type Standings } from '@cinque/core';
 import { type ReactNode, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import type { CompetitionView } from '../../hooks/competition/useCompetitionView';
 import { useStandings } from '../../hooks/competition/useStandings';
 import { useDisclosure } from '../../hooks/useDisclosure';
+import { useTranslation } from '../../hooks/useTranslation';
 import { i18n } from '../../locales/i18n';
 import { listTeamNames } from '../../utils/fixtureTexts';
 import { Button } from '../ui/Button';

@@ -1,10 +1,10 @@
 import type { GroupStanding } from '@cinque/core';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import Animated, { LinearTransition } from 'react-native-reanimated';
 
 import type { CompetitionView } from '../../hooks/competition/useCompetitionView';
+import { useTranslation } from '../../hooks/useTranslation';
 import { getGroupName } from '../../utils/fixtureTexts';
 import { Text } from '../ui/Text';
 import { useStandingColumns } from './standingColumns';

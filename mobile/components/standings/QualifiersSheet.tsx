@@ -1,10 +1,10 @@
 import { pairKnockoutSeeds, type Qualifier } from '@cinque/core';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { useConfirmQualifiers } from '../../hooks/competition/useCompetitionMutations';
 import type { CompetitionView } from '../../hooks/competition/useCompetitionView';
 import type { DisclosureProps } from '../../hooks/useDisclosure';
+import { useTranslation } from '../../hooks/useTranslation';
 import { describeGroupPosition, getFirstRoundName, getTeamName } from '../../utils/fixtureTexts';
 import { SlotCrest } from '../competition/SlotCrest';
 import { Button } from '../ui/Button';

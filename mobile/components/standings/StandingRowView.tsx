@@ -1,10 +1,10 @@
 import { type GroupStandingRow, SPORT_DEFINITIONS } from '@cinque/core';
 import clsx from 'clsx';
 import { memo, type ReactNode, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import type { CompetitionView } from '../../hooks/competition/useCompetitionView';
+import { useTranslation } from '../../hooks/useTranslation';
 import { formatOrdinal, getTeamName } from '../../utils/fixtureTexts';
 import { openTournamentTeam } from '../competition/fixtureNavigation';
 import { SlotCrest } from '../competition/SlotCrest';

@@ -1,10 +1,10 @@
 import { swapItems, type Tie } from '@cinque/core';
 import { type ReactNode, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { useClearingConsent } from '../../hooks/competition/useClearingConsent';
 import { useDecideTie } from '../../hooks/competition/useCompetitionMutations';
 import type { CompetitionView } from '../../hooks/competition/useCompetitionView';
+import { useTranslation } from '../../hooks/useTranslation';
 import { describeError } from '../../locales/errorTexts';
 import { formatOrdinal, getTeamName } from '../../utils/fixtureTexts';
 import { ClearedResultsDialog } from '../competition/ClearedResults';

@@ -1,9 +1,9 @@
 import { type GroupStanding, isGroupFinished, listTies, type Tie } from '@cinque/core';
 import { type ReactNode, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import type { CompetitionView } from '../../hooks/competition/useCompetitionView';
+import { useTranslation } from '../../hooks/useTranslation';
 import { i18n } from '../../locales/i18n';
 import { getTeamName, listTeamNames } from '../../utils/fixtureTexts';
 import { Icon } from '../ui/Icon';

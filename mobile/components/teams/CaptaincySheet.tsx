@@ -1,9 +1,9 @@
 import type { TeamDetail, UserSummary } from '@cinque/core';
 import { type ReactNode, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { useTransferCaptaincy } from '../../hooks/teams/useTeamMutations';
 import type { DisclosureProps } from '../../hooks/useDisclosure';
+import { useTranslation } from '../../hooks/useTranslation';
 import { getDisplayName } from '../../utils/text';
 import { Avatar } from '../ui/Avatar';
 import { ListCard } from '../ui/Card';

@@ -1,11 +1,11 @@
 import { TEAM_COLOR_NAMES, TEAM_COLORS, type TeamColor } from '@cinque/core';
 import clsx from 'clsx';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { useDisclosure } from '../../hooks/useDisclosure';
 import { useIsNarrow } from '../../hooks/useIsNarrow';
+import { useTranslation } from '../../hooks/useTranslation';
 import { selectTextToken } from '../../utils/contrast';
 import { type ControlProps, getControlClassName } from '../ui/Field';
 import { Icon } from '../ui/Icon';

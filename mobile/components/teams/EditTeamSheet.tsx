@@ -1,9 +1,9 @@
 import { type TeamDetail, teamSettingsSchema } from '@cinque/core';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { useUpdateTeam } from '../../hooks/teams/useTeamMutations';
 import type { DisclosureProps } from '../../hooks/useDisclosure';
+import { useTranslation } from '../../hooks/useTranslation';
 import { Button } from '../ui/Button';
 import { DraftNotice } from '../ui/DraftNotice';
 import { Sheet, SheetBody, SheetFooter } from '../ui/Sheet';

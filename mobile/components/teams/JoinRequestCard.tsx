@@ -1,11 +1,11 @@
 import { getDefaultRole, type JoinRequest, type TeamDetail } from '@cinque/core';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { useAcceptJoinRequest, useRefuseJoinRequest } from '../../hooks/teams/useTeamMutations';
 import { useDisclosure } from '../../hooks/useDisclosure';
 import { useNow } from '../../hooks/useNow';
+import { useTranslation } from '../../hooks/useTranslation';
 import { formatRelativeTime } from '../../utils/dates';
 import { formatReputation, getDisplayName, joinFacts } from '../../utils/text';
 import { PromptCard } from '../home/PromptCard';

@@ -8,10 +8,10 @@ import {
 } from '@cinque/core';
 import type { ReactNode } from 'react';
 import type { Control } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
 import type * as z from 'zod';
 
+import { useTranslation } from '../../hooks/useTranslation';
 import { Chip, ChipGroup } from '../ui/Chip';
 import { type ControlProps, FormField } from '../ui/Field';
 import { TextField } from '../ui/TextField';

@@ -1,9 +1,9 @@
 import { type MemberSettings, memberSettingsSchema, type TeamDetail } from '@cinque/core';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import type { TeamMutation } from '../../hooks/teams/useTeamMutations';
 import { useDraftForm } from '../../hooks/useDraftForm';
+import { useTranslation } from '../../hooks/useTranslation';
 import { Button } from '../ui/Button';
 import { DraftNotice } from '../ui/DraftNotice';
 import { SheetBody, SheetFooter } from '../ui/Sheet';

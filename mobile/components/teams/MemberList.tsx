@@ -1,10 +1,10 @@
 import type { TeamDetail, TeamMember } from '@cinque/core';
 import { router } from 'expo-router';
 import { memo, type ReactNode, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { useSession } from '../../hooks/session/useSession';
 import { useIsNarrow } from '../../hooks/useIsNarrow';
+import { useTranslation } from '../../hooks/useTranslation';
 import { getDisplayName, joinFacts } from '../../utils/text';
 import { Avatar } from '../ui/Avatar';
 import { Badge } from '../ui/Badge';

@@ -1,9 +1,9 @@
 import type { TeamDetail, TeamMember, UserSummary } from '@cinque/core';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { useRemoveMember, useUpdateMember } from '../../hooks/teams/useTeamMutations';
 import { type DisclosureProps, useDisclosure } from '../../hooks/useDisclosure';
+import { useTranslation } from '../../hooks/useTranslation';
 import { getDisplayName } from '../../utils/text';
 import { ListCard } from '../ui/Card';
 import { ConfirmDialog } from '../ui/ConfirmDialog';

@@ -7,10 +7,10 @@ import {
 } from '@cinque/core';
 import { router } from 'expo-router';
 import { type ReactNode, useEffect } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { useCreateTeam } from '../../hooks/teams/useTeamMutations';
 import { useDraftForm } from '../../hooks/useDraftForm';
+import { useTranslation } from '../../hooks/useTranslation';
 import { Button } from '../ui/Button';
 import { Footer } from '../ui/Footer';
 import { ScrollBody } from '../ui/ScrollBody';

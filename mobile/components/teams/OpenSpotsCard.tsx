@@ -1,8 +1,8 @@
 import { SPORT_DEFINITIONS, type TeamDetail } from '@cinque/core';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { useTranslation } from '../../hooks/useTranslation';
 import { CourtBackdrop } from '../ui/CourtBackdrop';
 import { PitchCard } from '../ui/PitchCard';
 import { Text } from '../ui/Text';

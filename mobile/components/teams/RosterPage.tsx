@@ -1,7 +1,6 @@
 import { isTeamMember, type JoinRequest, type TeamDetail } from '@cinque/core';
 import type { UseQueryResult } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { useShareInvite } from '../../hooks/invites/useInvites';
 import { useSession } from '../../hooks/session/useSession';
@@ -9,6 +8,7 @@ import { useRequestToJoin, useWithdrawJoinRequest } from '../../hooks/teams/useT
 import { useJoinRequests, useTeamInvite } from '../../hooks/teams/useTeams';
 import { useDisclosure } from '../../hooks/useDisclosure';
 import { useRefetchActiveQueries } from '../../hooks/useRefetchActiveQueries';
+import { useTranslation } from '../../hooks/useTranslation';
 import { playSuccessHaptic } from '../../utils/haptics';
 import { joinFacts } from '../../utils/text';
 import { InviteSheet } from '../invitations/InviteSheet';

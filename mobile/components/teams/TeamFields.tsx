@@ -1,12 +1,12 @@
 import { type TeamSettings, teamSettingsSchema } from '@cinque/core';
 import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type * as z from 'zod';
 
 import { type Upload, useUpload } from '../../hooks/media/useUpload';
 import { type DraftForm, useDraftForm } from '../../hooks/useDraftForm';
+import { useTranslation } from '../../hooks/useTranslation';
 import { PictureButton } from '../media/PictureButton';
 import { UploadStatus } from '../media/UploadStatus';
 import { FormField, getControlClassName } from '../ui/Field';

@@ -1,8 +1,8 @@
 import type { OwnTeam } from '@cinque/core';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
+import { useTranslation } from '../../hooks/useTranslation';
 import { PromptCard } from '../home/PromptCard';
 import { Badge } from '../ui/Badge';
 import { ListCard } from '../ui/Card';

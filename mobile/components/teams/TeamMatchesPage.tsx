@@ -1,7 +1,6 @@
 import type { TeamDetail, TeamHistory, UndrawnRegistration } from '@cinque/core';
 import { router } from 'expo-router';
 import { type ReactNode, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
 
 import { useSchedule } from '../../hooks/competition/useSchedule';
@@ -10,6 +9,7 @@ import { useTeamHistory } from '../../hooks/teams/useTeams';
 import { getRegistrationHref } from '../../hooks/tournaments/useRegistrations';
 import { useTournament } from '../../hooks/tournaments/useTournaments';
 import { useRefetchActiveQueries } from '../../hooks/useRefetchActiveQueries';
+import { useTranslation } from '../../hooks/useTranslation';
 import { formatDateRange } from '../../utils/dates';
 import { TeamFixtures } from '../competition/TeamFixtures';
 import { RegistrationStatusBadge } from '../registrations/RegistrationRow';

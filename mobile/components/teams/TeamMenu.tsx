@@ -1,12 +1,12 @@
 import type { TeamDetail } from '@cinque/core';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { useMuteAction } from '../../hooks/chat/useMuteAction';
 import { useSession } from '../../hooks/session/useSession';
 import { useLeaveTeam, useReplaceTeamCode } from '../../hooks/teams/useTeamMutations';
 import { type DisclosureProps, useDisclosure } from '../../hooks/useDisclosure';
 import { useFormSheet } from '../../hooks/useFormSheet';
+import { useTranslation } from '../../hooks/useTranslation';
 import { ConfirmDialog } from '../ui/ConfirmDialog';
 import { OverflowMenu } from '../ui/OverflowMenu';
 import { CaptaincySheet } from './CaptaincySheet';

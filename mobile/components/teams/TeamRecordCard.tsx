@@ -1,8 +1,8 @@
 import type { MatchOutcome } from '@cinque/core';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { useTranslation } from '../../hooks/useTranslation';
 import { FormGuide } from '../standings/FormGuide';
 import { Card } from '../ui/Card';
 import { StatTile } from '../ui/StatTile';

@@ -9,12 +9,12 @@ import {
 import { subMinutes } from 'date-fns/subMinutes';
 import { randomUUID } from 'expo-crypto';
 import { type ReactNode, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { useDelayFixtures } from '../../hooks/timetable/useTimetable';
 import { useAdapters } from '../../hooks/useAdapters';
 import type { DisclosureProps } from '../../hooks/useDisclosure';
 import { useNow } from '../../hooks/useNow';
+import { useTranslation } from '../../hooks/useTranslation';
 import { formatDuration, formatTime } from '../../utils/dates';
 import { Button } from '../ui/Button';
 import { Field } from '../ui/Field';

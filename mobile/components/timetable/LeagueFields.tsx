@@ -10,9 +10,9 @@ import {
 import { addMinutes } from 'date-fns/addMinutes';
 import type { ReactNode } from 'react';
 import type { Control } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { useTranslation } from '../../hooks/useTranslation';
 import { formatDate, formatTime } from '../../utils/dates';
 import { toggleItem } from '../../utils/selection';
 import { Button } from '../ui/Button';

@@ -6,7 +6,6 @@ import {
   type MoveFixtureRequest,
 } from '@cinque/core';
 import { type ReactNode, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import type { CompetitionView } from '../../hooks/competition/useCompetitionView';
@@ -16,6 +15,7 @@ import { useAdapters } from '../../hooks/useAdapters';
 import { useDisclosure } from '../../hooks/useDisclosure';
 import { useIsNarrow } from '../../hooks/useIsNarrow';
 import { useNow } from '../../hooks/useNow';
+import { useTranslation } from '../../hooks/useTranslation';
 import { formatDateTime, toInstant, toLocalDateTime } from '../../utils/dates';
 import { getFixtureName, getPairingName } from '../../utils/fixtureTexts';
 import type { FixtureProps } from '../competition/FixtureTeams';

@@ -1,9 +1,9 @@
 import { MAX_CHANGEOVER_MINUTES, MAX_REST_MINUTES, type TimetableSettings } from '@cinque/core';
 import type { ReactNode } from 'react';
 import type { Control } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { useTranslation } from '../../hooks/useTranslation';
 import { Card } from '../ui/Card';
 import { DateField, TimeField } from '../ui/DateTimeFields';
 import { type ControlProps, Field, FormField } from '../ui/Field';

@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 
 import type { TimetableCell, TimetableSummary } from '../../hooks/timetable/useTimetablePreview';
 import { useTheme } from '../../hooks/useTheme';
+import { useTranslation } from '../../hooks/useTranslation';
 import { Text } from '../ui/Text';
 
 const DIAGRAM_HEIGHT = 36;

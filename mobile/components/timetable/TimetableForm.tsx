@@ -1,7 +1,6 @@
 import { type TimetableSettings, timetableSettingsSchema } from '@cinque/core';
 import { type ReactNode, useEffect } from 'react';
 import { useWatch } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 
 import { useSaveTimetable } from '../../hooks/timetable/useTimetable';
 import { useTimetablePreview } from '../../hooks/timetable/useTimetablePreview';
@@ -9,6 +8,7 @@ import { useAdapters } from '../../hooks/useAdapters';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useDraftForm } from '../../hooks/useDraftForm';
 import { useNow } from '../../hooks/useNow';
+import { useTranslation } from '../../hooks/useTranslation';
 import { formatDateTime, toLocalDateTime } from '../../utils/dates';
 import { navigateBack } from '../../utils/navigation';
 import { Button } from '../ui/Button';

@@ -1,9 +1,9 @@
 import type { TournamentDetail } from '@cinque/core';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import type { TimetableSummary } from '../../hooks/timetable/useTimetablePreview';
 import { useIsNarrow } from '../../hooks/useIsNarrow';
+import { useTranslation } from '../../hooks/useTranslation';
 import { formatDateRange, formatDuration, formatTimeZoneNote, toLocalDateTime } from '../../utils/dates';
 import { joinFacts } from '../../utils/text';
 import { Notice } from '../ui/Notice';

@@ -1,12 +1,12 @@
 import { delayBookings, type TournamentDetail } from '@cinque/core';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { useSchedule } from '../../hooks/competition/useSchedule';
 import { useSavedTimetable } from '../../hooks/timetable/useTimetable';
 import { useDisclosure } from '../../hooks/useDisclosure';
 import { useNow } from '../../hooks/useNow';
+import { useTranslation } from '../../hooks/useTranslation';
 import { joinFacts } from '../../utils/text';
 import { ListRow } from '../ui/ListRow';
 import { DelaySheet } from './DelaySheet';

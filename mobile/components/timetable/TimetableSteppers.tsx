@@ -6,9 +6,9 @@ import {
 } from '@cinque/core';
 import type { ReactNode } from 'react';
 import type { Control } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { useTranslation } from '../../hooks/useTranslation';
 import { type ControlProps, FormField } from '../ui/Field';
 import { Stepper } from '../ui/Stepper';
 

@@ -1,10 +1,10 @@
 import { SPORT_DEFINITIONS } from '@cinque/core';
 import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { useNow } from '../../hooks/useNow';
+import { useTranslation } from '../../hooks/useTranslation';
 import { formatDateRange, toLocalDateTime } from '../../utils/dates';
 import { joinFacts } from '../../utils/text';
 import { getFormTimeZone, shiftTournamentDates, type TournamentForm } from '../../utils/tournamentForm';

@@ -1,6 +1,5 @@
 import type { TournamentDetail } from '@cinque/core';
 import { type ReactNode, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { useFormatPlan } from '../../hooks/tournaments/useFormatPlan';
@@ -8,6 +7,7 @@ import { useTournamentFormPage } from '../../hooks/tournaments/useTournamentForm
 import { useEditTournament } from '../../hooks/tournaments/useTournaments';
 import type { DisclosureProps } from '../../hooks/useDisclosure';
 import { useDraftForm } from '../../hooks/useDraftForm';
+import { useTranslation } from '../../hooks/useTranslation';
 import {
   toDrawnTournamentSettings,
   tournamentFormSchema,

@@ -1,11 +1,11 @@
 import { tournamentSettingsSchema } from '@cinque/core';
 import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { useFormatPlan } from '../../hooks/tournaments/useFormatPlan';
 import { useIsNarrow } from '../../hooks/useIsNarrow';
+import { useTranslation } from '../../hooks/useTranslation';
 import { buildPreviewPlan, findBracketFillingCount, type TournamentForm } from '../../utils/tournamentForm';
 import { FormField } from '../ui/Field';
 import { MoreOptions } from '../ui/MoreOptions';

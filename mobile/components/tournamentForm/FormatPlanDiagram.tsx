@@ -1,11 +1,11 @@
 import type { FormatPlan } from '@cinque/core';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import Svg, { Path, Rect } from 'react-native-svg';
 
 import type { ColorToken } from '../../constants/colors';
 import { useTheme } from '../../hooks/useTheme';
+import { useTranslation } from '../../hooks/useTranslation';
 import { buildBracketPath, layOutGroups, type RowOutcome, type Size } from '../../utils/formatPlanLayout';
 import { Icon } from '../ui/Icon';
 import { Text } from '../ui/Text';

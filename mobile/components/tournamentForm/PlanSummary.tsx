@@ -1,7 +1,7 @@
 import type { FormatPlanResult } from '@cinque/core';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
+import { useTranslation } from '../../hooks/useTranslation';
 import { describeFormatPlan } from '../../utils/formatPlanText';
 import type { TournamentFormPage } from '../../utils/tournamentFormPages';
 import { Notice } from '../ui/Notice';

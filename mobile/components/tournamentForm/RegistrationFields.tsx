@@ -1,11 +1,11 @@
 import { LEVELS, visibilitySchema } from '@cinque/core';
 import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { useIsNarrow } from '../../hooks/useIsNarrow';
 import { useNow } from '../../hooks/useNow';
+import { useTranslation } from '../../hooks/useTranslation';
 import { formatTimeZoneNote, toLocalDateTime } from '../../utils/dates';
 import { countDaysToDeadline, getFormTimeZone, type TournamentForm } from '../../utils/tournamentForm';
 import { Card } from '../ui/Card';

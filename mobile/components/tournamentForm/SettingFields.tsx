@@ -1,8 +1,8 @@
 import { MAX_TEAM_SIZE, MAX_TOURNAMENT_TEAMS, MIN_TOURNAMENT_TEAMS } from '@cinque/core';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { useFormatPlan } from '../../hooks/tournaments/useFormatPlan';
+import { useTranslation } from '../../hooks/useTranslation';
 import type { TournamentForm } from '../../utils/tournamentForm';
 import { FormField } from '../ui/Field';
 import { Stepper } from '../ui/Stepper';

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
+import { useTranslation } from '../../hooks/useTranslation';
 import type { TournamentForm } from '../../utils/tournamentForm';
 import { TOURNAMENT_FORM_PAGES, type TournamentFormPage } from '../../utils/tournamentFormPages';
 import { PageTabs } from '../ui/PageTabs';

@@ -1,9 +1,9 @@
 import type { TournamentDetail } from '@cinque/core';
 import { type ReactNode, useMemo } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { useCompetitionView } from '../../hooks/competition/useCompetitionView';
 import { useSchedule } from '../../hooks/competition/useSchedule';
+import { useTranslation } from '../../hooks/useTranslation';
 import { selectFixtureHighlights } from '../competition/fixtureHighlights';
 import { FixtureList } from '../competition/FixtureList';
 import { selectPage } from '../ui/PagedScreen';

@@ -1,9 +1,9 @@
 import type { TournamentDetail } from '@cinque/core';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { useFollowing, useSetFollowing } from '../../hooks/tournaments/useFollowing';
 import { useRegistrations } from '../../hooks/tournaments/useRegistrations';
+import { useTranslation } from '../../hooks/useTranslation';
 import { CardSegment } from '../ui/Card';
 import { SwitchRow } from '../ui/SwitchRow';
 

@@ -7,11 +7,11 @@ import {
 } from '@cinque/core';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { useSession } from '../../hooks/session/useSession';
 import { useTournament, useTournamentProgress } from '../../hooks/tournaments/useTournaments';
+import { useTranslation } from '../../hooks/useTranslation';
 import { getDisplayName } from '../../utils/text';
 import { getTournamentSummary } from '../../utils/tournamentTexts';
 import { TournamentDocumentPrompt } from '../documents/DocumentPrompts';

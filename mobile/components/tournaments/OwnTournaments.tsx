@@ -1,10 +1,10 @@
 import { getTournamentPhase, type TournamentSummary } from '@cinque/core';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { useNow } from '../../hooks/useNow';
+import { useTranslation } from '../../hooks/useTranslation';
 import { i18n } from '../../locales/i18n';
 import { formatDateRange } from '../../utils/dates';
 import { describeGroupPosition } from '../../utils/fixtureTexts';

@@ -1,9 +1,9 @@
 import type { TournamentDetail } from '@cinque/core';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { useAdapters } from '../../hooks/useAdapters';
 import { useOpenLink } from '../../hooks/useOpenLink';
+import { useTranslation } from '../../hooks/useTranslation';
 import { ListCard } from '../ui/Card';
 import { IconButton } from '../ui/IconButton';
 import { IconTile } from '../ui/IconTile';

@@ -1,10 +1,10 @@
 import type { Fixture, TournamentDetail } from '@cinque/core';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { useTournamentProgress } from '../../hooks/tournaments/useTournaments';
 import { useNow } from '../../hooks/useNow';
+import { useTranslation } from '../../hooks/useTranslation';
 import { getRoundName } from '../../utils/fixtureTexts';
 import { describeTournamentPhase } from '../../utils/tournamentTexts';
 import { Badge } from '../ui/Badge';

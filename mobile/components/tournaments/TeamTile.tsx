@@ -1,10 +1,10 @@
 import type { TournamentTeam } from '@cinque/core';
 import clsx from 'clsx';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import type { CompetitionView } from '../../hooks/competition/useCompetitionView';
+import { useTranslation } from '../../hooks/useTranslation';
 import { openTournamentTeam } from '../competition/fixtureNavigation';
 import { Badge } from '../ui/Badge';
 import { Crest } from '../ui/Crest';

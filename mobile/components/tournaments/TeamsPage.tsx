@@ -1,6 +1,5 @@
 import { isOrganizer, PRE_DRAW_STATUSES, type TournamentDetail } from '@cinque/core';
 import type { ReactElement, ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { useCompetitionView } from '../../hooks/competition/useCompetitionView';
@@ -9,6 +8,7 @@ import { useSession } from '../../hooks/session/useSession';
 import { useTournament } from '../../hooks/tournaments/useTournaments';
 import { useFormSheet } from '../../hooks/useFormSheet';
 import { useIsNarrow } from '../../hooks/useIsNarrow';
+import { useTranslation } from '../../hooks/useTranslation';
 import { getGroupName } from '../../utils/fixtureTexts';
 import { NamedTeamsSheet } from '../registrations/NamedTeamsSheet';
 import { OwnRegistrations, RegistrationOffer } from '../registrations/RegistrationEntry';

@@ -1,8 +1,8 @@
 import { countPlannedTeams, type TournamentDetail } from '@cinque/core';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 
+import { useTranslation } from '../../hooks/useTranslation';
 import { formatDateRange } from '../../utils/dates';
 import { joinFacts } from '../../utils/text';
 import { SkeletonBlock } from '../ui/Skeleton';

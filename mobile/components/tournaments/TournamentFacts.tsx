@@ -7,9 +7,9 @@ import {
 } from '@cinque/core';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { useNow } from '../../hooks/useNow';
+import { useTranslation } from '../../hooks/useTranslation';
 import { formatDateTime, formatRelativeDate, formatTimeZoneNote } from '../../utils/dates';
 import { describeFormatPlan } from '../../utils/formatPlanText';
 import { joinFacts } from '../../utils/text';

@@ -1,7 +1,7 @@
 import type { TournamentPhase } from '@cinque/core';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
+import { useTranslation } from '../../hooks/useTranslation';
 import { Badge, type BadgeProps } from '../ui/Badge';
 
 const PHASE_STYLES: Record<TournamentPhase, Omit<BadgeProps, 'label'>> = {

@@ -1,9 +1,9 @@
 import { PRE_DRAW_STATUSES, type TournamentPhase, type TournamentSummary } from '@cinque/core';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { useNow } from '../../hooks/useNow';
+import { useTranslation } from '../../hooks/useTranslation';
 import { describeTournamentPhase } from '../../utils/tournamentTexts';
 import { ProgressSegments } from '../ui/ProgressSegments';
 import { Text } from '../ui/Text';

@@ -1,7 +1,7 @@
 import type { TournamentPhase, TournamentSummary } from '@cinque/core';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
+import { useTranslation } from '../../hooks/useTranslation';
 import { Badge } from '../ui/Badge';
 import { TournamentPhaseBadge } from './TournamentPhaseBadge';
 

@@ -1,10 +1,10 @@
 import { isOrganizer, type TournamentDetail } from '@cinque/core';
 import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { useSession } from '../../hooks/session/useSession';
 import { useTournament } from '../../hooks/tournaments/useTournaments';
+import { useTranslation } from '../../hooks/useTranslation';
 import { getAccessibleData } from '../../services/requestError';
 import { Button } from '../ui/Button';
 import { EmptyState } from '../ui/EmptyState';

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 
 import type { DisclosureProps } from '../../hooks/useDisclosure';
+import { useTranslation } from '../../hooks/useTranslation';
 import { Button } from './Button';
 import { Overlay } from './Overlay';
 import { OverlayTitle } from './OverlayTitle';

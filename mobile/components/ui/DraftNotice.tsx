@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import type { DraftRestoration } from '../../hooks/useDraftForm';
+import { useTranslation } from '../../hooks/useTranslation';
 import { Notice } from './Notice';
 
 /** Says that a form opened with unsaved edits, which could otherwise pass for the saved values. */

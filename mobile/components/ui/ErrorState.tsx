@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { useTranslation } from '../../hooks/useTranslation';
 import { describeError } from '../../locales/errorTexts';
 import { isRefusal } from '../../services/requestError';
 import { navigateToStart } from '../../utils/navigation';

@@ -1,7 +1,7 @@
 import { type Level, LEVELS } from '@cinque/core';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
+import { useTranslation } from '../../hooks/useTranslation';
 import { joinFacts } from '../../utils/text';
 import { type ControlProps, Field } from './Field';
 import { SegmentedControl } from './SegmentedControl';

@@ -1,6 +1,6 @@
 import { type ReactNode, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
+import { useTranslation } from '../../hooks/useTranslation';
 import { Icon } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';

@@ -1,12 +1,12 @@
 import { useIsFocused } from 'expo-router';
 import { type ReactNode, use } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
 
 import { SessionContext } from '../../hooks/session/useSession';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useIsOnline } from '../../hooks/useIsOnline';
+import { useTranslation } from '../../hooks/useTranslation';
 import { type Outbox, OUTBOX_KINDS } from '../../services/outbox';
 import { joinFacts } from '../../utils/text';
 import { Icon } from './Icon';

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { useAdapters } from '../../hooks/useAdapters';
+import { useTranslation } from '../../hooks/useTranslation';
 import { Button } from './Button';
 import { EmptyState, type EmptyStateProps } from './EmptyState';
 

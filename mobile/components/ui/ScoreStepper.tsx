@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { useTranslation } from '../../hooks/useTranslation';
 import type { ControlProps } from './Field';
 import { IconButton } from './IconButton';
 import { NumberInput } from './NumberInput';

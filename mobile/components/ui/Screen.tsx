@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useTranslation } from '../../hooks/useTranslation';
 import { navigateBack } from '../../utils/navigation';
 import { IconButton } from './IconButton';
 import { OfflineBar } from './OfflineBar';

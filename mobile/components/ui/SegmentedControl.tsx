@@ -1,10 +1,10 @@
 import NativeSegmentedControl from '@react-native-segmented-control/segmented-control';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Platform, useWindowDimensions, View } from 'react-native';
 
 import { FONT_FAMILIES } from '../../constants/fonts';
 import { useTheme } from '../../hooks/useTheme';
+import { useTranslation } from '../../hooks/useTranslation';
 import type { ControlProps } from './Field';
 
 declare module '@react-native-segmented-control/segmented-control' {

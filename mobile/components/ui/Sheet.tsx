@@ -1,10 +1,10 @@
 import { type ReactNode, useEffect } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Keyboard, ScrollView, TextInput, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import type { DisclosureProps } from '../../hooks/useDisclosure';
+import { useTranslation } from '../../hooks/useTranslation';
 import { IconButton } from './IconButton';
 import { Overlay } from './Overlay';
 import { OverlayTitle } from './OverlayTitle';

@@ -1,7 +1,7 @@
 import { type Sport, SPORT_DEFINITIONS, SPORTS } from '@cinque/core';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
+import { useTranslation } from '../../hooks/useTranslation';
 import { FilterDropdown, type FilterOption } from './FilterDropdown';
 
 interface SportFilterProps {

@@ -1,8 +1,8 @@
 import { type Sport, SPORT_DEFINITIONS, SPORTS } from '@cinque/core';
 import { type ReactNode, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ScrollView, useWindowDimensions } from 'react-native';
 
+import { useTranslation } from '../../hooks/useTranslation';
 import { toggleItem } from '../../utils/selection';
 import { Chip, ChipGroup } from './Chip';
 import type { ControlProps } from './Field';

@@ -1,7 +1,7 @@
-import { useTranslation } from 'react-i18next';
 import type { ViewProps } from 'react-native';
 
 import { useIsScreenReaderEnabled } from '../../hooks/useIsScreenReaderEnabled';
+import { useTranslation } from '../../hooks/useTranslation';
 
 interface AdjustableOptions {
   label: string;

@@ -1,7 +1,6 @@
 import type { Account, Language, ProfileRequest } from '@cinque/core';
 import { useMutation, type UseQueryResult } from '@tanstack/react-query';
 import { useEffect } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { getLanguage } from '../../locales/i18n';
 import { saveSession } from '../../store/sessionStore';
@@ -9,6 +8,7 @@ import { useSession } from '../session/useSession';
 import { useApi } from '../useApi';
 import { type ApiMutation, useApiMutation } from '../useApiMutation';
 import { useApiQuery } from '../useApiQuery';
+import { useTranslation } from '../useTranslation';
 
 const ACCOUNT_QUERY_KEY = ['account'];
 export const PROFILE_DRAFT_KEY = 'profile';
@@ -45,7 +45,7 @@ export function useProfileCompletion(): void {
 /** Tells the server the app's language, in which it writes pushes and mails. A failed attempt repeats at the next launch. */
 export function useLanguageSync(): void {
   const { api, queryClient } = useSession();
-  const appLanguage = useTranslation().i18n.language;
+  const appLanguage = useTranslation().language;
   const accountLanguage = useAccount().data?.language;
   const { mutate: saveLanguage } = useMutation({
     mutationFn: (language: Language) => api.put<Account>('/me/language', { language }),

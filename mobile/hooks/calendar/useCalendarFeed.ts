@@ -1,12 +1,12 @@
 import type { CalendarFeed } from '@cinque/core';
 import type { UseQueryResult } from '@tanstack/react-query';
-import { useTranslation } from 'react-i18next';
 import { Linking } from 'react-native';
 
 import { useSession } from '../session/useSession';
 import { useApi } from '../useApi';
 import { type ApiMutation, useApiMutation } from '../useApiMutation';
 import { useApiQuery } from '../useApiQuery';
+import { useTranslation } from '../useTranslation';
 
 const FEED_PATH = '/me/calendar-feed';
 const FEED_QUERY_KEY = ['calendar-feed'];

@@ -1,12 +1,12 @@
 import { normalizeMultilineText } from '@cinque/core';
 import { skipToken, type Updater, useQuery } from '@tanstack/react-query';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import * as z from 'zod';
 
 import type { LocalImage } from '../../adapters/localFiles';
 import { deleteDraft, getDraft, saveDraft } from '../../store/draftStore';
 import { useSession } from '../session/useSession';
+import { useTranslation } from '../useTranslation';
 import { useMessageOutbox } from './useUnsentMessages';
 
 const draftTextSchema = z.string().catch('');

@@ -1,10 +1,10 @@
 import type { ThreadStatus } from '@cinque/core';
-import { useTranslation } from 'react-i18next';
 
 import type { SheetAction } from '../../components/ui/ActionSheet';
 import { cacheThreadStatus } from '../../services/chat/chatCache';
 import { useSession } from '../session/useSession';
 import { useApiMutation } from '../useApiMutation';
+import { useTranslation } from '../useTranslation';
 import { useThreadStatus } from './useThreads';
 
 /** Returns the Mute or Unmute action of a thread. Offer it to the thread's members only. */

@@ -1,7 +1,7 @@
 import { type Fixture, isTeamFixture, type TournamentDetail, type TournamentTeam } from '@cinque/core';
-import { useTranslation } from 'react-i18next';
 
 import { describeTeamProgress } from '../../utils/teamProgress';
+import { useTranslation } from '../useTranslation';
 import { useSchedule } from './useSchedule';
 import { useStandings } from './useStandings';
 

@@ -1,12 +1,12 @@
 import type { Invite, InvitePreview, InviteTarget } from '@cinque/core';
 import { skipToken, type UseQueryResult } from '@tanstack/react-query';
-import { useTranslation } from 'react-i18next';
 
 import type { ApiClient } from '../../services/apiClient';
 import { useAdapters } from '../useAdapters';
 import { useApi } from '../useApi';
 import { type ApiMutation, useApiMutation } from '../useApiMutation';
 import { useApiQuery } from '../useApiQuery';
+import { useTranslation } from '../useTranslation';
 
 const TARGET_ROUTES = { match: '/matches', tournament: '/tournaments', team: '/teams' };
 
@@ -33,7 +33,7 @@ export function useInviteTarget(code: string): UseQueryResult<InviteTarget> {
 /** Needs no session. It sends no request while `code` is undefined. */
 export function useInvitePreview(code: string | undefined): UseQueryResult<InvitePreview> {
   const api = useApi();
-  const { language } = useTranslation().i18n;
+  const { language } = useTranslation();
   return useApiQuery({
     queryKey: ['invite-preview', code, language],
     queryFn:

@@ -2,18 +2,18 @@ import type { NotificationItem, UnreadNotifications } from '@cinque/core';
 import { type UseInfiniteQueryResult, useMutation } from '@tanstack/react-query';
 import { useIsFocused } from 'expo-router';
 import { useEffect, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { HOME_QUERY_KEY } from '../home/useHome';
 import { useSession } from '../session/useSession';
 import { useApi } from '../useApi';
 import { useApiQuery, usePagedQuery } from '../useApiQuery';
 import { useIsOnline } from '../useIsOnline';
+import { useTranslation } from '../useTranslation';
 
 const NOTIFICATIONS_QUERY_KEY = ['notifications'];
 
 export function useNotifications(): UseInfiniteQueryResult<NotificationItem[]> {
-  const { language } = useTranslation().i18n;
+  const { language } = useTranslation();
   return usePagedQuery({
     queryKey: [...NOTIFICATIONS_QUERY_KEY, 'list', language],
     path: '/notifications',

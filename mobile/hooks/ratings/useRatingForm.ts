@@ -1,7 +1,6 @@
 import { type MatchRatings, ratingSchema, type SubmitRatingsRequest } from '@cinque/core';
 import { randomUUID } from 'expo-crypto';
 import { type Control, useWatch } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import * as z from 'zod';
 
 import { i18n } from '../../locales/i18n';
@@ -9,6 +8,7 @@ import { playSuccessHaptic } from '../../utils/haptics';
 import { navigateBack } from '../../utils/navigation';
 import { useAdapters } from '../useAdapters';
 import { useDraftForm } from '../useDraftForm';
+import { useTranslation } from '../useTranslation';
 import { useSubmitRatings } from './useRatings';
 
 /** The ratings by ratee id. Null `stars` skips the player. */

@@ -1,6 +1,5 @@
 import type { ReportRequest, UserSummary } from '@cinque/core';
 import type { UseQueryResult } from '@tanstack/react-query';
-import { useTranslation } from 'react-i18next';
 
 import { HISTORIES_QUERY_KEY } from '../../services/chat/chatCache';
 import type { ThreadHistory } from '../../services/chat/threadHistory';
@@ -10,6 +9,7 @@ import { useSession } from '../session/useSession';
 import { useApi } from '../useApi';
 import { type ApiMutation, useApiMutation } from '../useApiMutation';
 import { useApiQuery } from '../useApiQuery';
+import { useTranslation } from '../useTranslation';
 
 const BLOCKS_QUERY_KEY = ['blocks'];
 

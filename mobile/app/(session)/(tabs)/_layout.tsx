@@ -1,10 +1,10 @@
 import { Tabs } from 'expo-router/js-tabs';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { wrapInErrorBoundary } from '../../../components/session/ScreenErrorBoundary';
 import { type BottomTab, TabBar } from '../../../components/ui/TabBar';
 import { useUnreadMessageCount } from '../../../hooks/chat/useThreads';
+import { useTranslation } from '../../../hooks/useTranslation';
 
 export default function TabsLayout(): ReactNode {
   const { t } = useTranslation();

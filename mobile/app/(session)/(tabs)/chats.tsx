@@ -1,6 +1,5 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { ThreadList } from '../../../components/chat/ThreadList';
 import { Button } from '../../../components/ui/Button';
@@ -10,6 +9,7 @@ import { Screen } from '../../../components/ui/Screen';
 import { ScrollBody } from '../../../components/ui/ScrollBody';
 import { Skeleton } from '../../../components/ui/Skeleton';
 import { useThreads } from '../../../hooks/chat/useThreads';
+import { useTranslation } from '../../../hooks/useTranslation';
 
 export default function ChatsScreen(): ReactNode {
   const { t } = useTranslation();

@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { DiscoverContent } from '../../../components/discover/DiscoverContent';
@@ -11,6 +10,7 @@ import { useDiscover } from '../../../hooks/places/useDiscover';
 import { useSearchArea } from '../../../hooks/places/useSearchArea';
 import { useDisclosure } from '../../../hooks/useDisclosure';
 import { useNow } from '../../../hooks/useNow';
+import { useTranslation } from '../../../hooks/useTranslation';
 import { formatRelativeTime } from '../../../utils/dates';
 
 export default function DiscoverScreen(): ReactNode {

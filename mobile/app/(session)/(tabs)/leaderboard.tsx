@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { LeaderboardFilterBar } from '../../../components/leaderboard/LeaderboardFilterBar';
@@ -9,6 +8,7 @@ import { QueryState } from '../../../components/ui/QueryState';
 import { Screen } from '../../../components/ui/Screen';
 import { Skeleton } from '../../../components/ui/Skeleton';
 import { useLeaderboard, useOwnRank } from '../../../hooks/leaderboard/useLeaderboard';
+import { useTranslation } from '../../../hooks/useTranslation';
 import { useLeaderboardStore } from '../../../store/leaderboardStore';
 
 export default function LeaderboardScreen(): ReactNode {

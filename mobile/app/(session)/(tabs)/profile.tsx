@@ -1,12 +1,12 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { ProfileContent } from '../../../components/players/ProfileContent';
 import { IconButton } from '../../../components/ui/IconButton';
 import { Screen } from '../../../components/ui/Screen';
 import { usePlayerProfile } from '../../../hooks/players/usePlayerProfile';
 import { useSession } from '../../../hooks/session/useSession';
+import { useTranslation } from '../../../hooks/useTranslation';
 
 export default function ProfileScreen(): ReactNode {
   const { t } = useTranslation();

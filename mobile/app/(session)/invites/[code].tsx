@@ -1,11 +1,11 @@
 import { Redirect, useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { QueryState } from '../../../components/ui/QueryState';
 import { Screen } from '../../../components/ui/Screen';
 import { Skeleton } from '../../../components/ui/Skeleton';
 import { getTargetHref, useInviteTarget } from '../../../hooks/invites/useInvites';
+import { useTranslation } from '../../../hooks/useTranslation';
 
 export default function InviteScreen(): ReactNode {
   const { t } = useTranslation();

@@ -1,10 +1,10 @@
 import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { OwnMatchList } from '../../../components/matches/OwnMatchList';
 import { PageTabs } from '../../../components/ui/PageTabs';
 import { Screen } from '../../../components/ui/Screen';
+import { useTranslation } from '../../../hooks/useTranslation';
 
 const PERIODS = ['upcoming', 'past'] as const;
 

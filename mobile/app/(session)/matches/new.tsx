@@ -1,6 +1,5 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { CreateMatchForm } from '../../../components/matchForm/CreateMatchForm';
 import { QueryState } from '../../../components/ui/QueryState';
@@ -10,6 +9,7 @@ import { useAccount } from '../../../hooks/account/useAccount';
 import { useHome } from '../../../hooks/home/useHome';
 import { useMatch } from '../../../hooks/matches/useMatches';
 import { useNow } from '../../../hooks/useNow';
+import { useTranslation } from '../../../hooks/useTranslation';
 import { getNewMatchValues, getPlayAgainValues } from '../../../utils/matchForm';
 
 const FORM_SKELETON = <Skeleton cardHeights={[60, 72, 88, 72, 72, 72]} />;

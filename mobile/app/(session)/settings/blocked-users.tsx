@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { BlockedUserList } from '../../../components/safety/BlockedUserList';
 import { QueryState } from '../../../components/ui/QueryState';
 import { Screen } from '../../../components/ui/Screen';
 import { Skeleton } from '../../../components/ui/Skeleton';
 import { useBlockedUsers } from '../../../hooks/safety/useSafety';
+import { useTranslation } from '../../../hooks/useTranslation';
 
 export default function BlockedUsersScreen(): ReactNode {
   const { t } = useTranslation();

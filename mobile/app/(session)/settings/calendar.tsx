@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { CalendarLink } from '../../../components/calendar/CalendarLink';
 import { WeekStrip } from '../../../components/calendar/WeekStrip';
@@ -13,6 +12,7 @@ import { Screen } from '../../../components/ui/Screen';
 import { ScrollBody } from '../../../components/ui/ScrollBody';
 import { Skeleton } from '../../../components/ui/Skeleton';
 import { useCalendarFeed, useSubscribeToCalendarFeed } from '../../../hooks/calendar/useCalendarFeed';
+import { useTranslation } from '../../../hooks/useTranslation';
 
 export default function CalendarScreen(): ReactNode {
   const { t } = useTranslation();

@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { DataSourceCard } from '../../../components/legal/DataSourceCard';
 import { DATA_SOURCES } from '../../../components/legal/dataSources';
 import { FeatureCard } from '../../../components/ui/FeatureCard';
 import { Screen } from '../../../components/ui/Screen';
 import { ScrollBody } from '../../../components/ui/ScrollBody';
+import { useTranslation } from '../../../hooks/useTranslation';
 
 export default function CreditsScreen(): ReactNode {
   const { t } = useTranslation();

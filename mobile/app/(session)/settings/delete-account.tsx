@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { BlockingTournamentCard } from '../../../components/accountDeletion/BlockingTournamentCard';
 import { DeletionEffects } from '../../../components/accountDeletion/DeletionEffects';
@@ -14,6 +13,7 @@ import { ScrollBody } from '../../../components/ui/ScrollBody';
 import { Section } from '../../../components/ui/Section';
 import { Skeleton } from '../../../components/ui/Skeleton';
 import { useDeletionPreview } from '../../../hooks/account/useAccountData';
+import { useTranslation } from '../../../hooks/useTranslation';
 
 export default function DeleteAccountScreen(): ReactNode {
   const { t } = useTranslation();

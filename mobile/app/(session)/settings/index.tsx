@@ -1,7 +1,6 @@
 import Constants from 'expo-constants';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { AboutSection } from '../../../components/settings/AboutSection';
@@ -16,6 +15,7 @@ import { Screen } from '../../../components/ui/Screen';
 import { ScrollBody } from '../../../components/ui/ScrollBody';
 import { Section } from '../../../components/ui/Section';
 import { Text } from '../../../components/ui/Text';
+import { useTranslation } from '../../../hooks/useTranslation';
 import { joinFacts } from '../../../utils/text';
 
 export default function SettingsScreen(): ReactNode {

@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { PushSettings } from '../../../components/notifications/PushSettings';
 import { QueryState } from '../../../components/ui/QueryState';
@@ -7,6 +6,7 @@ import { Screen } from '../../../components/ui/Screen';
 import { ScrollBody } from '../../../components/ui/ScrollBody';
 import { Skeleton } from '../../../components/ui/Skeleton';
 import { usePushPreferences } from '../../../hooks/notifications/usePush';
+import { useTranslation } from '../../../hooks/useTranslation';
 
 export default function NotificationSettingsScreen(): ReactNode {
   const { t } = useTranslation();

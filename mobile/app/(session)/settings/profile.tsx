@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { ProfileForm } from '../../../components/account/ProfileForm';
 import { QueryState } from '../../../components/ui/QueryState';
 import { Screen } from '../../../components/ui/Screen';
 import { Skeleton } from '../../../components/ui/Skeleton';
 import { useAccount } from '../../../hooks/account/useAccount';
+import { useTranslation } from '../../../hooks/useTranslation';
 import { navigateBack } from '../../../utils/navigation';
 
 export default function EditProfileScreen(): ReactNode {

@@ -1,11 +1,11 @@
 import { DEFAULT_SPORT, sportSchema } from '@cinque/core';
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { NewTeamForm } from '../../../components/teams/NewTeamForm';
 import { Screen } from '../../../components/ui/Screen';
 import { useAccount } from '../../../hooks/account/useAccount';
+import { useTranslation } from '../../../hooks/useTranslation';
 
 export default function NewTeamScreen(): ReactNode {
   const { t } = useTranslation();

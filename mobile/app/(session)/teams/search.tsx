@@ -1,6 +1,5 @@
 import { MAX_NAME_LENGTH, normalizeSingleLineText } from '@cinque/core';
 import { type ReactNode, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { TeamSearchResults } from '../../../components/teams/TeamSearchResults';
@@ -8,6 +7,7 @@ import { EmptyState } from '../../../components/ui/EmptyState';
 import { Screen } from '../../../components/ui/Screen';
 import { SearchField } from '../../../components/ui/SearchField';
 import { useDebouncedValue } from '../../../hooks/useDebouncedValue';
+import { useTranslation } from '../../../hooks/useTranslation';
 
 export default function TeamSearchScreen(): ReactNode {
   const { t } = useTranslation();

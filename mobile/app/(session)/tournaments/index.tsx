@@ -1,6 +1,5 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { TournamentCard } from '../../../components/tournaments/OwnTournaments';
 import { Button } from '../../../components/ui/Button';
@@ -11,6 +10,7 @@ import { Skeleton } from '../../../components/ui/Skeleton';
 import { TextButton } from '../../../components/ui/TextButton';
 import { VirtualList } from '../../../components/ui/VirtualList';
 import { useOwnTournaments } from '../../../hooks/tournaments/useTournaments';
+import { useTranslation } from '../../../hooks/useTranslation';
 
 export default function OwnTournamentsScreen(): ReactNode {
   const { t } = useTranslation();

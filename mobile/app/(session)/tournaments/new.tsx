@@ -1,6 +1,5 @@
 import { router } from 'expo-router';
 import { type ReactNode, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { PlanSummary } from '../../../components/tournamentForm/PlanSummary';
 import {
@@ -16,6 +15,7 @@ import { useFormatPlan } from '../../../hooks/tournaments/useFormatPlan';
 import { useTournamentFormPage } from '../../../hooks/tournaments/useTournamentFormPage';
 import { useCreateTournament } from '../../../hooks/tournaments/useTournaments';
 import { useDraftForm } from '../../../hooks/useDraftForm';
+import { useTranslation } from '../../../hooks/useTranslation';
 import {
   getNewTournamentValues,
   tournamentFormSchema,

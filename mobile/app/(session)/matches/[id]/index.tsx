@@ -1,7 +1,6 @@
 import type { MatchDetail } from '@cinque/core';
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { ChatPage } from '../../../../components/chat/ChatPage';
 import { MatchGallery } from '../../../../components/galleries/EventGalleries';
@@ -12,6 +11,7 @@ import { PagedScreen, type ScreenPages, selectPage } from '../../../../component
 import { Skeleton } from '../../../../components/ui/Skeleton';
 import { useMatch } from '../../../../hooks/matches/useMatches';
 import { useMatchViewer } from '../../../../hooks/matches/useMatchViewer';
+import { useTranslation } from '../../../../hooks/useTranslation';
 
 export default function MatchScreen(): ReactNode {
   const { t } = useTranslation();

@@ -1,12 +1,12 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { PlayerMenu } from '../../../../components/players/PlayerMenu';
 import { ProfileContent } from '../../../../components/players/ProfileContent';
 import { Screen } from '../../../../components/ui/Screen';
 import { usePlayerProfile } from '../../../../hooks/players/usePlayerProfile';
 import { useSession } from '../../../../hooks/session/useSession';
+import { useTranslation } from '../../../../hooks/useTranslation';
 import { getAccessibleData } from '../../../../services/requestError';
 
 export default function PlayerScreen(): ReactNode {

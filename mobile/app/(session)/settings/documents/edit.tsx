@@ -1,12 +1,12 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { DocumentForm } from '../../../../components/documents/DocumentForm';
 import { QueryState } from '../../../../components/ui/QueryState';
 import { Screen } from '../../../../components/ui/Screen';
 import { Skeleton } from '../../../../components/ui/Skeleton';
 import { useOwnDocuments } from '../../../../hooks/documents/useDocuments';
+import { useTranslation } from '../../../../hooks/useTranslation';
 
 export default function EditDocumentsScreen(): ReactNode {
   const { t } = useTranslation();

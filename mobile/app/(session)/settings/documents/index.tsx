@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { OwnDocumentsContent, OwnDocumentsMenu } from '../../../../components/documents/OwnDocumentsContent';
 import { QueryState } from '../../../../components/ui/QueryState';
@@ -7,6 +6,7 @@ import { Screen } from '../../../../components/ui/Screen';
 import { ScrollBody } from '../../../../components/ui/ScrollBody';
 import { Skeleton } from '../../../../components/ui/Skeleton';
 import { useOwnDocuments } from '../../../../hooks/documents/useDocuments';
+import { useTranslation } from '../../../../hooks/useTranslation';
 
 export default function OwnDocumentsScreen(): ReactNode {
   const { t } = useTranslation();

@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { DocumentViewTimeline } from '../../../../components/documents/DocumentViewTimeline';
 import { QueryState } from '../../../../components/ui/QueryState';
 import { Screen } from '../../../../components/ui/Screen';
 import { Skeleton } from '../../../../components/ui/Skeleton';
 import { useDocumentViews } from '../../../../hooks/documents/useDocuments';
+import { useTranslation } from '../../../../hooks/useTranslation';
 
 export default function DocumentViewsScreen(): ReactNode {
   const { t } = useTranslation();

@@ -1,7 +1,6 @@
 import { isTeamMember, type TeamDetail } from '@cinque/core';
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { ChatPage } from '../../../../components/chat/ChatPage';
@@ -14,6 +13,7 @@ import { PagedScreen, type ScreenPages, selectPage } from '../../../../component
 import { Skeleton, SkeletonBlock } from '../../../../components/ui/Skeleton';
 import { useSession } from '../../../../hooks/session/useSession';
 import { useTeam } from '../../../../hooks/teams/useTeams';
+import { useTranslation } from '../../../../hooks/useTranslation';
 
 export default function TeamScreen(): ReactNode {
   const { t } = useTranslation();

@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { ConsoleContent } from '../../../../components/console/ConsoleContent';
 import { ConsoleMenu } from '../../../../components/console/ConsoleMenu';
 import { TournamentScreenFrame } from '../../../../components/tournaments/TournamentScreenFrame';
+import { useTranslation } from '../../../../hooks/useTranslation';
 
 export default function OrganizerConsoleScreen(): ReactNode {
   const { t } = useTranslation();

@@ -1,6 +1,5 @@
 import { PRE_DRAW_STATUSES } from '@cinque/core';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { ScheduleQueryState } from '../../../../components/competition/ScheduleQueryState';
 import { DrawMenu } from '../../../../components/draw/DrawMenu';
@@ -8,6 +7,7 @@ import { DrawOverview } from '../../../../components/draw/DrawOverview';
 import { DrawPreparation } from '../../../../components/draw/DrawPreparation';
 import { TournamentScreenFrame } from '../../../../components/tournaments/TournamentScreenFrame';
 import { Skeleton } from '../../../../components/ui/Skeleton';
+import { useTranslation } from '../../../../hooks/useTranslation';
 
 export default function DrawScreen(): ReactNode {
   const { t } = useTranslation();

@@ -1,7 +1,6 @@
 import { ACTIVE_TOURNAMENT_STATUSES, type TournamentDetail } from '@cinque/core';
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { ChatMenu } from '../../../../components/chat/ChatMenu';
 import { isTournamentChatMember } from '../../../../components/chat/TournamentChatPage';
@@ -13,6 +12,7 @@ import { Skeleton } from '../../../../components/ui/Skeleton';
 import { useShareInvite } from '../../../../hooks/invites/useInvites';
 import { useSession } from '../../../../hooks/session/useSession';
 import { useTournament } from '../../../../hooks/tournaments/useTournaments';
+import { useTranslation } from '../../../../hooks/useTranslation';
 import { getTournamentSummary } from '../../../../utils/tournamentTexts';
 
 export default function TournamentScreen(): ReactNode {

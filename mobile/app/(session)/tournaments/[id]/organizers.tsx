@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { OrganizerList } from '../../../../components/organizers/OrganizerList';
 import { TournamentScreenFrame } from '../../../../components/tournaments/TournamentScreenFrame';
+import { useTranslation } from '../../../../hooks/useTranslation';
 
 export default function OrganizersScreen(): ReactNode {
   const { t } = useTranslation();

@@ -1,6 +1,5 @@
 import { ACTIVE_TOURNAMENT_STATUSES, isOrganizer, type TournamentDetail } from '@cinque/core';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { RemoveRulebookButton, RulebookUploadFooter } from '../../../../components/rulebook/RulebookActions';
 import { RulebookViewer } from '../../../../components/rulebook/RulebookViewer';
@@ -8,6 +7,7 @@ import { TournamentScreenFrame } from '../../../../components/tournaments/Tourna
 import { EmptyState } from '../../../../components/ui/EmptyState';
 import { ScrollBody } from '../../../../components/ui/ScrollBody';
 import { useSession } from '../../../../hooks/session/useSession';
+import { useTranslation } from '../../../../hooks/useTranslation';
 
 export default function RulebookScreen(): ReactNode {
   const { t } = useTranslation();

@@ -1,6 +1,5 @@
 import type { TournamentDetail } from '@cinque/core';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { LeadingScorerCard } from '../../../../components/scorers/LeadingScorerCard';
 import { TopScorerList } from '../../../../components/scorers/TopScorers';
@@ -11,6 +10,7 @@ import { ScrollBody } from '../../../../components/ui/ScrollBody';
 import { Section } from '../../../../components/ui/Section';
 import { Skeleton } from '../../../../components/ui/Skeleton';
 import { useTopScorers } from '../../../../hooks/scorers/useScorers';
+import { useTranslation } from '../../../../hooks/useTranslation';
 
 export default function TopScorersScreen(): ReactNode {
   const { t } = useTranslation();

@@ -1,6 +1,5 @@
 import type { Fixture, TournamentDetail } from '@cinque/core';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { returnToSchedule } from '../../../../components/competition/fixtureNavigation';
 import { ScheduleQueryState } from '../../../../components/competition/ScheduleQueryState';
@@ -12,6 +11,7 @@ import { QueryState } from '../../../../components/ui/QueryState';
 import { ScrollBody } from '../../../../components/ui/ScrollBody';
 import { Skeleton } from '../../../../components/ui/Skeleton';
 import { useSavedTimetable } from '../../../../hooks/timetable/useTimetable';
+import { useTranslation } from '../../../../hooks/useTranslation';
 
 const SKELETON_HEIGHTS = [52, 194, 76, 76, 76];
 

@@ -1,9 +1,9 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { PlayerDocuments } from '../../../../../components/documents/PlayerDocuments';
 import { TournamentScreenFrame } from '../../../../../components/tournaments/TournamentScreenFrame';
+import { useTranslation } from '../../../../../hooks/useTranslation';
 
 export default function PlayerDocumentsScreen(): ReactNode {
   const { t } = useTranslation();

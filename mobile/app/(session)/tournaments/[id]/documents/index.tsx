@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { DocumentReview } from '../../../../../components/documents/DocumentReview';
 import { TournamentScreenFrame } from '../../../../../components/tournaments/TournamentScreenFrame';
+import { useTranslation } from '../../../../../hooks/useTranslation';
 
 export default function DocumentReviewScreen(): ReactNode {
   const { t } = useTranslation();

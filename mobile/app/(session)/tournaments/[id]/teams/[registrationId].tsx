@@ -1,10 +1,10 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { SquadContent } from '../../../../../components/registrations/SquadContent';
 import { SquadMenu } from '../../../../../components/registrations/SquadMenu';
 import { TournamentScreenFrame } from '../../../../../components/tournaments/TournamentScreenFrame';
+import { useTranslation } from '../../../../../hooks/useTranslation';
 
 export default function SquadScreen(): ReactNode {
   const { t } = useTranslation();
