@@ -10,6 +10,7 @@ import { InvitePlayersCard } from '../invitations/InvitePlayersCard';
 import { InviteCodeCard } from '../invites/InviteCodeCard';
 import { PushOffer } from '../notifications/PushOffer';
 import { VenueCard } from '../places/VenueCard';
+import { Deferred } from '../ui/Deferred';
 import { ScrollBody } from '../ui/ScrollBody';
 import { LineUp } from './LineUp';
 import { MatchDetailsCard } from './MatchDetailsCard';
@@ -36,14 +37,16 @@ export function MatchOverview({ match }: MatchProps): ReactNode {
         {isActive && isMember && <InviteCodeCard {...inviteProps} />}
         {isActive && (isMember || waitlistPosition !== null) && <PushOffer />}
         <VenueCard venue={match.venue} />
-        <MatchDetailsCard match={match} />
-        <PlayersSection match={match} />
-        {isActive && isMember && (
-          <InvitePlayersCard targetType="match" targetId={match.id} {...inviteProps} />
-        )}
-        {isActive && match.waitlist.length > 0 && <WaitlistSection match={match} />}
-        {isActive && isMember && <InviteeSections match={match} />}
-        {isActive && !isMember && <InviteCodeCard {...inviteProps} />}
+        <Deferred>
+          <MatchDetailsCard match={match} />
+          <PlayersSection match={match} />
+          {isActive && isMember && (
+            <InvitePlayersCard targetType="match" targetId={match.id} {...inviteProps} />
+          )}
+          {isActive && match.waitlist.length > 0 && <WaitlistSection match={match} />}
+          {isActive && isMember && <InviteeSections match={match} />}
+          {isActive && !isMember && <InviteCodeCard {...inviteProps} />}
+        </Deferred>
       </ScrollBody>
       <MatchFooter match={match} />
     </>
