@@ -36,8 +36,16 @@ export async function auditAccessibility(page: Page): Promise<string[]> {
           `${checks[0]?.message ?? id}: ${html.replace(/ (class|style)="[^"]*"/g, '')}`,
       ),
     ),
+    ...(await page.evaluate(listUnlabelledEmptyFields)),
     ...(await page.evaluate(listSmallTargets, await createNativePropsReader(page))),
   ];
+}
+
+/** Runs in the page. Excluding the empty fields from axe also exempts them from its `label` rule. */
+function listUnlabelledEmptyFields(): string[] {
+  return [...document.querySelectorAll<HTMLInputElement>(':placeholder-shown:not([aria-label])')]
+    .filter((field) => field.checkVisibility() && !field.closest('[aria-hidden=true]'))
+    .map((field) => `field without a label: ${field.placeholder}`);
 }
 
 /** Runs in the page. */

@@ -73,7 +73,7 @@ function applyTextProps({ fontScale, getNativeProps }) {
 
     while (adjustsFontSizeToFit && scale > MIN_FITTED_SCALE && element.scrollWidth > element.clientWidth) {
       scale -= SHRINK_STEP;
-      element.style.textSizeAdjust = `${(scale - SHRINK_STEP) * 100}%`;
+      element.style.textSizeAdjust = `${scale * 100}%`;
     }
   }
 }
