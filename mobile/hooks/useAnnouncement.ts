@@ -1,3 +1,4 @@
+import { useIsFocused } from 'expo-router';
 import { useEffect, useRef } from 'react';
 
 import { useAdapters } from './useAdapters';
@@ -8,12 +9,17 @@ import { useAdapters } from './useAdapters';
  */
 export function useAnnouncement(text: string | undefined, { isSilentOnMount = false } = {}): void {
   const { screenReader } = useAdapters();
+  const isScreenFocused = useIsFocused();
   const previousText = useRef(isSilentOnMount ? text : undefined);
 
   useEffect(() => {
+    // A covered screen also renders new data. Its text is spoken when the user returns.
+    if (!isScreenFocused) {
+      return;
+    }
     if (text && text !== previousText.current) {
       screenReader.announceText(text);
     }
     previousText.current = text;
-  }, [screenReader, text]);
+  }, [screenReader, text, isScreenFocused]);
 }

@@ -1,6 +1,8 @@
 import type { Page } from '@cinque/core';
 import {
+  hashKey,
   type InfiniteData,
+  type QueryFilters,
   type QueryKey,
   type StaleTime,
   useInfiniteQuery,
@@ -11,7 +13,7 @@ import {
   type UseQueryResult,
 } from '@tanstack/react-query';
 import { useNavigation } from 'expo-router';
-import { useEffect, useEffectEvent } from 'react';
+import { useEffect } from 'react';
 
 import { useApi } from './useApi';
 
@@ -25,7 +27,9 @@ interface ScreenQueryOptions extends Pick<UseQueryOptions, 'meta'> {
 export function useApiQuery<Data, Selection = Data>(
   options: UseQueryOptions<Data, Error, Selection> & ScreenQueryOptions,
 ): UseQueryResult<Selection> {
-  return useQuery({ ...options, ...useFocusOptions(options) });
+  const query = useQuery({ ...options, ...useFocusOptions(options) });
+  useRefetchOnFocus(options);
+  return query;
 }
 
 interface PagedQueryOptions extends ScreenQueryOptions {
@@ -41,7 +45,7 @@ export function usePagedQuery<Item>({
   ...options
 }: PagedQueryOptions): UseInfiniteQueryResult<Item[]> {
   const api = useApi();
-  return useInfiniteQuery<Page<Item>, Error, Item[], QueryKey, string | null>({
+  const query = useInfiniteQuery<Page<Item>, Error, Item[], QueryKey, string | null>({
     ...options,
     ...useFocusOptions(options),
     queryFn: ({ pageParam }) => api.get(path, { params: { ...params, cursor: pageParam } }),
@@ -49,6 +53,8 @@ export function usePagedQuery<Item>({
     getNextPageParam: (page) => page.nextCursor,
     select: flattenPages,
   });
+  useRefetchOnFocus(options);
+  return query;
 }
 
 function flattenPages<Item>(data: InfiniteData<Page<Item>>): Item[] {
@@ -56,27 +62,36 @@ function flattenPages<Item>(data: InfiniteData<Page<Item>>): Item[] {
 }
 
 /** Ties fetching to the screen's focus. `useIsFocused` would render both screens of every navigation. */
-function useFocusOptions({ queryKey, enabled = true, staleTime }: ScreenQueryOptions): {
+function useFocusOptions({ enabled = true }: ScreenQueryOptions): {
   enabled: () => boolean;
   refetchOnMount: false;
 } {
   const navigation = useNavigation();
-  const queryClient = useQueryClient();
-
-  const refetchIfStale = useEffectEvent(() => {
-    void queryClient.refetchQueries(
-      { queryKey, exact: true, type: 'active', predicate: (query) => query.isStaleByTime(staleTime) },
-      { cancelRefetch: false },
-    );
-  });
-  useEffect(() => {
-    // Starting a request would delay the frame that shows the cached data.
-    function refetchAfterFrame(): void {
-      requestAnimationFrame(() => setTimeout(refetchIfStale));
-    }
-    refetchAfterFrame();
-    return navigation.addListener('focus', refetchAfterFrame);
-  }, [navigation]);
-
   return { enabled: () => enabled && navigation.isFocused(), refetchOnMount: false };
+}
+
+/** Refetches stale data on mount and on focus. Call it after the query's hook, whose effect starts the first load. */
+function useRefetchOnFocus({ queryKey, staleTime }: ScreenQueryOptions): void {
+  const navigation = useNavigation();
+  const queryClient = useQueryClient();
+  const queryHash = hashKey(queryKey);
+
+  useEffect(() => {
+    const filters: QueryFilters = {
+      predicate: (query) =>
+        query.queryHash === queryHash && query.isActive() && query.isStaleByTime(staleTime),
+    };
+    function refetchIfStale(): void {
+      void queryClient.refetchQueries(filters, { cancelRefetch: false });
+    }
+    function scheduleRefetch(): void {
+      // A request in flight can end before a slow frame does, and would then be repeated.
+      if (queryClient.isFetching(filters) === 0) {
+        // Starting the request now would delay the frame that shows the cached data.
+        requestAnimationFrame(() => setTimeout(refetchIfStale));
+      }
+    }
+    scheduleRefetch();
+    return navigation.addListener('focus', scheduleRefetch);
+  }, [navigation, queryClient, queryHash, staleTime]);
 }

@@ -1,4 +1,5 @@
 import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
+import { useIsFocused } from 'expo-router';
 import { AccessibilityInfo } from 'react-native';
 
 import { nativeScreenReader } from '../adapters/native/nativeScreenReader';
@@ -16,7 +17,7 @@ import { Stepper } from '../components/ui/Stepper';
 import { SwitchRow } from '../components/ui/SwitchRow';
 import { createWrapper } from './support/createWrapper';
 
-jest.mock('expo-router', () => ({ useIsFocused: () => true }));
+jest.mock('expo-router', () => ({ useIsFocused: jest.fn() }));
 jest.mock(
   'react-native-safe-area-context',
   () => require('react-native-safe-area-context/jest/mock').default,
@@ -32,7 +33,10 @@ function waitForScreenReaderStatus() {
   return act(() => AccessibilityInfo.isScreenReaderEnabled.mock.results[0].value);
 }
 
-beforeEach(() => jest.clearAllMocks());
+beforeEach(() => {
+  jest.clearAllMocks();
+  useIsFocused.mockReturnValue(true);
+});
 
 describe('announcements', () => {
   it("speaks a field's error once, after its label", () => {
@@ -41,6 +45,14 @@ describe('announcements', () => {
     screen.rerender(<Field label="Name" error="Fill this in." />);
 
     expect(listAnnouncements()).toEqual(['Name: Fill this in.']);
+  });
+
+  it('speaks nothing on a covered screen', () => {
+    useIsFocused.mockReturnValue(false);
+
+    render(<Notice tone="warning" message="Match full" />, { wrapper });
+
+    expect(listAnnouncements()).toEqual([]);
   });
 
   it.each([
