@@ -107,6 +107,8 @@ test('an organizer decides a tie and confirms the qualifiers', async ({ server, 
   await pressButton(page, 'Publish');
   await captureWhenVisible(page, 'Publish standings', 'competition/publish');
   await pressButton(page, 'Publish standings');
+  await openTab(page, 'Bracket');
+  await captureWhenVisible(page, 'Bye · seed 1', 'competition/bracket-organizer');
   await pressButton(page, 'Review');
   await captureWhenVisible(page, 'Confirm qualifiers', 'competition/qualifiers');
 
@@ -130,6 +132,7 @@ test('an organizer decides between level runners-up', async ({ server, openPhone
   await pressButton(page, 'Move Dinamo Barca up');
   await pressButton(page, 'Save this order');
   await captureWhenVisible(page, /Going out: Sporting Murri/, 'competition/qualifier-tie');
+  await captureLoadingAndError(page, 'competition/standings', '**/api/tournaments/*/standings');
 });
 
 test('64 long names on a small phone', async ({ server, openPhone }) => {

@@ -2,6 +2,7 @@ import { createDrawnTournament } from '@cinque/dev/testing/factories/competition
 import { createFinishedTournament } from '@cinque/dev/testing/factories/mvp';
 import { createTestUser } from '@cinque/dev/testing/factories/users';
 import { closeDueVotes } from '@cinque/server/modules/mvp/closeVotes';
+import type { Route } from '@playwright/test';
 
 import { getField, getText, openTab, pressButton } from '../support/actions';
 import { captureWhenVisible, LONG_PLAYER_NAME, LONG_TOURNAMENT_NAME } from '../support/competition';
@@ -60,7 +61,10 @@ test('voting for the MVP', async ({ server, openPhone }) => {
 
   await getField(page, 'Search players or teams').fill(players[6].displayName);
   await page.getByRole('radio', { name: players[6].displayName }).click();
+  const heldRequest = new Promise<Route>((resolve) => void page.route('**/mvp/votes', resolve, { times: 1 }));
   await pressButton(page, 'Vote');
+  await captureScreen(page, 'mvp/vote-saving');
+  await (await heldRequest).continue();
   await getText(page, /^Your vote/).waitFor();
   await pressButton(page, 'Vote');
   await captureWhenVisible(page, 'Already voted', 'mvp/already-voted');

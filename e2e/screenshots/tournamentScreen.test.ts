@@ -41,6 +41,8 @@ test('a tournament before the draw, then cancelled', async ({ server, openPhone 
 
   await organizer.api.post(`/tournaments/${tournament.id}/cancellation`);
   await captureWhenVisible(page, 'Cancelled', 'tournamentScreen/overview-cancelled');
+  await openTab(page, 'MVP vote');
+  await captureWhenVisible(page, 'A cancelled tournament has no MVP vote.', 'tournamentScreen/mvp-cancelled');
 });
 
 test('states of the tournament screen', async ({ server, openPhone }) => {

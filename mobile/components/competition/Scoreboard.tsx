@@ -35,7 +35,7 @@ export function Scoreboard(props: FixtureProps): ReactNode {
         <View className="size-32 rounded-full border border-on-dark/10" />
         <View className="w-px flex-1 bg-on-dark/10" />
       </View>
-      <Text role="heading" variant="label" color="pitch-text" className="text-center">
+      <Text role="heading" variant="label" color="pitch-text" className="px-2 text-center">
         {getFixtureName(view.plan, fixture)}
       </Text>
       {isNarrow ? <TeamRows {...props} /> : <TeamColumns {...props} />}

@@ -11,6 +11,7 @@ import { Keyboard, View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 
 import { useSession } from '../../hooks/session/useSession';
+import { useIsShortWindow } from '../../hooks/useIsShortWindow';
 import { useTranslation } from '../../hooks/useTranslation';
 import { Notice } from '../ui/Notice';
 import { SearchField } from '../ui/SearchField';
@@ -30,6 +31,7 @@ interface MvpBallotProps {
 export function MvpBallot({ tournament, poll, onRefresh }: MvpBallotProps): ReactNode {
   const { t } = useTranslation();
   const { userId } = useSession();
+  const isShortWindow = useIsShortWindow();
   const [searchText, setSearchText] = useState('');
   const [chosenUser, setChosenUser] = useState<UserSummary>();
   // With the keyboard open, the countdown and the footer would leave no room for search results.
@@ -53,7 +55,7 @@ export function MvpBallot({ tournament, poll, onRefresh }: MvpBallotProps): Reac
         onRefresh={onRefresh}
         ListHeaderComponent={
           <View className="gap-3 pb-3">
-            {!isTyping && <VotingCountdown poll={poll} />}
+            {!isTyping && <VotingCountdown poll={poll} isCompact={isShortWindow && isVoter && !votedUser} />}
             {!isVoter && <Notice message={t('errors.NOT_MVP_VOTER')} />}
             {poll.candidates.length >= MIN_SEARCHABLE_CANDIDATE_COUNT && (
               <SearchField label={t('mvp.search')} value={searchText} onChange={setSearchText} />

@@ -1,4 +1,4 @@
-import { listDecidableTies, listTiedNextPlacedIds, type Standings } from '@cinque/core';
+import type { Qualifier } from '@cinque/core';
 import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
 
@@ -6,33 +6,36 @@ import type { CompetitionView } from '../../hooks/competition/useCompetitionView
 import { useStandings } from '../../hooks/competition/useStandings';
 import { useDisclosure } from '../../hooks/useDisclosure';
 import { useTranslation } from '../../hooks/useTranslation';
-import { i18n } from '../../locales/i18n';
-import { listTeamNames } from '../../utils/fixtureTexts';
 import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
 import { Icon } from '../ui/Icon';
 import { Text } from '../ui/Text';
 import { QualifiersSheet } from './QualifiersSheet';
 import { TieDecisionSheet } from './TieDecisionSheet';
-
-interface TiePrompt {
-  teamIds: string[];
-  message: string;
-  /** True for a tie within a group that only the seed order breaks. */
-  isUndecided: boolean;
-}
+import { findTiePrompt, type TiePrompt } from './tiePrompt';
 
 /** The organizer's next decision after a group's last result: one tie at a time, then the qualifiers. */
 export function GroupDecisionCard({ view }: { view: CompetitionView }): ReactNode {
-  const { t } = useTranslation();
   const standings = useStandings(view.tournament)?.data;
-  const qualifiersSheet = useDisclosure();
-  const [editedTie, setEditedTie] = useState<TiePrompt | null>(null);
   const tie = standings && findTiePrompt(view, standings);
   const qualifiers = standings?.unconfirmedQualifiers ?? [];
   if (!tie && qualifiers.length === 0) {
     return null;
   }
+  return <PendingDecision view={view} tie={tie} qualifiers={qualifiers} />;
+}
+
+interface PendingDecisionProps {
+  view: CompetitionView;
+  tie: TiePrompt | undefined;
+  qualifiers: Qualifier[];
+}
+
+/** Unmounts after the last decision, so its sheets start closed if a corrected result requires another. */
+function PendingDecision({ view, tie, qualifiers }: PendingDecisionProps): ReactNode {
+  const { t } = useTranslation();
+  const qualifiersSheet = useDisclosure();
+  const [editedTie, setEditedTie] = useState<TiePrompt | null>(null);
 
   return (
     <Card className="gap-1">
@@ -70,32 +73,4 @@ export function GroupDecisionCard({ view }: { view: CompetitionView }): ReactNod
       {editedTie && <TieDecisionSheet view={view} tie={editedTie} onClose={() => setEditedTie(null)} />}
     </Card>
   );
-}
-
-/** A tie within a group comes first, because its decision can change which teams are next-placed. */
-function findTiePrompt(
-  view: CompetitionView,
-  { groups, unconfirmedQualifiers }: Standings,
-): TiePrompt | undefined {
-  const groupTie = groups.flatMap(listDecidableTies).find(({ rule }) => rule === 'seed');
-  if (groupTie) {
-    const message = i18n.t('standings.ties.prompt', { teams: listTeamNames(view, groupTie.teamIds) });
-    return { teamIds: groupTie.teamIds, message, isUndecided: true };
-  }
-  if (unconfirmedQualifiers.length === 0) {
-    return undefined;
-  }
-
-  const withdrawnTeams = view.tournament.teams.filter(({ status }) => status === 'withdrawn');
-  const teamIds = listTiedNextPlacedIds(
-    view.plan,
-    groups,
-    withdrawnTeams.map(({ id }) => id),
-  );
-  const eliminatedIds = teamIds.filter((id) => !unconfirmedQualifiers.some(({ teamId }) => teamId === id));
-  const message = i18n.t('standings.qualifiers.tie', {
-    teams: listTeamNames(view, teamIds),
-    eliminated: listTeamNames(view, eliminatedIds),
-  });
-  return teamIds.length > 0 ? { teamIds, message, isUndecided: false } : undefined;
 }

@@ -1,4 +1,9 @@
-import type { GroupStanding, Standings, TournamentDetail } from '@cinque/core';
+import {
+  ACTIVE_TOURNAMENT_STATUSES,
+  type GroupStanding,
+  type Standings,
+  type TournamentDetail,
+} from '@cinque/core';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
@@ -34,12 +39,13 @@ export function StandingsPage({ tournament }: { tournament: TournamentDetail }):
   const query = useStandings(tournament);
 
   if (query === null) {
+    const isActive = ACTIVE_TOURNAMENT_STATUSES.includes(tournament.status);
     return (
       <ScrollBody>
         <EmptyState
           icon="podium-outline"
           title={t('standings.notPublished')}
-          message={t('standings.notPublishedHint')}
+          message={isActive ? t('standings.notPublishedHint') : undefined}
         >
           {tournament.status === 'running' && (
             <Button

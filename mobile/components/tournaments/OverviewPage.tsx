@@ -10,7 +10,8 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { useSession } from '../../hooks/session/useSession';
-import { useTournament, useTournamentProgress } from '../../hooks/tournaments/useTournaments';
+import { useTournamentProgress } from '../../hooks/tournaments/useTournaments';
+import { useRefetchActiveQueries } from '../../hooks/useRefetchActiveQueries';
 import { useTranslation } from '../../hooks/useTranslation';
 import { getDisplayName } from '../../utils/text';
 import { getTournamentSummary } from '../../utils/tournamentTexts';
@@ -38,12 +39,12 @@ import { TournamentPhaseSummary } from './TournamentPhaseSummary';
 
 export function OverviewPage({ tournament }: { tournament: TournamentDetail }): ReactNode {
   const { userId } = useSession();
-  const { refetch } = useTournament(tournament.id);
+  const refetchQueries = useRefetchActiveQueries();
   const isRegistering = tournament.status === 'registration' || tournament.acceptsReplacements;
 
   return (
     <>
-      <ScrollBody onRefresh={refetch}>
+      <ScrollBody onRefresh={refetchQueries}>
         <TournamentHonours tournament={tournament} />
         {!ACTIVE_TOURNAMENT_STATUSES.includes(tournament.status) && tournament.championId === null && (
           <ClosedStatusCard tournament={tournament} />

@@ -5,9 +5,9 @@ import { View } from 'react-native';
 import { useCompetitionView } from '../../hooks/competition/useCompetitionView';
 import { useTeamProgress } from '../../hooks/competition/useTeamProgress';
 import { useSession } from '../../hooks/session/useSession';
-import { useTournament } from '../../hooks/tournaments/useTournaments';
 import { useFormSheet } from '../../hooks/useFormSheet';
 import { useIsNarrow } from '../../hooks/useIsNarrow';
+import { useRefetchActiveQueries } from '../../hooks/useRefetchActiveQueries';
 import { useTranslation } from '../../hooks/useTranslation';
 import { getGroupName } from '../../utils/fixtureTexts';
 import { NamedTeamsSheet } from '../registrations/NamedTeamsSheet';
@@ -75,7 +75,7 @@ interface TeamGridProps {
 
 function TeamGrid({ tournament, header, emptyState }: TeamGridProps): ReactNode {
   const view = useCompetitionView(tournament);
-  const { refetch } = useTournament(tournament.id);
+  const refetchQueries = useRefetchActiveQueries();
   const describeProgress = useTeamProgress(tournament);
   const columnCount = useIsNarrow() ? 1 : 2;
 
@@ -104,7 +104,7 @@ function TeamGrid({ tournament, header, emptyState }: TeamGridProps): ReactNode 
     <VirtualList
       data={listTeamGridRows(tournament.teams, columnCount)}
       keyExtractor={(row) => row.key}
-      onRefresh={refetch}
+      onRefresh={refetchQueries}
       ListHeaderComponent={header}
       ListEmptyComponent={emptyState}
       renderItem={renderRow}

@@ -1,7 +1,8 @@
 import { countPlannedTeams, type TournamentDetail } from '@cinque/core';
 import type { ReactNode } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 
+import { useIsShortWindow } from '../../hooks/useIsShortWindow';
 import { useTranslation } from '../../hooks/useTranslation';
 import { formatDateRange } from '../../utils/dates';
 import { joinFacts } from '../../utils/text';
@@ -9,19 +10,15 @@ import { SkeletonBlock } from '../ui/Skeleton';
 import { Text } from '../ui/Text';
 import { TrophyBanner } from './TrophyBanner';
 
-/** The window height, at the default text size, from which the full banner leaves a page enough room. */
-const MIN_FULL_BANNER_WINDOW_HEIGHT = 700;
-
 /** The banner above the page tabs, or only the name in a short window. `tournament` is undefined while it loads. */
 export function TournamentBanner({ tournament }: { tournament: TournamentDetail | undefined }): ReactNode {
   const { t } = useTranslation();
-  const { height, fontScale } = useWindowDimensions();
-  const isShortWindow = height / fontScale < MIN_FULL_BANNER_WINDOW_HEIGHT;
+  const isShortWindow = useIsShortWindow();
   if (tournament === undefined) {
     return <SkeletonBlock className={isShortWindow ? 'h-4 w-40 self-center' : 'mx-4 mb-1 h-[76px]'} />;
   }
 
-  const { name, startDate, endDate, venue } = tournament;
+  const { name, status, startDate, endDate, venue } = tournament;
   if (isShortWindow) {
     return (
       <Text role="heading" variant="compact" weight="bold" className="-mt-1 px-4 text-center">
@@ -35,7 +32,7 @@ export function TournamentBanner({ tournament }: { tournament: TournamentDetail 
         title={name}
         subtitle={joinFacts(
           formatDateRange(startDate, endDate),
-          t('tournaments.teamCount', { count: countPlannedTeams(tournament) }),
+          status !== 'cancelled' && t('tournaments.teamCount', { count: countPlannedTeams(tournament) }),
           venue.cityName,
         )}
       />

@@ -32,7 +32,7 @@ export const fixtures = {
   },
   statuses: {
     pending: 'Da giocare',
-    played: 'Terminata',
+    played: 'Finita',
     forfeit: 'A tavolino',
     double_forfeit: 'Doppio forfait',
     void: 'Annullata',

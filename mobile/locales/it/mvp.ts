@@ -1,6 +1,6 @@
 export const mvp = {
   title: 'MVP del torneo',
-  notOpenTitle: 'Il voto non è ancora aperto',
+  notOpenTitle: 'La votazione non è ancora aperta',
   notOpenMessage: 'Alla chiusura del torneo ogni giocatore ha un voto e {{hours}} ore per darlo.',
   cancelledMessage: 'Un torneo annullato non ha il voto MVP.',
   closesIn: 'Chiude tra',
@@ -8,7 +8,7 @@ export const mvp = {
   search: 'Cerca giocatori o squadre',
   noMatch: 'Nessun giocatore o squadra ha questo nome.',
   vote: 'Vota',
-  voteHint: 'Un voto a testa, e non per te.',
+  voteHint: 'Hai un solo voto e non puoi votarti.',
   selectedHint: 'Voti per {{name}}? È definitivo.',
   votedFor: 'Hai votato per {{name}}.',
   yourVote: 'Il tuo voto',
@@ -31,10 +31,10 @@ export const mvp = {
 
 export const mvpErrors = {
   UNPLAYED_FIXTURES: 'Alcune partite sono senza risultato. Inseriscilo, oppure annullale.',
-  MVP_VOTING_NOT_OPEN: 'Il voto si apre alla chiusura del torneo.',
+  MVP_VOTING_NOT_OPEN: 'La votazione si apre alla chiusura del torneo.',
   MVP_VOTING_CLOSED: 'La votazione è chiusa.',
   NOT_MVP_VOTER: 'Possono votare solo i giocatori di questo torneo.',
   NOT_MVP_CANDIDATE: 'Questo giocatore non era in nessuna lista alla chiusura del torneo.',
-  SELF_VOTE: 'Non puoi votare per te.',
+  SELF_VOTE: 'Non puoi votarti.',
   ALREADY_VOTED: 'Hai già votato',
 };

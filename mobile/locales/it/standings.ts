@@ -2,7 +2,7 @@ export const standings = {
   table: 'Classifica',
   live: 'In diretta',
   final: 'Classifica finale',
-  progress: '{{settledCount, number}} su {{fixtureCount, number}} giocate',
+  progress: 'Giocate {{settledCount, number}} su {{fixtureCount, number}}',
   updated: 'aggiornata {{time}}',
   notPublished: 'Classifica non ancora pubblicata',
   notPublishedHint: "Apparirà qui, in diretta, appena l'organizzatore la pubblica.",

@@ -73,7 +73,7 @@ export const TOURNAMENT_TEXTS: Record<Language, TournamentTexts> = {
   it: {
     statuses: {
       draft: 'Bozza',
-      registration: 'In arrivo',
+      registration: 'In programma',
       running: 'In diretta',
       finished: 'Concluso',
       cancelled: 'Annullato',
@@ -127,11 +127,11 @@ export const TOURNAMENT_TEXTS: Record<Language, TournamentTexts> = {
       pending: 'Da fissare',
       played: 'Finita',
       forfeit: 'A tavolino',
-      double_forfeit: 'Doppia rinuncia',
+      double_forfeit: 'Doppio forfait',
       void: 'Annullata',
       bye: 'Riposo',
     },
     formatTeamCount: (count) => (count === 1 ? '1 squadra' : `${count} squadre`),
-    formatProgress: (playedCount, totalCount) => `Giocate ${playedCount}/${totalCount}`,
+    formatProgress: (playedCount, totalCount) => `Giocate ${playedCount} su ${totalCount}`,
   },
 };
