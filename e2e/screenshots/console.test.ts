@@ -1,4 +1,5 @@
 import { createDrawnTournament } from '@cinque/dev/testing/factories/competition';
+import { createFinishedTournament } from '@cinque/dev/testing/factories/mvp';
 import { createTestRegistration, createTestTournament } from '@cinque/dev/testing/factories/tournaments';
 import { createTestUser } from '@cinque/dev/testing/factories/users';
 
@@ -34,6 +35,25 @@ test('the console before the draw', async ({ server, openPhone }) => {
   await pressButton(page, 'Cancel tournament');
   await getText(page, 'View tournament').waitFor();
   await captureScreen(page, 'console/cancelled');
+});
+
+test('the console after the registration deadline', async ({ server, openPhone }) => {
+  server.clock.advanceBy({ days: -3 });
+  const { tournament, organizer } = await createTestTournament(server, { namedTeamCount: 1 });
+  server.clock.resetTime();
+  const { page } = await openPhone({ user: organizer, path: `/tournaments/${tournament.id}/console` });
+  await getText(page, 'Extend the deadline').waitFor();
+  await captureScreen(page, 'console/deadline-passed');
+  await pressButton(page, 'Extend the deadline');
+  await page.getByRole('button', { name: /^Deadline day/ }).waitFor();
+  await captureScreen(page, 'console/extend-deadline');
+});
+
+test('the console of a finished tournament', async ({ server, openPhone }) => {
+  const { tournament, organizer } = await createFinishedTournament(server);
+  const { page } = await openPhone({ user: organizer, path: `/tournaments/${tournament.id}/console` });
+  await getText(page, 'Nothing left to organize').waitFor();
+  await captureScreen(page, 'console/finished');
 });
 
 test('the console without content', async ({ server, openPhone }) => {

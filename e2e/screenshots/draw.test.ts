@@ -1,7 +1,7 @@
 import { createDrawnTournament } from '@cinque/dev/testing/factories/competition';
 import { createTestRegistration, createTestTournament } from '@cinque/dev/testing/factories/tournaments';
 
-import { getText, pressButton, pressRow } from '../support/actions';
+import { getField, getText, pressButton, pressRow } from '../support/actions';
 import { expect, test } from '../support/fixtures';
 import { captureScreen } from '../support/screenshots';
 
@@ -48,6 +48,12 @@ test('a draw that the format does not allow', async ({ server, openPhone }) => {
   const { page } = await openPhone({ user: organizer, path: `/tournaments/${tournament.id}/draw` });
   await getText(page, 'Change the format').waitFor();
   await captureScreen(page, 'draw/impossible');
+  await pressButton(page, 'Change the format');
+  await getField(page, 'Max teams').waitFor();
+  await captureScreen(page, 'draw/change-format');
+  await page.getByRole('switch', { name: 'Third-place match' }).click();
+  await pressButton(page, 'Save');
+  await getText(page, 'The plan').waitFor();
 });
 
 test('changing the teams of a started knockout', async ({ server, openPhone }) => {

@@ -1,7 +1,7 @@
 import { createScheduledTournament } from '@cinque/dev/testing/factories/timetables';
 
-import { getText, pressButton } from '../support/actions';
-import { test } from '../support/fixtures';
+import { getField, getText, pressButton } from '../support/actions';
+import { expect, test } from '../support/fixtures';
 import { fillScores, openResultSheet, saveScores } from '../support/results';
 import { captureScreen } from '../support/screenshots';
 
@@ -92,4 +92,12 @@ test('entering scorers', async ({ server, openPhone }) => {
   await captureScreen(page, 'results/scorers');
   await pressButton(page, `Decrease ${first.team.name}`);
   await captureScreen(page, 'results/scorers-excess');
+
+  await pressButton(page, `Increase ${first.team.name}`);
+  await pressButton(page, 'Close');
+  await pressButton(page, 'Enter next result');
+  await getText(page, 'You have unsaved changes.').waitFor();
+  await captureScreen(page, 'results/draft-restored');
+  await pressButton(page, 'Discard');
+  await expect(getField(page, first.team.name)).toHaveValue('0');
 });

@@ -41,6 +41,18 @@ it('shows a saved result in the table', async () => {
   expect(await screen.findByLabelText(/^1st, \w+, 3 points, played 1/)).toBeOnTheScreen();
 });
 
+it('keeps an unsaved score when the result sheet is closed', async () => {
+  await renderDrawnTournament();
+  await openFirstResultSheet();
+  fireEvent.changeText(screen.getAllByDisplayValue('0')[0], '7');
+
+  fireEvent.press(screen.getByLabelText('Close'));
+  await openFirstResultSheet();
+
+  expect(screen.getByDisplayValue('7')).toBeOnTheScreen();
+  expect(screen.getByText('You have unsaved changes.')).toBeOnTheScreen();
+});
+
 it('draws a bye and an open slot in the bracket', async () => {
   await renderDrawnTournament();
 

@@ -2,7 +2,6 @@ import {
   doScorersExceedScore,
   type Fixture,
   type FixtureScorer,
-  type FixtureSide,
   lacksPenaltyWinner,
   MAX_FIXTURE_SCORE,
   MAX_PENALTY_SCORE,
@@ -12,8 +11,10 @@ import {
   toFixtureResult,
 } from '@cinque/core';
 import { type ReactNode, useState } from 'react';
+import { useController } from 'react-hook-form';
 import { View } from 'react-native';
 
+import { type Score, useResultForm } from '../../hooks/competition/useResultForm';
 import { useSaveResult } from '../../hooks/competition/useSaveResult';
 import { useUnsentResults } from '../../hooks/competition/useUnsentResults';
 import { useScorerCandidates } from '../../hooks/scorers/useScorerCandidates';
@@ -23,6 +24,7 @@ import { getFixtureName, getPitchName, getSlotName } from '../../utils/fixtureTe
 import { joinFacts } from '../../utils/text';
 import { ScorersField } from '../scorers/ScorersField';
 import { Button } from '../ui/Button';
+import { DraftNotice } from '../ui/DraftNotice';
 import { Field } from '../ui/Field';
 import { Notice } from '../ui/Notice';
 import { ScoreStepper } from '../ui/ScoreStepper';
@@ -34,8 +36,6 @@ import { SlotCrest } from './SlotCrest';
 import { UnplayedOutcomes } from './UnplayedOutcomes';
 
 const DISABLED_STYLE = { opacity: 0.35, pointerEvents: 'none' } as const;
-
-type Score = Record<FixtureSide, number>;
 
 interface ResultSheetProps extends FixtureProps {
   onClose: () => void;
@@ -65,22 +65,24 @@ function ResultForm({ onClose, scorerCandidates, ...props }: ResultFormProps): R
   const { t } = useTranslation();
   const saveResult = useSaveResult(view.tournament.id, fixture);
   const unsentRequest = useUnsentResults().get(fixture.id)?.payload.request;
-  const initial = unsentRequest ? toFixtureResult(unsentRequest.result) : fixture;
-  const [score, setScore] = useState({ A: initial.scoreA ?? 0, B: initial.scoreB ?? 0 });
-  const [penalties, setPenalties] = useState({ A: initial.penaltiesA ?? 0, B: initial.penaltiesB ?? 0 });
+  const form = useResultForm(fixture, unsentRequest);
+  const { control } = form;
+  const { value: score, onChange: setScore } = useController({ control, name: 'score' }).field;
+  const { value: penalties, onChange: setPenalties } = useController({ control, name: 'penalties' }).field;
   const [isUnplayed, setIsUnplayed] = useState(false);
   const entry = buildPlayedEntry(fixture, score, penalties);
   const editedFixture = { ...fixture, ...toFixtureResult(entry) };
-  const scorerDraft = useScorerDraft(scorerCandidates, unsentRequest?.scorers);
+  const scorerDraft = useScorerDraft(scorerCandidates, control);
   const hasExcessGoals = doScorersExceedScore(editedFixture, scorerDraft.entries);
 
   function saveAndClose(result: ResultEntry): void {
     saveResult(result, result.status === 'played' ? scorerDraft.editedEntries : undefined);
+    form.discardDraft();
     onClose();
   }
 
   if (isUnplayed) {
-    const hasResult = initial.status !== 'pending';
+    const hasResult = (unsentRequest?.result ?? fixture).status !== 'pending';
     return (
       <UnplayedOutcomes
         {...props}
@@ -93,6 +95,7 @@ function ResultForm({ onClose, scorerCandidates, ...props }: ResultFormProps): R
   return (
     <>
       <SheetBody>
+        <DraftNotice form={form} />
         <ScoreFields {...props} value={score} onChange={setScore} />
         {fixture.stage !== 'group' && (
           <PenaltyFields

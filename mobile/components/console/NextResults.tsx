@@ -8,8 +8,9 @@ import { useSquadPrefetch } from '../../hooks/scorers/useScorerCandidates';
 import { useIsNarrow } from '../../hooks/useIsNarrow';
 import { useNow } from '../../hooks/useNow';
 import { useTranslation } from '../../hooks/useTranslation';
-import { toLocalDateTime } from '../../utils/dates';
+import { formatRelativeDate, toLocalDateTime } from '../../utils/dates';
 import { getPairingName } from '../../utils/fixtureTexts';
+import { joinFacts } from '../../utils/text';
 import { returnToSchedule } from '../competition/fixtureNavigation';
 import { FixtureRow } from '../competition/FixtureRow';
 import { ResultSheet } from '../competition/ResultSheet';
@@ -59,8 +60,7 @@ interface ResultListsProps {
 
 function ResultLists({ fixtures, ...rowProps }: ResultListsProps): ReactNode {
   const { t } = useTranslation();
-  const { id, venue } = rowProps.view.tournament;
-  const today = toLocalDateTime(useNow(), venue.timeZone).date;
+  const { id } = rowProps.view.tournament;
   const unsentResults = useUnsentResults();
   const nextFixtures = useNextFixtures(id).slice(0, MAX_NEXT_FIXTURES);
   const fixtureCount = fixtures.filter(({ status }) => status !== 'bye').length;
@@ -79,18 +79,7 @@ function ResultLists({ fixtures, ...rowProps }: ResultListsProps): ReactNode {
       action={{ label: t('common.seeAll'), onPress: () => returnToSchedule(id) }}
     >
       {pendingCount === 0 && <Notice tone="success" message={t('results.allEntered')} />}
-      {nextFixtures.length > 0 && (
-        <ListCard>
-          {nextFixtures.map((fixture) => (
-            <FixtureRow
-              key={fixture.id}
-              fixture={fixture}
-              headingDate={fixture.startsAt ? today : undefined}
-              {...rowProps}
-            />
-          ))}
-        </ListCard>
-      )}
+      {nextFixtures.length > 0 && <NextFixtureList fixtures={nextFixtures} {...rowProps} />}
       {latestFixture && (
         <Field label={t('organizerConsole.latestResult')}>
           <ListCard>
@@ -103,6 +92,25 @@ function ResultLists({ fixtures, ...rowProps }: ResultListsProps): ReactNode {
         </Field>
       )}
     </Section>
+  );
+}
+
+function NextFixtureList({ fixtures, ...rowProps }: ResultListsProps): ReactNode {
+  const { t } = useTranslation();
+  const now = useNow();
+  const { timeZone } = rowProps.view.tournament.venue;
+  const firstKickOff = fixtures[0]?.startsAt;
+  const headingDate = firstKickOff ? toLocalDateTime(firstKickOff, timeZone).date : undefined;
+  const dateText = headingDate && formatRelativeDate(headingDate, timeZone, now);
+
+  return (
+    <Field label={joinFacts(t('results.upNext'), dateText)}>
+      <ListCard>
+        {fixtures.map((fixture) => (
+          <FixtureRow key={fixture.id} fixture={fixture} headingDate={headingDate} {...rowProps} />
+        ))}
+      </ListCard>
+    </Field>
   );
 }
 

@@ -4,7 +4,7 @@ import { View } from 'react-native';
 
 import { useRegistrations } from '../../hooks/tournaments/useRegistrations';
 import { useOpenRegistration, useTournamentProgress } from '../../hooks/tournaments/useTournaments';
-import { useDisclosure } from '../../hooks/useDisclosure';
+import { useFormSheet } from '../../hooks/useFormSheet';
 import { useTranslation } from '../../hooks/useTranslation';
 import { getTournamentSummary } from '../../utils/tournamentTexts';
 import { InviteCodeCard } from '../invites/InviteCodeCard';
@@ -23,7 +23,7 @@ import { TeamSpotsRow } from './TeamSpotsRow';
 
 export function RegistrationsSection({ tournament }: { tournament: TournamentDetail }): ReactNode {
   const { t } = useTranslation();
-  const namedTeamsSheet = useDisclosure();
+  const namedTeamsSheet = useFormSheet(`console-named-teams:${tournament.id}`);
   const { phase, step, approvedTeamCount } = useTournamentProgress(tournament);
   const { id, teams, maxTeams, status, pendingRegistrationCount } = tournament;
 

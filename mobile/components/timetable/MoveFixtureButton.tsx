@@ -34,7 +34,7 @@ const MAX_NAMED_CLASH_COUNT = 2;
 export function MoveFixtureButton({ view, fixture }: FixtureProps): ReactNode {
   const { t } = useTranslation();
   const sheet = useDisclosure();
-  const fixtures = useSchedule(view.tournament.id).data?.fixtures ?? [];
+  const isNarrow = useIsNarrow();
 
   return (
     <>
@@ -44,24 +44,23 @@ export function MoveFixtureButton({ view, fixture }: FixtureProps): ReactNode {
         label={t(fixture.startsAt === null ? 'fixtureMoves.set' : 'fixtureMoves.move')}
         onPress={sheet.open}
       />
-      {/* The fixed height keeps the steppers in place while the list of clashes changes. */}
-      <Sheet {...sheet.props} isFullHeight title={t('fixtureMoves.title')}>
-        <MoveForm view={view} fixture={fixture} fixtures={fixtures} onClose={sheet.close} />
+      <Sheet {...sheet.props} isFullHeight={isNarrow} title={t('fixtureMoves.title')}>
+        <MoveForm view={view} fixture={fixture} onClose={sheet.close} />
       </Sheet>
     </>
   );
 }
 
-function MoveForm({
-  view,
-  fixture,
-  fixtures,
-  onClose,
-}: FixtureProps & { fixtures: Fixture[]; onClose: () => void }): ReactNode {
+/**
+ * The steppers must not move when the clash notice changes height. A sheet grows upwards, so the notice
+ * is above them; a narrow phone has no room for that, and shows it below them in a full-height sheet.
+ */
+function MoveForm({ view, fixture, onClose }: FixtureProps & { onClose: () => void }): ReactNode {
   const { t } = useTranslation();
   const { toast } = useAdapters();
   const now = useNow();
   const isNarrow = useIsNarrow();
+  const fixtures = useSchedule(view.tournament.id).data?.fixtures ?? [];
   const moveFixture = useMoveFixture(fixture.id);
   const [booking, setBooking] = useState(() =>
     getInitialBooking({ tournament: view.tournament, fixtures }, fixture, now),
@@ -83,10 +82,13 @@ function MoveForm({
     <>
       <SheetBody>
         {!isNarrow && (
-          <ResultCard view={view} fixture={fixture} caption={getFixtureName(view.plan, fixture)} />
+          <>
+            <ResultCard view={view} fixture={fixture} caption={getFixtureName(view.plan, fixture)} />
+            <ClashNotice view={view} clashes={clashes} />
+          </>
         )}
         <BookingFields booking={booking} timeZone={view.tournament.venue.timeZone} onChange={setBooking} />
-        <ClashNotice view={view} clashes={clashes} />
+        {isNarrow && <ClashNotice view={view} clashes={clashes} />}
         {fixture.startsAt !== null && (
           <TextButton
             label={t('fixtureMoves.postpone')}

@@ -1,5 +1,7 @@
 import type { FixtureScorer, ScorerEntry } from '@cinque/core';
-import { useState } from 'react';
+import { type Control, useController } from 'react-hook-form';
+
+import type { ResultFormValues } from '../competition/useResultForm';
 
 export interface ScorerDraft {
   /** The candidates with their edited goals. */
@@ -10,12 +12,12 @@ export interface ScorerDraft {
   setGoalCount: (player: FixtureScorer, goalCount: number) => void;
 }
 
-/** Holds the scorers of the result sheet. `unsentEntries` are those of a result that waits in the outbox. */
+/** Applies the `scorers` field of the result form to `candidates`. */
 export function useScorerDraft(
   candidates: FixtureScorer[] | undefined,
-  unsentEntries: ScorerEntry[] | undefined,
+  control: Control<ResultFormValues>,
 ): ScorerDraft {
-  const [edits, setEdits] = useState(unsentEntries);
+  const { value: edits, onChange: setEdits } = useController({ control, name: 'scorers' }).field;
 
   const players = candidates?.map((player) =>
     edits
@@ -27,7 +29,7 @@ export function useScorerDraft(
   return {
     players,
     entries,
-    editedEntries: edits && entries,
+    editedEntries: edits ? entries : undefined,
     setGoalCount: (player, goalCount) =>
       setEdits([
         ...entries.filter(({ userId }) => userId !== player.user.id),

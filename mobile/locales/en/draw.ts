@@ -11,7 +11,7 @@ export const draw = {
   pendingTeams_other: '{{count}} teams still wait for approval and would be left out.',
   teams: 'Teams',
   tooFewTeams: 'Not enough teams yet',
-  formatMismatch: "The format doesn't work with {{teamCount}} teams",
+  formatMismatch: "The format doesn't work with {{teamCount}}\u00a0teams",
   changeFormat: 'Change the format',
   getTeams: 'Get more teams in',
   seed: 'seed {{seed}}',
@@ -47,7 +47,7 @@ export const draw = {
   replacement: {
     action: 'Replace team',
     title: 'Replace this team',
-    hint: 'It leaves the tournament, and the new team takes over its matches and results.',
+    hint: 'This team leaves the tournament, and the new one takes over its matches and results.',
     registered: 'A team that registered',
     noneRegistered: 'No team is waiting.',
     orRegistered: 'Or a team that registered',

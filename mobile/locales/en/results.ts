@@ -1,5 +1,6 @@
 export const results = {
   title: 'Results',
+  upNext: 'Up next',
   enter: 'Enter result',
   enterNext: 'Enter next result',
   enterFor: 'Enter result: {{pairing}}',

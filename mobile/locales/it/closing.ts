@@ -3,8 +3,8 @@ export const closing = {
   rowHint: 'Proclama chi ha vinto e apri il voto MVP',
   question: 'Chiudere il torneo?',
   message:
-    "I risultati diventano definitivi e le squadre hanno {{hours}} ore per votare l'MVP. Non si può annullare.",
-  messageWithoutVote: 'I risultati diventano definitivi. Non si può annullare.',
+    "I risultati diventano definitivi e le squadre hanno {{hours}} ore per votare l'MVP. Non si torna indietro.",
+  messageWithoutVote: 'I risultati diventano definitivi. Non si torna indietro.',
   unsent_one: '1 risultato su questo telefono non è ancora salvato e andrebbe perso.',
   unsent_other: '{{count}} risultati su questo telefono non sono ancora salvati e andrebbero persi.',
   leadTie: "{{teams}} sono prime a pari merito. Se non risolvi la parità, decide l'ordine del sorteggio.",

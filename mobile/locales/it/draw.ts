@@ -12,13 +12,13 @@ export const draw = {
   pendingTeams_other: '{{count}} squadre sono ancora da approvare e resterebbero fuori.',
   teams: 'Squadre',
   tooFewTeams: 'Mancano ancora squadre',
-  formatMismatch: 'La formula non funziona con {{teamCount}} squadre',
+  formatMismatch: 'La formula non funziona con {{teamCount}}\u00a0squadre',
   changeFormat: 'Cambia la formula',
   getTeams: 'Trova altre squadre',
   seed: 'testa di serie {{seed}}',
   make: 'Sorteggia le partite',
   unlockedHint:
-    'Tocca una squadra per scambiarla, sostituirla o ritirarla. Gli scambi finiscono al primo risultato.',
+    'Tocca una squadra per scambiarla, sostituirla o ritirarla. Puoi fare scambi fino al primo risultato.',
   lockedHint: 'Tocca una squadra per sostituirla o ritirarla. Il resto del sorteggio non cambia.',
   teamMenu: 'Gestisci la squadra',
   setTimes: 'Imposta gli orari',
@@ -26,7 +26,7 @@ export const draw = {
   undo: {
     action: 'Annulla il sorteggio',
     title: 'Annullare il sorteggio?',
-    keep: 'Tieni il sorteggio',
+    keep: 'Mantieni il sorteggio',
     message: 'Partite e orari vengono eliminati e il torneo torna alle iscrizioni. Le squadre restano.',
   },
   swap: {
@@ -48,10 +48,10 @@ export const draw = {
   replacement: {
     action: 'Sostituisci la squadra',
     title: 'Sostituzione',
-    hint: 'Lascia il torneo, e la nuova squadra ne eredita partite e risultati.',
+    hint: 'Questa squadra lascia il torneo e la nuova ne eredita partite e risultati.',
     registered: 'Una squadra iscritta',
     noneRegistered: 'Nessuna squadra in attesa.',
-    orRegistered: 'O una squadra iscritta',
+    orRegistered: 'Oppure una già iscritta',
     name: 'Nome della nuova squadra',
   },
 };

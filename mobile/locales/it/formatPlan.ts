@@ -17,7 +17,7 @@ export const formatPlan = {
   byes_other: '{{count}} squadre saltano un turno',
   thirdPlace: 'finale per il terzo posto',
   matches_one: '1 partita',
-  matches_other: '{{count, number}} partite',
+  matches_other: '{{count, number}}\u00a0partite',
 };
 
 export const formatPlanErrors = {
@@ -27,5 +27,5 @@ export const formatPlanErrors = {
   FORMAT_TOO_MANY_ADVANCE: 'Passerebbero più squadre di quante ne ha il girone più piccolo.',
   FORMAT_TOO_FEW_QUALIFIERS: 'Alla fase finale servono almeno 2 squadre. Fanne passare di più.',
   FORMAT_TOO_MANY_NEXT_PLACED: 'Nei gironi non ci sono così tante squadre da ripescare.',
-  FORMAT_THIRD_PLACE_IMPOSSIBLE: 'Per la finale per il terzo posto servono almeno 4 squadre nel tabellone.',
+  FORMAT_THIRD_PLACE_IMPOSSIBLE: 'La finale per il terzo posto richiede almeno 4 squadre nel tabellone.',
 };

@@ -1,10 +1,11 @@
 export const results = {
   title: 'Risultati',
+  upNext: 'In arrivo',
   enter: 'Inserisci risultato',
   enterNext: 'Inserisci il prossimo risultato',
   enterFor: 'Inserisci risultato: {{pairing}}',
   correct: 'Correggi risultato',
-  save: 'Salva risultato',
+  save: 'Salva',
   allEntered: 'Ogni partita ha il suo risultato. Puoi chiudere il torneo.',
   penalties: 'Rigori',
   penaltiesOf: 'Rigori di {{team}}',

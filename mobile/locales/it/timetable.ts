@@ -38,7 +38,7 @@ export const timetable = {
   pitchCount_other: '{{count}} campi',
   matchMinutes: 'partite da {{minutes}} minuti',
   restShortfall_one: '1 partita inizia dopo un riposo di soli {{rest}}.',
-  restShortfall_other: '{{count}} partite iniziano dopo un riposo troppo breve (minimo: {{rest}}).',
+  restShortfall_other: '{{count}} partite iniziano con poco riposo, anche solo {{rest}}.',
   roundExceedsWeek:
     "Una giornata ha {{roundMatchCount}} partite, ma in una settimana c'è posto per {{weeklyMatchCount}}. Aggiungi un orario o un campo per giocarla tutta.",
   addBreaks: 'Metti pause',
