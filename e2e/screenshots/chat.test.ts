@@ -106,6 +106,24 @@ test('Chats tab and conversations', async ({ server, openPhone }) => {
   await captureScreen(page, 'chat/pending-menu');
 });
 
+test('Chats and Sign out with an unsent message', async ({ server, openPhone }) => {
+  const { host } = await createConversations(server);
+  const { page, setOnline } = await openPhone({ user: host, path: '/chats' });
+  await pressButton(page, /^Thursday five/);
+  await expect(getText(page, 'Still short, ask around!')).toBeVisible();
+  await setOnline(false);
+  await sendText(page, 'I can pick you up at 20:30');
+  await pressButton(page, 'Back');
+  await expect(page.getByRole('button', { name: /^Coppa dei Portici/ })).toBeVisible();
+  await captureScreen(page, 'chat/list-offline');
+
+  await openTab(page, 'Profile');
+  await pressButton(page, 'Settings');
+  await pressButton(page, 'Sign out');
+  await expect(getText(page, /^1 message or result/)).toBeVisible();
+  await captureScreen(page, 'account/sign-out-unsent');
+});
+
 test('message menu, report and block', async ({ server, openPhone }) => {
   const { match, host } = await createConversations(server);
   const { page } = await openPhone({ user: host, path: `/matches/${match.id}` });

@@ -85,11 +85,31 @@ test('filling the gallery of a match', async ({ server, openPhone }) => {
   await captureScreen(page, 'gallery/report');
   await page.getByRole('radio', { name: 'Spam or scam' }).click();
   await pressButton(page, 'Send report');
+  await getText(page, /^Thanks/).waitFor();
   await pressButton(page, 'Delete photo');
+  await expect(getText(page, /^Thanks/)).toBeHidden();
   await captureScreen(page, 'gallery/delete');
   await pressButton(page, 'Delete');
   await expect(getPhotoTiles(page)).toHaveCount(6);
   await captureLoadingAndError(page, 'gallery/grid', '**/api/matches/*/photos*');
+});
+
+test('a gallery before joining, and without access to the library', async ({ server, openPhone }) => {
+  const { match } = await createTestMatch(server);
+  const user = await createTestUser(server);
+  const { page } = await openPhone({
+    user,
+    path: `/matches/${match.id}?tab=gallery`,
+    permissions: { photos: 'denied' },
+  });
+  await expect(getText(page, 'Only participants can add photos.')).toBeVisible();
+  await captureScreen(page, 'gallery/empty-spectator');
+
+  await user.api.post(`/matches/${match.id}/participants`);
+  await pressButton(page, 'Add photos');
+  await pressButton(page, 'Choose from library');
+  await expect(getText(page, 'Open settings')).toBeVisible();
+  await captureScreen(page, 'media/library-denied');
 });
 
 test("a tournament's gallery for a spectator on a small phone", async ({ server, openPhone }) => {

@@ -9,15 +9,20 @@ import { getText, pressButton } from '../support/actions';
 import { expect, test } from '../support/fixtures';
 import { captureLoadingAndError, captureScreen } from '../support/screenshots';
 
-const LONG_NAME = 'Maria Antonietta Montecuccoli degli Erri';
+const LONG_NAMES = {
+  actor: 'Maria Antonietta Montecuccoli degli Erri',
+  match: 'Il grande calcetto del giovedì a Bologna',
+  team: 'Polisportiva San Giovanni in Persiceto B',
+  tournament: 'Memorial Giuseppe Dozza dei Quartieri 27',
+};
 
 /** Creates a user with seven notifications, of which the latest three are unread. */
-async function createNotifiedUser(server, name?: string) {
+async function createNotifiedUser(server, names: Partial<typeof LONG_NAMES> = {}) {
   const user = await createTestUser(server);
-  const createActorId = async () => (await createTestUser(server, { displayName: name })).id;
-  const { match } = await createTestMatch(server, { title: name ?? 'Thursday five' });
-  const team = { id: randomUUID(), name: name ?? 'Real Pratello' };
-  const tournament = { id: randomUUID(), name: name ?? 'Coppa dei Portici' };
+  const createActorId = async () => (await createTestUser(server, { displayName: names.actor })).id;
+  const { match } = await createTestMatch(server, { title: names.match ?? 'Thursday five' });
+  const team = { id: randomUUID(), name: names.team ?? 'Real Pratello' };
+  const tournament = { id: randomUUID(), name: names.tournament ?? 'Coppa dei Portici' };
   const fixture = { id: randomUUID(), teamAName: team.name, teamBName: 'Borgo City' };
   const events = [
     { ageMinutes: 4400, type: 'registration_approved', tournament, teamName: team.name },
@@ -113,7 +118,7 @@ test('the permission is denied, then allowed in the phone settings', async ({ se
 });
 
 test('notifications on a small phone', async ({ server, openPhone }) => {
-  const user = await createNotifiedUser(server, LONG_NAME);
+  const user = await createNotifiedUser(server, LONG_NAMES);
   const { page } = await openPhone({
     user,
     path: '/notifications',

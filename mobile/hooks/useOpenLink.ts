@@ -15,7 +15,7 @@ export function useOpenLink(): (href: string) => void {
     if (inviteCode !== null && href.startsWith(buildInviteUrl(apiUrl, inviteCode))) {
       router.push(`/invites/${inviteCode}`);
     } else {
-      openURL(href).catch(() => adapters.toast.showToast({ text: t('chat.linkFailed') }));
+      openURL(href).catch(() => adapters.toast.showToast({ text: t('common.linkFailed') }));
     }
   };
 }

@@ -4,9 +4,11 @@ import '../locales/i18n';
 
 import { nativeAdapters } from '../adapters/native';
 import { SessionProvider } from '../components/session/SessionProvider';
+import { useDeleteAccount } from '../hooks/account/useAccountData';
 import { useSession } from '../hooks/session/useSession';
 import { useSignOut } from '../hooks/session/useSignOut';
 import { AppEnvironmentContext } from '../hooks/useAdapters';
+import { RequestError } from '../services/requestError';
 import { createSessionServices, startSessionServices } from '../services/sessionServices';
 import { getDraft, saveDraft } from '../store/draftStore';
 import { useLeaderboardStore } from '../store/leaderboardStore';
@@ -79,9 +81,12 @@ describe('a 401', () => {
 
   async function renderSessionWithDraft() {
     saveDraft(session.userId, 'documents', { values: { documentNumber: 'CA00000AA' }, isSensitive: true });
-    const { result } = renderHook(() => ({ api: useSession().api, signOut: useSignOut() }), {
-      wrapper: Wrapper,
-    });
+    const { result } = renderHook(
+      () => ({ api: useSession().api, signOut: useSignOut(), deleteAccount: useDeleteAccount() }),
+      {
+        wrapper: Wrapper,
+      },
+    );
     await waitFor(() => expect(result.current).not.toBeNull());
     return result.current;
   }
@@ -101,5 +106,26 @@ describe('a 401', () => {
     await waitFor(() => expect(useSessionStore.getState().session).toBeNull());
 
     expect(getDraft(session.userId, 'documents')).toBeUndefined();
+  });
+
+  it("deletes the account's drafts if the user has confirmed account deletion", async () => {
+    const { deleteAccount } = await renderSessionWithDraft();
+
+    act(() => deleteAccount.mutate());
+    await waitFor(() => expect(useSessionStore.getState().session).toBeNull());
+
+    expect(getDraft(session.userId, 'documents')).toBeUndefined();
+  });
+
+  it("keeps the account's drafts after a refused account deletion", async () => {
+    const { api, deleteAccount } = await renderSessionWithDraft();
+    const onRefusal = jest.fn();
+    jest.spyOn(api, 'delete').mockRejectedValue(new RequestError(409, 'SOLE_ORGANIZER'));
+    act(() => deleteAccount.mutate(undefined, { onRefusal }));
+    await waitFor(() => expect(onRefusal).toHaveBeenCalled());
+
+    await expect(api.get('/me')).rejects.toMatchObject({ status: 401 });
+
+    expect(getDraft(session.userId, 'documents')).toBeDefined();
   });
 });

@@ -18,3 +18,8 @@ export function findUserTeam(
     teams.find((team) => team.playerIds.includes(userId)) ?? teams.find((team) => team.captainId === userId)
   );
 }
+
+/** True for the organizers, and for the players and captains of approved teams. */
+export function isTournamentMember(tournament: TournamentDetail, userId: string): boolean {
+  return isOrganizer(tournament, userId) || findUserTeam(tournament, userId)?.status === 'approved';
+}

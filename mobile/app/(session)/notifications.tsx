@@ -6,12 +6,13 @@ import { IconButton } from '../../components/ui/IconButton';
 import { QueryState } from '../../components/ui/QueryState';
 import { Screen } from '../../components/ui/Screen';
 import { Skeleton, SkeletonBlock } from '../../components/ui/Skeleton';
-import { useNotifications } from '../../hooks/notifications/useNotifications';
+import { useMarkAsRead, useNotifications } from '../../hooks/notifications/useNotifications';
 import { useTranslation } from '../../hooks/useTranslation';
 
 export default function NotificationsScreen(): ReactNode {
   const { t } = useTranslation();
   const query = useNotifications();
+  const newIds = useMarkAsRead(query.data ?? []);
 
   return (
     <Screen
@@ -32,7 +33,7 @@ export default function NotificationsScreen(): ReactNode {
           </Skeleton>
         }
       >
-        {(notifications) => <NotificationList notifications={notifications} query={query} />}
+        {(notifications) => <NotificationList notifications={notifications} newIds={newIds} query={query} />}
       </QueryState>
     </Screen>
   );

@@ -1,5 +1,5 @@
 import { type Account, citySchema, DEFAULT_SPORT, profileSchema } from '@cinque/core';
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 import { useWatch } from 'react-hook-form';
 
 import { PROFILE_DRAFT_KEY, useSaveProfile } from '../../hooks/account/useAccount';
@@ -8,6 +8,7 @@ import { useDraftForm } from '../../hooks/useDraftForm';
 import { useTranslation } from '../../hooks/useTranslation';
 import { CityField } from '../places/CityField';
 import { Button } from '../ui/Button';
+import { DraftNotice } from '../ui/DraftNotice';
 import { FormField } from '../ui/Field';
 import { Footer } from '../ui/Footer';
 import { LevelField } from '../ui/LevelField';
@@ -27,6 +28,8 @@ interface ProfileFormProps {
 export function ProfileForm({ account, submitLabel, onSaved }: ProfileFormProps): ReactNode {
   const { t } = useTranslation();
   const saveProfile = useSaveProfile();
+  // Profile setup is still visible when its save sets `hasProfile`.
+  const [isEditing] = useState(account.hasProfile);
   const form = useDraftForm({
     draftKey: PROFILE_DRAFT_KEY,
     schema: formSchema,
@@ -53,6 +56,7 @@ export function ProfileForm({ account, submitLabel, onSaved }: ProfileFormProps)
   return (
     <>
       <ScrollBody layout="form">
+        {isEditing && <DraftNotice form={form} />}
         <ProfilePhotoCard
           user={{ ...account, displayName, photoKey }}
           upload={photoUpload}

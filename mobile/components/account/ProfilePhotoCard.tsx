@@ -38,7 +38,7 @@ export function ProfilePhotoCard({ user, upload, onRemove }: ProfilePhotoCardPro
         >
           <View>
             <Avatar user={user} size={80} ringColor="on-dark" />
-            <View className="absolute -right-1 bottom-0 size-8 items-center justify-center rounded-full border-2 border-on-dark bg-primary">
+            <View className="absolute -bottom-1.5 -right-1.5 size-8 items-center justify-center rounded-full border-2 border-on-dark bg-primary">
               <Icon name="camera" size={16} color="on-bright" />
             </View>
           </View>

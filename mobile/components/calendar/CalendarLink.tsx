@@ -5,7 +5,6 @@ import { useRevokeCalendarFeed } from '../../hooks/calendar/useCalendarFeed';
 import { useCopyText } from '../../hooks/useCopyText';
 import { useDisclosure } from '../../hooks/useDisclosure';
 import { useTranslation } from '../../hooks/useTranslation';
-import { Badge } from '../ui/Badge';
 import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
 import { ConfirmDialog } from '../ui/ConfirmDialog';
@@ -42,7 +41,11 @@ export function CalendarLink({ url }: { url: string }): ReactNode {
         <Card className="gap-3">
           {GOOGLE_STEPS.map((step, index) => (
             <View key={step} accessible className="flex-row items-center gap-3">
-              <Badge tone="accent" label={String(index + 1)} />
+              <View className="size-7 items-center justify-center rounded-full bg-accent/15">
+                <Text variant="caption" weight="semibold" color="accent-text">
+                  {index + 1}
+                </Text>
+              </View>
               <Text variant="compact" color="foreground-secondary" className="flex-1">
                 {t(`calendar.googleSteps.${step}`)}
               </Text>

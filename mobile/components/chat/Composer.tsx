@@ -38,42 +38,40 @@ export const Composer = memo(function Composer({ threadId, onSend }: ComposerPro
   const textError = describeTextError(text);
 
   return (
-    <View
-      className="border-t border-border bg-surface"
-      style={{ paddingBottom: insets.bottom }}
-      onLayout={recordLayout}
-    >
-      {draft.images.length > 0 && <AttachmentStrip images={draft.images} onRemove={draft.removeImage} />}
-      {textError !== null && <ErrorText message={textError} className="px-4 pt-2 text-center" />}
-      <View className="flex-row items-end gap-1.5 py-2.5 pl-1.5 pr-3">
-        <IconButton
-          icon="image-outline"
-          color="foreground-muted"
-          label={t('chat.addPhoto')}
-          onPress={imageSheet.open}
-        />
-        <TextInput
-          multiline
-          aria-label={t('chat.placeholder')}
-          placeholder={t('chat.placeholder')}
-          className={clsx(
-            'mr-1 max-h-32 min-h-11 min-w-0 flex-1 rounded-[22px] border bg-background px-4 py-[11px] font-regular text-input text-foreground',
-            textError === null ? 'border-border' : 'border-danger',
-          )}
-          placeholderTextColor={colors['foreground-muted']}
-          cursorColor={colors.primary}
-          keyboardAppearance={colorScheme}
-          maxFontSizeMultiplier={MAX_FONT_SCALE}
-          value={draft.text}
-          onChangeText={draft.setText}
-        />
-        <SendButton
-          isDisabled={textError !== null || (text === '' && draft.images.length === 0)}
-          onPress={() => {
-            draft.sendDraft();
-            onSend();
-          }}
-        />
+    <View className="border-t border-border bg-surface" style={{ paddingBottom: insets.bottom }}>
+      <View onLayout={recordLayout}>
+        {draft.images.length > 0 && <AttachmentStrip images={draft.images} onRemove={draft.removeImage} />}
+        {textError !== null && <ErrorText message={textError} className="px-4 pt-2 text-center" />}
+        <View className="flex-row items-end gap-1.5 py-2.5 pl-1.5 pr-3">
+          <IconButton
+            icon="image-outline"
+            color="foreground-muted"
+            label={t('chat.addPhoto')}
+            onPress={imageSheet.open}
+          />
+          <TextInput
+            multiline
+            aria-label={t('chat.placeholder')}
+            placeholder={t('chat.placeholder')}
+            className={clsx(
+              'mr-1 max-h-32 min-h-11 min-w-0 flex-1 rounded-[22px] border bg-background px-4 py-[11px] font-regular text-input text-foreground',
+              textError === null ? 'border-border' : 'border-danger',
+            )}
+            placeholderTextColor={colors['foreground-muted']}
+            cursorColor={colors.primary}
+            keyboardAppearance={colorScheme}
+            maxFontSizeMultiplier={MAX_FONT_SCALE}
+            value={draft.text}
+            onChangeText={draft.setText}
+          />
+          <SendButton
+            isDisabled={textError !== null || (text === '' && draft.images.length === 0)}
+            onPress={() => {
+              draft.sendDraft();
+              onSend();
+            }}
+          />
+        </View>
       </View>
       <ImageSourceSheet
         {...imageSheet.props}

@@ -53,7 +53,11 @@ function UnsentMessageActions({
       onPress: () => discardMessage(message),
     },
   ];
-  return <ActionSheet {...sheetProps} title={t('chat.you')} actions={actions} />;
+  return (
+    <ActionSheet {...sheetProps} title={t('chat.unsentMessage')} actions={actions}>
+      <MessageQuote text={message.text} />
+    </ActionSheet>
+  );
 }
 
 interface SentMessageActionsProps extends DisclosureProps {
@@ -105,7 +109,7 @@ function SentMessageActions({
           },
         ]}
       >
-        <MessageQuote message={message} />
+        <MessageQuote text={message.text} imageKey={message.image?.key} />
       </ActionSheet>
       <ConfirmDialog
         {...deleteDialog.props}

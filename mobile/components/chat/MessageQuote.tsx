@@ -1,4 +1,3 @@
-import type { ChatMessage } from '@cinque/core';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
@@ -9,11 +8,11 @@ import { Text } from '../ui/Text';
 const THUMBNAIL_STYLE = { width: 44, height: 44, borderRadius: 8 };
 
 /** The start of the message that a menu acts on. */
-export function MessageQuote({ message: { text, image } }: { message: ChatMessage }): ReactNode {
+export function MessageQuote({ text, imageKey }: { text: string; imageKey?: string }): ReactNode {
   const { t } = useTranslation();
   return (
     <View className="flex-row items-center gap-3 border-l-[3px] border-accent-text py-1 pl-3">
-      {image && <MediaImage mediaKey={image.key} style={THUMBNAIL_STYLE} />}
+      {imageKey !== undefined && <MediaImage mediaKey={imageKey} style={THUMBNAIL_STYLE} />}
       <Text color="foreground-secondary" numberOfLines={2} className="flex-1">
         {text || t('chat.photo')}
       </Text>

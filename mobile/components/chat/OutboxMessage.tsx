@@ -46,7 +46,10 @@ export function OutboxMessage({ entry, isFirstOfGroup, onOpenActions }: OutboxMe
         <View className="flex-row items-center gap-1 pb-0.5">
           <Icon name="time-outline" size={14} color="foreground-muted" />
           <Text variant="caption" isTabular>
-            {joinFacts(t('chat.pending'), uploadProgress !== null && `${Math.round(uploadProgress * 100)}%`)}
+            {joinFacts(
+              t('chat.pending'),
+              uploadProgress !== null && t('media.percent', { percent: Math.round(uploadProgress * 100) }),
+            )}
           </Text>
         </View>
       ) : (

@@ -53,7 +53,7 @@ export const ThreadRow = memo(function ThreadRow({
       <OwnerTile owner={owner} />
       <View className="flex-1 gap-0.5">
         <View className="flex-row items-center gap-2">
-          <Text weight="semibold" numberOfLines={2} className="flex-1">
+          <Text weight="semibold" className="flex-1">
             {title}
           </Text>
           <Text variant="caption" color={unreadCount > 0 && !isMuted ? 'primary-text' : 'foreground-muted'}>
@@ -65,12 +65,12 @@ export const ThreadRow = memo(function ThreadRow({
             variant="compact"
             color={unreadCount > 0 ? 'foreground' : 'foreground-muted'}
             numberOfLines={2}
-            className="flex-1"
+            className="min-w-0 flex-1"
           >
             {preview}
           </Text>
           {isMuted && <Icon name="notifications-off-outline" size={16} color="foreground-muted" />}
-          <CountBadge count={unreadCount} />
+          <CountBadge count={unreadCount} isMuted={isMuted} />
         </View>
       </View>
     </Touchable>

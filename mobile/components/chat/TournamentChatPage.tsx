@@ -1,13 +1,9 @@
-import { findUserTeam, isOrganizer, type TournamentDetail } from '@cinque/core';
-import { router } from 'expo-router';
+import { isTournamentMember, type TournamentDetail } from '@cinque/core';
 import type { ReactNode } from 'react';
 
 import { useSession } from '../../hooks/session/useSession';
+import { selectPage } from '../ui/PagedScreen';
 import { ChatPage } from './ChatPage';
-
-export function isTournamentChatMember(tournament: TournamentDetail, userId: string): boolean {
-  return isOrganizer(tournament, userId) || findUserTeam(tournament, userId)?.status === 'approved';
-}
 
 export function TournamentChatPage({ tournament }: { tournament: TournamentDetail }): ReactNode {
   const { userId } = useSession();
@@ -15,8 +11,8 @@ export function TournamentChatPage({ tournament }: { tournament: TournamentDetai
     <ChatPage
       threadId={tournament.id}
       ownerType="tournament"
-      isMember={isTournamentChatMember(tournament, userId)}
-      onShowJoin={() => router.setParams({ tab: 'teams' })}
+      isMember={isTournamentMember(tournament, userId)}
+      onShowJoin={() => selectPage('teams')}
     />
   );
 }

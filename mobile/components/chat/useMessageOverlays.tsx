@@ -32,7 +32,7 @@ export function useMessageOverlays(history: ThreadHistory | undefined): {
       {selectedItem && (
         <MessageActions
           {...actionSheetProps}
-          item={selectedItem}
+          item={getCurrentItem(selectedItem, history)}
           canModerate={history?.canModerate ?? false}
         />
       )}
@@ -48,4 +48,12 @@ export function useMessageOverlays(history: ThreadHistory | undefined): {
     </>
   );
   return { handlers, overlays };
+}
+
+/** An outbox entry can be sent while its menu is open, after which only the server can delete the message. */
+function getCurrentItem(item: ThreadItem, history: ThreadHistory | undefined): ThreadItem {
+  if (!('payload' in item)) {
+    return item;
+  }
+  return history?.messages.find(({ clientId }) => clientId === item.payload.clientId) ?? item;
 }

@@ -1,8 +1,13 @@
-import { isMatchMember, isOrganizer, type MatchDetail, type TournamentDetail } from '@cinque/core';
+import {
+  isMatchMember,
+  isOrganizer,
+  isTournamentMember,
+  type MatchDetail,
+  type TournamentDetail,
+} from '@cinque/core';
 import type { ReactNode } from 'react';
 
 import { useSession } from '../../hooks/session/useSession';
-import { isTournamentChatMember } from '../chat/TournamentChatPage';
 import { GalleryPage } from './GalleryPage';
 
 export function MatchGallery({ match }: { match: MatchDetail }): ReactNode {
@@ -21,7 +26,7 @@ export function TournamentGallery({ tournament }: { tournament: TournamentDetail
   return (
     <GalleryPage
       owner={{ ownerType: 'tournament', ownerId: tournament.id }}
-      isParticipant={isTournamentChatMember(tournament, userId)}
+      isParticipant={isTournamentMember(tournament, userId)}
       isOrganizer={isOrganizer(tournament, userId)}
     />
   );

@@ -109,7 +109,7 @@ function GalleryFooter({
             icon="refresh"
             label={t('common.retry')}
             className="flex-1"
-            onPress={() => failedUploads.forEach(photoUploads.retry)}
+            onPress={() => failedUploads.forEach(photoUploads.retryUpload)}
           />
         </View>
       </Footer>

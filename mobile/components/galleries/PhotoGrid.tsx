@@ -45,7 +45,7 @@ export function PhotoGrid({ photosQuery, photoUploads, onOpen }: PhotoGridProps)
       renderItem={({ item }) => (
         <View className="p-0.5">
           {'image' in item ? (
-            <UploadTile upload={item} onRetry={() => photoUploads.retry(item)} />
+            <UploadTile upload={item} onRetry={() => photoUploads.retryUpload(item)} />
           ) : (
             <PhotoTile photo={item} onPress={() => onOpen(item.key)} />
           )}

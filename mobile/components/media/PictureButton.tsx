@@ -30,7 +30,7 @@ export function PictureButton({
   const sourceSheet = useDisclosure();
 
   function removePicture(): void {
-    upload.reset();
+    upload.resetUpload();
     onRemove();
   }
 

@@ -1,3 +1,4 @@
+import clsx from 'clsx';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
@@ -13,7 +14,7 @@ export function UploadStatus({ upload }: { upload: Upload }): ReactNode {
   const { t } = useTranslation();
 
   if (upload.status === 'error') {
-    const retryAction = { label: t('common.retry'), onPress: upload.retry };
+    const retryAction = { label: t('common.retry'), onPress: upload.retryUpload };
     return (
       <Notice
         tone="danger"
@@ -52,7 +53,12 @@ export function UploadProgressBar({ progress, isOnPicture }: UploadProgressBarPr
           {t('media.percent', { percent })}
         </Text>
       </View>
-      <View className="h-1.5 overflow-hidden rounded-full bg-foreground-muted/30">
+      <View
+        className={clsx(
+          'h-1.5 overflow-hidden rounded-full',
+          isOnPicture ? 'bg-on-dark/50' : 'bg-foreground-muted/30',
+        )}
+      >
         <View className="h-1.5 rounded-full bg-primary" style={{ width: `${percent}%` }} />
       </View>
     </View>

@@ -3,7 +3,6 @@ import type { UseInfiniteQueryResult } from '@tanstack/react-query';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 
-import { useMarkAsRead } from '../../hooks/notifications/useNotifications';
 import { useNow } from '../../hooks/useNow';
 import { useTranslation } from '../../hooks/useTranslation';
 import { formatRelativeDate, getPhoneTimeZone, toLocalDateTime } from '../../utils/dates';
@@ -18,14 +17,14 @@ import { PushOffer } from './PushOffer';
 
 interface NotificationListProps {
   notifications: NotificationItem[];
+  newIds: ReadonlySet<number>;
   query: UseInfiniteQueryResult<NotificationItem[]>;
 }
 
 /** The notifications, newest first, in one card per day. */
-export function NotificationList({ notifications, query }: NotificationListProps): ReactNode {
+export function NotificationList({ notifications, newIds, query }: NotificationListProps): ReactNode {
   const { t } = useTranslation();
   const now = useNow();
-  const newIds = useMarkAsRead(notifications);
   const timeZone = getPhoneTimeZone();
 
   function getDate(notification: NotificationItem): string {

@@ -61,7 +61,7 @@ function NotificationPicture({
   return (
     <View className="size-11">
       <Avatar user={actor} />
-      <View className="absolute -bottom-1 -right-1 size-6 items-center justify-center rounded-full border-2 border-surface bg-surface-inset">
+      <View className="absolute -bottom-2 -right-1.5 size-6 items-center justify-center rounded-full border-2 border-surface bg-surface-inset">
         <Icon name={icon} size={12} color={TONES[tone].color} />
       </View>
     </View>

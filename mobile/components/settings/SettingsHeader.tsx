@@ -42,17 +42,24 @@ export function SettingsHeader(): ReactNode {
 
 function AccountIdentity({ account }: { account: Account }): ReactNode {
   const isNarrow = useIsNarrow();
+  const emailText = (
+    <Text variant="meta" color="pitch-text">
+      {account.email}
+    </Text>
+  );
+
   return (
-    <View accessible className="flex-row items-center gap-4 p-4">
-      <Avatar user={account} size={isNarrow ? 48 : 64} ringColor="on-dark" />
-      <View className="flex-1 gap-0.5">
-        <Text variant="section" color="on-dark">
-          {account.displayName}
-        </Text>
-        <Text variant="meta" color="pitch-text">
-          {account.email}
-        </Text>
+    <View accessible className="gap-2 p-4">
+      <View className="flex-row items-center gap-4">
+        <Avatar user={account} size={isNarrow ? 48 : 64} ringColor="on-dark" />
+        <View className="flex-1 gap-0.5">
+          <Text variant="section" color="on-dark">
+            {account.displayName}
+          </Text>
+          {!isNarrow && emailText}
+        </View>
       </View>
+      {isNarrow && emailText}
     </View>
   );
 }

@@ -7,8 +7,15 @@ import { Text } from './Text';
 
 const MAX_DISPLAYED_COUNT = 99;
 
+interface CountBadgeProps {
+  count?: number;
+  /** Grey instead of orange, for a count that the bottom tab leaves out. */
+  isMuted?: boolean;
+  className?: string;
+}
+
 /** An unread count, absent at zero. Its control announces it through `formatLabelWithCount`. */
-export function CountBadge({ count = 0, className }: { count?: number; className?: string }): ReactNode {
+export function CountBadge({ count = 0, isMuted, className }: CountBadgeProps): ReactNode {
   if (count === 0) {
     return null;
   }
@@ -16,11 +23,17 @@ export function CountBadge({ count = 0, className }: { count?: number; className
     <View
       aria-hidden
       className={clsx(
-        'h-[18px] min-w-[18px] items-center justify-center rounded-full bg-primary px-1',
+        'h-[18px] min-w-[18px] items-center justify-center rounded-full px-1',
+        isMuted ? 'bg-foreground-muted' : 'bg-primary',
         className,
       )}
     >
-      <Text variant="caption" weight="bold" color="on-bright" allowFontScaling={false}>
+      <Text
+        variant="caption"
+        weight="bold"
+        color={isMuted ? 'background' : 'on-bright'}
+        allowFontScaling={false}
+      >
         {count > MAX_DISPLAYED_COUNT ? `${MAX_DISPLAYED_COUNT}+` : count}
       </Text>
     </View>

@@ -2,7 +2,6 @@ import type { Account, Language, ProfileRequest } from '@cinque/core';
 import { useMutation, type UseQueryResult } from '@tanstack/react-query';
 import { useEffect } from 'react';
 
-import { getLanguage } from '../../locales/i18n';
 import { saveSession } from '../../store/sessionStore';
 import { useSession } from '../session/useSession';
 import { useApi } from '../useApi';
@@ -54,7 +53,7 @@ export function useLanguageSync(): void {
 
   useEffect(() => {
     if (accountLanguage !== undefined && accountLanguage !== appLanguage) {
-      saveLanguage(getLanguage());
+      saveLanguage(appLanguage);
     }
   }, [accountLanguage, appLanguage, saveLanguage]);
 }

@@ -1,6 +1,7 @@
 import type { AccountExport, DeletionPreview } from '@cinque/core';
 import type { UseQueryResult } from '@tanstack/react-query';
 
+import { isRefusal } from '../../services/requestError';
 import { useSessionStore } from '../../store/sessionStore';
 import { getPhoneTimeZone, toLocalDateTime } from '../../utils/dates';
 import { useSession } from '../session/useSession';
@@ -42,9 +43,17 @@ export function useDeletionPreview(): UseQueryResult<DeletionPreview> {
 export function useDeleteAccount(): ApiMutation<void> {
   const services = useSession();
   return useApiMutation({
-    sendRequest(api) {
+    async sendRequest(api) {
       useSessionStore.setState({ isEndRequested: true });
-      return api.delete('/me', { timeout: ACCOUNT_DATA_TIMEOUT_MS });
+      try {
+        await api.delete('/me', { timeout: ACCOUNT_DATA_TIMEOUT_MS });
+      } catch (error) {
+        // After a refusal the session continues; after any other failure the account may have been deleted.
+        if (isRefusal(error)) {
+          useSessionStore.setState({ isEndRequested: false });
+        }
+        throw error;
+      }
     },
     onSuccess() {
       useSessionStore.setState({ isAccountDeleted: true });

@@ -19,7 +19,7 @@ export interface PhotoUploads {
   /** The unfinished uploads, latest first. */
   uploads: PhotoUpload[];
   startUpload: (image: LocalImage) => void;
-  retry: (upload: PhotoUpload) => void;
+  retryUpload: (upload: PhotoUpload) => void;
   discardUpload: (upload: PhotoUpload) => void;
 }
 
@@ -70,7 +70,7 @@ export function usePhotoUploads(owner: GalleryOwner): PhotoUploads {
       queryClient.setQueryData<PhotoUpload[]>(queryKey, (entries = []) => [upload, ...entries]);
       sendPhoto(upload);
     },
-    retry(upload) {
+    retryUpload(upload) {
       updateUpload(upload, { progress: 0, error: null });
       sendPhoto(upload);
     },

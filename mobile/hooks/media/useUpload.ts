@@ -15,8 +15,8 @@ export interface Upload {
   error: Error | null;
   startUpload: (file: LocalFile) => void;
   /** Sends the same file again. */
-  retry: () => void;
-  reset: () => void;
+  retryUpload: () => void;
+  resetUpload: () => void;
 }
 
 /** Uploads the one file of a form. `onUploaded` runs for the latest file only. */
@@ -25,7 +25,7 @@ export function useUpload(purpose: MediaPurpose, onUploaded: (key: string, file:
   const [progress, setProgress] = useState(0);
   const {
     mutate,
-    reset,
+    reset: resetUpload,
     status,
     error,
     variables: file,
@@ -41,5 +41,13 @@ export function useUpload(purpose: MediaPurpose, onUploaded: (key: string, file:
     mutate(newFile, { onSuccess: (key) => onUploaded(key, newFile) });
   }
 
-  return { file, status, progress, error, startUpload, reset, retry: () => file && startUpload(file) };
+  return {
+    file,
+    status,
+    progress,
+    error,
+    startUpload,
+    resetUpload,
+    retryUpload: () => file && startUpload(file),
+  };
 }

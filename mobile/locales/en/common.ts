@@ -20,6 +20,7 @@ export const common = {
   draftRestored: 'You have unsaved changes.',
   discardDraft: 'Discard',
   loadFailed: "Couldn't load this",
+  linkFailed: 'No app on this phone opens that link.',
   notFound: "There's nothing here",
   notFoundHint: 'The link may be incomplete or out of date.',
   deletedUser: 'Former player',

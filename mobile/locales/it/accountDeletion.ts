@@ -28,9 +28,9 @@ export const accountDeletion = {
   ratings_other: '{{count}} valutazioni che hai dato, senza commenti',
   submit: 'Elimina il mio account',
   confirmTitle: 'Eliminare il tuo account?',
-  confirmMessage: 'I tuoi dati vengono cancellati ed esci da ogni telefono. Non si torna indietro.',
+  confirmMessage: 'Cancelliamo i tuoi dati e disconnettiamo tutti i tuoi telefoni. Non si torna indietro.',
   confirm: 'Elimina per sempre',
-  keep: 'Tieni il mio account',
+  keep: "Mantieni l'account",
   done: 'Il tuo account è stato eliminato.',
 };
 

@@ -8,6 +8,7 @@ export const chat = {
   storageFailed: "Impossibile salvare la foto per l'invio. Libera spazio e riprova.",
   you: 'Tu',
   pending: 'In attesa',
+  unsentMessage: 'Messaggio non inviato',
   notSent: 'Non inviato. {{reason}}',
   deleted: 'Messaggio eliminato',
   tooLong_one: "C'è 1 carattere di troppo.",
@@ -19,7 +20,6 @@ export const chat = {
   copy: 'Copia il testo',
   copied: 'Copiato',
   openLink: 'Apri {{link}}',
-  linkFailed: 'Nessuna app su questo telefono apre il link.',
   deleteOwn: 'Elimina messaggio',
   removeOther: 'Rimuovi messaggio',
   deleteTitle: 'Eliminare per tutti?',
@@ -35,7 +35,7 @@ export const chat = {
   noChatsHint: 'Ogni partita, squadra e torneo a cui partecipi ha la sua chat.',
   findGame: 'Trova una partita',
   emptyHint: {
-    match: 'Organizzate passaggi, pettorine e chi porta il pallone.',
+    match: 'Decidete chi guida e chi porta pallone e pettorine.',
     team: 'Parlate di formazione, allenamenti e cena dopo la partita.',
     tournament: 'Questa chat la leggono gli organizzatori e tutte le squadre.',
   },
@@ -57,9 +57,9 @@ export const chat = {
       tournament: '{{name}} entra nel torneo',
     },
     left: {
-      match: '{{name}} ha lasciato la partita',
-      team: '{{name}} ha lasciato la squadra',
-      tournament: '{{name}} ha lasciato il torneo',
+      match: '{{name}} lascia la partita',
+      team: '{{name}} lascia la squadra',
+      tournament: '{{name}} lascia il torneo',
     },
     cancelled: {
       match: 'La partita è stata annullata',

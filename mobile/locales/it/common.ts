@@ -20,6 +20,7 @@ export const common = {
   draftRestored: 'Hai modifiche non salvate.',
   discardDraft: 'Scarta',
   loadFailed: 'Caricamento non riuscito',
+  linkFailed: 'Nessuna app su questo telefono apre il link.',
   notFound: "Qui non c'è niente",
   notFoundHint: 'Il link potrebbe essere incompleto o scaduto.',
   deletedUser: 'Ex giocatore',
@@ -80,5 +81,5 @@ export const commonErrors = {
   NOT_FOUND: 'Non è più disponibile.',
   PAYLOAD_TOO_LARGE: 'È troppo grande per essere inviato.',
   RATE_LIMITED: 'Troppi tentativi. Riprova tra {{retryAfterMinutes}} min.',
-  INTERNAL_ERROR: 'Qualcosa è andato storto da parte nostra.',
+  INTERNAL_ERROR: 'Abbiamo avuto un problema tecnico.',
 };

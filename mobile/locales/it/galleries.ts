@@ -2,7 +2,7 @@ export const galleries = {
   title: 'Galleria',
   add: 'Aggiungi foto',
   emptyTitle: 'Ancora nessuna foto',
-  emptyHint: 'La formazione, il gol decisivo, la pizza dopo la partita: tienili tutti qui.',
+  emptyHint: 'La formazione, il gol decisivo, la pizza dopo la partita: conserva tutto qui.',
   emptyViewerHint: 'Qui appariranno le foto aggiunte dai giocatori.',
   photoBy: 'Foto di {{name}}',
   notSent: 'Non inviata',

@@ -2,7 +2,7 @@ export const media = {
   source: { camera: 'Scatta una foto', library: 'Scegli dalla libreria' },
   deniedTitle: { camera: 'La fotocamera è disattivata', library: "L'accesso alle foto è disattivato" },
   deniedHint: {
-    camera: 'Attiva la fotocamera per Cinque nelle Impostazioni per scattare una foto.',
+    camera: 'Nelle Impostazioni, consenti a Cinque di usarla per scattare una foto.',
     library: 'Attiva le foto per Cinque nelle Impostazioni. Inviamo solo quelle che scegli.',
   },
   pickFailed: "Impossibile aprire l'immagine. Provane un'altra.",

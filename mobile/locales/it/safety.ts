@@ -21,7 +21,7 @@ export const safety = {
   block: 'Blocca {{name}}',
   blockTitle: 'Bloccare {{name}}?',
   blockConsequence:
-    'Non vedrai i suoi messaggi né le sue foto, e non potrà invitarti. Non riceverà avvisi. Puoi annullare dalle Impostazioni.',
+    'Non vedrai i suoi messaggi né le sue foto, e non potrà invitarti. Non glielo diremo. Puoi togliere il blocco dalle Impostazioni.',
   blockConfirm: 'Blocca',
   blocked: 'Hai bloccato {{name}}',
   unblock: 'Sblocca',
@@ -30,7 +30,7 @@ export const safety = {
   blockedUsers: 'Utenti bloccati',
   blockedUserCount_one: '1 utente bloccato',
   blockedUserCount_other: '{{count}} utenti bloccati',
-  blockedUsersHint: 'Non vedi i loro messaggi né le loro foto, e non possono invitarti.',
+  blockedUsersHint: 'Chi blocchi non può invitarti, e non vedi i suoi messaggi né le sue foto.',
   noBlockedUsers: 'Non hai bloccato nessuno',
   noBlockedUsersHint: 'Per bloccare qualcuno, tocca un suo messaggio o apri il suo profilo.',
 };
@@ -39,5 +39,5 @@ export const safetyErrors = {
   TARGET_IS_SELF: 'Non puoi segnalare o bloccare il tuo account.',
   TEXT_ABUSIVE: "Su Cinque non sono ammesse parole d'odio. Togli «{{term}}».",
   ACCOUNT_SUSPENDED:
-    'Questo account è sospeso per violazione dei termini di Cinque. Per contestare, scrivi a {{supportEmail}}.',
+    'Questo account è sospeso per violazione dei termini di Cinque. Per fare ricorso, scrivi a {{supportEmail}}.',
 };

@@ -32,6 +32,19 @@ it('shows a sent message before the server answers, then confirms it', async () 
   expect(screen.getByText('Book at example.com')).toBeOnTheScreen();
 });
 
+it('asks to delete for everyone a message that was confirmed while its menu was open', async () => {
+  await renderThread(['Welcome']);
+  fireEvent.changeText(screen.getByLabelText('Message'), 'Wrong chat');
+  fireEvent.press(screen.getByRole('button', { name: 'Send' }));
+  fireEvent(screen.getByText('Wrong chat'), 'longPress');
+  // Only the menu of a confirmed message has a date and time.
+  await screen.findByText(/, \d\d:\d\d$/);
+
+  fireEvent.press(screen.getByText('Delete message'));
+
+  expect(await screen.findByText('Delete for everyone?')).toBeOnTheScreen();
+});
+
 it('copies the text of a message', async () => {
   await renderThread(['Gate code 4821']);
 

@@ -4,7 +4,7 @@ import { PushSettings } from '../../../components/notifications/PushSettings';
 import { QueryState } from '../../../components/ui/QueryState';
 import { Screen } from '../../../components/ui/Screen';
 import { ScrollBody } from '../../../components/ui/ScrollBody';
-import { Skeleton } from '../../../components/ui/Skeleton';
+import { Skeleton, SkeletonBlock } from '../../../components/ui/Skeleton';
 import { usePushPreferences } from '../../../hooks/notifications/usePush';
 import { useTranslation } from '../../../hooks/useTranslation';
 
@@ -14,7 +14,15 @@ export default function NotificationSettingsScreen(): ReactNode {
 
   return (
     <Screen title={t('notifications.settings')}>
-      <QueryState query={query} skeleton={<Skeleton cardHeights={[110]} rowCount={3} />}>
+      <QueryState
+        query={query}
+        skeleton={
+          <Skeleton rowCount={3}>
+            <SkeletonBlock className="h-[110px]" />
+            <SkeletonBlock className="mt-3 h-5 w-36" />
+          </Skeleton>
+        }
+      >
         {(preferences) => (
           <ScrollBody>
             <PushSettings preferences={preferences} />

@@ -1,9 +1,8 @@
-import { ACTIVE_TOURNAMENT_STATUSES, type TournamentDetail } from '@cinque/core';
+import { ACTIVE_TOURNAMENT_STATUSES, isTournamentMember, type TournamentDetail } from '@cinque/core';
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 
 import { ChatMenu } from '../../../../components/chat/ChatMenu';
-import { isTournamentChatMember } from '../../../../components/chat/TournamentChatPage';
 import { TournamentBanner } from '../../../../components/tournaments/TournamentBanner';
 import { listTournamentPages } from '../../../../components/tournaments/tournamentPages';
 import { IconButton } from '../../../../components/ui/IconButton';
@@ -22,7 +21,7 @@ export default function TournamentScreen(): ReactNode {
   const shareInvite = useShareInvite();
 
   function renderAction(tournament: TournamentDetail, pageValue: string): ReactNode {
-    if (pageValue === 'chat' && isTournamentChatMember(tournament, userId)) {
+    if (pageValue === 'chat' && isTournamentMember(tournament, userId)) {
       return <ChatMenu threadId={id} title={tournament.name} />;
     }
     return (
