@@ -56,6 +56,7 @@ test('a captain enters a private tournament by code, is refused, and registers a
   await expect(getText(page, 'Refused: Entry fee not paid')).toBeVisible();
 
   await pressButton(page, 'Register again');
+  await expect(page.getByRole('checkbox', { name: members[0].displayName })).not.toBeChecked();
   await pressButton(page, 'Register team');
   await pressButton(consolePage, 'Approve Real Pratello');
   await pressButton(page, 'Back');

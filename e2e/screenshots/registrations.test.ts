@@ -94,6 +94,32 @@ test('register for an official tournament', async ({ server, openPhone }) => {
   await captureScreen(page, 'registrations/squad-official');
 });
 
+test('a registration that is being saved', async ({ server, openPhone }) => {
+  const { tournament } = await createTestTournament(server, { teamSize: 5 });
+  const { captain } = await createTestTeam(server, { memberCount: 6 });
+  const { page } = await openPhone({ user: captain, path: `/tournaments/${tournament.id}/register` });
+  await page.route('**/api/**/registrations', () => {});
+
+  await pressButton(page, 'Register team');
+
+  await captureScreen(page, 'registrations/register-saving');
+});
+
+test('approve a team from its screen', async ({ server, openPhone }) => {
+  const { tournament, organizer } = await createTestTournament(server, { teamSize: 5 });
+  const { registrationId } = await createTestRegistration(server, tournament, { name: 'Savena United' });
+  const { page } = await openPhone({
+    user: organizer,
+    path: `/tournaments/${tournament.id}/teams/${registrationId}`,
+  });
+  await expect(getText(page, 'Waiting for your decision')).toBeVisible();
+  await captureScreen(page, 'registrations/squad-decision');
+
+  await pressButton(page, 'Approve Savena United');
+  await expect(getText(page, 'In the tournament')).toBeVisible();
+  await captureScreen(page, 'registrations/squad-approved');
+});
+
 test('teams added by name', async ({ server, openPhone }) => {
   const { tournament, organizer } = await createTestTournament(server);
   const { page } = await openPhone({ user: organizer, path: `/tournaments/${tournament.id}?tab=teams` });
@@ -230,6 +256,29 @@ test('my documents', async ({ server, openPhone }) => {
   await pressButton(page, 'Delete documents');
   await expect(getText(page, 'No documents on file')).toBeVisible();
   await captureLoadingAndError(page, 'documents/own', '**/api/me/documents');
+});
+
+test('a document photo with the camera denied', async ({ server, openPhone }) => {
+  const { page } = await openPhone({
+    user: await createTestUser(server),
+    path: '/settings/documents/edit',
+    permissions: { camera: 'denied' },
+  });
+
+  await pressButton(page, 'Add a photo');
+  await pressButton(page, 'Take a photo');
+
+  await expect(getText(page, 'Open settings')).toBeVisible();
+  await captureScreen(page, 'documents/camera-denied');
+});
+
+test('the document review without teams', async ({ server, openPhone }) => {
+  const { tournament, organizer } = await createTestTournament(server, { isOfficial: true });
+
+  const { page } = await openPhone({ user: organizer, path: `/tournaments/${tournament.id}/documents` });
+
+  await expect(getText(page, 'No teams yet')).toBeVisible();
+  await captureScreen(page, 'documents/review-empty');
 });
 
 test('a squad offline after a restart', async ({ server, openPhone }) => {

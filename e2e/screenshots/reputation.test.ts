@@ -61,6 +61,32 @@ test('rating teammates', async ({ server, openPhone }) => {
   await captureLoadingAndError(page, 'ratings/list', `**/api${path}`);
 });
 
+test('ratings that are being saved', async ({ server, openPhone }) => {
+  const ratee = await createTestUser(server);
+  const { match, host } = await createFinishedMatch(server, { players: [ratee] });
+  const path = `/matches/${match.id}/ratings`;
+  const { page } = await openPhone({ user: host, path, time: server.clock.now() });
+  await getStar(page, ratee, 4).click();
+  await page.route(`**/api${path}`, () => {});
+
+  await pressButton(page, 'Submit 1 rating');
+
+  await captureScreen(page, 'ratings/saving');
+});
+
+test('ratings of a match in which the user did not play', async ({ server, openPhone }) => {
+  const { match } = await createFinishedMatch(server, { visibility: 'public' });
+
+  const { page } = await openPhone({
+    user: await createTestUser(server),
+    path: `/matches/${match.id}/ratings`,
+    time: server.clock.now(),
+  });
+
+  await getText(page, 'Only those who played in this match can rate.').waitFor();
+  await captureScreen(page, 'ratings/refused');
+});
+
 test('the leaderboard', async ({ server, openPhone }) => {
   await clearLeaderboard(server);
   const user = await createRatedUser(server, { starSum: 9, ratingCount: 2, homeCityId: CITY_IDS.bologna });

@@ -16,13 +16,14 @@ import { describeReputation } from './leaderboardTexts';
 
 // At this window width, a step holds a long first name only at the default text size.
 const UNSCALED_WINDOW_WIDTH = 320;
-const NARROW_AVATAR_RATIO = 0.75;
+// On a small phone, this leaves room for the first row under the podium.
+const NARROW_SIZE_RATIO = 2 / 3;
 
 /** From left to right. */
 const STEPS = [
-  { rank: 2, color: 'silver', edgeClassName: 'bg-silver', paddingClassName: 'pb-5', avatarSize: 60 },
-  { rank: 1, color: 'gold', edgeClassName: 'bg-gold', paddingClassName: 'pb-9', avatarSize: 72 },
-  { rank: 3, color: 'bronze', edgeClassName: 'bg-bronze', paddingClassName: 'pb-2', avatarSize: 60 },
+  { rank: 2, color: 'silver', edgeClassName: 'bg-silver', paddingBottom: 21, avatarSize: 60 },
+  { rank: 1, color: 'gold', edgeClassName: 'bg-gold', paddingBottom: 36, avatarSize: 72 },
+  { rank: 3, color: 'bronze', edgeClassName: 'bg-bronze', paddingBottom: 9, avatarSize: 60 },
 ] as const;
 type Step = (typeof STEPS)[number];
 
@@ -61,7 +62,7 @@ function PlayerStep({ step, user }: { step: Step; user: UserSummary }): ReactNod
     >
       <Avatar
         user={user}
-        size={step.avatarSize * (isNarrow ? NARROW_AVATAR_RATIO : 1)}
+        size={step.avatarSize * (isNarrow ? NARROW_SIZE_RATIO : 1)}
         ringColor={step.color}
       />
       <Text
@@ -78,9 +79,11 @@ function PlayerStep({ step, user }: { step: Step; user: UserSummary }): ReactNod
         <Text isTabular weight="bold">
           {formatReputation(user.reputation)}
         </Text>
-        <Text variant="caption" className="text-center">
-          {t('players.ratingCount', { count: user.ratingCount })}
-        </Text>
+        {!isNarrow && (
+          <Text variant="caption" className="text-center">
+            {t('players.ratingCount', { count: user.ratingCount })}
+          </Text>
+        )}
       </StepBase>
     </Touchable>
   );
@@ -100,14 +103,13 @@ function EmptyStep({ step }: { step: Step }): ReactNode {
 }
 
 function StepBase({ step, children }: { step: Step; children: ReactNode }): ReactNode {
+  const isNarrow = useIsNarrow();
   return (
     <View className="self-stretch pt-[3px]">
       <View className={clsx('absolute inset-x-0 top-0 h-4 rounded-t-control', step.edgeClassName)} />
       <View
-        className={clsx(
-          'items-center rounded-control border border-border bg-surface pt-2',
-          step.paddingClassName,
-        )}
+        className="items-center rounded-control border border-border bg-surface pt-2"
+        style={{ paddingBottom: step.paddingBottom * (isNarrow ? NARROW_SIZE_RATIO : 1) }}
       >
         <Text variant="title" weight="display">
           {step.rank}

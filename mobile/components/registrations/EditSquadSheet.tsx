@@ -3,6 +3,7 @@ import { type ReactNode, useState } from 'react';
 
 import { useTeam } from '../../hooks/teams/useTeams';
 import { useUpdateSquad } from '../../hooks/tournaments/useRegistrations';
+import { useSquadDraft } from '../../hooks/tournaments/useSquadDraft';
 import type { DisclosureProps } from '../../hooks/useDisclosure';
 import { useTranslation } from '../../hooks/useTranslation';
 import { describeError } from '../../locales/errorTexts';
@@ -37,15 +38,28 @@ function EditSquadForm(props: EditSquadProps): ReactNode {
   const { t } = useTranslation();
   const teamQuery = useTeam(teamId);
   const updateSquad = useUpdateSquad(getRegistrationKey(props));
+  const rosterIds = teamQuery.data?.members.map((member) => member.user.id) ?? [];
+  const squadDraft = useSquadDraft(tournament, teamId, rosterIds);
   const currentIds = registration.squad.map((member) => member.user.id);
   const [selectedIds, setSelectedIds] = useState(currentIds);
   const [refusal, setRefusal] = useState<RequestError | null>(null);
 
-  const playerIds = selectedIds.filter((id) =>
-    teamQuery.data?.members.some((member) => member.user.id === id),
-  );
+  const playerIds = selectedIds.filter((id) => rosterIds.includes(id));
   const shortSquadNote = describeShortSquad(tournament, playerIds.length);
   const warning = shortSquadNote ?? (refusal && describeError(refusal));
+
+  function submitSquad(): void {
+    updateSquad.mutate(
+      { playerIds },
+      {
+        onSuccess() {
+          squadDraft.setPlayerIds(playerIds);
+          onClose();
+        },
+        onRefusal: setRefusal,
+      },
+    );
+  }
 
   return (
     <QueryState query={teamQuery} skeleton={<Skeleton cardHeights={[480]} />}>
@@ -76,7 +90,7 @@ function EditSquadForm(props: EditSquadProps): ReactNode {
               label={t('common.save')}
               isDisabled={shortSquadNote !== undefined}
               isLoading={updateSquad.isPending}
-              onPress={() => updateSquad.mutate({ playerIds }, { onSuccess: onClose, onRefusal: setRefusal })}
+              onPress={submitSquad}
             />
           </SheetFooter>
         </>

@@ -17,13 +17,11 @@ import { useTranslation } from '../../hooks/useTranslation';
 import { i18n } from '../../locales/i18n';
 import { toggleItem } from '../../utils/selection';
 import { Button } from '../ui/Button';
-import { Chip, ChipGroup } from '../ui/Chip';
 import { FormField } from '../ui/Field';
 import { Notice } from '../ui/Notice';
 import { Sheet, SheetBody, SheetFooter } from '../ui/Sheet';
 import { TextField } from '../ui/TextField';
-
-const MAX_PREVIEW_COUNT = 100;
+import { NamedTeamsPreview } from './NamedTeamsPreview';
 
 const formSchema = z.object({ text: z.string(), excludedNames: z.array(z.string()) });
 type FormValues = z.infer<typeof formSchema>;
@@ -109,13 +107,12 @@ function NamedTeamsForm({
         {canRaiseMaxTeams && (
           <Notice tone="accent" message={t('namedTeams.raisesMaximum', { maxTeams, teamCount })} />
         )}
-        {listedNames.length > 0 && (
-          <NamePreview
-            names={listedNames}
-            excludedNames={excludedNames}
-            onChange={(names) => form.setValue('excludedNames', names)}
-          />
-        )}
+        <NamedTeamsPreview
+          tournament={tournament}
+          listedNames={listedNames}
+          newNames={newNames}
+          onToggle={(name) => form.setValue('excludedNames', toggleItem(excludedNames, name))}
+        />
       </SheetBody>
       <SheetFooter>
         <Button
@@ -158,30 +155,4 @@ function describeListError(names: string[], teamCount: number): string | null {
     return i18n.t('namedTeams.tooMany', { teamCount, limit: MAX_TOURNAMENT_TEAMS });
   }
   return names.length === 0 ? i18n.t('namedTeams.noNewName') : null;
-}
-
-interface NamePreviewProps {
-  names: string[];
-  excludedNames: string[];
-  onChange: (excludedNames: string[]) => void;
-}
-
-/** Shows how the text was split, and lets the user untick an entry that is not a team. */
-function NamePreview({ names, excludedNames, onChange }: NamePreviewProps): ReactNode {
-  const { t } = useTranslation();
-
-  return (
-    <ChipGroup role="group" label={t('tournamentTabs.teams')}>
-      {names.slice(0, MAX_PREVIEW_COUNT).map((name) => (
-        <Chip
-          key={name}
-          role="checkbox"
-          label={name}
-          icon={excludedNames.includes(name) ? 'ellipse-outline' : 'checkmark-circle'}
-          isSelected={!excludedNames.includes(name)}
-          onPress={() => onChange(toggleItem(excludedNames, name))}
-        />
-      ))}
-    </ChipGroup>
-  );
 }

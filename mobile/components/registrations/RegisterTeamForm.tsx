@@ -6,6 +6,7 @@ import { useShareInvite } from '../../hooks/invites/useInvites';
 import { useSession } from '../../hooks/session/useSession';
 import { useOwnTeams, useTeam } from '../../hooks/teams/useTeams';
 import { getRegistrationHref, useRegisterTeam } from '../../hooks/tournaments/useRegistrations';
+import { useSquadDraft } from '../../hooks/tournaments/useSquadDraft';
 import { useTranslation } from '../../hooks/useTranslation';
 import { describeError } from '../../locales/errorTexts';
 import type { RequestError } from '../../services/requestError';
@@ -74,12 +75,11 @@ function SquadFormLoader({ teamId, ...props }: Omit<SquadFormProps, 'team'> & { 
 function SquadForm({ tournament, team, children }: SquadFormProps): ReactNode {
   const { t } = useTranslation();
   const registerTeam = useRegisterTeam(tournament.id);
-  const [selectedIds, setSelectedIds] = useState<string[]>();
+  const rosterIds = team.members.map((member) => member.user.id);
+  const { playerIds, setPlayerIds } = useSquadDraft(tournament, team.id, rosterIds);
   const [refusal, setRefusal] = useState<RequestError | null>(null);
 
   const { name, startDate, endDate, venue, teamSize, isOfficial } = tournament;
-  const rosterIds = team.members.map((member) => member.user.id);
-  const playerIds = rosterIds.filter((id) => selectedIds?.includes(id) ?? true);
   const shortSquadNote = describeShortSquad(tournament, playerIds.length);
 
   function submitRegistration(): void {
@@ -110,7 +110,7 @@ function SquadForm({ tournament, team, children }: SquadFormProps): ReactNode {
           value={playerIds}
           lockedIds={isOfficial ? rosterIds : []}
           onChange={(ids) => {
-            setSelectedIds(ids);
+            setPlayerIds(ids);
             setRefusal(null);
           }}
         />

@@ -1,10 +1,8 @@
-import { refuseRegistrationSchema } from '@cinque/core';
 import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
 
-import { useApproveRegistration, useRefuseRegistration } from '../../hooks/tournaments/useRegistrations';
-import { type DisclosureProps, useDisclosure } from '../../hooks/useDisclosure';
-import { useDraftForm } from '../../hooks/useDraftForm';
+import { useApproveRegistration } from '../../hooks/tournaments/useRegistrations';
+import { useDisclosure } from '../../hooks/useDisclosure';
 import { useFormSheet } from '../../hooks/useFormSheet';
 import { useTranslation } from '../../hooks/useTranslation';
 import { describeError } from '../../locales/errorTexts';
@@ -14,19 +12,10 @@ import { getDisplayName } from '../../utils/text';
 import { joinNames } from '../../utils/tournamentTexts';
 import { TakeoverSheet } from '../draw/TakeoverSheet';
 import { Button } from '../ui/Button';
-import { Chip, ChipGroup } from '../ui/Chip';
-import { FormField } from '../ui/Field';
 import { Notice } from '../ui/Notice';
-import { Sheet, SheetBody, SheetFooter } from '../ui/Sheet';
-import { TextField } from '../ui/TextField';
+import { RefusalSheet } from './RefusalSheet';
 import { getRegistrationKey, type RegistrationProps } from './RegistrationRow';
 import { useRemindAction } from './useRemindAction';
-
-const COMMON_REASONS = [
-  { key: 'full', icon: 'people-outline' },
-  { key: 'documents', icon: 'id-card-outline' },
-  { key: 'fee', icon: 'cash-outline' },
-] as const;
 
 /** Refuse and Approve for a pending registration. A refused approval is explained in place. */
 export function RegistrationDecision(props: RegistrationProps): ReactNode {
@@ -91,70 +80,5 @@ function ApprovalErrorNotice({ error, ...props }: RegistrationProps & { error: R
         action={remindAction}
       />
     )
-  );
-}
-
-export function RefusalSheet({ isOpen, onClose, ...props }: RegistrationProps & DisclosureProps): ReactNode {
-  const { t } = useTranslation();
-  return (
-    <Sheet
-      isOpen={isOpen}
-      onClose={onClose}
-      title={t('registrations.refuseTeam', { name: props.registration.name })}
-      subtitle={t('registrations.refusalHint')}
-    >
-      <RefusalForm {...props} onSaved={onClose} />
-    </Sheet>
-  );
-}
-
-function RefusalForm({ onSaved, ...props }: RegistrationProps & { onSaved: () => void }): ReactNode {
-  const { t } = useTranslation();
-  const refuseRegistration = useRefuseRegistration(getRegistrationKey(props));
-  const form = useDraftForm({
-    draftKey: `refusal:${props.registration.id}:${props.registration.submittedAt}`,
-    schema: refuseRegistrationSchema,
-    defaultValues: { reason: '' },
-  });
-
-  function submitRefusal(): void {
-    form.submitForm((request) => refuseRegistration.mutate(request, { form, onSuccess: onSaved }));
-  }
-
-  return (
-    <>
-      <SheetBody>
-        <FormField control={form.control} name="reason" label={t('registrations.reason')}>
-          {(field) => (
-            <>
-              <ChipGroup role="radiogroup" label={field.label}>
-                {COMMON_REASONS.map(({ key, icon }) => {
-                  const reason = t(`registrations.commonReasons.${key}`);
-                  return (
-                    <Chip
-                      key={key}
-                      role="radio"
-                      icon={icon}
-                      label={reason}
-                      isSelected={field.value === reason}
-                      onPress={() => field.onChange(reason)}
-                    />
-                  );
-                })}
-              </ChipGroup>
-              <TextField {...field} multiline placeholder={t('registrations.reasonPlaceholder')} />
-            </>
-          )}
-        </FormField>
-      </SheetBody>
-      <SheetFooter>
-        <Button
-          variant="danger"
-          label={t('registrations.confirmRefusal')}
-          isLoading={refuseRegistration.isPending}
-          onPress={submitRefusal}
-        />
-      </SheetFooter>
-    </>
   );
 }

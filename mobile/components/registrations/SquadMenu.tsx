@@ -15,7 +15,7 @@ import { useTranslation } from '../../hooks/useTranslation';
 import type { SheetAction } from '../ui/ActionSheet';
 import { ConfirmDialog } from '../ui/ConfirmDialog';
 import { OverflowMenu } from '../ui/OverflowMenu';
-import { RefusalSheet } from './RegistrationDecision';
+import { RefusalSheet } from './RefusalSheet';
 import { getRegistrationKey, type RegistrationProps } from './RegistrationRow';
 import { RenameTeamSheet } from './RenameTeamSheet';
 

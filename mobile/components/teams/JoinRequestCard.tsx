@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 
 import { useAcceptJoinRequest, useRefuseJoinRequest } from '../../hooks/teams/useTeamMutations';
 import { useDisclosure } from '../../hooks/useDisclosure';
+import { useFormSheet } from '../../hooks/useFormSheet';
 import { useNow } from '../../hooks/useNow';
 import { useTranslation } from '../../hooks/useTranslation';
 import { formatRelativeTime } from '../../utils/dates';
@@ -24,7 +25,7 @@ export function JoinRequestCard({
 }): ReactNode {
   const { t } = useTranslation();
   const now = useNow();
-  const acceptSheet = useDisclosure();
+  const acceptSheet = useFormSheet(`accept-request:${team.id}:${user.id}`);
   const refuseDialog = useDisclosure();
   const acceptRequest = useAcceptJoinRequest(team.id, user.id);
   const refuseRequest = useRefuseJoinRequest(team.id, user.id);

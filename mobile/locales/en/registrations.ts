@@ -84,6 +84,8 @@ export const namedTeams = {
   submit_zero: 'Add teams',
   submit_one: 'Add 1 team',
   submit_other: 'Add {{count}} teams',
+  freeSpots_one: '1 spot still free',
+  freeSpots_other: '{{count}} spots still free',
   duplicates: 'Already listed, so not added twice: {{names}}',
   raisesMaximum: 'The tournament grows from {{maxTeams}} to {{teamCount}} teams.',
   nameTooLong: '“{{name}}…” is longer than {{limit}} characters.',

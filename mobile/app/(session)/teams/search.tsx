@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import { TeamSearchResults } from '../../../components/teams/TeamSearchResults';
 import { EmptyState } from '../../../components/ui/EmptyState';
 import { Screen } from '../../../components/ui/Screen';
+import { ScrollBody } from '../../../components/ui/ScrollBody';
 import { SearchField } from '../../../components/ui/SearchField';
 import { useDebouncedValue } from '../../../hooks/useDebouncedValue';
 import { useTranslation } from '../../../hooks/useTranslation';
@@ -30,9 +31,9 @@ export default function TeamSearchScreen(): ReactNode {
       }
     >
       {name === '' ? (
-        <View className="p-4">
+        <ScrollBody>
           <EmptyState icon="shirt-outline" title={t('teams.searchTitle')} message={t('teams.searchHint')} />
-        </View>
+        </ScrollBody>
       ) : (
         <TeamSearchResults name={name} />
       )}

@@ -12,7 +12,7 @@ export default function SquadScreen(): ReactNode {
 
   return (
     <TournamentScreenFrame
-      title={t('registrations.squad')}
+      title={t('teams.title')}
       renderAction={(tournament) => <SquadMenu tournament={tournament} registrationId={registrationId} />}
     >
       {(tournament) => <SquadContent tournament={tournament} registrationId={registrationId} />}
