@@ -41,10 +41,11 @@ export function SquadContent({
   const registration = query.data?.find(({ id }) => id === registrationId);
 
   if (registration === undefined) {
+    // The cached list may predate this registration, so it counts only after the refetch.
+    const isListCurrent = query.isFetchedAfterMount && query.isSuccess && !query.isFetching;
     return (
-      // The cached list may predate this registration, so it counts only after the refetch.
       <QueryState
-        query={{ ...query, data: query.isFetching || query.isError ? undefined : query.data }}
+        query={{ ...query, data: isListCurrent ? query.data : undefined }}
         skeleton={<Skeleton cardHeights={[106, 84]} rowCount={6} />}
       >
         {() => (
