@@ -148,6 +148,9 @@ test('Discover on a small phone', async ({ server, openPhone }) => {
     path: '/discover',
     isSmallItalian: true,
   });
+  await expect(getField(page, 'Città')).toBeVisible();
+  await captureScreen(page, 'discover/first-visit-small');
+
   await getField(page, 'Città').fill('Bologna');
   await page.keyboard.press('Enter');
   await pressButton(page, 'Ordine, Per data');

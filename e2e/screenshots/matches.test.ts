@@ -262,6 +262,18 @@ test('a player during the match', async ({ server, openPhone }) => {
   await captureScreen(page, 'matches/detail-live');
 });
 
+test('a player who waits for the score', async ({ server, openPhone }) => {
+  const { match, players } = await createWeeklyMatch(server, { repeatsWeekly: false });
+  server.clock.setTime(getMatchEnd(match));
+  const { page } = await openPhone({
+    user: players[0],
+    path: `/matches/${match.id}`,
+    time: server.clock.now(),
+  });
+  await expect(getText(page, 'Waiting for the host to enter the score.')).toBeVisible();
+  await captureScreen(page, 'matches/detail-score-awaited');
+});
+
 test('final score', async ({ server, openPhone }) => {
   const { match, host, players } = await createWeeklyMatch(server, {
     repeatsWeekly: false,

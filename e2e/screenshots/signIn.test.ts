@@ -11,12 +11,20 @@ test('sign-in and Profile setup', async ({ server, openPhone }) => {
   await expect(getField(page, 'Your email')).toBeVisible();
   await captureScreen(page, 'sign-in/start');
 
+  await getField(page, 'Your email').fill('anna.verdi');
+  await pressButton(page, 'Send me a code');
+  await expect(getText(page, 'Enter an email like name@example.com.')).toBeVisible();
+  await captureScreen(page, 'sign-in/email-invalid');
+
   const code = await requestSignInCode(page, server, 'anna.verdi@example.com');
+  await captureScreen(page, 'sign-in/code');
   await page.keyboard.type(code === '123456' ? '654321' : '123456');
   await expect(page.getByRole('alert')).toBeVisible();
   await captureScreen(page, 'sign-in/code-incorrect');
 
   await page.keyboard.insertText(code);
+  await expect(getField(page, 'Name')).toBeVisible();
+  await captureScreen(page, 'sign-in/profile-setup');
   await pressButton(page, "Let's play");
   await expect(getText(page, 'Fill this in.')).toBeVisible();
   await captureScreen(page, 'sign-in/profile-setup-invalid');

@@ -13,8 +13,11 @@ export const SPOT_HEIGHT = 56;
 const PITCH_PADDING = 10;
 const EDGE_MARGIN = 3;
 /** The vertical distance between the centres of two stacked spots. */
-const ROW_HEIGHT = 57;
-const LANDSCAPE_ROW_COUNT = 4;
+const ROW_HEIGHT = 64;
+/** The same distance for spots in different columns, where no avatar is directly under a name. */
+const STAGGERED_ROW_HEIGHT = 57;
+/** The distance between the first and the last of the four rows of a landscape pitch. */
+const OUTER_ROW_DISTANCE = ROW_HEIGHT + 2 * STAGGERED_ROW_HEIGHT;
 const MAX_LANDSCAPE_SIDE_SIZE = 5;
 const MAX_LINE_SIZE = 4;
 const MAX_VOLLEYBALL_LINE_SIZE = 3;
@@ -70,7 +73,7 @@ export function layOutLineUp(match: LineUpMatch, width: number): Pitch & { spots
   const isPortrait = lineCount > 2 && sides.some(({ spotCount }) => spotCount > MAX_LANDSCAPE_SIDE_SIZE);
   const height = isPortrait
     ? 2 * (lineCount * ROW_HEIGHT + 2 * PITCH_PADDING)
-    : LANDSCAPE_ROW_COUNT * ROW_HEIGHT + 2 * PITCH_PADDING;
+    : OUTER_ROW_DISTANCE + SPOT_HEIGHT + 2 * PITCH_PADDING;
   const pitch = { width, height, isPortrait };
 
   const spots = sides.flatMap(({ side, formation }) => {
@@ -124,7 +127,7 @@ function listPortraitCenters(formation: number[], side: MatchSide, { width, heig
 function listLandscapeCenters(formation: number[], side: MatchSide, { width, height }: Pitch): Point[] {
   const columnWidth = (width - 2 * EDGE_MARGIN) / 4;
   const lineGap = columnWidth / Math.max(1, formation.length - 1);
-  const spotGaps = formation.length === 3 ? [ROW_HEIGHT, 3 * ROW_HEIGHT, ROW_HEIGHT] : [];
+  const spotGaps = formation.length === 3 ? [ROW_HEIGHT, OUTER_ROW_DISTANCE, ROW_HEIGHT] : [];
 
   return spreadLine(formation.length, lineGap, EDGE_MARGIN + columnWidth).flatMap(
     (goalDistance, lineIndex) => {

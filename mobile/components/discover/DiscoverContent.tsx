@@ -10,7 +10,7 @@ import { useNow } from '../../hooks/useNow';
 import { buildEventPins, isEventCurrent } from '../../utils/discoverEvents';
 import { describeSearchArea } from '../../utils/places';
 import { PlaceMap } from '../places/PlaceMap';
-import { ErrorState } from '../ui/ErrorState';
+import { useErrorState } from '../ui/QueryState';
 import { Skeleton, SkeletonBlock } from '../ui/Skeleton';
 import { DiscoverFilterBar } from './DiscoverFilterBar';
 import { DiscoverList } from './DiscoverList';
@@ -28,6 +28,7 @@ interface DiscoverContentProps {
 export function DiscoverContent({ center, area, discover }: DiscoverContentProps): ReactNode {
   const { filters, results, query } = discover;
   const now = useNow();
+  const errorState = useErrorState(query);
   const isMotionReduced = useReducedMotion();
   const listRef = useRef<FlashListRef<DiscoverEvent>>(null);
   const [selectedEventId, setSelectedEventId] = useState<string>();
@@ -77,9 +78,7 @@ export function DiscoverContent({ center, area, discover }: DiscoverContentProps
         />
       ) : (
         <ScrollView className="flex-1" contentContainerClassName="grow">
-          {query.error ? (
-            <ErrorState error={query.error} onRetry={() => void query.refetch()} />
-          ) : (
+          {errorState ?? (
             <Skeleton rowCount={4}>
               <SkeletonBlock className="h-6 w-32" />
             </Skeleton>

@@ -72,6 +72,8 @@ function ListHeader({
   const { filters, query, changeFilters } = discover;
   const { t } = useTranslation();
   const isOnline = useIsOnline();
+  // Stored results are not in `query.data`, and without data each poll clears `query.error`.
+  const hasRefreshFailed = query.isRefetchError || (query.isFetched && query.data === undefined);
   const orderLabel = t(`discover.orders.${filters.order}`);
   const orderAction = {
     label: orderLabel,
@@ -82,9 +84,7 @@ function ListHeader({
 
   return (
     <View className="gap-3">
-      {isOnline && query.isError && !query.isFetchNextPageError && (
-        <RetryNotice message={t('discover.refreshFailed')} query={query} />
-      )}
+      {isOnline && hasRefreshFailed && <RetryNotice message={t('discover.refreshFailed')} query={query} />}
       {eventCount > 0 && (
         <View className="-mt-2">
           <Section

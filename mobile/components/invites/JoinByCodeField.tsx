@@ -4,7 +4,6 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 
 import { getTargetHref, useRedeemInvite } from '../../hooks/invites/useInvites';
-import { useIsNarrow } from '../../hooks/useIsNarrow';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
 import { useTranslation } from '../../hooks/useTranslation';
 import { describeError } from '../../locales/errorTexts';
@@ -16,7 +15,6 @@ import { TextField } from '../ui/TextField';
 export function JoinByCodeField(): ReactNode {
   const { t } = useTranslation();
   const form = useSchemaForm({ schema: redeemInviteSchema, defaultValues: { code: '' } });
-  const isNarrow = useIsNarrow();
   const redeemInvite = useRedeemInvite();
 
   function submitCode(): void {
@@ -42,7 +40,7 @@ export function JoinByCodeField(): ReactNode {
       {(field) => (
         <TextField
           {...field}
-          icon={isNarrow ? undefined : 'keypad-outline'}
+          icon="keypad-outline"
           placeholder={field.label}
           autoCapitalize="characters"
           autoComplete="off"

@@ -21,7 +21,10 @@ export function HandOverSheet({ match, ...sheetProps }: MatchSheetProps): ReactN
     <>
       <ParticipantPickerSheet
         {...sheetProps}
+        match={match}
         title={t('matchHost.pickHost')}
+        subtitle={t('matchHost.pickHostHint')}
+        icon="key-outline"
         participants={listHostCandidates(match)}
         onSelect={({ user }) => setNewHost(user)}
       />

@@ -81,7 +81,10 @@ export function ParticipantMenu({
       />
       <ParticipantPickerSheet
         {...swapSheet.props}
+        match={match}
         title={t('matchPlayers.swapTitle', { name })}
+        subtitle={t('matchPlayers.swapHint')}
+        icon="swap-horizontal"
         participants={opponents}
         onSelect={swapSides}
       />
@@ -104,7 +107,7 @@ function RemoveDialog({ match, participant, ...dialogProps }: MatchSheetProps & 
       isDestructive
       title={t('matchPlayers.removeTitle', { name: getParticipantName(participant) })}
       message={
-        participant.user === null ? spotConsequence : `${spotConsequence} ${t('matchPlayers.removeMessage')}`
+        participant.user === null ? spotConsequence : `${t('matchPlayers.removeMessage')} ${spotConsequence}`
       }
       confirmLabel={t('common.remove')}
       isLoading={removeParticipant.isPending}

@@ -1,7 +1,6 @@
-import type { MatchParticipant, MatchSide } from '@cinque/core';
+import type { MatchParticipant } from '@cinque/core';
 import { router } from 'expo-router';
 import { type ReactNode, useState } from 'react';
-import { View } from 'react-native';
 
 import { useBalanceSides } from '../../hooks/matches/useMatchMutations';
 import { useMatchViewer } from '../../hooks/matches/useMatchViewer';
@@ -9,24 +8,20 @@ import { useAdapters } from '../../hooks/useAdapters';
 import { useDisclosure } from '../../hooks/useDisclosure';
 import { useFormSheet } from '../../hooks/useFormSheet';
 import { useTranslation } from '../../hooks/useTranslation';
-import { formatAverageLevel, formatPlayerSkill, getParticipantName } from '../../utils/matchTexts';
+import { formatPlayerSkill, getParticipantName } from '../../utils/matchTexts';
 import { joinFacts } from '../../utils/text';
 import { GuestSheet } from '../matchForm/GuestSheet';
 import { Badge } from '../ui/Badge';
 import { ListCard } from '../ui/Card';
-import { Icon } from '../ui/Icon';
 import { IconButton } from '../ui/IconButton';
 import { IconTile } from '../ui/IconTile';
 import { ListRow } from '../ui/ListRow';
 import { Section } from '../ui/Section';
-import { Text } from '../ui/Text';
 import type { TextButtonProps } from '../ui/TextButton';
 import type { MatchProps } from './matchProps';
 import { ParticipantAvatar } from './ParticipantAvatar';
 import { ParticipantMenu } from './ParticipantMenu';
-import { SIDE_COLORS } from './SideShirt';
-
-const SIDE_ORDER = ['A', 'B', 'none'] as const;
+import { SideCards } from './SideCards';
 
 export function PlayersSection({ match }: MatchProps): ReactNode {
   const { t } = useTranslation();
@@ -51,9 +46,18 @@ export function PlayersSection({ match }: MatchProps): ReactNode {
       detail={isActive ? t('matchPlayers.count', { playerCount, capacity }) : playerCount}
       action={isHost && isActive && playerCount > 2 ? balanceAction : undefined}
     >
-      {SIDE_ORDER.map((side) => (
-        <SideCard key={side} match={match} side={side} onManage={canManage ? openMenu : undefined} />
-      ))}
+      <SideCards
+        match={match}
+        participants={participants}
+        renderRow={(participant) => (
+          <ParticipantRow
+            key={participant.id}
+            participant={participant}
+            isHost={participant.user?.id === match.host.id}
+            onManage={canManage ? openMenu : undefined}
+          />
+        )}
+      />
       {isHost && isActive && <AddGuestCard match={match} />}
       {canManage && managedParticipant && (
         <ParticipantMenu key={managedId} {...menu.props} match={match} participant={managedParticipant} />
@@ -77,50 +81,14 @@ function useBalanceAction(matchId: string): TextButtonProps {
   };
 }
 
-interface ManageProps {
+interface ParticipantRowProps {
+  participant: MatchParticipant;
+  isHost: boolean;
   /** Undefined unless the user can manage the players. */
   onManage: ((participantId: string) => void) | undefined;
 }
 
-function SideCard({ match, side, onManage }: MatchProps & ManageProps & { side: MatchSide }): ReactNode {
-  const { t } = useTranslation();
-  const participants = match.participants.filter((participant) => participant.side === side);
-  if (participants.length === 0) {
-    return null;
-  }
-
-  return (
-    <ListCard>
-      <View
-        accessible
-        role="heading"
-        className="flex-row flex-wrap items-center gap-x-2 bg-pitch-start px-4 py-2.5"
-      >
-        <Icon name="shirt" size={18} color={SIDE_COLORS[side]} />
-        <Text variant="label" color="on-dark" className="grow">
-          {t(`matches.sides.${side}`)}
-        </Text>
-        <Text variant="meta" color="pitch-text">
-          {formatAverageLevel(participants)}
-        </Text>
-      </View>
-      {participants.map((participant) => (
-        <ParticipantRow
-          key={participant.id}
-          participant={participant}
-          isHost={participant.user?.id === match.host.id}
-          onManage={onManage}
-        />
-      ))}
-    </ListCard>
-  );
-}
-
-function ParticipantRow({
-  participant,
-  isHost,
-  onManage,
-}: ManageProps & { participant: MatchParticipant; isHost: boolean }): ReactNode {
+function ParticipantRow({ participant, isHost, onManage }: ParticipantRowProps): ReactNode {
   const { t } = useTranslation();
   const { id, user, isNoShow } = participant;
   const name = getParticipantName(participant);

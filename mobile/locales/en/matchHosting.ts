@@ -31,6 +31,7 @@ export const matchHost = {
   },
   noCandidate: 'Nobody else has joined yet',
   pickHost: 'Choose the new host',
+  pickHostHint: 'They manage the match instead of you.',
   makeHost: 'Make host',
   handOverTitle: 'Make {{name}} the host?',
   handOverMessage: 'Only they will be able to edit the match, manage the players and enter the score.',
@@ -105,7 +106,7 @@ export const matchSeries = {
 export const matchCost = {
   title: 'Pitch cost',
   total: 'Total',
-  placeholder: 'Total, like 70',
+  placeholder: 'Total in euros',
   hint: 'Split evenly among the players. No money moves through Cinque.',
   none: 'No cost set',
   noneHint: "Enter the total to see everyone's share",

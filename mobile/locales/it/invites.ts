@@ -1,7 +1,7 @@
 export const invites = {
   title: 'Invito',
   code: 'Codice invito',
-  joinByCode: 'Entra con un codice',
+  joinByCode: 'Usa un codice',
   paste: 'Incolla',
   open: 'Vai',
   copy: 'Copia il codice',

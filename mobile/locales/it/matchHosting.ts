@@ -15,7 +15,7 @@ export const matchForm = {
   public: 'Pubblica',
   publicHint: 'Chiunque in zona può trovarla ed entrare.',
   title: 'Titolo',
-  titlePlaceholder: 'Facoltativo, es. Calcetto del giovedì',
+  titlePlaceholder: 'Es. Calcetto del giovedì',
 };
 
 export const matchHost = {
@@ -25,12 +25,13 @@ export const matchHost = {
     score: 'Correggi il risultato',
     cost: 'Costo del campo',
     skipWeek: 'Salta questa settimana',
-    handOver: "Passa l'organizzazione",
+    handOver: 'Affida la partita',
     replaceCode: 'Sostituisci il codice invito',
     cancel: 'Annulla partita',
   },
   noCandidate: 'Non è ancora entrato nessun altro',
   pickHost: 'Scegli chi organizza',
+  pickHostHint: 'Gestirà la partita al posto tuo.',
   makeHost: 'Affida la partita',
   handOverTitle: 'Affidare la partita a {{name}}?',
   handOverMessage: 'Solo questa persona potrà modificarla, gestire i giocatori e inserire il risultato.',
@@ -105,7 +106,7 @@ export const matchSeries = {
 export const matchCost = {
   title: 'Costo del campo',
   total: 'Totale',
-  placeholder: 'Totale, es. 70',
+  placeholder: 'Totale in euro',
   hint: 'Diviso in parti uguali tra i giocatori. Su Cinque non passa denaro.',
   none: 'Nessun costo',
   noneHint: 'Inserisci il totale per vedere le quote',

@@ -28,7 +28,7 @@ export const matches = {
   startsIn: 'Tra {{duration}}',
   startsInDays_one: 'Tra 1 giorno',
   startsInDays_other: 'Tra {{count}} giorni',
-  phases: { live: 'In corso', ended: 'Terminata', finished: 'Conclusa', cancelled: 'Annullata' },
+  phases: { live: 'In corso', ended: 'Senza risultato', finished: 'Conclusa', cancelled: 'Annullata' },
   outcomes: {
     won: 'Vinta {{score}}',
     drawn: 'Pari {{score}}',
@@ -69,7 +69,8 @@ export const matchPlayers = {
     none: 'Decidi la squadra dopo',
   },
   swap: 'Scambia con…',
-  swapTitle: 'Scambia {{name}} con',
+  swapTitle: 'Scambia {{name}} con…',
+  swapHint: 'I due giocatori cambiano squadra.',
   remove: 'Rimuovi dalla partita',
   removeTitle: 'Rimuovere {{name}}?',
   removeMessage: 'Riceverà un avviso e uscirà dalla chat.',

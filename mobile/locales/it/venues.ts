@@ -32,12 +32,12 @@ export const cities = {
   city: 'Città',
   choose: 'Scegli una città',
   remove: 'Rimuovi la città',
-  searchPlaceholder: 'Cerca una città o un comune',
+  searchPlaceholder: 'Cerca una città',
   noMatch: 'Nessuna città ha questo nome',
   noMatchHint: 'Controlla come è scritto o prova un comune vicino.',
   homeCity: 'La tua città',
   homeCityHint:
-    'Facoltativa. Ti fa entrare nella classifica della tua zona, quindi gli altri possono capire qual è.',
+    'Facoltativa. Ti fa entrare nella classifica della tua zona: gli altri giocatori possono così capire qual è la tua città.',
 };
 
 export const searchArea = {
@@ -48,7 +48,7 @@ export const searchArea = {
   usePosition: 'Usa la mia posizione',
   positionStatus: {
     pending: 'Cerchiamo dove sei…',
-    found: 'Cerca intorno a dove sei ora',
+    found: 'Cerca intorno a te',
     undetermined: 'Gli altri giocatori non vedono mai dove sei',
     denied: 'Consenti la posizione per cercare intorno a te',
     unavailable: 'Posizione non trovata. Controlla che sia attiva e tocca per riprovare.',

@@ -14,7 +14,7 @@ export default function InviteScreen(): ReactNode {
 
   return (
     <Screen title={t('invites.title')}>
-      <QueryState query={targetQuery} skeleton={<Skeleton cardHeights={[32, 56, 250]} rowCount={3} />}>
+      <QueryState query={targetQuery} skeleton={<Skeleton cardHeights={[56, 256]} rowCount={3} />}>
         {(target) => <Redirect href={getTargetHref(target)} />}
       </QueryState>
     </Screen>

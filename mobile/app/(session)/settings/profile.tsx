@@ -14,7 +14,7 @@ export default function EditProfileScreen(): ReactNode {
 
   return (
     <Screen title={t('profile.editTitle')}>
-      <QueryState query={accountQuery} skeleton={<Skeleton cardHeights={[160, 72, 140, 72]} />}>
+      <QueryState query={accountQuery} skeleton={<Skeleton cardHeights={[114, 72, 140, 72]} />}>
         {(account) => <ProfileForm account={account} submitLabel={t('common.save')} onSaved={navigateBack} />}
       </QueryState>
     </Screen>

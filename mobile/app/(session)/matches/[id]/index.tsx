@@ -29,7 +29,7 @@ export default function MatchScreen(): ReactNode {
     <PagedScreen
       title={t('matches.title')}
       query={useMatch(id)}
-      skeleton={<Skeleton cardHeights={[32, 56, 250, 72, 160]} rowCount={1} />}
+      skeleton={<Skeleton cardHeights={[56, 256, 74, 164]} rowCount={1} />}
       listPages={listPages}
       renderAction={(match) => <MatchMenu match={match} />}
     />
