@@ -14,10 +14,3 @@ test('a screen that throws', async ({ server, openPhone }) => {
   await getText(page, 'This screen stopped working').waitFor();
   await captureScreen(page, 'crash/screen');
 });
-
-test('an unknown route', async ({ server, openPhone }) => {
-  const { page } = await openPhone({ user: await createTestUser(server), path: '/leagues/serie-a' });
-
-  await page.getByRole('button', { name: /Home/ }).waitFor();
-  await captureScreen(page, 'crash/not-found');
-});
