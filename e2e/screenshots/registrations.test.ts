@@ -193,7 +193,7 @@ test('review an official tournament', async ({ server, openPhone }) => {
   await captain.api.delete(`/tournaments/${tournament.id}/document-consent`);
   await expect(getText(page, "These documents aren't shared with you.")).toBeVisible();
   await captureScreen(page, 'documents/player-not-shared');
-  await pressButton(page, 'Back to the squad');
+  await pressButton(page, 'Back to the team');
   await pressButton(page, 'Remind');
   await expect(getText(page, 'Reminder sent to 3 players')).toBeVisible();
 });
@@ -341,6 +341,7 @@ test('an official squad with long names on a small phone', async ({ server, open
 
   await pressButton(page, `Approva ${teamName}`);
   await expect(getText(page, /^Non puoi ancora approvare/)).toBeVisible();
+  await getText(page, 'Approva').scrollIntoViewIfNeeded();
   await captureScreen(page, 'registrations/console-small');
   await pressRow(page, teamName);
   await expect(getText(page, captain.displayName)).toBeVisible();

@@ -201,7 +201,7 @@ test('reputation on a small phone in Italian', async ({ server, openPhone }) => 
   await captureScreen(page, 'players/small');
 
   await page.goto(`/matches/${match.id}`);
-  await getText(page, /^0 su 1 valutati/).waitFor();
+  await getText(page, /^Valutati 0 su 1/).waitFor();
   await captureScreen(page, 'ratings/small-match');
   await pressButton(page, 'Valuta i compagni');
   await getStar(page, leader, 4).click();

@@ -48,6 +48,16 @@ test('creating and deleting a team', async ({ server, openPhone }) => {
   await captureScreen(page, 'teams/deleted');
 });
 
+test('a team that is being saved', async ({ server, openPhone }) => {
+  const { page } = await openPhone({ user: await createTestUser(server), path: '/teams/new' });
+  await getField(page, 'Team name').fill('Due Torri');
+  await page.route('**/api/teams', () => {});
+
+  await pressButton(page, 'Create team');
+
+  await captureScreen(page, 'teams/new-saving');
+});
+
 test('managing a team as its captain', async ({ server, openPhone }) => {
   const { team, captain, members } = await createTestTeam(server, {
     memberCount: 8,

@@ -67,6 +67,7 @@ function DocumentPhoto({ imageKey }: { imageKey: string }): ReactNode {
         cachePolicy="none"
         contentFit="contain"
         allowDownscaling={false}
+        accessible
         accessibilityLabel={t('documents.photo')}
         style={{ width, height }}
         onError={() => setFailedUrl(url)}

@@ -43,7 +43,7 @@ export function PlayerDocuments({
         ) : (
           <ScrollBody>
             <EmptyState icon="lock-closed-outline" title={t('errors.DOCUMENTS_NOT_ACCESSIBLE')}>
-              <Button variant="secondary" label={t('documents.backToSquad')} onPress={navigateBack} />
+              <Button variant="secondary" label={t('documents.backToTeam')} onPress={navigateBack} />
             </EmptyState>
           </ScrollBody>
         )

@@ -90,13 +90,19 @@ function PlayerStep({ step, user }: { step: Step; user: UserSummary }): ReactNod
 }
 
 function EmptyStep({ step }: { step: Step }): ReactNode {
+  const isNarrow = useIsNarrow();
   return (
     <View aria-hidden className="flex-1 items-center gap-3">
-      <View className="size-14 items-center justify-center rounded-full border border-dashed border-border-strong">
+      <View
+        className={clsx(
+          'items-center justify-center rounded-full border border-dashed border-border-strong',
+          isNarrow ? 'size-10' : 'size-14',
+        )}
+      >
         <Icon name="person-outline" size={24} color="foreground-muted" />
       </View>
       <StepBase step={step}>
-        <View className="h-9" />
+        <View className={isNarrow ? 'h-5' : 'h-9'} />
       </StepBase>
     </View>
   );

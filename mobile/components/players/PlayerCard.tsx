@@ -45,7 +45,7 @@ export function PlayerCard({ player }: { player: PlayerProfile }): ReactNode {
         <LevelFigure player={player} />
       </View>
       <View className="gap-2 px-4 pb-4 pt-1">
-        <Text role="heading" variant="title" color="on-dark" className="text-center">
+        <Text role="heading" variant={isNarrow ? 'section' : 'title'} color="on-dark" className="text-center">
           {player.displayName}
         </Text>
         <View className="flex-row flex-wrap justify-center gap-1.5">

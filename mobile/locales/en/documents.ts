@@ -20,7 +20,7 @@ export const documents = {
   showPhoto: 'Show photo',
   photoNotStored: 'Not saved on this phone',
   openHint: 'Tap a player marked Shared to read their documents.',
-  backToSquad: 'Back to the squad',
+  backToTeam: 'Back to the team',
   photoFailed: "Couldn't load the photo",
   updated: 'Updated {{time}}',
   save: 'Save documents',

@@ -57,7 +57,7 @@ export const registrations = {
   reminded_zero: 'Already reminded in the last hour',
   reminded_one: 'Reminder sent',
   reminded_other: 'Reminder sent to {{count}} players',
-  viewTeam: 'View team',
+  viewTeam: 'View team profile',
   withdrawAfterDraw: 'After the draw, ask an organizer.',
   acceptReplacements: 'Accept replacement teams',
   acceptReplacementsHint:

@@ -4,14 +4,13 @@ export const leaderboard = {
   chooseCity: 'Scegli una città…',
   rank: 'Posizione {{rank}}',
   you: 'Tu',
-  ratingsNeeded_one: 'Ti manca 1 valutazione',
-  ratingsNeeded_other: 'Ti mancano {{count}} valutazioni',
+  ratingsNeeded_one: 'Ancora 1 valutazione',
+  ratingsNeeded_other: 'Ancora {{count}} valutazioni',
   otherSport: 'Questo sport non è nel tuo profilo',
   noHomeCity: 'Imposta la tua città per comparire qui',
   otherArea: 'La tua città è fuori da questa zona',
   emptyTitle: 'Il podio è libero',
-  emptyMessage:
-    'Qui compare chi ha almeno {{count}} valutazioni. Giocate una partita e valutatevi a vicenda.',
+  emptyMessage: 'Qui compare chi ha almeno {{count}} valutazioni dai compagni.',
   emptyFilteredMessage: 'Con questi filtri nessuno ha ancora {{count}} valutazioni.',
   clearFilters: 'Mostra tutti',
 };

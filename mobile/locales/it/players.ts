@@ -7,7 +7,7 @@ export const players = {
   ratingCount_other: '{{count}} valutazioni',
   totals: { matches: 'Giocate', wins: 'Vinte', goals: 'Gol', mvpAwards: 'MVP' },
   recentForm: 'Ultime partite',
-  against: 'contro {{team}}',
+  against: 'Contro {{team}}',
   noResults: 'Ancora nessuna partita pubblica',
   privacyNote: 'Partite e tornei privati non compaiono mai in un profilo.',
   teams: 'Squadre',

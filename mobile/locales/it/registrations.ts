@@ -28,7 +28,7 @@ export const registrations = {
   status: { pending: 'In attesa', approved: 'Approvata', refused: 'Rifiutata', withdrawn: 'Ritirata' },
   stages: {
     missingDocuments: {
-      title: 'Documenti caricati: {{onFileCount}} su {{totalCount}}',
+      title: 'Documenti caricati: {{onFileCount}}/{{totalCount}}',
       message: "Per l'approvazione servono quelli di tutti.",
     },
     awaitingApproval: {
@@ -57,7 +57,7 @@ export const registrations = {
   reminded_zero: "Già sollecitati nell'ultima ora",
   reminded_one: 'Sollecito inviato',
   reminded_other: 'Sollecito inviato a {{count}} giocatori',
-  viewTeam: 'Vai alla squadra',
+  viewTeam: 'Profilo della squadra',
   withdrawAfterDraw: 'Dopo il sorteggio, chiedi a un organizzatore.',
   acceptReplacements: 'Accetta subentri',
   acceptReplacementsHint:

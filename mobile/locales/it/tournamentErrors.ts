@@ -23,7 +23,7 @@ export const registrationErrors = {
   REGISTRATION_NOT_ACTIVE: 'Questa iscrizione è stata rifiutata o ritirata.',
   TOURNAMENT_FULL: "In questo torneo c'è posto solo per {{maxTeams}} squadre.",
   TEAM_SPORT_MISMATCH: 'Questa squadra pratica un altro sport.',
-  SQUAD_TOO_SMALL: 'Servono almeno {{teamSize}} giocatori. Questa lista ne ha {{playerCount}}.',
+  SQUAD_TOO_SMALL: 'Servono almeno {{teamSize}} giocatori (in lista: {{playerCount}}).',
   SQUAD_TRIM_NOT_ALLOWED: 'In un torneo ufficiale non si possono escludere giocatori dalla lista.',
   SQUAD_PLAYER_NOT_ON_ROSTER: 'Uno di questi giocatori ha lasciato la squadra. Ricontrolla la lista.',
   PLAYER_IN_OTHER_SQUAD: '{{playerName}} gioca già per {{teamName}} in questo torneo.',

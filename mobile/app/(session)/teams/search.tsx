@@ -5,7 +5,6 @@ import { View } from 'react-native';
 import { TeamSearchResults } from '../../../components/teams/TeamSearchResults';
 import { EmptyState } from '../../../components/ui/EmptyState';
 import { Screen } from '../../../components/ui/Screen';
-import { ScrollBody } from '../../../components/ui/ScrollBody';
 import { SearchField } from '../../../components/ui/SearchField';
 import { useDebouncedValue } from '../../../hooks/useDebouncedValue';
 import { useTranslation } from '../../../hooks/useTranslation';
@@ -31,9 +30,9 @@ export default function TeamSearchScreen(): ReactNode {
       }
     >
       {name === '' ? (
-        <ScrollBody>
+        <View className="p-4">
           <EmptyState icon="shirt-outline" title={t('teams.searchTitle')} message={t('teams.searchHint')} />
-        </ScrollBody>
+        </View>
       ) : (
         <TeamSearchResults name={name} />
       )}
