@@ -33,6 +33,7 @@ test('organizing 64 teams on a small phone, before the draw', async ({ server, o
   await page.goto('/tournaments/new');
   await openTab(page, 'Formula');
   await getField(page, 'Squadre').fill('64');
+  await getField(page, 'Squadre').blur();
   await captureScreen(page, 'largestTournament/format');
   await openTab(page, 'Iscrizioni');
   await captureScreen(page, 'largestTournament/registration');
@@ -70,6 +71,7 @@ test('organizing 64 teams on a small phone, on the day', async ({ server, openPh
   await page.goto(`/fixtures/${fixtures[0].id}`);
   await pressButton(page, 'Sposta');
   await getField(page, 'Durata (min)').fill('180');
+  await getField(page, 'Durata (min)').blur();
   await captureScreen(page, 'largestTournament/move');
 });
 

@@ -28,6 +28,7 @@ test('entering and correcting knockout results', async ({ server, openPhone }) =
     'Penalties of Atletico Navile': 4,
     'Penalties of Olimpia Savena': 5,
   });
+  await getField(page, 'Penalties of Olimpia Savena').blur();
   await captureScreen(page, 'results/penalties');
   await pressButton(page, 'Not played');
   await captureScreen(page, 'results/unplayed');

@@ -51,6 +51,7 @@ test('league timetable', async ({ server, openPhone }) => {
   await getText(page, /^Some matches fall outside/).scrollIntoViewIfNeeded();
   await captureScreen(page, 'timetable/league-dates');
   await getField(page, 'Match (min)').fill('90');
+  await getField(page, 'Match (min)').blur();
   await page.getByRole('alert').scrollIntoViewIfNeeded();
   await captureScreen(page, 'timetable/league-invalid');
 

@@ -26,6 +26,7 @@ test('creating a tournament', async ({ server, openPhone }) => {
   await page.getByRole('radio', { name: 'Groups + knockout' }).click();
   await pressButton(page, 'Fill it');
   await getField(page, 'Advance from each group').fill('4');
+  await getField(page, 'Advance from each group').blur();
   await page.getByRole('switch', { name: 'Third-place match' }).scrollIntoViewIfNeeded();
   await captureScreen(page, 'tournamentForm/format-impossible');
   await getField(page, 'Advance from each group').fill('2');

@@ -1,5 +1,6 @@
 import { type Fixture, isReadyToPlay, type TournamentDetail } from '@cinque/core';
 import { type ReactNode, useState } from 'react';
+import { View } from 'react-native';
 
 import { type CompetitionView, useCompetitionView } from '../../hooks/competition/useCompetitionView';
 import { useSchedule } from '../../hooks/competition/useSchedule';
@@ -10,7 +11,6 @@ import { useNow } from '../../hooks/useNow';
 import { useTranslation } from '../../hooks/useTranslation';
 import { formatRelativeDate, toLocalDateTime } from '../../utils/dates';
 import { getPairingName } from '../../utils/fixtureTexts';
-import { joinFacts } from '../../utils/text';
 import { returnToSchedule } from '../competition/fixtureNavigation';
 import { FixtureRow } from '../competition/FixtureRow';
 import { ResultSheet } from '../competition/ResultSheet';
@@ -24,6 +24,7 @@ import { Notice } from '../ui/Notice';
 import { QueryState } from '../ui/QueryState';
 import { Section } from '../ui/Section';
 import { SkeletonBlock } from '../ui/Skeleton';
+import { Text } from '../ui/Text';
 import { CloseTournamentButton } from './CloseTournament';
 
 const MAX_NEXT_FIXTURES = 2;
@@ -101,16 +102,21 @@ function NextFixtureList({ fixtures, ...rowProps }: ResultListsProps): ReactNode
   const { timeZone } = rowProps.view.tournament.venue;
   const firstKickOff = fixtures[0]?.startsAt;
   const headingDate = firstKickOff ? toLocalDateTime(firstKickOff, timeZone).date : undefined;
-  const dateText = headingDate && formatRelativeDate(headingDate, timeZone, now);
 
   return (
-    <Field label={joinFacts(t('results.upNext'), dateText)}>
+    <View className="gap-2">
+      <View className="flex-row items-center justify-between gap-3">
+        <Text variant="label">{t('results.upNext')}</Text>
+        {headingDate !== undefined && (
+          <Text variant="meta">{formatRelativeDate(headingDate, timeZone, now)}</Text>
+        )}
+      </View>
       <ListCard>
         {fixtures.map((fixture) => (
           <FixtureRow key={fixture.id} fixture={fixture} headingDate={headingDate} {...rowProps} />
         ))}
       </ListCard>
-    </Field>
+    </View>
   );
 }
 

@@ -25,7 +25,6 @@ import { DateField, TimeField } from '../ui/DateTimeFields';
 import { Field } from '../ui/Field';
 import { Notice } from '../ui/Notice';
 import { Sheet, SheetBody, SheetFooter } from '../ui/Sheet';
-import { TextButton } from '../ui/TextButton';
 import { getInitialBooking } from './timetableDefaults';
 import { MatchLengthStepper, PitchStepper } from './TimetableSteppers';
 
@@ -90,9 +89,9 @@ function MoveForm({ view, fixture, onClose }: FixtureProps & { onClose: () => vo
         <BookingFields booking={booking} timeZone={view.tournament.venue.timeZone} onChange={setBooking} />
         {isNarrow && <ClashNotice view={view} clashes={clashes} />}
         {fixture.startsAt !== null && (
-          <TextButton
+          <Button
+            variant="secondary"
             label={t('fixtureMoves.postpone')}
-            color="foreground-secondary"
             isLoading={isPostponing}
             onPress={() => submitMove({ booking: null, isClashAccepted: false })}
           />

@@ -95,7 +95,7 @@ export const tournamentForm = {
   isOfficial: 'Official tournament',
   officialHint: "Players share an identity document with you. Teams can't be added by name.",
   anyLevel: 'Any',
-  lockedAfterDraw: 'The draw is made, so the sport, format and teams are fixed.',
+  lockedAfterDraw: 'The draw is made, so the sport, format and number of teams are fixed.',
 };
 
 export const organizerConsole = {
@@ -182,7 +182,7 @@ export const rulebook = {
   replace: 'Replace with another PDF',
   remove: 'Remove rulebook',
   removeTitle: 'Remove the rulebook?',
-  removeMessage: 'Teams can no longer read {{fileName}}.',
+  removeMessage: 'Teams will no longer be able to read {{fileName}}.',
   pageCount_one: '1 page',
   pageCount_other: '{{count}} pages',
   page: 'Page {{pageNumber}} of {{pageCount}}',

@@ -6,7 +6,7 @@ export const formatPlan = {
   groupCount_other: '{{count}} gironi',
   twoLegs: 'andata e ritorno',
   knockout: 'Eliminazione diretta a {{count}} squadre',
-  advancing: '{{advancing}} per girone alla fase finale',
+  advancing: 'alla fase finale {{advancing}} per girone',
   withBestSeconds_one: 'passano le prime e la migliore seconda',
   withBestSeconds_other: 'passano le prime e le {{count}} migliori seconde',
   withBestThirds_one: 'passano le prime {{advancing}} e la migliore terza',

@@ -41,7 +41,7 @@ export const timetable = {
   restShortfall_other: '{{count}} partite iniziano con poco riposo, anche solo {{rest}}.',
   roundExceedsWeek:
     "Una giornata ha {{roundMatchCount}} partite, ma in una settimana c'è posto per {{weeklyMatchCount}}. Aggiungi un orario o un campo per giocarla tutta.",
-  addBreaks: 'Metti pause',
+  addBreaks: 'Aggiungi pause',
   outsideDates: 'Alcune partite cadono fuori dalle date del torneo ({{dates}}).',
   replacesTimes: 'Salvando sostituisci gli orari delle partite da giocare e avvisi le squadre.',
   save: 'Salva gli orari',

@@ -93,12 +93,12 @@ export const tournamentForm = {
   visibility: 'Chi può trovarlo',
   visibilityHint: {
     private: 'Solo chi ha il codice o il link.',
-    public: 'Chiunque nei dintorni, in Scopri, una volta aperto.',
+    public: "Compare in Scopri dall'apertura delle iscrizioni.",
   },
   isOfficial: 'Torneo ufficiale',
   officialHint: 'I giocatori condividono con te un documento. Non puoi aggiungere squadre per nome.',
   anyLevel: 'Tutti',
-  lockedAfterDraw: 'Il sorteggio è fatto: sport, formula e squadre non cambiano più.',
+  lockedAfterDraw: 'Il sorteggio è fatto: sport, formula e numero di squadre non cambiano più.',
 };
 
 export const organizerConsole = {
