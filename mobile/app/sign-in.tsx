@@ -27,7 +27,7 @@ export default function SignInScreen(): ReactNode {
             <Mark size={48} />
             <Text variant="display">Cinque</Text>
           </View>
-          <SignInHeading />
+          <SignInHeading hasNotice={hasExpired || isAccountDeleted} />
           {hasExpired && <Notice tone="warning" message={t('signIn.sessionExpired')} />}
           {isAccountDeleted && <Notice tone="success" message={t('accountDeletion.done')} />}
           <EmailForm />

@@ -43,7 +43,12 @@ export function VenuePicker(props: VenuePickerProps): ReactNode {
       <View className="flex-1 overflow-hidden">
         <QueryState query={query} skeleton={<Skeleton rowCount={6} />}>
           {(suggestions) => (
-            <VenueSuggestionList {...props} suggestions={suggestions} isSearching={text.trim() !== ''} />
+            <VenueSuggestionList
+              {...props}
+              suggestions={suggestions}
+              isSearching={text.trim() !== ''}
+              isStale={query.isPlaceholderData}
+            />
           )}
         </QueryState>
       </View>

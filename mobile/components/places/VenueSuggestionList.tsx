@@ -27,11 +27,14 @@ interface VenueSelectionProps {
 interface VenueSuggestionListProps extends VenueSelectionProps {
   suggestions: VenueSuggestions;
   isSearching: boolean;
+  /** `suggestions` answers the previous search, so an empty list says nothing about this one. */
+  isStale: boolean;
 }
 
 export function VenueSuggestionList({
   suggestions,
   isSearching,
+  isStale,
   ...selection
 }: VenueSuggestionListProps): ReactNode {
   const { recent, nearby } = suggestions;
@@ -44,7 +47,7 @@ export function VenueSuggestionList({
     return (
       <SheetBody>
         <VenueRows {...selection} venues={venues} />
-        {venues.length === 0 && (
+        {venues.length === 0 && !isStale && (
           <EmptyState icon="search" title={t('venues.noMatch')} message={t('venues.noMatchHint')} />
         )}
       </SheetBody>
@@ -64,13 +67,14 @@ export function VenueSuggestionList({
           action={{ label: t('searchArea.change'), onPress: areaSheet.open }}
         >
           <VenueRows {...selection} venues={nearby} />
-          {nearby.length === 0 ? (
+          {nearby.length === 0 && !isStale && (
             <EmptyState
               icon="map-outline"
               title={t('venues.noneNearby')}
               message={t('venues.noneNearbyHint')}
             />
-          ) : (
+          )}
+          {nearby.length > 0 && (
             <Text variant="caption" className="text-center">
               {t('venues.credit')}
             </Text>

@@ -10,8 +10,8 @@ import { joinFacts } from '../../utils/text';
 import { Notice } from '../ui/Notice';
 import { Text } from '../ui/Text';
 
-/** Presents the invite whose link opened the app, or else the app itself. */
-export function SignInHeading(): ReactNode {
+/** Presents the invite whose link opened the app, or else the app itself. A notice replaces the tagline. */
+export function SignInHeading({ hasNotice }: { hasNotice: boolean }): ReactNode {
   const { t } = useTranslation();
   const inviteCode = usePendingRouteStore((state) => state.route?.inviteCode);
   const { data: invite, error } = useInvitePreview(inviteCode);
@@ -37,9 +37,11 @@ export function SignInHeading(): ReactNode {
       <Text role="heading" variant="headline" maxFontSizeMultiplier={1}>
         {t('signIn.headline')}
       </Text>
-      <Text color="foreground-secondary" className="mb-2">
-        {t('signIn.tagline')}
-      </Text>
+      {!hasNotice && !isRefusal(error) && (
+        <Text color="foreground-secondary" className="mb-2">
+          {t('signIn.tagline')}
+        </Text>
+      )}
       {isRefusal(error) && <Notice tone="warning" message={describeError(error)} />}
     </>
   );

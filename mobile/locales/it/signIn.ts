@@ -1,7 +1,7 @@
 export const signIn = {
   headline: 'Dal calcetto del giovedì alla finale di domenica.',
   tagline: 'Riempi il campo, organizza il torneo e segui ogni risultato in diretta. Sempre gratis.',
-  inviteHint: "Accedi per entrare. Prima volta? Basta l'email.",
+  inviteHint: "Accedi per partecipare. Prima volta? Basta l'email.",
   email: 'La tua email',
   sendCode: 'Inviami un codice',
   sessionExpired: 'Accedi di nuovo per continuare. Quello che hai scritto è salvato.',
