@@ -15,7 +15,7 @@ function printPage(page: Page, name: string) {
 }
 
 test('invite pages', async ({ server, page }) => {
-  const { match, host } = await createTestMatch(server, { title: 'Thursday five', participantCount: 8 });
+  const { match, host } = await createTestMatch(server, { title: 'The weekly five', participantCount: 8 });
   await page.goto(`${server.url}/join/${match.invite.code}`);
   await captureWebPage(page, 'invite-match');
   const { tournament } = await createTestTournament(server, { namedTeamCount: 5 });
@@ -44,6 +44,7 @@ test('public tournament page', async ({ server, page, openPhone }) => {
   await printPage(page, 'running');
   await page.getByRole('combobox').selectOption({ label: tournament.teams[0].name });
   await expect(page.locator('.fixture')).toHaveCount(3);
+  await page.getByRole('heading', { level: 1 }).scrollIntoViewIfNeeded();
   await captureWebPage(page, 'one-team', [390]);
   await page.context().setOffline(true);
   await getText(page, 'Reconnecting…').waitFor();

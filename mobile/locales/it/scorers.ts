@@ -1,8 +1,8 @@
 export const scorers = {
   title: 'Marcatori',
-  top: 'Migliori marcatori',
+  top: 'Marcatori',
   seeAll: 'Vedi tutti i marcatori',
-  leader: 'Bomber',
+  leader: 'Capocannoniere',
   goalCount_one: '1 gol',
   goalCount_other: '{{count}} gol',
   goalUnit_one: 'gol',

@@ -132,6 +132,6 @@ export const TOURNAMENT_TEXTS: Record<Language, TournamentTexts> = {
       bye: 'Riposo',
     },
     formatTeamCount: (count) => (count === 1 ? '1 squadra' : `${count} squadre`),
-    formatProgress: (playedCount, totalCount) => `Giocate ${playedCount} su ${totalCount}`,
+    formatProgress: (playedCount, totalCount) => `Giocate ${playedCount}/${totalCount}`,
   },
 };
