@@ -9,6 +9,7 @@ import type { UnsentEntry } from '../../hooks/useOutboxEntries';
 import { useTranslation } from '../../hooks/useTranslation';
 import type { UnsentMessage } from '../../services/chat/messageChannel';
 import type { ThreadHistory } from '../../services/chat/threadHistory';
+import { CountBadge, formatLabelWithCount } from '../ui/CountBadge';
 import { IconButton } from '../ui/IconButton';
 import { Spinner } from '../ui/Spinner';
 import { TextButton } from '../ui/TextButton';
@@ -79,10 +80,10 @@ export function MessageList(props: MessageListProps): ReactNode {
         <View className="absolute bottom-3 right-3 rounded-full border border-border-strong bg-surface-modal">
           <IconButton
             icon="chevron-down"
-            label={t('chat.jumpToLatest')}
-            badgeCount={status.unreadCount}
+            label={formatLabelWithCount(t('chat.jumpToLatest'), status.unreadCount)}
             onPress={onJumpToLatest}
           />
+          <CountBadge count={status.unreadCount} className="absolute -right-1 -top-2" />
         </View>
       )}
       {overlays}

@@ -24,11 +24,14 @@ const COMMON_REASONS = [
 
 export function RefusalSheet({ isOpen, onClose, ...props }: RegistrationProps & DisclosureProps): ReactNode {
   const { t } = useTranslation();
+  const { name, status } = props.registration;
   return (
     <Sheet
       isOpen={isOpen}
       onClose={onClose}
-      title={t('registrations.refuseTeam', { name: props.registration.name })}
+      title={t(status === 'approved' ? 'registrations.removeApprovedTeam' : 'registrations.refuseTeam', {
+        name,
+      })}
       subtitle={t('registrations.refusalHint')}
     >
       <RefusalForm {...props} onSaved={onClose} />
@@ -67,7 +70,7 @@ function RefusalForm({ onSaved, ...props }: RegistrationProps & { onSaved: () =>
       <SheetFooter>
         <Button
           variant="danger"
-          label={t('registrations.confirmRefusal')}
+          label={t(registration.status === 'approved' ? 'namedTeams.remove' : 'registrations.confirmRefusal')}
           isLoading={refuseRegistration.isPending}
           onPress={submitRefusal}
         />

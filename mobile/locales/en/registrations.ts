@@ -48,6 +48,7 @@ export const registrations = {
   approvalBlocked_other: "Can't approve yet: {{names}} have no document on file.",
   refuse: 'Refuse',
   refuseTeam: 'Refuse {{name}}',
+  removeApprovedTeam: 'Remove {{name}}',
   confirmRefusal: 'Refuse team',
   refusalHint: 'The team sees why and can try again.',
   reason: 'Reason',

@@ -3,7 +3,7 @@ export const tournaments = {
   mine: 'My tournaments',
   seeAll: 'See all my tournaments',
   emptyTitle: 'No tournaments yet',
-  emptyMessage: 'Run your own, or enter a code to follow one.',
+  emptyMessage: 'Run your own, or find one to follow.',
   view: 'View tournament',
   organizersOnly: 'This page is for the organizers.',
   official: 'Official',

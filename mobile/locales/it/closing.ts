@@ -18,5 +18,5 @@ export const closing = {
   voidAndClose_other: 'Annulla {{count}} partite e chiudi',
   keepOpen: 'Lascialo aperto',
   champions: 'Campioni',
-  winnersOf: 'Vincitori di {{tournament}}',
+  winnersOf: 'Primo posto · {{tournament}}',
 };

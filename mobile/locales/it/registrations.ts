@@ -48,6 +48,7 @@ export const registrations = {
   approvalBlocked_other: 'Non puoi ancora approvare: mancano i documenti di {{names}}.',
   refuse: 'Rifiuta',
   refuseTeam: 'Rifiuta {{name}}',
+  removeApprovedTeam: 'Rimuovi {{name}}',
   confirmRefusal: 'Rifiuta la squadra',
   refusalHint: 'La squadra legge il motivo e può iscriversi di nuovo.',
   reason: 'Motivo',

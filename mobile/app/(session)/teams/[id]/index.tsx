@@ -1,7 +1,6 @@
 import { isTeamMember, type TeamDetail } from '@cinque/core';
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
 
 import { ChatPage } from '../../../../components/chat/ChatPage';
 import { RosterPage } from '../../../../components/teams/RosterPage';
@@ -9,6 +8,7 @@ import { TeamBanner } from '../../../../components/teams/TeamBanner';
 import { TeamMatchesPage } from '../../../../components/teams/TeamMatchesPage';
 import { TeamMenu } from '../../../../components/teams/TeamMenu';
 import { describeTeam } from '../../../../components/teams/teamTexts';
+import { HeaderBanner } from '../../../../components/ui/HeaderBanner';
 import { PagedScreen, type ScreenPages, selectPage } from '../../../../components/ui/PagedScreen';
 import { Skeleton, SkeletonBlock } from '../../../../components/ui/Skeleton';
 import { useSession } from '../../../../hooks/session/useSession';
@@ -47,7 +47,7 @@ export default function TeamScreen(): ReactNode {
       listPages={listPages}
       renderAction={(team) => isTeamMember(team, userId) && <TeamMenu team={team} />}
       renderBanner={(team) => (
-        <View className="px-4 pb-1">
+        <HeaderBanner name={team?.name}>
           {team ? (
             <TeamBanner
               team={team}
@@ -56,7 +56,7 @@ export default function TeamScreen(): ReactNode {
           ) : (
             <SkeletonBlock className="h-[104px]" />
           )}
-        </View>
+        </HeaderBanner>
       )}
     />
   );
