@@ -181,6 +181,6 @@ test('a large team on a small phone', async ({ server, openPhone }) => {
   await captureScreen(page, 'teams/roster-small');
   await page.goto('/teams/search');
   await getField(page, 'Nome della squadra').fill(team.name);
-  await expect(page.getByRole('button', { name: team.name })).toBeVisible();
+  await expect(page.getByRole('button', { name: captain.displayName })).toBeVisible();
   await captureScreen(page, 'teams/search-small');
 });
