@@ -28,6 +28,8 @@ test('acceptance 3: a rating is saved, a second one is refused, and nobody can r
   await expect(getText(page, /^1 of 3 rated/)).toBeVisible();
 
   await page.goto(`/matches/${match.id}/ratings`);
+  // The restart can precede the write of the cache file, whose list then shows until the refetch.
+  await expect(getStar(page, ratee, 4)).toBeChecked();
   await getStar(page, ratee, 2).click();
   await expect(getText(page, `You've already rated ${ratee.displayName} for this match.`)).toBeVisible();
   await expect(getStar(page, ratee, 4)).toBeChecked();
