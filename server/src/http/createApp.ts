@@ -7,7 +7,7 @@ import type { Logger } from '../logger';
 import { loadSession, requireProfile, requireSession } from './authentication';
 import { limitAllRequests, limitUserWrites } from './requestLimits';
 import { logRequests } from './requestLog';
-import { profileRouterFactories, publicRouterFactories, sessionRouterFactories } from './routers';
+import { profileRouteRegistrars, publicRouteRegistrars, sessionRouteRegistrars } from './routes';
 
 const MAX_JSON_BODY_BYTES = 100_000;
 
@@ -25,16 +25,12 @@ export function createApp(context: ServiceContext): Express {
     express.json({ limit: MAX_JSON_BODY_BYTES }),
   );
 
-  app.use(publicRouterFactories.map((createRouter) => createRouter(context)));
-  app.use(
-    requireSession,
-    sessionRouterFactories.map((createRouter) => createRouter(context)),
-  );
-  app.use(
-    requireProfile,
-    limitUserWrites(context),
-    profileRouterFactories.map((createRouter) => createRouter(context)),
-  );
+  // All modules share one router, because a request waits an event loop iteration for each router that it leaves.
+  publicRouteRegistrars.forEach((addRoutes) => addRoutes(app.router, context));
+  app.use(requireSession);
+  sessionRouteRegistrars.forEach((addRoutes) => addRoutes(app.router, context));
+  app.use(requireProfile, limitUserWrites(context));
+  profileRouteRegistrars.forEach((addRoutes) => addRoutes(app.router, context));
 
   app.use((request) => {
     throw new ApiError(404, 'NOT_FOUND', `no route matches ${request.method} ${request.path}`);

@@ -1,13 +1,11 @@
-import { Router } from 'express';
+import type { Router } from 'express';
 
 import type { ServiceContext } from '../../context';
 import { deleteAccount } from './deleteAccount';
 import { getDeletionPreview } from './deletionPreview';
 import { exportAccount } from './exportAccount';
 
-export function createAccountDataSessionRouter(context: ServiceContext): Router {
-  const router = Router();
-
+export function addAccountDataSessionRoutes(router: Router, context: ServiceContext): void {
   router.get('/me/export', async (_request, response) => {
     response.set('Cache-Control', 'no-store').json(await exportAccount(context, response.locals.userId));
   });
@@ -20,6 +18,4 @@ export function createAccountDataSessionRouter(context: ServiceContext): Router 
     await deleteAccount(context, { userId: response.locals.userId, shouldCancelTournaments: false });
     response.sendStatus(204);
   });
-
-  return router;
 }

@@ -1,14 +1,14 @@
-import { Router } from 'express';
+import type { Router } from 'express';
 
 import { ApiError } from '../../apiError';
 import type { ServiceContext } from '../../context';
 
 /** Serves the files with which iOS and Android verify that the app may open this host's invite links. */
-export function createAppLinkPublicRouter({ config }: ServiceContext): Router {
+export function addAppLinkPublicRoutes(router: Router, { config }: ServiceContext): void {
   const { IOS_APP_ID, androidApp, PUBLIC_URL } = config;
   const invitePathPattern = new URL(`${PUBLIC_URL}/join/*`).pathname;
 
-  return Router()
+  router
     .get('/.well-known/apple-app-site-association', (_request, response) => {
       if (IOS_APP_ID === undefined) {
         throw new ApiError(404, 'NOT_FOUND', 'IOS_APP_ID is not set');

@@ -1,5 +1,5 @@
 import { socialSignInSchema, startSignInSchema, verifySignInSchema } from '@cinque/core';
-import { Router } from 'express';
+import type { Router } from 'express';
 
 import type { ServiceContext } from '../../context';
 import { getClientAddress } from '../../http/clientAddress';
@@ -8,9 +8,7 @@ import { verifySignIn } from './emailSignIn';
 import { endSession } from './sessionService';
 import { signInWithProvider } from './socialSignIn';
 
-export function createAuthPublicRouter(context: ServiceContext): Router {
-  const router = Router();
-
+export function addAuthPublicRoutes(router: Router, context: ServiceContext): void {
   router.post('/auth/email/start', async (request, response) => {
     const body = startSignInSchema.parse(request.body);
     await sendEmailCode(context, { ...body, purpose: 'sign_in', clientAddress: getClientAddress(request) });
@@ -26,17 +24,11 @@ export function createAuthPublicRouter(context: ServiceContext): Router {
     const body = socialSignInSchema.parse(request.body);
     response.json(await signInWithProvider(context, { ...body, clientAddress: getClientAddress(request) }));
   });
-
-  return router;
 }
 
-export function createAuthSessionRouter(context: ServiceContext): Router {
-  const router = Router();
-
+export function addAuthSessionRoutes(router: Router, context: ServiceContext): void {
   router.delete('/auth/session', async (_request, response) => {
     await endSession(context, response.locals.sessionId);
     response.sendStatus(204);
   });
-
-  return router;
 }

@@ -1,13 +1,11 @@
 import { idParamsSchema } from '@cinque/core';
-import { Router } from 'express';
+import type { Router } from 'express';
 
 import type { ServiceContext } from '../../context';
 import { listBlockedUsers } from './blockQueries';
 import { blockUser, unblockUser } from './blockService';
 
-export function createBlockRouter(context: ServiceContext): Router {
-  const router = Router();
-
+export function addBlockRoutes(router: Router, context: ServiceContext): void {
   router.get('/me/blocks', async (_request, response) => {
     response.json(await listBlockedUsers(context.database, response.locals.userId));
   });
@@ -21,6 +19,4 @@ export function createBlockRouter(context: ServiceContext): Router {
     const blockedId = idParamsSchema.parse(request.params).id;
     response.json(await unblockUser(context, { blockedId, userId: response.locals.userId }));
   });
-
-  return router;
 }

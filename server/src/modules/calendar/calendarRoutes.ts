@@ -1,4 +1,4 @@
-import { Router } from 'express';
+import type { Router } from 'express';
 
 import type { ServiceContext } from '../../context';
 import {
@@ -8,9 +8,7 @@ import {
   revokeCalendarFeed,
 } from './calendarService';
 
-export function createCalendarRouter(context: ServiceContext): Router {
-  const router = Router();
-
+export function addCalendarRoutes(router: Router, context: ServiceContext): void {
   router.get('/me/calendar-feed', async (_request, response) => {
     response.json(await getCalendarFeed(context, response.locals.userId));
   });
@@ -23,17 +21,11 @@ export function createCalendarRouter(context: ServiceContext): Router {
     await revokeCalendarFeed(context, response.locals.userId);
     response.sendStatus(204);
   });
-
-  return router;
 }
 
-export function createCalendarPublicRouter(context: ServiceContext): Router {
-  const router = Router();
-
+export function addCalendarPublicRoutes(router: Router, context: ServiceContext): void {
   router.get('/calendar/:token.ics', async (request, response) => {
     const feed = await renderCalendarFeed(context, request.params.token);
     response.type('text/calendar').set('Cache-Control', 'private, no-cache').send(feed);
   });
-
-  return router;
 }

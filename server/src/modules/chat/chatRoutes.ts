@@ -7,7 +7,7 @@ import {
   readPositionSchema,
   sendMessageSchema,
 } from '@cinque/core';
-import { type Request, type Response, Router } from 'express';
+import { type Request, type Response, type Router } from 'express';
 
 import type { ServiceContext } from '../../context';
 import { createSocketListener } from '../../realtime/socketListener';
@@ -20,9 +20,7 @@ import { listThreads } from './threadList';
 import { markThreadRead, setThreadMuted } from './threadStatus';
 import { listThreadStatuses } from './threadStatusQueries';
 
-export function createChatRouter(context: ServiceContext): Router {
-  const router = Router();
-
+export function addChatRoutes(router: Router, context: ServiceContext): void {
   router.get('/threads', async (request, response) => {
     const query = pageQuerySchema.parse(request.query);
     response.json(await listThreads(context, { ...query, userId: response.locals.userId }));
@@ -58,8 +56,6 @@ export function createChatRouter(context: ServiceContext): Router {
     const messageId = idParamsSchema.parse(request.params).id;
     response.json(await deleteMessage(context, { messageId, userId: response.locals.userId }));
   });
-
-  return router;
 }
 
 export function registerChatSocketHandlers(context: ServiceContext, socket: ClientSocket): void {

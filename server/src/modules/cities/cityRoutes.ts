@@ -1,13 +1,11 @@
 import { citySearchQuerySchema, coordinatesQuerySchema } from '@cinque/core';
-import { Router } from 'express';
+import type { Router } from 'express';
 
 import type { ServiceContext } from '../../context';
 import { findEnclosingCity, searchCities } from './cityService';
 
 /** Needs no profile, because Profile setup asks for the home city. */
-export function createCitySessionRouter(context: ServiceContext): Router {
-  const router = Router();
-
+export function addCitySessionRoutes(router: Router, context: ServiceContext): void {
   router.get('/cities', async (request, response) => {
     response.json(await searchCities(context, citySearchQuerySchema.parse(request.query)));
   });
@@ -15,6 +13,4 @@ export function createCitySessionRouter(context: ServiceContext): Router {
   router.get('/cities/enclosing', async (request, response) => {
     response.json(await findEnclosingCity(context, coordinatesQuerySchema.parse(request.query)));
   });
-
-  return router;
 }

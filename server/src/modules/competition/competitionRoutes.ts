@@ -6,7 +6,7 @@ import {
   teamWithdrawalSchema,
   tieDecisionSchema,
 } from '@cinque/core';
-import { type Request, type Response, Router } from 'express';
+import { type Request, type Response, type Router } from 'express';
 
 import type { ServiceContext } from '../../context';
 import { parseTournamentAction } from '../tournaments/tournamentParams';
@@ -17,9 +17,7 @@ import { recordResult } from './recordResult';
 import { type FixtureAction, getFixtureReference, getSchedule } from './scheduleService';
 import { getStandings, publishStandings } from './standingService';
 
-export function createDrawRouter(context: ServiceContext): Router {
-  const router = Router();
-
+export function addDrawRoutes(router: Router, context: ServiceContext): void {
   router.post('/tournaments/:id/draw', async (request, response) => {
     response.json(await drawTournament(context, parseTournamentAction(request, response)));
   });
@@ -42,13 +40,9 @@ export function createDrawRouter(context: ServiceContext): Router {
     const body = teamReplacementSchema.parse(request.body);
     response.json(await replaceDrawnTeam(context, { ...body, ...parseTournamentAction(request, response) }));
   });
-
-  return router;
 }
 
-export function createFixtureRouter(context: ServiceContext): Router {
-  const router = Router();
-
+export function addFixtureRoutes(router: Router, context: ServiceContext): void {
   router.get('/tournaments/:id/schedule', async (request, response) => {
     response.json(await getSchedule(context, parseTournamentAction(request, response)));
   });
@@ -61,13 +55,9 @@ export function createFixtureRouter(context: ServiceContext): Router {
     const body = recordResultSchema.parse(request.body);
     response.json(await recordResult(context, { ...body, ...parseFixtureAction(request, response) }));
   });
-
-  return router;
 }
 
-export function createStandingRouter(context: ServiceContext): Router {
-  const router = Router();
-
+export function addStandingRoutes(router: Router, context: ServiceContext): void {
   router.get('/tournaments/:id/standings', async (request, response) => {
     response.json(await getStandings(context, parseTournamentAction(request, response)));
   });
@@ -85,8 +75,6 @@ export function createStandingRouter(context: ServiceContext): Router {
     const body = teamOrderSchema.parse(request.body);
     response.json(await confirmQualifiers(context, { ...body, ...parseTournamentAction(request, response) }));
   });
-
-  return router;
 }
 
 export function parseFixtureAction(request: Request, response: Response): FixtureAction {

@@ -1,15 +1,11 @@
 import { discoverQuerySchema } from '@cinque/core';
-import { Router } from 'express';
+import type { Router } from 'express';
 
 import type { ServiceContext } from '../../context';
 import { discoverEvents } from './discoverService';
 
-export function createDiscoverRouter(context: ServiceContext): Router {
-  const router = Router();
-
+export function addDiscoverRoutes(router: Router, context: ServiceContext): void {
   router.get('/discover', async (request, response) => {
     response.json(await discoverEvents(context, discoverQuerySchema.parse(request.query)));
   });
-
-  return router;
 }

@@ -4,7 +4,7 @@ import {
   playerDocumentsParamsSchema,
   saveDocumentsSchema,
 } from '@cinque/core';
-import { Router } from 'express';
+import type { Router } from 'express';
 
 import type { ServiceContext } from '../../context';
 import { parseRegistrationAction, parseTournamentAction } from '../tournaments/tournamentParams';
@@ -16,9 +16,7 @@ import { listDocumentViews } from './documentViews';
 // Without this header, the phone's HTTP cache may write the reply to disk.
 const NO_STORE_HEADERS = { 'Cache-Control': 'no-store' };
 
-export function createDocumentRouter(context: ServiceContext): Router {
-  const router = Router();
-
+export function addDocumentRoutes(router: Router, context: ServiceContext): void {
   router.get('/me/documents', async (_request, response) => {
     const { userId } = response.locals;
     response.set(NO_STORE_HEADERS).json({
@@ -66,6 +64,4 @@ export function createDocumentRouter(context: ServiceContext): Router {
       response.json(await remindSquad(context, parseRegistrationAction(request, response)));
     },
   );
-
-  return router;
 }

@@ -1,5 +1,5 @@
 import { idParamsSchema, mediaKeySchema, pageQuerySchema } from '@cinque/core';
-import { Router } from 'express';
+import type { Router } from 'express';
 
 import type { ServiceContext } from '../../context';
 import { addPhoto, deletePhoto, listPhotos } from './galleryService';
@@ -9,9 +9,7 @@ const GALLERY_ROUTES = [
   { ownerType: 'tournament', path: '/tournaments/:id/photos' },
 ] as const;
 
-export function createGalleryRouter(context: ServiceContext): Router {
-  const router = Router();
-
+export function addGalleryRoutes(router: Router, context: ServiceContext): void {
   for (const { ownerType, path } of GALLERY_ROUTES) {
     router.get(path, async (request, response) => {
       const { id: ownerId } = idParamsSchema.parse(request.params);
@@ -33,6 +31,4 @@ export function createGalleryRouter(context: ServiceContext): Router {
     await deletePhoto(context, { ...mediaKeySchema.parse(request.params), userId: response.locals.userId });
     response.sendStatus(204);
   });
-
-  return router;
 }

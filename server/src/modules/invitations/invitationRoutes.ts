@@ -1,14 +1,12 @@
 import { invitationTargetSchema, matchUserSchema, sendInvitationsSchema } from '@cinque/core';
-import { Router } from 'express';
+import type { Router } from 'express';
 
 import type { ServiceContext } from '../../context';
 import { parseMatchAction } from '../matches/matchRoutes';
 import { listInvitationCandidates, sendInvitations } from './invitationService';
 import { listMatchInvitations, remindInvitees, withdrawInvitation } from './matchAnswers';
 
-export function createInvitationRouter(context: ServiceContext): Router {
-  const router = Router();
-
+export function addInvitationRoutes(router: Router, context: ServiceContext): void {
   router.get('/invitation-candidates', async (request, response) => {
     const target = invitationTargetSchema.parse(request.query);
     response.json(await listInvitationCandidates(context, { ...target, inviterId: response.locals.userId }));
@@ -34,6 +32,4 @@ export function createInvitationRouter(context: ServiceContext): Router {
     await withdrawInvitation(context, { ...parseMatchAction(request, response), inviteeId });
     response.sendStatus(204);
   });
-
-  return router;
 }

@@ -1,12 +1,10 @@
 import { leaderboardFilterSchema, leaderboardQuerySchema } from '@cinque/core';
-import { Router } from 'express';
+import type { Router } from 'express';
 
 import type { ServiceContext } from '../../context';
 import { getOwnRank, listLeaderboard } from './leaderboardService';
 
-export function createLeaderboardRouter(context: ServiceContext): Router {
-  const router = Router();
-
+export function addLeaderboardRoutes(router: Router, context: ServiceContext): void {
   router.get('/leaderboard', async (request, response) => {
     response.json(await listLeaderboard(context, leaderboardQuerySchema.parse(request.query)));
   });
@@ -15,6 +13,4 @@ export function createLeaderboardRouter(context: ServiceContext): Router {
     const filter = leaderboardFilterSchema.parse(request.query);
     response.json(await getOwnRank(context, { ...filter, userId: response.locals.userId }));
   });
-
-  return router;
 }

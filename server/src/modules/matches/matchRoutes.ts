@@ -8,7 +8,7 @@ import {
   matchUserSchema,
   weeklyRepeatSchema,
 } from '@cinque/core';
-import { type Request, type Response, Router } from 'express';
+import { type Request, type Response, type Router } from 'express';
 
 import type { ServiceContext } from '../../context';
 import { CREATIONS_PER_USER, limitUserRequests } from '../../http/requestLimits';
@@ -22,9 +22,7 @@ import { createMatch, getMatch, replaceMatchInviteCode } from './matchService';
 import { saveMatchScore } from './saveMatchScore';
 import { setWeeklyRepeat } from './weeklySeries';
 
-export function createMatchRouter(context: ServiceContext): Router {
-  const router = Router();
-
+export function addMatchRoutes(router: Router, context: ServiceContext): void {
   router.post('/matches', limitUserRequests(context, CREATIONS_PER_USER), async (request, response) => {
     const body = createMatchSchema.parse(request.body);
     response.status(201).json(await createMatch(context, { ...body, userId: response.locals.userId }));
@@ -75,8 +73,6 @@ export function createMatchRouter(context: ServiceContext): Router {
     const body = matchScoreSchema.parse(request.body);
     response.json(await saveMatchScore(context, { ...parseMatchAction(request, response), ...body }));
   });
-
-  return router;
 }
 
 export function parseMatchAction(request: Request, response: Response): MatchAction {

@@ -6,7 +6,7 @@ import {
   participantParamsSchema,
   paymentSchema,
 } from '@cinque/core';
-import { Router } from 'express';
+import type { Router } from 'express';
 
 import type { ServiceContext } from '../../context';
 import { assignBalancedSides, assignSides } from './assignSides';
@@ -15,9 +15,7 @@ import { leaveMatch, removeFromWaitlist, removeParticipant } from './leaveMatch'
 import { getPayments, setPayment } from './matchCost';
 import { parseMatchAction } from './matchRoutes';
 
-export function createParticipantRouter(context: ServiceContext): Router {
-  const router = Router();
-
+export function addParticipantRoutes(router: Router, context: ServiceContext): void {
   router.post('/matches/:id/participants', async (request, response) => {
     const body = joinMatchSchema.parse(request.body);
     response.json(await joinMatch(context, { ...parseMatchAction(request, response), ...body }));
@@ -70,6 +68,4 @@ export function createParticipantRouter(context: ServiceContext): Router {
       await setPayment(context, { ...parseMatchAction(request, response), ...body, participantId }),
     );
   });
-
-  return router;
 }

@@ -5,7 +5,7 @@ import {
   mediaQuerySchema,
   uploadFieldsSchema,
 } from '@cinque/core';
-import { type RequestHandler, Router } from 'express';
+import { type RequestHandler, type Router } from 'express';
 import multer from 'multer';
 
 import { ApiError } from '../../apiError';
@@ -25,9 +25,7 @@ const parseMultipartBody = multer({
   limits: { fileSize: MAX_UPLOAD_BYTES, files: 1, fields: 4, fieldSize: 100 },
 }).single('file');
 
-export function createMediaSessionRouter(context: ServiceContext): Router {
-  const router = Router();
-
+export function addMediaSessionRoutes(router: Router, context: ServiceContext): void {
   const receiveUpload: RequestHandler = async (request, response, next) => {
     await parseMultipartBody(request, response, (error: unknown) =>
       next(error && convertMultipartError(error)),
@@ -64,20 +62,14 @@ export function createMediaSessionRouter(context: ServiceContext): Router {
     const link = await createMediaLink(context, { key, userId: response.locals.userId });
     response.set('Cache-Control', 'no-store').json(link);
   });
-
-  return router;
 }
 
-export function createMediaPublicRouter(context: ServiceContext): Router {
-  const router = Router();
-
+export function addMediaPublicRoutes(router: Router, context: ServiceContext): void {
   router.get('/media/:key/content', async (request, response) => {
     const { key } = mediaKeySchema.parse(request.params);
     const { contentType, content } = await readLinkedMedia(context, key, request.query);
     response.set('Cache-Control', 'no-store').type(contentType).send(content);
   });
-
-  return router;
 }
 
 function convertMultipartError(error: unknown): ApiError {

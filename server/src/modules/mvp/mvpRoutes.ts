@@ -1,14 +1,12 @@
 import { closeTournamentSchema, mvpVoteSchema } from '@cinque/core';
-import { Router } from 'express';
+import type { Router } from 'express';
 
 import type { ServiceContext } from '../../context';
 import { parseTournamentAction } from '../tournaments/tournamentParams';
 import { closeTournament } from './closeTournament';
 import { castMvpVote, getMvpPoll } from './mvpService';
 
-export function createMvpRouter(context: ServiceContext): Router {
-  const router = Router();
-
+export function addMvpRoutes(router: Router, context: ServiceContext): void {
   router.post('/tournaments/:id/closure', async (request, response) => {
     const body = closeTournamentSchema.parse(request.body);
     response.json(await closeTournament(context, { ...body, ...parseTournamentAction(request, response) }));
@@ -24,6 +22,4 @@ export function createMvpRouter(context: ServiceContext): Router {
       .status(201)
       .json(await castMvpVote(context, { ...body, ...parseTournamentAction(request, response) }));
   });
-
-  return router;
 }

@@ -1,13 +1,11 @@
 import { notificationQuerySchema, readNotificationsSchema, type UnreadNotifications } from '@cinque/core';
-import { Router } from 'express';
+import type { Router } from 'express';
 
 import type { ServiceContext } from '../../context';
 import { countUnreadNotifications } from './notificationQueries';
 import { listNotifications, markNotificationsRead } from './notificationService';
 
-export function createNotificationRouter(context: ServiceContext): Router {
-  const router = Router();
-
+export function addNotificationRoutes(router: Router, context: ServiceContext): void {
   router.get('/notifications', async (request, response) => {
     const query = notificationQuerySchema.parse(request.query);
     response.json(await listNotifications(context, { ...query, userId: response.locals.userId }));
@@ -23,6 +21,4 @@ export function createNotificationRouter(context: ServiceContext): Router {
     await markNotificationsRead(context, { userId: response.locals.userId, lastId });
     response.sendStatus(204);
   });
-
-  return router;
 }

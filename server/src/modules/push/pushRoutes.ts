@@ -1,13 +1,11 @@
 import { pushDeviceSchema, pushPreferenceChangesSchema } from '@cinque/core';
-import { Router } from 'express';
+import type { Router } from 'express';
 
 import type { ServiceContext } from '../../context';
 import { upsertDevice } from './pushDeviceQueries';
 import { getPushPreferences, savePushPreferences } from './pushPreferences';
 
-export function createPushRouter({ database }: ServiceContext): Router {
-  const router = Router();
-
+export function addPushRoutes(router: Router, { database }: ServiceContext): void {
   router.put('/me/push-device', async (request, response) => {
     await upsertDevice(database, response.locals.sessionId, pushDeviceSchema.parse(request.body));
     response.sendStatus(204);
@@ -21,6 +19,4 @@ export function createPushRouter({ database }: ServiceContext): Router {
     const changes = pushPreferenceChangesSchema.parse(request.body);
     response.json(await savePushPreferences(database, response.locals.userId, changes));
   });
-
-  return router;
 }

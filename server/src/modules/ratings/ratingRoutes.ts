@@ -1,5 +1,5 @@
 import { idParamsSchema, pageQuerySchema, submitRatingsSchema } from '@cinque/core';
-import { Router } from 'express';
+import type { Router } from 'express';
 
 import type { ServiceContext } from '../../context';
 import { listReceivedComments } from './ratingComments';
@@ -10,9 +10,7 @@ const RATING_ROUTES = [
   { matchType: 'fixture', path: '/fixtures/:id/ratings' },
 ] as const;
 
-export function createRatingRouter(context: ServiceContext): Router {
-  const router = Router();
-
+export function addRatingRoutes(router: Router, context: ServiceContext): void {
   for (const { matchType, path } of RATING_ROUTES) {
     router.get(path, async (request, response) => {
       const { id: matchId } = idParamsSchema.parse(request.params);
@@ -32,6 +30,4 @@ export function createRatingRouter(context: ServiceContext): Router {
     const query = pageQuerySchema.parse(request.query);
     response.json(await listReceivedComments(context, { ...query, userId: response.locals.userId }));
   });
-
-  return router;
 }

@@ -1,17 +1,13 @@
 import { reportSchema } from '@cinque/core';
-import { Router } from 'express';
+import type { Router } from 'express';
 
 import type { ServiceContext } from '../../context';
 import { fileReport } from './reportService';
 
-export function createReportRouter(context: ServiceContext): Router {
-  const router = Router();
-
+export function addReportRoutes(router: Router, context: ServiceContext): void {
   router.post('/reports', async (request, response) => {
     const body = reportSchema.parse(request.body);
     await fileReport(context, { ...body, userId: response.locals.userId });
     response.sendStatus(204);
   });
-
-  return router;
 }

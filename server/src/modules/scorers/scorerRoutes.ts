@@ -1,13 +1,11 @@
-import { Router } from 'express';
+import type { Router } from 'express';
 
 import type { ServiceContext } from '../../context';
 import { parseFixtureAction } from '../competition/competitionRoutes';
 import { parseTournamentAction } from '../tournaments/tournamentParams';
 import { listFixtureScorers, listTopScorers } from './scorerLists';
 
-export function createScorerRouter(context: ServiceContext): Router {
-  const router = Router();
-
+export function addScorerRoutes(router: Router, context: ServiceContext): void {
   router.get('/fixtures/:id/scorers', async (request, response) => {
     response.json(await listFixtureScorers(context, parseFixtureAction(request, response)));
   });
@@ -15,6 +13,4 @@ export function createScorerRouter(context: ServiceContext): Router {
   router.get('/tournaments/:id/scorers', async (request, response) => {
     response.json(await listTopScorers(context, parseTournamentAction(request, response)));
   });
-
-  return router;
 }

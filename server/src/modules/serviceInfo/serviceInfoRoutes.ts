@@ -1,5 +1,5 @@
 import { languageSchema, legalDocumentNameSchema, type ServiceInfo, SOCIAL_PROVIDERS } from '@cinque/core';
-import { Router } from 'express';
+import type { Router } from 'express';
 import * as z from 'zod';
 
 import type { ServiceContext } from '../../context';
@@ -8,9 +8,10 @@ import { getLegalDocument } from './legalDocuments';
 const legalParamsSchema = z.object({ name: legalDocumentNameSchema });
 const legalQuerySchema = z.object({ language: languageSchema.default('en') });
 
-export function createServiceInfoPublicRouter({ config, identityVerifier }: ServiceContext): Router {
-  const router = Router();
-
+export function addServiceInfoPublicRoutes(
+  router: Router,
+  { config, identityVerifier }: ServiceContext,
+): void {
   router.get('/service-info', (_request, response) => {
     const serviceInfo: ServiceInfo = {
       supportEmail: config.SUPPORT_EMAIL,
@@ -23,6 +24,4 @@ export function createServiceInfoPublicRouter({ config, identityVerifier }: Serv
     const { name } = legalParamsSchema.parse(request.params);
     response.json(getLegalDocument(config, name, legalQuerySchema.parse(request.query).language));
   });
-
-  return router;
 }

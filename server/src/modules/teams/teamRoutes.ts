@@ -6,7 +6,7 @@ import {
   teamSearchSchema,
   teamSettingsSchema,
 } from '@cinque/core';
-import { type Request, type Response, Router } from 'express';
+import { type Request, type Response, type Router } from 'express';
 
 import type { ServiceContext } from '../../context';
 import { runInTransaction } from '../../database/transaction';
@@ -24,9 +24,7 @@ import { getTeamHistory } from './teamHistory';
 import { listOwnTeams, searchTeams } from './teamLists';
 import { createTeam, editTeam, getTeam, getTeamInvite, replaceTeamInviteCode } from './teamService';
 
-export function createTeamRouter(context: ServiceContext): Router {
-  const router = Router();
-
+export function addTeamRoutes(router: Router, context: ServiceContext): void {
   router.get('/me/teams', async (_request, response) => {
     response.json(await listOwnTeams(context, response.locals.userId));
   });
@@ -60,13 +58,9 @@ export function createTeamRouter(context: ServiceContext): Router {
   router.post('/teams/:id/invite-code', async (request, response) => {
     response.json(await replaceTeamInviteCode(context, parseTeamAction(request, response)));
   });
-
-  return router;
 }
 
-export function createJoinRequestRouter(context: ServiceContext): Router {
-  const router = Router();
-
+export function addJoinRequestRoutes(router: Router, context: ServiceContext): void {
   router.get('/teams/:id/join-requests', async (request, response) => {
     response.json(await listJoinRequests(context, parseTeamAction(request, response)));
   });
@@ -87,13 +81,9 @@ export function createJoinRequestRouter(context: ServiceContext): Router {
   router.post('/teams/:id/join-requests/:memberId/refusal', async (request, response) => {
     response.json(await refuseJoinRequest(context, parseMemberAction(request, response)));
   });
-
-  return router;
 }
 
-export function createRosterRouter(context: ServiceContext): Router {
-  const router = Router();
-
+export function addRosterRoutes(router: Router, context: ServiceContext): void {
   router.delete('/teams/:id/members/me', async (request, response) => {
     const action = parseTeamAction(request, response);
     response.json(await runInTransaction(context, (transaction) => leaveTeam(transaction, action)));
@@ -113,8 +103,6 @@ export function createRosterRouter(context: ServiceContext): Router {
     const action = { ...memberIdSchema.parse(request.body), ...parseTeamAction(request, response) };
     response.json(await appointCaptain(context, action));
   });
-
-  return router;
 }
 
 function parseTeamAction(request: Request, response: Response): TeamAction {

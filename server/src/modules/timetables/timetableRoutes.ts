@@ -1,5 +1,5 @@
 import { delayFixturesSchema, moveFixtureSchema, timetableSettingsSchema } from '@cinque/core';
-import { Router } from 'express';
+import type { Router } from 'express';
 
 import type { ServiceContext } from '../../context';
 import { parseFixtureAction } from '../competition/competitionRoutes';
@@ -7,9 +7,7 @@ import { parseTournamentAction } from '../tournaments/tournamentParams';
 import { moveFixture } from './moveFixture';
 import { delayFixtures, getSavedTimetable, saveTimetable } from './timetableService';
 
-export function createTimetableRouter(context: ServiceContext): Router {
-  const router = Router();
-
+export function addTimetableRoutes(router: Router, context: ServiceContext): void {
   router.get('/tournaments/:id/timetable', async (request, response) => {
     response.json(await getSavedTimetable(context, parseTournamentAction(request, response)));
   });
@@ -28,6 +26,4 @@ export function createTimetableRouter(context: ServiceContext): Router {
     const body = moveFixtureSchema.parse(request.body);
     response.json(await moveFixture(context, { ...body, ...parseFixtureAction(request, response) }));
   });
-
-  return router;
 }

@@ -5,7 +5,7 @@ import {
   renameNamedTeamSchema,
   squadSchema,
 } from '@cinque/core';
-import { Router } from 'express';
+import type { Router } from 'express';
 
 import type { ServiceContext } from '../../context';
 import { approveRegistration, refuseRegistration } from './decideRegistration';
@@ -17,9 +17,7 @@ import { parseRegistrationAction, parseTournamentAction } from './tournamentPara
 import { updateSquad } from './updateSquad';
 import { withdrawRegistration } from './withdrawRegistration';
 
-export function createRegistrationRouter(context: ServiceContext): Router {
-  const router = Router();
-
+export function addRegistrationRoutes(router: Router, context: ServiceContext): void {
   router.get('/tournaments/:id/registrations', async (request, response) => {
     response.json(await listRegistrations(context, parseTournamentAction(request, response)));
   });
@@ -61,13 +59,9 @@ export function createRegistrationRouter(context: ServiceContext): Router {
     const body = renameNamedTeamSchema.parse(request.body);
     response.json(await renameNamedTeam(context, { ...body, ...parseRegistrationAction(request, response) }));
   });
-
-  return router;
 }
 
-export function createReplacementRegistrationRouter(context: ServiceContext): Router {
-  const router = Router();
-
+export function addReplacementRegistrationRoutes(router: Router, context: ServiceContext): void {
   router.put('/tournaments/:id/replacement-registration', async (request, response) => {
     const action = parseTournamentAction(request, response);
     response.json(await setReplacementRegistration(context, { ...action, isOpen: true }));
@@ -77,6 +71,4 @@ export function createReplacementRegistrationRouter(context: ServiceContext): Ro
     const action = parseTournamentAction(request, response);
     response.json(await setReplacementRegistration(context, { ...action, isOpen: false }));
   });
-
-  return router;
 }

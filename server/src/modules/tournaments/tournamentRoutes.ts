@@ -6,7 +6,7 @@ import {
   tournamentFollowingSchema,
   tournamentSettingsSchema,
 } from '@cinque/core';
-import { type Request, type Response, Router } from 'express';
+import { type Request, type Response, type Router } from 'express';
 
 import type { ServiceContext } from '../../context';
 import { runInTransaction } from '../../database/transaction';
@@ -25,9 +25,7 @@ import { getTournament } from './tournamentDetail';
 import { cancelTournament, openRegistration, replaceTournamentInviteCode } from './tournamentLifecycle';
 import { parseTournamentAction } from './tournamentParams';
 
-export function createTournamentRouter(context: ServiceContext): Router {
-  const router = Router();
-
+export function addTournamentRoutes(router: Router, context: ServiceContext): void {
   router.get('/me/tournaments', async (request, response) => {
     const query = pageQuerySchema.parse(request.query);
     response.json(await listOwnTournaments(context, { ...query, userId: response.locals.userId }));
@@ -79,13 +77,9 @@ export function createTournamentRouter(context: ServiceContext): Router {
       await setRulebook(context, { ...parseTournamentAction(request, response), rulebook: null }),
     );
   });
-
-  return router;
 }
 
-export function createOrganizerRouter(context: ServiceContext): Router {
-  const router = Router();
-
+export function addOrganizerRoutes(router: Router, context: ServiceContext): void {
   router.get('/tournaments/:id/organizer-candidates', async (request, response) => {
     response.json(await listOrganizerCandidates(context, parseTournamentAction(request, response)));
   });
@@ -99,8 +93,6 @@ export function createOrganizerRouter(context: ServiceContext): Router {
     const action = parseOrganizerAction(request, response);
     response.json(await removeOrganizer(context, action));
   });
-
-  return router;
 }
 
 function parseOrganizerAction(request: Request, response: Response): OrganizerAction {

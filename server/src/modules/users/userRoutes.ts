@@ -1,12 +1,10 @@
 import { languageRequestSchema, profileSchema } from '@cinque/core';
-import { Router } from 'express';
+import type { Router } from 'express';
 
 import type { ServiceContext } from '../../context';
 import { getAccount, saveLanguage, saveProfile } from './userService';
 
-export function createUserSessionRouter(context: ServiceContext): Router {
-  const router = Router();
-
+export function addUserSessionRoutes(router: Router, context: ServiceContext): void {
   router.get('/me', async (_request, response) => {
     response.json(await getAccount(context, response.locals.userId));
   });
@@ -20,6 +18,4 @@ export function createUserSessionRouter(context: ServiceContext): Router {
     const body = languageRequestSchema.parse(request.body);
     response.json(await saveLanguage(context, { ...body, userId: response.locals.userId }));
   });
-
-  return router;
 }

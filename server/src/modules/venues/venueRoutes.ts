@@ -1,13 +1,11 @@
 import { createVenueSchema, venueSearchQuerySchema } from '@cinque/core';
-import { Router } from 'express';
+import type { Router } from 'express';
 
 import type { ServiceContext } from '../../context';
 import { createVenue } from './createVenue';
 import { suggestVenues } from './venueSuggestions';
 
-export function createVenueRouter(context: ServiceContext): Router {
-  const router = Router();
-
+export function addVenueRoutes(router: Router, context: ServiceContext): void {
   router.get('/venues', async (request, response) => {
     const query = venueSearchQuerySchema.parse(request.query);
     response.json(await suggestVenues(context, { ...query, userId: response.locals.userId }));
@@ -17,6 +15,4 @@ export function createVenueRouter(context: ServiceContext): Router {
     const body = createVenueSchema.parse(request.body);
     response.status(201).json(await createVenue(context, { ...body, userId: response.locals.userId }));
   });
-
-  return router;
 }

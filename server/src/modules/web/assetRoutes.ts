@@ -1,19 +1,19 @@
 import { createRequire } from 'node:module';
 import { dirname, join } from 'node:path';
 
-import express, { Router } from 'express';
+import express, { type Router } from 'express';
 
 import { PACKAGE_DIRECTORY } from '../../packageDirectory';
 
 const require = createRequire(import.meta.url);
 
-export function createAssetPublicRouter(): Router {
+export function addAssetPublicRoutes(router: Router): void {
   const fontDirectories = [
     dirname(require.resolve('@expo-google-fonts/inter/package.json')),
     dirname(require.resolve('@expo-google-fonts/orbitron/package.json')),
   ];
 
-  return Router()
+  router
     .use(
       '/assets/fonts',
       fontDirectories.map((directory) => express.static(directory, { maxAge: '30d' })),

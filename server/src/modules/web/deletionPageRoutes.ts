@@ -1,13 +1,11 @@
-import { type RequestHandler, Router, urlencoded } from 'express';
+import { type RequestHandler, type Router, urlencoded } from 'express';
 
 import type { ServiceContext } from '../../context';
 import { getClientAddress } from '../../http/clientAddress';
 import { buildDeletionStartPage, submitDeletionCode, submitDeletionEmail } from './deletionPages';
 import { servePage } from './webPage';
 
-export function createDeletionPagePublicRouter(context: ServiceContext): Router {
-  const router = Router();
-
+export function addDeletionPagePublicRoutes(router: Router, context: ServiceContext): void {
   function serveSubmission(submitForm: typeof submitDeletionEmail): RequestHandler {
     return servePage(context, (request, language) =>
       submitForm(context, { body: request.body, clientAddress: getClientAddress(request), language }),
@@ -20,6 +18,4 @@ export function createDeletionPagePublicRouter(context: ServiceContext): Router 
   );
   router.post('/delete-account', urlencoded(), serveSubmission(submitDeletionEmail));
   router.post('/delete-account/confirmation', urlencoded(), serveSubmission(submitDeletionCode));
-
-  return router;
 }

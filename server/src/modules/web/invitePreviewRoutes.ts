@@ -1,14 +1,12 @@
 import { invitePreviewQuerySchema } from '@cinque/core';
-import { Router } from 'express';
+import type { Router } from 'express';
 
 import type { ServiceContext } from '../../context';
 import { getClientAddress } from '../../http/clientAddress';
 import { getInvitePreview } from './invitePreview';
 
 /** Gives the app's Sign-in screen the content of the invite page. */
-export function createInvitePreviewPublicRouter(context: ServiceContext): Router {
-  const router = Router();
-
+export function addInvitePreviewPublicRoutes(router: Router, context: ServiceContext): void {
   router.get('/invite-previews/:code', async (request, response) => {
     const preview = await getInvitePreview(context, {
       ...invitePreviewQuerySchema.parse(request.query),
@@ -17,6 +15,4 @@ export function createInvitePreviewPublicRouter(context: ServiceContext): Router
     });
     response.json(preview);
   });
-
-  return router;
 }

@@ -1,5 +1,5 @@
 import { idParamsSchema, idSchema, legalDocumentNameSchema } from '@cinque/core';
-import { Router } from 'express';
+import type { Router } from 'express';
 import * as z from 'zod';
 
 import type { ServiceContext } from '../../context';
@@ -14,9 +14,7 @@ import { servePage } from './webPage';
 const teamFilterSchema = idSchema.nullable().catch(null);
 const roundFilterSchema = z.coerce.number().int().positive().nullable().catch(null);
 
-export function createPagePublicRouter(context: ServiceContext): Router {
-  const router = Router();
-
+export function addPagePublicRoutes(router: Router, context: ServiceContext): void {
   router.get(
     '/join/:code',
     servePage(context, async (request, language) => {
@@ -59,6 +57,4 @@ export function createPagePublicRouter(context: ServiceContext): Router {
       }),
     );
   }
-
-  return router;
 }
