@@ -28,6 +28,7 @@ import * as social from './0200_social';
 import * as coveringIndexes from './0210_coveringIndexes';
 import * as reputationCounts from './0220_reputationCounts';
 import * as notificationIndexes from './0230_notificationIndexes';
+import * as unreadIndex from './0240_unreadIndex';
 
 /** Imported statically so that the compiled server contains them. They run in key order. */
 export const migrations: Record<string, Migration> = {
@@ -59,4 +60,5 @@ export const migrations: Record<string, Migration> = {
   '0210_coveringIndexes': coveringIndexes,
   '0220_reputationCounts': reputationCounts,
   '0230_notificationIndexes': notificationIndexes,
+  '0240_unreadIndex': unreadIndex,
 };

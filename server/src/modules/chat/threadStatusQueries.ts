@@ -76,7 +76,7 @@ function selectStatuses(
     .where('sequence', '>', lastReadSequence)
     .where('senderId', '<>', userId)
     .where('event', 'is', null)
-    .where('isDeleted', '=', false)
+    .where('isDeleted', '=', sql.lit(false))
     .where(hasNotBlocked(userId, sql.ref('messages.senderId')))
     .orderBy('sequence', 'desc')
     .limit(MAX_UNREAD_COUNT)
