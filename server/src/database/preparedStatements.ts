@@ -1,5 +1,3 @@
-import { hash } from 'node:crypto';
-
 import {
   type PostgresCursor,
   type PostgresPool,
@@ -19,6 +17,8 @@ export const UNPREPARED = sql.raw(UNPREPARED_COMMENT);
 
 /** The SQLSTATE of a prepared statement whose result columns were changed by a migration. */
 const FEATURE_NOT_SUPPORTED = '0A000';
+
+const statementNames = new Map<string, string>();
 
 /** Wraps `pool` so that each connection parses a parameterized statement once, and can reuse its plan. */
 export function enablePreparedStatements(pool: pg.Pool): PostgresPool {
@@ -42,7 +42,7 @@ function wrapClient(client: pg.PoolClient): PostgresPoolClient {
       values.length <= MAX_PREPARED_PARAMETER_COUNT &&
       !text.endsWith(UNPREPARED_COMMENT);
     // pg prepares a statement if it has a name.
-    const name = isPrepared ? hash('sha256', text, 'base64url') : undefined;
+    const name = isPrepared ? getStatementName(text) : undefined;
     return client.query({ name, text, values: [...values] }).catch((error: unknown) => {
       hasStaleStatement ||= error instanceof pg.DatabaseError && error.code === FEATURE_NOT_SUPPORTED;
       throw error;
@@ -50,4 +50,10 @@ function wrapClient(client: pg.PoolClient): PostgresPoolClient {
   }
 
   return { query: runQuery, release: (shouldDestroy) => client.release(hasStaleStatement || shouldDestroy) };
+}
+
+function getStatementName(text: string): string {
+  const name = statementNames.get(text) ?? `statement_${statementNames.size}`;
+  statementNames.set(text, name);
+  return name;
 }
