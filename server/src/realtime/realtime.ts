@@ -1,13 +1,19 @@
 import type { Room } from '@cinque/core';
 
-import { getPendingRoomName, getRoomName, getSessionRoomName, getUserRoomName } from './roomNames';
-import type { SocketServer } from './socketTypes';
+import {
+  getPendingRoomName,
+  getRoomName,
+  getSessionRoomName,
+  getStaleRoomName,
+  getUserRoomName,
+} from './roomNames';
+import type { RoomEvent, SocketServer } from './socketTypes';
 
 type Emitter = Pick<ReturnType<SocketServer['to']>, 'emit'>;
 
 /** Reaches the sockets of every server process. Services call it from `runAfterCommit`. */
 export interface Realtime {
-  toRoom(room: Room): Emitter;
+  emitToRoom(room: Room, ...event: RoomEvent): void;
   toUsers(userIds: string[]): Emitter;
   /** Empties `room` and makes its clients subscribe again. Call it whenever someone may have lost access. */
   resetRoom(room: Room): void;
@@ -18,6 +24,12 @@ export interface Realtime {
 const EMPTY_ROOM_NAME = 'empty';
 
 export function createRealtime(socketServer: SocketServer): Realtime {
+  function emitToLocalRoom(room: Room, [eventName, ...payload]: RoomEvent): void {
+    socketServer.local.to(getRoomName(room)).emit(eventName, ...payload);
+    socketServer.local.in(getPendingRoomName(room)).socketsJoin(getStaleRoomName(room));
+  }
+  socketServer.on('room.event', emitToLocalRoom);
+
   function resetLocalRoom(room: Room): void {
     const { adapter, sockets } = socketServer.sockets;
     for (const roomName of [getRoomName(room), getPendingRoomName(room)]) {
@@ -31,7 +43,10 @@ export function createRealtime(socketServer: SocketServer): Realtime {
   socketServer.on('room.reset', resetLocalRoom);
 
   return {
-    toRoom: (room) => socketServer.to(getRoomName(room)),
+    emitToRoom(room, ...event) {
+      emitToLocalRoom(room, event);
+      socketServer.serverSideEmit('room.event', room, event);
+    },
     toUsers: (userIds) => socketServer.to([EMPTY_ROOM_NAME, ...userIds.map(getUserRoomName)]),
     resetRoom(room) {
       resetLocalRoom(room);

@@ -1,7 +1,9 @@
+import { acquireDatabaseLock } from '@cinque/dev/testing/databaseFaults';
+import { createDrawnTournament } from '@cinque/dev/testing/factories/competition';
 import { createTestMatch } from '@cinque/dev/testing/factories/matches';
 import { createTestUser } from '@cinque/dev/testing/factories/users';
 import { setUpTestServer } from '@cinque/dev/testing/setUpTestServer';
-import { collectEvents, flushEvents, subscribeToRoom } from '@cinque/dev/testing/sockets';
+import { collectEvents, connectSocket, flushEvents, subscribeToRoom } from '@cinque/dev/testing/sockets';
 import { describe, expect, it } from 'vitest';
 
 const server = await setUpTestServer();
@@ -13,11 +15,40 @@ async function subscribeToPrivateMatch(subscriber?) {
   const { socket, reply } = await subscribeToRoom(server, user, room);
   const updates = collectEvents(socket, 'match.updated');
 
-  async function emitUpdate(emitter = server.context.realtime.toRoom(room)) {
-    emitter.emit('match.updated', match);
+  async function emitUpdate() {
+    server.context.realtime.emitToRoom(room, 'match.updated', match);
     await flushEvents(server, user, socket);
   }
-  return { match, room, socket, reply, updates, emitUpdate };
+  return { match, user, room, socket, reply, updates, emitUpdate };
+}
+
+/** Starts a subscription to a schedule, and pauses it after the access check and the read of the version. */
+async function startPausedSubscription() {
+  const { tournament, organizer } = await createDrawnTournament(server, {
+    format: 'groups',
+    namedTeamCount: 2,
+  });
+  const room = { topic: 'schedule', id: tournament.id } as const;
+  const socket = await connectSocket(server, organizer);
+  const events = collectEvents(socket, 'fixtures.changed');
+  const lock = await acquireDatabaseLock(server, 'LOCK TABLE fixtures');
+  const reply = socket.emitWithAck('room.subscribe', room);
+  await lock.waitForBlockedQuery();
+
+  async function publishVersion(version: number) {
+    await server.database
+      .updateTable('competitions')
+      .set({ version })
+      .where('tournamentId', '=', room.id)
+      .execute();
+    server.context.realtime.emitToRoom(room, 'fixtures.changed', { id: room.id, version, fixtures: [] });
+    await flushEvents(server, organizer, socket);
+  }
+  async function resumeSubscription() {
+    await lock.release();
+    return reply;
+  }
+  return { room, events, publishVersion, resumeSubscription };
 }
 
 describe('room.subscribe', () => {
@@ -34,6 +65,35 @@ describe('room.subscribe', () => {
 
     expect(reply).toMatchObject({ ok: false, error: { code: 'MATCH_NOT_FOUND' } });
     expect(updates).toEqual([]);
+  });
+});
+
+describe('a subscription in progress', () => {
+  it('answers with a write that committed during its read', async () => {
+    const { publishVersion, resumeSubscription } = await startPausedSubscription();
+
+    await publishVersion(7);
+
+    expect(await resumeSubscription()).toMatchObject({ ok: true, data: { version: 7 } });
+  });
+
+  it('receives no event', async () => {
+    const { events, publishVersion, resumeSubscription } = await startPausedSubscription();
+
+    await publishVersion(7);
+    await resumeSubscription();
+
+    expect(events).toEqual([]);
+  });
+
+  it('does not join a room that is reset', async () => {
+    const { room, events, publishVersion, resumeSubscription } = await startPausedSubscription();
+
+    server.context.realtime.resetRoom(room);
+    await resumeSubscription();
+    await publishVersion(7);
+
+    expect(events).toEqual([]);
   });
 });
 
@@ -62,9 +122,10 @@ describe('Realtime', () => {
   });
 
   it('emits to nobody when the list of users is empty', async () => {
-    const { updates, emitUpdate } = await subscribeToPrivateMatch();
+    const { match, user, socket, updates } = await subscribeToPrivateMatch();
 
-    await emitUpdate(server.context.realtime.toUsers([]));
+    server.context.realtime.toUsers([]).emit('match.updated', match);
+    await flushEvents(server, user, socket);
 
     expect(updates).toEqual([]);
   });

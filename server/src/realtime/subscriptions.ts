@@ -2,8 +2,8 @@ import { type Room, roomSchema, type TopicName, type TopicRecords } from '@cinqu
 
 import { ApiError } from '../apiError';
 import type { ServiceContext } from '../context';
-import { getPendingRoomName, getRoomName } from './roomNames';
-import { topics } from './socketHandlers';
+import { getPendingRoomName, getRoomName, getStaleRoomName } from './roomNames';
+import { recordReaders } from './socketHandlers';
 import { createSocketListener } from './socketListener';
 import type { ClientSocket } from './socketTypes';
 
@@ -27,28 +27,34 @@ async function joinRoom(
   socket: ClientSocket,
   room: Room,
 ): Promise<TopicRecords[TopicName]> {
-  const topic = topics[room.topic];
+  const readRecord = recordReaders[room.topic];
   const pendingRoomName = getPendingRoomName(room);
+  const staleRoomName = getStaleRoomName(room);
 
   assertBelowSubscriptionLimit(socket);
   await socket.join(pendingRoomName);
   try {
-    await topic.assertAccess(context, socket.data.userId, room.id);
+    const record = await readRecord(context, socket.data.userId, room.id);
+    // A reset or an unsubscribe during the read removed the socket from the pending room.
+    if (socket.rooms.has(pendingRoomName)) {
+      await socket.join(getRoomName(room));
+      await socket.leave(pendingRoomName);
+    }
+    if (!socket.rooms.has(staleRoomName)) {
+      return record;
+    }
+    // Reading again after the join leaves no gap: a write is either in this record or in a later event.
+    await socket.leave(staleRoomName);
+    return await readRecord(context, socket.data.userId, room.id);
   } catch (error) {
     await leaveRoom(socket, room);
     throw error;
   }
-  // A reset or an unsubscribe during the access check removed the socket from the pending room.
-  if (socket.rooms.has(pendingRoomName)) {
-    await socket.join(getRoomName(room));
-    await socket.leave(pendingRoomName);
-  }
-  // Reading after the join leaves no gap: a write is either in this record or in a later event.
-  return topic.getRecord(context, room.id);
 }
 
 async function leaveRoom(socket: ClientSocket, room: Room): Promise<null> {
   await socket.leave(getPendingRoomName(room));
+  await socket.leave(getStaleRoomName(room));
   await socket.leave(getRoomName(room));
   return null;
 }

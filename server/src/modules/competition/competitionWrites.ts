@@ -16,11 +16,12 @@ import type { Database } from '../../database/database';
 import type { TransactionContext } from '../../database/transaction';
 import { deleteOutdatedScorers } from '../scorers/scorerWrites';
 import {
+  assertIsOrganizer,
   assertTournamentStatus,
   lockTournamentAsOrganizer,
   type TournamentAction,
 } from '../tournaments/tournamentAccess';
-import type { TournamentRow } from '../tournaments/tournamentQueries';
+import { lockTournament, type TournamentRow } from '../tournaments/tournamentQueries';
 import { type CompetitionState, loadCompetition, upsertCompetition } from './competitionQueries';
 import { deleteFixtures, upsertFixtures } from './fixtureQueries';
 import {
@@ -51,7 +52,9 @@ export async function lockFixtureTournament(
   action: FixtureAction,
 ): Promise<TournamentRow> {
   const { tournamentId } = await getFixtureReference(database, action);
-  return lockTournamentAsOrganizer(database, { userId: action.userId, tournamentId });
+  const tournament = await lockTournament(database, tournamentId);
+  await assertIsOrganizer(database, { userId: action.userId, tournamentId });
+  return tournament;
 }
 
 /** Throws if `fixtures`, read under the lock, lacks `fixtureId`: the draw can be undone before the lock is acquired. */
@@ -114,7 +117,7 @@ export async function replaceCompetition(
   const { version } = await storeState(transaction, tournamentId, state);
   const schedule: Schedule = { id: tournamentId, version, fixtures: state.fixtures };
   transaction.runAfterCommit(() =>
-    transaction.realtime.toRoom({ topic: 'schedule', id: tournamentId }).emit('schedule.updated', schedule),
+    transaction.realtime.emitToRoom({ topic: 'schedule', id: tournamentId }, 'schedule.updated', schedule),
   );
 }
 
@@ -150,7 +153,7 @@ async function storeState(
     updatedAt: now.toISOString(),
   };
   transaction.runAfterCommit(() =>
-    realtime.toRoom({ topic: 'standing', id: tournamentId }).emit('standing.updated', standings),
+    realtime.emitToRoom({ topic: 'standing', id: tournamentId }, 'standing.updated', standings),
   );
   return standings;
 }

@@ -5,7 +5,6 @@ import { ApiError } from '../../apiError';
 import type { ServiceContext } from '../../context';
 import type { Database } from '../../database/database';
 import type { TransactionContext } from '../../database/transaction';
-import type { Topic } from '../../realtime/topic';
 import {
   assertCanViewTournament,
   canViewTournament,
@@ -73,12 +72,6 @@ export async function publishFixtureChanges(
 
 export function emitFixtureChanges(transaction: TransactionContext, changes: FixtureChanges): void {
   transaction.runAfterCommit(() =>
-    transaction.realtime.toRoom({ topic: 'schedule', id: changes.id }).emit('fixtures.changed', changes),
+    transaction.realtime.emitToRoom({ topic: 'schedule', id: changes.id }, 'fixtures.changed', changes),
   );
 }
-
-export const scheduleTopic: Topic<'schedule'> = {
-  assertAccess: (context, userId, tournamentId) =>
-    assertCanViewTournament(context.database, { userId, tournamentId }),
-  getRecord: loadSchedule,
-};

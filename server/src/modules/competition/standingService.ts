@@ -1,11 +1,10 @@
 import type { Standings, TournamentDetail } from '@cinque/core';
+import type { Nullable } from 'kysely';
 
 import { ApiError } from '../../apiError';
 import type { ServiceContext } from '../../context';
-import type { Database } from '../../database/database';
 import { type BindValue, precompileQuery } from '../../database/precompileQuery';
 import { runInTransaction } from '../../database/transaction';
-import type { Topic } from '../../realtime/topic';
 import { notifyUsers } from '../notifications/notifyUsers';
 import {
   assertCanViewTournament,
@@ -18,27 +17,70 @@ import {
 import { getTournamentDetail, publishTournamentUpdate } from '../tournaments/tournamentDetail';
 import { listTournamentMemberIds, updateTournamentRow } from '../tournaments/tournamentQueries';
 
-export async function getStandings(context: ServiceContext, action: TournamentAction): Promise<Standings> {
-  await assertCanViewStandings(context.database, action);
-  return loadStandings(context, action.tournamentId);
+const STANDINGS_COLUMNS = [
+  'competitions.version',
+  'groupStandings',
+  'unconfirmedQualifiers',
+  'competitions.updatedAt',
+] as const;
+
+interface StandingsRow {
+  version: number;
+  groupStandings: Standings['groups'];
+  unconfirmedQualifiers: Standings['unconfirmedQualifiers'];
+  updatedAt: Date;
 }
 
-const fetchStandingsRows = precompileQuery((database, bindValue: BindValue<{ tournamentId: string }>) =>
-  database
-    .selectFrom('competitions')
-    .select(['version', 'groupStandings', 'unconfirmedQualifiers', 'updatedAt'])
-    .where('tournamentId', '=', bindValue('tournamentId')),
-);
+/** Checks access and reads the tables in one statement, because every viewer's subscription runs it. */
+const fetchViewableStandings = precompileQuery((database, bindValue: BindValue<TournamentAction>) => {
+  const userId = bindValue('userId');
+  const tournamentId = bindValue('tournamentId');
+  return database
+    .selectFrom('tournaments')
+    .leftJoin('competitions', 'competitions.tournamentId', 'tournaments.id')
+    .select(STANDINGS_COLUMNS)
+    .where('tournaments.id', '=', tournamentId)
+    .where(canViewTournament(userId))
+    .where((builder) =>
+      builder.or([builder.ref('areStandingsPublished'), isTournamentOrganizer(tournamentId, userId)]),
+    );
+});
+
+export async function getStandings(
+  { database }: ServiceContext,
+  action: TournamentAction,
+): Promise<Standings> {
+  const { tournamentId } = action;
+  const [row] = await fetchViewableStandings(database, action);
+  if (row === undefined) {
+    await assertCanViewTournament(database, action);
+    throw new ApiError(
+      403,
+      'STANDINGS_NOT_PUBLISHED',
+      `standings of tournament ${tournamentId} are not published`,
+    );
+  }
+  return toStandings(tournamentId, row);
+}
 
 /** Returns the tables whether or not they are published. The caller checks access. */
-export async function loadStandings(context: ServiceContext, tournamentId: string): Promise<Standings> {
-  const [row] = await fetchStandingsRows(context.database, { tournamentId });
+export async function loadStandings({ database }: ServiceContext, tournamentId: string): Promise<Standings> {
+  const row = await database
+    .selectFrom('competitions')
+    .select(STANDINGS_COLUMNS)
+    .where('tournamentId', '=', tournamentId)
+    .executeTakeFirst();
+  return toStandings(tournamentId, row);
+}
+
+/** A tournament has no row in `competitions` before its draw. */
+function toStandings(tournamentId: string, row: Nullable<StandingsRow> | undefined): Standings {
   return {
     id: tournamentId,
     version: row?.version ?? 0,
     groups: row?.groupStandings ?? [],
     unconfirmedQualifiers: row?.unconfirmedQualifiers ?? [],
-    updatedAt: row?.updatedAt.toISOString() ?? null,
+    updatedAt: row?.updatedAt?.toISOString() ?? null,
   };
 }
 
@@ -62,35 +104,3 @@ export function publishStandings(
     return publishTournamentUpdate(transaction, tournamentId);
   });
 }
-
-const fetchViewableStandings = precompileQuery((database, bindValue: BindValue<TournamentAction>) => {
-  const userId = bindValue('userId');
-  const tournamentId = bindValue('tournamentId');
-  return database
-    .selectFrom('tournaments')
-    .select('id')
-    .where('id', '=', tournamentId)
-    .where(canViewTournament(userId))
-    .where((builder) =>
-      builder.or([builder.ref('areStandingsPublished'), isTournamentOrganizer(tournamentId, userId)]),
-    );
-});
-
-async function assertCanViewStandings(database: Database, action: TournamentAction): Promise<void> {
-  const { userId, tournamentId } = action;
-  const [row] = await fetchViewableStandings(database, { userId, tournamentId });
-  if (row === undefined) {
-    await assertCanViewTournament(database, action);
-    throw new ApiError(
-      403,
-      'STANDINGS_NOT_PUBLISHED',
-      `standings of tournament ${tournamentId} are not published`,
-    );
-  }
-}
-
-export const standingTopic: Topic<'standing'> = {
-  assertAccess: (context, userId, tournamentId) =>
-    assertCanViewStandings(context.database, { userId, tournamentId }),
-  getRecord: loadStandings,
-};

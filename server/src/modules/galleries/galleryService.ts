@@ -105,8 +105,9 @@ export async function erasePhoto(transaction: TransactionContext, photo: PhotoRo
 
 function publishGalleryChange(transaction: TransactionContext, { ownerType, ownerId }: GalleryOwner): void {
   transaction.runAfterCommit(() =>
-    transaction.realtime
-      .toRoom({ topic: ownerType, id: ownerId })
-      .emit('gallery.changed', { ownerType, ownerId }),
+    transaction.realtime.emitToRoom({ topic: ownerType, id: ownerId }, 'gallery.changed', {
+      ownerType,
+      ownerId,
+    }),
   );
 }

@@ -3,7 +3,6 @@ import { jsonArrayFrom } from 'kysely/helpers/postgres';
 
 import type { ServiceContext } from '../../context';
 import type { TransactionContext } from '../../database/transaction';
-import type { Topic } from '../../realtime/topic';
 import { buildInvite } from '../invites/inviteService';
 import { selectUserSummary, toUserSummary, USER_SUMMARY_COLUMNS } from '../users/userSummary';
 import { selectVenue } from '../venues/venueQueries';
@@ -106,7 +105,7 @@ export async function publishMatchUpdate(
   await incrementMatchVersion(transaction.database, matchId);
   const match = await getMatchDetail(transaction, matchId);
   transaction.runAfterCommit(() =>
-    transaction.realtime.toRoom({ topic: 'match', id: matchId }).emit('match.updated', match),
+    transaction.realtime.emitToRoom({ topic: 'match', id: matchId }, 'match.updated', match),
   );
   return match;
 }
@@ -133,8 +132,3 @@ export async function publishMatchDeparture(
     ? publishMatchUpdate(transaction, departure.matchId)
     : publishMatchReset(transaction, departure.matchId);
 }
-
-export const matchTopic: Topic<'match'> = {
-  assertAccess: (context, userId, matchId) => assertCanViewMatch(context.database, { userId, matchId }),
-  getRecord: getMatchDetail,
-};

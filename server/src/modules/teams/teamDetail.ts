@@ -4,7 +4,6 @@ import { jsonArrayFrom } from 'kysely/helpers/postgres';
 
 import type { ServiceContext } from '../../context';
 import type { TransactionContext } from '../../database/transaction';
-import type { Topic } from '../../realtime/topic';
 import { syncTeamRegistrations } from '../tournaments/teamChanges';
 import { toUserSummary, USER_SUMMARY_COLUMNS } from '../users/userSummary';
 import { ROLE_ORDER } from './memberQueries';
@@ -58,7 +57,7 @@ export async function publishTeamUpdate(
   await incrementTeamVersion(transaction.database, teamId);
   const team = await getTeamDetail(transaction, teamId);
   transaction.runAfterCommit(() =>
-    transaction.realtime.toRoom({ topic: 'team', id: teamId }).emit('team.updated', team),
+    transaction.realtime.emitToRoom({ topic: 'team', id: teamId }, 'team.updated', team),
   );
   return team;
 }
@@ -71,10 +70,3 @@ export async function syncAndPublishTeam(
   await syncTeamRegistrations(transaction, teamId);
   return publishTeamUpdate(transaction, teamId);
 }
-
-export const teamTopic: Topic<'team'> = {
-  async assertAccess(context, _userId, teamId) {
-    await getTeamRow(context.database, teamId);
-  },
-  getRecord: getTeamDetail,
-};

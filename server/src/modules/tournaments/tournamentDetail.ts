@@ -5,7 +5,6 @@ import { jsonArrayFrom } from 'kysely/helpers/postgres';
 import type { ServiceContext } from '../../context';
 import type { DatabaseTables } from '../../database/tables';
 import type { TransactionContext } from '../../database/transaction';
-import type { Topic } from '../../realtime/topic';
 import { buildInvite } from '../invites/inviteService';
 import { selectUserSummary, toUserSummary, USER_SUMMARY_COLUMNS } from '../users/userSummary';
 import { selectVenue } from '../venues/venueQueries';
@@ -128,15 +127,11 @@ export async function publishTournamentUpdate(
   await incrementTournamentVersion(transaction.database, tournamentId);
   const tournament = await getTournamentDetail(transaction, tournamentId);
   transaction.runAfterCommit(() =>
-    transaction.realtime
-      .toRoom({ topic: 'tournament', id: tournamentId })
-      .emit('tournament.updated', tournament),
+    transaction.realtime.emitToRoom(
+      { topic: 'tournament', id: tournamentId },
+      'tournament.updated',
+      tournament,
+    ),
   );
   return tournament;
 }
-
-export const tournamentTopic: Topic<'tournament'> = {
-  assertAccess: (context, userId, tournamentId) =>
-    assertCanViewTournament(context.database, { userId, tournamentId }),
-  getRecord: getTournamentDetail,
-};
