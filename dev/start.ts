@@ -1,3 +1,5 @@
+import { availableParallelism } from 'node:os';
+
 import concurrently from 'concurrently';
 
 import { createDatabaseIfAbsent, getDatabaseName } from './databaseAdministration';
@@ -30,7 +32,8 @@ const { result } = concurrently(
     { name: 'server', command: 'tsx watch --clear-screen=false dev/server/main.ts', cwd: ROOT_DIRECTORY },
     {
       name: 'preview',
-      command: `expo start --web --localhost --port ${ports.PREVIEW_METRO_PORT}`,
+      // By default, Metro leaves a core unused, and has one worker on two cores.
+      command: `expo start --web --localhost --port ${ports.PREVIEW_METRO_PORT} --max-workers ${availableParallelism()}`,
       cwd: `${ROOT_DIRECTORY}dev/preview`,
       env: expoEnvironment,
     },
