@@ -32,6 +32,6 @@ export default defineConfig({
   projects: [
     { name: 'e2e', testDir: 'e2e', testIgnore: ['screenshots/**', 'benchmarks/**'] },
     { name: 'screenshots', testDir: 'e2e/screenshots', timeout: 300_000 },
-    { name: 'benchmarks', testDir: 'e2e/benchmarks', fullyParallel: false },
+    { name: 'benchmarks', testDir: 'e2e/benchmarks', fullyParallel: false, timeout: 300_000 },
   ],
 });

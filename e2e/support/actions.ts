@@ -1,9 +1,13 @@
 import type { TestServer } from '@cinque/dev/testing/testServer';
 import type { Locator, Page } from '@playwright/test';
 
-/** Presses a button of the visible screen, or of the topmost sheet if one is open. */
+/** Finds a button of the visible screen, or of the topmost sheet if one is open. */
+export function getButton(scope: Page | Locator, name: string | RegExp) {
+  return scope.getByRole('button', { name, exact: true });
+}
+
 export function pressButton(scope: Page | Locator, name: string | RegExp) {
-  return scope.getByRole('button', { name, exact: true }).click();
+  return getButton(scope, name).click();
 }
 
 /** Presses the list row whose text starts with `title`. */
@@ -19,8 +23,12 @@ export async function chooseMenuAction(page: Page, label: string) {
   await pressRow(page, label);
 }
 
+export function getTab(page: Page, name: string) {
+  return page.getByRole('tab', { name: new RegExp(`^${name}(,|$)`) });
+}
+
 export function openTab(page: Page, name: string) {
-  return page.getByRole('tab', { name: new RegExp(`^${name}(,|$)`) }).click();
+  return getTab(page, name).click();
 }
 
 export function getField(scope: Page | Locator, name: string) {
