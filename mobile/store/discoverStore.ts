@@ -54,8 +54,11 @@ export const useDiscoverStore = create<StatesByUserId>()(
   persist((): StatesByUserId => ({}), createPersistOptions('discover', z.record(z.string(), stateSchema))),
 );
 
-export function useDiscoverState(userId: string): DiscoverState {
-  return useDiscoverStore((states) => states[userId] ?? INITIAL_STATE);
+export function useDiscoverState<Selection>(
+  userId: string,
+  select: (state: DiscoverState) => Selection,
+): Selection {
+  return useDiscoverStore((states) => select(states[userId] ?? INITIAL_STATE));
 }
 
 export function updateDiscoverState(userId: string, changes: Partial<DiscoverState>): void {

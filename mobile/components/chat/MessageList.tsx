@@ -3,24 +3,22 @@ import { type ReactNode, type RefObject, useMemo, useState } from 'react';
 import { FlatList, View } from 'react-native';
 
 import { useOlderMessages } from '../../hooks/chat/useMessages';
-import { useReadMarker, useThreadStatus } from '../../hooks/chat/useThreads';
+import { useInitialReadSequence } from '../../hooks/chat/useThreads';
 import { useSession } from '../../hooks/session/useSession';
 import type { UnsentEntry } from '../../hooks/useOutboxEntries';
 import { useTranslation } from '../../hooks/useTranslation';
 import type { UnsentMessage } from '../../services/chat/messageChannel';
 import type { ThreadHistory } from '../../services/chat/threadHistory';
-import { CountBadge, formatLabelWithCount } from '../ui/CountBadge';
-import { IconButton } from '../ui/IconButton';
 import { Spinner } from '../ui/Spinner';
 import { TextButton } from '../ui/TextButton';
 import { MessageRow } from './MessageRow';
 import { buildMessageRows, type MessageRowData } from './messageRows';
+import { ReadPosition } from './ReadPosition';
 import { useMessageOverlays } from './useMessageOverlays';
 
 /** Within this many points of the latest message, the list follows new ones. */
 const FOLLOW_DISTANCE = 120;
-const MOUNTED_SCREEN_COUNT = 7;
-const INITIAL_ROW_COUNT = 16;
+const MOUNTED_SCREEN_COUNT = 5;
 
 interface MessageListProps {
   threadId: string;
@@ -39,12 +37,10 @@ export function MessageList(props: MessageListProps): ReactNode {
   const { threadId, ownerType, history, unsentEntries, listRef, onJumpToLatest } = props;
   const { t } = useTranslation();
   const { userId } = useSession();
-  const status = useThreadStatus(threadId);
-  const [lastReadSequence] = useState(status.unreadCount > 0 ? status.lastReadSequence : null);
+  const lastReadSequence = useInitialReadSequence(threadId);
   const [isAtLatest, setIsAtLatest] = useState(true);
   const { loadOlderMessages, isLoading, hasFailed } = useOlderMessages(threadId, history);
   const { handlers, overlays } = useMessageOverlays(history);
-  useReadMarker(status, history?.version ?? 0, isAtLatest);
 
   const rows = useMemo(
     () => buildMessageRows({ messages: history?.messages ?? [], unsentEntries, userId, lastReadSequence }),
@@ -60,7 +56,6 @@ export function MessageList(props: MessageListProps): ReactNode {
         renderItem={({ item: { key, ...row } }) => (
           <MessageRow key={key} {...row} {...handlers} ownerType={ownerType} />
         )}
-        initialNumToRender={INITIAL_ROW_COUNT}
         windowSize={MOUNTED_SCREEN_COUNT}
         maintainVisibleContentPosition={{ minIndexForVisible: 0, autoscrollToTopThreshold: FOLLOW_DISTANCE }}
         contentContainerStyle={{ paddingVertical: 12 }}
@@ -76,16 +71,12 @@ export function MessageList(props: MessageListProps): ReactNode {
           ) : null
         }
       />
-      {!isAtLatest && (
-        <View className="absolute bottom-3 right-3 rounded-full border border-border-strong bg-surface-modal">
-          <IconButton
-            icon="chevron-down"
-            label={formatLabelWithCount(t('chat.jumpToLatest'), status.unreadCount)}
-            onPress={onJumpToLatest}
-          />
-          <CountBadge count={status.unreadCount} className="absolute -right-1 -top-2" />
-        </View>
-      )}
+      <ReadPosition
+        threadId={threadId}
+        latestSequence={history?.version ?? 0}
+        isAtLatest={isAtLatest}
+        onJumpToLatest={onJumpToLatest}
+      />
       {overlays}
     </View>
   );

@@ -3,9 +3,7 @@ import type { UseInfiniteQueryResult } from '@tanstack/react-query';
 import { type ReactNode, useState } from 'react';
 
 import { useMuteAction } from '../../hooks/chat/useMuteAction';
-import { useThreadStatuses } from '../../hooks/chat/useThreads';
 import { useNow } from '../../hooks/useNow';
-import { selectThreadStatus } from '../../services/chat/chatCache';
 import { getThreadTitle } from '../../utils/chatTexts';
 import { ActionSheet } from '../ui/ActionSheet';
 import { VirtualCardList } from '../ui/VirtualCardList';
@@ -17,7 +15,6 @@ interface ThreadListProps {
 }
 
 export function ThreadList({ threads, query }: ThreadListProps): ReactNode {
-  const statuses = useThreadStatuses((allStatuses) => allStatuses);
   const now = useNow();
   const [selectedThread, setSelectedThread] = useState<ThreadSummary | null>(null);
 
@@ -28,14 +25,7 @@ export function ThreadList({ threads, query }: ThreadListProps): ReactNode {
         keyExtractor={(thread) => thread.id}
         paging={query}
         onRefresh={query.refetch}
-        renderRow={(thread) => (
-          <ThreadRow
-            thread={thread}
-            {...selectThreadStatus(statuses, thread.id)}
-            now={now}
-            onLongPress={setSelectedThread}
-          />
-        )}
+        renderRow={(thread) => <ThreadRow thread={thread} now={now} onLongPress={setSelectedThread} />}
       />
       {selectedThread && <ThreadActions thread={selectedThread} onClose={() => setSelectedThread(null)} />}
     </>

@@ -1,8 +1,9 @@
-import { getThreadRoute, type ThreadOwner, type ThreadStatus, type ThreadSummary } from '@cinque/core';
+import { getThreadRoute, type ThreadOwner, type ThreadSummary } from '@cinque/core';
 import { router } from 'expo-router';
 import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { useThreadStatus } from '../../hooks/chat/useThreads';
 import { useSession } from '../../hooks/session/useSession';
 import { useTranslation } from '../../hooks/useTranslation';
 import { formatMessagePreview, getThreadTitle } from '../../utils/chatTexts';
@@ -16,21 +17,16 @@ import { IconTile } from '../ui/IconTile';
 import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
 
-interface ThreadRowProps extends Pick<ThreadStatus, 'unreadCount' | 'isMuted'> {
+interface ThreadRowProps {
   thread: ThreadSummary;
   now: Date;
   onLongPress: (thread: ThreadSummary) => void;
 }
 
-export const ThreadRow = memo(function ThreadRow({
-  thread,
-  unreadCount,
-  isMuted,
-  now,
-  onLongPress,
-}: ThreadRowProps): ReactNode {
+export const ThreadRow = memo(function ThreadRow({ thread, now, onLongPress }: ThreadRowProps): ReactNode {
   const { t } = useTranslation();
   const { userId } = useSession();
+  const { unreadCount, isMuted } = useThreadStatus(thread.id);
   const { owner, lastMessage } = thread;
   const title = getThreadTitle(owner);
   const preview = lastMessage ? formatMessagePreview(lastMessage, owner.type, userId) : t('chat.noMessages');

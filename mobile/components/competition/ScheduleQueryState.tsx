@@ -32,11 +32,11 @@ export function ScheduleQueryState({ tournament, skeleton, children }: ScheduleQ
   useSquadPrefetch(view);
   // The empty schedule that was cached before the draw is not shown while the drawn one loads.
   const isOutdated = tournament.status === 'running' && query.data?.fixtures.length === 0;
-  const { error, refetch } = query;
+  const { error, isFetched, refetch } = query;
 
   return (
     <QueryState
-      query={{ data: isOutdated ? undefined : query.data, error, refetch }}
+      query={{ data: isOutdated ? undefined : query.data, error, isFetched, refetch }}
       skeleton={skeleton ?? <Skeleton cardHeights={[48]} rowCount={5} />}
     >
       {({ fixtures }) =>

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 
 import { useAccount } from '../../hooks/account/useAccount';
-import type { SearchArea } from '../../hooks/places/useSearchArea';
+import { type SearchArea, useIsLocating } from '../../hooks/places/useSearchArea';
 import { useAdapters } from '../../hooks/useAdapters';
 import { useTranslation } from '../../hooks/useTranslation';
 import { ListCard } from '../ui/Card';
@@ -21,6 +21,7 @@ export function SearchAreaChoices({ area, onChosen, children }: SearchAreaChoice
   const { t } = useTranslation();
   const { systemSettings } = useAdapters();
   const homeCity = useAccount().data?.homeCity;
+  const isLocating = useIsLocating();
   const isDenied = area.positionStatus === 'denied';
 
   async function choosePosition(): Promise<void> {
@@ -37,7 +38,7 @@ export function SearchAreaChoices({ area, onChosen, children }: SearchAreaChoice
         title={isDenied ? t('common.openSettings') : t('searchArea.usePosition')}
         subtitle={t(`searchArea.positionStatus.${area.positionStatus}`)}
         leading={<IconTile icon={isDenied ? 'settings-outline' : 'navigate'} tone="accent" />}
-        trailing={area.isLocating ? <Spinner /> : undefined}
+        trailing={isLocating ? <Spinner /> : undefined}
         onPress={() => void choosePosition()}
       />
       {homeCity && (

@@ -1,5 +1,5 @@
 import type { GroupStanding } from '@cinque/core';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 import Animated, { LinearTransition } from 'react-native-reanimated';
 
@@ -8,7 +8,7 @@ import { useTranslation } from '../../hooks/useTranslation';
 import { getGroupName } from '../../utils/fixtureTexts';
 import { Text } from '../ui/Text';
 import { useStandingColumns } from './standingColumns';
-import { StandingRowView } from './StandingRowView';
+import { type StandingRowProps, StandingRowView } from './StandingRowView';
 
 // Reanimated skips a layout transition when the system asks for reduced motion.
 const ROW_TRANSITION = LinearTransition.duration(260);
@@ -28,24 +28,30 @@ export function GroupTable({ view, group }: { view: CompetitionView; group: Grou
         <Text role="heading" variant="label" color="foreground" className="flex-1">
           {title}
         </Text>
-        {columns.map(({ name, width }) => (
+        {columns.map(({ name, style }) => (
           <Text
             key={name}
             aria-hidden
             variant="caption"
             color="foreground-secondary"
             className="text-center"
-            style={{ width }}
+            style={style}
           >
             {t(`standings.shortColumns.${name}`)}
           </Text>
         ))}
       </View>
       {group.rows.map((row, index) => (
-        <Animated.View key={row.teamId} layout={ROW_TRANSITION}>
-          <StandingRowView view={view} row={row} rank={index + 1} />
-        </Animated.View>
+        <AnimatedRow key={row.teamId} view={view} row={row} rank={index + 1} columns={columns} />
       ))}
     </View>
   );
 }
+
+const AnimatedRow = memo(function AnimatedRow(props: StandingRowProps): ReactNode {
+  return (
+    <Animated.View layout={ROW_TRANSITION}>
+      <StandingRowView {...props} />
+    </Animated.View>
+  );
+});

@@ -1,6 +1,6 @@
 import { type GroupStandingRow, SPORT_DEFINITIONS } from '@cinque/core';
 import clsx from 'clsx';
-import { memo, type ReactNode, useState } from 'react';
+import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
 
 import type { CompetitionView } from '../../hooks/competition/useCompetitionView';
@@ -12,20 +12,18 @@ import { Text } from '../ui/Text';
 import { TextButton } from '../ui/TextButton';
 import { Touchable } from '../ui/Touchable';
 import { FormGuide } from './FormGuide';
-import { formatStandingValue, useStandingColumns } from './standingColumns';
+import { formatStandingValue, type StandingColumn } from './standingColumns';
 
 export const QUALIFICATION_CLASS_NAMES = { direct: 'bg-success', next_placed: 'bg-warning' };
 
-interface StandingRowProps {
+export interface StandingRowProps {
   view: CompetitionView;
   row: GroupStandingRow;
+  rank: number;
+  columns: StandingColumn[];
 }
 
-export const StandingRowView = memo(function StandingRowView({
-  view,
-  row,
-  rank,
-}: StandingRowProps & { rank: number }): ReactNode {
+export function StandingRowView({ view, row, rank, columns }: StandingRowProps): ReactNode {
   const { t } = useTranslation();
   const [isExpanded, setIsExpanded] = useState(false);
   const team = view.teams.get(row.teamId);
@@ -71,7 +69,7 @@ export const StandingRowView = memo(function StandingRowView({
           </Text>
           {isWithdrawn && <Text variant="caption">{t('standings.withdrawn')}</Text>}
         </View>
-        <StandingValues row={row} />
+        <StandingValues row={row} columns={columns} />
       </Touchable>
       {isExpanded && <StandingDetails view={view} row={row} />}
       {row.qualification && (
@@ -81,10 +79,10 @@ export const StandingRowView = memo(function StandingRowView({
       )}
     </View>
   );
-});
+}
 
-function StandingValues({ row }: { row: GroupStandingRow }): ReactNode {
-  return useStandingColumns().map(({ name, width }) => (
+function StandingValues({ row, columns }: Pick<StandingRowProps, 'row' | 'columns'>): ReactNode {
+  return columns.map(({ name, style }) => (
     <Text
       key={name}
       variant={name === 'points' ? 'body' : 'meta'}
@@ -94,14 +92,14 @@ function StandingValues({ row }: { row: GroupStandingRow }): ReactNode {
       numberOfLines={1}
       adjustsFontSizeToFit
       className="text-center"
-      style={{ width }}
+      style={style}
     >
       {formatStandingValue(row, name)}
     </Text>
   ));
 }
 
-function StandingDetails({ view, row }: StandingRowProps): ReactNode {
+function StandingDetails({ view, row }: Pick<StandingRowProps, 'view' | 'row'>): ReactNode {
   const { t } = useTranslation();
   const { scoreUnit } = SPORT_DEFINITIONS[view.tournament.sport];
   const { won, drawn, lost } = row;

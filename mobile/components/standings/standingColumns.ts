@@ -1,4 +1,5 @@
 import { getGoalDifference, type StandingRow } from '@cinque/core';
+import { useMemo } from 'react';
 import { useWindowDimensions } from 'react-native';
 
 /** Both widths are for the default text size. A column shows from `minWindowWidth`, so team names keep their room. */
@@ -11,17 +12,26 @@ const COLUMNS = [
   { name: 'points', width: 30, minWindowWidth: 0 },
 ] as const;
 
-type StandingColumn = (typeof COLUMNS)[number]['name'];
+type ColumnName = (typeof COLUMNS)[number]['name'];
 
-/** Returns the columns for the current window width and text size. */
-export function useStandingColumns(): { name: StandingColumn; width: number }[] {
+export interface StandingColumn {
+  name: ColumnName;
+  style: { width: number };
+}
+
+/** Returns the columns for the current window width and text size. They keep their identity between renders. */
+export function useStandingColumns(): StandingColumn[] {
   const { width: windowWidth, fontScale } = useWindowDimensions();
-  return COLUMNS.filter(({ minWindowWidth }) => windowWidth / fontScale >= minWindowWidth).map(
-    ({ name, width }) => ({ name, width: width * fontScale }),
+  return useMemo(
+    () =>
+      COLUMNS.filter(({ minWindowWidth }) => windowWidth / fontScale >= minWindowWidth).map(
+        ({ name, width }) => ({ name, style: { width: width * fontScale } }),
+      ),
+    [windowWidth, fontScale],
   );
 }
 
-export function formatStandingValue(row: StandingRow, column: StandingColumn): string {
+export function formatStandingValue(row: StandingRow, column: ColumnName): string {
   if (column !== 'goalDifference') {
     return String(row[column]);
   }

@@ -1,5 +1,5 @@
 import { TEAM_COLORS } from '@cinque/core';
-import type { ComponentProps, ReactNode } from 'react';
+import { type ComponentProps, memo, type ReactNode } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 
 import { useTheme } from '../../hooks/useTheme';
@@ -16,7 +16,11 @@ interface TeamBannerProps {
   isCompact?: boolean;
 }
 
-export function TeamBanner({ team, subtitle, isCompact }: TeamBannerProps): ReactNode {
+export const TeamBanner = memo(function TeamBanner({
+  team,
+  subtitle,
+  isCompact,
+}: TeamBannerProps): ReactNode {
   const { colors } = useTheme();
   const { height } = useWindowDimensions();
   const isLarge =
@@ -43,4 +47,4 @@ export function TeamBanner({ team, subtitle, isCompact }: TeamBannerProps): Reac
       />
     </View>
   );
-}
+});

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { useTheme } from '../../hooks/useTheme';
@@ -6,7 +6,13 @@ import { Banner } from '../ui/Banner';
 import { Icon } from '../ui/Icon';
 
 /** A `Banner` with the colours and emblem that all tournaments share. */
-export function TrophyBanner({ title, subtitle }: { title: string; subtitle: string }): ReactNode {
+export const TrophyBanner = memo(function TrophyBanner({
+  title,
+  subtitle,
+}: {
+  title: string;
+  subtitle: string;
+}): ReactNode {
   const { colors } = useTheme();
 
   return (
@@ -23,4 +29,4 @@ export function TrophyBanner({ title, subtitle }: { title: string; subtitle: str
       }
     />
   );
-}
+});

@@ -1,5 +1,5 @@
 import type { UserSummary } from '@cinque/core';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AVATAR_COLORS, type ColorToken } from '../../constants/colors';
@@ -15,7 +15,7 @@ interface AvatarProps {
 }
 
 /** A person. It is decorative, because a name always stands beside it. */
-export function Avatar({ user, size = 40, ringColor }: AvatarProps): ReactNode {
+export const Avatar = memo(function Avatar({ user, size = 40, ringColor }: AvatarProps): ReactNode {
   const { colors } = useTheme();
   const backgroundColor =
     AVATAR_COLORS[parseInt(user.id.slice(-4), 16) % AVATAR_COLORS.length] ?? AVATAR_COLORS[0];
@@ -37,4 +37,4 @@ export function Avatar({ user, size = 40, ringColor }: AvatarProps): ReactNode {
       {user.photoKey !== null && <MediaImage mediaKey={user.photoKey} style={StyleSheet.absoluteFill} />}
     </View>
   );
-}
+});

@@ -1,4 +1,4 @@
-import { type ReactNode, useState } from 'react';
+import { memo, type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { MediaImage } from '../media/MediaImage';
@@ -13,7 +13,7 @@ interface CrestProps {
 }
 
 /** A team. It is decorative, because a name always stands beside it. */
-export function Crest({ team, size = 44 }: CrestProps): ReactNode {
+export const Crest = memo(function Crest({ team, size = 44 }: CrestProps): ReactNode {
   const borderRadius = size * CORNER_RADIUS_RATIO;
   // The initials stand in until the picture has loaded, and would then show through its transparent parts.
   const [loadedKey, setLoadedKey] = useState<string | null>(null);
@@ -40,7 +40,7 @@ export function Crest({ team, size = 44 }: CrestProps): ReactNode {
       <View className="absolute inset-0 border border-foreground/10" style={{ borderRadius }} />
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   // A schedule mounts dozens of crests, and a rotated view costs less than an SVG.

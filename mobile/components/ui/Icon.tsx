@@ -1,5 +1,5 @@
 import Ionicons from '@expo/vector-icons/Ionicons';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 
 import type { ColorToken } from '../../constants/colors';
 import { useTheme } from '../../hooks/useTheme';
@@ -13,7 +13,7 @@ interface IconProps {
 }
 
 /** A decorative glyph; the control around it carries the label. */
-export function Icon({ name, size = 20, color = 'foreground' }: IconProps): ReactNode {
+export const Icon = memo(function Icon({ name, size = 20, color = 'foreground' }: IconProps): ReactNode {
   const { colors } = useTheme();
   return <Ionicons name={name} size={size} color={colors[color]} aria-hidden />;
-}
+});

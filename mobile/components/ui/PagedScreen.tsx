@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 
-import { useThreadStatus } from '../../hooks/chat/useThreads';
+import { useThreadBadgeCount } from '../../hooks/chat/useThreads';
 import { getAccessibleData } from '../../services/requestError';
 import { PageTabs } from './PageTabs';
 import { type QuerySnapshot, useErrorState } from './QueryState';
@@ -79,8 +79,8 @@ interface PageHeaderProps {
 }
 
 function PageHeader({ threadId, pages, value, banner }: PageHeaderProps): ReactNode {
-  const { unreadCount } = useThreadStatus(threadId);
   const isChatOpen = value === 'chat';
+  const unreadCount = useThreadBadgeCount(threadId, isChatOpen);
   // On a small phone, the banner and the keyboard together would leave no room for the chat.
   const isTypingMessage = useKeyboardState((keyboard) => keyboard.isVisible) && isChatOpen;
 
@@ -88,10 +88,7 @@ function PageHeader({ threadId, pages, value, banner }: PageHeaderProps): ReactN
     <>
       {!isTypingMessage && banner}
       <PageTabs
-        tabs={pages.map((page) => ({
-          ...page,
-          badgeCount: page.value === 'chat' && !isChatOpen ? unreadCount : 0,
-        }))}
+        tabs={pages.map((page) => ({ ...page, badgeCount: page.value === 'chat' ? unreadCount : 0 }))}
         value={value}
         onChange={selectPage}
       />

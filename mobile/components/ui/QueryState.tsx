@@ -7,7 +7,7 @@ export interface QuerySnapshot<Data> {
   data: Data | undefined;
   error: Error | null;
   /** False until the first fetch of the current key has ended. */
-  isFetched?: boolean;
+  isFetched: boolean;
   refetch: () => Promise<unknown>;
 }
 

@@ -1,5 +1,5 @@
 import clsx from 'clsx';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import {
   StyleSheet,
   Text as NativeText,
@@ -57,7 +57,7 @@ interface TextProps extends NativeTextProps {
 }
 
 /** All text in the app. `className` is for layout and alignment; size, weight and colour are props. */
-export function Text({
+export const Text = memo(function Text({
   variant = 'body',
   weight,
   color,
@@ -82,4 +82,4 @@ export function Text({
       {...props}
     />
   );
-}
+});

@@ -13,6 +13,8 @@ import { useRefreshControl } from './useRefreshControl';
 const PAGE_MARGIN = 16;
 /** How far beyond the viewport rows are mounted, after the first frame. */
 const DRAW_DISTANCE = 250;
+// By default, FlashList fills its first frame two rows at a time, with a layout pass after each pair.
+const OVERRIDE_PROPS = { initialDrawBatchSize: 16 };
 
 type Paging = Pick<UseInfiniteQueryResult, 'hasNextPage' | 'isFetchingNextPage' | 'isFetchNextPageError'> & {
   fetchNextPage: () => Promise<unknown>;
@@ -40,6 +42,7 @@ export function VirtualList<Item>({ onRefresh, paging, ...props }: VirtualListPr
   return (
     <FlashList
       drawDistance={isFirstFrame ? 0 : DRAW_DISTANCE}
+      overrideProps={OVERRIDE_PROPS}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
       // The default would keep a row that is added at the top out of view.

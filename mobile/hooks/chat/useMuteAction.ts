@@ -5,13 +5,13 @@ import { cacheThreadStatus } from '../../services/chat/chatCache';
 import { useSession } from '../session/useSession';
 import { useApiMutation } from '../useApiMutation';
 import { useTranslation } from '../useTranslation';
-import { useThreadStatus } from './useThreads';
+import { useIsThreadMuted } from './useThreads';
 
 /** Returns the Mute or Unmute action of a thread. Offer it to the thread's members only. */
 export function useMuteAction(threadId: string): SheetAction {
   const { t } = useTranslation();
   const { queryClient, adapters } = useSession();
-  const { isMuted } = useThreadStatus(threadId);
+  const isMuted = useIsThreadMuted(threadId);
   const setMuted = useApiMutation({
     sendRequest: (api, body: { isMuted: boolean }) =>
       api.put<ThreadStatus>(`/threads/${threadId}/mute`, body),

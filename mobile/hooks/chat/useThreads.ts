@@ -1,7 +1,7 @@
 import type { ThreadStatus, ThreadSummary } from '@cinque/core';
 import { focusManager, type UseInfiniteQueryResult, useMutation } from '@tanstack/react-query';
 import { useIsFocused } from 'expo-router';
-import { useEffect, useSyncExternalStore } from 'react';
+import { useEffect, useState, useSyncExternalStore } from 'react';
 
 import {
   cacheThreadStatus,
@@ -18,7 +18,7 @@ export function useThreads(): UseInfiniteQueryResult<ThreadSummary[]> {
 }
 
 /** Returns `select` of the statuses, and renders the caller only when that value changes. */
-export function useThreadStatuses<Selection>(select: (statuses: ThreadStatus[]) => Selection): Selection {
+function useThreadStatuses<Selection>(select: (statuses: ThreadStatus[]) => Selection): Selection {
   const api = useApi();
   const { data } = useApiQuery({
     queryKey: THREAD_STATUSES_QUERY_KEY,
@@ -31,6 +31,24 @@ export function useThreadStatuses<Selection>(select: (statuses: ThreadStatus[]) 
 
 export function useThreadStatus(threadId: string): ThreadStatus {
   return useThreadStatuses((statuses) => selectThreadStatus(statuses, threadId));
+}
+
+export function useIsThreadMuted(threadId: string): boolean {
+  return useThreadStatuses((statuses) => selectThreadStatus(statuses, threadId).isMuted);
+}
+
+/** Returns the count for the badge of a thread's tab. An open thread has no badge. */
+export function useThreadBadgeCount(threadId: string, isOpen: boolean): number {
+  return useThreadStatuses((statuses) => (isOpen ? 0 : selectThreadStatus(statuses, threadId).unreadCount));
+}
+
+/** Returns the read position at the caller's first render, or null if nothing was unread. */
+export function useInitialReadSequence(threadId: string): number | null {
+  const { queryClient } = useSession();
+  const [{ unreadCount, lastReadSequence }] = useState(() =>
+    selectThreadStatus(queryClient.getQueryData(THREAD_STATUSES_QUERY_KEY), threadId),
+  );
+  return unreadCount > 0 ? lastReadSequence : null;
 }
 
 /** Returns the number of unread messages in threads that are not muted. */

@@ -24,7 +24,7 @@ export interface Discover {
 /** Searches around `center`. Offline it returns the last search, with that search's centre and filters. */
 export function useDiscover(center: Coordinates | null): Discover {
   const { userId } = useSession();
-  const { filters, lastResults } = useDiscoverState(userId);
+  const filters = useDiscoverState(userId, (state) => state.filters);
   const isOnline = useIsOnline();
   const params = { ...center, ...filters };
   const query = usePagedQuery<DiscoverEvent>({
@@ -44,6 +44,7 @@ export function useDiscover(center: Coordinates | null): Discover {
   });
   useEffect(() => storeResults(), [fetchedAtMs]);
 
+  const lastResults = useDiscoverState(userId, (state) => (fetchedResults ? null : state.lastResults));
   const isSameSearch = hashKey([lastResults?.center, lastResults?.filters]) === hashKey([center, filters]);
   const results = fetchedResults ?? (isSameSearch || !isOnline ? lastResults : null);
   return {

@@ -1,4 +1,5 @@
 import { type City, type Coordinates, roundCoordinates } from '@cinque/core';
+import { useIsFetching } from '@tanstack/react-query';
 
 import type { PositionResult } from '../../adapters/geolocation';
 import { updateDiscoverState, useDiscoverState } from '../../store/discoverStore';
@@ -8,6 +9,7 @@ import { useEnclosingCity } from './useCities';
 
 // About 100 m: the exact position never leaves the phone, and GPS jitter does not start a new search.
 const POSITION_DECIMALS = 3;
+const POSITION_QUERY_KEY = ['position'];
 
 export interface SearchArea {
   /** The chosen city, or else the phone's position. Null if there is neither. */
@@ -17,7 +19,6 @@ export interface SearchArea {
   isCityChosen: boolean;
   position: Coordinates | null;
   positionStatus: PositionResult['status'] | 'pending';
-  isLocating: boolean;
   chooseCity: (city: City) => void;
   /** Asks for the permission if needed. Resolves with whether the search now follows the phone's position. */
   followPosition: () => Promise<boolean>;
@@ -26,9 +27,9 @@ export interface SearchArea {
 /** The area that Discover and the venue picker search. It prompts for location only in `followPosition`. */
 export function useSearchArea(): SearchArea {
   const { adapters, userId } = useSession();
-  const { city: chosenCity } = useDiscoverState(userId);
+  const chosenCity = useDiscoverState(userId, (state) => state.city);
   const positionQuery = useApiQuery({
-    queryKey: ['position'],
+    queryKey: POSITION_QUERY_KEY,
     queryFn: () => adapters.geolocation.getPosition(),
   });
   const position =
@@ -43,7 +44,6 @@ export function useSearchArea(): SearchArea {
     isCityChosen: chosenCity !== null,
     position,
     positionStatus: positionQuery.data?.status ?? 'pending',
-    isLocating: positionQuery.isFetching,
     chooseCity: (city) => updateDiscoverState(userId, { city }),
     async followPosition() {
       await adapters.geolocation.requestPermission();
@@ -54,4 +54,9 @@ export function useSearchArea(): SearchArea {
       return isFound;
     },
   };
+}
+
+/** It is not part of `SearchArea`, because each refresh of the position would then render the map twice. */
+export function useIsLocating(): boolean {
+  return useIsFetching({ queryKey: POSITION_QUERY_KEY }) > 0;
 }

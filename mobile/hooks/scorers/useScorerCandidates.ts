@@ -6,7 +6,8 @@ import { useFixtureScorers } from './useScorers';
 
 /** Caches an organizer's squads before a result sheet opens, so that scorers can be entered offline. */
 export function useSquadPrefetch({ tournament, canManage }: CompetitionView): void {
-  useRegistrations(tournament, canManage);
+  // If no property is read, TanStack Query renders the caller at the start and the end of each refetch.
+  void useRegistrations(tournament, canManage).data;
 }
 
 /** Returns the players of both sides with their recorded goals, or undefined until both are loaded. */

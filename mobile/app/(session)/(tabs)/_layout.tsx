@@ -1,4 +1,4 @@
-import { Tabs } from 'expo-router/js-tabs';
+import { type BottomTabBarProps, Tabs } from 'expo-router/js-tabs';
 import type { ReactNode } from 'react';
 
 import { wrapInErrorBoundary } from '../../../components/session/ScreenErrorBoundary';
@@ -7,6 +7,17 @@ import { useUnreadMessageCount } from '../../../hooks/chat/useThreads';
 import { useTranslation } from '../../../hooks/useTranslation';
 
 export default function TabsLayout(): ReactNode {
+  return (
+    <Tabs
+      screenOptions={{ headerShown: false }}
+      screenLayout={wrapInErrorBoundary}
+      tabBar={(props) => <MainTabBar {...props} />}
+    />
+  );
+}
+
+/** Reads the unread count below the navigator, which would otherwise render on each message. */
+function MainTabBar(props: BottomTabBarProps): ReactNode {
   const { t } = useTranslation();
   const unreadMessageCount = useUnreadMessageCount();
   const tabs: BottomTab[] = [
@@ -33,11 +44,5 @@ export default function TabsLayout(): ReactNode {
     },
   ];
 
-  return (
-    <Tabs
-      screenOptions={{ headerShown: false }}
-      screenLayout={wrapInErrorBoundary}
-      tabBar={(props) => <TabBar {...props} tabs={tabs} />}
-    />
-  );
+  return <TabBar {...props} tabs={tabs} />;
 }

@@ -1,7 +1,8 @@
-import { router, useLocalSearchParams } from 'expo-router';
+import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 
 import { OwnMatchList } from '../../../components/matches/OwnMatchList';
+import { selectPage } from '../../../components/ui/PagedScreen';
 import { PageTabs } from '../../../components/ui/PageTabs';
 import { Screen } from '../../../components/ui/Screen';
 import { useTranslation } from '../../../hooks/useTranslation';
@@ -17,9 +18,7 @@ export default function OwnMatchesScreen(): ReactNode {
   return (
     <Screen
       title={t('matchList.title')}
-      subheader={
-        <PageTabs tabs={tabs} value={period} onChange={(value) => router.setParams({ tab: value })} />
-      }
+      subheader={<PageTabs tabs={tabs} value={period} onChange={selectPage} />}
     >
       <OwnMatchList key={period} period={period} />
     </Screen>
