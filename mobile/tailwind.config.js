@@ -1,7 +1,7 @@
 const path = require('node:path');
 
 const { THEME_COLORS } = require('./constants/colors');
-const { FONT_FAMILIES } = require('./constants/fonts');
+const { FONT_FAMILIES, INPUT_FONT_SIZE } = require('./constants/fonts');
 
 /** Each variable holds three channels, so that an opacity modifier such as `bg-primary/15` works. */
 function toCssVariables(colors) {
@@ -31,17 +31,8 @@ module.exports = {
     fontFamily: FONT_FAMILIES,
     // Each weight is its own family; a numeric weight would make Android fall back to the system font.
     fontWeight: {},
-    fontSize: {
-      caption: ['12px', '16px'],
-      meta: ['13px', '18px'],
-      compact: ['14px', '20px'],
-      body: ['15px', '21px'],
-      input: '16px',
-      section: ['18px', '24px'],
-      title: ['24px', '30px'],
-      headline: ['30px', '36px'],
-      score: ['40px', '52px'],
-    },
+    // For text fields. Other text takes its size from the variant of `Text`.
+    fontSize: { input: `${INPUT_FONT_SIZE}px` },
     extend: { borderRadius: { control: '12px', card: '16px', sheet: '24px' } },
   },
   plugins: [

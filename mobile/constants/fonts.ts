@@ -4,3 +4,5 @@ export const FONT_FAMILIES = {
   bold: 'Inter_700Bold',
   display: 'Orbitron_700Bold',
 };
+
+export const INPUT_FONT_SIZE = 16;

@@ -29,14 +29,7 @@ export function GroupTable({ view, group }: { view: CompetitionView; group: Grou
           {title}
         </Text>
         {columns.map(({ name, style }) => (
-          <Text
-            key={name}
-            aria-hidden
-            variant="caption"
-            color="foreground-secondary"
-            className="text-center"
-            style={style}
-          >
+          <Text key={name} aria-hidden variant="caption" color="foreground-secondary" style={style}>
             {t(`standings.shortColumns.${name}`)}
           </Text>
         ))}

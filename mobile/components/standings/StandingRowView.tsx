@@ -91,7 +91,6 @@ function StandingValues({ row, columns }: Pick<StandingRowProps, 'row' | 'column
       isTabular
       numberOfLines={1}
       adjustsFontSizeToFit
-      className="text-center"
       style={style}
     >
       {formatStandingValue(row, name)}

@@ -1,6 +1,6 @@
 import { getGoalDifference, type StandingRow } from '@cinque/core';
 import { useMemo } from 'react';
-import { useWindowDimensions } from 'react-native';
+import { type TextStyle, useWindowDimensions } from 'react-native';
 
 /** Both widths are for the default text size. A column shows from `minWindowWidth`, so team names keep their room. */
 const COLUMNS = [
@@ -16,7 +16,7 @@ type ColumnName = (typeof COLUMNS)[number]['name'];
 
 export interface StandingColumn {
   name: ColumnName;
-  style: { width: number };
+  style: TextStyle;
 }
 
 /** Returns the columns for the current window width and text size. They keep their identity between renders. */
@@ -25,7 +25,7 @@ export function useStandingColumns(): StandingColumn[] {
   return useMemo(
     () =>
       COLUMNS.filter(({ minWindowWidth }) => windowWidth / fontScale >= minWindowWidth).map(
-        ({ name, width }) => ({ name, style: { width: width * fontScale } }),
+        ({ name, width }) => ({ name, style: { width: width * fontScale, textAlign: 'center' } }),
       ),
     [windowWidth, fontScale],
   );

@@ -22,10 +22,10 @@ export const Crest = memo(function Crest({ team, size = 44 }: CrestProps): React
   return (
     <View
       aria-hidden
-      className="items-center justify-center overflow-hidden"
-      style={{ width: size, height: size, borderRadius, backgroundColor: team.primaryColor }}
+      cssInterop={false}
+      style={[styles.frame, { width: size, height: size, borderRadius, backgroundColor: team.primaryColor }]}
     >
-      <View style={[styles.corner, { backgroundColor: team.secondaryColor }]} />
+      <View cssInterop={false} style={[styles.corner, { backgroundColor: team.secondaryColor }]} />
       {!isPictureLoaded && (
         <Initials name={team.name} backgroundColor={team.primaryColor} containerSize={size} />
       )}
@@ -42,8 +42,9 @@ export const Crest = memo(function Crest({ team, size = 44 }: CrestProps): React
   );
 });
 
+// A schedule mounts dozens of crests. Plain styles cost less than classes, and a rotated view less than an SVG.
 const styles = StyleSheet.create({
-  // A schedule mounts dozens of crests, and a rotated view costs less than an SVG.
+  frame: { alignItems: 'center', justifyContent: 'center', overflow: 'hidden' },
   corner: {
     position: 'absolute',
     top: '-30%',

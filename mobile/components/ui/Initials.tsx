@@ -19,6 +19,7 @@ export function Initials({ name, backgroundColor, containerSize }: InitialsProps
   const { colors } = useTheme();
   return (
     <Text
+      cssInterop={false}
       allowFontScaling={false}
       style={{
         fontFamily: FONT_FAMILIES.bold,

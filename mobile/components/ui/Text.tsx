@@ -1,4 +1,3 @@
-import clsx from 'clsx';
 import { memo, type ReactNode } from 'react';
 import {
   StyleSheet,
@@ -8,28 +7,46 @@ import {
 } from 'react-native';
 
 import { type ColorToken, THEME_COLORS } from '../../constants/colors';
-import { FONT_FAMILIES } from '../../constants/fonts';
+import { FONT_FAMILIES, INPUT_FONT_SIZE } from '../../constants/fonts';
 import { useTheme } from '../../hooks/useTheme';
 
 export const MAX_FONT_SCALE = 1.5;
 
 type FontWeight = keyof typeof FONT_FAMILIES;
 
-const VARIANTS = {
-  headline: { className: 'text-headline tracking-[-0.5px]', weight: 'bold', color: 'foreground' },
-  title: { className: 'text-title tracking-[-0.4px]', weight: 'bold', color: 'foreground' },
-  section: { className: 'text-section', weight: 'bold', color: 'foreground' },
-  input: { className: 'text-input', weight: 'regular', color: 'foreground' },
-  body: { className: 'text-body', weight: 'regular', color: 'foreground' },
-  compact: { className: 'text-compact', weight: 'regular', color: 'foreground' },
-  meta: { className: 'text-meta', weight: 'regular', color: 'foreground-muted' },
-  caption: { className: 'text-caption', weight: 'regular', color: 'foreground-muted' },
-  label: { className: 'text-caption uppercase tracking-[1px]', weight: 'display', color: 'foreground-muted' },
-  header: { className: 'text-meta uppercase tracking-[1.2px]', weight: 'display', color: 'foreground' },
-  wordmark: { className: 'text-section uppercase tracking-[1.5px]', weight: 'display', color: 'foreground' },
-  display: { className: 'text-headline uppercase tracking-[2px]', weight: 'display', color: 'foreground' },
-  score: { className: 'text-score', weight: 'display', color: 'foreground' },
-} satisfies Record<string, { className: string; weight: FontWeight; color: ColorToken }>;
+const SIZE_STYLES = StyleSheet.create({
+  headline: { fontSize: 30, lineHeight: 36, letterSpacing: -0.5 },
+  title: { fontSize: 24, lineHeight: 30, letterSpacing: -0.4 },
+  section: { fontSize: 18, lineHeight: 24 },
+  input: { fontSize: INPUT_FONT_SIZE },
+  body: { fontSize: 15, lineHeight: 21 },
+  compact: { fontSize: 14, lineHeight: 20 },
+  meta: { fontSize: 13, lineHeight: 18 },
+  caption: { fontSize: 12, lineHeight: 16 },
+  label: { fontSize: 12, lineHeight: 16, letterSpacing: 1, textTransform: 'uppercase' },
+  header: { fontSize: 13, lineHeight: 18, letterSpacing: 1.2, textTransform: 'uppercase' },
+  wordmark: { fontSize: 18, lineHeight: 24, letterSpacing: 1.5, textTransform: 'uppercase' },
+  display: { fontSize: 30, lineHeight: 36, letterSpacing: 2, textTransform: 'uppercase' },
+  score: { fontSize: 40, lineHeight: 52 },
+});
+
+type Variant = keyof typeof SIZE_STYLES;
+
+const VARIANT_DEFAULTS: Record<Variant, { weight: FontWeight; color: ColorToken }> = {
+  headline: { weight: 'bold', color: 'foreground' },
+  title: { weight: 'bold', color: 'foreground' },
+  section: { weight: 'bold', color: 'foreground' },
+  input: { weight: 'regular', color: 'foreground' },
+  body: { weight: 'regular', color: 'foreground' },
+  compact: { weight: 'regular', color: 'foreground' },
+  meta: { weight: 'regular', color: 'foreground-muted' },
+  caption: { weight: 'regular', color: 'foreground-muted' },
+  label: { weight: 'display', color: 'foreground-muted' },
+  header: { weight: 'display', color: 'foreground' },
+  wordmark: { weight: 'display', color: 'foreground' },
+  display: { weight: 'display', color: 'foreground' },
+  score: { weight: 'display', color: 'foreground' },
+};
 
 // Every text shares these styles, so a render allocates and resolves none.
 const FONT_STYLES = createStyles('fontFamily', FONT_FAMILIES);
@@ -49,7 +66,7 @@ function createStyles(
 }
 
 interface TextProps extends NativeTextProps {
-  variant?: keyof typeof VARIANTS;
+  variant?: Variant;
   weight?: FontWeight;
   color?: ColorToken;
   /** Gives every digit the same width. */
@@ -62,18 +79,19 @@ export const Text = memo(function Text({
   weight,
   color,
   isTabular,
-  className,
   style,
   ...props
 }: TextProps): ReactNode {
   const { colorScheme } = useTheme();
-  const defaults = VARIANTS[variant];
+  const defaults = VARIANT_DEFAULTS[variant];
 
   return (
     <NativeText
       maxFontSizeMultiplier={MAX_FONT_SCALE}
-      className={clsx(defaults.className, className)}
+      // NativeWind's wrapper more than doubles the cost of mounting a text, even one without a class.
+      cssInterop={props.className !== undefined}
       style={[
+        SIZE_STYLES[variant],
         FONT_STYLES[weight ?? defaults.weight],
         COLOR_STYLES[colorScheme][color ?? defaults.color],
         isTabular && styles.tabular,
