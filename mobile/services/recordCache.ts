@@ -16,6 +16,6 @@ export function cacheRecord<Topic extends TopicName>(
   if (cachedRecord !== undefined && cachedRecord.version > record.version) {
     return cachedRecord;
   }
-  queryClient.setQueryData(queryKey, record);
-  return record;
+  // A query function that returns the stored instance spares TanStack Query a second deep comparison.
+  return queryClient.setQueryData<TopicRecords[Topic]>(queryKey, record) ?? record;
 }

@@ -12,10 +12,12 @@ export interface RoomSubscriptions {
 export function createRoomSubscriptions(socket: AppSocket, queryClient: QueryClient): RoomSubscriptions {
   const subscriptions = new Map<string, { room: Room; subscriberCount: number }>();
 
-  function joinRoom(room: Room): void {
-    socket.emit('room.subscribe', room, (reply) => {
+  function joinRoom(room: Room, knownVersion?: number): void {
+    socket.emit('room.subscribe', { ...room, knownVersion }, (reply) => {
       if (reply.ok) {
-        cacheRecord(queryClient, room.topic, reply.data);
+        if (reply.data !== null) {
+          cacheRecord(queryClient, room.topic, reply.data);
+        }
       } else if (reply.status >= 500) {
         // Closing the transport makes Socket.IO reconnect with backoff, which joins every room again.
         socket.io.engine.close();
@@ -39,7 +41,7 @@ export function createRoomSubscriptions(socket: AppSocket, queryClient: QueryCli
       subscriptions.set(getRoomKey(room), subscription);
       subscription.subscriberCount += 1;
       if (subscription.subscriberCount === 1 && socket.connected) {
-        joinRoom(room);
+        joinRoom(room, queryClient.getQueryData<{ version: number }>(getRecordQueryKey(room))?.version);
       }
 
       return () => {

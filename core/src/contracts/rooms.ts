@@ -8,9 +8,12 @@ import { TOPIC_NAMES, type TopicName, type TopicRecords } from './topics';
 export const roomSchema = z.object({ topic: z.enum(TOPIC_NAMES), id: idSchema });
 export type Room = z.infer<typeof roomSchema>;
 
+export const subscriptionSchema = roomSchema.extend({ knownVersion: z.int().optional() });
+export type Subscription = z.infer<typeof subscriptionSchema>;
+
 export interface RoomClientEvents {
-  /** Checks access, joins the room and answers with the current record. */
-  'room.subscribe': SocketRequest<Room, TopicRecords[TopicName]>;
+  /** Checks access, joins the room and answers with the current record, or with null if it has `knownVersion`. */
+  'room.subscribe': SocketRequest<Subscription, TopicRecords[TopicName] | null>;
   'room.unsubscribe': SocketRequest<Room, null>;
 }
 

@@ -58,6 +58,22 @@ describe('room.subscribe', () => {
     expect(reply).toEqual({ ok: true, data: match });
   });
 
+  it('omits the record if it has knownVersion', async () => {
+    const { match, room, socket } = await subscribeToPrivateMatch();
+
+    const reply = await socket.emitWithAck('room.subscribe', { ...room, knownVersion: match.version });
+
+    expect(reply).toEqual({ ok: true, data: null });
+  });
+
+  it('answers with the record if knownVersion is outdated', async () => {
+    const { match, room, socket } = await subscribeToPrivateMatch();
+
+    const reply = await socket.emitWithAck('room.subscribe', { ...room, knownVersion: match.version - 1 });
+
+    expect(reply).toEqual({ ok: true, data: match });
+  });
+
   it('refuses a user without access and sends them no update', async () => {
     const { reply, updates, emitUpdate } = await subscribeToPrivateMatch(await createTestUser(server));
 

@@ -1,4 +1,4 @@
-import { type Room, roomSchema, type TopicName, type TopicRecords } from '@cinque/core';
+import { type Room, roomSchema, subscriptionSchema, type TopicName, type TopicRecords } from '@cinque/core';
 
 import { ApiError } from '../apiError';
 import type { ServiceContext } from '../context';
@@ -14,7 +14,10 @@ const DEFAULT_ROOM_COUNT = 3;
 export function registerSubscriptionHandlers(context: ServiceContext, socket: ClientSocket): void {
   socket.on(
     'room.subscribe',
-    createSocketListener(context, roomSchema, (room) => joinRoom(context, socket, room)),
+    createSocketListener(context, subscriptionSchema, async ({ topic, id, knownVersion }) => {
+      const record = await joinRoom(context, socket, { topic, id });
+      return record.version === knownVersion ? null : record;
+    }),
   );
   socket.on(
     'room.unsubscribe',
