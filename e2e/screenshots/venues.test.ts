@@ -7,15 +7,6 @@ import { expect, test } from '../support/fixtures';
 import { createEveningMatch } from '../support/matches';
 import { captureScreen } from '../support/screenshots';
 
-// Each event of an earlier test has its own copy of one venue. The copies would fill the nearby query's limit.
-test.beforeAll(async ({ server }) => {
-  await server.database
-    .updateTable('venues')
-    .set({ latitude: 0, longitude: 0 })
-    .where('name', '=', 'Campo dei Portici')
-    .execute();
-});
-
 test('venue picker', async ({ server, openPhone }) => {
   const { host } = await createEveningMatch(server);
   const { page } = await openPhone({ user: host, path: '/matches/new' });

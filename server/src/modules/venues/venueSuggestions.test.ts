@@ -145,6 +145,20 @@ describe('a typed venue', () => {
     expect(await listNearbyNames({ text: 'salesiani' })).toHaveLength(1);
   });
 
+  it('that 30 hosts entered does not displace the other pitches', async () => {
+    const pin = { latitude: 44.42, longitude: 11.42 };
+    for (let hostIndex = 0; hostIndex < 30; hostIndex++) {
+      const host = await createTestUser(server);
+      const { data: venue } = await host.api.post(
+        '/venues',
+        buildVenueRequest({ name: 'Campo Farneto', pin }),
+      );
+      await createTestMatch(server, { host, venueId: venue.id, visibility: 'public' });
+    }
+
+    expect(new Set(await listNearbyNames(pin)).size).toBeGreaterThan(1);
+  });
+
   it.each([
     { kind: 'public', options: {}, isListed: true },
     { kind: 'draft', options: { isDraft: true }, isListed: false },

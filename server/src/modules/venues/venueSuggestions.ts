@@ -17,6 +17,8 @@ import { VENUE_COLUMNS } from './venueQueries';
 
 const MAX_RECENT_VENUES = 5;
 const MAX_NEARBY_VENUES = 30;
+/** How many venues are read when the first `MAX_NEARBY_VENUES` include duplicates. */
+const MAX_CANDIDATE_VENUES = 300;
 const DUPLICATE_RADIUS_KM = 0.15;
 const TEXT_SEARCH_RADII_KM = [NEARBY_VENUE_RADIUS_KM, 150];
 
@@ -48,10 +50,7 @@ export async function suggestVenues(
   } else if (center) {
     candidates = await listNearbyVenues(database, { userId, center, sport });
   }
-  const nearby = candidates.filter(
-    (venue, index) =>
-      ![...recent, ...candidates.slice(0, index)].some((listed) => isSameVenue(listed, venue)),
-  );
+  const nearby = candidates.filter((venue) => !recent.some((listed) => isSameVenue(listed, venue)));
   return { recent, nearby };
 }
 
@@ -109,18 +108,22 @@ async function listVenuesByWords(
 ): Promise<Venue[]> {
   const hasWords = hasWordPrefixes(words);
   if (center === null) {
-    return listVisibleVenues(database, { userId, conditions: [hasWords], sortValue: sql.ref('venues.name') });
+    return listDistinctVenues(database, {
+      userId,
+      conditions: [hasWords],
+      sortValue: sql.ref('venues.name'),
+    });
   }
 
   const sortValue = selectDistanceKm('venues', center);
   for (const radiusKm of TEXT_SEARCH_RADII_KM) {
     const conditions = [hasWords, isWithinRadius('venues', center, radiusKm)];
-    const venues = await listVisibleVenues(database, { userId, conditions, sortValue });
+    const venues = await listDistinctVenues(database, { userId, conditions, sortValue });
     if (venues.length === MAX_NEARBY_VENUES) {
       return venues;
     }
   }
-  return listVisibleVenues(database, { userId, conditions: [hasWords], sortValue });
+  return listDistinctVenues(database, { userId, conditions: [hasWords], sortValue });
 }
 
 function listNearbyVenues(
@@ -131,13 +134,34 @@ function listNearbyVenues(
   if (sport !== undefined) {
     conditions.push(sql`(sports = '{}' OR ${sport} = ANY (sports))`);
   }
-  return listVisibleVenues(database, { userId, conditions, sortValue: selectDistanceKm('venues', center) });
+  return listDistinctVenues(database, { userId, conditions, sortValue: selectDistanceKm('venues', center) });
+}
+
+async function listDistinctVenues(database: Database, search: VenueSearch): Promise<Venue[]> {
+  const candidates = await listVisibleVenues(database, search, MAX_NEARBY_VENUES);
+  const venues = removeDuplicates(candidates);
+  if (candidates.length < MAX_NEARBY_VENUES || venues.length === MAX_NEARBY_VENUES) {
+    return venues;
+  }
+  return removeDuplicates(await listVisibleVenues(database, search, MAX_CANDIDATE_VENUES));
+}
+
+/** Returns at most `MAX_NEARBY_VENUES` venues. */
+function removeDuplicates(candidates: Venue[]): Venue[] {
+  const venues: Venue[] = [];
+  for (const candidate of candidates) {
+    if (venues.length < MAX_NEARBY_VENUES && !venues.some((venue) => isSameVenue(venue, candidate))) {
+      venues.push(candidate);
+    }
+  }
+  return venues;
 }
 
 /** A typed venue can be someone's home, so it is listed only for its creator until it hosts a public event. */
 function listVisibleVenues(
   database: Database,
   { userId, conditions, sortValue }: VenueSearch,
+  limit: number,
 ): Promise<Venue[]> {
   // OFFSET 0 keeps the visibility check out of this subquery, so it runs only until the list is full.
   const sortedVenues = database
@@ -153,7 +177,7 @@ function listVisibleVenues(
       builder.or([builder('source', '!=', 'manual'), builder('creatorId', '=', userId), HAS_PUBLIC_EVENT]),
     )
     .orderBy('sortValue')
-    .limit(MAX_NEARBY_VENUES)
+    .limit(limit)
     .execute();
 }
 
