@@ -49,6 +49,8 @@ export function createSessionServices(
     outbox: createOutbox(userId, (entry) => sendOutboxEntry(services, entry)),
   };
   socket.on('connect', services.outbox.sendEntries);
+  // The server has accepted the token, so a sign-out that failed without a reply did not take effect.
+  socket.on('connect', () => useSessionStore.setState({ isEndRequested: false }));
   listenToChatEvents(services);
   deleteImagesOfRemovedEntries(services);
   return services;

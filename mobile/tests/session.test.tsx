@@ -82,7 +82,7 @@ describe('a 401', () => {
   async function renderSessionWithDraft() {
     saveDraft(session.userId, 'documents', { values: { documentNumber: 'CA00000AA' }, isSensitive: true });
     const { result } = renderHook(
-      () => ({ api: useSession().api, signOut: useSignOut(), deleteAccount: useDeleteAccount() }),
+      () => ({ ...useSession(), signOut: useSignOut(), deleteAccount: useDeleteAccount() }),
       {
         wrapper: Wrapper,
       },
@@ -115,6 +115,20 @@ describe('a 401', () => {
     await waitFor(() => expect(useSessionStore.getState().session).toBeNull());
 
     expect(getDraft(session.userId, 'documents')).toBeUndefined();
+  });
+
+  it("keeps the account's drafts if the session outlived a failed sign-out", async () => {
+    const { api, socket, signOut } = await renderSessionWithDraft();
+    const deleteSession = jest
+      .spyOn(api, 'delete')
+      .mockRejectedValue(new RequestError(null, 'NETWORK_ERROR'));
+    act(() => signOut.mutate());
+    await waitFor(() => expect(deleteSession).toHaveBeenCalled());
+    socket.listeners('connect').forEach((listener) => listener());
+
+    await expect(api.get('/me')).rejects.toMatchObject({ status: 401 });
+
+    expect(getDraft(session.userId, 'documents')).toBeDefined();
   });
 
   it("keeps the account's drafts after a refused account deletion", async () => {
