@@ -12,7 +12,7 @@ export const subscriptionSchema = roomSchema.extend({ knownVersion: z.int().opti
 export type Subscription = z.infer<typeof subscriptionSchema>;
 
 export interface RoomClientEvents {
-  /** Checks access, joins the room and answers with the current record, or with null if it has `knownVersion`. */
+  /** Checks access, joins the room and answers with the current record, or with null if its `version` equals `knownVersion`. */
   'room.subscribe': SocketRequest<Subscription, TopicRecords[TopicName] | null>;
   'room.unsubscribe': SocketRequest<Room, null>;
 }

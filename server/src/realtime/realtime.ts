@@ -44,14 +44,22 @@ export function createRealtime(socketServer: SocketServer): Realtime {
 
   return {
     emitToRoom(room, ...event) {
-      emitToLocalRoom(room, event);
-      socketServer.serverSideEmit('room.event', room, event);
+      // The microtask lets every reset of the same commit run first, so the event reaches nobody who lost access.
+      queueMicrotask(() => {
+        emitToLocalRoom(room, event);
+        socketServer.serverSideEmit('room.event', room, event);
+      });
     },
     toUsers: (userIds) => socketServer.to([EMPTY_ROOM_NAME, ...userIds.map(getUserRoomName)]),
     resetRoom(room) {
       resetLocalRoom(room);
       socketServer.serverSideEmit('room.reset', room);
     },
-    disconnectSession: (sessionId) => socketServer.in(getSessionRoomName(sessionId)).disconnectSockets(true),
+    disconnectSession(sessionId) {
+      const sessionSockets = socketServer.in(getSessionRoomName(sessionId));
+      // Without `local`, this process's sockets would stay connected until the adapter has published the request.
+      sessionSockets.local.disconnectSockets(true);
+      sessionSockets.disconnectSockets(true);
+    },
   };
 }

@@ -58,7 +58,7 @@ describe('room.subscribe', () => {
     expect(reply).toEqual({ ok: true, data: match });
   });
 
-  it('omits the record if it has knownVersion', async () => {
+  it('omits the record if its version equals knownVersion', async () => {
     const { match, room, socket } = await subscribeToPrivateMatch();
 
     const reply = await socket.emitWithAck('room.subscribe', { ...room, knownVersion: match.version });
@@ -134,6 +134,16 @@ describe('Realtime', () => {
     await emitUpdate();
 
     expect(resets).toContainEqual(room);
+    expect(updates).toEqual([]);
+  });
+
+  it('applies a reset before an event that the same commit emitted earlier', async () => {
+    const { match, user, room, socket, updates } = await subscribeToPrivateMatch();
+
+    server.context.realtime.emitToRoom(room, 'match.updated', match);
+    server.context.realtime.resetRoom(room);
+    await flushEvents(server, user, socket);
+
     expect(updates).toEqual([]);
   });
 
