@@ -11,6 +11,7 @@ import { createOutbox, type Outbox } from './outbox';
 import { sendOutboxEntry } from './outboxChannels';
 import { createCachePersistence, createQueryClient } from './queryCache';
 import { createRoomSubscriptions, type RoomSubscriptions } from './roomSubscriptions';
+import { clearUnconfirmedEndRequest } from './sessionEnd';
 import { type AppSocket, createSocket } from './socket';
 
 interface SessionOptions {
@@ -49,8 +50,7 @@ export function createSessionServices(
     outbox: createOutbox(userId, (entry) => sendOutboxEntry(services, entry)),
   };
   socket.on('connect', services.outbox.sendEntries);
-  // The server has accepted the token, so a sign-out that failed without a reply did not take effect.
-  socket.on('connect', () => useSessionStore.setState({ isEndRequested: false }));
+  socket.on('connect', clearUnconfirmedEndRequest);
   listenToChatEvents(services);
   deleteImagesOfRemovedEntries(services);
   return services;

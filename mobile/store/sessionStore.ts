@@ -8,12 +8,14 @@ const SESSION_STORAGE_KEY = 'session';
 const sessionSchema = z.object({ token: z.string(), userId: z.string(), hasProfile: z.boolean() });
 export type Session = z.infer<typeof sessionSchema>;
 
+export type EndRequestStatus = 'none' | 'pending' | 'unconfirmed';
+
 interface SessionState {
   session: Session | null;
   /** True if the server, and not the user, ended the last session. */
   hasExpired: boolean;
-  /** True once the user has asked to end the session. A 401 then means that the reply to that request was lost. */
-  isEndRequested: boolean;
+  /** The state of the user's request to end the session. Unless it is `none`, a 401 is that request's effect. */
+  endRequestStatus: EndRequestStatus;
   /** True if the last session ended with the deletion of its account on this phone. */
   isAccountDeleted: boolean;
 }
@@ -21,7 +23,7 @@ interface SessionState {
 export const useSessionStore = create<SessionState>(() => ({
   session: null,
   hasExpired: false,
-  isEndRequested: false,
+  endRequestStatus: 'none',
   isAccountDeleted: false,
 }));
 
@@ -39,6 +41,6 @@ export async function clearSession(
   secureStorage: SecureStorageAdapter,
   { hasExpired }: { hasExpired: boolean },
 ): Promise<void> {
-  useSessionStore.setState({ session: null, hasExpired, isEndRequested: false });
+  useSessionStore.setState({ session: null, hasExpired, endRequestStatus: 'none' });
   await secureStorage.removeItem(SESSION_STORAGE_KEY);
 }

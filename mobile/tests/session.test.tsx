@@ -131,6 +131,18 @@ describe('a 401', () => {
     expect(getDraft(session.userId, 'documents')).toBeDefined();
   });
 
+  it("deletes the account's drafts if the socket reconnected during the account deletion", async () => {
+    const { api, socket, deleteAccount } = await renderSessionWithDraft();
+    const sendDeletion = jest.spyOn(api, 'delete').mockReturnValue(new Promise(() => undefined));
+    act(() => deleteAccount.mutate());
+    await waitFor(() => expect(sendDeletion).toHaveBeenCalled());
+    socket.listeners('connect').forEach((listener) => listener());
+
+    await expect(api.get('/me')).rejects.toMatchObject({ status: 401 });
+
+    expect(getDraft(session.userId, 'documents')).toBeUndefined();
+  });
+
   it("keeps the account's drafts after a refused account deletion", async () => {
     const { api, deleteAccount } = await renderSessionWithDraft();
     const onRefusal = jest.fn();

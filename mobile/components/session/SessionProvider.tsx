@@ -41,12 +41,12 @@ export function SessionProvider({
 }
 
 function endRejectedSession(services: SessionServices): void {
-  const { session, isEndRequested } = useSessionStore.getState();
+  const { session, endRequestStatus } = useSessionStore.getState();
   // A late 401 for this token must not end a newer session.
   if (session?.token !== services.token) {
     return;
   }
-  if (isEndRequested) {
+  if (endRequestStatus !== 'none') {
     void removeAccountFromPhone(services);
   } else {
     void clearSession(services.adapters.secureStorage, { hasExpired: true });

@@ -1,7 +1,7 @@
 import type { AccountExport, DeletionPreview } from '@cinque/core';
 import type { UseQueryResult } from '@tanstack/react-query';
 
-import { isRefusal } from '../../services/requestError';
+import { requestSessionEnd } from '../../services/sessionEnd';
 import { useSessionStore } from '../../store/sessionStore';
 import { getPhoneTimeZone, toLocalDateTime } from '../../utils/dates';
 import { useSession } from '../session/useSession';
@@ -43,18 +43,7 @@ export function useDeletionPreview(): UseQueryResult<DeletionPreview> {
 export function useDeleteAccount(): ApiMutation<void> {
   const services = useSession();
   return useApiMutation({
-    async sendRequest(api) {
-      useSessionStore.setState({ isEndRequested: true });
-      try {
-        await api.delete('/me', { timeout: ACCOUNT_DATA_TIMEOUT_MS });
-      } catch (error) {
-        // After a refusal the session continues; after any other failure the account may have been deleted.
-        if (isRefusal(error)) {
-          useSessionStore.setState({ isEndRequested: false });
-        }
-        throw error;
-      }
-    },
+    sendRequest: (api) => requestSessionEnd(() => api.delete('/me', { timeout: ACCOUNT_DATA_TIMEOUT_MS })),
     onSuccess() {
       useSessionStore.setState({ isAccountDeleted: true });
       return removeAccountFromPhone(services);

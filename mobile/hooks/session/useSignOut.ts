@@ -1,10 +1,11 @@
 import { Image } from 'expo-image';
 
+import { requestSessionEnd } from '../../services/sessionEnd';
 import type { SessionServices } from '../../services/sessionServices';
 import { deleteDiscoverState } from '../../store/discoverStore';
 import { deleteUserDrafts } from '../../store/draftStore';
 import { usePendingRouteStore } from '../../store/pendingRouteStore';
-import { clearSession, useSessionStore } from '../../store/sessionStore';
+import { clearSession } from '../../store/sessionStore';
 import { type ApiMutation, useApiMutation } from '../useApiMutation';
 import { useSession } from './useSession';
 
@@ -12,10 +13,7 @@ import { useSession } from './useSession';
 export function useSignOut(): ApiMutation<void> {
   const services = useSession();
   return useApiMutation({
-    sendRequest(api) {
-      useSessionStore.setState({ isEndRequested: true });
-      return api.delete('/auth/session');
-    },
+    sendRequest: (api) => requestSessionEnd(() => api.delete('/auth/session')),
     onSuccess: () => removeAccountFromPhone(services),
   });
 }
