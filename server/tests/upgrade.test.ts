@@ -9,6 +9,7 @@ import { afterAll, describe, expect, it } from 'vitest';
 import { createDatabase } from '../src/database/database';
 import { migrations } from '../src/database/migrations';
 import { createLogger } from '../src/logger';
+import { getThreadStatus } from '../src/modules/chat/threadStatusQueries';
 import { getOwnRank } from '../src/modules/leaderboard/leaderboardService';
 import { listNotifications } from '../src/modules/notifications/notificationService';
 
@@ -16,6 +17,7 @@ import { listNotifications } from '../src/modules/notifications/notificationServ
 const BASELINE_MIGRATION = '0200_social';
 
 const userId = randomUUID();
+const threadId = randomUUID();
 const databaseName = await createBaselineDatabase();
 const server = await startServerOnDatabase(databaseName);
 afterAll(async () => {
@@ -43,6 +45,14 @@ async function createBaselineDatabase(): Promise<string> {
     INSERT INTO notifications (user_id, event, is_read, created_at)
     VALUES (${userId}, ${JSON.stringify(event)}, true, now())
   `.execute(database);
+  await sql`INSERT INTO chat_threads (id, version, last_message_at) VALUES (${threadId}, 1, now())`.execute(
+    database,
+  );
+  await sql`
+    INSERT INTO messages (thread_id, sequence, version, sender_id, client_id, text, created_at)
+    SELECT ${threadId}, 1, 1, id, ${randomUUID()}, 'Who brings the bibs?', now()
+    FROM users WHERE display_name = 'Unranked'
+  `.execute(database);
 
   await database.destroy();
   return name;
@@ -53,6 +63,12 @@ describe('migrating a database that holds rows', () => {
     const { rank } = await getOwnRank(server.context, { userId });
 
     expect(rank).toBe(2);
+  });
+
+  it('counts an existing message as unread', async () => {
+    const { unreadCount } = await getThreadStatus(server.database, { userId, threadId });
+
+    expect(unreadCount).toBe(1);
   });
 
   it('keeps a notification and its read state', async () => {

@@ -17,8 +17,7 @@ import { VENUE_COLUMNS } from './venueQueries';
 
 const MAX_RECENT_VENUES = 5;
 const MAX_NEARBY_VENUES = 30;
-/** How many venues are read when the first `MAX_NEARBY_VENUES` include duplicates. */
-const MAX_CANDIDATE_VENUES = 300;
+const CANDIDATE_LIMITS = [MAX_NEARBY_VENUES, 60, 300];
 const DUPLICATE_RADIUS_KM = 0.15;
 const TEXT_SEARCH_RADII_KM = [NEARBY_VENUE_RADIUS_KM, 150];
 
@@ -137,13 +136,17 @@ function listNearbyVenues(
   return listDistinctVenues(database, { userId, conditions, sortValue: selectDistanceKm('venues', center) });
 }
 
+/** Reads more candidates only while duplicates keep the list from being full. */
 async function listDistinctVenues(database: Database, search: VenueSearch): Promise<Venue[]> {
-  const candidates = await listVisibleVenues(database, search, MAX_NEARBY_VENUES);
-  const venues = removeDuplicates(candidates);
-  if (candidates.length < MAX_NEARBY_VENUES || venues.length === MAX_NEARBY_VENUES) {
-    return venues;
+  let venues: Venue[] = [];
+  for (const limit of CANDIDATE_LIMITS) {
+    const candidates = await listVisibleVenues(database, search, limit);
+    venues = removeDuplicates(candidates);
+    if (venues.length === MAX_NEARBY_VENUES || candidates.length < limit) {
+      break;
+    }
   }
-  return removeDuplicates(await listVisibleVenues(database, search, MAX_CANDIDATE_VENUES));
+  return venues;
 }
 
 /** Returns at most `MAX_NEARBY_VENUES` venues. */
