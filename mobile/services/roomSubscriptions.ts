@@ -41,7 +41,7 @@ export function createRoomSubscriptions(socket: AppSocket, queryClient: QueryCli
       subscriptions.set(getRoomKey(room), subscription);
       subscription.subscriberCount += 1;
       if (subscription.subscriberCount === 1 && socket.connected) {
-        joinRoom(room, queryClient.getQueryData<{ version: number }>(getRecordQueryKey(room))?.version);
+        joinRoom(room, getKnownVersion(queryClient, room));
       }
 
       return () => {
@@ -56,6 +56,12 @@ export function createRoomSubscriptions(socket: AppSocket, queryClient: QueryCli
       };
     },
   };
+}
+
+/** An invalidated record has none, because it can lack a change that precedes its version. */
+function getKnownVersion(queryClient: QueryClient, room: Room): number | undefined {
+  const state = queryClient.getQueryState<{ version: number }>(getRecordQueryKey(room));
+  return state?.isInvalidated ? undefined : state?.data?.version;
 }
 
 function getRoomKey(room: Room): string {

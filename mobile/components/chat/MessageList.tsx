@@ -19,6 +19,7 @@ import { useMessageOverlays } from './useMessageOverlays';
 /** Within this many points of the latest message, the list follows new ones. */
 const FOLLOW_DISTANCE = 120;
 const MOUNTED_SCREEN_COUNT = 5;
+const INITIAL_ROW_COUNT = 16;
 
 interface MessageListProps {
   threadId: string;
@@ -56,6 +57,7 @@ export function MessageList(props: MessageListProps): ReactNode {
         renderItem={({ item: { key, ...row } }) => (
           <MessageRow key={key} {...row} {...handlers} ownerType={ownerType} />
         )}
+        initialNumToRender={INITIAL_ROW_COUNT}
         windowSize={MOUNTED_SCREEN_COUNT}
         maintainVisibleContentPosition={{ minIndexForVisible: 0, autoscrollToTopThreshold: FOLLOW_DISTANCE }}
         contentContainerStyle={{ paddingVertical: 12 }}

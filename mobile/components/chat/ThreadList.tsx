@@ -3,6 +3,7 @@ import type { UseInfiniteQueryResult } from '@tanstack/react-query';
 import { type ReactNode, useState } from 'react';
 
 import { useMuteAction } from '../../hooks/chat/useMuteAction';
+import { useThreadStatusRefresh } from '../../hooks/chat/useThreads';
 import { useNow } from '../../hooks/useNow';
 import { getThreadTitle } from '../../utils/chatTexts';
 import { ActionSheet } from '../ui/ActionSheet';
@@ -15,6 +16,7 @@ interface ThreadListProps {
 }
 
 export function ThreadList({ threads, query }: ThreadListProps): ReactNode {
+  useThreadStatusRefresh();
   const now = useNow();
   const [selectedThread, setSelectedThread] = useState<ThreadSummary | null>(null);
 

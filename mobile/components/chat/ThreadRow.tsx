@@ -3,7 +3,7 @@ import { router } from 'expo-router';
 import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { useThreadStatus } from '../../hooks/chat/useThreads';
+import { useCachedThreadStatus } from '../../hooks/chat/useThreads';
 import { useSession } from '../../hooks/session/useSession';
 import { useTranslation } from '../../hooks/useTranslation';
 import { formatMessagePreview, getThreadTitle } from '../../utils/chatTexts';
@@ -26,7 +26,7 @@ interface ThreadRowProps {
 export const ThreadRow = memo(function ThreadRow({ thread, now, onLongPress }: ThreadRowProps): ReactNode {
   const { t } = useTranslation();
   const { userId } = useSession();
-  const { unreadCount, isMuted } = useThreadStatus(thread.id);
+  const { unreadCount, isMuted } = useCachedThreadStatus(thread.id);
   const { owner, lastMessage } = thread;
   const title = getThreadTitle(owner);
   const preview = lastMessage ? formatMessagePreview(lastMessage, owner.type, userId) : t('chat.noMessages');

@@ -13,7 +13,9 @@ export function FollowCard({ tournament }: { tournament: TournamentDetail }): Re
   const query = useFollowing(tournament.id);
   const setFollowing = useSetFollowing(tournament.id);
   const following = setFollowing.isPending ? setFollowing.variables : query.data;
-  const registrations = useRegistrations(tournament, tournament.pendingRegistrationCount > 0).data;
+  const registrations = useRegistrations(tournament, {
+    enabled: tournament.pendingRegistrationCount > 0,
+  }).data;
   // A spectator receives only their own pending registration, which already lists the tournament on Home.
   if (registrations?.some(({ status }) => status === 'pending')) {
     return null;

@@ -18,12 +18,16 @@ export function useThreads(): UseInfiniteQueryResult<ThreadSummary[]> {
 }
 
 /** Returns `select` of the statuses, and renders the caller only when that value changes. */
-function useThreadStatuses<Selection>(select: (statuses: ThreadStatus[]) => Selection): Selection {
+function useThreadStatuses<Selection>(
+  select: (statuses: ThreadStatus[]) => Selection,
+  { enabled = true } = {},
+): Selection {
   const api = useApi();
   const { data } = useApiQuery({
     queryKey: THREAD_STATUSES_QUERY_KEY,
     queryFn: () => api.get<ThreadStatus[]>('/threads/statuses'),
     select,
+    enabled,
     meta: { isPersisted: true },
   });
   return data ?? select([]);
@@ -31,6 +35,16 @@ function useThreadStatuses<Selection>(select: (statuses: ThreadStatus[]) => Sele
 
 export function useThreadStatus(threadId: string): ThreadStatus {
   return useThreadStatuses((statuses) => selectThreadStatus(statuses, threadId));
+}
+
+/** For the rows of a list that calls `useThreadStatusRefresh`. It never fetches, so scrolling starts no request. */
+export function useCachedThreadStatus(threadId: string): ThreadStatus {
+  return useThreadStatuses((statuses) => selectThreadStatus(statuses, threadId), { enabled: false });
+}
+
+/** Keeps the cached statuses current without rendering the caller when they change. */
+export function useThreadStatusRefresh(): void {
+  useThreadStatuses(() => null);
 }
 
 export function useIsThreadMuted(threadId: string): boolean {

@@ -6,8 +6,7 @@ import { useFixtureScorers } from './useScorers';
 
 /** Caches an organizer's squads before a result sheet opens, so that scorers can be entered offline. */
 export function useSquadPrefetch({ tournament, canManage }: CompetitionView): void {
-  // If no property is read, TanStack Query renders the caller at the start and the end of each refetch.
-  void useRegistrations(tournament, canManage).data;
+  useRegistrations(tournament, { enabled: canManage, notifyOnChangeProps: [] });
 }
 
 /** Returns the players of both sides with their recorded goals, or undefined until both are loaded. */

@@ -21,7 +21,7 @@ export function getRegistrationHref({ tournamentId, registrationId }: Registrati
 /** Reads the registrations that this user may see. They differ per viewer, so a change to the tournament refetches them. */
 export function useRegistrations(
   { id, version }: TournamentDetail,
-  enabled = true,
+  options?: { enabled: boolean; notifyOnChangeProps?: [] },
 ): UseQueryResult<Registration[]> {
   const { api, queryClient } = useSession();
   useEffect(() => {
@@ -32,7 +32,7 @@ export function useRegistrations(
     queryKey: getRegistrationsQueryKey(id),
     queryFn: () => api.get<Registration[]>(`/tournaments/${id}/registrations`),
     meta: { isPersisted: true },
-    enabled,
+    ...options,
   });
 }
 
