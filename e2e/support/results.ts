@@ -1,13 +1,16 @@
 import type { Page } from '@playwright/test';
 
-import { getField, pressButton } from './actions';
+import { getButton, getField, pressButton } from './actions';
 
 /** Opens the result sheet from the row of the fixture between two teams. */
-export function openResultSheet(page: Page, firstName: string, secondName: string) {
-  return pressButton(
+export async function openResultSheet(page: Page, firstName: string, secondName: string) {
+  const button = getButton(
     page,
     new RegExp(`^Enter result: (${firstName} v ${secondName}|${secondName} v ${firstName})$`),
   );
+  // FlashList can reuse the element for another row while it scrolls, so the click locates it again afterwards.
+  await button.click({ trial: true });
+  await button.click();
 }
 
 /** Types into the open result sheet. A key is a team name, or "Penalties of" and a team name. */

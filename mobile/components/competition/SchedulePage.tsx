@@ -93,7 +93,8 @@ function ScheduleList({ view, fixtures, onRefresh }: LoadedSchedule): ReactNode 
         data={items}
         initialScrollIndex={initialIndex}
         keyExtractor={(item) => item.key}
-        getItemType={(item) => item.type}
+        // A card's first row is one point taller. FlashList estimates heights by type, and keeps a close estimate.
+        getItemType={(item) => (item.type === 'fixture' && item.isFirst ? 'firstFixture' : item.type)}
         renderItem={renderItem}
         onRefresh={onRefresh}
       />
