@@ -71,12 +71,15 @@ function useFocusOptions({ enabled = true }: ScreenQueryOptions): {
 }
 
 /** Refetches stale data on mount and on focus. Call it after the query's hook, whose effect starts the first load. */
-function useRefetchOnFocus({ queryKey, staleTime }: ScreenQueryOptions): void {
+function useRefetchOnFocus({ queryKey, staleTime, enabled = true }: ScreenQueryOptions): void {
   const navigation = useNavigation();
   const queryClient = useQueryClient();
   const queryHash = hashKey(queryKey);
 
   useEffect(() => {
+    if (!enabled) {
+      return;
+    }
     const filters: QueryFilters = {
       predicate: (query) =>
         query.queryHash === queryHash && query.isActive() && query.isStaleByTime(staleTime),
@@ -93,5 +96,5 @@ function useRefetchOnFocus({ queryKey, staleTime }: ScreenQueryOptions): void {
     }
     scheduleRefetch();
     return navigation.addListener('focus', scheduleRefetch);
-  }, [navigation, queryClient, queryHash, staleTime]);
+  }, [navigation, queryClient, queryHash, staleTime, enabled]);
 }

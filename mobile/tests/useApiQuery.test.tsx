@@ -11,7 +11,8 @@ async function renderQuery({ isFocused = true, ...options } = {}) {
   const navigation = { isFocused: jest.fn(() => isFocused), addListener: jest.fn() };
   useNavigation.mockReturnValue(navigation);
   const queryFn = jest.fn().mockResolvedValue('data');
-  renderHook(() => useApiQuery({ queryKey: ['record'], queryFn, ...options }), { wrapper: createWrapper() });
+  const wrapper = createWrapper();
+  renderHook(() => useApiQuery({ queryKey: ['record'], queryFn, ...options }), { wrapper });
   await act(() => jest.runAllTimersAsync());
 
   async function focusScreen() {
@@ -20,7 +21,7 @@ async function renderQuery({ isFocused = true, ...options } = {}) {
     focusListener();
     await act(() => jest.runAllTimersAsync());
   }
-  return { queryFn, focusScreen };
+  return { queryFn, wrapper, focusScreen };
 }
 
 beforeEach(() => jest.useFakeTimers());
@@ -58,6 +59,15 @@ it('does not refetch data within its staleTime', async () => {
   const { queryFn, focusScreen } = await renderQuery({ staleTime: Infinity });
 
   await focusScreen();
+
+  expect(queryFn).toHaveBeenCalledTimes(1);
+});
+
+it('sends no request when a disabled hook mounts beside an enabled one', async () => {
+  const { queryFn, wrapper } = await renderQuery();
+
+  renderHook(() => useApiQuery({ queryKey: ['record'], queryFn, enabled: false }), { wrapper });
+  await act(() => jest.runAllTimersAsync());
 
   expect(queryFn).toHaveBeenCalledTimes(1);
 });
