@@ -7,7 +7,7 @@ import { useTranslation } from '../../hooks/useTranslation';
 import { formatDate, formatTimeZoneNote } from '../../utils/dates';
 import { getRoundName } from '../../utils/fixtureTexts';
 import { joinFacts } from '../../utils/text';
-import { CardSegment } from '../ui/Card';
+import { CardSegment, getSegmentType } from '../ui/Card';
 import { Section } from '../ui/Section';
 import { SegmentedControl } from '../ui/SegmentedControl';
 import { VirtualList } from '../ui/VirtualList';
@@ -93,8 +93,7 @@ function ScheduleList({ view, fixtures, onRefresh }: LoadedSchedule): ReactNode 
         data={items}
         initialScrollIndex={initialIndex}
         keyExtractor={(item) => item.key}
-        // A card's first row is one point taller. FlashList estimates heights by type, and keeps a close estimate.
-        getItemType={(item) => (item.type === 'fixture' && item.isFirst ? 'firstFixture' : item.type)}
+        getItemType={(item) => (item.type === 'fixture' ? getSegmentType(item.isFirst) : item.type)}
         renderItem={renderItem}
         onRefresh={onRefresh}
       />

@@ -43,3 +43,8 @@ export function CardSegment({ isFirst, isLast, children }: CardSegmentProps): Re
     </View>
   );
 }
+
+/** Returns a FlashList item type. A first segment is one point taller, and FlashList keeps an estimate that close. */
+export function getSegmentType(isFirst: boolean): string {
+  return isFirst ? 'firstSegment' : 'segment';
+}

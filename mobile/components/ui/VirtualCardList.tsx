@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 
-import { CardSegment } from './Card';
+import { CardSegment, getSegmentType } from './Card';
 import { VirtualList, type VirtualListProps } from './VirtualList';
 
 interface VirtualCardListProps<Item> extends Omit<VirtualListProps<Item>, 'data' | 'renderItem'> {
@@ -13,6 +13,7 @@ export function VirtualCardList<Item>({ renderRow, ...props }: VirtualCardListPr
   return (
     <VirtualList
       {...props}
+      getItemType={(_item, index) => getSegmentType(index === 0)}
       renderItem={({ item, index }) => (
         <CardSegment isFirst={index === 0} isLast={index === props.data.length - 1}>
           {renderRow(item)}
