@@ -11,7 +11,8 @@ export function cacheFixtureChanges(queryClient: QueryClient, changes: FixtureCh
     return;
   }
 
-  const isNextVersion = schedule?.version === changes.version - 1;
+  const lacksEarlierChange =
+    schedule?.version !== changes.version - 1 || queryClient.getQueryState(queryKey)?.isInvalidated;
   if (schedule !== undefined) {
     const changedFixtures = new Map(changes.fixtures.map((fixture) => [fixture.id, fixture]));
     queryClient.setQueryData<Schedule>(queryKey, {
@@ -20,8 +21,8 @@ export function cacheFixtureChanges(queryClient: QueryClient, changes: FixtureCh
       fixtures: schedule.fixtures.map((fixture) => changedFixtures.get(fixture.id) ?? fixture),
     });
   }
-  // A version was missed. A fetch that is in flight may have read the record before this change.
-  if (!isNextVersion) {
+  // A fetch that is in flight may have read the record before this change.
+  if (lacksEarlierChange) {
     void queryClient.cancelQueries({ queryKey }).then(() => queryClient.invalidateQueries({ queryKey }));
   }
 }

@@ -44,3 +44,12 @@ it('invalidates the schedule after a missed version', async () => {
 
   await waitFor(() => expect(queryClient.getQueryState(queryKey).isInvalidated).toBe(true));
 });
+
+it('invalidates the schedule again if the next version precedes the refetch', async () => {
+  const queryClient = receiveChange(6);
+  await waitFor(() => expect(queryClient.getQueryState(queryKey).isInvalidated).toBe(true));
+
+  cacheFixtureChanges(queryClient, { id, version: 7, fixtures: [playedFixture] });
+
+  await waitFor(() => expect(queryClient.getQueryState(queryKey).isInvalidated).toBe(true));
+});
