@@ -1,5 +1,5 @@
 import { type EndRequestStatus, useSessionStore } from '../store/sessionStore';
-import { toRequestError } from './requestError';
+import { isRefusal } from './requestError';
 
 /** Runs `sendRequest`, which signs out or deletes the account, and records its state in the session store. */
 export async function requestSessionEnd(sendRequest: () => Promise<unknown>): Promise<void> {
@@ -7,9 +7,7 @@ export async function requestSessionEnd(sendRequest: () => Promise<unknown>): Pr
   try {
     await sendRequest();
   } catch (error) {
-    const { status } = toRequestError(error);
-    const mayHaveSucceeded = status === null || status >= 500;
-    replaceEndRequestStatus('pending', mayHaveSucceeded ? 'unconfirmed' : 'none');
+    replaceEndRequestStatus('pending', isRefusal(error) ? 'none' : 'unconfirmed');
     throw error;
   }
 }
