@@ -4,6 +4,7 @@ import { sql } from 'kysely';
 import { ApiError } from '../../apiError';
 import type { ServiceContext } from '../../context';
 import type { Database } from '../../database/database';
+import { type BindValue, precompileQuery } from '../../database/precompileQuery';
 import type { TransactionContext } from '../../database/transaction';
 import {
   assertCanViewTournament,
@@ -34,18 +35,25 @@ export async function loadSchedule(context: ServiceContext, tournamentId: string
   return { id: tournamentId, version: row?.version ?? 0, fixtures };
 }
 
-/** A fixture of a tournament that `userId` may not view is reported as missing. */
-export function getFixtureReference(
-  database: Database,
-  { userId, fixtureId }: FixtureAction,
-): Promise<FixtureReference> {
-  return database
+const fetchViewableFixture = precompileQuery((database, bindValue: BindValue<FixtureAction>) =>
+  database
     .selectFrom('fixtures')
     .innerJoin('tournaments', 'tournaments.id', 'fixtures.tournamentId')
     .select(['fixtures.id', 'fixtures.tournamentId'])
-    .where('fixtures.id', '=', fixtureId)
-    .where(canViewTournament(userId))
-    .executeTakeFirstOrThrow(() => createFixtureNotFoundError(fixtureId));
+    .where('fixtures.id', '=', bindValue('fixtureId'))
+    .where(canViewTournament(bindValue('userId'))),
+);
+
+/** A fixture of a tournament that `userId` may not view is reported as missing. */
+export async function getFixtureReference(
+  database: Database,
+  action: FixtureAction,
+): Promise<FixtureReference> {
+  const [reference] = await fetchViewableFixture(database, action);
+  if (reference === undefined) {
+    throw createFixtureNotFoundError(action.fixtureId);
+  }
+  return reference;
 }
 
 export function createFixtureNotFoundError(fixtureId: string): ApiError {
