@@ -3,8 +3,16 @@ import { createDrawnTournament } from '@cinque/dev/testing/factories/competition
 import { createTestMatch } from '@cinque/dev/testing/factories/matches';
 import { createTestUser } from '@cinque/dev/testing/factories/users';
 import { setUpTestServer } from '@cinque/dev/testing/setUpTestServer';
-import { collectEvents, connectSocket, flushEvents, subscribeToRoom } from '@cinque/dev/testing/sockets';
+import {
+  collectEvents,
+  connectSocket,
+  flushEvents,
+  subscribeToRoom,
+  waitForDisconnect,
+} from '@cinque/dev/testing/sockets';
 import { describe, expect, it } from 'vitest';
+
+import { authenticateToken } from '../modules/auth/sessionService';
 
 const server = await setUpTestServer();
 
@@ -143,6 +151,17 @@ describe('Realtime', () => {
     server.context.realtime.emitToRoom(room, 'match.updated', match);
     server.context.realtime.resetRoom(room);
     await flushEvents(server, user, socket);
+
+    expect(updates).toEqual([]);
+  });
+
+  it('sends no event to a session that is being disconnected', async () => {
+    const { match, user, room, socket, updates } = await subscribeToPrivateMatch();
+    const { sessionId } = await authenticateToken(server.context, user.token);
+
+    server.context.realtime.emitToRoom(room, 'match.updated', match);
+    server.context.realtime.disconnectSession(sessionId);
+    await waitForDisconnect(socket);
 
     expect(updates).toEqual([]);
   });
