@@ -6,7 +6,7 @@ import type { TransactionContext } from '../../database/transaction';
 import { buildInvite } from '../invites/inviteService';
 import { selectUserSummary, toUserSummary, USER_SUMMARY_COLUMNS } from '../users/userSummary';
 import { selectVenue } from '../venues/venueQueries';
-import { assertCanViewMatch, canViewMatch, type MatchAction } from './matchAccess';
+import { canViewMatch, type MatchAction } from './matchAccess';
 import { incrementMatchVersion } from './matchQueries';
 
 /** Reads the record in one statement, so its content agrees with its `version`. The caller checks access. */

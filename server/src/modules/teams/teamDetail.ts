@@ -7,7 +7,6 @@ import type { TransactionContext } from '../../database/transaction';
 import { syncTeamRegistrations } from '../tournaments/teamChanges';
 import { toUserSummary, USER_SUMMARY_COLUMNS } from '../users/userSummary';
 import { ROLE_ORDER } from './memberQueries';
-import { getTeamRow } from './teamAccess';
 import { incrementTeamVersion } from './teamQueries';
 
 /** Reads the record in one statement, so its content agrees with its `version`. */
